@@ -1,0 +1,63 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// A directory may import only from its own layer and the layers after it.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['contexts'],
+  ['services'],
+  ['api'],
+  ['utils', 'theme', 'i18n', 'config', 'types'],
+];
+
+const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
+
+const restrictedZones = [
+  ...LAYERS.map((layer, index) => ({
+    target: toSourcePaths(layer),
+    from: toSourcePaths(['App.tsx', 'lib', ...LAYERS.slice(0, index).flat()]),
+  })),
+  { target: './src/App.tsx', from: './src/lib' },
+  { target: './src/components/ui', from: toSourcePaths(['hooks', 'contexts', 'services', 'api']) },
+  { target: ['./src', './index.ts'], from: ['./dev', './test', './e2e'] },
+];
+
+module.exports = defineConfig([
+  {
+    ignores: [
+      'server',
+      'android',
+      'ios',
+      '**/dist',
+      '**/.expo',
+      'test-results',
+      'src/api/generated.ts',
+    ],
+  },
+  expoConfig,
+  {
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: restrictedZones }],
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external'],
+            ['parent', 'sibling', 'index'],
+          ],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      // These parse every imported package, and tsc already reports the same errors.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+]);

@@ -1,0 +1,6 @@
+module.exports = {
+  plait: {
+    input: 'server/openapi.json',
+    output: { target: 'src/api/generated.ts', client: 'axios' },
+  },
+};
