@@ -1,0 +1,41 @@
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
+from pathlib import Path
+
+from pydantic import SecretStr
+
+from dev.fakes import AdjustableClock, FakePaymentGateway, Mailbox, PushLog
+from plait.config import Settings
+from plait.context import AppContext
+from plait.database import Database
+from plait.integrations.disk_file_store import DiskFileStore
+from plait.integrations.in_process_broker import InProcessEventBroker
+
+UPLOAD_DIRECTORY = Path(__file__).parent / ".uploads"
+
+
+@dataclass(frozen=True)
+class DevContext(AppContext):
+    """An `AppContext` whose stand-ins the /dev routes can inspect."""
+
+    clock: AdjustableClock
+    mailer: Mailbox
+    push_sender: PushLog
+
+
+def create_dev_context(database: Database) -> DevContext:
+    return DevContext(
+        settings=Settings(
+            database_url=str(database.write_engine.url),
+            secret_key=SecretStr("development-secret-key-not-for-production"),
+            pin_pepper=SecretStr("development-pin-pepper-not-for-production"),
+        ),
+        database=database,
+        clock=AdjustableClock(),
+        mailer=Mailbox(),
+        push_sender=PushLog(),
+        payment_gateway=FakePaymentGateway(),
+        file_store=DiskFileStore(UPLOAD_DIRECTORY),
+        event_broker=InProcessEventBroker(),
+        background_executor=ThreadPoolExecutor(),
+    )

@@ -1,0 +1,43 @@
+"""Settings read from environment variables. `.env.example` documents each one."""
+
+from pathlib import Path
+from typing import Annotated, Literal
+
+from pydantic import EmailStr, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+Secret = Annotated[SecretStr, Field(min_length=32)]
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings that the maintenance commands require."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+
+
+class Settings(DatabaseSettings):
+    """The settings that services read through `AppContext`."""
+
+    secret_key: Secret
+    pin_pepper: Secret
+    currency_code: str = Field(default="EUR", pattern=r"^[A-Z]{3}$")
+    max_balance_cents: int = Field(default=1_000_000, gt=0)
+    phone_region: str = Field(default="FR", pattern=r"^[A-Z]{2}$")
+
+
+class SmtpSettings(BaseSettings):
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: EmailStr
+
+
+class ProductionSettings(SmtpSettings, Settings):
+    """Adds the settings of the integrations that the production entry creates."""
+
+    upload_directory: Path = Path("uploads")
+    expo_access_token: SecretStr | None = None

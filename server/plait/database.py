@@ -1,0 +1,58 @@
+"""MySQL connection pools and schema migration."""
+
+from dataclasses import dataclass
+from typing import Any
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import URL, Engine, create_engine
+
+LOCK_TIMEOUT_SECONDS = 3
+
+_ENGINE_OPTIONS: dict[str, Any] = {
+    "pool_size": 16,
+    "max_overflow": 0,
+    "pool_timeout": 5,
+    "pool_recycle": 3600,
+    # Statement parameters hold personal data and would otherwise reach the logs.
+    "hide_parameters": True,
+    "connect_args": {
+        "charset": "utf8mb4",
+        "connect_timeout": 3,
+        "init_command": f"SET SESSION innodb_lock_wait_timeout = {LOCK_TIMEOUT_SECONDS}",
+    },
+}
+
+
+@dataclass(frozen=True)
+class Database:
+    write_engine: Engine
+    read_engine: Engine
+
+    def close_connections(self) -> None:
+        self.write_engine.dispose()
+        self.read_engine.dispose()
+
+
+def connect_database(database_url: str | URL) -> Database:
+    return Database(
+        # Under REPEATABLE READ, a check made after acquiring a lock would read a stale snapshot.
+        write_engine=create_engine(
+            database_url, isolation_level="READ COMMITTED", **_ENGINE_OPTIONS
+        ),
+        # Autocommit saves each read-only request the round trip of a ROLLBACK.
+        read_engine=create_engine(
+            database_url,
+            isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
+            **_ENGINE_OPTIONS,
+        ),
+    )
+
+
+def migrate_database(database: Database) -> None:
+    """Apply every pending migration."""
+    config = Config()
+    config.set_main_option("script_location", "plait:migrations")
+    config.attributes["database"] = database
+    command.upgrade(config, "head")

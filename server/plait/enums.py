@@ -1,0 +1,125 @@
+"""Enumerations shared by tables, schemas and rules. `auto()` gives the lower-case member name."""
+
+from enum import StrEnum, auto
+
+
+class UserRole(StrEnum):
+    CUSTOMER = auto()
+    STAFF = auto()
+    OWNER = auto()
+
+
+class EmailCodePurpose(StrEnum):
+    SIGN_IN = auto()
+    PIN_RESET = auto()
+
+
+class EmailCodeEventKind(StrEnum):
+    ISSUED = auto()
+    FAILED = auto()
+
+
+class HairLength(StrEnum):
+    SHORT = auto()
+    MEDIUM = auto()
+    LONG = auto()
+
+
+class ScalpType(StrEnum):
+    DRY = auto()
+    NORMAL = auto()
+    OILY = auto()
+
+
+class ServiceCategory(StrEnum):
+    WASH_CUT_BLOWDRY = auto()
+    COLORING = auto()
+    PERM = auto()
+    CARE = auto()
+
+
+class TicketStatus(StrEnum):
+    WAITING = auto()
+    CALLED = auto()
+    SERVING = auto()
+    DONE = auto()
+    CANCELLED = auto()
+    NO_SHOW = auto()
+
+
+class OrderKind(StrEnum):
+    SERVICES = auto()
+    CARD_SALE = auto()
+
+
+class OrderStatus(StrEnum):
+    OPEN = auto()
+    PAID = auto()
+    CANCELLED = auto()
+    REFUNDED = auto()
+
+
+class PaymentSource(StrEnum):
+    BALANCE = auto()
+    SERVICE_CARD = auto()
+    COUPON_BALANCE = auto()
+    COUNTER = auto()
+
+
+class CouponKind(StrEnum):
+    AMOUNT_OFF = auto()
+    PERCENT_OFF = auto()
+
+
+class UserCouponStatus(StrEnum):
+    UNUSED = auto()
+    USED = auto()
+    EXPIRED = auto()
+
+
+class TransactionType(StrEnum):
+    TOPUP = auto()
+    PAYMENT = auto()
+    REFUND = auto()
+    CARD_PURCHASE = auto()
+
+
+class TransactionStatus(StrEnum):
+    PENDING = auto()
+    SUCCEEDED = auto()
+    FAILED = auto()
+
+
+class SettlementKind(StrEnum):
+    PAYMENT = auto()
+    REFUND = auto()
+    COUNTER_TOPUP = auto()
+    GATEWAY_TOPUP = auto()
+    TRANSFER = auto()
+    REFUND_REQUEST = auto()
+    REFUND_PAYOUT = auto()
+
+
+class AuditAction(StrEnum):
+    ORDER_REFUNDED = auto()
+    TOPUP_CONFIRMED = auto()
+    CARD_ISSUED = auto()
+    SERVICE_CREATED = auto()
+    SERVICE_REMOVED = auto()
+    PRICE_CHANGED = auto()
+    MEMBER_PRICE_CHANGED = auto()
+    STAFF_INVITED = auto()
+    STAFF_JOINED = auto()
+    STAFF_UPDATED = auto()
+    STAFF_REMOVED = auto()
+    STAFF_REACTIVATED = auto()
+    CASHIER_GRANTED = auto()
+    CASHIER_REVOKED = auto()
+    MEMBERS_IMPORTED = auto()
+    GUESTS_MERGED = auto()
+    GUEST_LINKED = auto()
+    SALON_SUSPENDED = auto()
+    SALON_RESTORED = auto()
+    CREDIT_LIMIT_CHANGED = auto()
+    TRANSFER_RECORDED = auto()
+    REFUND_REQUEST_PAID = auto()

@@ -1,0 +1,92 @@
+"""Converts every exception into the API's one error shape."""
+
+from collections.abc import Mapping
+
+import structlog
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic.alias_generators import to_camel
+from pymysql.constants import CR, ER
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from plait.errors.base import (
+    AppError,
+    InternalError,
+    InvalidInputError,
+    MethodNotAllowedError,
+    NotFoundError,
+    ServiceUnavailableError,
+)
+from plait.schemas.errors import ErrorCode, ErrorResponse
+from plait.services.unit_of_work import get_error_number
+
+logger = structlog.get_logger()
+
+_TRANSIENT_ERROR_NUMBERS = (
+    ER.LOCK_WAIT_TIMEOUT,
+    ER.CON_COUNT_ERROR,
+    ER.SERVER_SHUTDOWN,
+    ER.QUERY_INTERRUPTED,
+    CR.CR_CONN_HOST_ERROR,
+    CR.CR_SERVER_GONE_ERROR,
+    CR.CR_SERVER_LOST,
+)
+_ROUTING_ERRORS: dict[int, type[AppError]] = {404: NotFoundError, 405: MethodNotAllowedError}
+
+
+def build_error_response(
+    error: AppError,
+    field_errors: dict[str, str] | None = None,
+    headers: Mapping[str, str] | None = None,
+) -> JSONResponse:
+    body = ErrorResponse(
+        code=ErrorCode(error.code),
+        message=str(error),
+        field_errors={error.field_name: str(error)} if error.field_name else field_errors or {},
+        details={to_camel(name): value for name, value in error.details.items()},
+    )
+    return JSONResponse(body.model_dump(), error.http_status, headers)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(AppError)
+    async def handle_app_error(request: Request, error: AppError) -> JSONResponse:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_invalid_input(request: Request, error: RequestValidationError) -> JSONResponse:
+        return build_error_response(InvalidInputError(), _collect_field_errors(error))
+
+    @app.exception_handler(HTTPException)
+    async def handle_routing_error(request: Request, error: HTTPException) -> JSONResponse:
+        error_type = _ROUTING_ERRORS.get(error.status_code, InvalidInputError)
+        return build_error_response(error_type(), headers=error.headers)
+
+    @app.exception_handler(DBAPIError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+        if (
+            isinstance(error, DBAPIError)
+            and get_error_number(error) not in _TRANSIENT_ERROR_NUMBERS
+        ):
+            raise error
+        logger.warning("database_unavailable", error=str(error))
+        return build_error_response(ServiceUnavailableError(), headers={"Retry-After": "1"})
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        # Starlette re-raises `error` after sending this response, and the server logs it.
+        return build_error_response(InternalError())
+
+
+def _collect_field_errors(error: RequestValidationError) -> dict[str, str]:
+    """Map each invalid field's dotted path, such as `hours.0.opensAt`, to its message."""
+    field_errors = {}
+    for detail in error.errors():
+        source, *path = detail["loc"]
+        field_path = ".".join(map(str, path)) or source
+        field_errors[field_path] = detail["msg"].removeprefix("Value error, ")
+    return field_errors

@@ -1,0 +1,31 @@
+from plait.errors.base import RefusalError
+
+
+class InsufficientBalanceError(RefusalError):
+    code = "insufficient_balance"
+    message = "Insufficient balance. Top up your card to pay this bill."
+
+
+class BalanceLimitExceededError(RefusalError):
+    code = "balance_limit_exceeded"
+    message = "This top-up would take the card past its maximum balance."
+
+
+class SalonSuspendedError(RefusalError):
+    code = "salon_suspended"
+    message = "This salon isn’t accepting the Plait card at the moment."
+
+
+class TopupCreditLimitError(RefusalError):
+    code = "credit_limit_exceeded"
+    message = "This top-up would take the salon past its credit limit. Don’t take the money."
+
+
+class RefundCreditLimitError(RefusalError):
+    code = "refund_requires_operator"
+    message = "This refund would take the salon past its credit limit. Ask the operator to make it."
+
+
+class AccountDeletedError(RefusalError):
+    code = "account_deleted"
+    message = "This customer has deleted their account."

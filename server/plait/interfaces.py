@@ -1,0 +1,78 @@
+"""The server's external dependencies. Each entry point supplies its own implementations."""
+
+from collections.abc import Callable, Mapping, Sequence
+from contextlib import AbstractContextManager
+from dataclasses import dataclass
+from datetime import datetime
+from pathlib import Path
+from typing import Protocol
+
+from plait.enums import TransactionStatus
+
+
+class Clock(Protocol):
+    def get_current_time(self) -> datetime:
+        """Return the current time in UTC."""
+
+
+@dataclass(frozen=True)
+class Email:
+    recipient: str
+    subject: str
+    body: str
+
+
+class Mailer(Protocol):
+    def send_email(self, email: Email) -> None:
+        """Queue `email` for delivery. Does not block or raise."""
+
+
+@dataclass(frozen=True)
+class PushMessage:
+    token: str
+    title: str
+    body: str
+    data: Mapping[str, str]
+
+
+@dataclass(frozen=True)
+class PushResult:
+    """The outcome of one message. `receipt_id` is None when the push service rejected it."""
+
+    receipt_id: str | None
+    is_token_unregistered: bool = False
+
+
+class PushSender(Protocol):
+    def send_messages(self, messages: Sequence[PushMessage]) -> list[PushResult]:
+        """Send `messages` and return one result for each, in order. Blocks on the network."""
+
+    def fetch_receipts(self, receipt_ids: Sequence[str]) -> list[PushResult]:
+        """Return the receipts that are available for `receipt_ids`. Blocks on the network."""
+
+
+class PaymentGateway(Protocol):
+    def start_charge(self, transaction_id: str, amount_cents: int) -> TransactionStatus:
+        """Charge `amount_cents` at most once per `transaction_id` and return the status."""
+
+
+class FileStore(Protocol):
+    def save_file(self, content: bytes, extension: str) -> str:
+        """Store `content` and return its generated key."""
+
+    def get_path(self, key: str) -> Path | None:
+        """Return a readable path for `key`, or None when no such file exists."""
+
+    def delete_file(self, key: str) -> None:
+        """Delete the file at `key`, if it exists."""
+
+
+EventListener = Callable[[str], None]
+
+
+class EventBroker(Protocol):
+    def publish_event(self, channel: str) -> None:
+        """Tell every listener that the state behind `channel` changed. Does not block or raise."""
+
+    def register_listener(self, listener: EventListener) -> AbstractContextManager[None]:
+        """Call `listener` with each published channel, on any thread, until the context exits."""

@@ -1,0 +1,39 @@
+"""SQLAlchemy tables. Importing this package registers all of them on `metadata`."""
+
+from plait.models import (
+    audit,
+    auth,
+    coupons,
+    idempotency,
+    members,
+    orders,
+    push,
+    queue,
+    salons,
+    settlement,
+    staff,
+    users,
+    voice,
+    wallets,
+)
+from plait.models.base import Base
+
+metadata = Base.metadata
+
+__all__ = [
+    "audit",
+    "auth",
+    "coupons",
+    "idempotency",
+    "members",
+    "metadata",
+    "orders",
+    "push",
+    "queue",
+    "salons",
+    "settlement",
+    "staff",
+    "users",
+    "voice",
+    "wallets",
+]

@@ -1,0 +1,65 @@
+from datetime import date, datetime
+
+from sqlalchemy import (
+    Computed,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+)
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from plait.enums import (
+    TicketStatus,
+)
+from plait.models.base import (
+    Base,
+    Id,
+    PrimaryId,
+    ShortText,
+    build_table_args,
+)
+from plait.models.salons import Branch, Service
+from plait.models.staff import Staff
+from plait.models.users import User
+
+
+class QueueTicket(Base):
+    __tablename__ = "queue_tickets"
+    __table_args__ = build_table_args(
+        UniqueConstraint("branch_id", "branch_day", "number"),
+        Index(None, "branch_id", "status", "branch_day"),
+    )
+
+    id: Mapped[PrimaryId]
+    branch_id: Mapped[Id] = mapped_column(ForeignKey("branches.id"))
+    user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
+    service_id: Mapped[Id] = mapped_column(ForeignKey("services.id"))
+    preferred_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
+    branch_day: Mapped[date]
+    number: Mapped[int]
+    status: Mapped[TicketStatus]
+    # The stylist who takes the customer, and the staff member who pressed Call.
+    called_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
+    caller_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
+    removal_reason: Mapped[ShortText | None]
+    joined_at: Mapped[datetime]
+    called_at: Mapped[datetime | None]
+    served_at: Mapped[datetime | None]
+    closed_at: Mapped[datetime | None]
+    # The time from which a ticket that is still active counts as closed.
+    expires_at: Mapped[datetime]
+    quoted_window_start: Mapped[datetime | None]
+    quoted_window_end: Mapped[datetime | None]
+    # The unique index limits a user to one waiting or called ticket.
+    queued_user_id: Mapped[Id | None] = mapped_column(
+        Computed("CASE WHEN status IN ('waiting', 'called') THEN user_id END", persisted=False),
+        unique=True,
+    )
+
+    branch: Mapped[Branch] = relationship()
+    user: Mapped[User] = relationship()
+    service: Mapped[Service] = relationship()
+    preferred_staff: Mapped[Staff | None] = relationship(
+        foreign_keys="QueueTicket.preferred_staff_id"
+    )
+    called_staff: Mapped[Staff | None] = relationship(foreign_keys="QueueTicket.called_staff_id")

@@ -1,0 +1,74 @@
+from datetime import datetime
+
+from sqlalchemy import JSON, CheckConstraint, ForeignKey, Index, String
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from plait.enums import ServiceCategory
+from plait.models.base import (
+    Base,
+    Id,
+    Name,
+    PhoneNumber,
+    PrimaryId,
+    ShortCode,
+    ShortText,
+    build_table_args,
+)
+from plait.rules.opening_hours import OpeningInterval
+
+
+class Salon(Base):
+    __tablename__ = "salons"
+
+    id: Mapped[PrimaryId]
+    name: Mapped[Name] = mapped_column(index=True)
+    owner_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
+    participating: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[datetime]
+
+
+class Branch(Base):
+    __tablename__ = "branches"
+    __table_args__ = build_table_args(
+        Index(None, "lat", "lng"),
+        CheckConstraint("avg_service_min > 0", name="positive_service_time"),
+    )
+
+    id: Mapped[PrimaryId]
+    salon_id: Mapped[Id] = mapped_column(ForeignKey("salons.id"))
+    name: Mapped[Name]
+    address: Mapped[ShortText]
+    city: Mapped[Name] = mapped_column(index=True)
+    lat: Mapped[float]
+    lng: Mapped[float]
+    time_zone: Mapped[str] = mapped_column(String(64))
+    phone: Mapped[PhoneNumber | None]
+    hours: Mapped[list[OpeningInterval]] = mapped_column(JSON)
+    # ISO 8601 dates on the branch's local calendar.
+    closed_dates: Mapped[list[str]] = mapped_column(JSON, default=list)
+    # `FileStore` keys. The first one is the cover.
+    photo_keys: Mapped[list[str]] = mapped_column(JSON, default=list)
+    queue_code: Mapped[ShortCode] = mapped_column(unique=True)
+    avg_service_min: Mapped[int]
+    paused: Mapped[bool] = mapped_column(default=False)
+    active: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[datetime]
+
+    salon: Mapped[Salon] = relationship()
+
+
+class Service(Base):
+    __tablename__ = "services"
+    __table_args__ = build_table_args(
+        CheckConstraint("member_price_cents BETWEEN 0 AND price_cents", name="member_price_range"),
+        CheckConstraint("duration_min > 0", name="positive_duration"),
+    )
+
+    id: Mapped[PrimaryId]
+    salon_id: Mapped[Id] = mapped_column(ForeignKey("salons.id"))
+    category: Mapped[ServiceCategory]
+    name: Mapped[Name]
+    price_cents: Mapped[int]
+    member_price_cents: Mapped[int]
+    duration_min: Mapped[int]
+    active: Mapped[bool] = mapped_column(default=True)

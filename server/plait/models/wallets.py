@@ -1,0 +1,80 @@
+from datetime import date, datetime
+
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+)
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from plait.enums import (
+    TransactionStatus,
+    TransactionType,
+)
+from plait.models.base import (
+    Base,
+    EmailAddress,
+    Id,
+    PrimaryId,
+    ShortCode,
+    build_table_args,
+    create_binary_string,
+)
+
+
+class Wallet(Base):
+    __tablename__ = "wallets"
+    __table_args__ = build_table_args(CheckConstraint("balance_cents >= 0", name="balance_range"))
+
+    user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    balance_cents: Mapped[int] = mapped_column(BigInteger, default=0)
+    pin_hash: Mapped[str | None] = mapped_column(create_binary_string(60))
+    pin_fail_count: Mapped[int] = mapped_column(default=0)
+    pin_locked_until: Mapped[datetime | None]
+    pin_reset_at: Mapped[datetime | None]
+    # Set by account deletion. A closed wallet accepts no credit.
+    closed_at: Mapped[datetime | None]
+
+
+class Transaction(Base):
+    """A line of a wallet's history."""
+
+    __tablename__ = "transactions"
+    __table_args__ = build_table_args(
+        Index(None, "user_id", "posted_at"),
+        Index(None, "branch_id", "branch_day"),
+        # Limits an order to one payment and one refund.
+        UniqueConstraint("order_id", "type"),
+    )
+
+    id: Mapped[PrimaryId]
+    user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
+    branch_id: Mapped[Id | None] = mapped_column(ForeignKey("branches.id"))
+    order_id: Mapped[Id | None] = mapped_column(ForeignKey("orders.id"))
+    type: Mapped[TransactionType]
+    status: Mapped[TransactionStatus]
+    amount_cents: Mapped[int] = mapped_column(BigInteger)
+    # None while the transaction has not changed the balance: a pending or failed top-up.
+    balance_after_cents: Mapped[int | None] = mapped_column(BigInteger)
+    created_at: Mapped[datetime]
+    # The time of the balance change, which orders the history. Until then, `created_at`.
+    posted_at: Mapped[datetime]
+
+    # Counter top-ups only.
+    topup_code: Mapped[ShortCode | None] = mapped_column(unique=True)
+    cashier_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
+    branch_day: Mapped[date | None]
+
+
+class RefundRequest(Base):
+    """The contact details of a pending balance refund. The payout deletes the row."""
+
+    __tablename__ = "refund_requests"
+
+    transaction_id: Mapped[Id] = mapped_column(ForeignKey("transactions.id"), primary_key=True)
+    contact_email: Mapped[EmailAddress]
+    created_at: Mapped[datetime]
+
+    transaction: Mapped[Transaction] = relationship()

@@ -1,0 +1,63 @@
+"""Parameters that FastAPI injects into routes. Those without I/O are async to avoid a thread."""
+
+import hashlib
+import json
+from typing import Annotated
+
+from fastapi import Depends, Header, Request
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from plait.context import AppContext
+from plait.errors.base import InvalidInputError, UnauthenticatedError
+from plait.services import auth
+from plait.services.auth import AuthenticatedUser
+from plait.services.idempotency import IdempotencyKey
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+AppContextDep = Annotated[AppContext, Depends(get_context)]
+
+
+def get_current_user(
+    context: AppContextDep,
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
+) -> AuthenticatedUser:
+    if credentials is None:
+        raise UnauthenticatedError
+    return auth.authenticate_user(context, credentials.credentials)
+
+
+CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]
+
+
+async def get_ip_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+IpAddress = Annotated[str, Depends(get_ip_address)]
+
+
+async def get_idempotency_key(
+    request: Request,
+    user: CurrentUser,
+    value: Annotated[str, Header(alias="Idempotency-Key", min_length=1, max_length=128)],
+) -> IdempotencyKey:
+    try:
+        body = json.loads(await request.body() or "{}")
+    except ValueError as error:
+        raise InvalidInputError from error
+    if isinstance(body, dict):
+        # An unsalted hash of a 6-digit PIN would reveal it.
+        body.pop("pin", None)
+    canonical_request = json.dumps([request.url.path, body], sort_keys=True)
+    return IdempotencyKey(user.id, value, hashlib.sha256(canonical_request.encode()).hexdigest())
+
+
+IdempotencyKeyDep = Annotated[IdempotencyKey, Depends(get_idempotency_key)]

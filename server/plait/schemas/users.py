@@ -1,0 +1,38 @@
+from datetime import datetime
+
+from plait.enums import UserRole
+from plait.schemas.base import ApiModel
+from plait.schemas.fields import Name, PhoneNumber
+
+
+class EmploymentResponse(ApiModel):
+    """The user's active relationship with a salon."""
+
+    staff_id: str
+    salon_id: str
+    salon_name: str
+    title: str
+    is_owner: bool
+    is_cashier: bool
+
+
+class UserResponse(ApiModel):
+    """`displayName` is empty until the user completes the first sign-in."""
+
+    id: str
+    email: str | None
+    display_name: str
+    phone: str | None
+    role: UserRole
+    is_operator: bool
+    notifications_enabled: bool
+    employment: EmploymentResponse | None
+    created_at: datetime
+
+
+class UpdateProfileRequest(ApiModel):
+    """Omitted fields keep their value. A null `phone` removes the number."""
+
+    display_name: Name | None = None
+    phone: PhoneNumber | None = None
+    notifications_enabled: bool | None = None

@@ -1,0 +1,84 @@
+from dataclasses import replace
+
+import pytest
+from fastapi.testclient import TestClient
+
+from dev import databases
+from dev.context import create_dev_context
+from plait.app import create_app
+from plait.integrations.disk_file_store import DiskFileStore
+from plait.models import metadata
+from tests.support.api_client import ApiClient
+from tests.support.factory import Factory
+from tests.support.fakes import FrozenClock, InlineExecutor
+
+
+@pytest.fixture(scope="session")
+def migrated_database(worker_id):
+    try:
+        database = databases.recreate_database(
+            databases.get_database_url(f"plait_test_{worker_id}")
+        )
+    except databases.DatabaseSetupError as error:
+        pytest.exit(str(error))
+    yield database
+    database.close_connections()
+
+
+@pytest.fixture
+def database(migrated_database):
+    with migrated_database.write_engine.begin() as connection:
+        connection.exec_driver_sql("SET foreign_key_checks = 0")
+        for table in metadata.tables.values():
+            connection.execute(table.delete())
+        connection.exec_driver_sql("SET foreign_key_checks = 1")
+    return migrated_database
+
+
+@pytest.fixture
+def clock():
+    return FrozenClock()
+
+
+@pytest.fixture
+def context(database, clock, tmp_path):
+    """A test module replaces a dependency by overriding this fixture with `replace(context)`."""
+    return replace(
+        create_dev_context(database),
+        clock=clock,
+        file_store=DiskFileStore(tmp_path / "uploads"),
+        background_executor=InlineExecutor(),
+    )
+
+
+@pytest.fixture
+def app(context):
+    return create_app(context)
+
+
+@pytest.fixture
+def api(app, context):
+    with TestClient(app) as client:
+        yield ApiClient(client, context)
+
+
+@pytest.fixture
+def factory(context):
+    return Factory(context)
+
+
+@pytest.fixture
+def salon(factory):
+    return factory.create_salon()
+
+
+@pytest.fixture
+def customer(factory):
+    return factory.create_customer()
+
+
+@pytest.fixture
+def published_channels(context):
+    channels = []
+    with context.event_broker.register_listener(channels.append):
+        yield channels

@@ -1,0 +1,27 @@
+from concurrent.futures import Executor, Future
+from datetime import UTC, datetime, timedelta
+
+
+class FrozenClock:
+    """Starts on Monday 2027-01-11 at 12:00 in Paris and moves only when a test moves it."""
+
+    def __init__(self):
+        self.set_time("2027-01-11T12:00+01:00")
+
+    def get_current_time(self):
+        return self._now
+
+    def set_time(self, iso_time):
+        self._now = datetime.fromisoformat(iso_time).astimezone(UTC)
+
+    def advance_time(self, **duration):
+        self._now += timedelta(**duration)
+
+
+class InlineExecutor(Executor):
+    """Runs background tasks immediately, so that tests need not wait for them."""
+
+    def submit(self, function, /, *args, **kwargs):
+        future = Future()
+        future.set_result(function(*args, **kwargs))
+        return future
