@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { formatMoney } from '../../utils/currency';
+import { Column, Text } from '../ui';
+
+interface PricePairProps {
+  memberPriceCents: number;
+  priceCents: number;
+}
+
+/** The member price above the standard price, which is struck through when it is higher. */
+export function PricePair({ memberPriceCents, priceCents }: PricePairProps) {
+  const { t } = useTranslation();
+  const memberPrice = formatMoney(memberPriceCents);
+  const standardPrice = formatMoney(priceCents);
+  return (
+    <Column
+      accessible
+      role="group"
+      aria-label={t('common.prices', { memberPrice, standardPrice })}
+      align="flex-end"
+    >
+      <Text variant="cardTitle" color="accent">
+        {memberPrice}
+      </Text>
+      <Text variant="secondary" style={priceCents > memberPriceCents && styles.struckThrough}>
+        {standardPrice}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  struckThrough: { textDecorationLine: 'line-through' },
+});

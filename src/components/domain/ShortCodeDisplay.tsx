@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { createThemedStyles, radii, sizes, spacing, useColors } from '../../theme';
+import { buildCodeLink, formatShortCode, type ShortCodeKind } from '../../utils/shortCodes';
+import { Column, Text } from '../ui';
+
+interface ShortCodeDisplayProps {
+  kind: ShortCodeKind;
+  code: string;
+  label: string;
+}
+
+/** A QR code above its typed form, for use inside a `GradientCard`. */
+export function ShortCodeDisplay({ kind, code, label }: ShortCodeDisplayProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Column gap="md" align="center">
+      {/* Dark on light in both themes, because many scanners cannot read an inverted code. */}
+      <View accessible role="img" aria-label={label} style={styles.quietZone}>
+        <QRCode
+          value={buildCodeLink(kind, code)}
+          size={sizes.qrCode}
+          color={colors.brandDark}
+          backgroundColor={colors.onPrimary}
+        />
+      </View>
+      <Text selectable testID="short-code" variant="amount" color="onPrimary" align="center">
+        {formatShortCode(code)}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  quietZone: {
+    padding: spacing.gutter,
+    borderRadius: radii.card,
+    backgroundColor: colors.onPrimary,
+  },
+}));

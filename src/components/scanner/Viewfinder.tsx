@@ -1,0 +1,83 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { useCameraPermission } from '../../hooks/useCameraPermission';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { Banner, Text } from '../ui';
+
+interface ViewfinderProps {
+  instruction: string;
+  onScan: (text: string) => void;
+}
+
+/** The camera preview, or the reason why the camera cannot be used. */
+export function Viewfinder({ instruction, onScan }: ViewfinderProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { camera, openSettings } = useServices();
+  const permission = useCameraPermission();
+  const isFocused = useIsFocused();
+  const [hasMountError, setHasMountError] = useState(false);
+
+  if (permission && permission !== 'granted') {
+    return (
+      <Banner
+        tone="warning"
+        icon="videocam-off-outline"
+        message={t('common.scanner.denied')}
+        action={{ label: t('common.openSettings'), onPress: openSettings }}
+      />
+    );
+  }
+  if (hasMountError) {
+    return (
+      <Banner
+        tone="warning"
+        icon="videocam-off-outline"
+        message={t('common.scanner.unavailable')}
+      />
+    );
+  }
+  return (
+    <View role="group" aria-label={t('common.scanner.viewfinder')} style={styles.viewfinder}>
+      {permission && isFocused && (
+        <camera.QrCameraView onScan={onScan} onMountError={() => setHasMountError(true)} />
+      )}
+      <View style={styles.frame} />
+      <View style={styles.instruction}>
+        <Text variant="label" color="onPrimary" align="center">
+          {instruction}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  viewfinder: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.gradientCard,
+    overflow: 'hidden',
+    backgroundColor: colors.brandDark,
+  },
+  frame: {
+    width: '66%',
+    aspectRatio: 1,
+    borderRadius: radii.sheet,
+    borderWidth: 3,
+    borderColor: colors.onPrimary,
+  },
+  instruction: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.photoOverlay,
+  },
+}));

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { spacing } from '../../theme';
+import { Column, RowGroupItem, SkeletonRows, useRefreshControl } from '../ui';
+import { QueryFallback, StaleDataBanner } from './QueryStatus';
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** Usually a `StatusMessage`. */
+  emptyState: ReactElement;
+  header?: ReactNode;
+  skeleton?: ReactNode;
+  /** Draws the items as rows of one card instead of separate cards. */
+  isGrouped?: boolean;
+}
+
+/** A virtualized list with every query state. Place it in a `Screen` with `isScrollable={false}`. */
+export function PagedList<Item>({
+  query,
+  getKey,
+  renderItem,
+  emptyState,
+  header,
+  skeleton,
+  isGrouped,
+}: PagedListProps<Item>) {
+  const refreshControl = useRefreshControl(query.refetch);
+  useRefetchOnFocus(query);
+  const items = query.data ?? [];
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) =>
+        isGrouped ? (
+          <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+            {renderItem(item)}
+          </RowGroupItem>
+        ) : (
+          <View style={index > 0 && styles.spaced}>{renderItem(item)}</View>
+        )
+      }
+      ListHeaderComponent={
+        <Column gap="md">
+          {header}
+          {query.data && <StaleDataBanner query={query} />}
+          {/* Adds the gap below the header only when the header has content. */}
+          <View />
+        </Column>
+      }
+      ListEmptyComponent={
+        query.data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />
+      }
+      ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows rowCount={1} /> : null}
+      ListFooterComponentStyle={styles.spaced}
+      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReachedThreshold={0.5}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      tabIndex={0}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: spacing.gutter, paddingTop: spacing.sm },
+  spaced: { marginTop: spacing.md },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconCircle } from './Circle';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { sizes, spacing, type Tone } from '../../theme';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  /** Shorthand for a leading `IconCircle`. */
+  icon?: IconName;
+  iconTone?: Tone;
+  leading?: ReactNode;
+  /** Defaults to a chevron when `onPress` is set. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  trailing,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <View style={styles.row}>
+      {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
+      <Column grow>
+        <Text variant="cardTitle" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </Column>
+      {trailing ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : (
+        onPress && <Icon name="chevron-forward" color="text" />
+      )}
+    </View>
+  );
+  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingVertical: spacing.md,
+  },
+  trailing: { maxWidth: '55%', alignItems: 'flex-end' },
+});

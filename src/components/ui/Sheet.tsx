@@ -1,0 +1,98 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+import { createThemedStyles, durations, radii, spacing } from '../../theme';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
+/**
+ * A modal bottom sheet that is open for as long as it is mounted.
+ *
+ * iOS presents one sibling modal at a time. Render a follow-up sheet inside this one's children, or
+ * keep this one mounted and change its content.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  footer,
+  onClose,
+  children,
+}: PropsWithChildren<SheetProps>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.backdrop, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          entering={SlideInDown.duration(durations.medium)}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <Row align="flex-start" style={styles.header}>
+            <Column grow style={styles.titles}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+            </Column>
+            <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.section}
+            tabIndex={0}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.section}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      {/* A modal covers the app's own toast host. */}
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  header: { padding: spacing.md, paddingLeft: spacing.gutter, paddingBottom: spacing.sm },
+  titles: { paddingTop: spacing.sm },
+  section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+}));

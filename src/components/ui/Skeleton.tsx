@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import type { DimensionValue } from 'react-native';
+import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+import { Card } from './Card';
+import { Column, Row } from './Layout';
+import { durations, radii, sizes, spacing, useColors } from '../../theme';
+
+interface SkeletonProps {
+  height: number;
+  width?: DimensionValue;
+  borderRadius?: number;
+}
+
+export function Skeleton({ height, width, borderRadius = radii.card }: SkeletonProps) {
+  const backgroundColor = useColors().border;
+  const opacity = useSharedValue(0.8);
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.4, { duration: durations.pulse }), -1, true));
+  }, [opacity]);
+
+  return <Animated.View style={{ height, width, borderRadius, backgroundColor, opacity }} />;
+}
+
+export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
+  return (
+    <Column gap="md">
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Card key={index}>
+          <Row>
+            <Skeleton
+              height={sizes.touchTarget}
+              width={sizes.touchTarget}
+              borderRadius={radii.full}
+            />
+            <Column grow gap="sm">
+              <Skeleton height={spacing.lg} width="65%" />
+              <Skeleton height={spacing.md} width="40%" />
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,51 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, type ButtonProps } from './Button';
+import { IconCircle } from './Circle';
+import type { IconName } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { sizes, spacing, type Tone } from '../../theme';
+
+export interface StatusMessageProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+}
+
+/** Replaces content that is empty, failed or unavailable, and offers the next step. */
+export function StatusMessage({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  children,
+}: PropsWithChildren<StatusMessageProps>) {
+  return (
+    <Column gap="lg" align="center" justify="center" style={styles.container}>
+      <IconCircle icon={icon} tone={tone} size={sizes.illustration} />
+      <Column gap="xs" style={styles.text}>
+        <Text role="heading" variant="section" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textMuted" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {action && <Button style={styles.action} {...action} />}
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingVertical: spacing.xxl, paddingHorizontal: spacing.lg },
+  text: { alignSelf: 'stretch' },
+  action: { minWidth: '60%' },
+});

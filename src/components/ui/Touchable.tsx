@@ -1,0 +1,26 @@
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every tappable element: a button role and visible press feedback. */
+export function Touchable({ style, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7, transform: [{ scale: 0.985 }] },
+});

@@ -1,0 +1,37 @@
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useServices } from '../contexts/ServicesContext';
+import type { Topic } from '../services/RealtimeClient';
+
+type LiveQueryOptions<State> = Omit<UseQueryOptions<State>, 'queryKey' | 'enabled'> & {
+  enabled?: boolean;
+};
+
+export function getLiveQueryKey({ type, id }: Topic): readonly [string, string] {
+  return [type, id];
+}
+
+/** Loads the state of `topic` over REST with `queryFn`, then keeps it current over the socket. */
+export function useLiveQuery<State>(
+  { type, id }: Topic,
+  { enabled = true, ...options }: LiveQueryOptions<State>,
+): UseQueryResult<State> {
+  const { realtime, queryClient } = useServices();
+
+  useEffect(() => {
+    if (!enabled) return;
+    const queryKey = getLiveQueryKey({ type, id });
+    return realtime.addSubscription({
+      topic: { type, id },
+      onState: (state) => {
+        // A REST response that is still in flight may be older than `state`.
+        void queryClient.cancelQueries({ queryKey, exact: true });
+        queryClient.setQueryData(queryKey, state);
+      },
+      onStale: () => void queryClient.invalidateQueries({ queryKey }),
+    });
+  }, [realtime, queryClient, type, id, enabled]);
+
+  return useQuery({ ...options, enabled, queryKey: getLiveQueryKey({ type, id }) });
+}

@@ -1,0 +1,29 @@
+import * as Location from 'expo-location';
+
+import { resolvePermission } from './permissions';
+import type { LocationProvider } from '../types/location';
+import { applyTimeout } from '../utils/promises';
+
+// `getCurrentPositionAsync` has no timeout of its own and can hang.
+const POSITION_TIMEOUT_MS = 8_000;
+const MAX_POSITION_AGE_MS = 120_000;
+
+export const location: LocationProvider = {
+  getPermission: () => resolvePermission(Location.getForegroundPermissionsAsync),
+
+  async getPosition() {
+    const permission = await resolvePermission(Location.requestForegroundPermissionsAsync);
+    if (permission !== 'granted') return { status: 'denied' };
+    try {
+      const { coords } = await applyTimeout(readPosition(), POSITION_TIMEOUT_MS);
+      return { status: 'available', coordinates: { lat: coords.latitude, lng: coords.longitude } };
+    } catch {
+      return { status: 'unavailable' };
+    }
+  },
+};
+
+async function readPosition(): Promise<Location.LocationObject> {
+  const lastPosition = await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
+  return lastPosition ?? Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
+}

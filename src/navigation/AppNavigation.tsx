@@ -1,0 +1,53 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import type { UserResponse } from '../api/generated';
+import { useServices } from '../contexts/ServicesContext';
+import { useProfile, useUserId } from '../hooks/profile';
+import { useObservable } from '../hooks/useObservable';
+import { getStartRoutes } from '../hooks/useSignInNavigation';
+import type { RouteStack } from '../services/SavedRoutes';
+import { useColors } from '../theme';
+import { navigationRef } from './navigationRef';
+import { RootStack } from './RootStack';
+import { useJoinLinks } from './useJoinLinks';
+
+export function AppNavigation() {
+  const { session, savedRoutes, queryClient } = useServices();
+  const { background } = useColors();
+  const profile = useProfile();
+  const isSignInPending = useUserId() === null && savedRoutes.getRoutes() !== null;
+  const lastSignOut = useObservable(session.lastSignOut);
+  const [isReady, setIsReady] = useState(false);
+  useJoinLinks(isReady);
+
+  useEffect(
+    () =>
+      session.lastSignOut.addListener(({ reason }) => {
+        if (reason === 'expired') savedRoutes.saveRoutes(navigationRef.getRootState());
+        else savedRoutes.clearRoutes();
+        queryClient.clear();
+      }),
+    [session, savedRoutes, queryClient],
+  );
+
+  return (
+    <NavigationContainer
+      // Remounting on sign-out discards all screen state of the previous account.
+      key={lastSignOut.count}
+      ref={navigationRef}
+      initialState={{ routes: getInitialRoutes(profile.data, isSignInPending) }}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}
+
+function getInitialRoutes(user: UserResponse | undefined, isSignInPending: boolean): RouteStack {
+  if (isSignInPending) return [{ name: 'CustomerTabs' }, { name: 'SignIn' }];
+  if (user && !user.displayName) return [{ name: 'Onboarding' }];
+  return getStartRoutes(user);
+}

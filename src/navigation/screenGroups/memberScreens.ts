@@ -1,0 +1,3 @@
+import type { ScreenGroup } from '../../types/navigation';
+
+export const memberScreens: ScreenGroup = {};

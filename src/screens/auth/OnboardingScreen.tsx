@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormSubmitButton } from '../../components/forms/FormSubmitButton';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { GroupHeading, OptionRow, Screen, TabHeader, Text } from '../../components/ui';
+import { useUpdateProfile } from '../../hooks/profile';
+import { useSignInNavigation } from '../../hooks/useSignInNavigation';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { nameSchema } from '../../utils/fieldSchemas';
+
+const ROLE_OPTIONS = [
+  { name: 'customer', icon: 'card-outline', salonSetupMode: null },
+  { name: 'joinSalon', icon: 'cut-outline', salonSetupMode: 'join' },
+  { name: 'createSalon', icon: 'storefront-outline', salonSetupMode: 'create' },
+] as const;
+
+const onboardingSchema = z.object({ displayName: nameSchema });
+
+export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const { finishSignIn } = useSignInNavigation();
+  const updateProfile = useUpdateProfile();
+  const [selectedRole, setSelectedRole] = useState<(typeof ROLE_OPTIONS)[number]>(ROLE_OPTIONS[0]);
+
+  const form = useValidatedForm({
+    schema: onboardingSchema,
+    defaultValues: { displayName: '' },
+    onSubmit: async (values) => {
+      const user = await updateProfile.mutateAsync(values);
+      const mode = selectedRole.salonSetupMode;
+      finishSignIn(user, mode ? [{ name: 'SalonSetup', params: { mode } }] : []);
+    },
+  });
+
+  return (
+    <Screen
+      header={<TabHeader title={t('auth.onboarding.title')} />}
+      footer={<FormSubmitButton form={form} label={t('common.continue')} />}
+    >
+      <Text color="textMuted">{t('auth.onboarding.introduction')}</Text>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('auth.onboarding.name')}
+        hint={t('auth.onboarding.nameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <GroupHeading title={t('auth.onboarding.role')} />
+      {ROLE_OPTIONS.map((option) => (
+        <OptionRow
+          key={option.name}
+          icon={option.icon}
+          title={t(`auth.onboarding.${option.name}`)}
+          subtitle={t(`auth.onboarding.${option.name}Detail`)}
+          isSelected={option === selectedRole}
+          onPress={() => setSelectedRole(option)}
+        />
+      ))}
+    </Screen>
+  );
+}

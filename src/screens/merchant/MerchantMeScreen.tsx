@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, TabHeader } from '../../components/ui';
+
+export function MerchantMeScreen() {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('common.tabs.MerchantMe')} />} />;
+}

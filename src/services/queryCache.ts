@@ -1,0 +1,73 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+
+import type { Session } from './Session';
+import { showErrorToast } from './toasts';
+import { type ApiError, convertToApiError } from '../api/ApiError';
+import type { KeyValueStore } from '../types/device';
+import { ignoreError } from '../utils/promises';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { isPersisted?: boolean };
+    /** Without `showsOwnError`, a failed mutation shows its message in a toast. */
+    mutationMeta: { showsOwnError?: boolean };
+  }
+}
+
+/** Spread into the options of a query that must be available offline after a restart. */
+export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
+
+export function createQueryClient(): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
+    defaultOptions: {
+      queries: { retry: (failureCount, error) => failureCount < 1 && isTransientError(error) },
+      hydrate: { queries: { gcTime: Infinity } },
+      // The default mode would queue an offline write and send it later without the user.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _context, mutation) => {
+        if (!mutation.meta?.showsOwnError) showErrorToast(error);
+      },
+      // Every write reloads the mounted queries, so no screen lists the keys that it affects.
+      onSettled: () => void queryClient.invalidateQueries(),
+    }),
+  });
+  return queryClient;
+}
+
+function isTransientError(error: unknown): boolean {
+  const { code } = convertToApiError(error);
+  return code === 'network' || code === 'service_unavailable';
+}
+
+/** Restores the persisted queries if they belong to the current user, then saves each change. */
+export async function startCachePersistence(
+  queryClient: QueryClient,
+  storage: KeyValueStore,
+  session: Session,
+): Promise<void> {
+  const persister = createAsyncStoragePersister({ storage, key: 'plait.queryCache' });
+  const getOptions = () => ({ queryClient, persister, buster: session.userId.getValue() ?? '' });
+
+  // An unreadable cache is discarded by the library, and the app starts without it.
+  await persistQueryClientRestore({ ...getOptions(), maxAge: Infinity }).catch(ignoreError);
+
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (!query.meta?.isPersisted || (type !== 'updated' && type !== 'removed')) return;
+    void persistQueryClientSave({
+      ...getOptions(),
+      dehydrateOptions: {
+        shouldDehydrateMutation: () => false,
+        shouldDehydrateQuery: ({ meta, state }) =>
+          Boolean(meta?.isPersisted) && state.data !== undefined,
+      },
+    });
+  });
+}

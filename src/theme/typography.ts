@@ -1,0 +1,35 @@
+import { Cairo_400Regular } from '@expo-google-fonts/cairo/400Regular';
+import { Cairo_600SemiBold } from '@expo-google-fonts/cairo/600SemiBold';
+import { Cairo_700Bold } from '@expo-google-fonts/cairo/700Bold';
+import type { TextStyle } from 'react-native';
+
+export const fontAssets = { Cairo_400Regular, Cairo_600SemiBold, Cairo_700Bold };
+
+export const fontFamilies = {
+  regular: 'Cairo_400Regular',
+  semibold: 'Cairo_600SemiBold',
+  bold: 'Cairo_700Bold',
+} as const;
+
+// Cairo's natural line height is 1.87, so every variant sets its own.
+export const typography = {
+  display: { fontFamily: fontFamilies.bold, fontSize: 96, lineHeight: 116 },
+  amount: { fontFamily: fontFamilies.bold, fontSize: 36, lineHeight: 44 },
+  title: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 30 },
+  section: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 26 },
+  cardTitle: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22 },
+  button: { fontFamily: fontFamilies.bold, fontSize: 15, lineHeight: 22 },
+  secondary: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
+  badge: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: fontFamilies.bold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
+  },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;

@@ -1,0 +1,39 @@
+import type { CreateAxiosDefaults } from 'axios';
+import type { ComponentType } from 'react';
+
+import type { AudioPlayer, SpeechSynthesizer, VoiceRecorder } from './audio';
+import type { Camera } from './camera';
+import type { CrashReporter } from './crashReporter';
+import type { DateTimeInputProps } from './dateTimeInput';
+import type { Haptics, KeepAwake, KeyValueStore, NetworkMonitor } from './device';
+import type { DocumentPicker, FileSharer, PhotoPicker, Printer } from './files';
+import type { LocationProvider } from './location';
+import type { MapView } from './map';
+import type { PushNotifications } from './push';
+
+/** Everything that the app needs from its platform. Each entry point supplies its own. */
+export interface AppDependencies {
+  apiUrl: string;
+  httpAdapter: CreateAxiosDefaults['adapter'];
+  createSocket: (url: string) => WebSocket;
+  generateUuid: () => string;
+  secureStore: KeyValueStore;
+  storage: KeyValueStore;
+  network: NetworkMonitor;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  openSettings: () => void;
+  camera: Camera;
+  location: LocationProvider;
+  MapView: MapView;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  audioPlayer: AudioPlayer;
+  speech: SpeechSynthesizer;
+  voiceRecorder: VoiceRecorder;
+  push: PushNotifications;
+  crashReporter: CrashReporter;
+  photoPicker: PhotoPicker;
+  documentPicker: DocumentPicker;
+  fileSharer: FileSharer;
+  printer: Printer;
+}

@@ -1,0 +1,30 @@
+/** A value that `FormData.append` accepts. On a phone it is a `{ uri, name, type }` object. */
+export type UploadPart = Blob;
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  uploadPart: UploadPart;
+}
+
+export interface PhotoPicker {
+  /** Resolves with a JPEG, or null when the user cancels. */
+  pickPhoto(): Promise<LocalFile | null>;
+}
+
+export interface PickedDocument extends LocalFile {
+  sizeBytes: number | undefined;
+}
+
+export interface DocumentPicker {
+  /** Resolves with null when the user cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
+}
+
+export interface FileSharer {
+  shareCsv(fileName: string, content: Uint8Array<ArrayBuffer>): Promise<void>;
+}
+
+export interface Printer {
+  printHtml(html: string): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export type CouponRoutes = {
+  Marketing: undefined;
+};

@@ -1,0 +1,5 @@
+export type MemberRoutes = {
+  MemberCode: undefined;
+  ScanMember: { destination: 'MemberDetail' | 'NewBill' };
+  MemberDetail: { userId: string };
+};

@@ -1,0 +1,3 @@
+export type OperatorRoutes = {
+  Operator: undefined;
+};

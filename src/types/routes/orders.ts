@@ -1,0 +1,8 @@
+export type OrderRoutes = {
+  Pay: { orderId: string };
+  Receipt: { orderId: string };
+  NewBill: { userId: string; ticketId?: string; serviceId?: string; staffId?: string };
+  BillDetail: { orderId: string };
+  IssueCard: { userId: string };
+  Transactions: undefined;
+};

@@ -1,0 +1,32 @@
+import { appConfig } from '../config/appConfig';
+
+const currencyFormat = new Intl.NumberFormat('en', {
+  style: 'currency',
+  currency: appConfig.currencyCode,
+});
+
+/** Formats 6000 as "€60.00" and -6000 as "−€60.00". */
+export function formatMoney(cents: number): string {
+  return `${cents < 0 ? '−' : ''}${currencyFormat.format(Math.abs(cents) / 100)}`;
+}
+
+/** Also marks a positive amount. Hermes on iOS lacks the `signDisplay` option. */
+export function formatSignedMoney(cents: number): string {
+  return `${cents > 0 ? '+' : ''}${formatMoney(cents)}`;
+}
+
+/** Formats 8050 as "80.50", the initial text of an amount field. */
+export function formatAmountInput(cents: number): string {
+  return (cents / 100).toFixed(2);
+}
+
+export type ParsedAmount = { cents: number } | { error: 'ambiguous' | 'invalid' };
+
+/** Parses "80", "80.5" or "80,50". In "1,200" the separator could be decimal or grouping. */
+export function parseAmount(text: string): ParsedAmount {
+  const match = /^(\d+)(?:[.,](\d{0,3}))?$/.exec(text.trim());
+  if (!match) return { error: 'invalid' };
+  const [, units, fraction = ''] = match;
+  if (fraction.length === 3) return { error: 'ambiguous' };
+  return { cents: Number(units) * 100 + Number(fraction.padEnd(2, '0')) };
+}

@@ -1,0 +1,61 @@
+/** Zod schemas that convert the text of a form field into the value that the API takes. */
+import { z } from 'zod';
+
+import { i18n } from '../i18n';
+import { formatMoney, parseAmount } from './currency';
+
+const MAX_PRICE_CENTS = 10_000_000;
+
+export function createTextSchema(maxLength: number) {
+  return z.string().trim().max(maxLength, i18n.t('common.validation.tooLong', { maxLength }));
+}
+
+export const nameSchema = createTextSchema(80).min(1, i18n.t('common.validation.required'));
+
+export const shortTextSchema = createTextSchema(200).min(1, i18n.t('common.validation.required'));
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, i18n.t('common.validation.email'));
+
+export const emailCodeSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/, i18n.t('common.validation.sixDigits'));
+
+export const optionalPhoneSchema = createTextSchema(32)
+  .regex(/^$|^[+(\s]*(\d[()./\s-]*){6,15}$/, i18n.t('common.validation.phone'))
+  .transform((phone) => phone || null);
+
+export const amountCentsSchema = z
+  .string()
+  .transform((text, context) => {
+    const amount = parseAmount(text);
+    if ('cents' in amount) return amount.cents;
+    context.addIssue(
+      amount.error === 'ambiguous'
+        ? i18n.t('common.validation.ambiguousAmount', { text: text.trim() })
+        : i18n.t('common.validation.amount'),
+    );
+    return z.NEVER;
+  })
+  .pipe(
+    z
+      .number()
+      .max(
+        MAX_PRICE_CENTS,
+        i18n.t('common.validation.amountTooLarge', { maximum: formatMoney(MAX_PRICE_CENTS) }),
+      ),
+  );
+
+export function createIntegerSchema(minimum: number, maximum: number) {
+  const message = i18n.t('common.validation.wholeNumber', { minimum, maximum });
+  return z
+    .string()
+    .trim()
+    .regex(/^\d+$/, message)
+    .transform(Number)
+    .pipe(z.number(message).min(minimum, message).max(maximum, message));
+}
