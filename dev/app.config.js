@@ -1,0 +1,3 @@
+const { name, slug, scheme, version, userInterfaceStyle, extra } = require('../app.config');
+
+module.exports = { name, slug, scheme, version, userInterfaceStyle, extra, platforms: ['web'] };

@@ -1,0 +1,49 @@
+import { browserAudioPlayer, browserVoiceRecorder } from './standIns/audio';
+import { BrowserDateTimeInput } from './standIns/BrowserDateTimeInput';
+import {
+  browserNetwork,
+  consoleCrashReporter,
+  consoleHaptics,
+  tabStorage,
+} from './standIns/device';
+import {
+  browserDocumentPicker,
+  browserFileSharer,
+  browserPhotoPicker,
+  browserPrinter,
+} from './standIns/files';
+import { PlottedMapView } from './standIns/PlottedMapView';
+import { browserPush } from './standIns/push';
+import { camera } from '../src/lib/camera';
+import { keepAwake } from '../src/lib/keepAwake';
+import { location } from '../src/lib/location';
+import { speech } from '../src/lib/speech';
+import type { AppDependencies } from '../src/types/dependencies';
+
+export const devDependencies: AppDependencies = {
+  // The end-to-end tests set the storage key to their own server.
+  apiUrl: sessionStorage.getItem('plait.dev.apiUrl') ?? process.env.EXPO_PUBLIC_DEV_API_URL ?? '',
+  httpAdapter: 'xhr',
+  createSocket: (url) => new WebSocket(url),
+  generateUuid: () => crypto.randomUUID(),
+  secureStore: tabStorage,
+  storage: tabStorage,
+  network: browserNetwork,
+  haptics: consoleHaptics,
+  keepAwake,
+  openSettings: () =>
+    alert('On a phone, this opens Settings. Here, use the site permissions in the address bar.'),
+  camera,
+  location,
+  MapView: PlottedMapView,
+  DateTimeInput: BrowserDateTimeInput,
+  audioPlayer: browserAudioPlayer,
+  speech,
+  voiceRecorder: browserVoiceRecorder,
+  push: browserPush,
+  crashReporter: consoleCrashReporter,
+  photoPicker: browserPhotoPicker,
+  documentPicker: browserDocumentPicker,
+  fileSharer: browserFileSharer,
+  printer: browserPrinter,
+};

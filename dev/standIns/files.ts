@@ -1,0 +1,47 @@
+import type {
+  DocumentPicker,
+  FileSharer,
+  PhotoPicker,
+  PickedDocument,
+  Printer,
+} from '../../src/types/files';
+
+function pickFile(accept: string): Promise<PickedDocument | null> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+  return new Promise((resolve) => {
+    input.oncancel = () => resolve(null);
+    input.onchange = () => {
+      const file = input.files?.[0];
+      resolve(
+        file
+          ? {
+              uri: URL.createObjectURL(file),
+              name: file.name,
+              uploadPart: file,
+              sizeBytes: file.size,
+            }
+          : null,
+      );
+    };
+    input.click();
+  });
+}
+
+export const browserPhotoPicker: PhotoPicker = {
+  pickPhoto: () => pickFile('image/jpeg,image/png'),
+};
+
+export const browserDocumentPicker: DocumentPicker = { pickDocument: () => pickFile('') };
+
+export const browserFileSharer: FileSharer = {
+  async shareCsv(fileName, content) {
+    const href = URL.createObjectURL(new Blob([content], { type: 'text/csv' }));
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  },
+};
+
+export const browserPrinter: Printer = {
+  async printHtml(html) {
+    open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  },
+};

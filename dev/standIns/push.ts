@@ -1,0 +1,11 @@
+import type { PushNotifications } from '../../src/types/push';
+
+const token = `ExponentPushToken[${crypto.randomUUID()}]`;
+
+/** Registers a token, so that the dev server lists this tab's notifications at /dev/pushes. */
+export const browserPush: PushNotifications = {
+  getPermission: async () => 'granted',
+  requestPermission: async () => 'granted',
+  getToken: async () => token,
+  addTapListener: () => () => {},
+};

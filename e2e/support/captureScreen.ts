@@ -1,0 +1,47 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { expect, PHONE_VIEWPORT } from './fixtures';
+
+const NOTCH_INSETS = { top: 47, bottom: 34 };
+
+// The last variant is the one in which the test continues.
+const VARIANTS = {
+  small: {
+    colorScheme: 'light',
+    viewport: { width: 320, height: 568 },
+    insets: { top: 20, bottom: 0 },
+  },
+  dark: { colorScheme: 'dark', viewport: PHONE_VIEWPORT, insets: NOTCH_INSETS },
+  light: { colorScheme: 'light', viewport: PHONE_VIEWPORT, insets: NOTCH_INSETS },
+};
+
+/** Writes screenshots/NAME.{light,dark,small}.png and fails on a serious axe finding. */
+export async function captureScreen(page, name) {
+  const devtools = await page.context().newCDPSession(page);
+  for (const [variantName, { colorScheme, viewport, insets }] of Object.entries(VARIANTS)) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.evaluate(waitForLayout);
+    await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
+  }
+
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa'])
+    .analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+  expect.soft(findings, `axe findings on ${name}`).toEqual([]);
+}
+
+/** Runs in the page. The safe area provider reports new insets at the end of a CSS transition. */
+async function waitForLayout() {
+  await new Promise(requestAnimationFrame);
+  const transitions = document
+    .getAnimations()
+    .filter((animation) => animation instanceof CSSTransition);
+  await Promise.allSettled(transitions.map((transition) => transition.finished));
+  for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+}

@@ -1,0 +1,29 @@
+import { test } from '@playwright/test';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+export const API_PORT = Number(process.env.E2E_PORT || 8100);
+export const COUNTER_API_PORT = API_PORT + 1;
+export const APP_PORT = API_PORT + 2;
+export const APP_URL = `http://localhost:${APP_PORT}`;
+
+/** A test tagged `@counter` runs against the server whose top-ups a cashier must confirm. */
+export function getApiUrl() {
+  return `http://127.0.0.1:${test.info().tags.includes('@counter') ? COUNTER_API_PORT : API_PORT}`;
+}
+
+function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+export const LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: ['--disable-quic', '--use-fake-device-for-media-stream'],
+};
