@@ -1,29 +1,16 @@
 from datetime import date, datetime
 
-from sqlalchemy import (
-    CheckConstraint,
-    ForeignKey,
-    Index,
-)
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from plait.enums import (
-    OrderKind,
-    OrderStatus,
-    PaymentSource,
-    ServiceCategory,
-)
-from plait.models.base import (
-    Base,
-    Id,
-    Name,
-    PrimaryId,
-    ShortText,
-    build_table_args,
-)
+from plait.enums import OrderKind, OrderStatus, PaymentSource, ServiceCategory
+from plait.models.base import Base, Id, Name, PrimaryId, ShortText, build_table_args
+from plait.models.coupons import Coupon
 from plait.models.salons import Branch, Salon, Service
 from plait.models.staff import Staff
 from plait.models.users import User
+from plait.rules.pricing import calculate_card_refund
+from plait.rules.service_cards import ServiceCardStatus
 
 
 class ServiceCard(Base):
@@ -45,6 +32,16 @@ class ServiceCard(Base):
 
     salon: Mapped[Salon] = relationship()
     service: Mapped[Service] = relationship()
+
+    def get_status(self, local_date: date) -> ServiceCardStatus:
+        """Return the status on `local_date`. It is derived, so no job has to expire cards."""
+        if self.closed_at:
+            return ServiceCardStatus.CLOSED
+        if self.uses_left == 0:
+            return ServiceCardStatus.USED_UP
+        if self.expires_at and local_date > self.expires_at:
+            return ServiceCardStatus.EXPIRED
+        return ServiceCardStatus.ACTIVE
 
 
 class OrderLine(Base):
@@ -85,17 +82,25 @@ class Order(Base):
     staff_id: Mapped[Id] = mapped_column(ForeignKey("staff.id"))
     ticket_id: Mapped[Id | None] = mapped_column(ForeignKey("queue_tickets.id"))
     # The order whose service card redemption moved its remaining lines into this one.
-    parent_order_id: Mapped[Id | None] = mapped_column(ForeignKey("orders.id"))
+    parent_order_id: Mapped[Id | None] = mapped_column(ForeignKey("orders.id"), unique=True)
     status: Mapped[OrderStatus] = mapped_column(default=OrderStatus.OPEN)
     # The member subtotal while open. After payment, the money taken: 0 for a redemption.
     total_cents: Mapped[int]
     standard_total_cents: Mapped[int]
     discount_cents: Mapped[int] = mapped_column(default=0)
+    # The coupon that gave `discount_cents`. Unlike `UserCoupon.used_order_id`, a refund keeps it.
+    coupon_id: Mapped[Id | None] = mapped_column(ForeignKey("coupons.id"))
     # The card that paid this order or, for a card sale, the card that it created.
     service_card_id: Mapped[Id | None] = mapped_column(ForeignKey("service_cards.id"))
     card_uses: Mapped[int | None]
     card_expires_at: Mapped[date | None]
     created_at: Mapped[datetime]
+
+    # The source that staff selected at checkout. The customer may pay with another.
+    preselected_card_id: Mapped[Id | None] = mapped_column(ForeignKey("service_cards.id"))
+    preselected_coupon_id: Mapped[Id | None] = mapped_column(ForeignKey("coupons.id"))
+    # True when the customer, rather than staff, cancelled the order.
+    is_declined: Mapped[bool] = mapped_column(default=False)
 
     paid_by: Mapped[PaymentSource | None]
     paid_at: Mapped[datetime | None]
@@ -110,8 +115,26 @@ class Order(Base):
     # None for a refund that the operator made.
     refund_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
     refund_reason: Mapped[ShortText | None]
+    # Set while a refund that the salon's credit limit refused is left to the operator.
+    refund_blocked_at: Mapped[datetime | None] = mapped_column(index=True)
 
     salon: Mapped[Salon] = relationship()
     branch: Mapped[Branch] = relationship()
     user: Mapped[User] = relationship()
     lines: Mapped[list[OrderLine]] = relationship(order_by=OrderLine.id)
+    coupon: Mapped[Coupon | None] = relationship(foreign_keys="Order.coupon_id")
+    service_card: Mapped[ServiceCard | None] = relationship(foreign_keys="Order.service_card_id")
+    remainder_order: Mapped["Order | None"] = relationship(viewonly=True)
+
+    def update_totals(self) -> None:
+        """Set both totals of an open order from its lines."""
+        self.total_cents = sum(line.member_price_cents for line in self.lines)
+        self.standard_total_cents = sum(line.price_cents for line in self.lines)
+
+    def get_refundable_cents(self) -> int:
+        """Return the money that a refund would return now."""
+        if self.status is not OrderStatus.PAID:
+            return 0
+        if self.kind is OrderKind.CARD_SALE and (card := self.service_card):
+            return calculate_card_refund(self.total_cents, card.uses_left, card.uses_total)
+        return self.total_cents

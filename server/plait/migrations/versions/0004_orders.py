@@ -88,10 +88,14 @@ def upgrade() -> None:
         sa.Column("total_cents", sa.Integer(), nullable=False),
         sa.Column("standard_total_cents", sa.Integer(), nullable=False),
         sa.Column("discount_cents", sa.Integer(), nullable=False),
+        sa.Column("coupon_id", ID, nullable=True),
         sa.Column("service_card_id", ID, nullable=True),
         sa.Column("card_uses", sa.Integer(), nullable=True),
         sa.Column("card_expires_at", sa.Date(), nullable=True),
         sa.Column("created_at", TIMESTAMP, nullable=False),
+        sa.Column("preselected_card_id", ID, nullable=True),
+        sa.Column("preselected_coupon_id", ID, nullable=True),
+        sa.Column("is_declined", sa.Boolean(), nullable=False),
         sa.Column(
             "paid_by",
             sa.Enum("balance", "service_card", "coupon_balance", "counter", name="paymentsource"),
@@ -105,6 +109,7 @@ def upgrade() -> None:
         sa.Column("refunded_day", sa.Date(), nullable=True),
         sa.Column("refund_staff_id", ID, nullable=True),
         sa.Column("refund_reason", sa.String(length=200), nullable=True),
+        sa.Column("refund_blocked_at", TIMESTAMP, nullable=True),
         sa.CheckConstraint(
             "refunded_cents BETWEEN 0 AND total_cents", name=op.f("ck_orders_refund_range")
         ),
@@ -112,8 +117,17 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["cashier_staff_id"], ["staff.id"], name=op.f("fk_orders_cashier_staff_id")
         ),
+        sa.ForeignKeyConstraint(["coupon_id"], ["coupons.id"], name=op.f("fk_orders_coupon_id")),
         sa.ForeignKeyConstraint(
             ["parent_order_id"], ["orders.id"], name=op.f("fk_orders_parent_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["preselected_card_id"],
+            ["service_cards.id"],
+            name=op.f("fk_orders_preselected_card_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["preselected_coupon_id"], ["coupons.id"], name=op.f("fk_orders_preselected_coupon_id")
         ),
         sa.ForeignKeyConstraint(
             ["refund_staff_id"], ["staff.id"], name=op.f("fk_orders_refund_staff_id")
@@ -128,6 +142,7 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_orders_user_id")),
         sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("parent_order_id", name=op.f("uq_orders_parent_order_id")),
         **TABLE_OPTIONS,
     )
     op.create_index(
@@ -147,6 +162,9 @@ def upgrade() -> None:
         "orders",
         ["branch_id", "status", "created_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_refund_blocked_at"), "orders", ["refund_blocked_at"], unique=False
     )
     op.create_index(
         op.f("ix_orders_salon_id_paid_at"), "orders", ["salon_id", "paid_at"], unique=False

@@ -1,0 +1,68 @@
+"""Reading a customer's prepaid service cards."""
+
+from collections import defaultdict
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from plait.models.orders import ServiceCard
+from plait.models.salons import Branch
+from plait.rules.branch_time import get_local_date
+from plait.schemas.photos import build_cover_url
+from plait.schemas.service_cards import ServiceCardResponse
+from plait.services.unit_of_work import UnitOfWork, read_only
+
+
+@read_only
+def list_customer_cards(work: UnitOfWork, *, user_id: str) -> list[ServiceCardResponse]:
+    return list_card_responses(work, user_id)
+
+
+def list_card_responses(
+    work: UnitOfWork, user_id: str, salon_id: str | None = None
+) -> list[ServiceCardResponse]:
+    cards = list_cards(work, user_id, salon_id)
+    branches_by_salon_id = defaultdict(list)
+    for branch in work.session.scalars(
+        select(Branch)
+        .where(Branch.salon_id.in_({card.salon_id for card in cards}), Branch.active)
+        .order_by(Branch.id)
+    ):
+        branches_by_salon_id[branch.salon_id].append(branch)
+    return [_build_response(card, branches_by_salon_id[card.salon_id], work.now) for card in cards]
+
+
+def list_cards(work: UnitOfWork, user_id: str, salon_id: str | None) -> list[ServiceCard]:
+    """Return the cards of `user_id`, newest first. A `salon_id` of None selects every salon."""
+    statement = (
+        select(ServiceCard)
+        .options(joinedload(ServiceCard.salon), joinedload(ServiceCard.service))
+        .where(ServiceCard.user_id == user_id)
+        .order_by(ServiceCard.id.desc())
+    )
+    if salon_id:
+        statement = statement.where(ServiceCard.salon_id == salon_id)
+    return list(work.session.scalars(statement))
+
+
+def _build_response(
+    card: ServiceCard, branches: list[Branch], now: datetime
+) -> ServiceCardResponse:
+    # A card belongs to no branch, so the list uses the calendar of the salon's first one.
+    time_zone = branches[0].time_zone if branches else "UTC"
+    return ServiceCardResponse(
+        id=card.id,
+        user_id=card.user_id,
+        salon_id=card.salon_id,
+        salon_name=card.salon.name,
+        cover_url=build_cover_url([key for branch in branches for key in branch.photo_keys]),
+        branch_count=len(branches),
+        service_id=card.service_id,
+        service_name=card.service.name,
+        category=card.service.category,
+        uses_total=card.uses_total,
+        uses_left=card.uses_left,
+        expires_at=card.expires_at,
+        status=card.get_status(get_local_date(now, time_zone)),
+    )
