@@ -1,29 +1,17 @@
 from datetime import date, datetime
 
-from sqlalchemy import (
-    CheckConstraint,
-    ForeignKey,
-    UniqueConstraint,
-)
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from plait.enums import (
-    CouponKind,
-    UserCouponStatus,
-)
-from plait.models.base import (
-    Base,
-    Id,
-    Name,
-    PrimaryId,
-    build_table_args,
-)
+from plait.enums import CouponKind, UserCouponStatus
+from plait.models.base import Base, Id, Name, PrimaryId, build_table_args
 from plait.models.salons import Salon
 
 
 class Coupon(Base):
     __tablename__ = "coupons"
     __table_args__ = build_table_args(
+        Index(None, "salon_id", "valid_to"),
         CheckConstraint("value >= 1 AND (kind = 'amount_off' OR value <= 90)", name="value_range"),
         CheckConstraint("valid_from <= valid_to", name="date_order"),
         CheckConstraint("used_count BETWEEN 0 AND issued_count", name="used_count_range"),
@@ -42,6 +30,7 @@ class Coupon(Base):
     issue_limit: Mapped[int | None]
     issued_count: Mapped[int] = mapped_column(default=0)
     used_count: Mapped[int] = mapped_column(default=0)
+    # An inactive coupon is no longer issued. Its holders can still use it.
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
 

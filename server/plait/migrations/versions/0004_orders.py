@@ -46,6 +46,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         **TABLE_OPTIONS,
     )
+    op.create_index(
+        op.f("ix_coupons_salon_id_valid_to"), "coupons", ["salon_id", "valid_to"], unique=False
+    )
     op.create_table(
         "service_cards",
         sa.Column("id", ID, nullable=False),
