@@ -7,5 +7,6 @@ export const browserPush: PushNotifications = {
   getPermission: async () => 'granted',
   requestPermission: async () => 'granted',
   getToken: async () => token,
+  revokeToken: async () => {},
   addTapListener: () => () => {},
 };

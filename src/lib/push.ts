@@ -1,25 +1,83 @@
+import type { PermissionResponse } from 'expo';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
-import { resolvePermission } from './permissions';
+import { i18n } from '../i18n';
+import type { PermissionStatus } from '../types/device';
 import type { PushNotifications } from '../types/push';
-import { applyTimeout } from '../utils/promises';
+import { applyTimeout, ignoreError } from '../utils/promises';
 
+// The server sends this value as `channelId`.
+const CHANNEL_ID = 'visits';
+// `getExpoPushTokenAsync` has no timeout of its own and can hang.
 const TOKEN_TIMEOUT_MS = 10_000;
 
 export function createPushNotifications(): PushNotifications {
+  // Without a handler, a notification that arrives in the foreground is discarded.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  const tappedIds = new Set<string>();
+
   return {
-    getPermission: () => resolvePermission(Notifications.getPermissionsAsync),
-    requestPermission: () => resolvePermission(Notifications.requestPermissionsAsync),
-    getToken: () =>
-      applyTimeout(Notifications.getExpoPushTokenAsync(), TOKEN_TIMEOUT_MS).then(
-        ({ data }) => data,
-        () => null,
-      ),
+    getPermission: () =>
+      Notifications.getPermissionsAsync().then(convertPermission, () => 'denied'),
+
+    async requestPermission() {
+      // Android 13 shows the prompt only once a channel exists.
+      await createChannel();
+      return Notifications.requestPermissionsAsync().then(convertPermission, () => 'denied');
+    },
+
+    getToken: () => applyTimeout(fetchToken(), TOKEN_TIMEOUT_MS).catch(() => null),
+
+    async revokeToken() {
+      await Promise.allSettled([
+        // Otherwise the library binds the device's next native token to the same Expo token.
+        Notifications.setAutoServerRegistrationEnabledAsync(false),
+        Notifications.unregisterForNotificationsAsync(),
+        Notifications.dismissAllNotificationsAsync(),
+      ]);
+    },
+
     addTapListener(listener) {
-      const subscription = Notifications.addNotificationResponseReceivedListener(
-        ({ notification }) => listener(notification.request.content.data),
-      );
+      function handleTap({ notification: { request } }: Notifications.NotificationResponse) {
+        Notifications.clearLastNotificationResponse();
+        // The tap that launched the app can also arrive as an event.
+        if (tappedIds.has(request.identifier)) return;
+        tappedIds.add(request.identifier);
+        listener(request.content.data);
+      }
+
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
+      const launchTap = Notifications.getLastNotificationResponse();
+      if (launchTap) handleTap(launchTap);
       return () => subscription.remove();
     },
   };
+}
+
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t('account.notifications.channelName'),
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+  }).catch(ignoreError);
+}
+
+async function fetchToken(): Promise<string> {
+  await createChannel();
+  return (await Notifications.getExpoPushTokenAsync()).data;
+}
+
+/** Android 13 reports 'denied' before the first prompt, so `canAskAgain` takes precedence. */
+function convertPermission({ status, granted, canAskAgain }: PermissionResponse): PermissionStatus {
+  return !granted && canAskAgain ? 'undetermined' : status;
 }

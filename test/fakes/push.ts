@@ -1,8 +1,25 @@
-export function createFakePush({ permission = 'granted' } = {}) {
+import { Observable } from '../../src/utils/observable';
+
+/** `promptResult` answers the first prompt. `launchData` is the notification that started the app. */
+export function createFakePush({
+  permission = 'granted',
+  promptResult = 'granted',
+  launchData = null,
+} = {}) {
+  const tappedData = new Observable(launchData);
+  let status = permission;
   return {
-    getPermission: async () => permission,
-    requestPermission: jest.fn(async () => permission),
+    tapNotification: (data) => tappedData.setValue(data),
+    getPermission: async () => status,
+    requestPermission: jest.fn(async () => {
+      if (status === 'undetermined') status = promptResult;
+      return status;
+    }),
     getToken: async () => 'ExponentPushToken[test]',
-    addTapListener: () => () => {},
+    revokeToken: jest.fn(async () => {}),
+    addTapListener(listener) {
+      if (launchData) listener(launchData);
+      return tappedData.addListener(listener);
+    },
   };
 }

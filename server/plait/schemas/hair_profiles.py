@@ -1,0 +1,35 @@
+from datetime import datetime
+
+from plait.enums import HairLength, ScalpType
+from plait.schemas.base import ApiModel
+from plait.schemas.fields import LongText
+
+
+class HairProfileRequest(ApiModel):
+    length: HairLength
+    scalp: ScalpType
+    notes: LongText = ""
+
+
+class HairProfileResponse(ApiModel):
+    length: HairLength
+    scalp: ScalpType
+    notes: str
+
+
+class HairProfileSharingRequest(ApiModel):
+    is_shared: bool
+
+
+class HairProfileSalonResponse(ApiModel):
+    """A salon that sees the profile while `isShared`. `lastVisitAt` is null on a first ticket."""
+
+    salon_id: str
+    salon_name: str
+    is_shared: bool
+    last_visit_at: datetime | None
+
+
+class OwnHairProfileResponse(ApiModel):
+    profile: HairProfileResponse | None
+    salons: list[HairProfileSalonResponse]

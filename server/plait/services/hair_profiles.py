@@ -1,0 +1,87 @@
+"""A customer's hair profile, and which salons may read it."""
+
+from sqlalchemy import ColumnElement, delete, select
+
+from plait.enums import TicketStatus
+from plait.models.members import Member
+from plait.models.queue import QueueTicket
+from plait.models.salons import Branch, Salon
+from plait.models.users import HairProfile
+from plait.schemas.hair_profiles import (
+    HairProfileRequest,
+    HairProfileResponse,
+    HairProfileSalonResponse,
+    OwnHairProfileResponse,
+)
+from plait.services import access
+from plait.services.unit_of_work import UnitOfWork, read_only, transactional
+
+
+@read_only
+def get_own_profile(work: UnitOfWork, *, user_id: str) -> OwnHairProfileResponse:
+    salons = work.session.execute(
+        select(
+            Member.salon_id,
+            Salon.name.label("salon_name"),
+            Member.shares_hair_profile.label("is_shared"),
+            Member.last_visit_at,
+        )
+        .join(Salon)
+        .where(Member.user_id == user_id, _build_visit_condition(work))
+        .order_by(Salon.name, Salon.id)
+    )
+    return OwnHairProfileResponse(
+        profile=_find_profile(work, user_id),
+        salons=[HairProfileSalonResponse.model_validate(salon) for salon in salons],
+    )
+
+
+@read_only
+def get_member_profile(
+    work: UnitOfWork, *, user_id: str, salon_id: str, member_id: str
+) -> HairProfileResponse | None:
+    """Return None for both a missing and a withheld profile, so staff cannot tell them apart."""
+    access.require_salon_staff(work, user_id, salon_id)
+    member = work.get_row(Member, (salon_id, member_id))
+    has_visit = work.session.scalar(
+        select(Member.user_id).where(
+            Member.salon_id == salon_id, Member.user_id == member_id, _build_visit_condition(work)
+        )
+    )
+    return _find_profile(work, member_id) if has_visit and member.shares_hair_profile else None
+
+
+@transactional
+def save_profile(work: UnitOfWork, *, user_id: str, request: HairProfileRequest) -> None:
+    work.session.merge(HairProfile(user_id=user_id, **request.model_dump(by_alias=False)))
+
+
+@transactional
+def delete_profile(work: UnitOfWork, *, user_id: str) -> None:
+    work.session.execute(delete(HairProfile).where(HairProfile.user_id == user_id))
+
+
+@transactional
+def set_sharing(work: UnitOfWork, *, user_id: str, salon_id: str, is_shared: bool) -> None:
+    work.lock_row(Member, (salon_id, user_id)).shares_hair_profile = is_shared
+
+
+def _find_profile(work: UnitOfWork, user_id: str) -> HairProfileResponse | None:
+    profile = work.session.get(HairProfile, user_id)
+    return HairProfileResponse.model_validate(profile) if profile else None
+
+
+def _build_visit_condition(work: UnitOfWork) -> ColumnElement[bool]:
+    """Match the `Member` rows that have an active ticket or a completed visit at their salon."""
+    is_queued = QueueTicket.queued_user_id.is_not(None) & (QueueTicket.expires_at > work.now)
+    tickets = (
+        select(QueueTicket.id)
+        .join(Branch)
+        .where(
+            QueueTicket.user_id == Member.user_id,
+            Branch.salon_id == Member.salon_id,
+            # A serving ticket counts as done once it expires.
+            is_queued | (QueueTicket.status == TicketStatus.SERVING),
+        )
+    )
+    return Member.last_visit_at.is_not(None) | tickets.exists()
