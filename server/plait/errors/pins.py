@@ -16,3 +16,23 @@ class PinLockedError(RefusalError):
 
     code = "pin_locked"
     message = "Your payment password is locked. Try again in {minutes_left} min."
+
+
+class CurrentPinRequiredError(RefusalError):
+    code = "current_pin_required"
+    message = "Enter your current payment password to change it."
+    field_name = "currentPin"
+
+
+class PinResetPaymentLimitError(RefusalError):
+    """Details: `limit` (formatted), `remaining_cents` and `limited_until` (ISO 8601)."""
+
+    code = "pin_reset_limit_exceeded"
+    message = "For 24 hours after a password reset, your balance can pay up to {limit} in total."
+
+
+class PinResetRefundBlockedError(RefusalError):
+    """Details: `limited_until` (ISO 8601)."""
+
+    code = "refund_request_blocked"
+    message = "You can request a refund 24 hours after resetting your payment password."

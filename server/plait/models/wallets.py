@@ -1,18 +1,9 @@
 from datetime import date, datetime
 
-from sqlalchemy import (
-    BigInteger,
-    CheckConstraint,
-    ForeignKey,
-    Index,
-    UniqueConstraint,
-)
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from plait.enums import (
-    TransactionStatus,
-    TransactionType,
-)
+from plait.enums import TransactionStatus, TransactionType
 from plait.models.base import (
     Base,
     EmailAddress,
@@ -22,6 +13,7 @@ from plait.models.base import (
     build_table_args,
     create_binary_string,
 )
+from plait.models.salons import Branch
 
 
 class Wallet(Base):
@@ -34,6 +26,8 @@ class Wallet(Base):
     pin_fail_count: Mapped[int] = mapped_column(default=0)
     pin_locked_until: Mapped[datetime | None]
     pin_reset_at: Mapped[datetime | None]
+    # Set when a reset extends the limits of an earlier one, whose payments then keep counting.
+    first_pin_reset_at: Mapped[datetime | None]
     # Set by account deletion. A closed wallet accepts no credit.
     closed_at: Mapped[datetime | None]
 
@@ -45,6 +39,7 @@ class Transaction(Base):
     __table_args__ = build_table_args(
         Index(None, "user_id", "posted_at"),
         Index(None, "branch_id", "branch_day"),
+        Index(None, "status", "type"),
         # Limits an order to one payment and one refund.
         UniqueConstraint("order_id", "type"),
     )
@@ -66,6 +61,8 @@ class Transaction(Base):
     topup_code: Mapped[ShortCode | None] = mapped_column(unique=True)
     cashier_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
     branch_day: Mapped[date | None]
+
+    branch: Mapped[Branch | None] = relationship()
 
 
 class RefundRequest(Base):

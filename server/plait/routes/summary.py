@@ -1,3 +1,12 @@
 from fastapi import APIRouter
 
+from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.schemas.summary import SummaryResponse
+from plait.services import summary
+
 router = APIRouter()
+
+
+@router.get("/me/summary")
+def get_summary(user: CurrentUser, context: AppContextDep) -> SummaryResponse:
+    return summary.get_summary(context, user_id=user.id)

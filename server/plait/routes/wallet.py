@@ -1,3 +1,38 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.schemas.base import Page
+from plait.schemas.pins import PinConfirmationRequest
+from plait.schemas.wallet import (
+    WalletEntryResponse,
+    WalletHistoryQuery,
+    WalletOverviewResponse,
+    WalletTransactionResponse,
+)
+from plait.services import refund_requests, wallet_history
 
 router = APIRouter()
+
+
+@router.get("/wallet/overview")
+def get_wallet_overview(user: CurrentUser, context: AppContextDep) -> WalletOverviewResponse:
+    return wallet_history.get_overview(context, user_id=user.id)
+
+
+@router.get("/wallet/transactions")
+def list_wallet_entries(
+    query: Annotated[WalletHistoryQuery, Query()], user: CurrentUser, context: AppContextDep
+) -> Page[WalletEntryResponse]:
+    return wallet_history.list_entries(context, user_id=user.id, query=query)
+
+
+@router.post("/wallet/refund-requests")
+def request_balance_refund(
+    request: PinConfirmationRequest,
+    key: IdempotencyKeyDep,
+    user: CurrentUser,
+    context: AppContextDep,
+) -> WalletTransactionResponse:
+    return refund_requests.request_refund(context, key, user_id=user.id, pin=request.pin)

@@ -26,6 +26,7 @@ def upgrade() -> None:
         sa.Column("pin_fail_count", sa.Integer(), nullable=False),
         sa.Column("pin_locked_until", TIMESTAMP, nullable=True),
         sa.Column("pin_reset_at", TIMESTAMP, nullable=True),
+        sa.Column("first_pin_reset_at", TIMESTAMP, nullable=True),
         sa.Column("closed_at", TIMESTAMP, nullable=True),
         sa.CheckConstraint("balance_cents >= 0", name=op.f("ck_wallets_balance_range")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallets_user_id")),
@@ -87,6 +88,9 @@ def upgrade() -> None:
         "transactions",
         ["branch_id", "branch_day"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_status_type"), "transactions", ["status", "type"], unique=False
     )
     op.create_index(
         op.f("ix_transactions_user_id_posted_at"),

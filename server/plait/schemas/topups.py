@@ -1,0 +1,34 @@
+from datetime import datetime
+
+from pydantic import Field
+
+from plait.rules.topups import MAX_TOPUP_CENTS, MIN_TOPUP_CENTS, TOPUP_STEP_CENTS
+from plait.schemas.base import ApiModel
+from plait.schemas.fields import ShortCode
+from plait.schemas.wallet import WalletTransactionResponse
+
+
+class CreateTopupRequest(ApiModel):
+    amount_cents: int = Field(
+        strict=True, ge=MIN_TOPUP_CENTS, le=MAX_TOPUP_CENTS, multiple_of=TOPUP_STEP_CENTS
+    )
+
+
+class TopupResponse(WalletTransactionResponse):
+    """`code` is set while a cashier can confirm the top-up, and `salonName` once one has."""
+
+    code: str | None
+    expires_at: datetime
+    salon_name: str | None
+
+
+class CounterTopupRequest(ApiModel):
+    code: ShortCode
+
+
+class CounterTopupResponse(ApiModel):
+    """A top-up as the cashier sees it, without the customer's balance."""
+
+    id: str
+    customer_name: str
+    amount_cents: int
