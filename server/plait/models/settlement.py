@@ -33,7 +33,10 @@ class SettlementEntry(Base):
 
     __tablename__ = "settlement_entries"
     __table_args__ = build_table_args(
-        Index(None, "salon_id", "created_at"),
+        Index(
+            "ix_settlement_entries_statement", "salon_id", "created_at", "id", "kind", "salon_cents"
+        ),
+        Index(None, "operator_cash_cents"),
         UniqueConstraint("transaction_id", "kind"),
         CheckConstraint(
             "wallet_cents + salon_cents + pending_refund_cents = operator_cash_cents",

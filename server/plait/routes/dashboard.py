@@ -1,3 +1,28 @@
 from fastapi import APIRouter
 
+from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.schemas.dashboard import DashboardResponse, SetupProgressResponse
+from plait.services import dashboard, setup_progress
+
 router = APIRouter()
+
+
+@router.get("/branches/{branch_id}/dashboard")
+def get_branch_dashboard(
+    branch_id: str, user: CurrentUser, context: AppContextDep
+) -> DashboardResponse:
+    return dashboard.get_branch_dashboard(context, user_id=user.id, branch_id=branch_id)
+
+
+@router.get("/salons/{salon_id}/dashboard")
+def get_salon_dashboard(
+    salon_id: str, user: CurrentUser, context: AppContextDep
+) -> DashboardResponse:
+    return dashboard.get_salon_dashboard(context, user_id=user.id, salon_id=salon_id)
+
+
+@router.get("/salons/{salon_id}/setup-progress")
+def get_setup_progress(
+    salon_id: str, user: CurrentUser, context: AppContextDep
+) -> SetupProgressResponse:
+    return setup_progress.get_setup_progress(context, user_id=user.id, salon_id=salon_id)

@@ -1,3 +1,73 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter()
+from fastapi import APIRouter, Query
+
+from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.schemas.base import Page, PageQuery
+from plait.schemas.operator import (
+    PayoutRequest,
+    PayoutResponse,
+    SalonSearchQuery,
+    TransferRequest,
+    UpdateSalonTermsRequest,
+)
+from plait.schemas.settlement import SalonPositionResponse, StatementLineResponse
+from plait.services import operator_actions, salon_positions, statements
+
+router = APIRouter(prefix="/operator")
+
+
+@router.get("/salons")
+def list_operator_salons(
+    query: Annotated[SalonSearchQuery, Query()], user: CurrentUser, context: AppContextDep
+) -> Page[SalonPositionResponse]:
+    return salon_positions.list_positions(context, user_id=user.id, query=query)
+
+
+@router.get("/salons/{salon_id}")
+def get_operator_salon(
+    salon_id: str, user: CurrentUser, context: AppContextDep
+) -> SalonPositionResponse:
+    return salon_positions.get_position(context, user_id=user.id, salon_id=salon_id)
+
+
+@router.get("/salons/{salon_id}/statement/lines")
+def list_operator_statement_lines(
+    salon_id: str, query: Annotated[PageQuery, Query()], user: CurrentUser, context: AppContextDep
+) -> Page[StatementLineResponse]:
+    return statements.list_lines(context, user_id=user.id, salon_id=salon_id, query=query)
+
+
+@router.patch("/salons/{salon_id}")
+def update_salon_terms(
+    salon_id: str, request: UpdateSalonTermsRequest, user: CurrentUser, context: AppContextDep
+) -> SalonPositionResponse:
+    return operator_actions.update_salon_terms(
+        context, user_id=user.id, salon_id=salon_id, request=request
+    )
+
+
+@router.post("/salons/{salon_id}/transfers")
+def record_transfer(
+    salon_id: str,
+    request: TransferRequest,
+    user: CurrentUser,
+    key: IdempotencyKeyDep,
+    context: AppContextDep,
+) -> SalonPositionResponse:
+    return operator_actions.record_transfer(
+        context, key, user_id=user.id, salon_id=salon_id, request=request
+    )
+
+
+@router.post("/refund-requests/{transaction_id}/payout")
+def record_payout(
+    transaction_id: str,
+    request: PayoutRequest,
+    user: CurrentUser,
+    key: IdempotencyKeyDep,
+    context: AppContextDep,
+) -> PayoutResponse:
+    return operator_actions.record_payout(
+        context, key, user_id=user.id, transaction_id=transaction_id, reference=request.reference
+    )

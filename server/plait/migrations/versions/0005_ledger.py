@@ -154,8 +154,14 @@ def upgrade() -> None:
         **TABLE_OPTIONS,
     )
     op.create_index(
-        op.f("ix_settlement_entries_salon_id_created_at"),
+        op.f("ix_settlement_entries_operator_cash_cents"),
         "settlement_entries",
-        ["salon_id", "created_at"],
+        ["operator_cash_cents"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_settlement_entries_statement",
+        "settlement_entries",
+        ["salon_id", "created_at", "id", "kind", "salon_cents"],
         unique=False,
     )

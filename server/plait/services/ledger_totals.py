@@ -1,0 +1,31 @@
+from sqlalchemy import select
+
+from plait.models.settlement import SalonAccount, SettlementEntry
+from plait.models.wallets import RefundRequest, Transaction, Wallet
+from plait.schemas.operator import LedgerTotalsResponse
+from plait.services.aggregates import build_integer_sum
+from plait.services.unit_of_work import UnitOfWork
+
+# One statement reads one snapshot, so a concurrent payment cannot unbalance the figures.
+_SELECT_TOTALS = select(
+    select(build_integer_sum(Wallet.balance_cents)).scalar_subquery(),
+    select(build_integer_sum(SalonAccount.owed_cents)).scalar_subquery(),
+    select(build_integer_sum(-Transaction.amount_cents))
+    .join_from(RefundRequest, Transaction)
+    .scalar_subquery(),
+    select(build_integer_sum(SettlementEntry.operator_cash_cents))
+    .where(SettlementEntry.operator_cash_cents != 0)
+    .scalar_subquery(),
+)
+
+
+def get_ledger_totals(work: UnitOfWork) -> LedgerTotalsResponse:
+    """Sum each figure of the invariant from its own table."""
+    wallet_cents, salon_cents, refund_cents, cash_cents = work.session.execute(_SELECT_TOTALS).one()
+    return LedgerTotalsResponse(
+        wallet_cents=wallet_cents,
+        salon_cents=salon_cents,
+        pending_refund_cents=refund_cents,
+        operator_cash_cents=cash_cents,
+        is_balanced=wallet_cents + salon_cents + refund_cents == cash_cents,
+    )

@@ -1,0 +1,123 @@
+"""Revenue by service and by stylist."""
+
+from collections.abc import Callable, Iterator
+from itertools import groupby
+from typing import NamedTuple
+
+from sqlalchemy import ColumnElement, Select, case, func, select
+
+from plait.enums import OrderKind, PaymentSource
+from plait.models.orders import Order, OrderLine
+from plait.models.salons import Service
+from plait.models.staff import Staff
+from plait.models.users import User
+from plait.rules.report_figures import allocate_cents
+from plait.schemas.reports import ReportQuery, RevenueReportResponse, RevenueShare
+from plait.services.activity_queries import (
+    IS_PAID_IN_RANGE,
+    IS_REFUNDED_IN_RANGE,
+    VISIT_COUNT,
+    build_revenue_sum,
+)
+from plait.services.aggregates import build_integer_sum
+from plait.services.report_scope import ReportScope, require_report_scope
+from plait.services.unit_of_work import UnitOfWork, read_only
+
+_IS_CARD_SALE = Order.kind == OrderKind.CARD_SALE
+_IS_SERVICE_SALE = ~_IS_CARD_SALE & (Order.paid_by != PaymentSource.SERVICE_CARD)
+_CHARGED_PRICE = case(
+    (Order.paid_by == PaymentSource.COUNTER, OrderLine.price_cents),
+    else_=OrderLine.member_price_cents,
+)
+
+_SELECT_TOTALS = select(
+    build_revenue_sum(IS_PAID_IN_RANGE, IS_REFUNDED_IN_RANGE).label("revenue_cents"),
+    build_revenue_sum(IS_PAID_IN_RANGE & _IS_CARD_SALE, IS_REFUNDED_IN_RANGE & _IS_CARD_SALE).label(
+        "card_sale_cents"
+    ),
+    select(build_integer_sum(Order.refunded_cents))
+    .where(IS_REFUNDED_IN_RANGE)
+    .label("refunded_cents"),
+    VISIT_COUNT.label("visit_count"),
+)
+
+
+class _RevenuePart(NamedTuple):
+    """A signed contribution to the revenue of one service and one stylist."""
+
+    service_id: str
+    staff_id: str
+    sold_count: int
+    cents: int
+
+
+@read_only
+def get_revenue_report(
+    work: UnitOfWork, *, user_id: str, salon_id: str, query: ReportQuery
+) -> RevenueReportResponse:
+    scope = require_report_scope(work, user_id, salon_id, query)
+    parts = list(_load_parts(work, scope, IS_PAID_IN_RANGE))
+    # A refund returns a service bill's whole payment, so it reverses each part of that payment.
+    parts += [
+        part._replace(sold_count=-part.sold_count, cents=-part.cents)
+        for part in _load_parts(work, scope, IS_REFUNDED_IN_RANGE)
+    ]
+    services = select(Service.id, Service.name).where(Service.salon_id == salon_id)
+    stylists = select(Staff.id, User.display_name).join(User).where(Staff.salon_id == salon_id)
+    return RevenueReportResponse(
+        services=_sum_shares(work, services, parts, lambda part: part.service_id),
+        stylists=_sum_shares(work, stylists, parts, lambda part: part.staff_id),
+        **work.session.execute(_SELECT_TOTALS, scope.parameters).mappings().one(),
+    )
+
+
+def _load_parts(
+    work: UnitOfWork, scope: ReportScope, order_filter: ColumnElement[bool]
+) -> Iterator[_RevenuePart]:
+    """Yield the line prices of the bills that match `order_filter`, then their discounts."""
+    lines = (
+        select(OrderLine.service_id, OrderLine.staff_id)
+        .join(Order)
+        .where(order_filter, _IS_SERVICE_SALE)
+    )
+    price_totals = lines.add_columns(func.count(), build_integer_sum(_CHARGED_PRICE)).group_by(
+        OrderLine.service_id, OrderLine.staff_id
+    )
+    yield from map(_RevenuePart._make, work.session.execute(price_totals, scope.parameters))
+    yield from _allocate_discounts(work, scope, lines)
+
+
+def _allocate_discounts(
+    work: UnitOfWork, scope: ReportScope, lines: Select[str, str]
+) -> Iterator[_RevenuePart]:
+    rows = work.session.execute(
+        lines.add_columns(OrderLine.order_id, OrderLine.member_price_cents, Order.discount_cents)
+        .where(Order.discount_cents > 0)
+        .order_by(OrderLine.order_id, OrderLine.id),
+        scope.parameters,
+    )
+    for _, group in groupby(rows, lambda row: row.order_id):
+        order_lines = list(group)
+        prices = [line.member_price_cents for line in order_lines]
+        discounts = allocate_cents(order_lines[0].discount_cents, prices)
+        for line, discount_cents in zip(order_lines, discounts, strict=True):
+            yield _RevenuePart(line.service_id, line.staff_id, 0, -discount_cents)
+
+
+def _sum_shares(
+    work: UnitOfWork,
+    names: Select[str, str],
+    parts: list[_RevenuePart],
+    get_share_id: Callable[[_RevenuePart], str],
+) -> list[RevenueShare]:
+    """Sum `parts` for each (id, name) row of `names`, largest revenue first."""
+    shares = {
+        share_id: RevenueShare(id=share_id, name=name, sold_count=0, revenue_cents=0)
+        for share_id, name in work.session.execute(names)
+    }
+    for part in parts:
+        share = shares[get_share_id(part)]
+        share.sold_count += part.sold_count
+        share.revenue_cents += part.cents
+    nonzero_shares = [share for share in shares.values() if share.sold_count or share.revenue_cents]
+    return sorted(nonzero_shares, key=lambda share: (-share.revenue_cents, share.name))

@@ -1,0 +1,60 @@
+"""What each salon is owed or owes, as its owner and the operator read it."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import contains_eager
+
+from plait.models.salons import Salon
+from plait.models.settlement import SalonAccount
+from plait.schemas.base import Page
+from plait.schemas.operator import SalonSearchQuery
+from plait.schemas.settlement import SalonPositionResponse
+from plait.services import access
+from plait.services.pagination import fetch_page
+from plait.services.unit_of_work import UnitOfWork, read_only
+
+
+@read_only
+def get_own_position(work: UnitOfWork, *, user_id: str, salon_id: str) -> SalonPositionResponse:
+    access.require_salon_owner(work, user_id, salon_id)
+    return build_position_response(work.get_row(SalonAccount, salon_id))
+
+
+@read_only
+def get_position(work: UnitOfWork, *, user_id: str, salon_id: str) -> SalonPositionResponse:
+    access.require_operator(work, user_id)
+    return build_position_response(work.get_row(SalonAccount, salon_id))
+
+
+@read_only
+def list_positions(
+    work: UnitOfWork, *, user_id: str, query: SalonSearchQuery
+) -> Page[SalonPositionResponse]:
+    access.require_operator(work, user_id)
+    salon_ids = fetch_page(
+        work,
+        select(Salon).where(Salon.name.contains(query.search, autoescape=True)),
+        query,
+        sort_column=Salon.name,
+        id_column=Salon.id,
+        build_item=lambda salon: salon.id,
+    )
+    accounts = work.session.scalars(
+        select(SalonAccount)
+        .join(Salon)
+        .where(Salon.id.in_(salon_ids.items))
+        .options(contains_eager(SalonAccount.salon))
+        .order_by(Salon.name, Salon.id)
+    )
+    positions = [build_position_response(account) for account in accounts]
+    return Page(items=positions, next_cursor=salon_ids.next_cursor)
+
+
+def build_position_response(account: SalonAccount) -> SalonPositionResponse:
+    return SalonPositionResponse(
+        id=account.salon_id,
+        name=account.salon.name,
+        participating=account.salon.participating,
+        owed_cents=account.owed_cents,
+        credit_limit_cents=account.credit_limit_cents,
+        available_credit_cents=max(0, account.credit_limit_cents + account.owed_cents),
+    )
