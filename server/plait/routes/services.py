@@ -1,3 +1,34 @@
 from fastapi import APIRouter
 
+from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.schemas.salons import RemovalResponse
+from plait.schemas.services import CreateServiceRequest, ServiceResponse, UpdateServiceRequest
+from plait.services import catalog
+
 router = APIRouter()
+
+
+@router.get("/salons/{salon_id}/services")
+def list_services(
+    salon_id: str, user: CurrentUser, context: AppContextDep
+) -> list[ServiceResponse]:
+    return catalog.list_services(context, user_id=user.id, salon_id=salon_id)
+
+
+@router.post("/salons/{salon_id}/services", status_code=201)
+def create_service(
+    salon_id: str, request: CreateServiceRequest, user: CurrentUser, context: AppContextDep
+) -> ServiceResponse:
+    return catalog.create_service(context, user_id=user.id, salon_id=salon_id, request=request)
+
+
+@router.patch("/services/{service_id}")
+def update_service(
+    service_id: str, request: UpdateServiceRequest, user: CurrentUser, context: AppContextDep
+) -> ServiceResponse:
+    return catalog.update_service(context, user_id=user.id, service_id=service_id, request=request)
+
+
+@router.delete("/services/{service_id}")
+def remove_service(service_id: str, user: CurrentUser, context: AppContextDep) -> RemovalResponse:
+    return catalog.remove_service(context, user_id=user.id, service_id=service_id)

@@ -1,0 +1,81 @@
+from datetime import date, datetime
+from typing import Annotated
+
+from pydantic import AfterValidator, Field, StringConstraints, computed_field
+
+from plait.rules.time_zones import load_zone_names
+from plait.schemas.base import ApiModel
+from plait.schemas.fields import CalendarDate, Name, PhoneNumber, ShortText
+from plait.schemas.photos import build_photo_url
+from plait.schemas.services import DurationMinutes
+
+MAX_OPENING_INTERVALS = 28
+MAX_CLOSED_DATES = 366
+
+
+def _validate_time_zone(name: str) -> str:
+    if name not in load_zone_names():
+        raise ValueError("Choose a time zone from the list.")
+    return name
+
+
+TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone)]
+
+
+class OpeningHoursInterval(ApiModel):
+    """`weekday` 1 is Monday. A `closesAt` at or before `opensAt` falls on the next day."""
+
+    weekday: int = Field(strict=True, ge=1, le=7)
+    opens_at: TimeOfDay
+    closes_at: TimeOfDay
+
+
+class BranchRequest(ApiModel):
+    name: Name
+    address: ShortText
+    city: Name
+    lat: float = Field(ge=-90, le=90)
+    lng: float = Field(ge=-180, le=180)
+    time_zone: TimeZoneName
+    avg_service_min: DurationMinutes
+    hours: list[OpeningHoursInterval] = Field(max_length=MAX_OPENING_INTERVALS)
+    closed_dates: list[CalendarDate] = Field(default=[], max_length=MAX_CLOSED_DATES)
+    phone: PhoneNumber | None = None
+
+
+class BranchPhotoResponse(ApiModel):
+    key: str
+    url: str
+
+
+class BranchResponse(ApiModel):
+    """A branch as its own staff see it. It holds `queueCode`, so no public route returns it."""
+
+    id: str
+    salon_id: str
+    name: str
+    address: str
+    city: str
+    lat: float
+    lng: float
+    time_zone: str
+    avg_service_min: int
+    hours: list[OpeningHoursInterval]
+    closed_dates: list[date]
+    phone: str | None
+    photo_keys: list[str] = Field(exclude=True)
+    queue_code: str
+    paused: bool
+    active: bool
+
+    @computed_field
+    def photos(self) -> list[BranchPhotoResponse]:
+        """The first photo is the cover."""
+        return [BranchPhotoResponse(key=key, url=build_photo_url(key)) for key in self.photo_keys]
+
+
+class TimeZoneResponse(ApiModel):
+    name: str
+    country: str
+    local_time: datetime

@@ -1,0 +1,50 @@
+"""Conversion of an uploaded image into a small JPEG without metadata."""
+
+from io import BytesIO
+from threading import BoundedSemaphore
+
+from PIL import Image, ImageOps
+
+from plait.errors.salons import PhotoTooLargeError, UnsupportedPhotoError
+
+MAX_UPLOAD_MEGABYTES = 8
+MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024
+MAX_UPLOAD_MEGAPIXELS = 25
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_OUTPUT_SIZE = (1600, 1600)
+JPEG_QUALITY = 82
+
+# Bounds memory use: a decoded image takes up to 4 bytes a pixel.
+_decoder_limiter = BoundedSemaphore(2)
+
+
+def encode_photo(content: bytes) -> bytes:
+    """Return `content` as an upright JPEG that fits `MAX_OUTPUT_SIZE`."""
+    too_large_error = PhotoTooLargeError(
+        max_megabytes=MAX_UPLOAD_MEGABYTES, max_megapixels=MAX_UPLOAD_MEGAPIXELS
+    )
+    if len(content) > MAX_UPLOAD_BYTES:
+        raise too_large_error
+    try:
+        # `Image.open` parses only the header, so the pixel count is checked before decoding.
+        with _decoder_limiter, Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
+            if image.width * image.height > MAX_UPLOAD_MEGAPIXELS * 1_000_000:
+                raise too_large_error
+            return _convert_to_jpeg(image)
+    except Image.DecompressionBombError as error:
+        raise too_large_error from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise UnsupportedPhotoError from error
+
+
+def _convert_to_jpeg(image: Image.Image) -> bytes:
+    image.draft("RGB", MAX_OUTPUT_SIZE)
+    ImageOps.exif_transpose(image, in_place=True)
+    resized = image.convert("RGBA")
+    resized.thumbnail(MAX_OUTPUT_SIZE)
+    # A new image inherits no EXIF, XMP, ICC profile or comment, and flattens transparency.
+    canvas = Image.new("RGB", resized.size, "white")
+    canvas.paste(resized, mask=resized)
+    output = BytesIO()
+    canvas.save(output, "JPEG", quality=JPEG_QUALITY, progressive=True)
+    return output.getvalue()
