@@ -1,26 +1,15 @@
 from datetime import date, datetime
 
-from sqlalchemy import (
-    Computed,
-    ForeignKey,
-    Index,
-    UniqueConstraint,
-)
+from sqlalchemy import ColumnElement, Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from plait.enums import (
-    TicketStatus,
-)
-from plait.models.base import (
-    Base,
-    Id,
-    PrimaryId,
-    ShortText,
-    build_table_args,
-)
+from plait.enums import TicketStatus
+from plait.models.base import Base, Id, PrimaryId, ShortText, build_table_args
 from plait.models.salons import Branch, Service
 from plait.models.staff import Staff
 from plait.models.users import User
+from plait.models.voice import VoiceReminder
+from plait.rules.tickets import ACTIVE_STATUSES, NO_SHOW_DELAY
 
 
 class QueueTicket(Base):
@@ -28,6 +17,8 @@ class QueueTicket(Base):
     __table_args__ = build_table_args(
         UniqueConstraint("branch_id", "branch_day", "number"),
         Index(None, "branch_id", "status", "branch_day"),
+        Index(None, "user_id", "status"),
+        Index(None, "status", "expires_at"),
     )
 
     id: Mapped[PrimaryId]
@@ -63,3 +54,15 @@ class QueueTicket(Base):
         foreign_keys="QueueTicket.preferred_staff_id"
     )
     called_staff: Mapped[Staff | None] = relationship(foreign_keys="QueueTicket.called_staff_id")
+    caller_staff: Mapped[Staff | None] = relationship(foreign_keys="QueueTicket.caller_staff_id")
+    reminders: Mapped[list[VoiceReminder]] = relationship(order_by=VoiceReminder.id)
+
+    @property
+    def held_until(self) -> datetime | None:
+        """The time from which staff may mark a called ticket as a no-show."""
+        return self.called_at + NO_SHOW_DELAY if self.called_at else None
+
+    @classmethod
+    def is_active_at(cls, now: datetime) -> ColumnElement[bool]:
+        """Return the SQL condition for waiting, called or serving, and not expired at `now`."""
+        return cls.status.in_(ACTIVE_STATUSES) & (cls.expires_at > now)

@@ -3,12 +3,7 @@ from datetime import datetime
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from plait.models.base import (
-    Base,
-    Id,
-    PrimaryId,
-    create_binary_string,
-)
+from plait.models.base import Base, Id, PrimaryId, create_binary_string
 
 
 class VoiceClip(Base):

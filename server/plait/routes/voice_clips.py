@@ -1,3 +1,39 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, UploadFile
+from fastapi.responses import FileResponse
+
+from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.schemas.voice_clips import GreetingResponse, VoiceClipResponse
+from plait.services import voice_clips
 
 router = APIRouter()
+
+
+@router.post("/voice-clips", status_code=201)
+def upload_voice_clip(
+    file: UploadFile, user: CurrentUser, context: AppContextDep
+) -> VoiceClipResponse:
+    return voice_clips.upload_clip(context, user_id=user.id, file=file.file)
+
+
+@router.get("/voice-clips/{clip_id}.m4a", response_class=FileResponse)
+def get_voice_clip(clip_id: str, user: CurrentUser, context: AppContextDep) -> FileResponse:
+    """Supports Range requests, without which iOS does not play audio."""
+    path = voice_clips.get_clip_path(context, user_id=user.id, clip_id=clip_id)
+    return FileResponse(
+        path, media_type="audio/mp4", headers={"Cache-Control": "private, no-store"}
+    )
+
+
+@router.get("/me/greeting")
+def get_greeting(user: CurrentUser, context: AppContextDep) -> GreetingResponse:
+    return voice_clips.get_greeting(context, user_id=user.id)
+
+
+@router.put("/me/greeting")
+def save_greeting(file: UploadFile, user: CurrentUser, context: AppContextDep) -> GreetingResponse:
+    return voice_clips.replace_greeting(context, user_id=user.id, file=file.file)
+
+
+@router.delete("/me/greeting", status_code=204)
+def delete_greeting(user: CurrentUser, context: AppContextDep) -> None:
+    voice_clips.replace_greeting(context, user_id=user.id, file=None)

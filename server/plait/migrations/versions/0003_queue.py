@@ -84,6 +84,18 @@ def upgrade() -> None:
         ["branch_id", "status", "branch_day"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_queue_tickets_status_expires_at"),
+        "queue_tickets",
+        ["status", "expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_queue_tickets_user_id_status"),
+        "queue_tickets",
+        ["user_id", "status"],
+        unique=False,
+    )
     op.create_table(
         "voice_clips",
         sa.Column("id", ID, nullable=False),
