@@ -14,6 +14,7 @@ from plait.errors.ledger import (
     TopupCreditLimitError,
 )
 from plait.models.orders import Order
+from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount, SettlementEntry
 from plait.models.wallets import Transaction, Wallet
 from plait.services.channels import get_summary_channel
@@ -23,9 +24,8 @@ from plait.services.unit_of_work import UnitOfWork
 def record_payment(work: UnitOfWork, order: Order, amount_cents: int) -> None:
     """Move `amount_cents` from the customer's wallet to the salon's position."""
     wallet = work.lock_row(Wallet, order.user_id)
-    account = _lock_participating_account(work, order.salon_id)
-    if wallet.balance_cents < amount_cents:
-        raise InsufficientBalanceError(shortfall_cents=amount_cents - wallet.balance_cents)
+    account = work.lock_row(SalonAccount, order.salon_id)
+    check_payment(wallet, account.salon, amount_cents)
 
     is_card_sale = order.kind is OrderKind.CARD_SALE
     transaction_type = TransactionType.CARD_PURCHASE if is_card_sale else TransactionType.PAYMENT
@@ -49,10 +49,8 @@ def record_refund(
 def record_counter_topup(work: UnitOfWork, topup: Transaction, salon_id: str) -> None:
     """Credit the pending `topup`, whose money the salon took and now owes."""
     wallet = work.lock_row(Wallet, topup.user_id)
-    account = _lock_participating_account(work, salon_id)
-    check_balance_limit(work, wallet, topup.amount_cents)
-    if exceeds_credit_limit(account, topup.amount_cents):
-        raise TopupCreditLimitError
+    account = work.lock_row(SalonAccount, salon_id)
+    check_counter_topup(work, wallet, account, topup.amount_cents)
 
     topup.status = TransactionStatus.SUCCEEDED
     _post_against_salon(work, wallet, account, topup, SettlementKind.COUNTER_TOPUP)
@@ -119,6 +117,23 @@ def record_transfer(work: UnitOfWork, salon_id: str, amount_cents: int, referenc
     )
 
 
+def check_payment(wallet: Wallet, salon: Salon, amount_cents: int) -> None:
+    if not salon.participating:
+        raise SalonSuspendedError
+    if wallet.balance_cents < amount_cents:
+        raise InsufficientBalanceError(shortfall_cents=amount_cents - wallet.balance_cents)
+
+
+def check_counter_topup(
+    work: UnitOfWork, wallet: Wallet, account: SalonAccount, amount_cents: int
+) -> None:
+    if not account.salon.participating:
+        raise SalonSuspendedError
+    check_balance_limit(work, wallet, amount_cents)
+    if exceeds_credit_limit(account, amount_cents):
+        raise TopupCreditLimitError
+
+
 def check_balance_limit(work: UnitOfWork, wallet: Wallet, topup_cents: int) -> None:
     max_balance_cents = work.context.settings.max_balance_cents
     if wallet.balance_cents + topup_cents > max_balance_cents:
@@ -127,13 +142,6 @@ def check_balance_limit(work: UnitOfWork, wallet: Wallet, topup_cents: int) -> N
 
 def exceeds_credit_limit(account: SalonAccount, debit_cents: int) -> bool:
     return debit_cents > 0 and debit_cents - account.owed_cents > account.credit_limit_cents
-
-
-def _lock_participating_account(work: UnitOfWork, salon_id: str) -> SalonAccount:
-    account = work.lock_row(SalonAccount, salon_id)
-    if not account.salon.participating:
-        raise SalonSuspendedError
-    return account
 
 
 def _build_order_transaction(
