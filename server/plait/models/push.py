@@ -3,11 +3,7 @@ from datetime import datetime
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from plait.models.base import (
-    Base,
-    Id,
-    create_binary_string,
-)
+from plait.models.base import Base, Id, create_binary_string
 
 
 class PushToken(Base):

@@ -73,7 +73,6 @@ def _find_profile(work: UnitOfWork, user_id: str) -> HairProfileResponse | None:
 
 def _build_visit_condition(work: UnitOfWork) -> ColumnElement[bool]:
     """Match the `Member` rows that have an active ticket or a completed visit at their salon."""
-    is_queued = QueueTicket.queued_user_id.is_not(None) & (QueueTicket.expires_at > work.now)
     tickets = (
         select(QueueTicket.id)
         .join(Branch)
@@ -81,7 +80,7 @@ def _build_visit_condition(work: UnitOfWork) -> ColumnElement[bool]:
             QueueTicket.user_id == Member.user_id,
             Branch.salon_id == Member.salon_id,
             # A serving ticket counts as done once it expires.
-            is_queued | (QueueTicket.status == TicketStatus.SERVING),
+            QueueTicket.is_active_at(work.now) | (QueueTicket.status == TicketStatus.SERVING),
         )
     )
     return Member.last_visit_at.is_not(None) | tickets.exists()

@@ -1,4 +1,4 @@
-"""Create the wallet and settlement tables."""
+"""Create the wallet, settlement and job tables."""
 
 from typing import Any
 
