@@ -1,3 +1,48 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter()
+from fastapi import APIRouter, Query, Response
+
+from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.schemas.fields import CalendarDate
+from plait.schemas.orders import OrderFilters
+from plait.schemas.settlement import StatementPeriod
+from plait.services import member_export, report_exports, transaction_export
+
+
+class CsvResponse(Response):
+    media_type = "text/csv"
+
+
+router = APIRouter(default_response_class=CsvResponse)
+
+
+@router.get("/salons/{salon_id}/exports/members")
+def export_members(salon_id: str, user: CurrentUser, context: AppContextDep) -> CsvResponse:
+    return CsvResponse(member_export.export_members(context, user_id=user.id, salon_id=salon_id))
+
+
+@router.get("/salons/{salon_id}/exports/transactions")
+def export_transactions(
+    salon_id: str, filters: Annotated[OrderFilters, Query()], user: CurrentUser, context: AppContextDep
+) -> CsvResponse:
+    return CsvResponse(
+        transaction_export.export_transactions(context, user_id=user.id, salon_id=salon_id, filters=filters)
+    )
+
+
+@router.get("/salons/{salon_id}/exports/statement")
+def export_statement(
+    salon_id: str, period: Annotated[StatementPeriod, Query()], user: CurrentUser, context: AppContextDep
+) -> CsvResponse:
+    return CsvResponse(
+        report_exports.export_statement(context, user_id=user.id, salon_id=salon_id, period=period)
+    )
+
+
+@router.get("/branches/{branch_id}/exports/day-close")
+def export_day_close(
+    branch_id: str, user: CurrentUser, context: AppContextDep, day: CalendarDate | None = None
+) -> CsvResponse:
+    return CsvResponse(
+        report_exports.export_day_close(context, user_id=user.id, branch_id=branch_id, day=day)
+    )

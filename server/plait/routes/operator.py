@@ -5,16 +5,21 @@ from fastapi import APIRouter, Query
 from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.operator import (
-    PayoutRequest,
+    BlockedRefundResponse, OperatorOverviewResponse, PendingPayoutResponse, PayoutRequest,
     PayoutResponse,
     SalonSearchQuery,
     TransferRequest,
     UpdateSalonTermsRequest,
 )
 from plait.schemas.settlement import SalonPositionResponse, StatementLineResponse
-from plait.services import operator_actions, salon_positions, statements
+from plait.services import operator_actions, operator_overview, salon_positions, statements
 
 router = APIRouter(prefix="/operator")
+
+
+@router.get("/overview")
+def get_operator_overview(user: CurrentUser, context: AppContextDep) -> OperatorOverviewResponse:
+    return operator_overview.get_overview(context, user_id=user.id)
 
 
 @router.get("/salons")
@@ -58,6 +63,20 @@ def record_transfer(
     return operator_actions.record_transfer(
         context, key, user_id=user.id, salon_id=salon_id, request=request
     )
+
+
+@router.get("/blocked-refunds")
+def list_blocked_refunds(
+    query: Annotated[PageQuery, Query()], user: CurrentUser, context: AppContextDep
+) -> Page[BlockedRefundResponse]:
+    return operator_overview.list_blocked_refunds(context, user_id=user.id, query=query)
+
+
+@router.get("/refund-requests")
+def list_pending_payouts(
+    query: Annotated[PageQuery, Query()], user: CurrentUser, context: AppContextDep
+) -> Page[PendingPayoutResponse]:
+    return operator_overview.list_pending_payouts(context, user_id=user.id, query=query)
 
 
 @router.post("/refund-requests/{transaction_id}/payout")

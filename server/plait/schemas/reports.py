@@ -16,13 +16,6 @@ class ReportQuery(ApiModel):
     branch_id: EntityId | None = None
 
 
-class TransactionExportQuery(ApiModel):
-    from_date: CalendarDate | None = None
-    to_date: CalendarDate | None = None
-    branch_id: EntityId | None = None
-    paid_by: PaymentSource | None = None
-
-
 class RevenueShare(ApiModel):
     """The revenue of one service or stylist. `soldCount` is their bill lines less refunded ones."""
 

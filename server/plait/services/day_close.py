@@ -23,10 +23,14 @@ CentsByStaffId = dict[str | None, int]
 def get_day_close(
     work: UnitOfWork, *, user_id: str, branch_id: str, day: date | None
 ) -> DayCloseResponse:
-    """`day` defaults to the current branch day."""
     access.require_branch_owner(work, user_id, branch_id)
-    day = day or get_branch_day(work.now, work.get_row(Branch, branch_id).time_zone)
-    amounts = _load_amounts(work, branch_id, day)
+    return load_day_close(work, work.get_row(Branch, branch_id), day)
+
+
+def load_day_close(work: UnitOfWork, branch: Branch, day: date | None) -> DayCloseResponse:
+    """`day` defaults to the current branch day."""
+    day = day or get_branch_day(work.now, branch.time_zone)
+    amounts = _load_amounts(work, branch.id, day)
     staff_ids = {staff_id for by_staff_id in amounts.values() for staff_id in by_staff_id}
     staff = select(Staff.id, User.display_name).join(User).where(Staff.id.in_(staff_ids))
     names = {row.id: row.display_name for row in work.session.execute(staff)}

@@ -8,7 +8,7 @@ from plait.rules.branch_time import get_local_date
 from plait.schemas.reports import UnusedVisits, UnusedVisitsResponse
 from plait.services import access
 from plait.services.aggregates import build_integer_sum
-from plait.services.report_scope import get_salon_time_zone
+from plait.services.salon_dates import load_salon_date
 from plait.services.unit_of_work import UnitOfWork, read_only
 
 
@@ -41,7 +41,7 @@ def get_unused_visits(work: UnitOfWork, *, user_id: str, salon_id: str) -> Unuse
 
 
 def build_usable_card_filter(work: UnitOfWork, salon_id: str) -> ColumnElement[bool]:
-    local_date = get_local_date(work.now, get_salon_time_zone(work, salon_id))
+    local_date = load_salon_date(work, salon_id)
     return (
         (ServiceCard.salon_id == salon_id)
         & (ServiceCard.uses_left > 0)
