@@ -13,7 +13,11 @@ class CsvResponse(Response):
     media_type = "text/csv"
 
 
-router = APIRouter(default_response_class=CsvResponse)
+# With `CsvResponse` as the default class, OpenAPI would also declare the JSON errors as CSV.
+router = APIRouter(
+    default_response_class=Response,
+    responses={200: {"content": {CsvResponse.media_type: {"schema": {"type": "string"}}}}},
+)
 
 
 @router.get("/salons/{salon_id}/exports/members")
@@ -23,16 +27,24 @@ def export_members(salon_id: str, user: CurrentUser, context: AppContextDep) -> 
 
 @router.get("/salons/{salon_id}/exports/transactions")
 def export_transactions(
-    salon_id: str, filters: Annotated[OrderFilters, Query()], user: CurrentUser, context: AppContextDep
+    salon_id: str,
+    filters: Annotated[OrderFilters, Query()],
+    user: CurrentUser,
+    context: AppContextDep,
 ) -> CsvResponse:
     return CsvResponse(
-        transaction_export.export_transactions(context, user_id=user.id, salon_id=salon_id, filters=filters)
+        transaction_export.export_transactions(
+            context, user_id=user.id, salon_id=salon_id, filters=filters
+        )
     )
 
 
 @router.get("/salons/{salon_id}/exports/statement")
 def export_statement(
-    salon_id: str, period: Annotated[StatementPeriod, Query()], user: CurrentUser, context: AppContextDep
+    salon_id: str,
+    period: Annotated[StatementPeriod, Query()],
+    user: CurrentUser,
+    context: AppContextDep,
 ) -> CsvResponse:
     return CsvResponse(
         report_exports.export_statement(context, user_id=user.id, salon_id=salon_id, period=period)

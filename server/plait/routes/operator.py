@@ -5,8 +5,11 @@ from fastapi import APIRouter, Query
 from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.operator import (
-    BlockedRefundResponse, OperatorOverviewResponse, PendingPayoutResponse, PayoutRequest,
+    BlockedRefundResponse,
+    OperatorOverviewResponse,
+    PayoutRequest,
     PayoutResponse,
+    PendingPayoutResponse,
     SalonSearchQuery,
     TransferRequest,
     UpdateSalonTermsRequest,

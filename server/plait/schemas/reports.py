@@ -3,7 +3,7 @@ from typing import Self
 
 from pydantic import model_validator
 
-from plait.enums import AuditAction, PaymentSource, ServiceCategory
+from plait.enums import AuditAction, ServiceCategory
 from plait.schemas.base import ApiModel
 from plait.schemas.fields import CalendarDate, EntityId
 

@@ -43,9 +43,9 @@ VISIT_COUNT = (
     .scalar_subquery()
 )
 
-# Rows of (branch day, signed cents). A day with both payments and refunds has two.
+# A day with both payments and refunds has two rows.
 SELECT_DAILY_REVENUE = union_all(
-    select(Order.paid_day, build_integer_sum(Order.total_cents))
+    select(Order.paid_day.label("day"), build_integer_sum(Order.total_cents).label("cents"))
     .where(IS_PAID_IN_RANGE)
     .group_by(Order.paid_day),
     select(Order.refunded_day, -build_integer_sum(Order.refunded_cents))

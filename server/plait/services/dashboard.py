@@ -107,8 +107,8 @@ def _load_figures(work: UnitOfWork, time_zone: str, branch_ids: list[str]) -> _T
 
     revenue_by_day: Counter[date] = Counter()
     chart_parameters = parameters | {"from_date": _list_chart_days(today)[0]}
-    for day, cents in work.session.execute(SELECT_DAILY_REVENUE, chart_parameters):
-        revenue_by_day[day] += cents
+    for row in work.session.execute(SELECT_DAILY_REVENUE, chart_parameters):
+        revenue_by_day[row.day] += row.cents
     return _TimeZoneFigures(today, revenue_by_day, waits, **totals)
 
 

@@ -4,7 +4,6 @@ from sqlalchemy import ColumnElement, func, select
 
 from plait.models.orders import ServiceCard
 from plait.models.salons import Service
-from plait.rules.branch_time import get_local_date
 from plait.schemas.reports import UnusedVisits, UnusedVisitsResponse
 from plait.services import access
 from plait.services.aggregates import build_integer_sum
