@@ -1,6 +1,6 @@
 from datetime import date, datetime
 
-from sqlalchemy import ColumnElement, Computed, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import BindParameter, ColumnElement, Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plait.enums import TicketStatus
@@ -41,6 +41,7 @@ class QueueTicket(Base):
     expires_at: Mapped[datetime]
     quoted_window_start: Mapped[datetime | None]
     quoted_window_end: Mapped[datetime | None]
+    is_nearly_up_sent: Mapped[bool] = mapped_column(default=False)
     # The unique index limits a user to one waiting or called ticket.
     queued_user_id: Mapped[Id | None] = mapped_column(
         Computed("CASE WHEN status IN ('waiting', 'called') THEN user_id END", persisted=False),
@@ -63,6 +64,6 @@ class QueueTicket(Base):
         return self.called_at + NO_SHOW_DELAY if self.called_at else None
 
     @classmethod
-    def is_active_at(cls, now: datetime) -> ColumnElement[bool]:
+    def is_active_at(cls, now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
         """Return the SQL condition for waiting, called or serving, and not expired at `now`."""
         return cls.status.in_(ACTIVE_STATUSES) & (cls.expires_at > now)

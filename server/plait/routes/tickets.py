@@ -1,10 +1,16 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
-from plait.schemas.tickets import JoinQueueRequest, TicketResponse
-from plait.services import queue_joins, tickets
+from plait.schemas.fields import ShortCode
+from plait.schemas.tickets import JoinPreviewResponse, JoinQueueRequest, TicketResponse
+from plait.services import join_preview, queue_joins, tickets
 
 router = APIRouter()
+
+
+@router.get("/join/{queue_code}")
+def get_join_preview(queue_code: ShortCode, context: AppContextDep) -> JoinPreviewResponse:
+    return join_preview.get_join_preview(context, queue_code=queue_code)
 
 
 @router.post("/tickets", status_code=201)

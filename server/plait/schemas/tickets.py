@@ -2,9 +2,11 @@
 
 from datetime import datetime
 
-from plait.enums import ServiceCategory, TicketStatus
+from plait.enums import TicketStatus
+from plait.rules.queue_snapshot import CallWindowReason
 from plait.schemas.base import ApiModel
 from plait.schemas.fields import EntityId, ShortCode
+from plait.schemas.services import ServiceResponse
 
 
 class TicketChoices(ApiModel):
@@ -16,13 +18,37 @@ class JoinQueueRequest(TicketChoices):
     queue_code: ShortCode
 
 
-class TicketServiceResponse(ApiModel):
+class QuotedWindowResponse(ApiModel):
+    start: datetime
+    end: datetime
+    is_after_closing: bool
+
+
+class StylistOptionResponse(ApiModel):
     id: str
-    name: str
-    category: ServiceCategory
-    price_cents: int
-    member_price_cents: int
-    duration_min: int
+    display_name: str
+    is_on_shift: bool
+    call_window: QuotedWindowResponse
+
+
+class JoinPreviewResponse(ApiModel):
+    """`callWindow` is for any stylist. `openingChangesAt` is the next closing or opening."""
+
+    salon_id: str
+    salon_name: str
+    participating: bool
+    cover_url: str | None
+    branch_id: str
+    branch_name: str
+    branch_address: str
+    is_open: bool
+    opening_changes_at: datetime | None
+    paused: bool
+    waiting_count: int
+    eta_min: int
+    call_window: QuotedWindowResponse
+    services: list[ServiceResponse]
+    stylists: list[StylistOptionResponse]
 
 
 class TicketResponse(ApiModel):
@@ -33,13 +59,16 @@ class TicketResponse(ApiModel):
     status: TicketStatus
     ahead: int
     eta_min: int
+    call_window_start: datetime | None
+    call_window_end: datetime | None
+    call_window_reason: CallWindowReason | None
     serving_numbers: list[int]
     salon_id: str
     salon_name: str
     branch_id: str
     branch_name: str
     branch_address: str
-    service: TicketServiceResponse
+    service: ServiceResponse
     preferred_staff_name: str | None
     called_staff_name: str | None
     reminder_id: str | None

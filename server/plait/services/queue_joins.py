@@ -112,7 +112,10 @@ def _create_ticket(
             expires_at=calculate_expiry_time(now, branch.time_zone),
         )
     )
-    return ticket_transitions.finish_change(work, ticket)
+    response = ticket_transitions.finish_change(work, ticket)
+    ticket.quoted_window_start = response.call_window_start
+    ticket.quoted_window_end = response.call_window_end
+    return response
 
 
 def _validate_choices(work: UnitOfWork, branch: Branch, choices: TicketChoices) -> None:

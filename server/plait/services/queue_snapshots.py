@@ -1,78 +1,94 @@
-"""The state that wait estimates are computed from, loaded as plain rows for many branches."""
+"""Loads `QueueSnapshot`s. Nearby calls this, so it uses prebuilt statements and plain rows."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
-from datetime import date, datetime
-from typing import NamedTuple
+from typing import Protocol
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from plait.enums import TicketStatus
 from plait.models.queue import QueueTicket
-from plait.models.salons import Branch
+from plait.models.salons import Service
 from plait.models.staff import Staff, StaffAssignment
 from plait.rules.branch_time import get_branch_day
-from plait.rules.tickets import QUEUED_STATUSES, calculate_eta_min
+from plait.rules.call_forecast import RECENT_VISIT_COUNT
+from plait.rules.queue_snapshot import MINUTE, ActiveTicket, QueueSnapshot
 from plait.services.unit_of_work import UnitOfWork
 
+_SELECT_ACTIVE_TICKETS = (
+    select(
+        QueueTicket.branch_id,
+        QueueTicket.id,
+        QueueTicket.branch_day,
+        QueueTicket.number,
+        QueueTicket.status,
+        QueueTicket.service_id,
+        Service.duration_min,
+        QueueTicket.preferred_staff_id,
+        QueueTicket.called_staff_id,
+        QueueTicket.served_at,
+    )
+    .join(Service)
+    .where(QueueTicket.branch_id.in_(bindparam("branch_ids")))
+    .where(QueueTicket.is_active_at(bindparam("now")))
+    .order_by(QueueTicket.branch_day, QueueTicket.number)
+)
+_SELECT_SHIFTS = (
+    select(StaffAssignment.branch_id, StaffAssignment.staff_id, StaffAssignment.shift_day)
+    .join(Staff)
+    .where(StaffAssignment.branch_id.in_(bindparam("branch_ids")))
+    .where(StaffAssignment.shift_day.is_not(None), Staff.active)
+    .order_by(StaffAssignment.staff_id)
+)
+_SELECT_MEASURED_VISITS = (
+    select(QueueTicket.service_id, QueueTicket.served_at, QueueTicket.closed_at)
+    .where(QueueTicket.branch_id == bindparam("branch_id"), QueueTicket.status == TicketStatus.DONE)
+    # Excludes tickets that were completed without Serve, or closed by expiry.
+    .where(QueueTicket.served_at < QueueTicket.closed_at)
+    .where(QueueTicket.closed_at < QueueTicket.expires_at)
+    .order_by(QueueTicket.branch_day.desc(), QueueTicket.id.desc())
+    .limit(RECENT_VISIT_COUNT)
+)
 
-class ActiveTicket(NamedTuple):
-    """The selected columns of `QueueTicket`."""
 
-    id: str
-    branch_id: str
-    branch_day: date
-    number: int
-    status: TicketStatus
+class QueueBranch(Protocol):
+    """A `Branch`, or a row with these columns."""
 
+    @property
+    def id(self) -> str: ...
 
-@dataclass
-class QueueSnapshot:
-    branch: Branch
-    now: datetime
-    tickets: list[ActiveTicket] = field(default_factory=list)
-    on_shift_staff_ids: list[str] = field(default_factory=list)
+    @property
+    def avg_service_min(self) -> int: ...
 
-    def list_tickets(self, *statuses: TicketStatus) -> list[ActiveTicket]:
-        return [ticket for ticket in self.tickets if ticket.status in statuses]
-
-    def count_tickets_ahead(self, ticket: QueueTicket) -> int:
-        return sum(
-            (other.branch_day, other.number) < (ticket.branch_day, ticket.number)
-            for other in self.list_tickets(*QUEUED_STATUSES)
-        )
-
-    def calculate_eta_min(self, ahead_count: int) -> int:
-        on_shift_count = len(self.on_shift_staff_ids)
-        return calculate_eta_min(ahead_count, self.branch.avg_service_min, on_shift_count)
+    @property
+    def time_zone(self) -> str: ...
 
 
-def load_snapshot(work: UnitOfWork, branch: Branch) -> QueueSnapshot:
-    return load_snapshots(work, [branch])[branch.id]
+def load_snapshot(work: UnitOfWork, branch: QueueBranch) -> QueueSnapshot:
+    """Return the snapshot of `branch`, including its measured durations."""
+    snapshot = load_snapshots(work, [branch])[branch.id]
+    if snapshot.tickets:
+        snapshot.measured_mins_by_service_id = _load_measured_durations(work, branch.id)
+    return snapshot
 
 
-def load_snapshots(work: UnitOfWork, branches: Sequence[Branch]) -> dict[str, QueueSnapshot]:
-    """Return a snapshot per branch id. The statement count does not depend on `branches`."""
+def load_snapshots(work: UnitOfWork, branches: Sequence[QueueBranch]) -> dict[str, QueueSnapshot]:
+    """Return a snapshot per branch id in two statements, without measured durations."""
     now = work.now
-    snapshots = {branch.id: QueueSnapshot(branch, now) for branch in branches}
+    snapshots = {branch.id: QueueSnapshot(now, branch.avg_service_min) for branch in branches}
+    branch_days = {branch.id: get_branch_day(now, branch.time_zone) for branch in branches}
+    parameters = {"branch_ids": list(snapshots), "now": now}
 
-    tickets = work.session.execute(
-        select(*(getattr(QueueTicket, name) for name in ActiveTicket._fields))
-        .where(QueueTicket.branch_id.in_(snapshots), QueueTicket.is_active_at(now))
-        .order_by(QueueTicket.branch_day, QueueTicket.number)
-    )
-    for ticket in map(ActiveTicket._make, tickets):
-        snapshots[ticket.branch_id].tickets.append(ticket)
-
-    shifts = work.session.execute(
-        select(StaffAssignment.branch_id, StaffAssignment.staff_id, StaffAssignment.shift_day)
-        .join(Staff)
-        .where(StaffAssignment.branch_id.in_(snapshots), Staff.active)
-        .where(StaffAssignment.shift_day.is_not(None))
-        .order_by(StaffAssignment.staff_id)
-    )
-    for branch_id, staff_id, shift_day in shifts:
-        snapshot = snapshots[branch_id]
-        if shift_day == get_branch_day(now, snapshot.branch.time_zone):
-            snapshot.on_shift_staff_ids.append(staff_id)
+    for branch_id, *columns in work.session.execute(_SELECT_ACTIVE_TICKETS, parameters):
+        snapshots[branch_id].tickets.append(ActiveTicket._make(columns))
+    for branch_id, staff_id, shift_day in work.session.execute(_SELECT_SHIFTS, parameters):
+        if shift_day == branch_days[branch_id]:
+            snapshots[branch_id].on_shift_staff_ids.append(staff_id)
     return snapshots
+
+
+def _load_measured_durations(work: UnitOfWork, branch_id: str) -> dict[str, list[float]]:
+    durations: dict[str, list[float]] = {}
+    for visit in work.session.execute(_SELECT_MEASURED_VISITS, {"branch_id": branch_id}):
+        duration_min = (visit.closed_at - visit.served_at) / MINUTE
+        durations.setdefault(visit.service_id, []).append(duration_min)
+    return durations

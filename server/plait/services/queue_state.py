@@ -2,17 +2,19 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
+from datetime import datetime
 
 from sqlalchemy import select
 
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
 from plait.rules.opening_hours import get_opening_status
+from plait.rules.queue_snapshot import QueueSnapshot
 from plait.rules.tickets import QUEUED_STATUSES
 from plait.schemas.queue import QueueEntryResponse, QueueResponse, QueueStylistResponse
 from plait.schemas.tickets import TicketResponse
 from plait.services import access, stylists, voice_clips
-from plait.services.queue_snapshots import QueueSnapshot, load_snapshot, load_snapshots
+from plait.services.queue_snapshots import QueueBranch, load_snapshot, load_snapshots
 from plait.services.ticket_responses import (
     build_ticket_response,
     load_ticket_response,
@@ -23,10 +25,11 @@ from plait.services.unit_of_work import UnitOfWork, read_only
 
 @dataclass(frozen=True)
 class QueueSummary:
-    """The `ahead` and `etaMin` that a ticket created now would have."""
+    """The `ahead`, `etaMin` and expected call of a ticket created now for any stylist."""
 
     waiting_count: int
     eta_min: int
+    next_call_at: datetime
 
 
 @dataclass(frozen=True)
@@ -48,14 +51,20 @@ def find_active_ticket(work: UnitOfWork, user_id: str) -> TicketResponse | None:
     return load_ticket_response(work, ticket)
 
 
-def load_queue_summaries(work: UnitOfWork, branches: Sequence[Branch]) -> dict[str, QueueSummary]:
+def load_queue_summaries(
+    work: UnitOfWork, branches: Sequence[QueueBranch]
+) -> dict[str, QueueSummary]:
     snapshots = load_snapshots(work, branches)
     return {branch_id: summarize_queue(snapshot) for branch_id, snapshot in snapshots.items()}
 
 
 def summarize_queue(snapshot: QueueSnapshot) -> QueueSummary:
     waiting_count = len(snapshot.list_tickets(*QUEUED_STATUSES))
-    return QueueSummary(waiting_count, snapshot.calculate_eta_min(waiting_count))
+    return QueueSummary(
+        waiting_count=waiting_count,
+        eta_min=snapshot.calculate_eta_min(waiting_count),
+        next_call_at=snapshot.forecast_new_ticket().expected_at,
+    )
 
 
 @read_only
@@ -84,7 +93,7 @@ def _read_live_queue(work: UnitOfWork, branch_id: str, ticket_ids: Collection[st
             is_open=branch.active and opening.is_open,
             paused=branch.paused,
             entries=[_build_entry(ticket) for ticket in tickets if ticket.id in active_ids],
-            stylists=_load_stylist_responses(work, snapshot),
+            stylists=_load_stylist_responses(work, branch_id, snapshot.on_shift_staff_ids),
         ),
         tickets={
             ticket.id: build_ticket_response(ticket, snapshot)
@@ -114,15 +123,15 @@ def _build_entry(ticket: QueueTicket) -> QueueEntryResponse:
 
 
 def _load_stylist_responses(
-    work: UnitOfWork, snapshot: QueueSnapshot
+    work: UnitOfWork, branch_id: str, on_shift_staff_ids: Collection[str]
 ) -> list[QueueStylistResponse]:
-    branch_stylists = stylists.list_stylists(work, snapshot.branch.id)
+    branch_stylists = stylists.list_stylists(work, branch_id)
     greetings = voice_clips.load_greetings(work, [stylist.id for stylist in branch_stylists])
     return [
         QueueStylistResponse(
             id=stylist.id,
             display_name=stylist.user.display_name,
-            is_on_shift=stylist.id in snapshot.on_shift_staff_ids,
+            is_on_shift=stylist.id in on_shift_staff_ids,
             greeting=greetings.get(stylist.id),
         )
         for stylist in branch_stylists

@@ -11,9 +11,11 @@ from plait.models.queue import QueueTicket
 from plait.models.staff import Staff
 from plait.models.voice import VoiceReminder
 from plait.rules.branch_time import convert_to_local_time
+from plait.rules.queue_snapshot import QueueSnapshot
 from plait.rules.tickets import QUEUED_STATUSES, get_effective_status
-from plait.schemas.tickets import TicketResponse, TicketServiceResponse
-from plait.services.queue_snapshots import QueueSnapshot, load_snapshot
+from plait.schemas.services import ServiceResponse
+from plait.schemas.tickets import TicketResponse
+from plait.services.queue_snapshots import load_snapshot
 from plait.services.stylists import get_stylist_name
 from plait.services.unit_of_work import UnitOfWork
 from plait.services.voice_clips import build_clip_response
@@ -41,9 +43,12 @@ def load_ticket_response(work: UnitOfWork, ticket: QueueTicket) -> TicketRespons
 
 
 def build_ticket_response(ticket: QueueTicket, snapshot: QueueSnapshot) -> TicketResponse:
-    branch = snapshot.branch
+    branch = ticket.branch
     status = get_effective_status(ticket.status, ticket.expires_at, snapshot.now)
-    ahead_count = snapshot.count_tickets_ahead(ticket) if status in QUEUED_STATUSES else 0
+    is_queued = status in QUEUED_STATUSES
+    ahead_count = snapshot.count_tickets_ahead(ticket.branch_day, ticket.number) if is_queued else 0
+    eta_min = snapshot.calculate_eta_min(ahead_count)
+    window = snapshot.call_windows.get(ticket.id)
     reminder = ticket.reminders[-1] if status is TicketStatus.CALLED and ticket.reminders else None
     clip = build_clip_response(reminder.voice_clip) if reminder and reminder.voice_clip else None
 
@@ -55,14 +60,19 @@ def build_ticket_response(ticket: QueueTicket, snapshot: QueueSnapshot) -> Ticke
         number=ticket.number,
         status=status,
         ahead=ahead_count,
-        eta_min=snapshot.calculate_eta_min(ahead_count),
+        eta_min=eta_min,
+        call_window_start=localize_time(window.start) if window else None,
+        call_window_end=localize_time(window.end) if window else None,
+        call_window_reason=(
+            snapshot.explain_window(window, eta_min, ticket.preferred_staff_id) if window else None
+        ),
         serving_numbers=[other.number for other in snapshot.list_tickets(TicketStatus.SERVING)],
         salon_id=branch.salon_id,
         salon_name=branch.salon.name,
         branch_id=branch.id,
         branch_name=branch.name,
         branch_address=f"{branch.address}, {branch.city}",
-        service=TicketServiceResponse.model_validate(ticket.service),
+        service=ServiceResponse.model_validate(ticket.service),
         preferred_staff_name=get_stylist_name(ticket.preferred_staff),
         called_staff_name=get_stylist_name(ticket.called_staff),
         reminder_id=reminder.id if reminder else None,

@@ -1,6 +1,7 @@
 export type PublicQueueRoutes = {
   Scan: undefined;
-  JoinQueue: { queueCode: string };
+  /** `scannedAt` is the phone's time, set when the code has just been scanned or typed. */
+  JoinQueue: { queueCode: string; scannedAt?: number };
 };
 
 export type QueueRoutes = {

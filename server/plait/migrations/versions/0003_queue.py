@@ -44,6 +44,7 @@ def upgrade() -> None:
         sa.Column("expires_at", TIMESTAMP, nullable=False),
         sa.Column("quoted_window_start", TIMESTAMP, nullable=True),
         sa.Column("quoted_window_end", TIMESTAMP, nullable=True),
+        sa.Column("is_nearly_up_sent", sa.Boolean(), nullable=False),
         sa.Column(
             "queued_user_id",
             ID,

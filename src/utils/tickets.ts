@@ -1,0 +1,11 @@
+import { i18n } from '../i18n';
+import { formatBranchTime } from './dates';
+
+/** Formats a window as "14:30–14:45", in the branch's time. */
+export function formatCallWindow({ start, end }: { start: string; end: string }): string {
+  return `${formatBranchTime(start)}–${formatBranchTime(end)}`;
+}
+
+export function getCalledStylistName(ticket: { calledStaffName: string | null }): string {
+  return ticket.calledStaffName || i18n.t('ticket.unnamedStylist');
+}
