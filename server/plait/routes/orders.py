@@ -2,10 +2,22 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
 from plait.schemas.base import Page, PageQuery
+from plait.schemas.checkout import (
+    CreateOrderRequest,
+    OrderQuoteResponse,
+    QuoteOrderRequest,
+    UnbilledTicketResponse,
+)
 from plait.schemas.orders import OrderResponse, SalonOrdersQuery
-from plait.services import order_queries
+from plait.schemas.payments import (
+    PaymentOptionsResponse,
+    PayOrderRequest,
+    RedeemCardRequest,
+    RefundOrderRequest,
+)
+from plait.services import bills, checkout, order_queries, payment_options, payments, refunds
 
 router = APIRouter()
 
@@ -27,6 +39,88 @@ def list_salon_orders(
     return order_queries.list_salon_orders(context, user_id=user.id, salon_id=salon_id, query=query)
 
 
+@router.get("/branches/{branch_id}/unbilled-tickets")
+def list_unbilled_tickets(
+    branch_id: str, user: CurrentUser, context: AppContextDep
+) -> list[UnbilledTicketResponse]:
+    return checkout.list_unbilled_tickets(context, user_id=user.id, branch_id=branch_id)
+
+
+@router.post("/order-quotes")
+def quote_order(
+    request: QuoteOrderRequest, user: CurrentUser, context: AppContextDep
+) -> OrderQuoteResponse:
+    return checkout.quote_bill(context, user_id=user.id, request=request)
+
+
+@router.post("/orders", status_code=201)
+def create_order(
+    request: CreateOrderRequest, key: IdempotencyKeyDep, user: CurrentUser, context: AppContextDep
+) -> OrderResponse:
+    return bills.create_bill(context, key, user_id=user.id, request=request)
+
+
 @router.get("/orders/{order_id}")
 def get_order(order_id: str, user: CurrentUser, context: AppContextDep) -> OrderResponse:
     return order_queries.get_order(context, user_id=user.id, order_id=order_id)
+
+
+@router.post("/orders/{order_id}/cancel")
+def cancel_order(order_id: str, user: CurrentUser, context: AppContextDep) -> OrderResponse:
+    return bills.cancel_bill(context, user_id=user.id, order_id=order_id)
+
+
+@router.post("/orders/{order_id}/decline")
+def decline_order(order_id: str, user: CurrentUser, context: AppContextDep) -> OrderResponse:
+    return bills.decline_bill(context, user_id=user.id, order_id=order_id)
+
+
+@router.get("/orders/{order_id}/payment-options")
+def list_payment_options(
+    order_id: str, user: CurrentUser, context: AppContextDep
+) -> PaymentOptionsResponse:
+    return payment_options.list_payment_options(context, user_id=user.id, order_id=order_id)
+
+
+@router.post("/orders/{order_id}/pay")
+def pay_order(
+    order_id: str,
+    request: PayOrderRequest,
+    key: IdempotencyKeyDep,
+    user: CurrentUser,
+    context: AppContextDep,
+) -> OrderResponse:
+    return payments.pay_order(context, key, user_id=user.id, order_id=order_id, request=request)
+
+
+@router.post("/orders/{order_id}/counter-payment")
+def record_counter_payment(
+    order_id: str, key: IdempotencyKeyDep, user: CurrentUser, context: AppContextDep
+) -> OrderResponse:
+    return payments.record_counter_payment(context, key, user_id=user.id, order_id=order_id)
+
+
+@router.post("/orders/{order_id}/redeem")
+def redeem_guest_card(
+    order_id: str,
+    request: RedeemCardRequest,
+    key: IdempotencyKeyDep,
+    user: CurrentUser,
+    context: AppContextDep,
+) -> OrderResponse:
+    return payments.redeem_guest_card(
+        context, key, user_id=user.id, order_id=order_id, service_card_id=request.service_card_id
+    )
+
+
+@router.post("/orders/{order_id}/refund")
+def refund_order(
+    order_id: str,
+    request: RefundOrderRequest,
+    key: IdempotencyKeyDep,
+    user: CurrentUser,
+    context: AppContextDep,
+) -> OrderResponse:
+    return refunds.refund_order(
+        context, key, user_id=user.id, order_id=order_id, reason=request.reason
+    )

@@ -34,12 +34,12 @@ def list_card_responses(
 
 
 def list_cards(work: UnitOfWork, user_id: str, salon_id: str | None) -> list[ServiceCard]:
-    """Return the cards of `user_id`, newest first. A `salon_id` of None selects every salon."""
+    """Return the cards of `user_id`, oldest first. A `salon_id` of None selects every salon."""
     statement = (
         select(ServiceCard)
         .options(joinedload(ServiceCard.salon), joinedload(ServiceCard.service))
         .where(ServiceCard.user_id == user_id)
-        .order_by(ServiceCard.id.desc())
+        .order_by(ServiceCard.id)
     )
     if salon_id:
         statement = statement.where(ServiceCard.salon_id == salon_id)

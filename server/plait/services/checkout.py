@@ -1,0 +1,78 @@
+"""What staff read while they prepare a bill."""
+
+from datetime import timedelta
+
+from sqlalchemy import exists, select
+from sqlalchemy.orm import aliased
+
+from plait.enums import OrderKind, OrderStatus, PaymentSource, TicketStatus
+from plait.models.orders import Order
+from plait.models.queue import QueueTicket
+from plait.models.salons import Branch, Service
+from plait.models.staff import Staff
+from plait.models.users import User
+from plait.rules.branch_time import get_branch_day, get_branch_day_start
+from plait.schemas.checkout import OrderQuoteResponse, QuoteOrderRequest, UnbilledTicketResponse
+from plait.services import access, payment_options
+from plait.services.order_drafts import build_draft_order
+from plait.services.unit_of_work import UnitOfWork, read_only
+
+MAX_UNBILLED_TICKETS = 30
+
+
+@read_only
+def quote_bill(work: UnitOfWork, *, user_id: str, request: QuoteOrderRequest) -> OrderQuoteResponse:
+    access.require_branch_staff(work, user_id, request.branch_id)
+    order = build_draft_order(work, request, OrderKind.SERVICES)
+    options = payment_options.build_options(work, order)
+    return OrderQuoteResponse(
+        total_cents=order.total_cents,
+        standard_total_cents=order.standard_total_cents,
+        options=[option for option in options if option.paid_by is not PaymentSource.BALANCE],
+    )
+
+
+@read_only
+def list_unbilled_tickets(
+    work: UnitOfWork, *, user_id: str, branch_id: str
+) -> list[UnbilledTicketResponse]:
+    """Return the latest tickets without a bill that are in the chair or were completed today."""
+    access.require_branch_staff(work, user_id, branch_id)
+    time_zone = work.get_row(Branch, branch_id).time_zone
+    branch_day = get_branch_day(work.now, time_zone)
+
+    is_serving = (QueueTicket.status == TicketStatus.SERVING) & (QueueTicket.expires_at > work.now)
+    is_completed_today = (QueueTicket.status == TicketStatus.DONE) & (
+        QueueTicket.closed_at > get_branch_day_start(branch_day, time_zone)
+    )
+    has_bill = exists().where(
+        Order.ticket_id == QueueTicket.id, Order.status != OrderStatus.CANCELLED
+    )
+    stylist = aliased(User)
+    rows = work.session.execute(
+        select(
+            QueueTicket.id,
+            QueueTicket.number,
+            QueueTicket.status,
+            QueueTicket.user_id,
+            User.display_name.label("customer_name"),
+            QueueTicket.service_id,
+            Service.name.label("service_name"),
+            Staff.id.label("staff_id"),
+            stylist.display_name.label("staff_name"),
+        )
+        .join(QueueTicket.user)
+        .join(QueueTicket.service)
+        .join(QueueTicket.called_staff)
+        .join(stylist, Staff.user)
+        .where(
+            QueueTicket.branch_id == branch_id,
+            # A ticket expires on the day after its own, so older ones need no scan.
+            QueueTicket.branch_day >= branch_day - timedelta(days=1),
+            is_serving | is_completed_today,
+            ~has_bill,
+        )
+        .order_by(QueueTicket.branch_day.desc(), QueueTicket.number.desc())
+        .limit(MAX_UNBILLED_TICKETS)
+    )
+    return [UnbilledTicketResponse.model_validate(row) for row in rows]

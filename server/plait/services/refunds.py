@@ -1,0 +1,118 @@
+"""Refunding a whole order to the source that paid it."""
+
+from sqlalchemy import update
+
+from plait.context import AppContext
+from plait.enums import AuditAction, OrderKind, OrderStatus, PaymentSource
+from plait.errors.ledger import RefundCreditLimitError
+from plait.errors.orders import (
+    CardClosedError,
+    OrderAlreadyRefundedError,
+    OrderNotPaidError,
+    RefundRequiresOwnerError,
+)
+from plait.models.coupons import Coupon, UserCoupon
+from plait.models.orders import Order, ServiceCard
+from plait.models.staff import Staff
+from plait.models.users import User
+from plait.models.wallets import Wallet
+from plait.rules.branch_time import get_branch_day
+from plait.schemas.orders import OrderResponse
+from plait.services import access, audit, ledger
+from plait.services.idempotency import IdempotencyKey, idempotent
+from plait.services.order_lifecycle import publish_order
+from plait.services.order_responses import reload_order_response
+from plait.services.unit_of_work import UnitOfWork, transactional
+
+_WALLET_SOURCES = (PaymentSource.BALANCE, PaymentSource.COUPON_BALANCE)
+
+
+def refund_order(
+    context: AppContext, key: IdempotencyKey, *, user_id: str, order_id: str, reason: str
+) -> OrderResponse:
+    try:
+        return _commit_refund(context, key, user_id=user_id, order_id=order_id, reason=reason)
+    except RefundCreditLimitError:
+        # The refusal rolled its transaction back, so the mark needs one of its own.
+        _mark_refund_blocked(context, order_id=order_id, reason=reason)
+        raise
+
+
+@idempotent
+def _commit_refund(work: UnitOfWork, *, user_id: str, order_id: str, reason: str) -> OrderResponse:
+    order = work.lock_row(Order, order_id)
+    is_by_operator = work.get_row(User, user_id).is_operator
+    staff = None if is_by_operator else _require_refunding_staff(work, user_id, order)
+    if order.status is OrderStatus.REFUNDED:
+        raise OrderAlreadyRefundedError
+    if order.status is not OrderStatus.PAID:
+        raise OrderNotPaidError
+
+    order.refunded_cents = _reverse_payment(work, order, is_by_operator=is_by_operator)
+    order.refund_staff_id = staff.id if staff else None
+    _mark_order_refunded(work, order, actor_id=user_id, reason=reason)
+    return reload_order_response(work, order)
+
+
+def _require_refunding_staff(work: UnitOfWork, user_id: str, order: Order) -> Staff:
+    staff = access.require_branch_staff(work, user_id, order.branch_id)
+    access.require_cashier(staff, order.user_id)
+    branch_day = get_branch_day(work.now, order.branch.time_zone)
+    if order.paid_day and order.paid_day < branch_day and not staff.is_owner:
+        raise RefundRequiresOwnerError
+    return staff
+
+
+def _reverse_payment(work: UnitOfWork, order: Order, *, is_by_operator: bool) -> int:
+    """Give back what the payment of `order` took, and return the money refunded."""
+    # The lock order puts the wallet before the card and the coupon. A guest has none.
+    work.lock_optional_row(Wallet, order.user_id)
+    if order.service_card_id:
+        _reverse_card_change(work, order, work.lock_row(ServiceCard, order.service_card_id))
+    if order.coupon_id:
+        work.lock_row(Coupon, order.coupon_id).used_count -= 1
+        work.session.execute(
+            update(UserCoupon)
+            .where(UserCoupon.used_order_id == order.id)
+            .values(used_order_id=None)
+        )
+    amount_cents = order.get_refundable_cents()
+    if order.paid_by in _WALLET_SOURCES:
+        ledger.record_refund(work, order, amount_cents, is_by_operator=is_by_operator)
+    return amount_cents
+
+
+def _reverse_card_change(work: UnitOfWork, order: Order, card: ServiceCard) -> None:
+    if card.closed_at:
+        raise CardClosedError
+    if order.kind is OrderKind.CARD_SALE:
+        card.closed_at = work.now
+    else:
+        card.uses_left += 1
+
+
+def _mark_order_refunded(work: UnitOfWork, order: Order, *, actor_id: str, reason: str) -> None:
+    order.status = OrderStatus.REFUNDED
+    order.refunded_at = work.now
+    order.refunded_day = get_branch_day(order.refunded_at, order.branch.time_zone)
+    order.refund_reason = reason
+    order.refund_blocked_at = None
+    audit.record_action(
+        work,
+        AuditAction.ORDER_REFUNDED,
+        salon_id=order.salon_id,
+        actor_id=actor_id,
+        subject_user_id=order.user_id,
+        detail=reason,
+        amount_cents=order.refunded_cents,
+    )
+    publish_order(work, order)
+
+
+@transactional
+def _mark_refund_blocked(work: UnitOfWork, *, order_id: str, reason: str) -> None:
+    order = work.lock_row(Order, order_id)
+    if order.status is OrderStatus.PAID:
+        order.refund_blocked_at = order.refund_blocked_at or work.now
+        order.refund_reason = reason
+        publish_order(work, order)
