@@ -45,7 +45,6 @@ class OrderResponse(ApiModel):
     savings_cents: int
     coupon_title: str | None
     service_card_id: str | None
-    preselected_card_id: str | None
     card_uses: int | None
     card_uses_left: int | None
     card_expires_at: date | None

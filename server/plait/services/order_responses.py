@@ -56,7 +56,6 @@ def build_order_response(order: Order) -> OrderResponse:
         savings_cents=0 if is_redemption else order.standard_total_cents - order.total_cents,
         coupon_title=order.coupon.title if order.coupon else None,
         service_card_id=order.service_card_id,
-        preselected_card_id=order.preselected_card_id,
         card_uses=order.card_uses,
         card_uses_left=order.service_card.uses_left if order.service_card else None,
         card_expires_at=order.card_expires_at,

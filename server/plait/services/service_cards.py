@@ -1,16 +1,16 @@
 """Reading a customer's prepaid service cards."""
 
 from collections import defaultdict
-from datetime import datetime
+from datetime import date
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from plait.models.orders import ServiceCard
 from plait.models.salons import Branch
-from plait.rules.branch_time import get_local_date
 from plait.schemas.photos import build_cover_url
 from plait.schemas.service_cards import ServiceCardResponse
+from plait.services.salon_dates import load_salon_dates
 from plait.services.unit_of_work import UnitOfWork, read_only
 
 
@@ -23,14 +23,17 @@ def list_card_responses(
     work: UnitOfWork, user_id: str, salon_id: str | None = None
 ) -> list[ServiceCardResponse]:
     cards = list_cards(work, user_id, salon_id)
+    salon_ids = {card.salon_id for card in cards}
+    local_dates = load_salon_dates(work, salon_ids)
     branches_by_salon_id = defaultdict(list)
     for branch in work.session.scalars(
-        select(Branch)
-        .where(Branch.salon_id.in_({card.salon_id for card in cards}), Branch.active)
-        .order_by(Branch.id)
+        select(Branch).where(Branch.salon_id.in_(salon_ids), Branch.active).order_by(Branch.id)
     ):
         branches_by_salon_id[branch.salon_id].append(branch)
-    return [_build_response(card, branches_by_salon_id[card.salon_id], work.now) for card in cards]
+    return [
+        _build_response(card, branches_by_salon_id[card.salon_id], local_dates[card.salon_id])
+        for card in cards
+    ]
 
 
 def list_cards(work: UnitOfWork, user_id: str, salon_id: str | None) -> list[ServiceCard]:
@@ -47,10 +50,8 @@ def list_cards(work: UnitOfWork, user_id: str, salon_id: str | None) -> list[Ser
 
 
 def _build_response(
-    card: ServiceCard, branches: list[Branch], now: datetime
+    card: ServiceCard, branches: list[Branch], local_date: date
 ) -> ServiceCardResponse:
-    # A card belongs to no branch, so the list uses the calendar of the salon's first one.
-    time_zone = branches[0].time_zone if branches else "UTC"
     return ServiceCardResponse(
         id=card.id,
         user_id=card.user_id,
@@ -64,5 +65,5 @@ def _build_response(
         uses_total=card.uses_total,
         uses_left=card.uses_left,
         expires_at=card.expires_at,
-        status=card.get_status(get_local_date(now, time_zone)),
+        status=card.get_status(local_date),
     )

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatOrderContents } from './orderLabels';
+import { OrderRow } from './OrderRow';
+import { useBranches } from '../../hooks/branches';
+import { useSalonOrders } from '../../hooks/orders';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { PagedList } from '../states/PagedList';
+import { StatusMessage } from '../ui';
+
+/** A member's orders at every branch. Only those of the viewer's own branches can be opened. */
+export function MemberOrderList({ userId, header }: { userId: string; header: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const ordersQuery = useSalonOrders({ userId });
+  const assignedBranchIds = new Set(useBranches().data?.map((branch) => branch.id));
+
+  return (
+    <PagedList
+      isGrouped
+      query={ordersQuery}
+      header={header}
+      getKey={(order) => order.id}
+      renderItem={(order) => (
+        <OrderRow
+          order={order}
+          title={formatOrderContents(order)}
+          detail={order.branchName}
+          onPress={
+            assignedBranchIds.has(order.branchId)
+              ? () => navigation.navigate('BillDetail', { orderId: order.id })
+              : undefined
+          }
+        />
+      )}
+      emptyState={
+        <StatusMessage
+          icon="receipt-outline"
+          title={t('orders.memberEmpty.title')}
+          message={t('orders.memberEmpty.message')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatOrderAmount, formatOrderContents } from './orderLabels';
+import type { OrderResponse } from '../../api/generated';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { joinDetails } from '../../utils/text';
+import { Badge, ListRow, RowGroup } from '../ui';
+
+export function OpenBillCard({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="receipt-outline"
+        iconTone="warning"
+        title={t('orders.openBill.title', { amount: formatOrderAmount(order) })}
+        subtitle={joinDetails(order.salonName, formatOrderContents(order))}
+        trailing={<Badge tone="primary" label={t('orders.openBill.action')} />}
+        onPress={() => navigation.navigate('Pay', { orderId: order.id })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatOrderAmount, formatOrderStatus } from './orderLabels';
+import type { OrderResponse } from '../../api/generated';
+import { tones } from '../../theme';
+import { formatDateTime } from '../../utils/dates';
+import { CATEGORY_ICONS } from '../domain/categoryIcons';
+import { Column, type IconName, ListRow, Text } from '../ui';
+
+const STATUS_TONES = {
+  open: 'warning',
+  paid: 'accent',
+  cancelled: 'neutral',
+  refunded: 'neutral',
+} as const;
+
+interface OrderRowProps {
+  order: OrderResponse;
+  title: string;
+  /** Shown above the order's time. */
+  detail: string;
+  onPress?: () => void;
+}
+
+export function OrderRow({ order, title, detail, onPress }: OrderRowProps) {
+  const { t } = useTranslation();
+  const tone = STATUS_TONES[order.status];
+  return (
+    <ListRow
+      icon={getOrderIcon(order)}
+      iconTone={tone}
+      title={title}
+      subtitle={`${detail}\n${formatDateTime(order.paidAt ?? order.createdAt)}`}
+      onPress={onPress}
+      trailing={
+        <Column align="flex-end">
+          <Text variant="cardTitle" color={tone === 'neutral' ? 'textMuted' : 'text'}>
+            {formatOrderAmount(order)}
+          </Text>
+          {order.status === 'paid' && order.paidBy ? (
+            <Text variant="secondary">{t(`orders.shortSource.${order.paidBy}`)}</Text>
+          ) : (
+            <Text variant="label" color={tones[tone].text}>
+              {formatOrderStatus(order)}
+            </Text>
+          )}
+        </Column>
+      }
+    />
+  );
+}
+
+function getOrderIcon({ status, kind, lines: [firstLine] }: OrderResponse): IconName {
+  if (status === 'refunded') return 'return-up-back-outline';
+  if (kind === 'card_sale') return 'albums-outline';
+  return status === 'paid' && firstLine ? CATEGORY_ICONS[firstLine.category] : 'receipt-outline';
+}

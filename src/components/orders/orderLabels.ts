@@ -1,0 +1,35 @@
+import type { OrderResponse } from '../../api/generated';
+import { i18n } from '../../i18n';
+import { formatMoney } from '../../utils/currency';
+
+/** Returns whether the standard price applies. A guest has no other way to pay with money. */
+export function hasStandardPrice(order: OrderResponse): boolean {
+  return order.paidBy ? order.paidBy === 'counter' : order.isGuest;
+}
+
+export function getDisplayedTotalCents(order: OrderResponse): number {
+  return hasStandardPrice(order) ? order.standardTotalCents : order.totalCents;
+}
+
+/** Formats `amountCents` as money, or as "1 visit" when a service card paid the order. */
+export function formatOrderAmount(
+  order: OrderResponse,
+  amountCents = getDisplayedTotalCents(order),
+): string {
+  return order.paidBy === 'service_card'
+    ? i18n.t('orders.visits', { count: 1 })
+    : formatMoney(amountCents);
+}
+
+export function formatOrderStatus(order: OrderResponse): string {
+  return i18n.t(`orders.status.${order.isDeclined ? 'declined' : order.status}`);
+}
+
+/** Formats the contents as "Cut", "Cut + 2 more" or "Service card · 10 visits". */
+export function formatOrderContents({ cardUses, lines }: OrderResponse): string {
+  if (cardUses) return i18n.t('orders.cardSale', { count: cardUses });
+  const serviceName = lines[0]?.serviceName ?? '';
+  return lines.length > 1
+    ? i18n.t('orders.moreServices', { serviceName, count: lines.length - 1 })
+    : serviceName;
+}
