@@ -4,7 +4,6 @@ from sqlalchemy import select
 
 from plait.enums import AuditAction, TransactionStatus
 from plait.errors.auth import CashierRequiredError, OwnAccountError
-from plait.errors.ledger import SalonSuspendedError, TopupCreditLimitError
 from plait.errors.wallet import (
     TopupAlreadyConfirmedError,
     TopupCodeNotFoundError,
@@ -31,11 +30,8 @@ def preview_topup(
     cashier, topup = _authorize_cashier(work, user_id, branch_id, code)
     _check_pending(work, topup)
     account = work.get_row(SalonAccount, cashier.salon_id)
-    if not account.salon.participating:
-        raise SalonSuspendedError
-    ledger.check_balance_limit(work, work.get_row(Wallet, topup.user_id), topup.amount_cents)
-    if ledger.exceeds_credit_limit(account, topup.amount_cents):
-        raise TopupCreditLimitError
+    wallet = work.get_row(Wallet, topup.user_id)
+    ledger.check_counter_topup(work, wallet, account, topup.amount_cents)
     return _build_response(work, topup)
 
 

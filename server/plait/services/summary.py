@@ -1,10 +1,14 @@
 """The state that Home shows. Every app start and every summary event reads it."""
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, select
 
+from plait.enums import OrderStatus
+from plait.models.orders import Order
+from plait.models.queue import QueueTicket
 from plait.models.wallets import Transaction, Wallet
+from plait.rules.tickets import ACTIVE_STATUSES
 from plait.schemas.summary import SummaryResponse
-from plait.services import topups
+from plait.services import order_queries, queue_state, topups
 from plait.services.unit_of_work import UnitOfWork, read_only
 
 # Built once. Its subqueries tell which details exist, so the common case needs no other statement.
@@ -12,6 +16,12 @@ _SELECT_SUMMARY = select(
     Wallet.balance_cents,
     Wallet.pin_hash.is_not(None).label("has_pin"),
     Wallet.pin_locked_until,
+    exists()
+    .where(QueueTicket.user_id == Wallet.user_id, QueueTicket.status.in_(ACTIVE_STATUSES))
+    .label("has_ticket"),
+    exists()
+    .where(Order.user_id == Wallet.user_id, Order.status == OrderStatus.OPEN)
+    .label("has_open_orders"),
     select(Transaction.id)
     .where(topups.IS_OPEN_TOPUP)
     .order_by(Transaction.posted_at.desc(), Transaction.id.desc())
@@ -30,5 +40,7 @@ def get_summary(work: UnitOfWork, *, user_id: str) -> SummaryResponse:
         balance_cents=row.balance_cents,
         has_pin=row.has_pin,
         pin_locked_until=row.pin_locked_until if is_locked else None,
+        active_ticket=queue_state.find_active_ticket(work, user_id) if row.has_ticket else None,
+        open_orders=order_queries.list_open_orders(work, user_id) if row.has_open_orders else [],
         pending_topup=topups.build_topup_response(work, topup) if topup else None,
     )

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useSendPinResetCode } from '../../hooks/pins';
+import { useProfile } from '../../hooks/profile';
+import { useSummary } from '../../hooks/summary';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { showErrorToast, showSuccessToast } from '../../services/toasts';
+import { formatMoney } from '../../utils/currency';
+import { formatTime } from '../../utils/dates';
+import { emailCodeSchema } from '../../utils/fieldSchemas';
+import { PIN_RESET_LIMIT_CENTS } from '../../utils/pins';
+import { FormSubmitButton } from '../forms/FormSubmitButton';
+import { FormTextField } from '../forms/FormTextField';
+import { Button, GroupHeading, ListRow, RowGroup, Screen } from '../ui';
+
+const codeFormSchema = z.object({ code: emailCodeSchema });
+
+interface ResetCodeStepProps {
+  header: ReactNode;
+  onSubmit: (code: string) => Promise<unknown>;
+}
+
+export function ResetCodeStep({ header, onSubmit }: ResetCodeStepProps) {
+  const { t } = useTranslation();
+  const email = useProfile().data?.email;
+  const sendCode = useSendPinResetCode();
+  const form = useValidatedForm({
+    schema: codeFormSchema,
+    defaultValues: { code: '' },
+    onSubmit: ({ code }) => onSubmit(code),
+  });
+
+  function resendCode() {
+    sendCode.mutate(undefined, {
+      onSuccess: () => showSuccessToast(t('auth.codeResent')),
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <Screen header={header} footer={<FormSubmitButton form={form} label={t('pin.reset.title')} />}>
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('auth.code')}
+        hint={t('auth.codeHint', { email })}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={form.submitForm}
+      />
+      <Button
+        variant="link"
+        label={t('auth.resendCode')}
+        isLoading={sendCode.isPending}
+        onPress={resendCode}
+      />
+      <ResetConsequences />
+    </Screen>
+  );
+}
+
+function ResetConsequences() {
+  const { t } = useTranslation();
+  const lockedUntil = useSummary().data?.pinLockedUntil;
+  return (
+    <>
+      <GroupHeading title={t('pin.reset.consequences')} />
+      <RowGroup>
+        {lockedUntil && (
+          <ListRow
+            icon="time-outline"
+            iconTone="warning"
+            title={t('pin.reset.lockTitle', { time: formatTime(lockedUntil) })}
+            subtitle={t('pin.reset.lockDetail')}
+          />
+        )}
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('pin.reset.limitTitle', { limit: formatMoney(PIN_RESET_LIMIT_CENTS) })}
+          subtitle={t('pin.reset.limitDetail')}
+        />
+        <ListRow
+          icon="return-up-back-outline"
+          title={t('pin.reset.refundTitle')}
+          subtitle={t('pin.reset.refundDetail')}
+        />
+      </RowGroup>
+    </>
+  );
+}

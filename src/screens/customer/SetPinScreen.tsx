@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CurrentPinPad } from '../../components/pin/CurrentPinPad';
+import { NewPinPad } from '../../components/pin/NewPinPad';
+import { PinHeading } from '../../components/pin/PinHeading';
+import { QueryFallback } from '../../components/states/QueryStatus';
+import { Screen, StackHeader } from '../../components/ui';
+import { useSetPin, useVerifyPin } from '../../hooks/pins';
+import { useSummary } from '../../hooks/summary';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { showSuccessToast } from '../../services/toasts';
+
+/** Sets the first PIN, or changes the existing one. */
+export function SetPinScreen() {
+  const { t } = useTranslation();
+  const summary = useSummary();
+  return (
+    <Screen header={<StackHeader title={t('pin.title')} />}>
+      {summary.data ? <PinSteps hasPin={summary.data.hasPin} /> : <QueryFallback query={summary} />}
+    </Screen>
+  );
+}
+
+function PinSteps({ hasPin }: { hasPin: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const verifyPin = useVerifyPin();
+  const setPin = useSetPin();
+  const [currentPin, setCurrentPin] = useState<string>();
+
+  async function savePin(pin: string) {
+    await setPin.mutateAsync({ pin, currentPin }, { onSuccess: () => navigation.goBack() });
+    showSuccessToast(t(currentPin ? 'pin.changed' : 'pin.saved'));
+  }
+
+  // Saving a first PIN makes `hasPin` true before this screen has closed.
+  const needsCurrentPin = hasPin && !currentPin && !setPin.isPending && !setPin.isSuccess;
+  if (!needsCurrentPin) return <NewPinPad message={t('pin.chooseMessage')} onSubmit={savePin} />;
+  return (
+    <CurrentPinPad
+      heading={<PinHeading title={t('pin.currentTitle')} message={t('pin.currentMessage')} />}
+      onSubmit={(pin) => verifyPin.mutateAsync(pin, { onSuccess: () => setCurrentPin(pin) })}
+      onForgot={() => navigation.replace('ResetPin')}
+    />
+  );
+}
