@@ -1,9 +1,10 @@
-import { Cairo_400Regular } from '@expo-google-fonts/cairo/400Regular';
-import { Cairo_600SemiBold } from '@expo-google-fonts/cairo/600SemiBold';
-import { Cairo_700Bold } from '@expo-google-fonts/cairo/700Bold';
 import type { TextStyle } from 'react-native';
 
-export const fontAssets = { Cairo_400Regular, Cairo_600SemiBold, Cairo_700Bold };
+export const fontAssets = {
+  Cairo_400Regular: require('../../assets/fonts/Cairo-Regular.ttf'),
+  Cairo_600SemiBold: require('../../assets/fonts/Cairo-SemiBold.ttf'),
+  Cairo_700Bold: require('../../assets/fonts/Cairo-Bold.ttf'),
+};
 
 export const fontFamilies = {
   regular: 'Cairo_400Regular',
@@ -11,7 +12,7 @@ export const fontFamilies = {
   bold: 'Cairo_700Bold',
 } as const;
 
-// Cairo's natural line height is 1.87, so every variant sets its own.
+// iOS clips text whose line height is below the font's own 1.2 em.
 export const typography = {
   display: { fontFamily: fontFamilies.bold, fontSize: 96, lineHeight: 116 },
   amount: { fontFamily: fontFamilies.bold, fontSize: 36, lineHeight: 44 },

@@ -62,6 +62,7 @@ export function PagedList<Item>({
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
       onEndReachedThreshold={0.5}
       refreshControl={refreshControl}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       tabIndex={0}

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { ErrorText } from './ErrorText';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { radii, sizes, spacing, tones, useColors } from '../../theme';
@@ -31,15 +32,15 @@ export function Banner({
   return (
     <Row gap="sm" style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} color={text} />
-      <Text
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
-        variant="secondary"
-        color={text}
-        style={styles.message}
-      >
-        {message}
-      </Text>
+      <Column grow style={styles.message}>
+        {tone === 'danger' ? (
+          <ErrorText message={message} />
+        ) : (
+          <Text aria-live="polite" variant="secondary" color={text}>
+            {message}
+          </Text>
+        )}
+      </Column>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
           <Text variant="badge" color={text} align="right" style={styles.actionLabel}>
@@ -53,7 +54,7 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, borderRadius: radii.input },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { paddingVertical: spacing.md },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -1,11 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactNode, use } from 'react';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { type PropsWithChildren, type ReactNode, use, useState } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRefreshControl } from './useRefreshControl';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, sizes, spacing } from '../../theme';
 
 interface ScreenProps {
   /** Placed below the status bar. Without it, the content starts at the top edge. */
@@ -29,30 +33,44 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.screen}
-    >
+    <View style={styles.screen}>
       {header && <View style={{ paddingTop: insets.top }}>{header}</View>}
       {isScrollable ? (
-        <ScrollView
+        <KeyboardAwareScrollView
+          // Measured from the caret, so it leaves room for the field's error line.
+          bottomOffset={footerHeight + sizes.control}
           contentContainerStyle={styles.content}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           tabIndex={0}
         >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.screen}>{children}</View>
+        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+          {children}
+        </KeyboardAvoidingView>
       )}
-      <View style={[Boolean(footer) && styles.footerBar, { paddingBottom: bottomInset }]}>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
-    </KeyboardAvoidingView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[styles.footerBar, { paddingBottom: bottomInset }]}
+        >
+          <View
+            style={styles.footer}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : (
+        <View style={{ height: bottomInset }} />
+      )}
+    </View>
   );
 }
 

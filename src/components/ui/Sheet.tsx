@@ -9,11 +9,12 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
-import { createThemedStyles, durations, radii, spacing } from '../../theme';
+import { createThemedStyles, durations, radii, sizes, spacing } from '../../theme';
 
 interface SheetProps {
   title: string;
   subtitle?: string;
+  isCentered?: boolean;
   footer?: ReactNode;
   onClose: () => void;
 }
@@ -27,6 +28,7 @@ interface SheetProps {
 export function Sheet({
   title,
   subtitle,
+  isCentered,
   footer,
   onClose,
   children,
@@ -34,6 +36,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const titleAlignment = isCentered ? 'center' : undefined;
 
   return (
     <Modal
@@ -60,15 +63,24 @@ export function Sheet({
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <Row align="flex-start" style={styles.header}>
-            <Column grow style={styles.titles}>
-              <Text role="heading" variant="title">
+            <Column grow style={[styles.titles, isCentered && styles.centeredTitles]}>
+              <Text
+                role="heading"
+                variant={isCentered ? 'section' : 'title'}
+                align={titleAlignment}
+              >
                 {title}
               </Text>
-              {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+              {subtitle ? (
+                <Text variant="secondary" align={titleAlignment}>
+                  {subtitle}
+                </Text>
+              ) : null}
             </Column>
             <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.section}
             tabIndex={0}
@@ -94,5 +106,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { padding: spacing.md, paddingLeft: spacing.gutter, paddingBottom: spacing.sm },
   titles: { paddingTop: spacing.sm },
+  centeredTitles: { marginLeft: sizes.touchTarget + spacing.xs },
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
 }));

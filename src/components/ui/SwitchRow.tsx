@@ -21,6 +21,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
           onValueChange={onChange}
           disabled={disabled}
           trackColor={{ true: colors.primary, false: colors.controlBorder }}
+          ios_backgroundColor={colors.controlBorder}
           thumbColor={colors.onPrimary}
         />
       }

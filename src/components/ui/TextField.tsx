@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { ErrorText } from './ErrorText';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { createThemedStyles, radii, sizes, spacing, typography, useColors } from '../../theme';
@@ -24,11 +25,7 @@ export function Field({
     <Column gap="xs">
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="secondary" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
       {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
     </Column>
   );
