@@ -1,6 +1,7 @@
 """The server's dev entry: `create_app` with stand-ins for the external services."""
 
 import argparse
+import logging
 import os
 import sys
 from dataclasses import replace
@@ -10,9 +11,10 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev import databases, routes
 from dev.context import create_dev_context
-from plait.app import create_app
+from plait.app import UVICORN_OPTIONS, create_app
 from plait.database import Database
 from plait.integrations.counter_gateway import CounterGateway
+from plait.integrations.json_logging import configure_logging
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -39,6 +41,7 @@ def open_database(arguments: argparse.Namespace) -> Database:
 
 def main() -> None:
     arguments = parse_arguments()
+    configure_logging(logging.WARNING)
     try:
         context = create_dev_context(open_database(arguments))
     except databases.DatabaseSetupError as error:
@@ -60,7 +63,7 @@ def main() -> None:
         ),
         host=os.environ.get("HOST") or "127.0.0.1",
         port=int(os.environ.get("PORT") or 8000),
-        log_level="warning",
+        **UVICORN_OPTIONS,
     )
 
 

@@ -4,7 +4,7 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
-from dev.fakes import AdjustableClock, FakePaymentGateway, Mailbox, PushLog
+from dev.fakes import AdjustableClock, FakePaymentGateway, Mailbox, PushLog, UnlimitedRateLimiter
 from plait.config import Settings
 from plait.context import AppContext
 from plait.database import Database
@@ -37,5 +37,6 @@ def create_dev_context(database: Database) -> DevContext:
         payment_gateway=FakePaymentGateway(),
         file_store=DiskFileStore(UPLOAD_DIRECTORY),
         event_broker=InProcessEventBroker(),
+        rate_limiter=UnlimitedRateLimiter(),
         background_executor=ThreadPoolExecutor(),
     )

@@ -88,7 +88,7 @@ def create_memory_database() -> Database:
         "sqlite://", creator=lambda: connection, poolclass=QueuePool, pool_size=1, max_overflow=0
     )
     metadata.create_all(engine)
-    return Database(write_engine=engine, read_engine=engine)
+    return Database(write_engine=engine, read_engine=engine, snapshot_engine=engine)
 
 
 def _execute_on_server(url: URL, statement_template: str) -> None:

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
 from plait.enums import TransactionStatus
-from plait.interfaces import Email, PushMessage, PushResult
+from plait.interfaces import Email, PushMessage, PushResult, RateLimitName
 from plait.models.base import generate_id
 
 
@@ -57,3 +57,10 @@ class FakePaymentGateway:
     def start_charge(self, transaction_id: str, amount_cents: int) -> TransactionStatus:
         self.charged_cents_by_transaction_id[transaction_id] = amount_cents
         return TransactionStatus.SUCCEEDED
+
+
+class UnlimitedRateLimiter:
+    """Allows everything, because all local accounts share one IP address."""
+
+    async def acquire_slot(self, limit_name: RateLimitName, key: str) -> bool:
+        return True

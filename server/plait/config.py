@@ -25,6 +25,7 @@ class Settings(DatabaseSettings):
     currency_code: str = Field(default="EUR", pattern=r"^[A-Z]{3}$")
     max_balance_cents: int = Field(default=1_000_000, gt=0)
     phone_region: str = Field(default="FR", pattern=r"^[A-Z]{2}$")
+    metrics_token: Secret | None = None
 
 
 class SmtpSettings(BaseSettings):
@@ -39,5 +40,9 @@ class SmtpSettings(BaseSettings):
 class ProductionSettings(SmtpSettings, Settings):
     """Adds the settings of the integrations that the production entry creates."""
 
+    host: str = "127.0.0.1"
+    port: int = 8000
+    forwarded_allow_ips: str = "127.0.0.1"
+    redis_url: str | None = None
     upload_directory: Path = Path("uploads")
     expo_access_token: SecretStr | None = None

@@ -3,7 +3,15 @@ from dataclasses import dataclass
 
 from plait.config import Settings
 from plait.database import Database
-from plait.interfaces import Clock, EventBroker, FileStore, Mailer, PaymentGateway, PushSender
+from plait.interfaces import (
+    Clock,
+    EventBroker,
+    FileStore,
+    Mailer,
+    PaymentGateway,
+    PushSender,
+    RateLimiter,
+)
 
 
 @dataclass(frozen=True)
@@ -18,4 +26,5 @@ class AppContext:
     payment_gateway: PaymentGateway
     file_store: FileStore
     event_broker: EventBroker
+    rate_limiter: RateLimiter
     background_executor: Executor

@@ -28,6 +28,12 @@ _ENGINE_OPTIONS: dict[str, Any] = {
 class Database:
     write_engine: Engine
     read_engine: Engine
+    # All statements of one transaction on this engine read the same snapshot.
+    snapshot_engine: Engine
+
+    def check_connection(self) -> None:
+        with self.read_engine.connect() as connection:
+            connection.exec_driver_sql("SELECT 1")
 
     def close_connections(self) -> None:
         self.write_engine.dispose()
@@ -35,11 +41,11 @@ class Database:
 
 
 def connect_database(database_url: str | URL) -> Database:
+    # Under REPEATABLE READ, a check made after acquiring a lock would read a stale snapshot.
+    write_engine = create_engine(database_url, isolation_level="READ COMMITTED", **_ENGINE_OPTIONS)
     return Database(
-        # Under REPEATABLE READ, a check made after acquiring a lock would read a stale snapshot.
-        write_engine=create_engine(
-            database_url, isolation_level="READ COMMITTED", **_ENGINE_OPTIONS
-        ),
+        write_engine=write_engine,
+        snapshot_engine=write_engine.execution_options(isolation_level="REPEATABLE READ"),
         # Autocommit saves each read-only request the round trip of a ROLLBACK.
         read_engine=create_engine(
             database_url,

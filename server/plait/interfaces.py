@@ -5,7 +5,7 @@ from contextlib import AbstractContextManager
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
-from typing import Protocol
+from typing import Literal, Protocol
 
 from plait.enums import TransactionStatus
 
@@ -69,6 +69,9 @@ class FileStore(Protocol):
 
 EventListener = Callable[[str], None]
 
+# The channel that a listener receives when events may have been lost.
+ALL_CHANNELS = "*"
+
 
 class EventBroker(Protocol):
     def publish_event(self, channel: str) -> None:
@@ -76,3 +79,11 @@ class EventBroker(Protocol):
 
     def register_listener(self, listener: EventListener) -> AbstractContextManager[None]:
         """Call `listener` with each published channel, on any thread, until the context exits."""
+
+
+RateLimitName = Literal["request", "email", "upload", "socket_message"]
+
+
+class RateLimiter(Protocol):
+    async def acquire_slot(self, limit_name: RateLimitName, key: str) -> bool:
+        """Count one event for `key` and return whether it is within the limit."""

@@ -53,6 +53,12 @@ class MethodNotAllowedError(AppError):
     message = "That action isn’t available here."
 
 
+class RequestTooLargeError(AppError):
+    http_status = 413
+    code = "request_too_large"
+    message = "That’s too large to send. A file can be at most 10 MB."
+
+
 class InvalidInputError(AppError):
     http_status = 422
     code = "invalid_input"

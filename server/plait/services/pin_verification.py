@@ -1,6 +1,7 @@
 """Hashing and attempt-limited verification of the payment password (PIN)."""
 
 import hmac
+import logging
 import math
 import os
 from datetime import datetime, timedelta
@@ -18,6 +19,9 @@ MAX_PIN_ATTEMPTS = 5
 PIN_LOCK_DURATION = timedelta(minutes=30)
 # Unlimited parallel hashing would occupy every core and stall all other requests.
 MAX_PARALLEL_HASHES = max(1, (os.cpu_count() or 1) // 2)
+
+# passlib 1.7 logs a harmless traceback when it looks up the version of bcrypt 4.
+logging.getLogger("passlib").setLevel(logging.ERROR)
 
 _hash_limiter = BoundedSemaphore(MAX_PARALLEL_HASHES)
 _bcrypt = CryptContext(schemes=["bcrypt"], bcrypt__rounds=10)

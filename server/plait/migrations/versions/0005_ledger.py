@@ -19,6 +19,13 @@ TABLE_OPTIONS: dict[str, Any] = {
 
 def upgrade() -> None:
     op.create_table(
+        "job_schedules",
+        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column("next_run_at", TIMESTAMP, nullable=False),
+        sa.PrimaryKeyConstraint("name"),
+        **TABLE_OPTIONS,
+    )
+    op.create_table(
         "wallets",
         sa.Column("user_id", ID, nullable=False),
         sa.Column("balance_cents", sa.BigInteger(), nullable=False),

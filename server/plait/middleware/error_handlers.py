@@ -18,6 +18,7 @@ from plait.errors.base import (
     InvalidInputError,
     MethodNotAllowedError,
     NotFoundError,
+    RequestTooLargeError,
     ServiceUnavailableError,
 )
 from plait.schemas.errors import ErrorCode, ErrorResponse
@@ -34,7 +35,11 @@ _TRANSIENT_ERROR_NUMBERS = (
     CR.CR_SERVER_GONE_ERROR,
     CR.CR_SERVER_LOST,
 )
-_ROUTING_ERRORS: dict[int, type[AppError]] = {404: NotFoundError, 405: MethodNotAllowedError}
+_ROUTING_ERRORS: dict[int, type[AppError]] = {
+    404: NotFoundError,
+    405: MethodNotAllowedError,
+    413: RequestTooLargeError,
+}
 
 
 def build_error_response(

@@ -1,0 +1,94 @@
+"""Plait server commands."""
+
+import argparse
+import os
+import sys
+from tempfile import TemporaryDirectory
+
+import uvicorn
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+
+from plait.app import UVICORN_OPTIONS
+from plait.config import DatabaseSettings, ProductionSettings
+from plait.database import connect_database, migrate_database
+from plait.errors.base import NotFoundError
+from plait.main import create_production_context
+from plait.services import users
+from plait.services.ledger_verification import find_ledger_mismatches
+
+
+def run_server(arguments: argparse.Namespace) -> None:
+    settings = ProductionSettings()
+    if arguments.workers > 1 and not settings.redis_url:
+        sys.exit(f"--workers {arguments.workers} requires REDIS_URL, to share events and limits.")
+    database = connect_database(settings.database_url)
+    migrate_database(database)
+    database.close_connections()
+
+    with TemporaryDirectory(prefix="plait-metrics-") as metrics_directory:
+        if arguments.workers > 1:
+            os.environ["PROMETHEUS_MULTIPROC_DIR"] = metrics_directory
+        uvicorn.run(
+            "plait.main:create_production_app",
+            factory=True,
+            host=settings.host,
+            port=settings.port,
+            workers=arguments.workers,
+            forwarded_allow_ips=settings.forwarded_allow_ips,
+            **UVICORN_OPTIONS,
+        )
+
+
+def run_migrations(arguments: argparse.Namespace) -> None:
+    migrate_database(connect_database(DatabaseSettings().database_url))
+    print("The database schema is current.")
+
+
+def grant_operator(arguments: argparse.Namespace) -> None:
+    email = arguments.email.strip().lower()
+    try:
+        users.grant_operator(create_production_context(ProductionSettings()), email=email)
+    except NotFoundError:
+        sys.exit(f"No account has the address {email}. Sign in to the app with it first.")
+    print(f"{email} is an operator.")
+
+
+def verify_ledger(arguments: argparse.Namespace) -> None:
+    mismatches = find_ledger_mismatches(connect_database(DatabaseSettings().database_url))
+    if mismatches:
+        sys.exit("\n".join(mismatches))
+    print("The ledger is consistent.")
+
+
+def build_parser() -> argparse.ArgumentParser:
+    parser = argparse.ArgumentParser(prog="plait", description=__doc__)
+    commands = parser.add_subparsers(required=True)
+
+    serve = commands.add_parser("serve", help="apply pending migrations and serve the API")
+    serve.add_argument("--workers", type=int, default=1, help="number of processes (default: 1)")
+    serve.set_defaults(run_command=run_server)
+
+    migrate = commands.add_parser("migrate", help="apply pending migrations")
+    migrate.set_defaults(run_command=run_migrations)
+
+    grant = commands.add_parser("grant-operator", help="make an existing account an operator")
+    grant.add_argument("email")
+    grant.set_defaults(run_command=grant_operator)
+
+    verify = commands.add_parser("verify-ledger", help="recompute all totals from the entries")
+    verify.set_defaults(run_command=verify_ledger)
+    return parser
+
+
+def main() -> None:
+    arguments = build_parser().parse_args()
+    try:
+        arguments.run_command(arguments)
+    except ValidationError as error:
+        problems = [
+            f"  {str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()
+        ]
+        sys.exit("\n".join(["Missing or invalid environment variables:", *problems]))
+    except OperationalError as error:
+        sys.exit(f"Cannot use the database at DATABASE_URL: {error.orig}")

@@ -1,0 +1,47 @@
+"""Runs the periodic jobs. Requests enforce each expiry themselves, so a missed run is harmless."""
+
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.background import BackgroundScheduler
+
+from plait.context import AppContext
+from plait.services import ledger_verification, notifications, retention, ticket_expiry, topups
+from plait.services.job_claims import claim_job_run
+
+POLL_INTERVAL_SECONDS = 30
+
+Job = Callable[[AppContext], object]
+
+JOB_INTERVALS: dict[Job, timedelta] = {
+    ticket_expiry.close_expired_tickets: timedelta(minutes=5),
+    topups.expire_pending_topups: timedelta(minutes=1),
+    notifications.check_push_receipts: timedelta(minutes=15),
+    retention.prune_expired_rows: timedelta(hours=1),
+    ledger_verification.log_ledger_mismatches: timedelta(days=1),
+}
+
+
+@contextmanager
+def run_scheduler(context: AppContext) -> Iterator[None]:
+    scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(
+            run_job_if_due,
+            "interval",
+            args=(context, job, interval),
+            name=job.__name__,
+            seconds=POLL_INTERVAL_SECONDS,
+        )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
+
+
+def run_job_if_due(context: AppContext, job: Job, interval: timedelta) -> None:
+    """Every worker's scheduler calls this; the claim lets only one of them run `job`."""
+    if claim_job_run(context, job_name=job.__name__, interval=interval):
+        job(context)

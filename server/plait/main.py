@@ -1,0 +1,42 @@
+"""The production entry: `create_app` with the real integrations."""
+
+import logging
+from concurrent.futures import ThreadPoolExecutor
+
+from fastapi import FastAPI
+
+from plait.app import create_app
+from plait.config import ProductionSettings
+from plait.context import AppContext
+from plait.database import connect_database
+from plait.integrations.counter_gateway import CounterGateway
+from plait.integrations.disk_file_store import DiskFileStore
+from plait.integrations.expo_push import ExpoPushSender
+from plait.integrations.in_process_broker import InProcessEventBroker
+from plait.integrations.json_logging import configure_logging
+from plait.integrations.rate_limiter import WindowRateLimiter
+from plait.integrations.redis_broker import RedisEventBroker
+from plait.integrations.smtp_mailer import SmtpMailer
+from plait.integrations.system_clock import SystemClock
+
+
+def create_production_context(settings: ProductionSettings) -> AppContext:
+    redis_url = settings.redis_url
+    return AppContext(
+        settings=settings,
+        database=connect_database(settings.database_url),
+        clock=SystemClock(),
+        # Mail has its own threads, so that a slow SMTP server delays no push notification.
+        mailer=SmtpMailer(settings, ThreadPoolExecutor(max_workers=4)),
+        push_sender=ExpoPushSender(settings.expo_access_token),
+        payment_gateway=CounterGateway(),
+        file_store=DiskFileStore(settings.upload_directory),
+        event_broker=RedisEventBroker(redis_url) if redis_url else InProcessEventBroker(),
+        rate_limiter=WindowRateLimiter(redis_url),
+        background_executor=ThreadPoolExecutor(max_workers=6),
+    )
+
+
+def create_production_app() -> FastAPI:
+    configure_logging(logging.INFO)
+    return create_app(create_production_context(ProductionSettings()))

@@ -1,0 +1,135 @@
+"""Recomputes every stored total from the entries behind it."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from typing import Any
+
+import structlog
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, func, select
+from sqlalchemy.orm import Session
+
+from plait.context import AppContext
+from plait.database import Database
+from plait.enums import OrderStatus, PaymentSource
+from plait.models.coupons import Coupon, UserCoupon
+from plait.models.orders import Order, ServiceCard
+from plait.models.settlement import SalonAccount, SettlementEntry
+from plait.models.wallets import RefundRequest, Transaction, Wallet
+
+Expression = SQLColumnExpression[Any]
+
+
+@dataclass(frozen=True)
+class _Check:
+    """Requires `stored` to equal `recomputed` in every row of the table of `id_column`."""
+
+    description: str
+    id_column: Expression
+    stored: Expression
+    recomputed: Expression
+
+
+def _select_sum(column: Expression, *conditions: ColumnElement[bool]) -> Expression:
+    return select(func.coalesce(func.sum(column), 0)).where(*conditions).scalar_subquery()
+
+
+def _select_count(*conditions: ColumnElement[bool]) -> Expression:
+    return select(func.count()).where(*conditions).scalar_subquery()
+
+
+_IS_PAID = Order.status == OrderStatus.PAID
+_IS_FROM_WALLET = Order.paid_by.in_([PaymentSource.BALANCE, PaymentSource.COUPON_BALANCE])
+
+_CHECKS = (
+    _Check(
+        "Balance of wallet",
+        Wallet.user_id,
+        Wallet.balance_cents,
+        _select_sum(
+            Transaction.amount_cents,
+            Transaction.user_id == Wallet.user_id,
+            Transaction.balance_after_cents.is_not(None),
+        ),
+    ),
+    _Check(
+        "Posted amount of transaction",
+        Transaction.id,
+        case((Transaction.balance_after_cents.is_(None), 0), else_=Transaction.amount_cents),
+        _select_sum(SettlementEntry.wallet_cents, SettlementEntry.transaction_id == Transaction.id),
+    ),
+    _Check(
+        "Wallet payment of order",
+        Order.id,
+        case((_IS_FROM_WALLET, Order.total_cents - Order.refunded_cents), else_=0),
+        _select_sum(-Transaction.amount_cents, Transaction.order_id == Order.id),
+    ),
+    _Check(
+        "Position of salon",
+        SalonAccount.salon_id,
+        SalonAccount.owed_cents,
+        _select_sum(SettlementEntry.salon_cents, SettlementEntry.salon_id == SalonAccount.salon_id),
+    ),
+    _Check(
+        "Redeemed uses of service card",
+        ServiceCard.id,
+        ServiceCard.uses_total - ServiceCard.uses_left,
+        _select_count(
+            Order.service_card_id == ServiceCard.id,
+            Order.paid_by == PaymentSource.SERVICE_CARD,
+            _IS_PAID,
+        ),
+    ),
+    _Check(
+        "Issued count of coupon",
+        Coupon.id,
+        Coupon.issued_count,
+        _select_count(UserCoupon.coupon_id == Coupon.id),
+    ),
+    _Check(
+        "Used count of coupon",
+        Coupon.id,
+        Coupon.used_count,
+        _select_count(
+            UserCoupon.coupon_id == Coupon.id, UserCoupon.used_order_id == Order.id, _IS_PAID
+        ),
+    ),
+)
+
+
+def find_ledger_mismatches(database: Database) -> list[str]:
+    """Return one description per mismatch. All checks read one consistent snapshot."""
+    with Session(database.snapshot_engine) as session:
+        row_mismatches = [mismatch for check in _CHECKS for mismatch in _run_check(session, check)]
+        return [*row_mismatches, *_check_invariant(session)]
+
+
+def log_ledger_mismatches(context: AppContext) -> None:
+    logger = structlog.get_logger()
+    mismatches = find_ledger_mismatches(context.database)
+    for mismatch in mismatches:
+        logger.error("ledger_mismatch", mismatch=mismatch)
+    logger.info("ledger_verified", mismatch_count=len(mismatches))
+
+
+def _run_check(session: Session, check: _Check) -> Iterator[str]:
+    statement = select(check.id_column, check.stored, check.recomputed).where(
+        check.stored != check.recomputed
+    )
+    for row_id, stored, recomputed in session.execute(statement):
+        yield f"{check.description} {row_id}: stored {stored}, recomputed {recomputed}"
+
+
+def _check_invariant(session: Session) -> Iterator[str]:
+    wallet_cents, owed_cents, pending_refund_cents, cash_cents = session.execute(
+        select(
+            _select_sum(Wallet.balance_cents),
+            _select_sum(SalonAccount.owed_cents),
+            _select_sum(-Transaction.amount_cents, Transaction.id == RefundRequest.transaction_id),
+            _select_sum(SettlementEntry.operator_cash_cents),
+        )
+    ).one()
+    if wallet_cents + owed_cents + pending_refund_cents != cash_cents:
+        yield (
+            f"Invariant: wallets {wallet_cents} + owed to salons {owed_cents} "
+            f"+ pending refunds {pending_refund_cents} != operator's cash {cash_cents}"
+        )

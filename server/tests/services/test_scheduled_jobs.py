@@ -1,0 +1,27 @@
+from datetime import timedelta
+
+import pytest
+
+from plait.jobs.scheduler import run_job_if_due
+from tests.support.concurrency import run_concurrently
+
+INTERVAL = timedelta(hours=1)
+
+
+def test_job_runs_once_when_several_workers_poll_together(context):
+    runs = []
+
+    run_concurrently(lambda _: run_job_if_due(context, runs.append, INTERVAL), range(6))
+
+    assert len(runs) == 1
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected_run_count"), [(59, 1), (60, 2)])
+def test_job_runs_again_after_its_interval(context, clock, elapsed_minutes, expected_run_count):
+    runs = []
+    run_job_if_due(context, runs.append, INTERVAL)
+    clock.advance_time(minutes=elapsed_minutes)
+
+    run_job_if_due(context, runs.append, INTERVAL)
+
+    assert len(runs) == expected_run_count
