@@ -102,7 +102,7 @@ class QueueReportResponse(ApiModel):
 
 
 class AuditEntryResponse(ApiModel):
-    """`actorName` is null for the operator. The name of a deleted account is empty."""
+    """`actorName` is null for the operator."""
 
     id: str
     action: AuditAction

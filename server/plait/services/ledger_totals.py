@@ -1,10 +1,10 @@
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from plait.models.settlement import SalonAccount, SettlementEntry
 from plait.models.wallets import RefundRequest, Transaction, Wallet
 from plait.schemas.operator import LedgerTotalsResponse
 from plait.services.aggregates import build_integer_sum
-from plait.services.unit_of_work import UnitOfWork
 
 # One statement reads one snapshot, so a concurrent payment cannot unbalance the figures.
 _SELECT_TOTALS = select(
@@ -19,9 +19,9 @@ _SELECT_TOTALS = select(
 )
 
 
-def get_ledger_totals(work: UnitOfWork) -> LedgerTotalsResponse:
+def get_ledger_totals(session: Session) -> LedgerTotalsResponse:
     """Sum each figure of the invariant from its own table."""
-    wallet_cents, salon_cents, refund_cents, cash_cents = work.session.execute(_SELECT_TOTALS).one()
+    wallet_cents, salon_cents, refund_cents, cash_cents = session.execute(_SELECT_TOTALS).one()
     return LedgerTotalsResponse(
         wallet_cents=wallet_cents,
         salon_cents=salon_cents,

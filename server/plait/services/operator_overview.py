@@ -28,7 +28,7 @@ def get_overview(work: UnitOfWork, *, user_id: str) -> OperatorOverviewResponse:
         select(func.count()).select_from(RefundRequest).label("refund_request_count"),
     )
     return OperatorOverviewResponse(
-        totals=get_ledger_totals(work), **work.session.execute(counts).mappings().one()
+        totals=get_ledger_totals(work.session), **work.session.execute(counts).mappings().one()
     )
 
 
