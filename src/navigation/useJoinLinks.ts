@@ -16,5 +16,5 @@ export function useJoinLinks(isNavigationReady: boolean): void {
 
 function openJoinLink(url: string | null | undefined): void {
   const queueCode = url && parseCodeLink('join', url);
-  if (queueCode) navigationRef.navigate('JoinQueue', { queueCode });
+  if (queueCode) navigationRef.navigate('JoinQueue', { queueCode, scannedAt: Date.now() });
 }

@@ -7,7 +7,15 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from plait.context import AppContext
-from plait.services import ledger_verification, notifications, retention, ticket_expiry, topups
+from plait.services import (
+    ledger_verification,
+    nearly_up_pushes,
+    notifications,
+    retention,
+    ticket_expiry,
+    topups,
+    voice_clips,
+)
 from plait.services.job_claims import claim_job_run
 
 POLL_INTERVAL_SECONDS = 30
@@ -17,7 +25,9 @@ Job = Callable[[AppContext], object]
 JOB_INTERVALS: dict[Job, timedelta] = {
     ticket_expiry.close_expired_tickets: timedelta(minutes=5),
     topups.expire_pending_topups: timedelta(minutes=1),
+    nearly_up_pushes.send_nearly_up_pushes: timedelta(minutes=1),
     notifications.check_push_receipts: timedelta(minutes=15),
+    voice_clips.delete_expired_clips: timedelta(hours=1),
     retention.prune_expired_rows: timedelta(hours=1),
     ledger_verification.log_ledger_mismatches: timedelta(days=1),
 }

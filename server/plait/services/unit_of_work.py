@@ -20,8 +20,13 @@ from plait.errors.base import NotFoundError, ServiceUnavailableError
 from plait.models.base import Base
 
 MAX_TRANSACTION_ATTEMPTS = 4
-# After a duplicate key, the next attempt sees the row that the concurrent transaction inserted.
-RETRYABLE_ERROR_NUMBERS = (ER.LOCK_DEADLOCK, ER.DUP_ENTRY)
+# After a key violation, the next attempt sees what the concurrent transaction inserted or deleted.
+RETRYABLE_ERROR_NUMBERS = (
+    ER.LOCK_DEADLOCK,
+    ER.DUP_ENTRY,
+    ER.NO_REFERENCED_ROW_2,
+    ER.ROW_IS_REFERENCED_2,
+)
 
 Params = ParamSpec("Params")
 ResultT = TypeVar("ResultT")
@@ -75,7 +80,7 @@ class UnitOfWork:
 
 
 def run_transaction(context: AppContext, operation: Callable[[UnitOfWork], ResultT]) -> ResultT:
-    """Run and commit `operation`, retrying it after a deadlock or a duplicate key."""
+    """Run and commit `operation`, retrying it after a deadlock or a key violation."""
     last_error = None
     for _ in range(MAX_TRANSACTION_ATTEMPTS):
         try:
