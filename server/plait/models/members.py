@@ -1,17 +1,21 @@
 from datetime import datetime
 
 from sqlalchemy import ForeignKey, Index, String
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from plait.models.base import (
     Base,
     Id,
     LongText,
     Name,
+    PhoneNumber,
+    PrimaryId,
+    Sha256Digest,
     ShortCode,
     build_table_args,
 )
 from plait.models.users import User
+from plait.rules.imports.enums import ImportStatus
 
 
 class Member(Base):
@@ -21,6 +25,7 @@ class Member(Base):
     __table_args__ = build_table_args(
         Index(None, "salon_id", "display_name"),
         Index(None, "salon_id", "phone_suffix"),
+        Index(None, "salon_id", "guest_phone"),
     )
 
     salon_id: Mapped[Id] = mapped_column(ForeignKey("salons.id"), primary_key=True)
@@ -28,10 +33,15 @@ class Member(Base):
     # `display_name` and `phone_suffix` mirror the user's, so that a search reads one index.
     display_name: Mapped[Name]
     phone_suffix: Mapped[str | None] = mapped_column(String(4))
+    # A guest's number from `normalize_phone`. Never an account's: a match would reveal its digits.
+    guest_phone: Mapped[PhoneNumber | None]
     note: Mapped[LongText] = mapped_column(default="")
     shares_hair_profile: Mapped[bool] = mapped_column(default=True)
     joined_at: Mapped[datetime]
     last_visit_at: Mapped[datetime | None]
+
+    # Loaded only by the member search.
+    is_possible_duplicate: Mapped[bool] = query_expression()
 
     user: Mapped[User] = relationship()
 
@@ -44,3 +54,36 @@ class MemberCode(Base):
     code: Mapped[ShortCode] = mapped_column(primary_key=True)
     user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
     expires_at: Mapped[datetime]
+
+
+class MemberImport(Base):
+    """The progress and result of a confirmed import, readable by every server worker."""
+
+    __tablename__ = "member_imports"
+
+    id: Mapped[PrimaryId]
+    salon_id: Mapped[Id] = mapped_column(ForeignKey("salons.id"))
+    actor_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
+    # Equals `salon_id` until the import ends. The unique index allows one running import a salon.
+    running_salon_id: Mapped[Id | None] = mapped_column(unique=True)
+    # SHA-256 of the file and its options, which identifies a repeated confirmation.
+    request_digest: Mapped[Sha256Digest]
+    status: Mapped[ImportStatus] = mapped_column(default=ImportStatus.READING)
+    row_count: Mapped[int] = mapped_column(default=0)
+    read_row_count: Mapped[int] = mapped_column(default=0)
+    guest_count: Mapped[int] = mapped_column(default=0)
+    card_count: Mapped[int] = mapped_column(default=0)
+    skipped_count: Mapped[int] = mapped_column(default=0)
+    refused_count: Mapped[int] = mapped_column(default=0)
+    updated_at: Mapped[datetime]
+
+
+class ImportedRecord(Base):
+    """Marks a guest, or their cards for one service, as imported, whatever changes afterwards."""
+
+    __tablename__ = "imported_records"
+
+    salon_id: Mapped[Id] = mapped_column(ForeignKey("salons.id"), primary_key=True)
+    fingerprint: Mapped[Sha256Digest] = mapped_column(primary_key=True)
+    # The current holder. A merge or a move to an account updates it.
+    user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))

@@ -1,3 +1,112 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.schemas.base import Page
+from plait.schemas.members import (
+    GuestRequest,
+    MemberCodeRequest,
+    MemberCodeResponse,
+    MemberNoteRequest,
+    MemberQuery,
+    MemberResponse,
+    MemberSummaryResponse,
+    MergeGuestRequest,
+)
+from plait.services import guest_transfers, member_codes, member_search, members
 
 router = APIRouter()
+
+
+@router.post("/me/member-code")
+def issue_member_code(user: CurrentUser, context: AppContextDep) -> MemberCodeResponse:
+    return member_codes.issue_member_code(context, user_id=user.id)
+
+
+@router.get("/salons/{salon_id}/members")
+def search_members(
+    salon_id: str, query: Annotated[MemberQuery, Query()], user: CurrentUser, context: AppContextDep
+) -> Page[MemberSummaryResponse]:
+    return member_search.search_members(context, user_id=user.id, salon_id=salon_id, query=query)
+
+
+@router.post("/salons/{salon_id}/members")
+def add_member(
+    salon_id: str, request: MemberCodeRequest, user: CurrentUser, context: AppContextDep
+) -> MemberResponse:
+    return member_codes.add_member(
+        context, user_id=user.id, salon_id=salon_id, short_code=request.short_code
+    )
+
+
+@router.get("/salons/{salon_id}/members/{member_id}")
+def get_member(
+    salon_id: str, member_id: str, user: CurrentUser, context: AppContextDep
+) -> MemberResponse:
+    return members.get_member(context, user_id=user.id, salon_id=salon_id, member_id=member_id)
+
+
+@router.put("/salons/{salon_id}/members/{member_id}/note")
+def update_member_note(
+    salon_id: str,
+    member_id: str,
+    request: MemberNoteRequest,
+    user: CurrentUser,
+    context: AppContextDep,
+) -> MemberResponse:
+    return members.update_note(
+        context, user_id=user.id, salon_id=salon_id, member_id=member_id, note=request.note
+    )
+
+
+@router.post("/salons/{salon_id}/guests")
+def create_guest(
+    salon_id: str, request: GuestRequest, user: CurrentUser, context: AppContextDep
+) -> MemberResponse:
+    return members.create_guest(context, user_id=user.id, salon_id=salon_id, request=request)
+
+
+@router.put("/salons/{salon_id}/guests/{guest_id}")
+def update_guest(
+    salon_id: str, guest_id: str, request: GuestRequest, user: CurrentUser, context: AppContextDep
+) -> MemberResponse:
+    return members.update_guest(
+        context, user_id=user.id, salon_id=salon_id, guest_id=guest_id, request=request
+    )
+
+
+@router.post("/salons/{salon_id}/guests/{guest_id}/merge")
+def merge_guests(
+    salon_id: str,
+    guest_id: str,
+    request: MergeGuestRequest,
+    key: IdempotencyKeyDep,
+    context: AppContextDep,
+) -> MemberResponse:
+    return guest_transfers.merge_guests(
+        context,
+        key,
+        user_id=key.user_id,
+        salon_id=salon_id,
+        guest_id=guest_id,
+        duplicate_id=request.duplicate_id,
+    )
+
+
+@router.post("/salons/{salon_id}/guests/{guest_id}/link")
+def link_guest(
+    salon_id: str,
+    guest_id: str,
+    request: MemberCodeRequest,
+    key: IdempotencyKeyDep,
+    context: AppContextDep,
+) -> MemberResponse:
+    return guest_transfers.link_guest(
+        context,
+        key,
+        user_id=key.user_id,
+        salon_id=salon_id,
+        guest_id=guest_id,
+        short_code=request.short_code,
+    )

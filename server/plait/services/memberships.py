@@ -2,9 +2,10 @@
 
 from sqlalchemy import update
 
+from plait.errors.members import GuestRequiredError
 from plait.models.members import Member
 from plait.models.users import User
-from plait.rules.phones import get_phone_suffix
+from plait.rules.phones import get_phone_suffix, normalize_phone
 from plait.services.unit_of_work import UnitOfWork
 
 
@@ -22,10 +23,29 @@ def get_or_create_member(work: UnitOfWork, salon_id: str, user: User) -> Member:
 
 
 def create_guest(work: UnitOfWork, salon_id: str, display_name: str, phone: str | None) -> Member:
-    guest = work.insert_row(
-        User(display_name=display_name, phone=phone, is_guest=True, created_at=work.now)
+    member = Member(
+        salon_id=salon_id, user=User(is_guest=True, created_at=work.now), joined_at=work.now
     )
-    return get_or_create_member(work, salon_id, guest)
+    set_guest_details(work, member, display_name, phone)
+    return work.insert_row(member)
+
+
+def set_guest_details(
+    work: UnitOfWork, member: Member, display_name: str, phone: str | None
+) -> None:
+    region = work.context.settings.phone_region
+    member.display_name = member.user.display_name = display_name
+    member.guest_phone = normalize_phone(phone, region) if phone else None
+    member.phone_suffix = get_phone_suffix(phone)
+
+
+def lock_guest(work: UnitOfWork, salon_id: str, guest_id: str) -> Member:
+    # The user's lock waits for uncommitted rows that refer to the guest by foreign key.
+    user = work.lock_row(User, guest_id)
+    member = work.lock_row(Member, (salon_id, guest_id))
+    if not user.is_guest:
+        raise GuestRequiredError
+    return member
 
 
 def record_visit(work: UnitOfWork, salon_id: str, user_id: str) -> None:

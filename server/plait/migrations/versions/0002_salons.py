@@ -122,11 +122,55 @@ def upgrade() -> None:
     op.create_index(op.f("ix_branches_city"), "branches", ["city"], unique=False)
     op.create_index(op.f("ix_branches_lat_lng"), "branches", ["lat", "lng"], unique=False)
     op.create_table(
+        "imported_records",
+        sa.Column("salon_id", ID, nullable=False),
+        sa.Column("fingerprint", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("user_id", ID, nullable=False),
+        sa.ForeignKeyConstraint(
+            ["salon_id"], ["salons.id"], name=op.f("fk_imported_records_salon_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_imported_records_user_id")
+        ),
+        sa.PrimaryKeyConstraint("salon_id", "fingerprint"),
+        **TABLE_OPTIONS,
+    )
+    op.create_table(
+        "member_imports",
+        sa.Column("id", ID, nullable=False),
+        sa.Column("salon_id", ID, nullable=False),
+        sa.Column("actor_id", ID, nullable=False),
+        sa.Column("running_salon_id", ID, nullable=True),
+        sa.Column("request_digest", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("reading", "saving", "succeeded", "failed", name="importstatus"),
+            nullable=False,
+        ),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("read_row_count", sa.Integer(), nullable=False),
+        sa.Column("guest_count", sa.Integer(), nullable=False),
+        sa.Column("card_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("refused_count", sa.Integer(), nullable=False),
+        sa.Column("updated_at", TIMESTAMP, nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_member_imports_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["salon_id"], ["salons.id"], name=op.f("fk_member_imports_salon_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("running_salon_id", name=op.f("uq_member_imports_running_salon_id")),
+        **TABLE_OPTIONS,
+    )
+    op.create_table(
         "members",
         sa.Column("salon_id", ID, nullable=False),
         sa.Column("user_id", ID, nullable=False),
         sa.Column("display_name", sa.String(length=80), nullable=False),
         sa.Column("phone_suffix", sa.String(length=4), nullable=True),
+        sa.Column("guest_phone", sa.String(length=32), nullable=True),
         sa.Column("note", sa.String(length=500), nullable=False),
         sa.Column("shares_hair_profile", sa.Boolean(), nullable=False),
         sa.Column("joined_at", TIMESTAMP, nullable=False),
@@ -140,6 +184,12 @@ def upgrade() -> None:
         op.f("ix_members_salon_id_display_name"),
         "members",
         ["salon_id", "display_name"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_members_salon_id_guest_phone"),
+        "members",
+        ["salon_id", "guest_phone"],
         unique=False,
     )
     op.create_index(

@@ -1,0 +1,7 @@
+MAX_NOTE_LENGTH = 500
+
+
+def join_notes(*notes: str) -> str:
+    """Return the distinct, non-empty lines of `notes`, in order."""
+    lines = (line for note in notes for line in note.splitlines() if line)
+    return "\n".join(dict.fromkeys(lines))

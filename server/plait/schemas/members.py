@@ -1,0 +1,63 @@
+from datetime import datetime
+
+from pydantic import Field
+
+from plait.schemas.base import ApiModel, PageQuery
+from plait.schemas.coupons import UserCouponResponse
+from plait.schemas.fields import EntityId, LongText, Name, PhoneNumber, ShortCode
+from plait.schemas.service_cards import ServiceCardResponse
+
+
+class MemberQuery(PageQuery):
+    search: str = Field(default="", max_length=80)
+    guests_only: bool = False
+    excluded_id: EntityId | None = None
+    duplicates_only: bool = False
+
+
+class MemberSummaryResponse(ApiModel):
+    user_id: str
+    display_name: str
+    phone_suffix: str | None
+    is_guest: bool
+    is_possible_duplicate: bool
+    joined_at: datetime
+    last_visit_at: datetime | None
+
+
+class MemberResponse(MemberSummaryResponse):
+    """`guestPhone` is the salon's own record of a guest's number, and null for an account."""
+
+    guest_phone: str | None
+    note: str
+    service_cards: list[ServiceCardResponse]
+    coupons: list[UserCouponResponse]
+    possible_duplicates: list[MemberSummaryResponse]
+
+
+class GuestRequest(ApiModel):
+    display_name: Name
+    phone: PhoneNumber | None = None
+    note: LongText = ""
+
+
+class MemberNoteRequest(ApiModel):
+    note: LongText
+
+
+class MergeGuestRequest(ApiModel):
+    """The guest `duplicateId` is removed, and their records move to the guest in the path."""
+
+    duplicate_id: EntityId
+
+
+class MemberCodeRequest(ApiModel):
+    short_code: ShortCode
+
+
+class MemberCodeResponse(ApiModel):
+    """From `renewsAt`, a request gives a new code. This one works until `expiresAt`."""
+
+    short_code: str
+    renews_at: datetime
+    expires_at: datetime

@@ -1,0 +1,102 @@
+"""Moves a guest's cards and history to another guest or to a customer's account."""
+
+from sqlalchemy import select, update
+
+from plait.enums import AuditAction
+from plait.errors.auth import OwnAccountError
+from plait.errors.members import BothQueuedError, NotesTooLongError, SameGuestError
+from plait.models.members import ImportedRecord, Member
+from plait.models.orders import Order, ServiceCard
+from plait.models.queue import QueueTicket
+from plait.rules.member_notes import MAX_NOTE_LENGTH, join_notes
+from plait.rules.tickets import QUEUED_STATUSES
+from plait.schemas.members import MemberResponse
+from plait.services import (
+    access,
+    audit,
+    channels,
+    member_codes,
+    members,
+    memberships,
+    ticket_expiry,
+)
+from plait.services.idempotency import idempotent
+from plait.services.unit_of_work import UnitOfWork
+
+
+@idempotent
+def merge_guests(
+    work: UnitOfWork, *, user_id: str, salon_id: str, guest_id: str, duplicate_id: str
+) -> MemberResponse:
+    access.require_salon_staff(work, user_id, salon_id)
+    guests = {
+        locked_id: memberships.lock_guest(work, salon_id, locked_id)
+        for locked_id in sorted({guest_id, duplicate_id})
+    }
+    if guest_id == duplicate_id:
+        raise SameGuestError
+    return _transfer_guest(
+        work, guests[duplicate_id], guests[guest_id], AuditAction.GUESTS_MERGED, user_id
+    )
+
+
+@idempotent
+def link_guest(
+    work: UnitOfWork, *, user_id: str, salon_id: str, guest_id: str, short_code: str
+) -> MemberResponse:
+    staff = access.require_salon_staff(work, user_id, salon_id)
+    guest = memberships.lock_guest(work, salon_id, guest_id)
+    account = member_codes.enroll_code_holder(work, salon_id, short_code)
+    # Otherwise staff could take any guest's prepaid cards for themselves.
+    if account.user_id == user_id and not staff.is_owner:
+        raise OwnAccountError
+    return _transfer_guest(work, guest, account, AuditAction.GUEST_LINKED, user_id)
+
+
+def _transfer_guest(
+    work: UnitOfWork, source: Member, target: Member, action: AuditAction, actor_id: str
+) -> MemberResponse:
+    _check_queued_tickets(work, [source.user_id, target.user_id])
+    _merge_details(source, target)
+    members.publish_guest_change(work, source.user_id)
+    work.publish_after_commit(channels.get_summary_channel(target.user_id))
+    for model in (QueueTicket, Order, ServiceCard, ImportedRecord):
+        work.session.execute(
+            update(model).filter_by(user_id=source.user_id).values(user_id=target.user_id)
+        )
+    audit.record_action(
+        work,
+        action,
+        salon_id=source.salon_id,
+        actor_id=actor_id,
+        subject_user_id=target.user_id,
+        detail=source.display_name,
+    )
+    # The `User` row stays, because earlier audit entries refer to it.
+    source.user.deleted_at = work.now
+    work.session.delete(source)
+    return members.build_member_response(work, target)
+
+
+def _check_queued_tickets(work: UnitOfWork, user_ids: list[str]) -> None:
+    """Refuse a transfer that would give one person two waiting or called tickets."""
+    ticket_ids = select(QueueTicket.id).where(
+        QueueTicket.user_id.in_(user_ids), QueueTicket.status.in_(QUEUED_STATUSES)
+    )
+    for ticket_id in work.session.scalars(ticket_ids).all():
+        ticket_expiry.close_ticket_if_expired(work, ticket_id)
+    if len(work.session.scalars(ticket_ids).all()) > 1:
+        raise BothQueuedError
+
+
+def _merge_details(source: Member, target: Member) -> None:
+    note = join_notes(target.note, source.note)
+    if len(note) > MAX_NOTE_LENGTH:
+        raise NotesTooLongError(max_length=MAX_NOTE_LENGTH)
+    target.note = note
+    target.joined_at = min(source.joined_at, target.joined_at)
+    visit_times = filter(None, (source.last_visit_at, target.last_visit_at))
+    target.last_visit_at = max(visit_times, default=None)
+    if target.user.is_guest and target.guest_phone is None:
+        target.guest_phone = source.guest_phone
+        target.phone_suffix = source.phone_suffix

@@ -1,0 +1,100 @@
+"""Finding a salon's members and their possible duplicates."""
+
+import re
+
+from sqlalchemy import ColumnElement, Select, and_, select
+from sqlalchemy.orm import aliased, joinedload, with_expression
+
+from plait.models.members import Member
+from plait.models.users import User
+from plait.rules import phones
+from plait.schemas.base import Page
+from plait.schemas.members import MemberQuery, MemberSummaryResponse
+from plait.services import access
+from plait.services.pagination import fetch_page
+from plait.services.unit_of_work import UnitOfWork, read_only
+
+MAX_LISTED_DUPLICATES = 10
+
+
+@read_only
+def search_members(
+    work: UnitOfWork, *, user_id: str, salon_id: str, query: MemberQuery
+) -> Page[MemberSummaryResponse]:
+    access.require_salon_staff(work, user_id, salon_id)
+    statement = _select_members(salon_id)
+    if search := query.search.strip():
+        statement = statement.where(_build_search_condition(search))
+    if query.guests_only:
+        statement = statement.where(Member.user.has(User.is_guest))
+    if query.excluded_id:
+        statement = statement.where(Member.user_id != query.excluded_id)
+    if query.duplicates_only:
+        statement = statement.where(_build_duplicate_condition())
+    return fetch_page(
+        work,
+        statement,
+        query,
+        sort_column=Member.display_name,
+        id_column=Member.user_id,
+        build_item=lambda member: build_summary(member, member.is_possible_duplicate),
+    )
+
+
+def list_possible_duplicates(work: UnitOfWork, member: Member) -> list[MemberSummaryResponse]:
+    if member.guest_phone is None:
+        return []
+    duplicates = work.session.scalars(
+        _select_members(member.salon_id)
+        .where(Member.guest_phone == member.guest_phone, Member.user_id != member.user_id)
+        .order_by(Member.user_id)
+        .limit(MAX_LISTED_DUPLICATES)
+    )
+    return [build_summary(duplicate, is_possible_duplicate=True) for duplicate in duplicates]
+
+
+def build_summary(member: Member, is_possible_duplicate: bool) -> MemberSummaryResponse:
+    return MemberSummaryResponse(
+        user_id=member.user_id,
+        display_name=member.display_name,
+        phone_suffix=member.phone_suffix,
+        is_guest=member.user.is_guest,
+        is_possible_duplicate=is_possible_duplicate,
+        joined_at=member.joined_at,
+        last_visit_at=member.last_visit_at,
+    )
+
+
+def _select_members(salon_id: str) -> Select[Member]:
+    return (
+        select(Member)
+        .where(Member.salon_id == salon_id)
+        .options(
+            joinedload(Member.user),
+            with_expression(Member.is_possible_duplicate, _build_duplicate_condition()),
+        )
+    )
+
+
+def _build_duplicate_condition() -> ColumnElement[bool]:
+    other = aliased(Member)
+    return (
+        select(other.user_id)
+        .where(
+            other.salon_id == Member.salon_id,
+            other.guest_phone == Member.guest_phone,
+            other.user_id != Member.user_id,
+        )
+        .exists()
+    )
+
+
+def _build_search_condition(search: str) -> ColumnElement[bool]:
+    suffix = phones.get_phone_suffix(search)
+    if suffix and phones.has_only_phone_characters(search):
+        if len(suffix) == phones.PHONE_SUFFIX_LENGTH:
+            return Member.phone_suffix == suffix
+        return Member.phone_suffix.contains(suffix)
+    # Keyboards differ in the apostrophe that they type, and people in their use of hyphens.
+    words = re.findall(r"[^\s'’-]+", search) or [search]
+    return and_(*(Member.display_name.contains(word, autoescape=True) for word in words))
