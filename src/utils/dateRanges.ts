@@ -48,11 +48,11 @@ export function getBranchDay(instant: number, timeZone?: string): string {
   return formatIsoDate(new Date(getPart('year'), getPart('month') - 1, getPart('day') + dayOffset));
 }
 
-/** Formats a range as "11 Jan 2027" or "13 Dec 2026 – 11 Jan 2027". */
+/** Formats a range as "11 Jan 2027" or "13 Dec – 11 Jan 2027". */
 export function formatDateRange({ fromDate, toDate }: Required<DateRange>): string {
   return fromDate === toDate
     ? formatDate(toDate)
-    : `${formatDate(fromDate)} – ${formatDate(toDate)}`;
+    : `${formatDate(fromDate, 'd MMM')} – ${formatDate(toDate)}`;
 }
 
 function getMonthStart(isoDate: string): string {

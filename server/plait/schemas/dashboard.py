@@ -15,6 +15,7 @@ class DashboardResponse(ApiModel):
     is null unless that revenue is positive.
     """
 
+    day: date
     revenue_cents: int
     revenue_change_percent: int | None
     visit_count: int

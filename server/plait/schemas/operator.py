@@ -62,8 +62,8 @@ class BlockedRefundResponse(ApiModel):
     salon_name: str
     customer_name: str
     amount_cents: int
-    reason: str | None
-    blocked_at: datetime | None
+    reason: str
+    blocked_at: datetime
 
 
 class OperatorOverviewResponse(ApiModel):

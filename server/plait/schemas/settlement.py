@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Literal
 
 from plait.enums import SettlementKind
 from plait.schemas.base import ApiModel, PageQuery
@@ -42,7 +43,12 @@ class StatementLineResponse(ApiModel):
     """`amountCents` is the change to the salon's `owedCents`."""
 
     id: str
-    kind: SettlementKind
+    kind: Literal[
+        SettlementKind.PAYMENT,
+        SettlementKind.REFUND,
+        SettlementKind.COUNTER_TOPUP,
+        SettlementKind.TRANSFER,
+    ]
     amount_cents: int
     customer_name: str | None
     branch_name: str | None

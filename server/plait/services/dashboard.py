@@ -113,15 +113,17 @@ def _load_figures(work: UnitOfWork, time_zone: str, branch_ids: list[str]) -> _T
 
 
 def _build_response(groups: list[_TimeZoneFigures]) -> DashboardResponse:
+    today = max(group.today for group in groups)
     revenue_cents = sum(group.revenue_by_day[group.today] for group in groups)
     comparison_cents = sum(group.comparison_cents for group in groups)
     daily_revenue = [
         DailyRevenue(date=day, revenue_cents=sum(group.revenue_by_day[day] for group in groups))
-        for day in _list_chart_days(max(group.today for group in groups))
+        for day in _list_chart_days(today)
     ]
     waits = [wait for group in groups for wait in group.waits]
     unpaid_times = [group.oldest_unpaid_at for group in groups if group.oldest_unpaid_at]
     return DashboardResponse(
+        day=today,
         revenue_cents=revenue_cents,
         revenue_change_percent=calculate_percent(
             revenue_cents - comparison_cents, comparison_cents

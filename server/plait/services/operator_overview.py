@@ -65,6 +65,8 @@ def list_pending_payouts(
 
 
 def _build_blocked_refund(order: Order) -> BlockedRefundResponse:
+    assert order.refund_blocked_at is not None
+    assert order.refund_reason is not None
     return BlockedRefundResponse(
         order_id=order.id,
         salon_name=order.salon.name,

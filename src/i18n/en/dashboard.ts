@@ -1,1 +1,28 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  revenue: 'Today’s revenue',
+  comparison: '{{percent}} on last {{weekday}}',
+  visits: 'Visits',
+  waiting: 'Waiting',
+  averageWait: 'Average wait',
+  chart: { title: 'Last 30 days', label: 'Revenue by day' },
+  sections: {
+    QueueConsole: 'Queue',
+    Members: 'Members',
+    Services: 'Services',
+    Staff: 'Staff',
+    Marketing: 'Marketing',
+    Branches: 'Branches',
+    Transactions: 'Transactions',
+    Reports: 'Reports',
+  },
+  setup: {
+    title: 'Set up your salon',
+    progress: '{{completeCount}} of {{stepCount}} done',
+    branch: { title: 'Add branch', hint: 'Its address and opening hours' },
+    service: { title: 'Add service', hint: 'With standard and member prices' },
+    staff: { title: 'Invite staff', hint: 'Stylists join by email' },
+    code: { title: 'Print the code', hint: 'Customers scan it to queue' },
+    needsBranch: 'Ready once you have a branch',
+    hide: 'Hide this list',
+  },
+} as const;

@@ -1,1 +1,85 @@
-export const operator = {} as const;
+export const operator = {
+  title: 'Operator',
+  salon: 'Salon',
+  waitingCount: '{{count}} waiting',
+  reference: { label: 'Bank reference', hint: 'Each reference can be recorded once.' },
+  totals: {
+    cash: 'Operator’s cash',
+    balanced: 'Matches what you owe',
+    unbalanced:
+      'Your cash doesn’t match what you owe. Have the ledger verified on the server before you record more transfers.',
+    wallets: 'Customers’ balances',
+    salons: 'Net owed to salons',
+    pendingRefunds: 'Pending refund requests',
+    owed: 'Total you owe',
+  },
+  salons: {
+    title: 'Salons',
+    summary: 'Transfers, limits and suspension',
+    search: 'Search salons',
+    limit: 'Limit {{amount}}',
+    suspended: 'Suspended',
+    side: { creditor: 'You owe', debtor: 'Owes you', settled: 'Settled' },
+    empty: {
+      title: 'No salons yet',
+      message: 'A salon appears here as soon as its owner creates it.',
+    },
+    noResults: {
+      title: 'No salon matches',
+      message: 'Check the spelling, or try part of the name.',
+    },
+  },
+  transfer: {
+    title: 'Record a transfer',
+    direction: 'Who paid',
+    from_salon: 'The salon paid you',
+    to_salon: 'You paid the salon',
+    amount: 'Amount',
+    zeroAmount: 'Enter an amount above zero.',
+    note: 'This records money that has already moved at the bank. To correct it, record another transfer the other way.',
+    submit: 'Record transfer',
+    done: 'Transfer recorded',
+  },
+  creditLimit: {
+    title: 'Set the credit limit',
+    hint: 'The most this salon may owe you. Top-ups and refunds that would pass it are refused.',
+    done: 'Credit limit saved',
+  },
+  suspend: {
+    action: 'Suspend salon',
+    title: 'Suspend {{salonName}}?',
+    message:
+      'It leaves Nearby and can’t take balance payments or top-ups. Refunds and existing service cards still work.',
+    done: 'Salon suspended',
+  },
+  restore: {
+    action: 'Restore salon',
+    title: 'Restore {{salonName}}?',
+    message: 'It returns to Nearby and can take balance payments and top-ups again.',
+    done: 'Salon restored',
+  },
+  blockedRefunds: {
+    title: 'Blocked refunds',
+    summary: 'Stopped by a credit limit',
+    reason: '“{{reason}}”',
+    action: 'Refund',
+    confirmTitle: 'Refund {{customerName}}?',
+    confirmMessage:
+      '{{amount}} goes back to their balance and is charged to {{salonName}}, even past its credit limit. This can’t be undone.',
+    confirm: 'Refund {{amount}}',
+    done: '{{amount}} refunded',
+    emptyTitle: 'No blocked refunds',
+    emptyMessage: 'When a credit limit stops a salon’s refund, it waits for you here.',
+  },
+  payouts: {
+    title: 'Refund requests',
+    summary: 'Balances to pay out',
+    action: 'Record payout',
+    confirmTitle: 'Paid out {{amount}}?',
+    confirmMessage:
+      'Arrange the payment with {{email}} first. Recording it completes the request and erases this contact address.',
+    done: 'Payout recorded',
+    emptyTitle: 'Nothing to pay out',
+    emptyMessage: 'When a customer asks for their balance back, it waits for you here.',
+  },
+} as const;

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatMoney } from '../../utils/currency';
+import { Button, Card, Column, Row, Text } from '../ui';
+
+interface PendingRefundCardProps {
+  title: string;
+  subtitle: string;
+  reason?: string;
+  amountCents: number;
+  actionLabel: string;
+  onPress: () => void;
+}
+
+export function PendingRefundCard({
+  title,
+  subtitle,
+  reason,
+  amountCents,
+  actionLabel,
+  onPress,
+}: PendingRefundCardProps) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Column grow>
+          <Text selectable variant="cardTitle">
+            {title}
+          </Text>
+          <Text variant="secondary">{subtitle}</Text>
+        </Column>
+        <Text variant="cardTitle">{formatMoney(amountCents)}</Text>
+      </Row>
+      {reason ? <Text>{t('operator.blockedRefunds.reason', { reason })}</Text> : null}
+      <Button
+        isCompact
+        variant="secondary"
+        label={actionLabel}
+        aria-label={`${actionLabel}, ${title}`}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}

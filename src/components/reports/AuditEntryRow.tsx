@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { AuditAction, AuditEntryResponse } from '../../api/generated';
+import { spacing } from '../../theme';
+import { formatMoney } from '../../utils/currency';
+import { formatDateTime } from '../../utils/dates';
+import { Column, IconCircle, type IconName, Row, Text } from '../ui';
+
+const ACTION_ICONS: Record<AuditAction, IconName> = {
+  order_refunded: 'return-up-back-outline',
+  topup_confirmed: 'cash-outline',
+  card_issued: 'albums-outline',
+  service_created: 'cut-outline',
+  service_removed: 'cut-outline',
+  price_changed: 'pricetag-outline',
+  member_price_changed: 'pricetag-outline',
+  staff_invited: 'mail-outline',
+  staff_joined: 'person-add-outline',
+  staff_updated: 'id-card-outline',
+  staff_removed: 'person-remove-outline',
+  staff_reactivated: 'person-add-outline',
+  cashier_granted: 'key-outline',
+  cashier_revoked: 'key-outline',
+  members_imported: 'cloud-upload-outline',
+  guests_merged: 'git-merge-outline',
+  guest_linked: 'link-outline',
+  salon_suspended: 'pause-outline',
+  salon_restored: 'play-outline',
+  credit_limit_changed: 'speedometer-outline',
+  transfer_recorded: 'swap-horizontal-outline',
+  refund_request_paid: 'wallet-outline',
+};
+
+export function AuditEntryRow({ entry }: { entry: AuditEntryResponse }) {
+  const { t } = useTranslation();
+  const amountCents = entry.amountCents ?? 0;
+  const isTransferToSalon = entry.action === 'transfer_recorded' && amountCents < 0;
+  const sentence = t(
+    `reports.audit.actions.${isTransferToSalon ? 'transferToSalon' : entry.action}`,
+    {
+      actor: entry.actorName ?? t('reports.operatorName'),
+      subject: entry.subjectName ?? '',
+      detail: entry.detail ?? '',
+      amount: formatMoney(Math.abs(amountCents)),
+      previousAmount: formatMoney(entry.previousAmountCents ?? 0),
+    },
+  );
+
+  return (
+    <Row accessible align="flex-start" style={styles.row}>
+      <IconCircle icon={ACTION_ICONS[entry.action]} />
+      <Column grow>
+        <Text>{sentence}</Text>
+        <Text variant="secondary">{formatDateTime(entry.createdAt)}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+});

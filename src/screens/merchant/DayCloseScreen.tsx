@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SelectedBranchContent } from '../../components/merchant/SelectedBranchContent';
+import { BranchChips } from '../../components/reports/BranchChips';
+import { DayCloseReport } from '../../components/reports/DayCloseReport';
+import { DayPicker } from '../../components/reports/DayPicker';
+import { ExportButton } from '../../components/reports/ExportButton';
+import { ReportSkeleton } from '../../components/reports/ReportSkeleton';
+import { QueryContent } from '../../components/states/QueryContent';
+import { Screen, StackHeader } from '../../components/ui';
+import { useExportRequests } from '../../hooks/exports';
+import { useDayClose } from '../../hooks/reports';
+import { useBranchDay } from '../../hooks/useBranchDay';
+import { useSelectedBranch } from '../../hooks/useSelectedBranch';
+
+export function DayCloseScreen() {
+  const { t } = useTranslation();
+  const today = useBranchDay();
+  const { branch } = useSelectedBranch();
+  const [day = today, setDay] = useState<string>();
+  const [branchId = branch?.id, setBranchId] = useState<string>();
+  const dayCloseQuery = useDayClose(branchId, day);
+  const exportRequests = useExportRequests();
+
+  const exportButton = branchId ? (
+    <ExportButton
+      fileName={`day-close-${day}.csv`}
+      requestCsv={exportRequests.dayClose(branchId, day)}
+    />
+  ) : null;
+
+  return (
+    <Screen
+      header={<StackHeader title={t('reports.dayClose.title')} trailing={exportButton} />}
+      onRefresh={branchId ? dayCloseQuery.refetch : undefined}
+    >
+      <SelectedBranchContent>
+        {() => (
+          <>
+            <BranchChips value={branchId} onChange={setBranchId} />
+            <DayPicker value={day} maximumDay={today} onChange={setDay} />
+            <QueryContent query={dayCloseQuery} skeleton={<ReportSkeleton />}>
+              {(dayClose) => <DayCloseReport dayClose={dayClose} />}
+            </QueryContent>
+          </>
+        )}
+      </SelectedBranchContent>
+    </Screen>
+  );
+}
