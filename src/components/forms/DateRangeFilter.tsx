@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DateTimeField } from './DateTimeField';
+import { DateRangeFields } from './DateRangeFields';
 import { useBranchDay } from '../../hooks/useBranchDay';
 import { buildPresetRanges, type DateRange, type DateRangePreset } from '../../utils/dateRanges';
-import { ChipGroup, Column, Row } from '../ui';
+import { ChipGroup, Column } from '../ui';
 
 type RangeOption = DateRangePreset | 'custom';
 
@@ -47,39 +47,8 @@ export function DateRangeFilter({ value, onChange, allowsAllTime }: DateRangeFil
         value={selectedOption}
         onChange={selectOption}
       />
-      {selectedOption === 'custom' && <CustomRangeFields {...customRange} onChange={onChange} />}
+      {selectedOption === 'custom' && <DateRangeFields {...customRange} onChange={onChange} />}
     </Column>
-  );
-}
-
-/** Moving one bound past the other moves both, so the range is never reversed. */
-function CustomRangeFields({
-  fromDate,
-  toDate,
-  onChange,
-}: Required<DateRange> & Pick<DateRangeFilterProps, 'onChange'>) {
-  const { t } = useTranslation();
-  return (
-    <Row>
-      <Column grow>
-        <DateTimeField
-          mode="date"
-          label={t('reports.period.from')}
-          value={fromDate}
-          onChange={(date) => onChange({ fromDate: date, toDate: date > toDate ? date : toDate })}
-        />
-      </Column>
-      <Column grow>
-        <DateTimeField
-          mode="date"
-          label={t('reports.period.to')}
-          value={toDate}
-          onChange={(date) =>
-            onChange({ fromDate: date < fromDate ? date : fromDate, toDate: date })
-          }
-        />
-      </Column>
-    </Row>
   );
 }
 
