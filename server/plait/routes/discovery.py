@@ -1,3 +1,37 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from plait.routes.dependencies import AppContextDep
+from plait.schemas.base import Page
+from plait.schemas.discovery import (
+    CityResponse,
+    NearbyQuery,
+    NearbySalonResponse,
+    SalonDetailResponse,
+)
+from plait.services import nearby, salon_details
 
 router = APIRouter()
+
+
+@router.get("/cities")
+def list_cities(context: AppContextDep) -> list[CityResponse]:
+    return nearby.list_cities(context)
+
+
+@router.get("/salons/nearby")
+def list_nearby_salons(
+    query: Annotated[NearbyQuery, Query()], context: AppContextDep
+) -> Page[NearbySalonResponse]:
+    """List branches within 50 km of `lat` and `lng`, or those of `city` in alphabetical order."""
+    return nearby.list_nearby_salons(context, query=query)
+
+
+@router.get("/salons/{salon_id}")
+def get_salon_detail(
+    salon_id: str,
+    context: AppContextDep,
+    branch_id: Annotated[str | None, Query(alias="branchId")] = None,
+) -> SalonDetailResponse:
+    return salon_details.get_salon_detail(context, salon_id=salon_id, branch_id=branch_id)

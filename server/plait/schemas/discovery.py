@@ -1,0 +1,98 @@
+"""Public responses. None of them may include a branch's `queue_code`."""
+
+from datetime import date, datetime
+from enum import StrEnum, auto
+from typing import Annotated
+
+from pydantic import Field, StringConstraints
+
+from plait.enums import ServiceCategory
+from plait.schemas.base import ApiModel, PageQuery
+from plait.schemas.branches import OpeningHoursInterval
+from plait.schemas.coupons import CouponOfferResponse
+from plait.schemas.fields import Name
+from plait.schemas.services import ServiceResponse
+
+
+class NearbySort(StrEnum):
+    DISTANCE = auto()
+    SOONEST_CALL = auto()
+    LOWEST_PRICE = auto()
+
+
+class NearbyQuery(PageQuery):
+    lat: float | None = Field(default=None, ge=-90, le=90)
+    lng: float | None = Field(default=None, ge=-180, le=180)
+    city: Name | None = Field(default=None, description="Used when `lat` and `lng` are absent.")
+    category: ServiceCategory | None = None
+    search: Annotated[str, StringConstraints(strip_whitespace=True, max_length=80)] = ""
+    sort: NearbySort = Field(
+        default=NearbySort.DISTANCE,
+        description="Any order but `distance` returns the nearest `limit` branches as one page.",
+    )
+
+
+class BranchStatusResponse(ApiModel):
+    """`changesAt` is the next closing or opening, or null when there is none within a week."""
+
+    is_open: bool
+    changes_at: datetime | None
+    local_date: date
+    paused: bool
+    waiting_count: int
+    eta_min: int
+
+
+class NearbySalonResponse(ApiModel):
+    """One branch of a salon. `distanceMeters` is null in a list by city."""
+
+    salon_id: str
+    branch_id: str
+    name: str
+    branch_name: str
+    lat: float
+    lng: float
+    distance_meters: int | None
+    cover_url: str | None
+    lowest_member_price_cents: int | None
+    status: BranchStatusResponse
+
+
+class CityResponse(ApiModel):
+    """`salonCount` counts each branch, as the list by city does."""
+
+    name: str
+    salon_count: int
+
+
+class PublicSalonResponse(ApiModel):
+    id: str
+    name: str
+    participating: bool
+
+
+class BranchLocationResponse(ApiModel):
+    id: str
+    name: str
+    address: str
+    city: str
+    lat: float
+    lng: float
+
+
+class PublicBranchResponse(BranchLocationResponse):
+    phone: str | None
+    photo_urls: list[str]
+    hours: list[OpeningHoursInterval]
+    upcoming_closed_dates: list[date]
+    status: BranchStatusResponse
+
+
+class SalonDetailResponse(ApiModel):
+    """`branch` is null when the salon has no active branch."""
+
+    salon: PublicSalonResponse
+    branch: PublicBranchResponse | None
+    other_branches: list[BranchLocationResponse]
+    services: list[ServiceResponse]
+    coupons: list[CouponOfferResponse]

@@ -1,0 +1,46 @@
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import Row
+
+from plait.models.salons import Branch
+from plait.rules.branch_time import get_local_date
+from plait.rules.opening_hours import get_opening_status
+from plait.schemas.discovery import BranchStatusResponse
+from plait.services.queue_state import load_queue_summaries
+from plait.services.unit_of_work import UnitOfWork
+
+BranchRow = Row[*tuple[Any, ...]]
+
+PUBLIC_BRANCH_COLUMNS = (
+    Branch.id,
+    Branch.name,
+    Branch.lat,
+    Branch.lng,
+    Branch.photo_keys,
+    Branch.time_zone,
+    Branch.hours,
+    Branch.closed_dates,
+    Branch.paused,
+    Branch.avg_service_min,
+)
+
+
+def load_branch_statuses(
+    work: UnitOfWork, branches: Sequence[BranchRow]
+) -> dict[str, BranchStatusResponse]:
+    """Return the opening and queue status by branch id, for rows of `PUBLIC_BRANCH_COLUMNS`."""
+    now = work.now
+    queues = load_queue_summaries(work, branches)
+    statuses = {}
+    for branch in branches:
+        opening = get_opening_status(branch.hours, branch.closed_dates, branch.time_zone, now)
+        statuses[branch.id] = BranchStatusResponse(
+            is_open=opening.is_open,
+            changes_at=opening.changes_at,
+            local_date=get_local_date(now, branch.time_zone),
+            paused=branch.paused,
+            waiting_count=queues[branch.id].waiting_count,
+            eta_min=queues[branch.id].eta_min,
+        )
+    return statuses
