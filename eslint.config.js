@@ -60,4 +60,9 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // Firebase throws at import when it is not linked, so this adapter requires it inside `try`.
+  {
+    files: ['src/lib/crashReporter.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

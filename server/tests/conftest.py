@@ -11,6 +11,7 @@ from plait.models import metadata
 from tests.support.api_client import ApiClient
 from tests.support.factory import Factory
 from tests.support.fakes import FrozenClock, InlineExecutor
+from tests.support.queue import QueueDriver
 
 
 @pytest.fixture(scope="session")
@@ -75,6 +76,11 @@ def salon(factory):
 @pytest.fixture
 def customer(factory):
     return factory.create_customer()
+
+
+@pytest.fixture
+def queue(api, factory, salon):
+    return QueueDriver(api, factory, salon)
 
 
 @pytest.fixture

@@ -14,7 +14,9 @@ from plait.enums import OrderStatus, PaymentSource
 from plait.models.coupons import Coupon, UserCoupon
 from plait.models.orders import Order, ServiceCard
 from plait.models.settlement import SalonAccount, SettlementEntry
-from plait.models.wallets import RefundRequest, Transaction, Wallet
+from plait.models.wallets import Transaction, Wallet
+from plait.services.aggregates import build_integer_sum
+from plait.services.ledger_totals import get_ledger_totals
 
 Expression = SQLColumnExpression[Any]
 
@@ -30,7 +32,7 @@ class _Check:
 
 
 def _select_sum(column: Expression, *conditions: ColumnElement[bool]) -> Expression:
-    return select(func.coalesce(func.sum(column), 0)).where(*conditions).scalar_subquery()
+    return select(build_integer_sum(column)).where(*conditions).scalar_subquery()
 
 
 def _select_count(*conditions: ColumnElement[bool]) -> Expression:
@@ -120,16 +122,10 @@ def _run_check(session: Session, check: _Check) -> Iterator[str]:
 
 
 def _check_invariant(session: Session) -> Iterator[str]:
-    wallet_cents, owed_cents, pending_refund_cents, cash_cents = session.execute(
-        select(
-            _select_sum(Wallet.balance_cents),
-            _select_sum(SalonAccount.owed_cents),
-            _select_sum(-Transaction.amount_cents, Transaction.id == RefundRequest.transaction_id),
-            _select_sum(SettlementEntry.operator_cash_cents),
-        )
-    ).one()
-    if wallet_cents + owed_cents + pending_refund_cents != cash_cents:
+    totals = get_ledger_totals(session)
+    if not totals.is_balanced:
         yield (
-            f"Invariant: wallets {wallet_cents} + owed to salons {owed_cents} "
-            f"+ pending refunds {pending_refund_cents} != operator's cash {cash_cents}"
+            f"Invariant: wallets {totals.wallet_cents} + owed to salons {totals.salon_cents} "
+            f"+ pending refunds {totals.pending_refund_cents} "
+            f"!= operator's cash {totals.operator_cash_cents}"
         )

@@ -6,14 +6,8 @@ from plait.models.salons import Branch
 from plait.realtime import connection, hub
 from plait.services.channels import get_branch_channel
 from tests.support.factory import PIN
-from tests.support.queue import QueueDriver
 from tests.support.sockets import open_socket, receive_until
 from tests.support.statements import count_statements
-
-
-@pytest.fixture
-def queue(api, factory, salon):
-    return QueueDriver(api, factory, salon)
 
 
 def test_ticket_subscription_starts_with_the_current_state(api, queue, customer):
