@@ -126,8 +126,9 @@ def _build_confirmation(work: UnitOfWork, wallet: Wallet) -> Email:
     body = "Your Plait account and its personal details have been deleted.\n"
     if wallet.balance_cents:
         units, cents = divmod(wallet.balance_cents, 100)
+        currency_code = work.context.settings.currency_code
         body += (
-            f"\nYour refund of {units:,}.{cents:02d} {work.context.settings.currency_code} is pending. "
+            f"\nYour refund of {units:,}.{cents:02d} {currency_code} is pending. "
             "We will contact you at this address to pay it, and then erase the address too.\n"
         )
     recipient = wallets.get_holder_email(work, wallet.user_id)

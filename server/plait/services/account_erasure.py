@@ -10,7 +10,7 @@ from plait.models.salons import Salon
 from plait.models.staff import Staff, StaffInvitation
 from plait.models.users import HairProfile, User
 from plait.models.voice import VoiceClip
-from plait.services import voice_clips
+from plait.services import notifications, voice_clips
 from plait.services.channels import get_access_channel
 from plait.services.staff import publish_staff_change
 from plait.services.unit_of_work import UnitOfWork
@@ -31,6 +31,7 @@ def erase_personal_data(work: UnitOfWork, user: User) -> None:
     voice_clips.delete_clips(work, VoiceClip.staff_id.in_(staff_ids))
     _delete_stored_responses(work, [user.id, *staff_ids])
     work.session.execute(update(QueueTicket).filter_by(user_id=user.id).values(removal_reason=None))
+    notifications.delete_pending_receipts(work, user.id)
     # Deleting an `AuthSession` cascades to its push token.
     for user_model in (AuthSession, HairProfile, IdempotencyRecord, Member, MemberCode):
         work.session.execute(delete(user_model).filter_by(user_id=user.id))

@@ -52,9 +52,14 @@ def notify_user(
 
 
 def check_push_receipts(context: AppContext) -> None:
-    """Fetch the receipts that are due, and delete the tokens that they report as unregistered."""
+    """Scheduled job. Deletes the tokens that a due receipt reports as unregistered."""
     if receipt_ids := _list_due_receipt_ids(context):
         _apply_receipts(context, context.push_sender.fetch_receipts(receipt_ids))
+
+
+def delete_pending_receipts(work: UnitOfWork, user_id: str) -> None:
+    tokens = select(PushToken.token).join(AuthSession).where(AuthSession.user_id == user_id)
+    work.session.execute(delete(PendingPushReceipt).where(PendingPushReceipt.token.in_(tokens)))
 
 
 def _send_messages(context: AppContext, messages: Sequence[PushMessage]) -> None:

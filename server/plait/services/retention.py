@@ -10,6 +10,7 @@ from plait.models.base import Base
 from plait.models.idempotency import IdempotencyRecord
 from plait.models.members import MemberCode
 from plait.models.staff import StaffInvitation
+from plait.services.invitations import EXPIRED_LISTING_PERIOD
 from plait.services.unit_of_work import UnitOfWork, transactional
 
 # The longest rate limit period of `email_codes`.
@@ -28,7 +29,7 @@ def prune_expired_rows(context: AppContext) -> None:
         EmailCodeEvent: EmailCodeEvent.created_at <= now - EMAIL_EVENT_RETENTION,
         IdempotencyRecord: IdempotencyRecord.created_at <= now - IDEMPOTENCY_RECORD_RETENTION,
         MemberCode: MemberCode.expires_at <= now,
-        StaffInvitation: StaffInvitation.expires_at <= now,
+        StaffInvitation: StaffInvitation.expires_at <= now - EXPIRED_LISTING_PERIOD,
     }
     for model, condition in expiry_conditions.items():
         deleted_count = BATCH_SIZE

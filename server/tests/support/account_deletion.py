@@ -1,0 +1,2 @@
+def delete_account(api, account, pin=None):
+    return api.post(account, "/me/deletion", {"pin": pin})
