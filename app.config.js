@@ -1,4 +1,89 @@
+// docs/phone-builds.md describes the environment variables.
 const { version } = require('./package.json');
+
+const { env } = process;
+const isReleaseBuild = ['preview', 'production'].includes(env.APP_ENV || env.EAS_BUILD_PROFILE);
+const appId = env.APP_ID || 'app.plait.mobile';
+
+// These plugins write the same Info.plist keys, so they must all receive the same strings.
+const CAPTURE_PERMISSIONS = {
+  cameraPermission: 'Plait uses the camera to scan queue, member and top-up codes.',
+  microphonePermission:
+    'Plait uses the microphone when salon staff record a voice reminder to call a customer.',
+};
+
+const PLUGINS = [
+  [
+    'expo-audio',
+    {
+      microphonePermission: CAPTURE_PERMISSIONS.microphonePermission,
+      enableBackgroundPlayback: false,
+    },
+  ],
+  ['expo-camera', CAPTURE_PERMISSIONS],
+  ['expo-dev-client', { addGeneratedScheme: !isReleaseBuild }],
+  [
+    'expo-image-picker',
+    {
+      ...CAPTURE_PERMISSIONS,
+      photosPermission: 'Plait shows the photos you choose on your salon’s page.',
+    },
+  ],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission: 'Plait uses your location to list the salons nearest to you.',
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  ['expo-notifications', { icon: './assets/notification-icon.png', color: '#6537C0' }],
+  ['expo-secure-store', { faceIDPermission: false }],
+  [
+    'expo-splash-screen',
+    {
+      image: './assets/splash.png',
+      imageWidth: 220,
+      backgroundColor: '#FAF9FC',
+      dark: { image: './assets/splash-dark.png', backgroundColor: '#0A0124' },
+    },
+  ],
+];
+
+// The template and the libraries declare these for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+/** Returns the URL in the variable `name`. A release build requires it, with HTTPS. */
+function readUrlSetting(name, developmentDefault) {
+  const url = env[name] ?? '';
+  if (isReleaseBuild && !(url.startsWith('https://') && URL.canParse(url))) {
+    throw new Error(`${name} must be an https:// URL in a release build, but is "${url}"`);
+  }
+  return url || developmentDefault;
+}
+
+/** The Firebase plugins throw during prebuild when a platform's file is not set. */
+function listFirebasePlugins() {
+  if (!env.GOOGLE_SERVICES_JSON && !env.GOOGLE_SERVICES_PLIST) return [];
+  if (!env.GOOGLE_SERVICES_JSON || !env.GOOGLE_SERVICES_PLIST) {
+    throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST, or neither');
+  }
+  return [
+    '@react-native-firebase/app',
+    '@react-native-firebase/crashlytics',
+    // Firebase installs through Swift Package Manager, which requires dynamic frameworks.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+  ];
+}
 
 module.exports = {
   name: 'Plait',
@@ -8,11 +93,32 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  primaryColor: '#6537C0',
+  ios: {
+    bundleIdentifier: appId,
+    googleServicesFile: env.GOOGLE_SERVICES_PLIST || undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    googleServicesFile: env.GOOGLE_SERVICES_JSON || undefined,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      monochromeImage: './assets/adaptive-icon-foreground.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+    },
+    // The offline cache holds the balance and orders.
+    allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+  },
+  plugins: [...PLUGINS, ...listFirebasePlugins()],
   extra: {
-    apiUrl: process.env.API_URL || 'http://localhost:8000',
-    currencyCode: process.env.CURRENCY_CODE || 'EUR',
-    privacyPolicyUrl: process.env.PRIVACY_POLICY_URL || '',
-    yandexMapsApiKey: process.env.YANDEX_MAPS_API_KEY || '',
-    yandexMapsBaseUrl: process.env.YANDEX_MAPS_BASE_URL || '',
+    apiUrl: readUrlSetting('API_URL', 'http://localhost:8000').replace(/\/+$/, ''),
+    currencyCode: env.CURRENCY_CODE || 'EUR',
+    privacyPolicyUrl: readUrlSetting('PRIVACY_POLICY_URL', ''),
+    yandexMapsApiKey: env.YANDEX_MAPS_API_KEY || '',
+    yandexMapsBaseUrl: env.YANDEX_MAPS_BASE_URL || '',
+    eas: { projectId: env.EAS_PROJECT_ID || undefined },
   },
 };
