@@ -3,6 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { getProfileQueryOptions } from './profile';
 import type { SignInRequest } from '../api/generated';
 import { useServices } from '../contexts/ServicesContext';
+import { applyTimeout, ignoreError } from '../utils/promises';
+
+const SIGN_OUT_TIMEOUT_MS = 3_000;
 
 export function useSendSignInCode() {
   const { api } = useServices();
@@ -21,6 +24,25 @@ export function useSignIn() {
       await session.saveCredentials({ ...tokens, userId: user.id });
       return user;
     },
+    meta: { showsOwnError: true },
+  });
+}
+
+/** Signs out on this device even when the server cannot be reached. */
+export function useSignOut() {
+  const { api, session } = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      await applyTimeout(api.signOut(), SIGN_OUT_TIMEOUT_MS).catch(ignoreError);
+      await session.clearCredentials('requested');
+    },
+  });
+}
+
+export function useSignOutOtherDevices() {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: () => api.signOutOtherDevices(),
     meta: { showsOwnError: true },
   });
 }

@@ -1,10 +1,24 @@
-import { getCrashlytics, recordError, setUserId } from '@react-native-firebase/crashlytics';
-
 import type { CrashReporter } from '../types/crashReporter';
+import { ignoreError } from '../utils/promises';
 
+type CrashlyticsModule = typeof import('@react-native-firebase/crashlytics');
+
+/**
+ * Returns a reporter that does nothing in a build without Firebase.
+ *
+ * Call it while the entry module loads: after that, Metro treats a failed `require` as fatal.
+ */
 export function createCrashReporter(): CrashReporter {
-  return {
-    setUserId: (userId) => void setUserId(getCrashlytics(), userId ?? ''),
-    recordError: (error) => recordError(getCrashlytics(), error),
-  };
+  try {
+    // Loading the package throws when its native module is not linked.
+    const firebase: CrashlyticsModule = require('@react-native-firebase/crashlytics');
+    // This also installs the handlers for uncaught errors.
+    const crashlytics = firebase.getCrashlytics();
+    return {
+      setUserId: (userId) => void firebase.setUserId(crashlytics, userId ?? '').catch(ignoreError),
+      recordError: (error) => firebase.recordError(crashlytics, error),
+    };
+  } catch {
+    return { setUserId: () => {}, recordError: () => {} };
+  }
 }

@@ -11,15 +11,23 @@ import { useColors } from '../theme';
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
 import { useJoinLinks } from './useJoinLinks';
+import { useNotificationTaps } from './useNotificationTaps';
+import { ErrorBoundary } from '../components/states/ErrorBoundary';
+import { usePushRegistration } from '../hooks/push';
 
 export function AppNavigation() {
-  const { session, savedRoutes, queryClient } = useServices();
+  const { session, savedRoutes, queryClient, crashReporter } = useServices();
   const { background } = useColors();
   const profile = useProfile();
-  const isSignInPending = useUserId() === null && savedRoutes.getRoutes() !== null;
+  const userId = useUserId();
+  const isSignInPending = userId === null && savedRoutes.getRoutes() !== null;
   const lastSignOut = useObservable(session.lastSignOut);
   const [isReady, setIsReady] = useState(false);
   useJoinLinks(isReady);
+  useNotificationTaps(isReady);
+  usePushRegistration();
+
+  useEffect(() => crashReporter.setUserId(userId), [crashReporter, userId]);
 
   useEffect(
     () =>
@@ -32,17 +40,23 @@ export function AppNavigation() {
   );
 
   return (
-    <NavigationContainer
-      // Remounting on sign-out discards all screen state of the previous account.
-      key={lastSignOut.count}
-      ref={navigationRef}
-      initialState={{ routes: getInitialRoutes(profile.data, isSignInPending) }}
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-      documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
+    <ErrorBoundary
+      onError={crashReporter.recordError}
+      // The failed screen's cached data could make it fail again.
+      onReset={() => queryClient.removeQueries({ type: 'inactive' })}
     >
-      <RootStack />
-    </NavigationContainer>
+      <NavigationContainer
+        // Remounting on sign-out discards all screen state of the previous account.
+        key={lastSignOut.count}
+        ref={navigationRef}
+        initialState={{ routes: getInitialRoutes(profile.data, isSignInPending) }}
+        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+        documentTitle={{ enabled: false }}
+        onReady={() => setIsReady(true)}
+      >
+        <RootStack />
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }
 

@@ -27,8 +27,8 @@ export function MemberHairProfile({ userId }: { userId: string }) {
             {t('account.hairProfile.title')}
           </Text>
           <Row wrap gap="xs">
-            <Badge label={t(`account.hairProfile.lengthSummary.${profile.length}`)} />
-            <Badge label={t(`account.hairProfile.scalpSummary.${profile.scalp}`)} />
+            <Badge label={t(`account.hairProfile.summaries.${profile.length}`)} />
+            <Badge label={t(`account.hairProfile.summaries.${profile.scalp}`)} />
           </Row>
         </Column>
       </Row>

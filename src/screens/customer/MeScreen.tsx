@@ -1,8 +1,85 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, TabHeader } from '../../components/ui';
+import type { UserResponse } from '../../api/generated';
+import { AboutFooter } from '../../components/account/AboutFooter';
+import { AccountSection } from '../../components/account/AccountSection';
+import { NotificationRow } from '../../components/account/NotificationRow';
+import { OperatorRow } from '../../components/account/OperatorRow';
+import { ProfileCard } from '../../components/account/ProfileCard';
+import { SignedOutMessage } from '../../components/states/SignedOutMessage';
+import { GroupHeading, ListRow, RowGroup, Screen, TabHeader } from '../../components/ui';
+import { useProfile, useUserId } from '../../hooks/profile';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 
 export function MeScreen() {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Me')} />} />;
+  const isSignedIn = useUserId() !== null;
+  const user = useProfile().data;
+
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Me')} />}>
+      {isSignedIn ? (
+        <>
+          <ProfileCard />
+          {user && <VisitsSection user={user} />}
+          {user && <WorkSection user={user} />}
+          <AccountSection />
+        </>
+      ) : (
+        <SignedOutMessage
+          icon="person-outline"
+          title={t('account.signedOut.title')}
+          message={t('account.signedOut.message')}
+        />
+      )}
+      <AboutFooter />
+    </Screen>
+  );
+}
+
+function VisitsSection({ user }: { user: UserResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <>
+      <GroupHeading title={t('account.groups.visits')} />
+      <RowGroup>
+        <ListRow
+          icon="sparkles-outline"
+          title={t('account.hairProfile.title')}
+          subtitle={t('account.hairProfile.detail')}
+          onPress={() => navigation.navigate('HairProfile')}
+        />
+        <NotificationRow isEnabled={user.notificationsEnabled} />
+      </RowGroup>
+    </>
+  );
+}
+
+function WorkSection({ user }: { user: UserResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <>
+      <GroupHeading title={t('account.groups.work')} />
+      <RowGroup>
+        {user.employment ? (
+          <ListRow
+            icon="swap-horizontal-outline"
+            title={t('account.work.switchToSalon')}
+            subtitle={user.employment.salonName}
+            onPress={() => navigation.reset({ routes: [{ name: 'MerchantTabs' }] })}
+          />
+        ) : (
+          <ListRow
+            icon="storefront-outline"
+            title={t('account.work.joinOrCreate')}
+            subtitle={t('account.work.joinOrCreateDetail')}
+            onPress={() => navigation.navigate('SalonSetup', { mode: 'join' })}
+          />
+        )}
+        {user.isOperator && <OperatorRow />}
+      </RowGroup>
+    </>
+  );
 }

@@ -1,8 +1,42 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen, TabHeader } from '../../components/ui';
+import { AboutFooter } from '../../components/account/AboutFooter';
+import { AccountSection } from '../../components/account/AccountSection';
+import { OperatorRow } from '../../components/account/OperatorRow';
+import { ProfileCard } from '../../components/account/ProfileCard';
+import { MerchantHeader } from '../../components/merchant/MerchantHeader';
+import { GroupHeading, ListRow, RowGroup, Screen } from '../../components/ui';
+import { useEmployment } from '../../contexts/EmploymentContext';
+import { useProfile } from '../../hooks/profile';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 
 export function MerchantMeScreen() {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.MerchantMe')} />} />;
+  const navigation = useRootNavigation();
+  const employment = useEmployment();
+  const user = useProfile().data;
+
+  return (
+    <Screen header={<MerchantHeader />}>
+      <ProfileCard jobTitle={employment.title} />
+      <GroupHeading title={t('account.groups.work')} />
+      <RowGroup>
+        <ListRow
+          icon="mic-outline"
+          title={t('account.work.greeting')}
+          subtitle={t('account.work.greetingDetail')}
+          onPress={() => navigation.navigate('Greeting')}
+        />
+        <ListRow
+          icon="swap-horizontal-outline"
+          title={t('account.work.switchToCustomer')}
+          subtitle={t('account.work.switchToCustomerDetail')}
+          onPress={() => navigation.reset({ routes: [{ name: 'CustomerTabs' }] })}
+        />
+        {user?.isOperator && <OperatorRow />}
+      </RowGroup>
+      <AccountSection />
+      <AboutFooter />
+    </Screen>
+  );
 }

@@ -1,3 +1,6 @@
 export type AccountRoutes = {
+  EditProfile: undefined;
   HairProfile: undefined;
+  EditHairProfile: undefined;
+  DeleteAccount: undefined;
 };

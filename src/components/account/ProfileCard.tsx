@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import type { UserResponse } from '../../api/generated';
+import { useProfile } from '../../hooks/profile';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { radii, sizes } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import { QueryContent } from '../states/QueryContent';
+import { Badge, Button, Column, GradientCard, InitialsCircle, Row, Skeleton, Text } from '../ui';
+
+const SKELETON_HEIGHT = 152;
+
+/** The signed-in user. `jobTitle` replaces the month in which they joined. */
+export function ProfileCard({ jobTitle }: { jobTitle?: string }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <QueryContent
+      query={useProfile()}
+      skeleton={<Skeleton height={SKELETON_HEIGHT} borderRadius={radii.gradientCard} />}
+    >
+      {(user) => (
+        <GradientCard>
+          <ContactDetails user={user} />
+          <Row wrap justify="space-between">
+            <Badge
+              tone="onGradient"
+              label={
+                jobTitle ??
+                t('account.profile.memberSince', { month: formatDate(user.createdAt, 'MMM yyyy') })
+              }
+            />
+            <Button
+              isCompact
+              variant="onGradient"
+              icon="create-outline"
+              label={t('account.profile.edit')}
+              onPress={() => navigation.navigate('EditProfile')}
+            />
+          </Row>
+        </GradientCard>
+      )}
+    </QueryContent>
+  );
+}
+
+function ContactDetails({ user }: { user: UserResponse }) {
+  return (
+    <Row>
+      <InitialsCircle name={user.displayName} tone="onGradient" size={sizes.header} />
+      <Column grow>
+        <Text variant="title" color="onPrimary" numberOfLines={2}>
+          {user.displayName}
+        </Text>
+        <Text variant="secondary" color="onGradientMuted" numberOfLines={1}>
+          {user.email}
+        </Text>
+        {user.phone ? (
+          <Text variant="secondary" color="onGradientMuted">
+            {user.phone}
+          </Text>
+        ) : null}
+      </Column>
+    </Row>
+  );
+}
