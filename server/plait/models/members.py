@@ -12,6 +12,7 @@ from plait.models.base import (
     PrimaryId,
     Sha256Digest,
     ShortCode,
+    ShortText,
     build_table_args,
 )
 from plait.models.users import User
@@ -64,18 +65,23 @@ class MemberImport(Base):
     id: Mapped[PrimaryId]
     salon_id: Mapped[Id] = mapped_column(ForeignKey("salons.id"))
     actor_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
+    file_name: Mapped[ShortText]
     # Equals `salon_id` until the import ends. The unique index allows one running import a salon.
     running_salon_id: Mapped[Id | None] = mapped_column(unique=True)
     # SHA-256 of the file and its options, which identifies a repeated confirmation.
     request_digest: Mapped[Sha256Digest]
     status: Mapped[ImportStatus] = mapped_column(default=ImportStatus.READING)
-    row_count: Mapped[int] = mapped_column(default=0)
+    row_count: Mapped[int]
     read_row_count: Mapped[int] = mapped_column(default=0)
     guest_count: Mapped[int] = mapped_column(default=0)
     card_count: Mapped[int] = mapped_column(default=0)
     skipped_count: Mapped[int] = mapped_column(default=0)
     refused_count: Mapped[int] = mapped_column(default=0)
     updated_at: Mapped[datetime]
+
+    @property
+    def is_running(self) -> bool:
+        return self.running_salon_id is not None
 
 
 class ImportedRecord(Base):

@@ -1,3 +1,52 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Form, Response, UploadFile
+from pydantic import Json
+
+from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.exports import CsvResponse
+from plait.rules.imports.limits import MAX_FILE_BYTES
+from plait.schemas.imports import ImportOptions, ImportPreviewResponse, ImportResponse
+from plait.services import import_previews, imports
+from plait.services.import_files import ImportUpload
 
 router = APIRouter()
+
+
+def read_upload(
+    file: UploadFile, options: Annotated[Json[ImportOptions] | None, Form()] = None
+) -> ImportUpload:
+    # One byte past the limit is enough for the service to refuse the file.
+    content = file.file.read(MAX_FILE_BYTES + 1)
+    return ImportUpload(file.filename or "", content, options or ImportOptions())
+
+
+ImportUploadDep = Annotated[ImportUpload, Depends(read_upload)]
+
+
+@router.get("/salons/{salon_id}/imports/template", response_class=Response)
+def get_import_template(salon_id: str, user: CurrentUser, context: AppContextDep) -> CsvResponse:
+    return CsvResponse(imports.get_template(context, user_id=user.id, salon_id=salon_id))
+
+
+@router.post("/salons/{salon_id}/imports/preview")
+def preview_import(
+    salon_id: str, user: CurrentUser, upload: ImportUploadDep, context: AppContextDep
+) -> ImportPreviewResponse:
+    return import_previews.preview_import(
+        context, user_id=user.id, salon_id=salon_id, upload=upload
+    )
+
+
+@router.post("/salons/{salon_id}/imports", status_code=202)
+def start_import(
+    salon_id: str, user: CurrentUser, upload: ImportUploadDep, context: AppContextDep
+) -> ImportResponse:
+    return imports.start_import(context, user_id=user.id, salon_id=salon_id, upload=upload)
+
+
+@router.get("/salons/{salon_id}/imports/{import_id}")
+def get_import(
+    salon_id: str, import_id: str, user: CurrentUser, context: AppContextDep
+) -> ImportResponse:
+    return imports.get_import(context, user_id=user.id, salon_id=salon_id, import_id=import_id)

@@ -140,6 +140,7 @@ def upgrade() -> None:
         sa.Column("id", ID, nullable=False),
         sa.Column("salon_id", ID, nullable=False),
         sa.Column("actor_id", ID, nullable=False),
+        sa.Column("file_name", sa.String(length=200), nullable=False),
         sa.Column("running_salon_id", ID, nullable=True),
         sa.Column("request_digest", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
         sa.Column(
