@@ -20,9 +20,11 @@ import { location } from '../src/lib/location';
 import { speech } from '../src/lib/speech';
 import type { AppDependencies } from '../src/types/dependencies';
 
+/** Set by the end-to-end tests, which run their own server without demo data. */
+export const e2eApiUrl = sessionStorage.getItem('plait.dev.apiUrl');
+
 export const devDependencies: AppDependencies = {
-  // The end-to-end tests set the storage key to their own server.
-  apiUrl: sessionStorage.getItem('plait.dev.apiUrl') ?? process.env.EXPO_PUBLIC_DEV_API_URL ?? '',
+  apiUrl: e2eApiUrl ?? process.env.EXPO_PUBLIC_DEV_API_URL ?? '',
   httpAdapter: 'xhr',
   createSocket: (url) => new WebSocket(url),
   generateUuid: () => crypto.randomUUID(),

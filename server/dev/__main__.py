@@ -11,6 +11,8 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev import databases, routes
 from dev.context import create_dev_context
+from dev.demo.seed import seed_demo
+from dev.demo.staff_simulator import start_staff_simulator
 from plait.app import UVICORN_OPTIONS, create_app
 from plait.database import Database
 from plait.integrations.counter_gateway import CounterGateway
@@ -47,6 +49,9 @@ def main() -> None:
     except databases.DatabaseSetupError as error:
         sys.exit(str(error))
 
+    if not arguments.e2e:
+        seed_demo(context)
+        start_staff_simulator(context)
     if arguments.counter_topups:
         context = replace(context, payment_gateway=CounterGateway())
 

@@ -61,22 +61,36 @@ def open_dev_database(url: URL) -> Database:
             f"Database {url.database!r} is not empty and has no {_marker_table.name} table, "
             "so it may hold real data. Set DATABASE_URL to another database."
         )
+    if table_names and not is_seeded(database):
+        # The previous start was interrupted before the demo data was complete.
+        database.close_connections()
+        create_empty_database(url)
     _marker_table.create(database.write_engine, checkfirst=True)
     migrate_database(database)
     return database
 
 
+def is_seeded(database: Database) -> bool:
+    with database.read_engine.connect() as connection:
+        return connection.scalar(_marker_table.select()) is not None
+
+
+def mark_seeded(database: Database) -> None:
+    with database.write_engine.begin() as connection:
+        connection.execute(_marker_table.insert())
+
+
 def recreate_database(url: URL) -> Database:
     """Drop the database at `url`, then create and migrate an empty one."""
-    drop_database(url)
-    _execute_on_server(url, "CREATE DATABASE {name} CHARACTER SET utf8mb4")
+    create_empty_database(url)
     database = connect_database(url)
     migrate_database(database)
     return database
 
 
-def drop_database(url: URL) -> None:
+def create_empty_database(url: URL) -> None:
     _execute_on_server(url, "DROP DATABASE IF EXISTS {name}")
+    _execute_on_server(url, "CREATE DATABASE {name} CHARACTER SET utf8mb4")
 
 
 def create_memory_database() -> Database:
@@ -88,6 +102,7 @@ def create_memory_database() -> Database:
         "sqlite://", creator=lambda: connection, poolclass=QueuePool, pool_size=1, max_overflow=0
     )
     metadata.create_all(engine)
+    _marker_table.create(engine)
     return Database(write_engine=engine, read_engine=engine, snapshot_engine=engine)
 
 

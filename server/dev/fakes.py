@@ -21,6 +21,9 @@ class AdjustableClock:
     def set_time(self, now: datetime) -> None:
         self._offset = now - datetime.now(UTC)
 
+    def reset_time(self) -> None:
+        self._offset = timedelta()
+
 
 class Mailbox:
     def __init__(self) -> None:

@@ -6,6 +6,8 @@ from fastapi import APIRouter, Depends
 from pydantic import AwareDatetime
 
 from dev.context import DevContext
+from dev.demo import definitions
+from dev.demo.visits import list_branch_drivers
 from plait.errors.base import NotFoundError
 from plait.interfaces import Email, PushMessage
 from plait.routes.dependencies import get_context
@@ -23,6 +25,28 @@ DevContextDep = Annotated[DevContext, Depends(get_context)]
 
 class SetClockRequest(ApiModel):
     now: AwareDatetime
+
+
+class DemoResponse(ApiModel):
+    accounts: tuple[definitions.DemoAccount, ...]
+    pin: str
+    queue_codes: dict[str, str]
+
+
+@router.get("/demo")
+def get_demo(context: DevContextDep) -> DemoResponse:
+    descriptions = {
+        definitions.SIMULATED_SALON_NAME: "simulated staff",
+        definitions.MAIN_SALON_NAME: "the staff above",
+    }
+    queue_codes = {
+        f"{salon_name} ({description})": driver.queue_code
+        for salon_name, description in descriptions.items()
+        for driver in list_branch_drivers(context, salon_name)[:1]
+    }
+    return DemoResponse(
+        accounts=definitions.PICKER_ACCOUNTS, pin=definitions.DEMO_PIN, queue_codes=queue_codes
+    )
 
 
 @router.get("/mailbox")

@@ -7,8 +7,8 @@ from dev import databases
 from dev.context import create_dev_context
 from plait.app import create_app
 from plait.integrations.disk_file_store import DiskFileStore
-from plait.models import metadata
 from tests.support.api_client import ApiClient
+from tests.support.databases import delete_all_rows
 from tests.support.factory import Factory
 from tests.support.fakes import FrozenClock, InlineExecutor
 from tests.support.queue import QueueDriver
@@ -28,11 +28,7 @@ def migrated_database(worker_id):
 
 @pytest.fixture
 def database(migrated_database):
-    with migrated_database.write_engine.begin() as connection:
-        connection.exec_driver_sql("SET foreign_key_checks = 0")
-        for table in metadata.tables.values():
-            connection.execute(table.delete())
-        connection.exec_driver_sql("SET foreign_key_checks = 1")
+    delete_all_rows(migrated_database)
     return migrated_database
 
 

@@ -1,5 +1,6 @@
 import {
   type InfiniteData,
+  keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -17,6 +18,8 @@ interface PagedQueryOptions<Item> {
   fetchPage: (cursor: string | undefined) => Promise<{ data: Page<Item> }>;
   enabled?: boolean;
   isPersisted?: boolean;
+  /** Shows the previous `queryKey`'s items while the new ones load. */
+  keepsPreviousData?: boolean;
 }
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
@@ -27,11 +30,13 @@ export function usePagedQuery<Item>({
   fetchPage,
   enabled,
   isPersisted,
+  keepsPreviousData,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     ...(isPersisted && PERSISTED_QUERY_OPTIONS),
     queryKey,
     enabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     queryFn: async ({ pageParam }) => (await fetchPage(pageParam)).data,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (lastPage) => lastPage.nextCursor,

@@ -46,7 +46,7 @@ class SmtpMailer:
         message = EmailMessage()
         message["From"] = formataddr(("Plait", sender))
         message["To"] = email.recipient
-        message["Subject"] = email.subject
+        message["Subject"] = " ".join(email.subject.split())
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=sender.rpartition("@")[2])
         message.set_content(email.body)

@@ -1,20 +1,18 @@
 """Validated field types for requests. Their lengths match the column types in `models.base`."""
 
-import re
 from datetime import date
 from typing import Annotated
 
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
-from plait.rules.phones import extract_digits
+from plait.rules.phones import is_phone_number
 from plait.rules.short_codes import normalize_short_code
 
 MAX_PRICE_CENTS = 10_000_000
 
 
 def _validate_phone(phone: str) -> str:
-    has_valid_characters = re.fullmatch(r"[0-9+()./\s-]+", phone)
-    if not has_valid_characters or not 6 <= len(extract_digits(phone)) <= 15:
+    if not is_phone_number(phone):
         raise ValueError("Enter a phone number of 6 to 15 digits.")
     return phone
 

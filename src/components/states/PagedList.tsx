@@ -48,8 +48,8 @@ export function PagedList<Item>({
       }
       ListHeaderComponent={
         <Column gap="md">
-          {header}
           {query.data && <StaleDataBanner query={query} />}
+          {header}
           {/* Adds the gap below the header only when the header has content. */}
           <View />
         </Column>

@@ -1,0 +1,110 @@
+"""Brings the demo up to the present: past visits at the main salon, and a queue everywhere."""
+
+import random
+from contextlib import suppress
+from datetime import date, datetime, timedelta
+
+from sqlalchemy import func, select
+
+from dev.context import DevContext
+from dev.demo import definitions
+from dev.demo.visits import BranchDriver, list_branch_drivers
+from plait.errors.base import RefusalError
+from plait.models.orders import Order
+from plait.models.users import User
+from plait.rules.branch_time import get_branch_day, get_branch_day_start
+from plait.services.unit_of_work import UnitOfWork, read_only
+
+HISTORY_DAY_COUNT = 30
+TIME_ZONE = "Europe/Paris"
+# The first branch's visits on each weekday, from Monday. The other branches have a third.
+VISIT_COUNTS = (2, 3, 3, 4, 5, 6, 3)
+VISIT_INTERVAL = timedelta(minutes=70)
+BALANCE_PAYMENT_SHARE = 0.3
+
+
+def create_missing_history(context: DevContext, now: datetime) -> None:
+    """Add visits for each of the last HISTORY_DAY_COUNT days after a branch's latest payment."""
+    member_ids = _list_member_ids(context)
+    today = get_branch_day(now, TIME_ZONE)
+    drivers = list_branch_drivers(context, definitions.MAIN_SALON_NAME)
+    visits = []
+    for driver in drivers:
+        last_paid_day = _get_last_paid_day(context, driver.branch_id)
+        for day in (today - timedelta(days=age) for age in range(HISTORY_DAY_COUNT)):
+            if last_paid_day is None or day > last_paid_day:
+                visit_count = VISIT_COUNTS[day.weekday()] // (1 if driver is drivers[0] else 3)
+                visits += [(time, driver) for time in _list_visit_times(day, visit_count, now)]
+
+    for joined_at, driver in sorted(visits, key=lambda visit: visit[0]):
+        # A user may have closed the branch or left a member in a queue since the last start.
+        with suppress(RefusalError):
+            _create_visit(context, driver, random.choice(member_ids), joined_at)
+
+
+def sell_service_cards(context: DevContext) -> None:
+    driver = list_branch_drivers(context, definitions.MAIN_SALON_NAME)[0]
+    for index, user_id in enumerate(_list_member_ids(context)[:3]):
+        _create_visit(context, driver, user_id, context.clock.get_current_time())
+        driver.sell_card(user_id, driver.service_ids[2 - index], uses_total=6 + 2 * index)
+
+
+def fill_empty_queues(context: DevContext, now: datetime) -> None:
+    for salon_index, salon_name in enumerate(definitions.BRANCHES_BY_SALON_NAME):
+        for driver in list_branch_drivers(context, salon_name):
+            context.clock.set_time(now)
+            if not driver.get_queue().entries:
+                # A closed or paused branch refuses the walk-in.
+                with suppress(RefusalError):
+                    _fill_queue(
+                        context, driver, ticket_count=(4, 3, 0, 2)[salon_index % 4], now=now
+                    )
+
+
+def _fill_queue(
+    context: DevContext, driver: BranchDriver, ticket_count: int, now: datetime
+) -> None:
+    for index, name in enumerate(random.sample(definitions.WALK_IN_NAMES, ticket_count)):
+        context.clock.set_time(now - timedelta(minutes=4 * (ticket_count - index)))
+        ticket_id = driver.add_walk_in(name, random.choice(driver.service_ids[:3]))
+        if index == 0:
+            driver.call_ticket(ticket_id, driver.get_queue().stylists[-1].id)
+            driver.serve_ticket(ticket_id)
+
+
+def _list_visit_times(day: date, visit_count: int, now: datetime) -> list[datetime]:
+    closing_time = get_branch_day_start(day, TIME_ZONE) + timedelta(hours=15)
+    last_end = min(closing_time, now) - timedelta(minutes=random.randint(0, 20))
+    return [last_end - VISIT_INTERVAL * (index + 1) for index in range(visit_count)]
+
+
+def _create_visit(
+    context: DevContext, driver: BranchDriver, user_id: str, joined_at: datetime
+) -> None:
+    context.clock.set_time(joined_at)
+    ticket_id = driver.join_queue(user_id, random.choice(driver.service_ids))
+    staff_id = random.choice(driver.get_queue().stylists).id
+
+    context.clock.set_time(joined_at + timedelta(minutes=random.choice((0, 0.5, 1, 9))))
+    driver.call_ticket(ticket_id, staff_id)
+
+    context.clock.set_time(joined_at + timedelta(hours=1))
+    order = driver.complete_and_bill_ticket(ticket_id, staff_id)
+    if random.random() < BALANCE_PAYMENT_SHARE:
+        driver.top_up_and_pay(order)
+    else:
+        driver.pay_at_counter(order)
+
+
+@read_only
+def _list_member_ids(work: UnitOfWork) -> list[str]:
+    names = (definitions.CUSTOMER.display_name, *definitions.MEMBER_NAMES)
+    statement = (
+        select(User.id).where(User.display_name.in_(names)).order_by(User.id).limit(len(names))
+    )
+    return list(work.session.scalars(statement))
+
+
+@read_only
+def _get_last_paid_day(work: UnitOfWork, branch_id: str) -> date | None:
+    return work.session.scalar(select(func.max(Order.paid_day)).where(Order.branch_id == branch_id))

@@ -1,0 +1,19 @@
+from datetime import timedelta
+
+from dev import databases
+from dev.context import DevContext
+from dev.demo import history, setup
+
+
+def seed_demo(context: DevContext) -> None:
+    """Create the demo on the first start, and extend it to the present on each later one."""
+    now = context.clock.get_current_time()
+    if not databases.is_seeded(context.database):
+        print("Creating the demo data. This takes about half a minute, once.", flush=True)
+        context.clock.set_time(now - timedelta(days=history.HISTORY_DAY_COUNT + 1))
+        setup.create_accounts_and_salons(context)
+        history.sell_service_cards(context)
+        databases.mark_seeded(context.database)
+    history.create_missing_history(context, now)
+    history.fill_empty_queues(context, now)
+    context.clock.reset_time()

@@ -1,0 +1,150 @@
+"""The steps of a salon visit, performed through the real services."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import select
+
+from dev.demo.definitions import DEMO_PIN
+from plait.context import AppContext
+from plait.enums import PaymentSource
+from plait.models.base import generate_id
+from plait.models.queue import QueueTicket
+from plait.models.salons import Branch, Salon, Service
+from plait.schemas.checkout import CreateOrderRequest, OrderLineRequest
+from plait.schemas.orders import OrderResponse
+from plait.schemas.payments import PayOrderRequest
+from plait.schemas.queue import CallTicketRequest, QueueResponse, WalkInRequest
+from plait.schemas.service_cards import IssueCardRequest
+from plait.schemas.tickets import JoinQueueRequest
+from plait.services import (
+    bills,
+    card_sales,
+    payments,
+    queue_actions,
+    queue_joins,
+    queue_state,
+    topups,
+)
+from plait.services.idempotency import IdempotencyKey
+from plait.services.unit_of_work import UnitOfWork, read_only
+
+
+def create_idempotency_key(user_id: str) -> IdempotencyKey:
+    return IdempotencyKey(user_id, generate_id(), fingerprint="")
+
+
+@dataclass(frozen=True)
+class BranchDriver:
+    """Acts at one branch, as its owner or as a customer."""
+
+    context: AppContext
+    owner_id: str
+    branch_id: str
+    queue_code: str
+    # Ordered by duration, shortest first.
+    service_ids: list[str]
+
+    def get_queue(self) -> QueueResponse:
+        return queue_state.get_queue(self.context, user_id=self.owner_id, branch_id=self.branch_id)
+
+    def join_queue(self, user_id: str, service_id: str) -> str:
+        request = JoinQueueRequest(queue_code=self.queue_code, service_id=service_id)
+        return queue_joins.join_queue(
+            self.context, create_idempotency_key(user_id), user_id=user_id, request=request
+        ).id
+
+    def add_walk_in(self, display_name: str, service_id: str) -> str:
+        request = WalkInRequest(display_name=display_name, service_id=service_id)
+        return queue_joins.add_walk_in(
+            self.context,
+            self._create_key(),
+            user_id=self.owner_id,
+            branch_id=self.branch_id,
+            request=request,
+        ).id
+
+    def call_ticket(self, ticket_id: str, staff_id: str) -> None:
+        request = CallTicketRequest(colleague_staff_id=staff_id)
+        queue_actions.call_ticket(
+            self.context, user_id=self.owner_id, ticket_id=ticket_id, request=request
+        )
+
+    def serve_ticket(self, ticket_id: str) -> None:
+        queue_actions.serve_ticket(self.context, user_id=self.owner_id, ticket_id=ticket_id)
+
+    def complete_and_bill_ticket(self, ticket_id: str, staff_id: str) -> OrderResponse:
+        queue_actions.complete_ticket(self.context, user_id=self.owner_id, ticket_id=ticket_id)
+        ticket = _get_ticket(self.context, ticket_id)
+        request = CreateOrderRequest(
+            branch_id=self.branch_id,
+            user_id=ticket.user_id,
+            staff_id=staff_id,
+            ticket_id=ticket_id,
+            lines=[OrderLineRequest(service_id=ticket.service_id)],
+        )
+        return bills.create_bill(
+            self.context, self._create_key(), user_id=self.owner_id, request=request
+        )
+
+    def pay_at_counter(self, order: OrderResponse) -> None:
+        payments.record_counter_payment(
+            self.context, self._create_key(), user_id=self.owner_id, order_id=order.id
+        )
+
+    def top_up_and_pay(self, order: OrderResponse) -> None:
+        user_id = order.user_id
+        topup_cents = round(order.total_cents, -3)
+        topups.create_topup(
+            self.context, create_idempotency_key(user_id), user_id=user_id, amount_cents=topup_cents
+        )
+        request = PayOrderRequest(paid_by=PaymentSource.BALANCE, pin=DEMO_PIN)
+        payments.pay_order(
+            self.context,
+            create_idempotency_key(user_id),
+            user_id=user_id,
+            order_id=order.id,
+            request=request,
+        )
+
+    def sell_card(self, user_id: str, service_id: str, uses_total: int) -> None:
+        request = IssueCardRequest(
+            branch_id=self.branch_id,
+            user_id=user_id,
+            service_id=service_id,
+            uses_total=uses_total,
+            paid_by=PaymentSource.COUNTER,
+        )
+        card_sales.issue_card(
+            self.context, self._create_key(), user_id=self.owner_id, request=request
+        )
+
+    def _create_key(self) -> IdempotencyKey:
+        return create_idempotency_key(self.owner_id)
+
+
+@read_only
+def _get_ticket(work: UnitOfWork, ticket_id: str) -> QueueTicket:
+    return work.get_row(QueueTicket, ticket_id)
+
+
+@read_only
+def list_branch_drivers(work: UnitOfWork, salon_name: str) -> list[BranchDriver]:
+    """Return a driver per active branch, or none when a user has renamed or emptied the salon."""
+    salon = work.session.scalar(select(Salon).where(Salon.name == salon_name).order_by(Salon.id))
+    if salon is None:
+        return []
+    service_ids = list(
+        work.session.scalars(
+            select(Service.id)
+            .filter_by(salon_id=salon.id, active=True)
+            .order_by(Service.duration_min)
+        )
+    )
+    branches = work.session.scalars(
+        select(Branch).filter_by(salon_id=salon.id, active=True).order_by(Branch.id)
+    )
+    return [
+        BranchDriver(work.context, salon.owner_id, branch.id, branch.queue_code, service_ids)
+        for branch in branches
+        if service_ids
+    ]
