@@ -5,7 +5,7 @@ from functools import partial
 from sqlalchemy import exists, select
 
 from plait.context import AppContext
-from plait.enums import OrderStatus, TicketStatus
+from plait.enums import OrderStatus
 from plait.errors.salons import BranchInUseError
 from plait.models.orders import Order
 from plait.models.queue import QueueTicket
@@ -14,6 +14,7 @@ from plait.models.staff import Staff, StaffAssignment
 from plait.rules.branch_time import convert_to_local_time
 from plait.rules.opening_hours import OpeningInterval
 from plait.rules.short_codes import generate_short_code
+from plait.rules.tickets import ACTIVE_STATUSES
 from plait.rules.time_zones import load_countries_by_zone
 from plait.schemas.branches import BranchRequest, BranchResponse, TimeZoneResponse
 from plait.schemas.salons import RemovalResponse
@@ -126,7 +127,7 @@ def _apply_request(branch: Branch, request: BranchRequest) -> None:
 def _has_open_tickets_or_orders(work: UnitOfWork, branch_id: str) -> bool:
     has_ticket = exists().where(
         QueueTicket.branch_id == branch_id,
-        QueueTicket.status.in_([TicketStatus.WAITING, TicketStatus.CALLED, TicketStatus.SERVING]),
+        QueueTicket.status.in_(ACTIVE_STATUSES),
         QueueTicket.expires_at > work.now,
     )
     has_order = exists().where(Order.branch_id == branch_id, Order.status == OrderStatus.OPEN)

@@ -1,0 +1,38 @@
+from tests.support.concurrency import count_outcomes, run_concurrently
+from tests.support.salons import invite_staff, upload_photo
+
+
+def test_parallel_requests_create_one_salon(api, customer):
+    responses = run_concurrently(
+        lambda name: api.post(customer, "/salons", {"name": name}), ["A", "B", "C", "D"]
+    )
+
+    assert count_outcomes(responses) == {"success": 1, "already_employed": 3}
+
+
+def test_parallel_acceptances_join_one_salon(api, factory, customer):
+    invitations = [
+        invite_staff(api, factory.create_salon(), customer.email).json() for _ in range(3)
+    ]
+
+    responses = run_concurrently(
+        lambda invitation: api.post(customer, f"/invitations/{invitation['id']}/accept"),
+        invitations,
+    )
+
+    assert count_outcomes(responses) == {"success": 1, "already_employed": 2}
+
+
+def test_parallel_price_changes_keep_the_member_price_below_the_price(api, salon):
+    responses = run_concurrently(
+        lambda fields: api.patch(salon.owner, f"/services/{salon.service.id}", fields),
+        [{"priceCents": 6500}, {"memberPriceCents": 7500}],
+    )
+
+    assert count_outcomes(responses) == {"success": 1, "member_price_above_price": 1}
+
+
+def test_parallel_uploads_stop_at_6_photos(api, salon):
+    responses = run_concurrently(lambda _: upload_photo(api, salon), range(8))
+
+    assert count_outcomes(responses) == {"success": 6, "photo_limit_reached": 2}
