@@ -29,7 +29,11 @@ export function formatInterval({ opensAt, closesAt }: OpeningInterval): string {
 }
 
 /** Formats one day as "09:00–12:00, 14:00–19:00", "Open 24 hours" or "Closed". */
-export function formatDayHours(hours: readonly OpeningInterval[], weekday: number): string {
+export function formatDayHours(
+  hours: readonly OpeningInterval[],
+  weekday: number,
+  separator = ', ',
+): string {
   const intervals = getDayIntervals(hours, weekday).map(formatInterval).sort();
-  return intervals.join(', ') || i18n.t('branches.hours.closed');
+  return intervals.join(separator) || i18n.t('branches.hours.closed');
 }

@@ -119,7 +119,9 @@ def test_unused_branch_is_deleted_with_its_assignments(api, factory, salon):
     assert api.get(stylist, f"/salons/{salon.id}/branches").json() == []
 
 
-def test_branch_with_history_is_deactivated_and_takes_no_joins(api, factory, salon, customer, queue):
+def test_branch_with_history_is_deactivated_and_takes_no_joins(
+    api, factory, salon, customer, queue
+):
     factory.create_order(salon, customer, status=OrderStatus.CANCELLED)
 
     assert remove_branch(api, salon).json() == {"isDeleted": False}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import type Svg from 'react-native-svg';
 
 import { createThemedStyles, radii, sizes, spacing, useColors } from '../../theme';
 import { buildCodeLink, formatShortCode, type ShortCodeKind } from '../../utils/shortCodes';
@@ -9,10 +10,11 @@ interface ShortCodeDisplayProps {
   kind: ShortCodeKind;
   code: string;
   label: string;
+  onSvgRef?: (svg: Svg | null) => void;
 }
 
 /** A QR code above its typed form, for use inside a `GradientCard`. */
-export function ShortCodeDisplay({ kind, code, label }: ShortCodeDisplayProps) {
+export function ShortCodeDisplay({ kind, code, label, onSvgRef }: ShortCodeDisplayProps) {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -24,6 +26,7 @@ export function ShortCodeDisplay({ kind, code, label }: ShortCodeDisplayProps) {
           size={sizes.qrCode}
           color={colors.brandDark}
           backgroundColor={colors.onPrimary}
+          getRef={onSvgRef}
         />
       </View>
       <Text selectable testID="short-code" variant="amount" color="onPrimary" align="center">

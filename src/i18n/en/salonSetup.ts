@@ -1,1 +1,32 @@
-export const salonSetup = {} as const;
+export const salonSetup = {
+  title: 'Your salon',
+  mode: { label: 'Join or create a salon', join: 'Join a salon', create: 'Create a salon' },
+  name: 'Salon name',
+  nameHint: 'Customers see it in Nearby and on their bills.',
+  rename: 'Rename salon',
+  renamed: 'Salon renamed',
+  create: {
+    headline: 'Bring your salon to Plait',
+    tagline:
+      'Run a live queue, accept the city card and see the day’s takings. You’ll add branches, services and staff next.',
+    submit: 'Create salon',
+  },
+  join: {
+    invited: 'You’re invited to join',
+    accept: 'Join the team',
+    acceptLabel: 'Join the team at {{salonName}}',
+    emptyTitle: 'No invitation yet',
+    emptyMessage: 'Ask the salon’s owner to invite {{email}}. The invitation will appear here.',
+    checkAgain: 'Check again',
+  },
+  records: {
+    deactivatedGroup: 'Deactivated',
+    removeTitle: 'Remove {{name}}?',
+    deleted: '{{name}} was removed',
+    deactivated: '{{name}} was deactivated',
+    reactivate: 'Reactivate',
+    reactivated: '{{name}} is active again',
+    missingTitle: 'This is no longer here',
+    missingMessage: 'It may have been removed on another phone.',
+  },
+} as const;

@@ -1,0 +1,62 @@
+import { readFile } from 'node:fs/promises';
+
+import { fillField, pressButton } from './actions';
+import { callApi } from './api';
+
+export const MARAIS_POSITION = { latitude: 48.8589, longitude: 2.3622 };
+
+/** Presses a row by the start of its name, which continues with the row's details. */
+export async function pressRow(page, title) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${title}`) })
+    .last()
+    .click();
+}
+
+export async function fillServiceForm(
+  page,
+  { name = 'Short cut', price = '80.00', memberPrice = '60.00' } = {},
+) {
+  await fillField(page, 'Service name', name);
+  await fillField(page, 'Standard price', price);
+  await fillField(page, 'Member price', memberPrice);
+}
+
+export async function fillBranchAddress(page, name) {
+  await fillField(page, 'Branch name', name);
+  await fillField(page, 'Address', '4 Rue du Peigne');
+  await fillField(page, 'City', 'Paris');
+}
+
+/** Sets the times of the last interval in the open hours sheet. */
+export async function fillInterval(page, opensAt, closesAt) {
+  await page.getByLabel('Opens', { exact: true }).last().fill(opensAt);
+  await page.getByLabel('Closes', { exact: true }).last().fill(closesAt);
+}
+
+export async function printPoster(page) {
+  const [poster] = await Promise.all([
+    page.waitForEvent('popup'),
+    pressButton(page, 'Print poster'),
+  ]);
+  await poster.getByRole('img', { name: 'Queue QR code' }).waitFor();
+  return poster;
+}
+
+export function getCoverPath(coverNumber) {
+  return `server/dev/covers/salon-${coverNumber}.jpg`;
+}
+
+export async function uploadCover(salon, branch, coverNumber) {
+  const body = new FormData();
+  body.append('file', new Blob([await readFile(getCoverPath(coverNumber))]), 'photo.jpg');
+  return callApi(salon.owner, `POST /branches/${branch.id}/photos`, body);
+}
+
+export function inviteStylist(salon, email) {
+  return callApi(salon.owner, `POST /salons/${salon.id}/invitations`, {
+    email,
+    title: 'Stylist',
+    branchIds: [salon.branch.id],
+  });
+}

@@ -1,0 +1,86 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+import { type BranchValues, formatCoordinate } from './branchSchema';
+import { useServices } from '../../contexts/ServicesContext';
+import { useRequestPosition } from '../../hooks/useRequestPosition';
+import type { LocationResult } from '../../types/location';
+import { FormTextField } from '../forms/FormTextField';
+import { Banner, Button, Column, Row } from '../ui';
+
+const COORDINATE_NAMES = ['lat', 'lng'] as const;
+// The numeric keypads of iOS have no minus sign.
+const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function LocationFields() {
+  const { t } = useTranslation();
+  const { control } = useFormContext<BranchValues>();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('branches.location.address')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="city"
+        label={t('branches.location.city')}
+        autoCapitalize="words"
+      />
+      <Row align="flex-start">
+        {COORDINATE_NAMES.map((name) => (
+          <Column key={name} grow>
+            <FormTextField
+              control={control}
+              name={name}
+              label={t(`branches.location.${name}`)}
+              keyboardType={SIGNED_NUMBER_KEYBOARD}
+            />
+          </Column>
+        ))}
+      </Row>
+      <CurrentLocationButton />
+    </>
+  );
+}
+
+function CurrentLocationButton() {
+  const { t } = useTranslation();
+  const { openSettings } = useServices();
+  const { setValue } = useFormContext<BranchValues>();
+  const position = useRequestPosition();
+
+  function fillCoordinates(result: LocationResult) {
+    if (result.status !== 'available') return;
+    for (const name of COORDINATE_NAMES) {
+      const text = formatCoordinate(result.coordinates[name]);
+      setValue(name, text, { shouldDirty: true, shouldValidate: true });
+    }
+    AccessibilityInfo.announceForAccessibility(t('branches.location.found'));
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="locate-outline"
+        label={t('branches.location.useMyLocation')}
+        isLoading={position.isPending}
+        onPress={() => position.mutate(undefined, { onSuccess: fillCoordinates })}
+      />
+      {position.data?.status === 'denied' && (
+        <Banner
+          tone="warning"
+          message={t('branches.location.denied')}
+          action={{ label: t('common.openSettings'), onPress: openSettings }}
+        />
+      )}
+      {position.data?.status === 'unavailable' && (
+        <Banner tone="warning" message={t('branches.location.unavailable')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { InvitationResponse } from '../../api/generated';
+import { useResendInvitation, useRevokeInvitation } from '../../hooks/invitations';
+import { showSuccessToast } from '../../services/toasts';
+import { joinDetails } from '../../utils/text';
+import { SubmitButton } from '../forms/SubmitButton';
+import { DestructiveButton } from '../merchant/DestructiveButton';
+import { Badge, ListRow, Sheet, Text } from '../ui';
+
+interface InvitationProps {
+  invitation: InvitationResponse;
+}
+
+export function InvitationRow({ invitation }: InvitationProps) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { email, title, isCashier, isExpired } = invitation;
+  return (
+    <>
+      <ListRow
+        icon="mail-outline"
+        title={joinDetails(title, isCashier && t('staff.cashier'))}
+        subtitle={email}
+        trailing={
+          <Badge
+            tone={isExpired ? 'danger' : 'warning'}
+            label={t(`staff.invitations.${isExpired ? 'expired' : 'pending'}`)}
+          />
+        }
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <InvitationSheet invitation={invitation} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function InvitationSheet({ invitation, onClose }: InvitationProps & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const resendInvitation = useResendInvitation();
+  const revokeInvitation = useRevokeInvitation();
+  const { id, email, isExpired } = invitation;
+
+  function reportResult(result: 'sent' | 'revoked') {
+    onClose();
+    showSuccessToast(t(`staff.invitations.${result}`));
+  }
+
+  return (
+    <Sheet title={t('staff.invitations.sheetTitle')} subtitle={email} onClose={onClose}>
+      <Text color="textMuted">
+        {t(`staff.invitations.${isExpired ? 'expiredMessage' : 'pendingMessage'}`)}
+      </Text>
+      <SubmitButton
+        icon="paper-plane-outline"
+        label={t('staff.invitations.resend')}
+        isLoading={resendInvitation.isPending}
+        onPress={() => resendInvitation.mutate(id, { onSuccess: () => reportResult('sent') })}
+      />
+      <DestructiveButton
+        label={t('staff.invitations.revoke')}
+        title={t('staff.invitations.revokeTitle')}
+        message={t('staff.invitations.revokeMessage', { email })}
+        mutation={revokeInvitation}
+        targetId={id}
+        onSuccess={() => reportResult('revoked')}
+      />
+    </Sheet>
+  );
+}

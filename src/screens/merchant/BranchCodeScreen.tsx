@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type Svg from 'react-native-svg';
+
+import { ShortCodeDisplay } from '../../components/domain/ShortCodeDisplay';
+import { DestructiveButton } from '../../components/merchant/DestructiveButton';
+import { RecordLoader } from '../../components/merchant/RecordLoader';
+import { StaleDataBanner } from '../../components/states/QueryStatus';
+import { Button, Column, GradientCard, Screen, StackHeader, Text } from '../../components/ui';
+import { useEmployment } from '../../contexts/EmploymentContext';
+import { useBranches, useReplaceQueueCode } from '../../hooks/branches';
+import { usePrintPoster } from '../../hooks/usePrintPoster';
+import { showSuccessToast } from '../../services/toasts';
+import type { RootScreenProps } from '../../types/navigation';
+
+export function BranchCodeScreen({ route }: RootScreenProps<'BranchCode'>) {
+  const { t } = useTranslation();
+  const { salonName, isOwner } = useEmployment();
+  const query = useBranches();
+  const printPoster = usePrintPoster();
+  const [qrCode, setQrCode] = useState<Svg | null>(null);
+  const title = t('branches.code.title');
+
+  return (
+    <RecordLoader title={title} query={query} recordId={route.params.branchId}>
+      {(branch) => (
+        <Screen
+          header={<StackHeader title={title} />}
+          footer={
+            <Button
+              icon="print-outline"
+              label={t('branches.code.print')}
+              isLoading={printPoster.isPending}
+              onPress={() => qrCode && printPoster.mutate({ branch, qrCode })}
+            />
+          }
+        >
+          <StaleDataBanner query={query} />
+          <GradientCard>
+            <Column>
+              <Text color="onGradientMuted" align="center">
+                {salonName}
+              </Text>
+              <Text role="heading" variant="title" color="onPrimary" align="center">
+                {branch.name}
+              </Text>
+            </Column>
+            <ShortCodeDisplay
+              kind="join"
+              code={branch.queueCode}
+              label={t('branches.code.imageLabel')}
+              onSvgRef={setQrCode}
+            />
+          </GradientCard>
+          <Text color="textMuted" align="center">
+            {t('branches.code.hint')}
+          </Text>
+          {isOwner && <ReplaceCodeButton branchId={branch.id} />}
+        </Screen>
+      )}
+    </RecordLoader>
+  );
+}
+
+function ReplaceCodeButton({ branchId }: { branchId: string }) {
+  const { t } = useTranslation();
+  const replaceQueueCode = useReplaceQueueCode();
+  return (
+    <DestructiveButton
+      icon="refresh-outline"
+      label={t('branches.code.replace')}
+      title={t('branches.code.replaceTitle')}
+      message={t('branches.code.replaceMessage')}
+      mutation={replaceQueueCode}
+      targetId={branchId}
+      onSuccess={() => showSuccessToast(t('branches.code.replaced'))}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import type { BranchResponse } from '../../api/generated';
+import { PhotoGrid } from '../../components/branches/PhotoGrid';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { RecordLoader } from '../../components/merchant/RecordLoader';
+import { Screen, StackHeader, StatusMessage, Text } from '../../components/ui';
+import { useBranches } from '../../hooks/branches';
+import { useAddBranchPhoto } from '../../hooks/branchPhotos';
+import { showSuccessToast } from '../../services/toasts';
+import type { RootScreenProps } from '../../types/navigation';
+
+const MAX_PHOTO_COUNT = 6;
+
+export function BranchPhotosScreen({ route }: RootScreenProps<'BranchPhotos'>) {
+  const { t } = useTranslation();
+  const query = useBranches();
+  return (
+    <RecordLoader title={t('branches.photos.title')} query={query} recordId={route.params.branchId}>
+      {(branch) => <BranchPhotos branch={branch} />}
+    </RecordLoader>
+  );
+}
+
+function BranchPhotos({ branch }: { branch: BranchResponse }) {
+  const { t } = useTranslation();
+  const addPhoto = useAddBranchPhoto(branch.id);
+  const photoCount = branch.photos.length;
+
+  function pickPhoto() {
+    addPhoto.mutate(undefined, {
+      onSuccess: (response) => response && showSuccessToast(t('branches.photos.added')),
+    });
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={branch.name} />}
+      footer={
+        photoCount < MAX_PHOTO_COUNT && (
+          <SubmitButton
+            icon="add"
+            label={t('branches.photos.add')}
+            isLoading={addPhoto.isPending}
+            onPress={pickPhoto}
+          />
+        )
+      }
+    >
+      {photoCount > 0 ? (
+        <>
+          <PhotoGrid branch={branch} />
+          <Text variant="secondary" align="center">
+            {t('branches.photos.count', { photoCount, maximum: MAX_PHOTO_COUNT })}
+          </Text>
+        </>
+      ) : (
+        <StatusMessage
+          icon="images-outline"
+          title={t('branches.photos.emptyTitle')}
+          message={t('branches.photos.emptyMessage', { maximum: MAX_PHOTO_COUNT })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '../../components/forms/FormScreen';
+import { SalonNameField, salonSchema } from '../../components/salonSetup/SalonNameField';
+import { useEmployment } from '../../contexts/EmploymentContext';
+import { useRenameSalon } from '../../hooks/salonSetup';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { showSuccessToast } from '../../services/toasts';
+
+export function SalonNameScreen() {
+  const { t } = useTranslation();
+  const { salonName } = useEmployment();
+  const renameSalon = useRenameSalon();
+  const form = useValidatedForm({
+    schema: salonSchema,
+    defaultValues: { name: salonName },
+    onSubmit: async (values) => {
+      await renameSalon.mutateAsync(values);
+      showSuccessToast(t('salonSetup.renamed'));
+    },
+  });
+
+  return (
+    <FormScreen title={t('salonSetup.title')} form={form}>
+      <SalonNameField control={form.control} onSubmit={form.submitForm} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormSubmitButton } from '../../components/forms/FormSubmitButton';
+import { ReceivedInvitations } from '../../components/salonSetup/ReceivedInvitations';
+import { SalonNameField, salonSchema } from '../../components/salonSetup/SalonNameField';
+import {
+  ChipGroup,
+  GradientCard,
+  IconCircle,
+  Screen,
+  StackHeader,
+  Text,
+} from '../../components/ui';
+import { useProfile } from '../../hooks/profile';
+import { useCreateSalon } from '../../hooks/salonSetup';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { RootScreenProps } from '../../types/navigation';
+
+const MODES = ['join', 'create'] as const;
+
+export function SalonSetupScreen({ route, navigation }: RootScreenProps<'SalonSetup'>) {
+  const { t } = useTranslation();
+  const { mode } = route.params;
+  const isEmployed = Boolean(useProfile().data?.employment);
+  const form = useValidatedForm({
+    schema: salonSchema,
+    defaultValues: { name: '' },
+    onSubmit: useCreateSalon().mutateAsync,
+  });
+
+  // Follows the profile, not the mutation, so a request whose response was lost also ends here.
+  useEffect(() => {
+    if (isEmployed) navigation.reset({ routes: [{ name: 'MerchantTabs' }] });
+  }, [isEmployed, navigation]);
+
+  return (
+    <Screen
+      header={<StackHeader title={t('salonSetup.title')} />}
+      footer={
+        mode === 'create' && <FormSubmitButton form={form} label={t('salonSetup.create.submit')} />
+      }
+    >
+      <ChipGroup
+        label={t('salonSetup.mode.label')}
+        options={MODES.map((value) => ({ value, label: t(`salonSetup.mode.${value}`) }))}
+        value={mode}
+        onChange={(value) => navigation.setParams({ mode: value })}
+      />
+      {mode === 'join' ? (
+        <ReceivedInvitations />
+      ) : (
+        <>
+          <GradientCard>
+            <IconCircle icon="storefront-outline" tone="onGradient" />
+            <Text role="heading" variant="title" color="onPrimary">
+              {t('salonSetup.create.headline')}
+            </Text>
+            <Text color="onGradientMuted">{t('salonSetup.create.tagline')}</Text>
+          </GradientCard>
+          <SalonNameField control={form.control} onSubmit={form.submitForm} />
+        </>
+      )}
+    </Screen>
+  );
+}

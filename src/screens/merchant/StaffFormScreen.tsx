@@ -1,0 +1,74 @@
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import type { StaffResponse, UpdateStaffRequest } from '../../api/generated';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { RecordFormScreen } from '../../components/merchant/RecordFormScreen';
+import { RecordLoader } from '../../components/merchant/RecordLoader';
+import { StaffAccessFields, staffSchema } from '../../components/staff/StaffAccessFields';
+import { Banner, InitialsCircle, ListRow, RowGroup } from '../../components/ui';
+import {
+  useReactivateStaff,
+  useRemoveStaff,
+  useSalonStaff,
+  useUpdateStaff,
+} from '../../hooks/staff';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { showSuccessToast } from '../../services/toasts';
+import type { RootScreenProps } from '../../types/navigation';
+
+const ownerSchema = staffSchema.pick({ title: true });
+
+export function StaffFormScreen({ route }: RootScreenProps<'StaffForm'>) {
+  const { t } = useTranslation();
+  const query = useSalonStaff({ includesInactive: true });
+  return (
+    <RecordLoader title={t('staff.edit')} query={query} recordId={route.params.staffId}>
+      {(staff) => <StaffForm staff={staff} />}
+    </RecordLoader>
+  );
+}
+
+function StaffForm({ staff }: { staff: StaffResponse }) {
+  const { t } = useTranslation();
+  const { displayName, email, isOwner } = staff;
+  const updateStaff = useUpdateStaff(staff.id);
+  const removal = useRemoveStaff();
+  const reactivation = useReactivateStaff();
+  const form = useValidatedForm<z.input<typeof ownerSchema>, UpdateStaffRequest>({
+    schema: isOwner ? ownerSchema : staffSchema,
+    defaultValues: staff,
+    onSubmit: async (values) => {
+      await updateStaff.mutateAsync(values);
+      showSuccessToast(t('staff.saved'));
+    },
+  });
+
+  return (
+    <RecordFormScreen
+      title={t('staff.edit')}
+      form={form}
+      namespace="staff"
+      record={isOwner ? undefined : { ...staff, name: displayName }}
+      removal={removal}
+      reactivation={reactivation}
+    >
+      <RowGroup>
+        <ListRow
+          leading={<InitialsCircle name={displayName} tone="primary" />}
+          title={displayName}
+          subtitle={email}
+        />
+      </RowGroup>
+      <FormTextField control={form.control} name="title" label={t('staff.form.jobTitle')} />
+      {isOwner ? (
+        <Banner message={t('staff.form.ownerNotice')} />
+      ) : (
+        <FormProvider {...form}>
+          <StaffAccessFields />
+        </FormProvider>
+      )}
+    </RecordFormScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { formatShortCode } from './shortCodes';
+import { i18n } from '../i18n';
+import { lightColors } from '../theme';
+
+interface Poster {
+  salonName: string;
+  branchName: string;
+  queueCode: string;
+  qrCodePngBase64: string;
+}
+
+// Fits both A4 and US Letter. Printers omit backgrounds, so only text and borders have a color.
+const POSTER_CSS = `
+  @page { margin: 12mm; }
+  body { max-width: 170mm; margin: 0 auto; padding: 8mm; text-align: center;
+    font-family: system-ui, sans-serif; color: ${lightColors.text}; overflow-wrap: anywhere; }
+  h1 { margin: 6mm 0 2mm; font-size: 38pt; }
+  h2 { margin: 0; font-size: 20pt; color: ${lightColors.accent}; }
+  p { margin: 0; font-size: 14pt; color: ${lightColors.textMuted}; }
+  img { display: block; width: 95mm; margin: 9mm auto; padding: 15mm; image-rendering: pixelated;
+    border: 1.5mm solid ${lightColors.accent}; border-radius: 10mm; }
+  strong { font-size: 40pt; letter-spacing: 2mm; }
+`;
+
+export function buildPosterHtml({
+  salonName,
+  branchName,
+  queueCode,
+  qrCodePngBase64,
+}: Poster): string {
+  return `<!DOCTYPE html>
+<html lang="${i18n.language}">
+  <head>
+    <meta charset="utf-8">
+    <title>${escapeHtml(salonName)}</title>
+    <style>${POSTER_CSS}</style>
+  </head>
+  <body>
+    <h2>${escapeHtml(salonName)}</h2>
+    <p>${escapeHtml(branchName)}</p>
+    <h1>${i18n.t('branches.poster.headline')}</h1>
+    <p>${i18n.t('branches.poster.tagline')}</p>
+    <img alt="${i18n.t('branches.code.imageLabel')}" src="data:image/png;base64,${qrCodePngBase64}">
+    <p>${i18n.t('branches.poster.typedCode')}</p>
+    <strong>${formatShortCode(queueCode)}</strong>
+  </body>
+</html>`;
+}
+
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}

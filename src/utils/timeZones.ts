@@ -1,0 +1,25 @@
+interface TimeZone {
+  name: string;
+  country: string;
+}
+
+/** Formats "America/Argentina/Buenos_Aires" as "Buenos Aires". */
+export function formatZoneCity(zoneName: string): string {
+  return zoneName.slice(zoneName.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** Returns the `zones` whose name or country contains `query`, ignoring case and accents. */
+export function searchTimeZones<Zone extends TimeZone>(zones: Zone[], query: string): Zone[] {
+  const normalizedQuery = normalizeText(query.trim());
+  return zones.filter(({ name, country }) =>
+    normalizeText(`${name} ${country}`).includes(normalizedQuery),
+  );
+}
+
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replaceAll('_', ' ')
+    .toLowerCase();
+}
