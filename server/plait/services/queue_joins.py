@@ -72,7 +72,8 @@ def _get_or_create_guest(work: UnitOfWork, salon_id: str, request: WalkInRequest
         if request.display_name is None:
             raise GuestNameRequiredError
         return memberships.create_guest(work, salon_id, request.display_name, request.phone).user
-    user = work.get_row(Member, (salon_id, request.user_id)).user
+    # Locked because a concurrent merge of guests deletes this row.
+    user = work.lock_row(Member, (salon_id, request.user_id)).user
     if not user.is_guest:
         raise WalkInHasAccountError
     return user

@@ -1,5 +1,18 @@
 """Drives a salon's queue through the API."""
 
+from plait.models.push import PushToken
+
+
+def register_push_token(factory, account):
+    token = f"ExponentPushToken[{account.id}]"
+    factory.insert_row(
+        PushToken(token=token, auth_session_id=account.auth_session_id, created_at=factory.now)
+    )
+
+
+def select_fields(payload, *names):
+    return tuple(payload[name] for name in names)
+
 
 class QueueDriver:
     """Acts on one branch of `salon`. Staff actions default to its owner."""
@@ -51,3 +64,6 @@ class QueueDriver:
 
     def get_console(self):
         return self._api.get(self._salon.owner, f"/branches/{self._branch.id}/queue").json()
+
+    def get_preview(self):
+        return self._api.get(None, f"/join/{self._branch.queue_code}").json()

@@ -1,0 +1,166 @@
+import pytest
+
+from plait.models.members import Member
+from plait.models.queue import QueueTicket
+from plait.models.salons import Branch
+from tests.support.queue import register_push_token, select_fields
+
+
+@pytest.fixture
+def maya(factory, salon):
+    return factory.create_staff(salon, display_name="Maya")
+
+
+def test_call_without_a_colleague_is_refused(queue):
+    ticket = queue.create_ticket()
+
+    assert "colleagueStaffId" in queue.send_action(ticket, "call").json()["fieldErrors"]
+    assert queue.reload_ticket(ticket)["status"] == "waiting"
+
+
+def test_call_with_a_deactivated_colleague_changes_nothing(queue, factory, salon):
+    ticket = queue.create_ticket()
+
+    response = queue.call_ticket(ticket, factory.create_staff(salon, active=False))
+
+    assert response.json()["code"] == "stylist_not_at_branch"
+    assert queue.reload_ticket(ticket)["status"] == "waiting"
+
+
+def test_ticket_console_and_push_name_the_called_stylist_not_the_preferred_one(
+    queue, context, factory, salon, customer, maya
+):
+    register_push_token(factory, customer)
+
+    ticket = queue.create_called_ticket(
+        customer, preferredStaffId=salon.owner.staff_id, stylist=maya
+    )
+
+    [push] = context.push_sender.messages
+    assert ticket["calledStaffName"] == "Maya"
+    assert queue.get_console()["entries"][0]["calledStaffName"] == "Maya"
+    assert push.body == "Maya is ready for you at Atelier Lune."
+    assert push.data == {"ticketId": ticket["id"]}
+
+
+def test_call_puts_the_stylist_on_shift_until_the_branch_day_ends(queue, clock, maya):
+    queue.create_called_ticket(stylist=maya)
+
+    clock.set_time("2027-01-12T03:59+01:00")
+    assert [stylist["isOnShift"] for stylist in queue.get_console()["stylists"]] == [False, True]
+    clock.set_time("2027-01-12T04:00+01:00")
+    assert [stylist["isOnShift"] for stylist in queue.get_console()["stylists"]] == [False, False]
+
+
+def test_shift_can_be_switched_off(queue, salon):
+    queue.set_shift(salon.owner)
+
+    queue.set_shift(salon.owner, is_on_shift=False)
+
+    assert not queue.get_console()["stylists"][0]["isOnShift"]
+
+
+def test_second_caller_is_told_who_called(queue, maya):
+    ticket = queue.create_ticket()
+    queue.call_ticket(ticket, actor=maya)
+
+    assert queue.call_ticket(ticket).json()["message"] == "Maya has already called number 1."
+
+
+def test_call_again_changes_the_stylist_and_reminder_but_not_the_hold(queue, clock, maya):
+    first_call = queue.create_called_ticket()
+    clock.advance_time(minutes=6)
+
+    second_call = queue.call_ticket(first_call, maya, action="call-again").json()
+
+    assert second_call["calledStaffName"] == "Maya"
+    assert second_call["reminderId"] not in (None, first_call["reminderId"])
+    assert second_call["heldUntil"] == "2027-01-11T12:10:00+01:00"
+
+
+def test_ticket_joined_before_closing_can_be_called_after_it(queue, factory, salon, clock):
+    hours = [{"weekday": 1, "opens_at": "09:00", "closes_at": "20:00"}]
+    factory.update_row(Branch, salon.branch.id, hours=hours)
+    clock.set_time("2027-01-11T19:59+01:00")
+    ticket = queue.create_ticket()
+
+    clock.set_time("2027-01-11T20:05+01:00")
+
+    assert queue.call_ticket(ticket).json()["status"] == "called"
+
+
+def test_any_waiting_ticket_can_be_called(queue):
+    queue.create_ticket()
+
+    assert select_fields(queue.create_called_ticket(), "number", "status") == (2, "called")
+
+
+def test_calling_after_a_cancelled_and_a_completed_ticket_leaves_nobody_waiting(
+    api, queue, customer
+):
+    tickets = [queue.create_ticket(customer), queue.create_called_ticket(), queue.create_ticket()]
+    api.post(customer, f"/tickets/{tickets[0]['id']}/cancel")
+    queue.send_action(tickets[1], "complete")
+
+    queue.call_ticket(tickets[2])
+
+    [entry] = queue.get_console()["entries"]
+    assert select_fields(entry, "number", "status") == (3, "called")
+
+
+def test_completing_a_called_ticket_records_serving_done_and_the_visit(
+    queue, factory, salon, customer
+):
+    ticket = queue.create_called_ticket(customer)
+
+    queue.send_action(ticket, "complete")
+
+    row = factory.get_row(QueueTicket, ticket["id"])
+    assert (row.status, row.served_at, row.closed_at) == ("done", factory.now, factory.now)
+    assert factory.get_row(Member, (salon.id, customer.id)).last_visit_at == factory.now
+
+
+@pytest.mark.parametrize("action", ["call-again", "serve", "complete", "no-show"])
+def test_waiting_ticket_must_be_called_first(queue, salon, action):
+    response = queue.send_action(
+        queue.create_ticket(), action, colleagueStaffId=salon.owner.staff_id
+    )
+
+    assert response.json()["code"] == "ticket_not_called"
+
+
+@pytest.mark.parametrize("action", ["call", "call-again", "serve", "complete", "no-show", "remove"])
+def test_done_ticket_accepts_no_action(queue, salon, action):
+    ticket = queue.create_serving_ticket()
+    queue.send_action(ticket, "complete")
+
+    response = queue.send_action(
+        ticket, action, colleagueStaffId=salon.owner.staff_id, reason="Left"
+    )
+
+    assert response.json()["code"] == "ticket_closed"
+
+
+def test_no_show_is_allowed_from_10_minutes_after_the_call(queue, clock):
+    ticket = queue.create_called_ticket()
+
+    clock.advance_time(minutes=9, seconds=59)
+    assert queue.send_action(ticket, "no-show").json()["code"] == "no_show_too_early"
+    clock.advance_time(seconds=1)
+    assert queue.send_action(ticket, "no-show").json()["status"] == "no_show"
+
+
+def test_customer_sees_the_reason_for_a_removal(api, queue, customer):
+    ticket = queue.create_ticket(customer)
+
+    queue.send_action(ticket, "remove", reason="Our colourist is ill")
+
+    ticket = api.get(customer, f"/tickets/{ticket['id']}").json()
+    assert select_fields(ticket, "status", "removalReason") == ("cancelled", "Our colourist is ill")
+
+
+def test_pause_and_shift_changes_publish_the_branch_channel(queue, salon, published_channels):
+    queue.set_pause(paused=True)
+    queue.set_shift(salon.owner)
+
+    assert published_channels == [f"branch:{salon.branch.id}"] * 2
