@@ -9,6 +9,11 @@ import {
 import { createLocalFile } from './localFiles';
 import { resolvePermission } from './permissions';
 import type { VoiceRecorder } from '../types/audio';
+import { applyTimeout } from '../utils/promises';
+
+// The only preset that produces AAC in an .m4a file on both platforms.
+const PRESET = RecordingPresets.HIGH_QUALITY;
+const RECORDER_TIMEOUT_MS = 5_000;
 
 let recorder: AudioRecorder | null = null;
 
@@ -16,16 +21,33 @@ export const voiceRecorder: VoiceRecorder = {
   requestPermission: () => resolvePermission(requestRecordingPermissionsAsync),
 
   async startRecording() {
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-    recorder ??= new AudioModule.AudioRecorder(RecordingPresets.HIGH_QUALITY);
-    await recorder.prepareToRecordAsync(RecordingPresets.HIGH_QUALITY);
-    recorder.record();
+    if (recorder) throw new Error('A recording is already in progress');
+    try {
+      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+      // The native constructor reads the iOS options at the top level, and ignores nested ones.
+      recorder = new AudioModule.AudioRecorder({ ...PRESET, ...PRESET.ios });
+      await applyTimeout(recorder.prepareToRecordAsync(PRESET), RECORDER_TIMEOUT_MS);
+      recorder.record();
+    } catch (error) {
+      await releaseRecorder();
+      throw error;
+    }
   },
 
   async stopRecording() {
-    await recorder?.stop();
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
-    if (!recorder?.uri) throw new Error('The recorder produced no file');
-    return createLocalFile(recorder.uri, 'recording.m4a', 'audio/mp4');
+    if (!recorder) throw new Error('No recording is in progress');
+    try {
+      await applyTimeout(recorder.stop(), RECORDER_TIMEOUT_MS);
+      if (!recorder.uri) throw new Error('The recorder produced no file');
+      return createLocalFile(recorder.uri, 'recording.m4a', 'audio/mp4');
+    } finally {
+      await releaseRecorder();
+    }
   },
 };
+
+async function releaseRecorder(): Promise<void> {
+  recorder?.release();
+  recorder = null;
+  await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+}

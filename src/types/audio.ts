@@ -7,11 +7,16 @@ export interface AudioSource {
 }
 
 export interface AudioPlayer {
-  /** Resolves when playback ends. Rejects when `source` fails to load or play. */
+  /**
+   * Replaces the current playback. Resolves when `source` ends or is stopped, and rejects when it
+   * fails to load or play.
+   */
   playAudio(source: AudioSource): Promise<void>;
+  stopAudio(): void;
 }
 
 export interface SpeechSynthesizer {
+  /** Replaces the current utterance. Does not throw. */
   speakText(text: string): void;
 }
 

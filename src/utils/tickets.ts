@@ -1,5 +1,5 @@
 import { i18n } from '../i18n';
-import { formatBranchTime } from './dates';
+import { formatBranchTime, formatCountdown } from './dates';
 
 /** Formats a window as "14:30–14:45", in the branch's time. */
 export function formatCallWindow({ start, end }: { start: string; end: string }): string {
@@ -8,4 +8,9 @@ export function formatCallWindow({ start, end }: { start: string; end: string })
 
 export function getCalledStylistName(ticket: { calledStaffName: string | null }): string {
   return ticket.calledStaffName || i18n.t('ticket.unnamedStylist');
+}
+
+/** Formats a clip's duration as "0:06". */
+export function formatClipDuration(durationMs: number): string {
+  return formatCountdown(Math.round(durationMs / 1_000));
 }

@@ -1,5 +1,5 @@
 export function createFakeAudioPlayer() {
-  return { playAudio: jest.fn(async () => {}) };
+  return { playAudio: jest.fn(async () => {}), stopAudio: jest.fn() };
 }
 
 export function createFakeVoiceRecorder({ permission = 'granted' } = {}) {

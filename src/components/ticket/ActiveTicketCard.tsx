@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { TicketResponse } from '../../api/generated';
+import { useTicket } from '../../hooks/tickets';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { i18n } from '../../i18n';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
@@ -10,10 +11,12 @@ import { formatCallWindow, getCalledStylistName } from '../../utils/tickets';
 import { LiveBadge } from '../states/LiveBadge';
 import { Card, Column, Row, Text } from '../ui';
 
-export function ActiveTicketCard({ ticket }: { ticket: TicketResponse }) {
+export function ActiveTicketCard({ ticket: summaryTicket }: { ticket: TicketResponse }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
+  // The summary is not resent when other customers' tickets change.
+  const ticket = useTicket(summaryTicket.id).data ?? summaryTicket;
   const isCalled = ticket.status === 'called';
   const progress = describeProgress(ticket);
 

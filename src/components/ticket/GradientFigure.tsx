@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import { Column, Text } from '../ui';
+
+/** A value above its label, sharing a `Row` of a `GradientCard`. */
+export function GradientFigure({ value, label }: { value: string | number; label: string }) {
+  return (
+    <Column accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+      <Text variant="title" color="onPrimary" align="center">
+        {value}
+      </Text>
+      <Text variant="secondary" color="onGradientMuted" align="center">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, flexShrink: 1 },
+});

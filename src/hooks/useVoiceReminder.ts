@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { useClipPlayer } from './useClipPlayer';
+import { useStoredValue } from './useStoredValue';
+import type { TicketResponse } from '../api/generated';
+import { useServices } from '../contexts/ServicesContext';
+import { getCalledStylistName } from '../utils/tickets';
+
+/** Plays each reminder of a called `ticket` once, across reconnects and restarts. */
+export function useVoiceReminder(ticket: TicketResponse) {
+  const { t } = useTranslation();
+  const { haptics, speech } = useServices();
+  const { isPlaying, playClip, stopClip } = useClipPlayer();
+  const [playedReminderId, setPlayedReminderId] = useStoredValue<string>('playedReminderId');
+  const { number, reminderId, audioUrl } = ticket;
+  const callText = t('ticket.reminder.speech', { number, name: getCalledStylistName(ticket) });
+
+  function speakCall() {
+    speech.speakText(callText);
+    haptics.playVibration();
+  }
+
+  function playReminder() {
+    if (audioUrl) {
+      playClip({ url: audioUrl }).catch(speakCall);
+    } else {
+      stopClip();
+      speakCall();
+    }
+  }
+
+  const announceCall = useEffectEvent((newReminderId: string) => {
+    if (newReminderId === playedReminderId) return;
+    setPlayedReminderId(newReminderId);
+    haptics.playFeedback('success');
+    AccessibilityInfo.announceForAccessibility(callText);
+    playReminder();
+  });
+
+  useEffect(() => {
+    if (reminderId) announceCall(reminderId);
+  }, [reminderId]);
+
+  return { isPlaying, playReminder, stopReminder: stopClip };
+}

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+
+import type { JoinPreviewResponse } from '../../api/generated';
+import {
+  isJoinable,
+  type JoinParams,
+  resolveChoices,
+} from '../../components/joinQueue/joinChoices';
+import { JoinFooter } from '../../components/joinQueue/JoinFooter';
+import { JoinSummaryCard } from '../../components/joinQueue/JoinSummaryCard';
+import { QueueUnavailableMessage } from '../../components/joinQueue/QueueUnavailableMessage';
+import { ServiceOptions } from '../../components/joinQueue/ServiceOptions';
+import { StylistOptions } from '../../components/joinQueue/StylistOptions';
+import { QueryContent } from '../../components/states/QueryContent';
+import { Banner, Screen, Skeleton, SkeletonRows, StackHeader } from '../../components/ui';
+import { useJoinPreview } from '../../hooks/tickets';
+import { useRecordScan } from '../../hooks/useScannedCode';
+import type { RootScreenProps } from '../../types/navigation';
+
+const SUMMARY_SKELETON_HEIGHT = 160;
+
+export function JoinQueueScreen({ navigation, route: { params } }: RootScreenProps<'JoinQueue'>) {
+  const { t } = useTranslation();
+  const query = useJoinPreview(params.queueCode);
+  return (
+    <Screen
+      header={<StackHeader title={t('ticket.join.title')} />}
+      footer={
+        query.data && isJoinable(query.data) && <JoinFooter preview={query.data} params={params} />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryContent
+        query={query}
+        skeleton={
+          <>
+            <Skeleton height={SUMMARY_SKELETON_HEIGHT} />
+            <SkeletonRows />
+          </>
+        }
+      >
+        {(preview) => (
+          <JoinContent preview={preview} params={params} onChange={navigation.setParams} />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+interface JoinContentProps {
+  preview: JoinPreviewResponse;
+  params: JoinParams;
+  onChange: (params: Partial<JoinParams>) => void;
+}
+
+function JoinContent({ preview, params, onChange }: JoinContentProps) {
+  const { t } = useTranslation();
+  const { serviceId, preferredStaffId, callWindow } = resolveChoices(preview, params);
+  useRecordScan(preview.branchId, params.queueCode, params.scannedAt);
+
+  if (!isJoinable(preview)) {
+    return (
+      <>
+        <JoinSummaryCard preview={preview} />
+        <QueueUnavailableMessage preview={preview} />
+      </>
+    );
+  }
+  return (
+    <>
+      <JoinSummaryCard preview={preview} callWindow={callWindow} />
+      {!preview.participating && <Banner tone="warning" message={t('ticket.join.suspended')} />}
+      <ServiceOptions
+        title={t('ticket.join.serviceHeading')}
+        services={preview.services}
+        selectedId={serviceId}
+        onSelect={(id) => onChange({ serviceId: id })}
+      />
+      <StylistOptions
+        preview={preview}
+        selectedId={preferredStaffId}
+        onSelect={(id) => onChange({ preferredStaffId: id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { CodeScanner } from '../../components/scanner/CodeScanner';
+import { Screen, StackHeader } from '../../components/ui';
+import { useLoadJoinPreview } from '../../hooks/tickets';
+import type { RootScreenProps } from '../../types/navigation';
+
+export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
+  const { t } = useTranslation();
+  const loadJoinPreview = useLoadJoinPreview();
+
+  async function openJoinConfirmation(queueCode: string) {
+    await loadJoinPreview(queueCode);
+    navigation.replace('JoinQueue', { queueCode, scannedAt: Date.now() });
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('ticket.scan.title')} />}>
+      <CodeScanner
+        kind="join"
+        instruction={t('ticket.scan.instruction')}
+        fieldLabel={t('ticket.scan.fieldLabel')}
+        onSubmit={openJoinConfirmation}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '../../components/forms/ConfirmSheet';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
+import { QueryContent } from '../../components/states/QueryContent';
+import {
+  Banner,
+  Button,
+  Column,
+  GradientCard,
+  IconCircle,
+  Screen,
+  SkeletonRows,
+  StackHeader,
+  Text,
+} from '../../components/ui';
+import { RecorderCard } from '../../components/voice/RecorderCard';
+import { useDeleteGreeting, useGreeting, useSaveGreeting } from '../../hooks/greeting';
+import { useProfile } from '../../hooks/profile';
+import { useVoiceRecording } from '../../hooks/useVoiceRecording';
+import { showSuccessToast } from '../../services/toasts';
+import type { LocalFile } from '../../types/files';
+
+export function GreetingScreen() {
+  const { t } = useTranslation();
+  const query = useGreeting();
+  const name = useProfile().data?.displayName ?? '';
+  const recorder = useVoiceRecording();
+  const { recording } = recorder;
+  const hasUnsavedChanges = recording !== null || recorder.status === 'recording';
+
+  return (
+    <Screen
+      header={<StackHeader title={t('queueConsole.greeting.title')} />}
+      footer={recording && <SaveButton file={recording.file} onSaved={recorder.discardRecording} />}
+    >
+      <IntroductionCard />
+      <QueryContent query={query} skeleton={<SkeletonRows rowCount={1} />}>
+        {({ clip }) => (
+          <>
+            <RecorderCard
+              recorder={recorder}
+              savedClip={clip && { title: t('queueConsole.greeting.saved'), clip }}
+              emptyState={{
+                title: t('queueConsole.greeting.emptyTitle'),
+                subtitle: t('queueConsole.greeting.emptyDetail'),
+              }}
+            />
+            <Banner icon="bulb-outline" message={t('queueConsole.greeting.example', { name })} />
+            {clip && !hasUnsavedChanges && <DeleteButton />}
+          </>
+        )}
+      </QueryContent>
+      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
+    </Screen>
+  );
+}
+
+function IntroductionCard() {
+  const { t } = useTranslation();
+  return (
+    <GradientCard>
+      <IconCircle icon="mic-outline" tone="onGradient" />
+      <Column gap="xs">
+        <Text variant="title" color="onPrimary">
+          {t('queueConsole.greeting.headline')}
+        </Text>
+        <Text color="onGradientMuted">{t('queueConsole.greeting.explanation')}</Text>
+      </Column>
+    </GradientCard>
+  );
+}
+
+function SaveButton({ file, onSaved }: { file: LocalFile; onSaved: () => void }) {
+  const { t } = useTranslation();
+  const { mutate, isPending, error } = useSaveGreeting();
+
+  function finishSave() {
+    onSaved();
+    showSuccessToast(t('queueConsole.greeting.saveSuccess'));
+  }
+
+  return (
+    <SubmitButton
+      label={t('queueConsole.greeting.save')}
+      isLoading={isPending}
+      errorMessage={error?.message}
+      onPress={() => mutate(file, { onSuccess: finishSave })}
+    />
+  );
+}
+
+function DeleteButton() {
+  const { t } = useTranslation();
+  const { mutate, isPending, error } = useDeleteGreeting();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        variant="dangerLink"
+        label={t('queueConsole.greeting.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('queueConsole.greeting.deleteTitle')}
+          message={t('queueConsole.greeting.deleteMessage')}
+          confirmLabel={t('queueConsole.greeting.delete')}
+          isLoading={isPending}
+          errorMessage={error?.message}
+          onConfirm={mutate}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
