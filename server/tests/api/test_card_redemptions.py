@@ -1,0 +1,117 @@
+from datetime import date
+
+import pytest
+
+from plait.models.orders import Order, ServiceCard
+from tests.support.orders import create_colour_service, get_fields, pay_order
+
+
+@pytest.fixture
+def order(factory, salon, customer):
+    return factory.create_order(salon, customer)
+
+
+def redeem_card(api, staff, order, card):
+    return api.post(staff, f"/orders/{order.id}/redeem", {"serviceCardId": card.id})
+
+
+def test_last_use_is_redeemed_and_the_next_attempt_is_refused(api, factory, salon, customer, order):
+    card = factory.create_service_card(salon, customer, uses_left=1)
+
+    first_response = pay_order(api, customer, order.id, card=card)
+    second_response = pay_order(api, customer, factory.create_order(salon, customer).id, card=card)
+
+    assert get_fields(first_response, "totalCents", "cardUsesLeft") == (0, 0)
+    assert second_response.json()["code"] == "service_card_used_up"
+
+
+def test_card_pays_its_line_and_moves_the_others_to_a_new_order(api, factory, salon, customer):
+    services = [create_colour_service(factory, salon), salon.service]
+    order = factory.create_order(salon, customer, services=services)
+    card = factory.create_service_card(salon, customer, uses_left=5)
+
+    response = pay_order(api, customer, order.id, card=card)
+
+    remainder = api.get(customer, f"/orders/{response.json()['remainderOrderId']}")
+    assert get_fields(response, "cardUsesLeft", "standardTotalCents") == (4, 8000)
+    assert [line["serviceName"] for line in response.json()["lines"]] == ["Cut"]
+    assert get_fields(remainder, "status", "totalCents", "parentOrderId") == (
+        "open",
+        24000,
+        order.id,
+    )
+    assert [line["serviceName"] for line in remainder.json()["lines"]] == ["Colour"]
+
+
+def test_two_matching_lines_take_one_redemption_each(api, factory, salon, customer):
+    order = factory.create_order(salon, customer, services=[salon.service] * 2)
+    card = factory.create_service_card(salon, customer, uses_left=5)
+
+    remainder_id = pay_order(api, customer, order.id, card=card).json()["remainderOrderId"]
+    response = pay_order(api, customer, remainder_id, card=card)
+
+    assert get_fields(response, "cardUsesLeft", "remainderOrderId") == (3, None)
+
+
+def test_card_pays_at_any_branch_of_its_salon(api, factory, salon, customer):
+    order = factory.create_order(salon, customer, branch_id=factory.create_branch(salon).id)
+    card = factory.create_service_card(salon, customer)
+
+    assert pay_order(api, customer, order.id, card=card).is_success
+
+
+def test_card_for_another_service_is_refused(api, factory, salon, customer, order):
+    colour = create_colour_service(factory, salon)
+    card = factory.create_service_card(salon, customer, service_id=colour.id)
+
+    assert pay_order(api, customer, order.id, card=card).json()["code"] == "service_card_mismatch"
+
+
+def test_card_of_another_customer_is_not_found(api, factory, salon, customer, order):
+    card = factory.create_service_card(salon, factory.create_customer())
+
+    assert pay_order(api, customer, order.id, card=card).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("local_time", "expected_code"),
+    [("2027-01-31T23:59+01:00", None), ("2027-02-01T00:00+01:00", "service_card_expired")],
+)
+def test_expiry_date_is_inclusive_on_the_branch_calendar(
+    api, factory, clock, salon, customer, order, local_time, expected_code
+):
+    card = factory.create_service_card(salon, customer, expires_at=date(2027, 1, 31))
+    clock.set_time(local_time)
+
+    assert pay_order(api, customer, order.id, card=card).json().get("code") == expected_code
+
+
+def test_staff_redeem_a_guests_card_directly(api, factory, salon):
+    guest, stylist = factory.create_guest(salon), factory.create_staff(salon)
+    order = factory.create_order(salon, guest)
+
+    response = redeem_card(api, stylist, order, factory.create_service_card(salon, guest))
+
+    assert get_fields(response, "paidBy", "cardUsesLeft") == ("service_card", 4)
+    assert factory.get_row(Order, order.id).cashier_staff_id == stylist.staff_id
+
+
+def test_staff_cannot_redeem_an_account_holders_card(api, factory, salon, customer, order):
+    card = factory.create_service_card(salon, customer, uses_left=5)
+
+    response = redeem_card(api, salon.owner, order, card)
+
+    assert response.json()["code"] == "customer_confirmation_required"
+    assert factory.get_row(ServiceCard, card.id).uses_left == 5
+
+
+def test_card_list_gives_the_status_of_each_own_card(api, factory, salon, customer):
+    factory.create_service_card(salon, factory.create_customer())
+    factory.create_service_card(salon, customer, expires_at=date(2027, 1, 11))
+    factory.create_service_card(salon, customer, expires_at=date(2027, 1, 10))
+    factory.create_service_card(salon, customer, uses_left=0, uses_total=5)
+    factory.create_service_card(salon, customer, closed_at=factory.now)
+
+    cards = api.get(customer, "/me/service-cards").json()
+
+    assert [card["status"] for card in cards] == ["active", "expired", "used_up", "closed"]

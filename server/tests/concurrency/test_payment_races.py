@@ -1,0 +1,114 @@
+from operator import call
+
+import pytest
+
+from plait.models.coupons import Coupon
+from plait.models.orders import Order, ServiceCard
+from plait.models.settlement import SalonAccount
+from tests.support.concurrency import count_outcomes, run_concurrently
+from tests.support.factory import WRONG_PIN
+from tests.support.orders import complete_visit, pay_at_counter, pay_order, refund_order, send_bill
+
+
+@pytest.fixture
+def customer(factory):
+    return factory.create_customer(balance_cents=30000)
+
+
+@pytest.fixture
+def order(factory, salon, customer):
+    return factory.create_order(salon, customer)
+
+
+def pay_concurrently(api, customer, orders, **options):
+    responses = run_concurrently(
+        lambda order: pay_order(api, customer, order.id, **options), orders
+    )
+    return count_outcomes(responses)
+
+
+def test_50_payments_of_10_from_300_give_exactly_30_successes(api, factory, salon, customer):
+    service = factory.create_service(salon, member_price_cents=1000)
+    orders = [factory.create_order(salon, customer, services=[service]) for _ in range(50)]
+
+    outcomes = pay_concurrently(api, customer, orders)
+
+    assert outcomes == {"success": 30, "insufficient_balance": 20}
+    assert factory.get_balance(customer) == 0
+    assert factory.get_row(SalonAccount, salon.id).owed_cents == 30000
+
+
+def test_20_parallel_wrong_passwords_share_five_attempts(api, customer, order):
+    outcomes = pay_concurrently(api, customer, [order] * 20, pin=WRONG_PIN)
+
+    # The fifth wrong entry is answered with the lock.
+    assert outcomes == {"wrong_pin": 4, "pin_locked": 16}
+
+
+def test_bill_paid_from_two_devices_is_charged_once(api, factory, customer, order):
+    devices = [customer, factory.create_auth_session(customer)]
+
+    responses = run_concurrently(lambda device: pay_order(api, device, order.id), devices)
+
+    assert count_outcomes(responses) == {"success": 1, "order_already_paid": 1}
+    assert factory.get_balance(customer) == 24000
+
+
+def test_parallel_requests_with_one_key_all_replay_one_payment(api, factory, customer, order):
+    outcomes = pay_concurrently(api, customer, [order] * 4, idempotency_key="key-1")
+
+    assert outcomes == {"success": 4}
+    assert factory.get_balance(customer) == 24000
+
+
+def test_only_one_of_counter_payment_cancel_and_decline_succeeds(api, salon, customer, order):
+    actions = [
+        lambda: pay_at_counter(api, salon.owner, order.id),
+        lambda: api.post(salon.owner, f"/orders/{order.id}/cancel"),
+        lambda: api.post(customer, f"/orders/{order.id}/decline"),
+    ]
+
+    responses = run_concurrently(call, actions)
+
+    assert sorted(response.status_code for response in responses) == [200, 409, 409]
+
+
+def test_coupon_sent_for_two_bills_pays_one(api, factory, salon, customer, order):
+    coupon = factory.create_user_coupon(salon, customer)
+    orders = [order, factory.create_order(salon, customer)]
+
+    outcomes = pay_concurrently(api, customer, orders, coupon=coupon)
+
+    assert outcomes == {"success": 1, "coupon_used": 1}
+    assert factory.get_row(Coupon, coupon.coupon_id).used_count == 1
+
+
+def test_last_card_use_sent_for_two_bills_pays_one(api, factory, salon, customer, order):
+    card = factory.create_service_card(salon, customer, uses_left=1)
+    orders = [order, factory.create_order(salon, customer)]
+
+    outcomes = pay_concurrently(api, customer, orders, card=card)
+
+    assert outcomes == {"success": 1, "service_card_used_up": 1}
+    assert factory.get_row(ServiceCard, card.id).uses_left == 0
+
+
+def test_two_refunds_of_one_order_credit_it_once(api, factory, salon, customer, order):
+    pay_order(api, customer, order.id)
+    cashiers = [salon.owner, factory.create_staff(salon, is_cashier=True)]
+
+    responses = run_concurrently(lambda cashier: refund_order(api, cashier, order.id), cashiers)
+
+    assert count_outcomes(responses) == {"success": 1, "order_already_refunded": 1}
+    assert factory.get_balance(customer) == 30000
+
+
+def test_ticket_billed_in_parallel_gets_one_bill(api, factory, salon, customer):
+    ticket_id = complete_visit(api, salon, customer)
+
+    responses = run_concurrently(
+        lambda _: send_bill(api, salon, customer, ticketId=ticket_id), range(4)
+    )
+
+    assert count_outcomes(responses) == {"success": 1, "ticket_already_billed": 3}
+    assert len(factory.list_rows(Order)) == 1
