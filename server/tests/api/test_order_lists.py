@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.orders import pay_at_counter, pay_order
+from tests.support.statements import count_statements
 
 
 @pytest.fixture
@@ -88,3 +89,16 @@ def test_member_history_covers_every_branch_of_one_salon(
     factory.create_order(factory.create_salon(), customer)
 
     assert list_order_ids(api, salon, staff=stylist, userId=customer.id) == [order_id]
+
+
+@pytest.mark.parametrize("path", ["/me/orders", "/me/service-cards"])
+def test_statement_count_does_not_grow_with_rows(api, factory, context, customer, path):
+    def count_statements_after_another_visit():
+        salon = factory.create_salon()
+        order = factory.create_order(salon, customer, services=[salon.service] * 2)
+        pay_order(api, customer, order.id, card=factory.create_service_card(salon, customer))
+        return count_statements(context, lambda: api.get(customer, path))
+
+    statement_counts = {count_statements_after_another_visit() for _ in range(3)}
+
+    assert len(statement_counts) == 1

@@ -27,7 +27,7 @@ export function formatOrderStatus(order: OrderResponse): string {
 
 /** Formats the contents as "Cut", "Cut + 2 more" or "Service card · 10 visits". */
 export function formatOrderContents({ cardUses, lines }: OrderResponse): string {
-  if (cardUses) return i18n.t('orders.cardSale', { count: cardUses });
+  if (cardUses) return i18n.t('orders.cardVisits', { count: cardUses });
   const serviceName = lines[0]?.serviceName ?? '';
   return lines.length > 1
     ? i18n.t('orders.moreServices', { serviceName, count: lines.length - 1 })

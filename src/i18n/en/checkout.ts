@@ -1,10 +1,9 @@
 export const checkout = {
   scanMember: 'Scan member',
-  counterTopUp: 'Top-up',
+  counterTopUp: 'Take a top-up',
   walkIn: 'Walk-in',
   member: 'Member',
   branch: 'Branch',
-  allBranches: 'All branches',
   members: 'Members',
   tickets: {
     heading: 'Ready to bill · {{count}}',
@@ -25,30 +24,26 @@ export const checkout = {
     emptyTitle: 'No unpaid bills',
     emptyMessage: 'A bill stays here until it’s paid, declined or cancelled.',
   },
+servicePicker: {
+title: 'Choose a service', emptyTitle: 'No services yet', emptyMessage: 'The owner adds them under Services on the dashboard.' },
   newBill: {
     title: 'New bill',
     services: 'Services',
     noLines: 'Add each service that they had today.',
     addService: 'Add a service',
     removeService: 'Remove {{serviceName}}',
-    changeStylist: 'Change the stylist for {{serviceName}}, now {{name}}',
+    changeStylist: 'Changes the stylist for {{serviceName}}',
     chooseStylist: 'Who did this service?',
-    noServicesTitle: 'No services yet',
-    noServicesMessage: 'The owner adds them under Services on the dashboard.',
     memberTotal: 'With Plait card',
-    counterTotal: 'At the counter',
     source: 'Card or coupon',
     noSource: 'Let them choose',
     noSourceDetail: 'They pick how to pay on their phone',
-    couponTotal: '{{amount}} to pay',
     send: 'Send bill',
     sendGuest: 'Continue to payment',
     openExisting: 'Open the unpaid bill',
   },
   bill: {
     title: 'Bill',
-    waiting: 'Sent to their phone',
-    guestWaiting: 'Walk-in: pays at the counter',
     refundBlocked:
       'This refund is past the salon’s credit limit, so it’s waiting for the Plait operator.',
   },
@@ -62,14 +57,12 @@ export const checkout = {
     action: 'Redeem',
     title: 'Use 1 visit?',
     message: '{{name}}’s card pays for {{serviceName}}. Any other services move to a new bill.',
-    confirm: 'Use 1 visit',
   },
   cancel: {
     action: 'Cancel bill',
     title: 'Cancel this bill?',
     message:
       '{{name}} will no longer be able to pay it. To change a bill, cancel it and send a new one.',
-    keep: 'Keep the bill',
   },
   refund: {
     action: 'Refund',
@@ -88,11 +81,11 @@ export const checkout = {
   transactions: {
     title: 'Transactions',
     source: 'Payment source',
+allSources: 'All sources',
     emptyTitle: 'No transactions yet',
     emptyMessage: 'Each paid bill and card sale will appear here.',
     openCheckout: 'Go to Checkout',
     noResultsTitle: 'Nothing matches',
-    noResultsMessage: 'No payments match these dates and this source.',
-    clearFilters: 'Clear filters',
+    noResultsMessage: 'Try other dates or another payment source.',
   },
 } as const;

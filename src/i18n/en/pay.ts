@@ -6,14 +6,13 @@ export const pay = {
   counterHint: 'Or pay {{amount}} at the counter.',
   option: {
     balance: '{{amount}} of your {{balance}}',
-    shortfall: 'You have {{balance}}, {{amount}} short',
-    bestCoupon: 'your best coupon',
+    shortfall: 'Needs {{amount}}; you have {{balance}}',
     card_one: 'Service card · {{count}} visit left',
     card_other: 'Service card · {{count}} visits left',
     covers: 'Covers {{serviceName}}',
     coversPart: 'Covers {{serviceName}}; {{amount}} to pay after',
-    minimumSpend: 'Needs a bill of at least {{amount}}',
-    validFrom: 'Valid from {{date}}',
+    minimumSpend: 'Needs a bill of at least {{amount}}.',
+    validFrom: 'Valid from {{date}}.',
   },
   submit: 'Pay {{amount}}',
   useCard: 'Use 1 visit',
@@ -23,20 +22,13 @@ export const pay = {
   topUp: 'Top up',
   pinRequired: 'Choose a 6-digit password first. It confirms each payment.',
   setPin: 'Set payment password',
-  locked: 'Too many wrong passwords. You can pay again in {{countdown}}.',
   unconfirmed:
     'We couldn’t confirm this payment. It’s safe to retry: a bill is only ever paid once.',
-  cancelled: {
-    title: 'This bill was cancelled',
-    declinedTitle: 'You declined this bill',
-    message: 'Nothing was charged. If you still need to pay, ask the salon for a new bill.',
-  },
   decline: {
     action: 'Decline this bill',
     title: 'Decline this bill?',
     message:
       'Nothing will be charged. {{salonName}} will see that you declined it and can send a corrected bill.',
     confirm: 'Decline bill',
-    keep: 'Keep the bill',
   },
 } as const;

@@ -15,7 +15,7 @@ export const serviceCards = {
   issue: {
     title: 'Issue a service card',
     service: 'Service',
-    chooseService: 'Choose a service',
+    memberPrice: 'Member price {{amount}} a visit',
     serviceRequired: 'Choose the service that this card pays for.',
     uses: 'Number of visits',
     price: 'Card price',
@@ -28,6 +28,7 @@ export const serviceCards = {
     balance: 'From their Plait card',
     balanceDetail: 'They confirm a bill on their phone',
     submit: 'Issue card',
-    submitWithPrice: 'Take {{amount}} and issue card',
+    counterSubmit: 'Take {{amount}} and issue card',
+balanceSubmit: 'Send a bill for {{amount}}',
   },
 } as const;

@@ -1,8 +1,24 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen, TabHeader } from '../../components/ui';
+import { CheckoutOverview } from '../../components/checkout/CheckoutOverview';
+import { MemberSearchList } from '../../components/members/MemberSearchList';
+import { MerchantHeader } from '../../components/merchant/MerchantHeader';
+import { SelectedBranchContent } from '../../components/merchant/SelectedBranchContent';
+import { Screen } from '../../components/ui';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useSelectedBranch } from '../../hooks/useSelectedBranch';
 
 export function CheckoutScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Checkout')} />} />;
+  const navigation = useRootNavigation();
+  const hasBranch = useSelectedBranch().branch !== undefined;
+  return (
+    <Screen header={<MerchantHeader />} isScrollable={!hasBranch}>
+      <SelectedBranchContent>
+        {(branch) => (
+          <MemberSearchList
+            header={<CheckoutOverview branchId={branch.id} />}
+            onSelect={(userId) => navigation.navigate('NewBill', { userId })}
+          />
+        )}
+      </SelectedBranchContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import type { OrderQuoteResponse, PaymentOption } from '../../api/generated';
+import { formatMoney } from '../../utils/currency';
+import { PaymentOptionRow } from '../pay/PaymentOptionRow';
+import { Column, GroupHeading, OptionRow, Row, Text } from '../ui';
+
+/** The member total and the standard total. A guest has only the second. */
+export function QuoteTotals({ quote, isGuest }: { quote: OrderQuoteResponse; isGuest: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap justify="space-between">
+      {!isGuest && (
+        <Column accessible>
+          <Text variant="secondary">{t('checkout.newBill.memberTotal')}</Text>
+          <Text variant="title" color="accent">
+            {formatMoney(quote.totalCents)}
+          </Text>
+        </Column>
+      )}
+      <Column accessible align={isGuest ? 'flex-start' : 'flex-end'}>
+        <Text variant="secondary">{t('orders.source.counter')}</Text>
+        <Text variant="title">{formatMoney(quote.standardTotalCents)}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+interface QuoteOptionsProps {
+  options: PaymentOption[];
+  selectedId: string | undefined;
+  onSelect: (optionId: string | undefined) => void;
+}
+
+/** The member's cards and coupons, one of which their Pay screen can open with. */
+export function QuoteOptions({ options, selectedId, onSelect }: QuoteOptionsProps) {
+  const { t } = useTranslation();
+  if (options.length === 0) return null;
+  return (
+    <>
+      <GroupHeading title={t('checkout.newBill.source')} />
+      <OptionRow
+        icon="phone-portrait-outline"
+        title={t('checkout.newBill.noSource')}
+        subtitle={t('checkout.newBill.noSourceDetail')}
+        isSelected={selectedId === undefined}
+        onPress={() => onSelect(undefined)}
+      />
+      {options.map((option) => (
+        <PaymentOptionRow key={option.id} option={option} isSelected={option.id === selectedId} onPress={() => onSelect(option.id)} />
+      ))}
+    </>
+  );
+}

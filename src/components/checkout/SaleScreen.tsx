@@ -1,0 +1,33 @@
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+
+import type { SaleParties } from './SaleScreenLoader';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
+import { CustomerBillHeader } from '../orders/BillHeaders';
+import { RowGroup, Screen, StackHeader } from '../ui';
+
+interface SaleScreenProps extends SaleParties {
+  title: string;
+  footer: ReactNode;
+  isDirty: boolean;
+  createdOrderId: string | undefined;
+}
+
+/** A form that creates an order. It guards unsaved input, and is replaced by the new order. */
+export function SaleScreen({ branch, member, title, footer, isDirty, createdOrderId, children }: PropsWithChildren<SaleScreenProps>) {
+  const navigation = useRootNavigation();
+
+  useEffect(() => {
+    if (createdOrderId) navigation.replace('BillDetail', { orderId: createdOrderId });
+  }, [createdOrderId, navigation]);
+
+  return (
+    <Screen header={<StackHeader title={title} />} footer={footer}>
+      <RowGroup>
+        <CustomerBillHeader customerName={member.displayName} isGuest={member.isGuest} branchName={branch.name} />
+      </RowGroup>
+      {children}
+      <UnsavedChangesGuard hasUnsavedChanges={isDirty && !createdOrderId} />
+    </Screen>
+  );
+}

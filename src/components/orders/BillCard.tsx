@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasStandardPrice } from './orderLabels';
+import { SummaryRow } from './SummaryRow';
+import type { OrderLineResponse, OrderResponse } from '../../api/generated';
+import { formatMoney } from '../../utils/currency';
+import { formatDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { PricePair } from '../domain/PricePair';
+import { ListRow, RowGroup, Text } from '../ui';
+
+interface BillCardProps {
+  order: OrderResponse;
+  header: ReactElement;
+  /** `SummaryRow`s for the deduction and the total. */
+  children: ReactNode;
+}
+
+export function BillCard({ order, header, children }: BillCardProps) {
+  return (
+    <RowGroup>
+      {header}
+      {order.lines.map((line) => (
+        <BillLine key={line.id} order={order} line={line} />
+      ))}
+      {children}
+    </RowGroup>
+  );
+}
+
+function BillLine({ order, line }: { order: OrderResponse; line: OrderLineResponse }) {
+  const { t } = useTranslation();
+  const { cardUses, cardExpiresAt } = order;
+  const standardPrice = <Text variant="cardTitle">{formatMoney(line.priceCents)}</Text>;
+
+  if (cardUses) {
+    const validity = cardExpiresAt
+      ? t('serviceCards.validUntil', { date: formatDate(cardExpiresAt) })
+      : t('serviceCards.noExpiry');
+    return (
+      <ListRow
+        title={t('orders.cardVisits', { count: cardUses })}
+        subtitle={joinDetails(line.serviceName, validity)}
+        trailing={standardPrice}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={line.serviceName}
+      subtitle={t('orders.withStylist', { name: line.staffName })}
+      trailing={hasStandardPrice(order) ? standardPrice : <PricePair {...line} />}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BillCard } from './BillCard';
+import { getDisplayedTotalCents } from './orderLabels';
+import { SummaryRow } from './SummaryRow';
+import type { OrderResponse } from '../../api/generated';
+import { formatMoney } from '../../utils/currency';
+import { formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { RowGroup } from '../ui';
+
+const REFERENCE_LENGTH = 8;
+
+/** The lines, total and history of an order, for its receipt and for staff. */
+export function OrderOverview({ order, header }: { order: OrderResponse; header: ReactElement }) {
+  const { t } = useTranslation();
+  const { couponTitle, paidAt, refundedAt, refundReason, cardUsesLeft } = order;
+  const coveredLine = order.paidBy === 'service_card' ? order.lines[0] : undefined;
+
+  return (
+    <>
+      <BillCard order={order} header={header}>
+        {couponTitle && (
+          <SummaryRow
+            variant="deduction"
+            label={joinDetails(t('orders.shortSource.coupon_balance'), couponTitle)}
+            value={formatMoney(-order.discountCents)}
+          />
+        )}
+        {coveredLine && (
+          <SummaryRow
+            variant="deduction"
+            label={t('orders.cardVisits', { count: 1 })}
+            value={formatMoney(-coveredLine.memberPriceCents)}
+          />
+        )}
+        <SummaryRow variant="total" label={t('orders.total')} value={formatMoney(getDisplayedTotalCents(order))} />
+      </BillCard>
+      <RowGroup>
+        {paidAt && <SummaryRow label={t('orders.details.paid')} value={formatDateTime(paidAt)} />}
+        {order.status === 'paid' && cardUsesLeft !== null && (
+          <SummaryRow label={t('orders.details.usesLeft')} value={t('orders.visits', { count: cardUsesLeft })} />
+        )}
+        {refundedAt && <SummaryRow label={t('orders.details.refunded')} value={formatDateTime(refundedAt)} />}
+        {refundReason && <SummaryRow label={t('orders.details.reason')} value={refundReason} />}
+        <SummaryRow label={t('orders.details.reference')} value={order.id.slice(-REFERENCE_LENGTH).toUpperCase()} />
+      </RowGroup>
+    </>
+  );
+}

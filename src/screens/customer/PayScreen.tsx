@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OrderResponse } from '../../api/generated';
+import { OrderSkeleton } from '../../components/orders/OrderSkeleton';
+import { BillPreview } from '../../components/pay/BillPreview';
+import { DeclineButton } from '../../components/pay/DeclineButton';
+import { PayAction } from '../../components/pay/PayAction';
+import { PaymentOptionRow } from '../../components/pay/PaymentOptionRow';
+import { findSelectedOption } from '../../components/pay/paymentOptions';
+import { QueryContent } from '../../components/states/QueryContent';
+import { QueryFallback } from '../../components/states/QueryStatus';
+import { Banner, GroupHeading, Screen, SkeletonRows, StackHeader, Text } from '../../components/ui';
+import { useOrder } from '../../hooks/orders';
+import { usePaymentOptions } from '../../hooks/payments';
+import type { RootScreenProps } from '../../types/navigation';
+import { formatMoney } from '../../utils/currency';
+
+export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const orderQuery = useOrder(route.params.orderId);
+  const order = orderQuery.data;
+
+  // Staff or another device can also close the bill, so this follows the order's live state.
+  useEffect(() => {
+    if (!isFocused || !order || order.status === 'open') return;
+    if (order.remainderOrderId) navigation.setParams({ orderId: order.remainderOrderId });
+    else navigation.replace('Receipt', { orderId: order.id, isNewPayment: order.status === 'paid' });
+  }, [isFocused, order, navigation]);
+
+  if (order?.status === 'open') return <OpenBill key={order.id} order={order} />;
+  return (
+    <Screen header={<StackHeader title={t('pay.title')} />}>
+      <QueryFallback query={orderQuery} skeleton={<OrderSkeleton />} />
+    </Screen>
+  );
+}
+
+function OpenBill({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const optionsQuery = usePaymentOptions(order.id);
+  const [chosenOptionId, setChosenOptionId] = useState<string>();
+  const selectedOption = findSelectedOption(optionsQuery.data?.options ?? [], chosenOptionId);
+
+  return (
+    <Screen
+      header={<StackHeader title={t('pay.title')} />}
+      footer={selectedOption && <PayAction order={order} option={selectedOption} />}
+      onRefresh={optionsQuery.refetch}
+    >
+      {order.parentOrderId && <Banner tone="success" message={t('pay.remainder')} />}
+      <BillPreview order={order} option={selectedOption} />
+      <GroupHeading title={t('pay.payWith')} />
+      <QueryContent query={optionsQuery} skeleton={<SkeletonRows rowCount={2} />}>
+        {({ options, balanceCents }) =>
+          options.map((option) => (
+            <PaymentOptionRow
+              key={option.id}
+              option={option}
+              balanceCents={balanceCents}
+              isSelected={option === selectedOption}
+              onPress={() => setChosenOptionId(option.id)}
+            />
+          ))
+        }
+      </QueryContent>
+      <Text variant="secondary" align="center">
+        {t('pay.counterHint', { amount: formatMoney(order.standardTotalCents) })}
+      </Text>
+      <DeclineButton order={order} />
+    </Screen>
+  );
+}

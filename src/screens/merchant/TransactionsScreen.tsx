@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PaymentSource } from '../../api/generated';
+import { BranchFilter } from '../../components/checkout/BranchFilter';
+import { SalonOrderRow } from '../../components/checkout/SalonOrderRow';
+import { DateRangeFilter } from '../../components/forms/DateRangeFilter';
+import { ExportButton } from '../../components/reports/ExportButton';
+import { PagedList } from '../../components/states/PagedList';
+import { ChipGroup, Screen, StackHeader, StatusMessage } from '../../components/ui';
+import { useExportRequests } from '../../hooks/exports';
+import { useSalonOrders } from '../../hooks/orders';
+import { useBranchFilter } from '../../hooks/useBranchFilter';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { DateRange } from '../../utils/dateRanges';
+
+export function TransactionsScreen() {
+  const { t } = useTranslation();
+  const exportRequests = useExportRequests();
+  const [branchId, setBranchId] = useBranchFilter();
+  const [dateRange, setDateRange] = useState<DateRange>({});
+  const [paidBy, setPaidBy] = useState<PaymentSource>();
+  const filters = { branchId, paidBy, ...dateRange };
+  const ordersQuery = useSalonOrders(filters);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <StackHeader
+          title={t('checkout.transactions.title')}
+          trailing={<ExportButton fileName="transactions.csv" requestCsv={exportRequests.transactions(filters)} />}
+        />
+      }
+    >
+      <PagedList
+        isGrouped
+        query={ordersQuery}
+        header={
+          <>
+            <BranchFilter value={branchId} onChange={setBranchId} />
+            <DateRangeFilter allowsAllTime value={dateRange} onChange={setDateRange} />
+            <ChipGroup
+              label={t('checkout.transactions.source')}
+              options={[undefined, ...Object.values(PaymentSource)].map((value) => ({
+                value,
+                label: t(value ? `orders.shortSource.${value}` : 'checkout.transactions.allSources'),
+              }))}
+              value={paidBy}
+              onChange={setPaidBy}
+            />
+          </>
+        }
+        getKey={(order) => order.id}
+        renderItem={(order) => <SalonOrderRow order={order} />}
+        emptyState={<NoTransactions isFiltered={Boolean(paidBy ?? dateRange.fromDate)} />}
+      />
+    </Screen>
+  );
+}
+
+function NoTransactions({ isFiltered }: { isFiltered: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return isFiltered ? (
+    <StatusMessage
+      icon="funnel-outline"
+      title={t('checkout.transactions.noResultsTitle')}
+      message={t('checkout.transactions.noResultsMessage')}
+    />
+  ) : (
+    <StatusMessage
+      icon="swap-horizontal-outline"
+      title={t('checkout.transactions.emptyTitle')}
+      message={t('checkout.transactions.emptyMessage')}
+      action={{
+        label: t('checkout.transactions.openCheckout'),
+        onPress: () => navigation.popTo('MerchantTabs', { screen: 'Checkout' }),
+      }}
+    />
+  );
+}
