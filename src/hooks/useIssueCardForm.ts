@@ -25,7 +25,13 @@ export function useIssueCardForm(branchId: string, userId: string) {
   const issueCard = useIssueCard();
   const form = useValidatedForm({
     schema: cardSchema,
-    defaultValues: { serviceId: '', usesTotal: '10', priceCents: '', expiresAt: null, paidBy: 'counter' },
+    defaultValues: {
+      serviceId: '',
+      usesTotal: '10',
+      priceCents: '',
+      expiresAt: null,
+      paidBy: 'counter',
+    },
     onSubmit: (values) => issueCard.mutateAsync({ ...values, branchId, userId }),
   });
 

@@ -12,6 +12,8 @@ export function usePaymentFeedback(paidAmount: string | null): void {
   useEffect(() => {
     if (!paidAmount) return;
     haptics.playFeedback('success');
-    AccessibilityInfo.announceForAccessibility(t('orders.receipt.announcement', { amount: paidAmount }));
+    AccessibilityInfo.announceForAccessibility(
+      t('orders.receipt.announcement', { amount: paidAmount }),
+    );
   }, [paidAmount, haptics, t]);
 }

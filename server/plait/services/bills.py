@@ -25,7 +25,7 @@ def create_bill(work: UnitOfWork, *, user_id: str, request: CreateOrderRequest) 
     if request.ticket_id:
         _attach_ticket(work, order, request.ticket_id)
 
-    order_lifecycle.lock_customer_account(work, order.user_id)
+    order_lifecycle.lock_customer(work, order)
     order_lifecycle.insert_order(work, order)
     order_lifecycle.send_bill_notification(work, order)
     return reload_order_response(work, order)

@@ -32,7 +32,7 @@ def issue_card(work: UnitOfWork, *, user_id: str, request: IssueCardRequest) -> 
     access.require_cashier(staff, request.user_id)
     order = _build_card_sale(work, staff, request)
 
-    order_lifecycle.lock_customer_account(work, order.user_id)
+    order_lifecycle.lock_customer(work, order)
     order_lifecycle.insert_order(work, order)
     if request.paid_by is PaymentSource.COUNTER:
         payments.pay_at_counter(work, order, staff)

@@ -6,6 +6,7 @@ from plait.enums import AuditAction, OrderStatus, PaymentSource
 from plait.errors.base import NotFoundError
 from plait.errors.ledger import AccountDeletedError
 from plait.errors.orders import CardExpiredError, OrderAlreadyPaidError, OrderCancelledError
+from plait.models.members import Member
 from plait.models.orders import Order, ServiceCard
 from plait.models.staff import Staff
 from plait.models.wallets import Wallet
@@ -15,11 +16,12 @@ from plait.services.channels import get_order_channel, get_summary_channel
 from plait.services.unit_of_work import UnitOfWork
 
 
-def lock_customer_account(work: UnitOfWork, customer_id: str) -> None:
-    """Take the wallet lock, under which account deletion checks for open bills."""
-    wallet = work.lock_optional_row(Wallet, customer_id)
+def lock_customer(work: UnitOfWork, order: Order) -> None:
+    """Stop an account deletion or a guest merge from removing the customer of a new `order`."""
+    wallet = work.lock_optional_row(Wallet, order.user_id)
     if wallet and wallet.closed_at:
         raise AccountDeletedError
+    work.lock_row(Member, (order.salon_id, order.user_id))
 
 
 def insert_order(work: UnitOfWork, order: Order) -> None:

@@ -43,7 +43,9 @@ def test_line_keeps_its_name_and_prices_after_the_service_changes(api, factory, 
 
 
 def test_new_bill_is_published_and_pushed(api, factory, context, salon, member, published_channels):
-    factory.insert_row(PushToken(token="token-1", auth_session_id=member.auth_session_id, created_at=factory.now))
+    factory.insert_row(
+        PushToken(token="token-1", auth_session_id=member.auth_session_id, created_at=factory.now)
+    )
 
     order_id = send_bill(api, salon, member).json()["id"]
 

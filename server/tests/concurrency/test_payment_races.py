@@ -1,12 +1,14 @@
+from contextlib import contextmanager
+from itertools import count
 from operator import call
+from threading import Barrier
 
 import pytest
-from passlib.hash import bcrypt
+from sqlalchemy import event
 
 from plait.models.coupons import Coupon
 from plait.models.orders import Order, ServiceCard
 from plait.models.settlement import SalonAccount
-from plait.models.wallets import Wallet
 from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.factory import WRONG_PIN
 from tests.support.orders import complete_visit, pay_at_counter, pay_order, refund_order, send_bill
@@ -20,6 +22,22 @@ def customer(factory):
 @pytest.fixture
 def order(factory, salon, customer):
     return factory.create_order(salon, customer)
+
+
+@contextmanager
+def align_transactions(engine, transaction_count):
+    """Make the next `transaction_count` transactions on `engine` begin at the same time."""
+    barrier, indexes = Barrier(transaction_count, timeout=30), count()
+
+    def wait_at_barrier(_connection):
+        if next(indexes) < transaction_count:
+            barrier.wait()
+
+    event.listen(engine, "begin", wait_at_barrier)
+    try:
+        yield
+    finally:
+        event.remove(engine, "begin", wait_at_barrier)
 
 
 def pay_concurrently(api, customer, orders, **options):
@@ -40,11 +58,10 @@ def test_50_payments_of_10_from_300_give_exactly_30_successes(api, factory, salo
     assert factory.get_row(SalonAccount, salon.id).owed_cents == 30000
 
 
-def test_20_parallel_wrong_passwords_share_five_attempts(api, factory, customer, order):
-    # At the production cost, hashing staggers the requests enough to hide a missing lock.
-    factory.update_row(Wallet, customer.id, pin_hash=bcrypt.using(rounds=4).hash("another PIN"))
-
-    outcomes = pay_concurrently(api, customer, [order] * 20, pin=WRONG_PIN)
+def test_20_parallel_wrong_passwords_share_five_attempts(api, database, customer, order):
+    # Hashing staggers the requests enough to hide a missing lock.
+    with align_transactions(database.write_engine, transaction_count=10):
+        outcomes = pay_concurrently(api, customer, [order] * 20, pin=WRONG_PIN)
 
     # The fifth wrong entry is answered with the lock.
     assert outcomes == {"wrong_pin": 4, "pin_locked": 16}

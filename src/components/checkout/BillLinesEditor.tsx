@@ -26,12 +26,19 @@ interface BillLinesEditorProps {
   onChange: (lines: DraftLine[]) => void;
 }
 
-export function BillLinesEditor({ branchId, defaultStaffId, prepaidServiceIds, lines, onChange }: BillLinesEditorProps) {
+export function BillLinesEditor({
+  branchId,
+  defaultStaffId,
+  prepaidServiceIds,
+  lines,
+  onChange,
+}: BillLinesEditorProps) {
   const { t } = useTranslation();
   const servicesQuery = useSalonServices({ includesInactive: true });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const services = servicesQuery.data;
-  if (!services) return <QueryFallback query={servicesQuery} skeleton={<SkeletonRows rowCount={1} />} />;
+  if (!services)
+    return <QueryFallback query={servicesQuery} skeleton={<SkeletonRows rowCount={1} />} />;
 
   return (
     <>
@@ -44,7 +51,9 @@ export function BillLinesEditor({ branchId, defaultStaffId, prepaidServiceIds, l
               branchId={branchId}
               service={service}
               staffId={line.staffId}
-              onChangeStylist={(staffId) => onChange(lines.map((other) => (other === line ? { ...line, staffId } : other)))}
+              onChangeStylist={(staffId) =>
+                onChange(lines.map((other) => (other === line ? { ...line, staffId } : other)))
+              }
               onRemove={() => onChange(lines.filter((other) => other !== line))}
             />
           )
@@ -52,7 +61,12 @@ export function BillLinesEditor({ branchId, defaultStaffId, prepaidServiceIds, l
       })}
       {lines.length === 0 && <Text color="textMuted">{t('checkout.newBill.noLines')}</Text>}
       {lines.length < MAX_LINE_COUNT && (
-        <Button variant="secondary" icon="add" label={t('checkout.newBill.addService')} onPress={() => setIsPickerOpen(true)} />
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('checkout.newBill.addService')}
+          onPress={() => setIsPickerOpen(true)}
+        />
       )}
       {isPickerOpen && (
         <ServicePickerSheet
@@ -86,7 +100,12 @@ function LineCard({ branchId, service, staffId, onChangeStylist, onRemove }: Lin
         <PricePair {...service} />
       </Row>
       <Row justify="space-between">
-        <StylistPicker branchId={branchId} serviceName={service.name} staffId={staffId} onChange={onChangeStylist} />
+        <StylistPicker
+          branchId={branchId}
+          serviceName={service.name}
+          staffId={staffId}
+          onChange={onChangeStylist}
+        />
         <IconButton
           icon="trash-outline"
           label={t('checkout.newBill.removeService', { serviceName: service.name })}

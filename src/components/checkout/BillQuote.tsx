@@ -47,7 +47,12 @@ export function QuoteOptions({ options, selectedId, onSelect }: QuoteOptionsProp
         onPress={() => onSelect(undefined)}
       />
       {options.map((option) => (
-        <PaymentOptionRow key={option.id} option={option} isSelected={option.id === selectedId} onPress={() => onSelect(option.id)} />
+        <PaymentOptionRow
+          key={option.id}
+          option={option}
+          isSelected={option.id === selectedId}
+          onPress={() => onSelect(option.id)}
+        />
       ))}
     </>
   );

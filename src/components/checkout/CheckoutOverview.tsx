@@ -68,7 +68,9 @@ function UnbilledTickets({ branchId }: { branchId: string }) {
               ticket.serviceName,
               t('orders.withStylist', { name: ticket.staffName }),
             )}
-            trailing={ticket.status === 'serving' && <Badge label={t('checkout.tickets.serving')} />}
+            trailing={
+              ticket.status === 'serving' && <Badge label={t('checkout.tickets.serving')} />
+            }
             onPress={() => navigation.navigate('NewBill', { userId, ticketId, serviceId, staffId })}
           />
         ))}
@@ -80,7 +82,11 @@ function UnbilledTickets({ branchId }: { branchId: string }) {
 function UnpaidBillsPreview({ branchId }: { branchId: string }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const ordersQuery = useSalonOrders({ branchId, status: 'open', limit: UNPAID_BILL_PREVIEW_COUNT });
+  const ordersQuery = useSalonOrders({
+    branchId,
+    status: 'open',
+    limit: UNPAID_BILL_PREVIEW_COUNT,
+  });
   useRefetchOnFocus(ordersQuery);
   const orders = ordersQuery.data;
   if (!orders?.length) return ordersQuery.error && <StaleDataBanner query={ordersQuery} />;
@@ -93,7 +99,11 @@ function UnpaidBillsPreview({ branchId }: { branchId: string }) {
           <SalonOrderRow key={order.id} order={order} />
         ))}
         {ordersQuery.hasNextPage && (
-          <Button variant="link" label={t('checkout.unpaid.seeAll')} onPress={() => navigation.navigate('UnpaidBills')} />
+          <Button
+            variant="link"
+            label={t('checkout.unpaid.seeAll')}
+            onPress={() => navigation.navigate('UnpaidBills')}
+          />
         )}
       </RowGroup>
     </>

@@ -14,7 +14,15 @@ interface SaleScreenProps extends SaleParties {
 }
 
 /** A form that creates an order. It guards unsaved input, and is replaced by the new order. */
-export function SaleScreen({ branch, member, title, footer, isDirty, createdOrderId, children }: PropsWithChildren<SaleScreenProps>) {
+export function SaleScreen({
+  branch,
+  member,
+  title,
+  footer,
+  isDirty,
+  createdOrderId,
+  children,
+}: PropsWithChildren<SaleScreenProps>) {
   const navigation = useRootNavigation();
 
   useEffect(() => {
@@ -24,7 +32,11 @@ export function SaleScreen({ branch, member, title, footer, isDirty, createdOrde
   return (
     <Screen header={<StackHeader title={title} />} footer={footer}>
       <RowGroup>
-        <CustomerBillHeader customerName={member.displayName} isGuest={member.isGuest} branchName={branch.name} />
+        <CustomerBillHeader
+          customerName={member.displayName}
+          isGuest={member.isGuest}
+          branchName={branch.name}
+        />
       </RowGroup>
       {children}
       <UnsavedChangesGuard hasUnsavedChanges={isDirty && !createdOrderId} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { BranchResponse, MemberDetailResponse } from '../../api/generated';
+import type { BranchResponse, MemberResponse } from '../../api/generated';
 import { useMember } from '../../hooks/members';
 import { useSelectedBranch } from '../../hooks/useSelectedBranch';
 import { SelectedBranchContent } from '../merchant/SelectedBranchContent';
@@ -9,7 +9,7 @@ import { Screen, StackHeader } from '../ui';
 
 export interface SaleParties {
   branch: BranchResponse;
-  member: MemberDetailResponse;
+  member: MemberResponse;
 }
 
 interface SaleScreenLoaderProps {

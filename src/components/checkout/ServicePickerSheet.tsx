@@ -15,7 +15,11 @@ interface ServicePickerSheetProps {
   onClose: () => void;
 }
 
-export function ServicePickerSheet({ prepaidServiceIds = [], onSelect, onClose }: ServicePickerSheetProps) {
+export function ServicePickerSheet({
+  prepaidServiceIds = [],
+  onSelect,
+  onClose,
+}: ServicePickerSheetProps) {
   const { t } = useTranslation();
   const servicesQuery = useSalonServices({ includesInactive: true });
   return (
@@ -35,7 +39,10 @@ export function ServicePickerSheet({ prepaidServiceIds = [], onSelect, onClose }
   );
 }
 
-function ServiceList({ services, onSelect }: { services: ServiceResponse[] } & Pick<ServicePickerSheetProps, 'onSelect'>) {
+function ServiceList({
+  services,
+  onSelect,
+}: { services: ServiceResponse[] } & Pick<ServicePickerSheetProps, 'onSelect'>) {
   const { t } = useTranslation();
   if (services.length === 0) {
     return (

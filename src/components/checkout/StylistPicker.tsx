@@ -41,7 +41,12 @@ export function StylistPicker({ branchId, serviceName, staffId, onChange }: Styl
                 .map(({ id, displayName, title }) => (
                   <OptionRow
                     key={id}
-                    leading={<InitialsCircle name={displayName} tone={id === staffId ? 'primary' : 'accent'} />}
+                    leading={
+                      <InitialsCircle
+                        name={displayName}
+                        tone={id === staffId ? 'primary' : 'accent'}
+                      />
+                    }
                     title={displayName}
                     subtitle={title}
                     isSelected={id === staffId}

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasStandardPrice } from './orderLabels';
-import { SummaryRow } from './SummaryRow';
 import type { OrderLineResponse, OrderResponse } from '../../api/generated';
 import { formatMoney } from '../../utils/currency';
 import { formatDate } from '../../utils/dates';

@@ -22,7 +22,12 @@ type CustomerBillHeaderProps = Pick<OrderResponse, 'customerName' | 'isGuest' | 
 };
 
 /** Tells staff who a bill is for. */
-export function CustomerBillHeader({ customerName, isGuest, branchName, onPress }: CustomerBillHeaderProps) {
+export function CustomerBillHeader({
+  customerName,
+  isGuest,
+  branchName,
+  onPress,
+}: CustomerBillHeaderProps) {
   const { t } = useTranslation();
   return (
     <ListRow

@@ -8,11 +8,18 @@ import { Button, type ButtonProps } from '../ui';
 
 interface ConfirmedActionButtonProps extends Omit<ButtonProps, 'onPress'> {
   mutation: UseMutationResult<OrderResponse, ApiError, void>;
-  confirmation: Pick<ComponentProps<typeof ConfirmSheet>, 'title' | 'message' | 'confirmLabel' | 'cancelLabel' | 'variant'>;
+  confirmation: Pick<
+    ComponentProps<typeof ConfirmSheet>,
+    'title' | 'message' | 'confirmLabel' | 'cancelLabel' | 'variant'
+  >;
 }
 
 /** A button that runs `mutation` after the user accepts `confirmation`. */
-export function ConfirmedActionButton({ mutation, confirmation, ...buttonProps }: ConfirmedActionButtonProps) {
+export function ConfirmedActionButton({
+  mutation,
+  confirmation,
+  ...buttonProps
+}: ConfirmedActionButtonProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   const closeSheet = () => setIsConfirming(false);
   return (

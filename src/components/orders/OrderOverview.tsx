@@ -35,16 +35,28 @@ export function OrderOverview({ order, header }: { order: OrderResponse; header:
             value={formatMoney(-coveredLine.memberPriceCents)}
           />
         )}
-        <SummaryRow variant="total" label={t('orders.total')} value={formatMoney(getDisplayedTotalCents(order))} />
+        <SummaryRow
+          variant="total"
+          label={t('orders.total')}
+          value={formatMoney(getDisplayedTotalCents(order))}
+        />
       </BillCard>
       <RowGroup>
         {paidAt && <SummaryRow label={t('orders.details.paid')} value={formatDateTime(paidAt)} />}
         {order.status === 'paid' && cardUsesLeft !== null && (
-          <SummaryRow label={t('orders.details.usesLeft')} value={t('orders.visits', { count: cardUsesLeft })} />
+          <SummaryRow
+            label={t('orders.details.usesLeft')}
+            value={t('orders.visits', { count: cardUsesLeft })}
+          />
         )}
-        {refundedAt && <SummaryRow label={t('orders.details.refunded')} value={formatDateTime(refundedAt)} />}
+        {refundedAt && (
+          <SummaryRow label={t('orders.details.refunded')} value={formatDateTime(refundedAt)} />
+        )}
         {refundReason && <SummaryRow label={t('orders.details.reason')} value={refundReason} />}
-        <SummaryRow label={t('orders.details.reference')} value={order.id.slice(-REFERENCE_LENGTH).toUpperCase()} />
+        <SummaryRow
+          label={t('orders.details.reference')}
+          value={order.id.slice(-REFERENCE_LENGTH).toUpperCase()}
+        />
       </RowGroup>
     </>
   );

@@ -39,7 +39,10 @@ export function OrderStatusCard({ order }: { order: OrderResponse }) {
           </Text>
         </Column>
         {status === 'paid' && savingsCents > 0 && (
-          <Badge tone="onGradient" label={t('orders.receipt.saved', { amount: formatMoney(savingsCents) })} />
+          <Badge
+            tone="onGradient"
+            label={t('orders.receipt.saved', { amount: formatMoney(savingsCents) })}
+          />
         )}
       </Column>
     </GradientCard>

@@ -18,7 +18,11 @@ export function BillPreview({ order, option }: BillPreviewProps) {
   return (
     <BillCard order={order} header={<SalonBillHeader order={order} />}>
       {option && option.paidBy !== 'balance' && (
-        <SummaryRow variant="deduction" label={formatSourceName(option)} value={formatMoney(-option.deductionCents)} />
+        <SummaryRow
+          variant="deduction"
+          label={formatSourceName(option)}
+          value={formatMoney(-option.deductionCents)}
+        />
       )}
       <SummaryRow
         variant="total"

@@ -29,8 +29,15 @@ export function PayAction({ order, option }: PayActionProps) {
     const minimumCents = option.shortfallCents;
     return (
       <>
-        <Banner tone="warning" message={t('pay.insufficientBalance', { amount: formatMoney(minimumCents) })} />
-        <SubmitButton icon="add" label={t('pay.topUp')} onPress={() => navigation.navigate('TopUp', { minimumCents })} />
+        <Banner
+          tone="warning"
+          message={t('pay.insufficientBalance', { amount: formatMoney(minimumCents) })}
+        />
+        <SubmitButton
+          icon="add"
+          label={t('pay.topUp')}
+          onPress={() => navigation.navigate('TopUp', { minimumCents })}
+        />
       </>
     );
   }
@@ -45,7 +52,11 @@ export function PayAction({ order, option }: PayActionProps) {
   return <PayButton order={order} option={option} lockedUntil={summary?.pinLockedUntil} />;
 }
 
-function PayButton({ order, option, lockedUntil }: PayActionProps & { lockedUntil?: string | null }) {
+function PayButton({
+  order,
+  option,
+  lockedUntil,
+}: PayActionProps & { lockedUntil?: string | null }) {
   const { t } = useTranslation();
   const payOrder = usePayOrder(order.id);
   // The PIN approves the option that was shown, even if a reload changes the selection meanwhile.
@@ -53,7 +64,9 @@ function PayButton({ order, option, lockedUntil }: PayActionProps & { lockedUnti
   const [failure, setFailure] = useState<ApiError | null>(null);
   const lockSeconds = useSecondsUntil(lockedUntil ?? new Date(0).toISOString());
   const isUnconfirmed = failure !== null && !failure.isRejection;
-  const label = option.card ? t('pay.useCard') : t('pay.submit', { amount: formatMoney(option.totalCents) });
+  const label = option.card
+    ? t('pay.useCard')
+    : t('pay.submit', { amount: formatMoney(option.totalCents) });
 
   return (
     <>
@@ -98,7 +111,10 @@ function SavingsBadge({ option }: { option: PaymentOption }) {
   if (option.card || option.savingsCents === 0) return null;
   return (
     <Column align="center">
-      <Badge tone="success" label={t('orders.savings', { amount: formatMoney(option.savingsCents) })} />
+      <Badge
+        tone="success"
+        label={t('orders.savings', { amount: formatMoney(option.savingsCents) })}
+      />
     </Column>
   );
 }

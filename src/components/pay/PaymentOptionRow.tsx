@@ -29,7 +29,9 @@ export function PaymentOptionRow({ option, balanceCents = 0, ...rowProps }: Paym
 }
 
 function formatTitle({ paidBy, card }: PaymentOption): string {
-  return card ? i18n.t('pay.option.card', { count: card.usesLeft }) : i18n.t(`orders.source.${paidBy}`);
+  return card
+    ? i18n.t('pay.option.card', { count: card.usesLeft })
+    : i18n.t(`orders.source.${paidBy}`);
 }
 
 function formatDetail(option: PaymentOption, balanceCents: number): string {

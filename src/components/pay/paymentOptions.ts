@@ -14,7 +14,10 @@ export function isSelectable(option: PaymentOption): boolean {
 }
 
 /** Returns the customer's choice, else the one staff made, else the first option that can pay. */
-export function findSelectedOption(options: PaymentOption[], chosenId: string | undefined): PaymentOption | undefined {
+export function findSelectedOption(
+  options: PaymentOption[],
+  chosenId: string | undefined,
+): PaymentOption | undefined {
   const candidates = options.filter(isSelectable);
   return (
     candidates.find((option) => option.id === chosenId) ??
@@ -37,5 +40,9 @@ export function formatRefusal({ refusal, coupon }: PaymentOption): string | unde
 
 /** Formats the source as "Balance", "Coupon · 15% off" or "Service card · Cut". */
 export function formatSourceName({ paidBy, coupon, card }: PaymentOption): string {
-  return joinDetails(i18n.t(`orders.shortSource.${paidBy}`), coupon && formatCouponValue(coupon), card?.serviceName);
+  return joinDetails(
+    i18n.t(`orders.shortSource.${paidBy}`),
+    coupon && formatCouponValue(coupon),
+    card?.serviceName,
+  );
 }

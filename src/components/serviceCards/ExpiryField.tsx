@@ -20,11 +20,19 @@ export function ExpiryField({ expiresAt, error, onChange }: ExpiryFieldProps) {
         <SwitchRow
           title={t('serviceCards.issue.hasExpiry')}
           value={expiresAt !== null}
-          onChange={(hasExpiry) => onChange(hasExpiry ? formatIsoDate(addYears(new Date(), 1)) : null)}
+          onChange={(hasExpiry) =>
+            onChange(hasExpiry ? formatIsoDate(addYears(new Date(), 1)) : null)
+          }
         />
       </RowGroup>
       {expiresAt !== null && (
-        <DateTimeField mode="date" label={t('serviceCards.issue.expiry')} value={expiresAt} error={error} onChange={onChange} />
+        <DateTimeField
+          mode="date"
+          label={t('serviceCards.issue.expiry')}
+          value={expiresAt}
+          error={error}
+          onChange={onChange}
+        />
       )}
     </>
   );

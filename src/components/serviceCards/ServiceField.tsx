@@ -24,11 +24,16 @@ export function ServiceField({ serviceId, error, onChange }: ServiceFieldProps) 
         <ListRow
           icon={service ? CATEGORY_ICONS[service.category] : 'add'}
           title={service?.name ?? t('checkout.servicePicker.title')}
-          subtitle={service && t('serviceCards.issue.memberPrice', { amount: formatMoney(service.memberPriceCents) })}
+          subtitle={
+            service &&
+            t('serviceCards.issue.memberPrice', { amount: formatMoney(service.memberPriceCents) })
+          }
           onPress={() => setIsPickerOpen(true)}
         />
       </RowGroup>
-      {isPickerOpen && <ServicePickerSheet onSelect={onChange} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <ServicePickerSheet onSelect={onChange} onClose={() => setIsPickerOpen(false)} />
+      )}
     </Field>
   );
 }

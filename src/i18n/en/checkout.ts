@@ -24,8 +24,11 @@ export const checkout = {
     emptyTitle: 'No unpaid bills',
     emptyMessage: 'A bill stays here until it’s paid, declined or cancelled.',
   },
-servicePicker: {
-title: 'Choose a service', emptyTitle: 'No services yet', emptyMessage: 'The owner adds them under Services on the dashboard.' },
+  servicePicker: {
+    title: 'Choose a service',
+    emptyTitle: 'No services yet',
+    emptyMessage: 'The owner adds them under Services on the dashboard.',
+  },
   newBill: {
     title: 'New bill',
     services: 'Services',
@@ -81,7 +84,7 @@ title: 'Choose a service', emptyTitle: 'No services yet', emptyMessage: 'The own
   transactions: {
     title: 'Transactions',
     source: 'Payment source',
-allSources: 'All sources',
+    allSources: 'All sources',
     emptyTitle: 'No transactions yet',
     emptyMessage: 'Each paid bill and card sale will appear here.',
     openCheckout: 'Go to Checkout',

@@ -29,6 +29,6 @@ export const serviceCards = {
     balanceDetail: 'They confirm a bill on their phone',
     submit: 'Issue card',
     counterSubmit: 'Take {{amount}} and issue card',
-balanceSubmit: 'Send a bill for {{amount}}',
+    balanceSubmit: 'Send a bill for {{amount}}',
   },
 } as const;

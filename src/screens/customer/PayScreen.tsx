@@ -27,7 +27,8 @@ export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
   useEffect(() => {
     if (!isFocused || !order || order.status === 'open') return;
     if (order.remainderOrderId) navigation.setParams({ orderId: order.remainderOrderId });
-    else navigation.replace('Receipt', { orderId: order.id, isNewPayment: order.status === 'paid' });
+    else
+      navigation.replace('Receipt', { orderId: order.id, isNewPayment: order.status === 'paid' });
   }, [isFocused, order, navigation]);
 
   if (order?.status === 'open') return <OpenBill key={order.id} order={order} />;

@@ -28,8 +28,14 @@ export function ReceiptScreen({ route, navigation }: RootScreenProps<'Receipt'>)
       <QueryContent query={orderQuery} skeleton={<OrderSkeleton />}>
         {(order) => (
           <>
-            {order.status === 'open' ? <OpenBillCard order={order} /> : <OrderStatusCard order={order} />}
-            {order.remainderOrderId && <RemainderLink orderId={order.remainderOrderId} routeName="Receipt" />}
+            {order.status === 'open' ? (
+              <OpenBillCard order={order} />
+            ) : (
+              <OrderStatusCard order={order} />
+            )}
+            {order.remainderOrderId && (
+              <RemainderLink orderId={order.remainderOrderId} routeName="Receipt" />
+            )}
             <OrderOverview order={order} header={<SalonBillHeader order={order} />} />
           </>
         )}

@@ -26,7 +26,9 @@ export function BillDetailScreen({ route, navigation }: RootScreenProps<'BillDet
 
   return (
     <Screen
-      header={<StackHeader title={t('checkout.bill.title')} trailing={openOrder && <LiveBadge />} />}
+      header={
+        <StackHeader title={t('checkout.bill.title')} trailing={openOrder && <LiveBadge />} />
+      }
       footer={
         openOrder ? (
           <OpenBillActions order={openOrder} />
@@ -53,12 +55,21 @@ function BillContent({ order }: { order: OrderResponse }) {
   return (
     <>
       <OrderStatusCard order={order} />
-      {order.refundBlockedAt && <Banner tone="warning" message={t('checkout.bill.refundBlocked')} />}
+      {order.refundBlockedAt && (
+        <Banner tone="warning" message={t('checkout.bill.refundBlocked')} />
+      )}
       {order.status === 'open' && order.isGuest && <GuestCardList order={order} />}
-      {order.remainderOrderId && <RemainderLink orderId={order.remainderOrderId} routeName="BillDetail" />}
+      {order.remainderOrderId && (
+        <RemainderLink orderId={order.remainderOrderId} routeName="BillDetail" />
+      )}
       <OrderOverview
         order={order}
-        header={<CustomerBillHeader {...order} onPress={() => navigation.navigate('MemberDetail', { userId: order.userId })} />}
+        header={
+          <CustomerBillHeader
+            {...order}
+            onPress={() => navigation.navigate('MemberDetail', { userId: order.userId })}
+          />
+        }
       />
       {order.status === 'paid' && <RefundButton order={order} />}
     </>

@@ -24,7 +24,10 @@ export function IssueCardScreen({ route }: RootScreenProps<'IssueCard'>) {
 
 function IssueCardForm({ branch, member }: SaleParties) {
   const { t } = useTranslation();
-  const { form, paidBy, defaultPriceCents, priceCents, createdOrderId } = useIssueCardForm(branch.id, member.userId);
+  const { form, paidBy, defaultPriceCents, priceCents, createdOrderId } = useIssueCardForm(
+    branch.id,
+    member.userId,
+  );
   const submitLabel =
     priceCents === undefined
       ? t('serviceCards.issue.submit')
@@ -46,7 +49,13 @@ function IssueCardForm({ branch, member }: SaleParties) {
           <ServiceField serviceId={field.value} error={error?.message} onChange={field.onChange} />
         )}
       />
-      <FormTextField control={form.control} name="usesTotal" label={t('serviceCards.issue.uses')} keyboardType="number-pad" selectTextOnFocus />
+      <FormTextField
+        control={form.control}
+        name="usesTotal"
+        label={t('serviceCards.issue.uses')}
+        keyboardType="number-pad"
+        selectTextOnFocus
+      />
       <FormTextField
         control={form.control}
         name="priceCents"

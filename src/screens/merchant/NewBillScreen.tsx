@@ -22,7 +22,12 @@ export function NewBillScreen(props: RootScreenProps<'NewBill'>) {
   );
 }
 
-function NewBillForm({ route, navigation, branch, member }: RootScreenProps<'NewBill'> & SaleParties) {
+function NewBillForm({
+  route,
+  navigation,
+  branch,
+  member,
+}: RootScreenProps<'NewBill'> & SaleParties) {
   const { t } = useTranslation();
   const employment = useEmployment();
   const { userId, ticketId, serviceId, staffId = employment.staffId } = route.params;
@@ -34,7 +39,9 @@ function NewBillForm({ route, navigation, branch, member }: RootScreenProps<'New
   const draft = { branchId: branch.id, userId, staffId: lines[0]?.staffId ?? staffId, lines };
   const quoteQuery = useOrderQuote(draft);
   const quote = lines.length > 0 ? quoteQuery.data : undefined;
-  const selectedOption = quote?.options.find(({ id, refusal }) => id === chosenOptionId && !refusal);
+  const selectedOption = quote?.options.find(
+    ({ id, refusal }) => id === chosenOptionId && !refusal,
+  );
   const existingOrderId = createOrder.error?.details.orderId;
 
   return (
@@ -52,7 +59,9 @@ function NewBillForm({ route, navigation, branch, member }: RootScreenProps<'New
             disabled={lines.length === 0}
             isLoading={createOrder.isPending || createOrder.isSuccess}
             errorMessage={createOrder.error?.message}
-            onPress={() => createOrder.mutate({ ...draft, ticketId, ...getSourceIds(selectedOption) })}
+            onPress={() =>
+              createOrder.mutate({ ...draft, ticketId, ...getSourceIds(selectedOption) })
+            }
           />
           {typeof existingOrderId === 'string' && (
             <Button
@@ -68,13 +77,19 @@ function NewBillForm({ route, navigation, branch, member }: RootScreenProps<'New
       <BillLinesEditor
         branchId={branch.id}
         defaultStaffId={draft.staffId}
-        prepaidServiceIds={member.serviceCards.filter((card) => card.status === 'active').map((card) => card.serviceId)}
+        prepaidServiceIds={member.serviceCards
+          .filter((card) => card.status === 'active')
+          .map((card) => card.serviceId)}
         lines={lines}
         onChange={setEditedLines}
       />
       {quoteQuery.error && <StaleDataBanner query={quoteQuery} />}
       {quote && !member.isGuest && (
-        <QuoteOptions options={quote.options} selectedId={selectedOption?.id} onSelect={setChosenOptionId} />
+        <QuoteOptions
+          options={quote.options}
+          selectedId={selectedOption?.id}
+          onSelect={setChosenOptionId}
+        />
       )}
     </SaleScreen>
   );

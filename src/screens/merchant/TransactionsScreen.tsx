@@ -29,7 +29,12 @@ export function TransactionsScreen() {
       header={
         <StackHeader
           title={t('checkout.transactions.title')}
-          trailing={<ExportButton fileName="transactions.csv" requestCsv={exportRequests.transactions(filters)} />}
+          trailing={
+            <ExportButton
+              fileName="transactions.csv"
+              requestCsv={exportRequests.transactions(filters)}
+            />
+          }
         />
       }
     >
@@ -44,7 +49,9 @@ export function TransactionsScreen() {
               label={t('checkout.transactions.source')}
               options={[undefined, ...Object.values(PaymentSource)].map((value) => ({
                 value,
-                label: t(value ? `orders.shortSource.${value}` : 'checkout.transactions.allSources'),
+                label: t(
+                  value ? `orders.shortSource.${value}` : 'checkout.transactions.allSources',
+                ),
               }))}
               value={paidBy}
               onChange={setPaidBy}
