@@ -36,3 +36,10 @@ def request_balance_refund(
     context: AppContextDep,
 ) -> WalletTransactionResponse:
     return refund_requests.request_refund(context, key, user_id=user.id, pin=request.pin)
+
+
+@router.get("/wallet/refund-requests/{transaction_id}")
+def get_balance_refund(
+    transaction_id: str, user: CurrentUser, context: AppContextDep
+) -> WalletTransactionResponse:
+    return refund_requests.get_refund(context, user_id=user.id, transaction_id=transaction_id)

@@ -1,13 +1,14 @@
 """A customer's request to have the whole balance paid out by the operator."""
 
 from plait.context import AppContext
+from plait.enums import TransactionType
 from plait.errors.wallet import ZeroBalanceError
 from plait.models.wallets import RefundRequest, Transaction
 from plait.schemas.wallet import WalletTransactionResponse
 from plait.services import ledger, pin_reset_limits, wallets
 from plait.services.idempotency import IdempotencyKey, has_stored_response, idempotent
 from plait.services.pin_verification import verify_pin
-from plait.services.unit_of_work import UnitOfWork
+from plait.services.unit_of_work import UnitOfWork, read_only
 
 
 def request_refund(
@@ -16,6 +17,13 @@ def request_refund(
     if not has_stored_response(context, key):
         verify_pin(context, user_id=user_id, pin=pin)
     return _commit_refund_request(context, key, user_id)
+
+
+@read_only
+def get_refund(work: UnitOfWork, *, user_id: str, transaction_id: str) -> WalletTransactionResponse:
+    refund = work.get_row(Transaction, transaction_id)
+    wallets.require_own_transaction(refund, user_id, TransactionType.REFUND)
+    return WalletTransactionResponse.model_validate(refund)
 
 
 def create_refund_request(work: UnitOfWork, user_id: str) -> Transaction:

@@ -5,7 +5,6 @@ from sqlalchemy import ColumnElement, and_, bindparam, func, select
 
 from plait.context import AppContext
 from plait.enums import TransactionStatus, TransactionType
-from plait.errors.base import NotFoundError
 from plait.errors.wallet import TopupAlreadyConfirmedError
 from plait.models.base import generate_id
 from plait.models.wallets import Transaction
@@ -94,14 +93,14 @@ def _record_charge_status(
 @read_only
 def get_topup(work: UnitOfWork, *, user_id: str, topup_id: str) -> TopupResponse:
     topup = work.get_row(Transaction, topup_id)
-    _require_own_topup(topup, user_id)
+    wallets.require_own_transaction(topup, user_id, TransactionType.TOPUP)
     return build_topup_response(work, topup)
 
 
 @transactional
 def cancel_topup(work: UnitOfWork, *, user_id: str, topup_id: str) -> TopupResponse:
     topup = work.lock_row(Transaction, topup_id)
-    _require_own_topup(topup, user_id)
+    wallets.require_own_transaction(topup, user_id, TransactionType.TOPUP)
     if topup.status is TransactionStatus.SUCCEEDED:
         raise TopupAlreadyConfirmedError
     _fail_topup(work, topup)
@@ -138,11 +137,6 @@ def build_topup_response(work: UnitOfWork, topup: Transaction) -> TopupResponse:
         expires_at=topup.created_at + TOPUP_LIFETIME,
         salon_name=topup.branch.salon.name if topup.branch else None,
     )
-
-
-def _require_own_topup(transaction: Transaction, user_id: str) -> None:
-    if transaction.user_id != user_id or transaction.type is not TransactionType.TOPUP:
-        raise NotFoundError
 
 
 def _fail_matching_topups(work: UnitOfWork, condition: ColumnElement[bool]) -> None:

@@ -24,7 +24,7 @@ interface ResetCodeStepProps {
 
 export function ResetCodeStep({ header, onSubmit }: ResetCodeStepProps) {
   const { t } = useTranslation();
-  const email = useProfile().data?.email;
+  const email = useProfile().data?.email ?? '';
   const sendCode = useSendPinResetCode();
   const form = useValidatedForm({
     schema: codeFormSchema,

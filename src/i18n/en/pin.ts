@@ -1,6 +1,9 @@
 export const pin = {
   title: 'Payment password',
   enter: 'Enter your payment password',
+  requiredTitle: 'First, protect your card',
+  requiredMessage: 'Choose a 6-digit payment password, so only you can spend what’s on it.',
+  set: 'Set payment password',
   digitsEntered: '{{digitCount}} of {{length}} digits entered',
   deleteDigit: 'Delete the last digit',
   forgot: 'Forgot it?',

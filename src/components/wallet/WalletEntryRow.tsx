@@ -1,0 +1,81 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import type { WalletEntryResponse } from '../../api/generated';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { ColorName, Tone } from '../../theme';
+import { formatMoney, formatSignedMoney } from '../../utils/currency';
+import { formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { CATEGORY_ICONS } from '../domain/categoryIcons';
+import { Badge, type IconName, ListRow, Text } from '../ui';
+
+const STATUS_TONES = { pending: 'warning', failed: 'neutral' } as const;
+
+export function WalletEntryRow({ entry }: { entry: WalletEntryResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { id, type, status, orderId, balanceAfterCents } = entry;
+  const balance = balanceAfterCents === null ? null : formatMoney(balanceAfterCents);
+
+  function openReceipt() {
+    if (orderId) navigation.navigate('Receipt', { orderId });
+    else if (type === 'topup') navigation.navigate('TopUpStatus', { topupId: id });
+    else navigation.navigate('RefundStatus', { transactionId: id });
+  }
+
+  return (
+    <ListRow
+      {...describeEntry(entry, t)}
+      iconTone={getIconTone(entry)}
+      subtitle={formatDateTime(entry.postedAt)}
+      onPress={openReceipt}
+      trailing={
+        <>
+          <Text variant="cardTitle" color={getAmountColor(entry)}>
+            {formatSignedMoney(entry.amountCents)}
+          </Text>
+          {balance && (
+            <Text variant="secondary" accessibilityLabel={t('wallet.entry.balance', { balance })}>
+              {balance}
+            </Text>
+          )}
+          {status !== 'succeeded' && (
+            <Badge tone={STATUS_TONES[status]} label={t(`wallet.entry.${status}`)} />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+function describeEntry(
+  { type, orderId, salonName, category, cardUses }: WalletEntryResponse,
+  t: TFunction,
+): { icon: IconName; title: string } {
+  switch (type) {
+    case 'topup':
+      return { icon: 'arrow-down', title: t('wallet.entry.topup') };
+    case 'payment':
+      return {
+        icon: category ? CATEGORY_ICONS[category] : 'receipt-outline',
+        title: salonName ?? '',
+      };
+    case 'card_purchase':
+      return { icon: 'albums-outline', title: t('wallet.entry.card', { count: cardUses ?? 0 }) };
+    case 'refund':
+      return orderId
+        ? { icon: 'return-up-back', title: joinDetails(t('wallet.entry.refund'), salonName) }
+        : { icon: 'arrow-up', title: t('wallet.refund.statusTitle') };
+  }
+}
+
+function getIconTone({ status, amountCents }: WalletEntryResponse): Tone {
+  if (status !== 'succeeded') return STATUS_TONES[status];
+  return amountCents > 0 ? 'success' : 'accent';
+}
+
+function getAmountColor({ amountCents, balanceAfterCents }: WalletEntryResponse): ColorName {
+  if (balanceAfterCents === null) return 'textMuted';
+  return amountCents > 0 ? 'success' : 'text';
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { BalanceCard } from './BalanceCard';
+import type { SummaryResponse } from '../../api/generated';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useWalletOverview } from '../../hooks/wallet';
+import { formatMoney } from '../../utils/currency';
+import { formatDateTime } from '../../utils/dates';
+import { PIN_RESET_LIMIT_CENTS } from '../../utils/pins';
+import { PendingTopupCard } from '../topups/PendingTopupCard';
+import { Banner, Button } from '../ui';
+
+/** The balance card, followed by whatever is pending or limited. */
+export function WalletOverview({ summary }: { summary: SummaryResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const overview = useWalletOverview();
+  useRefetchOnFocus(overview);
+  const { savedCents = 0, pendingRefundCents = 0, limitedUntil } = overview.data ?? {};
+
+  return (
+    <>
+      <BalanceCard
+        balanceCents={summary.balanceCents}
+        caption={
+          savedCents > 0
+            ? t('wallet.saved', { amount: formatMoney(savedCents) })
+            : t('wallet.nothingSaved')
+        }
+        action={
+          <Button
+            isCompact
+            variant="onGradient"
+            icon="add"
+            label={t('topups.title')}
+            onPress={() => navigation.navigate('TopUp', {})}
+          />
+        }
+      />
+      {summary.pendingTopup && <PendingTopupCard topup={summary.pendingTopup} onPress={({ id }) => navigation.navigate('TopUpStatus', { topupId: id })} />}
+      {pendingRefundCents > 0 && (
+        <Banner
+          icon="time-outline"
+          message={t('wallet.refund.pendingTotal', { amount: formatMoney(pendingRefundCents) })}
+        />
+      )}
+      {limitedUntil && (
+        <Banner
+          icon="shield-checkmark-outline"
+          message={t('wallet.limited', {
+            limit: formatMoney(PIN_RESET_LIMIT_CENTS),
+            time: formatDateTime(limitedUntil),
+          })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import type { SummaryResponse } from '../../api/generated';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { formatTime } from '../../utils/dates';
+import { ListRow, RowGroup } from '../ui';
+
+export function WalletSettings({ summary }: { summary: SummaryResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { hasPin, pinLockedUntil, balanceCents } = summary;
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="lock-closed-outline"
+        iconTone={hasPin && !pinLockedUntil ? 'accent' : 'warning'}
+        title={t('pin.title')}
+        subtitle={
+          pinLockedUntil
+            ? t('wallet.pinLocked', { time: formatTime(pinLockedUntil) })
+            : t(hasPin ? 'wallet.pinSet' : 'wallet.pinNotSet')
+        }
+        onPress={() => navigation.navigate('SetPin')}
+      />
+      {balanceCents > 0 && (
+        <ListRow
+          icon="arrow-up"
+          title={t('wallet.refund.title')}
+          subtitle={t('wallet.refund.subtitle')}
+          onPress={() => navigation.navigate('RequestRefund')}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,74 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useSummary } from './summary';
+import { useObservable } from './useObservable';
+import { useServices } from '../contexts/ServicesContext';
+import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache';
+
+const POLL_INTERVAL_MS = 5_000;
+
+function getTopupQueryKey(topupId: string) {
+  return ['topup', topupId];
+}
+
+/** A pending top-up reloads with each summary event, and polls while the socket is down. */
+export function useTopup(topupId: string) {
+  const { api, realtime } = useServices();
+  const isLive = useObservable(realtime.isLive);
+  const summaryUpdatedAt = useSummary().dataUpdatedAt;
+  const query = useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: getTopupQueryKey(topupId),
+    queryFn: async () => (await api.getTopup(topupId)).data,
+    refetchInterval: ({ state }) => state.data?.status === 'pending' && !isLive && POLL_INTERVAL_MS,
+  });
+
+  const { refetch } = query;
+  const isPending = query.data?.status === 'pending';
+  useEffect(() => {
+    if (isPending) void refetch();
+  }, [summaryUpdatedAt, isPending, refetch]);
+
+  return query;
+}
+
+export function useCreateTopup() {
+  const { api, idempotencyKeys, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (amountCents: number) =>
+      idempotencyKeys.sendOnce(
+        ['createTopup', amountCents],
+        async (options) => (await api.createTopup({ amountCents }, options)).data,
+      ),
+    onSuccess: (topup) => queryClient.setQueryData(getTopupQueryKey(topup.id), topup),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useCancelTopup() {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: async (topupId: string) => (await api.cancelTopup(topupId)).data,
+    onSuccess: (topup) => queryClient.setQueryData(getTopupQueryKey(topup.id), topup),
+  });
+}
+
+export function usePreviewCounterTopup() {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: async ({ branchId, code }: { branchId: string; code: string }) => (await api.previewCounterTopup(branchId, { code })).data,
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useConfirmCounterTopup(branchId: string) {
+  const { api, idempotencyKeys } = useServices();
+  return useMutation({
+    mutationFn: (code: string) =>
+      idempotencyKeys.sendOnce(['confirmCounterTopup', branchId, code], (options) =>
+        api.confirmCounterTopup(branchId, { code }, options),
+      ),
+    meta: { showsOwnError: true },
+  });
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '../../components/states/QueryContent';
+import { Button, Screen, StackHeader } from '../../components/ui';
+import { TransactionReceipt } from '../../components/wallet/TransactionReceipt';
+import { useProfile } from '../../hooks/profile';
+import { useBalanceRefund } from '../../hooks/wallet';
+import type { RootScreenProps } from '../../types/navigation';
+import { formatDateTime } from '../../utils/dates';
+
+export function RefundStatusScreen({ navigation, route }: RootScreenProps<'RefundStatus'>) {
+  const { t } = useTranslation();
+  const email = useProfile().data?.email ?? null;
+  const refundQuery = useBalanceRefund(route.params.transactionId);
+  const stage = refundQuery.data?.status === 'succeeded' ? 'paid' : 'requested';
+
+  return (
+    <Screen
+      header={<StackHeader title={t('wallet.refund.statusTitle')} />}
+      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+      onRefresh={refundQuery.refetch}
+    >
+      <QueryContent query={refundQuery}>
+        {(refund) => (
+          <TransactionReceipt
+            status={refund.status}
+            title={t(`wallet.refund.${stage}.title`)}
+            amountCents={refund.amountCents}
+            message={t(`wallet.refund.${stage}.message`)}
+            details={[
+              { label: t('wallet.receipt.requested'), value: formatDateTime(refund.createdAt) },
+              { label: t('wallet.receipt.contact'), value: email },
+            ]}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PagedList } from '../../components/states/PagedList';
+import { QueryContent } from '../../components/states/QueryContent';
+import { Screen, StackHeader, StatusMessage } from '../../components/ui';
+import { BalanceCardSkeleton } from '../../components/wallet/BalanceCard';
+import { HistoryFilterBar } from '../../components/wallet/HistoryFilterBar';
+import { NoEntriesMessage } from '../../components/wallet/NoEntriesMessage';
+import { WalletEntryRow } from '../../components/wallet/WalletEntryRow';
+import { WalletOverview } from '../../components/wallet/WalletOverview';
+import { WalletSettings } from '../../components/wallet/WalletSettings';
+import { type HistoryFilters, useWalletEntries, useWalletSummary } from '../../hooks/wallet';
+
+export function WalletScreen() {
+  const { t } = useTranslation();
+  const [filters, setFilters] = useState<HistoryFilters>({});
+  const summaryQuery = useWalletSummary();
+  const entriesQuery = useWalletEntries(filters);
+
+  const noResultsMessage = (
+    <StatusMessage
+      icon="search-outline"
+      title={t('wallet.history.noResultsTitle')}
+      message={t('wallet.history.noResultsMessage')}
+      action={{
+        variant: 'secondary',
+        label: t('wallet.history.clearFilters'),
+        onPress: () => setFilters({}),
+      }}
+    />
+  );
+
+  return (
+    <Screen header={<StackHeader title={t('wallet.title')} />} isScrollable={false}>
+      <PagedList
+        isGrouped
+        query={entriesQuery}
+        getKey={(entry) => entry.id}
+        renderItem={(entry) => <WalletEntryRow entry={entry} />}
+        emptyState={filters.type || filters.month ? noResultsMessage : <NoEntriesMessage />}
+        header={
+          <>
+            <QueryContent query={summaryQuery} skeleton={<BalanceCardSkeleton />}>
+              {(summary) => (
+                <>
+                  <WalletOverview summary={summary} />
+                  <WalletSettings summary={summary} />
+                </>
+              )}
+            </QueryContent>
+            <HistoryFilterBar filters={filters} onChange={setFilters} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
