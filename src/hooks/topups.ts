@@ -57,7 +57,8 @@ export function useCancelTopup() {
 export function usePreviewCounterTopup() {
   const { api } = useServices();
   return useMutation({
-    mutationFn: async ({ branchId, code }: { branchId: string; code: string }) => (await api.previewCounterTopup(branchId, { code })).data,
+    mutationFn: async ({ branchId, code }: { branchId: string; code: string }) =>
+      (await api.previewCounterTopup(branchId, { code })).data,
     meta: { showsOwnError: true },
   });
 }

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useSummary } from './summary';
 import { usePagedQuery } from './usePagedQuery';

@@ -21,7 +21,7 @@ export function PinSheet({ subtitle, onClose, ...submission }: PinSheetProps) {
   }
 
   return (
-    <Sheet title={t('pin.enter')} subtitle={subtitle} onClose={onClose}>
+    <Sheet isCentered title={t('pin.enter')} subtitle={subtitle} onClose={onClose}>
       <CurrentPinPad {...submission} onForgot={openReset} />
     </Sheet>
   );

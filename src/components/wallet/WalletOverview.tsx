@@ -38,7 +38,12 @@ export function WalletOverview({ summary }: { summary: SummaryResponse }) {
           />
         }
       />
-      {summary.pendingTopup && <PendingTopupCard topup={summary.pendingTopup} onPress={({ id }) => navigation.navigate('TopUpStatus', { topupId: id })} />}
+      {summary.pendingTopup && (
+        <PendingTopupCard
+          topup={summary.pendingTopup}
+          onPress={({ id }) => navigation.navigate('TopUpStatus', { topupId: id })}
+        />
+      )}
       {pendingRefundCents > 0 && (
         <Banner
           icon="time-outline"

@@ -4,7 +4,8 @@ export const wallet = {
   balance: 'Card balance',
   saved: 'Member prices have saved you {{amount}}',
   nothingSaved: 'Pay member prices at every Plait salon',
-  limited: 'You reset your password, so payments are limited to {{limit}} in total. Ends: {{time}}.',
+  limited:
+    'You reset your password, so payments are limited to {{limit}} in total. Ends: {{time}}.',
   pinSet: 'Change or reset',
   pinNotSet: 'Not set yet',
   pinLocked: 'Locked until {{time}}',

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { WalletEntryResponse } from '../../api/generated';
 import { QueryContent } from '../../components/states/QueryContent';
 import { QueryFallback } from '../../components/states/QueryStatus';
-import { Button, ListRow, RowGroup, Screen, SectionHeading, SkeletonRows } from '../../components/ui';
+import {
+  Button,
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionHeading,
+  SkeletonRows,
+} from '../../components/ui';
 import { BalanceCardSkeleton } from '../../components/wallet/BalanceCard';
 import { NoEntriesMessage } from '../../components/wallet/NoEntriesMessage';
 import { WalletEntryRow } from '../../components/wallet/WalletEntryRow';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { TopupResponse } from '../../api/generated';
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Button, Screen, StackHeader } from '../../components/ui';
 import { CancelTopupButton } from '../../components/topups/CancelTopupButton';
 import { TopupCode } from '../../components/topups/TopupCode';
+import { Button, Screen, StackHeader } from '../../components/ui';
 import { TransactionReceipt } from '../../components/wallet/TransactionReceipt';
 import { useTopup } from '../../hooks/topups';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
@@ -47,7 +47,11 @@ export function TopUpStatusScreen({ navigation, route }: RootScreenProps<'TopUpS
         {(topup) =>
           topup.code ? (
             <>
-              <TopupCode code={topup.code} amountCents={topup.amountCents} expiresAt={topup.expiresAt} />
+              <TopupCode
+                code={topup.code}
+                amountCents={topup.amountCents}
+                expiresAt={topup.expiresAt}
+              />
               <CancelTopupButton topupId={topup.id} />
             </>
           ) : (

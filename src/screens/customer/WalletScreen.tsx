@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../components/states/PagedList';
-import { QueryContent } from '../../components/states/QueryContent';
+import { QueryFallback, StaleDataBanner } from '../../components/states/QueryStatus';
 import { Screen, StackHeader, StatusMessage } from '../../components/ui';
 import { BalanceCardSkeleton } from '../../components/wallet/BalanceCard';
 import { HistoryFilterBar } from '../../components/wallet/HistoryFilterBar';
@@ -41,14 +41,16 @@ export function WalletScreen() {
         emptyState={filters.type || filters.month ? noResultsMessage : <NoEntriesMessage />}
         header={
           <>
-            <QueryContent query={summaryQuery} skeleton={<BalanceCardSkeleton />}>
-              {(summary) => (
-                <>
-                  <WalletOverview summary={summary} />
-                  <WalletSettings summary={summary} />
-                </>
-              )}
-            </QueryContent>
+            {summaryQuery.data ? (
+              <>
+                {/* The list shows this banner itself once it has data. */}
+                {!entriesQuery.data && <StaleDataBanner query={summaryQuery} />}
+                <WalletOverview summary={summaryQuery.data} />
+                <WalletSettings summary={summaryQuery.data} />
+              </>
+            ) : (
+              <QueryFallback query={summaryQuery} skeleton={<BalanceCardSkeleton />} />
+            )}
             <HistoryFilterBar filters={filters} onChange={setFilters} />
           </>
         }

@@ -1,0 +1,75 @@
+import pytest
+
+from plait.models.wallets import Wallet
+from tests.support.factory import PIN, WRONG_PIN
+from tests.support.wallet import NEW_PIN, get_summary, lock_pin, pay_from_balance, verify_pin
+
+
+def change_pin(api, customer, current_pin):
+    return api.put(customer, "/wallet/pin", {"pin": NEW_PIN, "currentPin": current_pin})
+
+
+def test_first_pin_needs_no_current_pin_and_is_stored_as_a_hash(api, factory):
+    customer = factory.create_customer(has_pin=False)
+
+    api.put(customer, "/wallet/pin", {"pin": "001234"})
+
+    assert verify_pin(api, customer, "001234").is_success
+    assert factory.get_row(Wallet, customer.id).pin_hash.startswith("$2b$10$")
+
+
+@pytest.mark.parametrize("pin", ["777777", "12345", "1234567", "12345a", "١٢٣٤٥٦", 123456])
+def test_pin_must_be_six_digits_that_are_not_all_equal(api, factory, pin):
+    response = api.put(factory.create_customer(has_pin=False), "/wallet/pin", {"pin": pin})
+
+    assert list(response.json()["fieldErrors"]) == ["pin"]
+
+
+def test_change_replaces_the_current_pin(api, customer):
+    change_pin(api, customer, PIN)
+
+    assert verify_pin(api, customer, NEW_PIN).is_success
+    assert verify_pin(api, customer, PIN).json()["code"] == "wrong_pin"
+
+
+@pytest.mark.parametrize(
+    ("current_pin", "expected_code"), [(None, "current_pin_required"), (WRONG_PIN, "wrong_pin")]
+)
+def test_change_is_refused_without_the_current_pin(api, customer, current_pin, expected_code):
+    response = change_pin(api, customer, current_pin)
+
+    assert (response.status_code, response.json()["code"]) == (409, expected_code)
+    assert verify_pin(api, customer, PIN).is_success
+
+
+def test_change_and_payment_share_one_failure_count(api, factory, salon):
+    customer = factory.create_customer(balance_cents=10_000)
+    pay_from_balance(api, customer, factory.create_order(salon, customer), pin=WRONG_PIN)
+
+    response = change_pin(api, customer, WRONG_PIN)
+
+    assert response.json()["details"] == {"attemptsLeft": 3}
+
+
+def test_correct_entry_resets_the_failure_count(api, customer):
+    verify_pin(api, customer, WRONG_PIN)
+
+    verify_pin(api, customer, PIN)
+
+    assert verify_pin(api, customer, WRONG_PIN).json()["details"] == {"attemptsLeft": 4}
+
+
+def test_locked_pin_cannot_be_changed(api, customer):
+    lock_pin(api, customer)
+
+    assert change_pin(api, customer, PIN).json()["code"] == "pin_locked"
+    assert get_summary(api, customer)["pinLockedUntil"] == "2027-01-11T11:30:00Z"
+
+
+def test_end_of_the_lock_resets_the_failure_count(api, clock, customer):
+    lock_pin(api, customer)
+
+    clock.advance_time(minutes=30)
+
+    assert get_summary(api, customer)["pinLockedUntil"] is None
+    assert verify_pin(api, customer, WRONG_PIN).json()["details"] == {"attemptsLeft": 4}

@@ -1,0 +1,41 @@
+from tests.support.queue import QueueDriver
+from tests.support.statements import count_statements
+from tests.support.wallet import get_summary, pay_from_balance
+
+
+def test_summary_of_a_new_account_is_empty(api, factory):
+    assert get_summary(api, factory.create_customer(has_pin=False)) == {
+        "balanceCents": 0,
+        "hasPin": False,
+        "pinLockedUntil": None,
+        "activeTicket": None,
+        "openOrders": [],
+        "pendingTopup": None,
+    }
+
+
+def test_summary_has_the_active_ticket(api, factory, salon, customer):
+    QueueDriver(api, factory, salon).create_ticket(customer)
+
+    assert get_summary(api, customer)["activeTicket"]["number"] == 1
+
+
+def test_summary_has_the_balance_and_only_open_bills(api, factory, salon):
+    customer = factory.create_customer(balance_cents=10_000)
+    pay_from_balance(api, customer, factory.create_order(salon, customer))
+    open_order = factory.create_order(salon, customer)
+
+    summary = get_summary(api, customer)
+
+    assert summary["balanceCents"] == 4_000
+    assert [order["id"] for order in summary["openOrders"]] == [open_order.id]
+
+
+def test_summary_without_a_ticket_or_bill_takes_one_statement_after_authentication(
+    api, context, factory, salon, customer
+):
+    other_customer = factory.create_customer()
+    QueueDriver(api, factory, salon).create_ticket(other_customer)
+    factory.create_order(salon, other_customer)
+
+    assert count_statements(context, lambda: get_summary(api, customer)) == 2

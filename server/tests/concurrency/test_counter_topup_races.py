@@ -1,0 +1,47 @@
+from dataclasses import replace
+
+import pytest
+
+from plait.integrations.counter_gateway import CounterGateway
+from plait.models.settlement import SalonAccount
+from tests.support.concurrency import count_outcomes, run_concurrently
+from tests.support.wallet import cancel_topup, confirm_topup, create_topup
+
+
+@pytest.fixture
+def context(context):
+    return replace(context, payment_gateway=CounterGateway())
+
+
+def test_cashiers_confirming_one_code_credit_it_once(api, factory, customer):
+    salons = [factory.create_salon(credit_limit_cents=200_000) for _ in range(6)]
+    topup = create_topup(api, customer, 20_000).json()
+
+    responses = run_concurrently(lambda salon: confirm_topup(api, salon, topup), salons)
+
+    assert count_outcomes(responses) == {"success": 1, "topup_already_confirmed": 5}
+    assert factory.get_balance(customer) == 20_000
+    assert sum(account.owed_cents for account in factory.list_rows(SalonAccount)) == -20_000
+
+
+def test_topups_racing_for_the_remaining_credit_cannot_both_pass(api, factory):
+    salon = factory.create_salon(credit_limit_cents=30_000)
+    topups = [create_topup(api, factory.create_customer(), 20_000).json() for _ in range(6)]
+
+    responses = run_concurrently(lambda topup: confirm_topup(api, salon, topup), topups)
+
+    assert count_outcomes(responses) == {"success": 1, "credit_limit_exceeded": 5}
+    assert factory.get_row(SalonAccount, salon.id).owed_cents == -20_000
+
+
+def test_only_one_of_cancellation_and_confirmation_succeeds(api, factory, customer):
+    salon = factory.create_salon(credit_limit_cents=20_000)
+    topup = create_topup(api, customer, 20_000).json()
+
+    confirmation, cancellation = run_concurrently(
+        lambda send_request: send_request(),
+        [lambda: confirm_topup(api, salon, topup), lambda: cancel_topup(api, customer, topup)],
+    )
+
+    assert confirmation.is_success != cancellation.is_success
+    assert factory.get_balance(customer) == (20_000 if confirmation.is_success else 0)
