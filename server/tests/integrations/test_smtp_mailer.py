@@ -1,0 +1,45 @@
+from structlog.testing import capture_logs
+
+from plait.config import SmtpSettings
+from plait.integrations.smtp_mailer import SmtpMailer
+from plait.interfaces import Email
+from tests.support.fakes import InlineExecutor
+from tests.support.processes import find_free_port
+from tests.support.smtp import run_smtp_server
+
+
+def send_email(port, *, security="none", subject="Bienvenue, Inès"):
+    settings = SmtpSettings(
+        smtp_host="127.0.0.1",
+        smtp_port=port,
+        smtp_security=security,
+        smtp_sender="plait@example.com",
+    )
+    with capture_logs() as logs:
+        SmtpMailer(settings, InlineExecutor()).send_email(
+            Email("ines@example.com", subject, "Body")
+        )
+    return [line["event"] for line in logs]
+
+
+def test_non_ascii_subject_arrives_unchanged():
+    with run_smtp_server() as inbox:
+        send_email(inbox.port)
+
+        assert inbox.wait_for_message()["Subject"] == "Bienvenue, Inès"
+
+
+def test_line_break_in_a_subject_stays_in_that_header():
+    with run_smtp_server() as inbox:
+        send_email(inbox.port, subject="Join Lune\r\nBcc: other@example.com")
+
+        assert inbox.wait_for_message()["Subject"] == "Join Lune Bcc: other@example.com"
+
+
+def test_starttls_does_not_fall_back_to_plain_text():
+    with run_smtp_server() as inbox:
+        assert send_email(inbox.port, security="starttls") == ["email_delivery_failed"]
+
+
+def test_unreachable_server_is_logged_instead_of_raised():
+    assert send_email(find_free_port()) == ["email_delivery_failed"]
