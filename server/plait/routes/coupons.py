@@ -11,6 +11,7 @@ from plait.schemas.coupons import (
     CouponResponse,
     UserCouponResponse,
 )
+from plait.schemas.salons import RemovalResponse
 from plait.services import campaigns, coupons, user_coupons
 
 router = APIRouter()
@@ -42,9 +43,9 @@ def update_coupon(
     return coupons.update_coupon(context, user_id=user.id, coupon_id=coupon_id, request=request)
 
 
-@router.delete("/coupons/{coupon_id}", status_code=204)
-def remove_coupon(coupon_id: str, user: CurrentUser, context: AppContextDep) -> None:
-    coupons.remove_coupon(context, user_id=user.id, coupon_id=coupon_id)
+@router.delete("/coupons/{coupon_id}")
+def remove_coupon(coupon_id: str, user: CurrentUser, context: AppContextDep) -> RemovalResponse:
+    return coupons.remove_coupon(context, user_id=user.id, coupon_id=coupon_id)
 
 
 @router.post("/coupons/{coupon_id}/reactivate", status_code=204)

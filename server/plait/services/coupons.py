@@ -9,6 +9,7 @@ from plait.models.coupons import Coupon
 from plait.rules.coupon_issuance import get_coupon_status
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.coupons import CouponOfferResponse, CouponRequest, CouponResponse
+from plait.schemas.salons import RemovalResponse
 from plait.services import access
 from plait.services.pagination import fetch_page
 from plait.services.salon_dates import load_salon_date
@@ -66,13 +67,14 @@ def update_coupon(
 
 
 @transactional
-def remove_coupon(work: UnitOfWork, *, user_id: str, coupon_id: str) -> None:
+def remove_coupon(work: UnitOfWork, *, user_id: str, coupon_id: str) -> RemovalResponse:
     """Delete the coupon or, once it has been issued, deactivate it. Holders can still use it."""
     coupon = lock_owned_coupon(work, user_id, coupon_id)
     if coupon.issued_count:
         coupon.active = False
     else:
         work.session.delete(coupon)
+    return RemovalResponse(is_deleted=not coupon.issued_count)
 
 
 @transactional
