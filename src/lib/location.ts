@@ -25,5 +25,10 @@ export const location: LocationProvider = {
 
 async function readPosition(): Promise<Location.LocationObject> {
   const lastPosition = await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
-  return lastPosition ?? Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
+  if (lastPosition) return lastPosition;
+  return Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.Balanced,
+    // With location services off, Android would otherwise open a dialog on every refresh.
+    mayShowUserSettingsDialog: false,
+  });
 }

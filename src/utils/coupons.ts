@@ -38,3 +38,11 @@ export function formatCouponConditions(coupon: CouponConditions): string {
 function formatDay(isoDate: string): string {
   return formatDate(isoDate, isThisYear(parseISO(isoDate)) ? 'd MMM' : undefined);
 }
+
+/** Returns how many more can be issued, which is `Infinity` without an issue limit. */
+export function getRemainingCount(coupon: {
+  issueLimit: number | null;
+  issuedCount: number;
+}): number {
+  return (coupon.issueLimit ?? Infinity) - coupon.issuedCount;
+}

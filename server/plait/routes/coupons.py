@@ -31,11 +31,6 @@ def list_coupons(
     return coupons.list_coupons(context, user_id=user.id, salon_id=salon_id, query=query)
 
 
-@router.get("/coupons/{coupon_id}")
-def get_coupon(coupon_id: str, user: CurrentUser, context: AppContextDep) -> CouponResponse:
-    return coupons.get_coupon(context, user_id=user.id, coupon_id=coupon_id)
-
-
 @router.put("/coupons/{coupon_id}")
 def update_coupon(
     coupon_id: str, request: CouponRequest, user: CurrentUser, context: AppContextDep

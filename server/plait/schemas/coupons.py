@@ -55,6 +55,7 @@ class CouponResponse(CouponOfferResponse):
     issue_limit: int | None
     issued_count: int
     used_count: int
+    active: bool
     status: CouponStatus
 
 

@@ -40,7 +40,7 @@ class BranchStatusResponse(ApiModel):
     local_date: date
     paused: bool
     waiting_count: int
-    eta_min: int
+    next_call_min: int = Field(description="The expected wait of a customer who joins now.")
 
 
 class NearbySalonResponse(ApiModel):

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import Row
@@ -35,12 +36,13 @@ def load_branch_statuses(
     statuses = {}
     for branch in branches:
         opening = get_opening_status(branch.hours, branch.closed_dates, branch.time_zone, now)
+        queue = queues[branch.id]
         statuses[branch.id] = BranchStatusResponse(
             is_open=opening.is_open,
             changes_at=opening.changes_at,
             local_date=get_local_date(now, branch.time_zone),
             paused=branch.paused,
-            waiting_count=queues[branch.id].waiting_count,
-            eta_min=queues[branch.id].eta_min,
+            waiting_count=queue.waiting_count,
+            next_call_min=round((queue.next_call_at - now) / timedelta(minutes=1)),
         )
     return statuses

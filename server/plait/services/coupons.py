@@ -43,12 +43,6 @@ def list_coupons(
     )
 
 
-@read_only
-def get_coupon(work: UnitOfWork, *, user_id: str, coupon_id: str) -> CouponResponse:
-    coupon = get_owned_coupon(work, user_id, coupon_id)
-    return _build_coupon_response(coupon, load_salon_date(work, coupon.salon_id))
-
-
 @transactional
 def update_coupon(
     work: UnitOfWork, *, user_id: str, coupon_id: str, request: CouponRequest
@@ -98,5 +92,6 @@ def _build_coupon_response(coupon: Coupon, local_date: date) -> CouponResponse:
         issue_limit=coupon.issue_limit,
         issued_count=coupon.issued_count,
         used_count=coupon.used_count,
+        active=coupon.active,
         status=get_coupon_status(coupon, local_date),
     )

@@ -52,7 +52,7 @@ def _list_nearest_salons(
     if query.sort == NearbySort.LOWEST_PRICE:
         items.sort(key=_get_price_rank)
     else:
-        items.sort(key=lambda item: (not _is_joinable(item), item.status.eta_min))
+        items.sort(key=lambda item: (not _is_joinable(item), item.status.next_call_min))
     return NearbyPage(items=items, next_cursor=None)
 
 

@@ -22,14 +22,15 @@ def update_coupon(api, salon, coupon, **fields):
     return api.put(salon.owner, f"/coupons/{coupon.id}", COUPON_FIELDS | fields)
 
 
-def get_status(api, salon, coupon):
-    return api.get(salon.owner, f"/coupons/{coupon.id}").json()["status"]
+def get_only_coupon(api, salon):
+    [coupon] = api.get(salon.owner, f"/salons/{salon.id}/coupons").json()["items"]
+    return coupon
 
 
 def test_new_coupon_is_listed_with_zero_counts(api, salon):
     create_coupon(api, salon)
 
-    [coupon] = api.get(salon.owner, f"/salons/{salon.id}/coupons").json()["items"]
+    coupon = get_only_coupon(api, salon)
 
     assert coupon.items() >= (COUPON_FIELDS | {"issuedCount": 0, "usedCount": 0}).items()
 
@@ -102,7 +103,7 @@ def test_removal_deactivates_an_issued_coupon(api, factory, salon):
 
     api.delete(salon.owner, f"/coupons/{coupon.id}")
 
-    assert get_status(api, salon, coupon) == "deactivated"
+    assert get_only_coupon(api, salon)["status"] == "deactivated"
 
 
 def test_deactivated_coupon_can_be_reactivated(api, factory, salon):
@@ -110,7 +111,7 @@ def test_deactivated_coupon_can_be_reactivated(api, factory, salon):
 
     api.post(salon.owner, f"/coupons/{coupon.id}/reactivate")
 
-    assert get_status(api, salon, coupon) == "active"
+    assert get_only_coupon(api, salon)["status"] == "active"
 
 
 @pytest.mark.parametrize(
@@ -123,4 +124,6 @@ def test_deactivated_coupon_can_be_reactivated(api, factory, salon):
     ],
 )
 def test_status_follows_the_dates_and_the_limit(api, factory, salon, columns, expected_status):
-    assert get_status(api, salon, factory.create_coupon(salon, **columns)) == expected_status
+    factory.create_coupon(salon, **columns)
+
+    assert get_only_coupon(api, salon)["status"] == expected_status

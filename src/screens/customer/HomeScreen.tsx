@@ -1,14 +1,45 @@
-import { useTranslation } from 'react-i18next';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { Button, Screen, TabHeader } from '../../components/ui';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { CategoryShortcuts } from '../../components/home/CategoryShortcuts';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { MembershipCard } from '../../components/home/MembershipCard';
+import { SalonCarousel } from '../../components/home/SalonCarousel';
+import { OpenBillCard } from '../../components/orders/OpenBillCard';
+import { QueryContent } from '../../components/states/QueryContent';
+import { ActiveTicketCard } from '../../components/ticket/ActiveTicketCard';
+import { Screen } from '../../components/ui';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSummary } from '../../hooks/summary';
+import { durations } from '../../theme';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const { queryClient } = useServices();
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Home')} />}>
-      <Button label={t('auth.signIn')} onPress={() => navigation.navigate('SignIn')} />
+    <Screen header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
+      <MembershipCard />
+      <CurrentVisit />
+      <CategoryShortcuts />
+      <SalonCarousel />
     </Screen>
+  );
+}
+
+/** The open bills and the live ticket, or the reason why they are missing or out of date. */
+function CurrentVisit() {
+  const summaryQuery = useSummary();
+  if (!summaryQuery.isEnabled || summaryQuery.isLoading) return null;
+  return (
+    <QueryContent query={summaryQuery}>
+      {({ activeTicket, openOrders }) => (
+        <>
+          {openOrders.map((order) => (
+            <Animated.View key={order.id} entering={FadeInDown.duration(durations.medium)}>
+              <OpenBillCard order={order} />
+            </Animated.View>
+          ))}
+          {activeTicket && <ActiveTicketCard ticket={activeTicket} />}
+        </>
+      )}
+    </QueryContent>
   );
 }

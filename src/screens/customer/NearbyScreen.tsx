@@ -1,8 +1,80 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, TabHeader } from '../../components/ui';
+import type { NearbySort } from '../../api/generated';
+import { CategoryChips } from '../../components/nearby/CategoryChips';
+import { CityPicker } from '../../components/nearby/CityPicker';
+import { LocationBanner } from '../../components/nearby/LocationBanner';
+import { NearbyMap } from '../../components/nearby/NearbyMap';
+import { NoSalonsMessage } from '../../components/nearby/NoSalonsMessage';
+import { SalonRow, SalonRowSkeletons } from '../../components/nearby/SalonRow';
+import { SortPicker } from '../../components/nearby/SortPicker';
+import { PagedList } from '../../components/states/PagedList';
+import { Screen, SearchField, StatusMessage, TabHeader } from '../../components/ui';
+import { useNearbySalons } from '../../hooks/discovery';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchArea } from '../../hooks/useSearchArea';
+import type { CustomerTabRoutes } from '../../types/navigation';
 
-export function NearbyScreen() {
+export function NearbyScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<CustomerTabRoutes, 'Nearby'>) {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Nearby')} />} />;
+  const { area, coordinates, fallbackReason } = useSearchArea();
+  const category = route.params?.category;
+  const [searchText, setSearchText] = useState('');
+  const [sort, setSort] = useState<NearbySort>('distance');
+  const search = useDebouncedValue(searchText.trim());
+  const salonsQuery = useNearbySalons(area, { category, search, sort });
+
+  function clearFilters() {
+    setSearchText('');
+    navigation.setParams({ category: undefined });
+  }
+
+  const picker = fallbackReason ? <CityPicker /> : <SortPicker value={sort} onChange={setSort} />;
+  const header = <TabHeader title={t('common.tabs.Nearby')} trailing={picker} />;
+
+  if (fallbackReason && !area) {
+    return (
+      <Screen header={header}>
+        <NoSalonsMessage />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} isScrollable={false}>
+      <PagedList
+        query={salonsQuery}
+        getKey={(salon) => salon.branchId}
+        renderItem={(salon) => <SalonRow salon={salon} />}
+        skeleton={<SalonRowSkeletons />}
+        header={
+          <>
+            {fallbackReason && <LocationBanner reason={fallbackReason} />}
+            <SearchField
+              label={t('discovery.search')}
+              value={searchText}
+              onChange={setSearchText}
+            />
+            <CategoryChips
+              value={category}
+              onChange={(value) => navigation.setParams({ category: value })}
+            />
+            <NearbyMap salons={salonsQuery.data ?? []} userPosition={coordinates ?? null} />
+          </>
+        }
+        emptyState={
+          <StatusMessage
+            icon="search-outline"
+            title={t('discovery.noResults.title')}
+            message={t('discovery.noResults.message')}
+            action={{ label: t('discovery.noResults.action'), onPress: clearFilters }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

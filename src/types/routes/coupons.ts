@@ -1,3 +1,5 @@
 export type CouponRoutes = {
   Marketing: undefined;
+  CouponDetail: { couponId: string };
+  CouponForm: { couponId?: string };
 };

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { HeaderPicker } from './HeaderPicker';
+import { useCities } from '../../hooks/discovery';
+import { useSelectedCity } from '../../hooks/useSearchArea';
+
+export function CityPicker() {
+  const { t } = useTranslation();
+  const { data: cities } = useCities();
+  const [selectedCity, selectCity] = useSelectedCity();
+  if (!cities || !selectedCity) return null;
+
+  return (
+    <HeaderPicker
+      variant="secondary"
+      icon="chevron-down"
+      title={t('discovery.city.title')}
+      options={cities.map(({ name, salonCount }) => ({
+        value: name,
+        icon: 'business-outline',
+        title: name,
+        subtitle: t('discovery.city.salonCount', { count: salonCount }),
+      }))}
+      value={selectedCity}
+      onChange={selectCity}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { BranchStatusResponse, PublicBranchResponse } from '../../api/generated';
+import { useUserId } from '../../hooks/profile';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useScannedCode } from '../../hooks/useScannedCode';
+import { useSignInNavigation } from '../../hooks/useSignInNavigation';
+import { i18n } from '../../i18n';
+import { formatDuration } from '../../utils/dates';
+import { formatOpeningStatus } from '../nearby/branchStatus';
+import { Button, Column, Row, Text } from '../ui';
+
+export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { openSignIn } = useSignInNavigation();
+  const isSignedIn = useUserId() !== null;
+  const queueCode = useScannedCode(branch.id);
+  const joinLabel = t('discovery.detail.joinQueue');
+
+  function joinQueue() {
+    if (isSignedIn && queueCode) navigation.navigate('JoinQueue', { queueCode });
+    else openSignIn();
+  }
+
+  if (isSignedIn && !queueCode) {
+    return (
+      <>
+        <Row wrap gap="xs" justify="space-between">
+          <QueueSummary status={branch.status} />
+        </Row>
+        <Row gap="sm" align="stretch">
+          <Button
+            grow
+            label={t('discovery.detail.scanCode')}
+            onPress={() => navigation.navigate('Scan')}
+          />
+          <Button disabled label={joinLabel} onPress={joinQueue} style={styles.disabledButton} />
+        </Row>
+      </>
+    );
+  }
+  return (
+    <Row>
+      <Column grow>
+        <QueueSummary status={branch.status} />
+      </Column>
+      <Column grow>
+        <Button label={joinLabel} onPress={joinQueue} />
+      </Column>
+    </Row>
+  );
+}
+
+function QueueSummary({ status }: { status: BranchStatusResponse }) {
+  const { t } = useTranslation();
+  const count = status.waitingCount;
+  const emptyLabel = t(status.isOpen ? 'discovery.queue.empty' : 'discovery.opening.closed');
+  return (
+    <>
+      <Text variant="cardTitle">
+        {count > 0 ? t('discovery.detail.queueCount', { count }) : emptyLabel}
+      </Text>
+      <Text variant="secondary">{formatWait(status)}</Text>
+    </>
+  );
+}
+
+function formatWait(status: BranchStatusResponse): string {
+  if (!status.isOpen) return formatOpeningStatus(status);
+  if (status.paused) return i18n.t('discovery.detail.pausedDetail');
+  if (status.nextCallMin === 0) return i18n.t('discovery.detail.noWait');
+  return i18n.t('discovery.detail.wait', { duration: formatDuration(status.nextCallMin) });
+}
+
+const styles = StyleSheet.create({
+  disabledButton: { maxWidth: '45%' },
+});

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { SalonPhoto } from '../domain/SalonPhoto';
+import { Text } from '../ui';
+
+interface PhotoGalleryProps {
+  salonName: string;
+  photoUrls: string[];
+  height: number;
+}
+
+export function PhotoGallery({ salonName, photoUrls, height }: PhotoGalleryProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const [photoIndex, setPhotoIndex] = useState(0);
+  const photoProps = { salonName, width, height, borderRadius: 0 };
+
+  if (photoUrls.length <= 1) return <SalonPhoto photoUrl={photoUrls.at(0)} {...photoProps} />;
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        role="group"
+        aria-label={t('discovery.detail.photos', { name: salonName })}
+        tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={(event) => setPhotoIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
+      >
+        {photoUrls.map((photoUrl) => (
+          <SalonPhoto key={photoUrl} photoUrl={photoUrl} {...photoProps} />
+        ))}
+      </ScrollView>
+      <View style={styles.counter}>
+        <Text variant="badge" color="onPrimary">
+          {t('discovery.detail.photoPosition', {
+            position: photoIndex + 1,
+            total: photoUrls.length,
+          })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  counter: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: radii.sheet + spacing.md,
+    paddingHorizontal: spacing.sm + 2,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.photoOverlay,
+  },
+}));

@@ -1,0 +1,75 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { useUserId } from './profile';
+import { usePagedQuery } from './usePagedQuery';
+import type { CampaignAudience, CouponRequest } from '../api/generated';
+import { useEmployment } from '../contexts/EmploymentContext';
+import { useServices } from '../contexts/ServicesContext';
+import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache';
+
+export function useOwnCoupons() {
+  const { api } = useServices();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['ownCoupons'],
+    queryFn: async () => (await api.listOwnCoupons()).data,
+    enabled: useUserId() !== null,
+  });
+}
+
+export function useClaimCoupon(couponId: string) {
+  const { api } = useServices();
+  return useMutation({ mutationFn: async () => (await api.claimCoupon(couponId)).data });
+}
+
+export function useSalonCoupons() {
+  const { api } = useServices();
+  const { salonId } = useEmployment();
+  return usePagedQuery({
+    queryKey: ['salonCoupons', salonId],
+    fetchPage: (cursor) => api.listCoupons(salonId, { cursor }),
+  });
+}
+
+/** Updates the coupon `couponId`, or creates one when it is undefined. */
+export function useSaveCoupon(couponId: string | undefined) {
+  const { api } = useServices();
+  const { salonId } = useEmployment();
+  return useMutation({
+    mutationFn: (request: CouponRequest) =>
+      couponId ? api.updateCoupon(couponId, request) : api.createCoupon(salonId, request),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useRemoveCoupon() {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: async (couponId: string) => (await api.removeCoupon(couponId)).data,
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useReactivateCoupon() {
+  const { api } = useServices();
+  return useMutation({ mutationFn: (couponId: string) => api.reactivateCoupon(couponId) });
+}
+
+export function useCampaignPreviews(couponId: string) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['campaignPreviews', couponId],
+    queryFn: async () => (await api.previewCampaigns(couponId)).data,
+    // The owner confirms these counts, so they are never shown from an earlier visit.
+    gcTime: 0,
+  });
+}
+
+export function useSendCampaign(couponId: string) {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: async (audience: CampaignAudience) =>
+      (await api.sendCampaign(couponId, { audience })).data,
+    meta: { showsOwnError: true },
+  });
+}

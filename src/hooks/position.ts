@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useServices } from '../contexts/ServicesContext';
+import type { LocationResult } from '../types/location';
+import { calculateDistanceMeters } from '../utils/geography';
+
+const POSITION_KEY = ['position'];
+// Successive fixes differ slightly, and each new position reloads the salon lists.
+const MIN_MOVEMENT_METERS = 50;
+
+/** Reads the position without prompting. Undefined until the first attempt has finished. */
+export function usePosition(): LocationResult | undefined {
+  const { location, queryClient } = useServices();
+  return useQuery({
+    queryKey: POSITION_KEY,
+    queryFn: async (): Promise<LocationResult> => {
+      if ((await location.getPermission()) !== 'granted') return { status: 'denied' };
+      return filterJitter(queryClient.getQueryData(POSITION_KEY), await location.getPosition());
+    },
+    networkMode: 'always',
+  }).data;
+}
+
+/** Prompts for the permission if the user has never answered, at most once per app start. */
+export function useLocationPrompt(): { isPending: boolean } {
+  const { location, queryClient } = useServices();
+  return useQuery({
+    queryKey: ['locationPrompt'],
+    queryFn: async () => {
+      if ((await location.getPermission()) === 'undetermined') {
+        queryClient.setQueryData(POSITION_KEY, await location.getPosition());
+      }
+      return null;
+    },
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: Infinity,
+  });
+}
+
+function filterJitter(previous: LocationResult | undefined, next: LocationResult): LocationResult {
+  if (previous?.status !== 'available' || next.status !== 'available') return next;
+  const distance = calculateDistanceMeters(previous.coordinates, next.coordinates);
+  return distance < MIN_MOVEMENT_METERS ? previous : next;
+}

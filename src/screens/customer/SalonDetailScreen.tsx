@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { CouponOffer } from '../../components/coupons/CouponOffer';
+import { BranchSummary } from '../../components/salonDetail/BranchSummary';
+import { CallButton } from '../../components/salonDetail/CallButton';
+import { GalleryLayout, GallerySkeleton } from '../../components/salonDetail/GalleryLayout';
+import { JoinQueueBar } from '../../components/salonDetail/JoinQueueBar';
+import { OtherBranches } from '../../components/salonDetail/OtherBranches';
+import { ServiceMenu } from '../../components/salonDetail/ServiceMenu';
+import { QueryFallback, StaleDataBanner } from '../../components/states/QueryStatus';
+import { Banner, Screen, SectionHeading, StackHeader } from '../../components/ui';
+import { useSalonDetail } from '../../hooks/discovery';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import type { RootScreenProps } from '../../types/navigation';
+
+export function SalonDetailScreen({ route }: RootScreenProps<'SalonDetail'>) {
+  const { t } = useTranslation();
+  const detailQuery = useSalonDetail(route.params.salonId, route.params.branchId);
+  useRefetchOnFocus(detailQuery);
+
+  if (!detailQuery.data) {
+    return (
+      <Screen header={<StackHeader title={t('discovery.detail.title')} />}>
+        <QueryFallback query={detailQuery} skeleton={<GallerySkeleton />} />
+      </Screen>
+    );
+  }
+
+  const { salon, branch, otherBranches, services, coupons } = detailQuery.data;
+  return (
+    <Screen isScrollable={false} footer={branch && <JoinQueueBar branch={branch} />}>
+      <GalleryLayout
+        salonName={salon.name}
+        photoUrls={branch?.photoUrls ?? []}
+        headerAction={branch?.phone ? <CallButton phone={branch.phone} /> : null}
+        onRefresh={detailQuery.refetch}
+      >
+        {branch ? (
+          <BranchSummary salonName={salon.name} branch={branch} />
+        ) : (
+          <SectionHeading title={salon.name} />
+        )}
+        <StaleDataBanner query={detailQuery} />
+        {!branch && <Banner tone="warning" message={t('discovery.detail.noBranch')} />}
+        {!salon.participating && (
+          <Banner tone="warning" message={t('discovery.detail.suspended')} />
+        )}
+        {coupons.map((coupon) => (
+          <CouponOffer key={coupon.id} coupon={coupon} />
+        ))}
+        <ServiceMenu services={services} />
+        <OtherBranches salonId={salon.id} branches={otherBranches} />
+      </GalleryLayout>
+    </Screen>
+  );
+}
