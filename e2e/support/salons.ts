@@ -3,8 +3,6 @@ import { readFile } from 'node:fs/promises';
 import { fillField, pressButton } from './actions';
 import { callApi } from './api';
 
-export const MARAIS_POSITION = { latitude: 48.8589, longitude: 2.3622 };
-
 /** Presses a row by the start of its name, which continues with the row's details. */
 export async function pressRow(page, title) {
   await page

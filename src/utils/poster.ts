@@ -14,9 +14,9 @@ const POSTER_CSS = `
   @page { margin: 12mm; }
   body { max-width: 170mm; margin: 0 auto; padding: 8mm; text-align: center;
     font-family: system-ui, sans-serif; color: ${lightColors.text}; overflow-wrap: anywhere; }
-  h1 { margin: 6mm 0 2mm; font-size: 38pt; }
+  h1 { margin: 9mm 0 2mm; font-size: 32pt; }
   h2 { margin: 0; font-size: 20pt; color: ${lightColors.accent}; }
-  p { margin: 0; font-size: 14pt; color: ${lightColors.textMuted}; }
+  p { margin: 0; font-size: 13pt; color: ${lightColors.textMuted}; }
   img { display: block; width: 95mm; margin: 9mm auto; padding: 15mm; image-rendering: pixelated;
     border: 1.5mm solid ${lightColors.accent}; border-radius: 10mm; }
   strong { font-size: 40pt; letter-spacing: 2mm; }

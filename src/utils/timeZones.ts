@@ -8,6 +8,11 @@ export function formatZoneCity(zoneName: string): string {
   return zoneName.slice(zoneName.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
+/** Returns "Europe/" for "Europe/Paris", and an empty string for "UTC". */
+export function getRegionPrefix(zoneName: string): string {
+  return zoneName.slice(0, zoneName.indexOf('/') + 1);
+}
+
 /** Returns the `zones` whose name or country contains `query`, ignoring case and accents. */
 export function searchTimeZones<Zone extends TimeZone>(zones: Zone[], query: string): Zone[] {
   const normalizedQuery = normalizeText(query.trim());

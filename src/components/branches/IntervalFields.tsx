@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatInterval, type OpeningInterval } from '../../utils/openingHours';
 import { DateTimeField } from '../forms/DateTimeField';
-import { Banner, Column, IconButton, Row } from '../ui';
+import { Badge, Column, IconButton, Row } from '../ui';
 
 const TIME_NAMES = ['opensAt', 'closesAt'] as const;
 
@@ -39,9 +39,7 @@ export function IntervalFields({ interval, isRemovable, onChange, onRemove }: In
           />
         )}
       </Row>
-      {closesAfterMidnight && (
-        <Banner icon="moon-outline" message={t('branches.hours.overnight')} />
-      )}
+      {closesAfterMidnight && <Badge tone="neutral" label={t('branches.hours.overnight')} />}
     </Column>
   );
 }

@@ -7,7 +7,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useRequestPosition } from '../../hooks/useRequestPosition';
 import type { LocationResult } from '../../types/location';
 import { FormTextField } from '../forms/FormTextField';
-import { Banner, Button, Column, Row } from '../ui';
+import { Banner, Button, Column, Field, Row } from '../ui';
 
 const COORDINATE_NAMES = ['lat', 'lng'] as const;
 // The numeric keypads of iOS have no minus sign.
@@ -30,6 +30,7 @@ export function LocationFields() {
         label={t('branches.location.city')}
         autoCapitalize="words"
       />
+      <CurrentLocationButton />
       <Row align="flex-start">
         {COORDINATE_NAMES.map((name) => (
           <Column key={name} grow>
@@ -42,7 +43,6 @@ export function LocationFields() {
           </Column>
         ))}
       </Row>
-      <CurrentLocationButton />
     </>
   );
 }
@@ -64,13 +64,15 @@ function CurrentLocationButton() {
 
   return (
     <>
-      <Button
-        variant="secondary"
-        icon="locate-outline"
-        label={t('branches.location.useMyLocation')}
-        isLoading={position.isPending}
-        onPress={() => position.mutate(undefined, { onSuccess: fillCoordinates })}
-      />
+      <Field label={t('branches.location.mapPosition')} hint={t('branches.location.hint')}>
+        <Button
+          variant="secondary"
+          icon="locate-outline"
+          label={t('branches.location.useMyLocation')}
+          isLoading={position.isPending}
+          onPress={() => position.mutate(undefined, { onSuccess: fillCoordinates })}
+        />
+      </Field>
       {position.data?.status === 'denied' && (
         <Banner
           tone="warning"

@@ -6,7 +6,7 @@ import type { TimeZoneResponse } from '../../api/generated';
 import { useTimeZones } from '../../hooks/branches';
 import { formatBranchTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { formatZoneCity, searchTimeZones } from '../../utils/timeZones';
+import { formatZoneCity, getRegionPrefix, searchTimeZones } from '../../utils/timeZones';
 import { QueryContent } from '../states/QueryContent';
 import { Banner, Column, OptionRow, SearchField, Sheet, StatusMessage } from '../ui';
 
@@ -21,6 +21,7 @@ export function TimeZoneSheet({ onClose, ...selection }: SelectionProps & { onCl
   const { t } = useTranslation();
   const zonesQuery = useTimeZones();
   const [searchText, setSearchText] = useState('');
+  const filterText = searchText || getRegionPrefix(selection.selectedName);
   // Stops the sheet from collapsing under the search field as the results narrow.
   const minHeight = useWindowDimensions().height / 2;
 
@@ -33,7 +34,7 @@ export function TimeZoneSheet({ onClose, ...selection }: SelectionProps & { onCl
       />
       <Column gap="sm" style={{ minHeight }}>
         <QueryContent query={zonesQuery}>
-          {(zones) => <ZoneOptions zones={searchTimeZones(zones, searchText)} {...selection} />}
+          {(zones) => <ZoneOptions zones={searchTimeZones(zones, filterText)} {...selection} />}
         </QueryContent>
       </Column>
     </Sheet>

@@ -19,6 +19,7 @@ function createCoordinateSchema(limit: number) {
   return z
     .string()
     .trim()
+    .min(1, i18n.t('common.validation.required'))
     .regex(/^[-+−]?\d+([.,]\d+)?$/, message)
     .transform((text) => Number(text.replace(',', '.').replace('−', '-')))
     .pipe(z.number(message).min(-limit, message).max(limit, message));

@@ -13,14 +13,14 @@ interface RecordFormScreenProps {
   title: string;
   form: FormSubmission;
   /** The translation namespace that holds the `removal` texts. */
-  namespace: 'branches' | 'services' | 'staff';
+  namespace: 'branches' | 'coupons' | 'services' | 'staff';
   /** Undefined for a new record, or one that cannot be removed. */
   record: (SalonRecord & { name: string }) | undefined;
   removal: MutationById<RemovalResponse>;
   reactivation: MutationById<unknown>;
 }
 
-/** The form of a branch, service or staff member, with its removal and reactivation. */
+/** The form of a branch, coupon, service or staff member, with its removal and reactivation. */
 export function RecordFormScreen({
   title,
   form,

@@ -30,7 +30,9 @@ export const branches = {
     title: 'Location',
     address: 'Address',
     city: 'City',
+    mapPosition: 'Position on the map',
     useMyLocation: 'Use my location',
+    hint: 'Not at the branch? Type its coordinates from a map app.',
     found: 'Coordinates filled in',
     denied: 'Plait can’t use your location. Type the coordinates, or allow it in Settings.',
     unavailable: 'We couldn’t find your location. Try again, or type the coordinates.',
@@ -99,8 +101,8 @@ export const branches = {
   },
   poster: {
     headline: 'Scan to join the queue',
-    tagline: 'Wait wherever you like. We’ll call you when it’s your turn.',
-    typedCode: 'No camera? Open Plait, tap “Scan to queue” and type',
+    tagline: 'Wait wherever you like. The Plait app tells you when it’s your turn.',
+    typedCode: 'Or open Plait, tap “Scan to queue” and type',
   },
   removal: {
     action: 'Remove branch',

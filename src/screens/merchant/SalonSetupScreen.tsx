@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSubmitButton } from '../../components/forms/FormSubmitButton';
+import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
 import { ReceivedInvitations } from '../../components/salonSetup/ReceivedInvitations';
 import { SalonNameField, salonSchema } from '../../components/salonSetup/SalonNameField';
 import {
@@ -59,6 +60,7 @@ export function SalonSetupScreen({ route, navigation }: RootScreenProps<'SalonSe
             <Text color="onGradientMuted">{t('salonSetup.create.tagline')}</Text>
           </GradientCard>
           <SalonNameField control={form.control} onSubmit={form.submitForm} />
+          <UnsavedChangesGuard hasUnsavedChanges={form.isDirty && !isEmployed} />
         </>
       )}
     </Screen>
