@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { MemberSummaryResponse } from '../../api/generated';
 import { useMemberSearch } from '../../hooks/members';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { joinDetails } from '../../utils/text';
-import { GroupHeading, InitialsCircle, ListRow, type ListRowProps, RowGroup } from '../ui';
+import { MemberRow } from '../members/MemberRow';
+import { GroupHeading, RowGroup } from '../ui';
 
 const MAX_MATCH_COUNT = 3;
 
@@ -23,27 +23,9 @@ export function GuestMatches({ name, onSelect }: GuestMatchesProps) {
       <GroupHeading title={t('queueConsole.walkIn.matchesHeading')} />
       <RowGroup>
         {guests.slice(0, MAX_MATCH_COUNT).map((guest) => (
-          <GuestRow key={guest.userId} guest={guest} onPress={() => onSelect(guest)} />
+          <MemberRow key={guest.userId} member={guest} onPress={() => onSelect(guest)} />
         ))}
       </RowGroup>
     </>
-  );
-}
-
-export function GuestRow({
-  guest: { displayName, phoneSuffix },
-  ...rowProps
-}: Pick<ListRowProps, 'onPress' | 'trailing'> & { guest: MemberSummaryResponse }) {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      leading={<InitialsCircle name={displayName} />}
-      title={displayName}
-      subtitle={joinDetails(
-        t('queueConsole.walkIn.returningGuest'),
-        phoneSuffix && t('queueConsole.walkIn.phoneSuffix', { digits: phoneSuffix }),
-      )}
-      {...rowProps}
-    />
   );
 }

@@ -74,8 +74,6 @@ export const queueConsole = {
     name: 'Name',
     phone: 'Phone (optional)',
     matchesHeading: 'Been here before?',
-    returningGuest: 'Returning guest',
-    phoneSuffix: 'phone ends in {{digits}}',
     changeGuest: 'Change',
     serviceHeading: 'Service',
     stylistHeading: 'Stylist',

@@ -6,9 +6,18 @@ import type { MemberSummaryResponse } from '../../api/generated';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { ServiceOptions } from '../../components/joinQueue/ServiceOptions';
-import { GuestMatches, GuestRow } from '../../components/queue/GuestMatches';
+import { formatMemberDetails } from '../../components/members/memberText';
+import { GuestMatches } from '../../components/queue/GuestMatches';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Banner, Button, ChipGroup, GroupHeading, RowGroup } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  ChipGroup,
+  GroupHeading,
+  InitialsCircle,
+  ListRow,
+  RowGroup,
+} from '../../components/ui';
 import { useAddWalkIn, useQueue } from '../../hooks/queue';
 import { useSalonServices } from '../../hooks/services';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -80,8 +89,10 @@ function GuestFields({ control, onGuestSelected }: FieldsProps & { onGuestSelect
   if (guest) {
     return (
       <RowGroup>
-        <GuestRow
-          guest={guest}
+        <ListRow
+          leading={<InitialsCircle name={guest.displayName} tone="primary" />}
+          title={guest.displayName}
+          subtitle={formatMemberDetails(guest)}
           trailing={
             <Button
               variant="link"

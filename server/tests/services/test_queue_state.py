@@ -1,0 +1,61 @@
+from datetime import timedelta
+
+from plait.services import queue_state
+from tests.support.statements import count_statements
+
+
+def test_live_queue_has_the_requested_tickets_of_its_own_branch_only(
+    context, queue, factory, salon
+):
+    closed_ticket = queue.send_action(queue.create_called_ticket(), "complete").json()
+    queue.create_ticket()
+
+    def load_tickets(branch):
+        ticket_ids = {closed_ticket["id"]}
+        live_queue = queue_state.load_live_queue(
+            context, branch_id=branch.id, ticket_ids=ticket_ids
+        )
+        return [ticket.model_dump(mode="json") for ticket in live_queue.tickets.values()]
+
+    assert load_tickets(salon.branch) == [closed_ticket]
+    assert load_tickets(factory.create_branch(salon)) == []
+
+
+def test_live_queue_statement_count_does_not_grow_with_tickets(context, queue, factory, salon):
+    ticket_ids = set()
+
+    def load_queue():
+        queue_state.load_live_queue(context, branch_id=salon.branch.id, ticket_ids=ticket_ids)
+
+    statement_counts = set()
+    for _ in range(3):
+        stylist = factory.create_staff(salon)
+        ticket_ids.add(queue.create_called_ticket(stylist=stylist)["id"])
+        ticket_ids.add(queue.create_ticket(preferredStaffId=stylist.staff_id)["id"])
+        statement_counts.add(count_statements(context, load_queue))
+
+    assert len(statement_counts) == 1
+
+
+def test_summary_describes_a_ticket_created_now(queue, factory, salon):
+    branches = [salon.branch, factory.create_branch(salon)]
+    queue.create_serving_ticket()
+    queue.create_ticket()
+
+    summaries = factory.run_transaction(
+        lambda work: queue_state.load_queue_summaries(work, branches)
+    )
+
+    assert list(summaries.values()) == [
+        queue_state.QueueSummary(1, 30, factory.now + timedelta(minutes=90)),
+        queue_state.QueueSummary(0, 0, factory.now),
+    ]
+
+
+def test_active_ticket_leaves_the_summary_when_it_expires(api, queue, customer, clock):
+    ticket = queue.create_ticket(customer)
+    assert api.get(customer, "/me/summary").json()["activeTicket"] == ticket
+
+    clock.advance_time(days=1)
+
+    assert api.get(customer, "/me/summary").json()["activeTicket"] is None

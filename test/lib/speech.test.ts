@@ -1,0 +1,37 @@
+import { speak, stop } from 'expo-speech';
+
+import { speech } from '../../src/lib/speech';
+
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
+
+async function speakText(text) {
+  speech.speakText(text);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+it('clears queued utterances before speaking', async () => {
+  await speakText('Number 12');
+
+  expect(stop.mock.invocationCallOrder[0]).toBeLessThan(speak.mock.invocationCallOrder[0]);
+});
+
+it('speaks even when clearing the queue fails', async () => {
+  stop.mockRejectedValueOnce(new Error('Engine is not ready'));
+
+  await speakText('Number 12');
+
+  expect(speak).toHaveBeenCalledWith('Number 12', { language: 'en' });
+});
+
+it('does not throw when the speech engine does', async () => {
+  speak.mockImplementationOnce(() => {
+    throw new Error('No engine is installed');
+  });
+
+  await expect(speakText('Number 12')).resolves.toBeUndefined();
+});

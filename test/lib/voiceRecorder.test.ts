@@ -1,0 +1,81 @@
+import { AudioModule, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+
+import { voiceRecorder } from '../../src/lib/voiceRecorder';
+
+jest.mock('expo-audio', () => ({
+  AudioModule: { AudioRecorder: jest.fn() },
+  RecordingPresets: { HIGH_QUALITY: { extension: '.m4a' } },
+  requestRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+}));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
+
+function createNativeRecorder(overrides = {}) {
+  const recorder = {
+    uri: 'file:///cache/recording.m4a',
+    prepareToRecordAsync: async () => {},
+    record: () => {},
+    stop: async () => {},
+    release: jest.fn(),
+    ...overrides,
+  };
+  AudioModule.AudioRecorder.mockImplementation(() => recorder);
+  return recorder;
+}
+
+it('returns an .m4a upload and leaves recording mode', async () => {
+  const { uri } = createNativeRecorder();
+
+  await voiceRecorder.startRecording();
+  const file = await voiceRecorder.stopRecording();
+
+  expect(file.uploadPart).toEqual({ uri, name: 'recording.m4a', type: 'audio/mp4' });
+  expect(setAudioModeAsync.mock.calls.flat()).toEqual([
+    { allowsRecording: true, playsInSilentMode: true },
+    { allowsRecording: false, playsInSilentMode: true },
+  ]);
+});
+
+it.each([
+  ['is refused', async () => ({ status: 'denied' })],
+  ['throws', () => Promise.reject(new Error('No activity'))],
+])('reports denied when the permission request %s', async (_, requestPermission) => {
+  requestRecordingPermissionsAsync.mockImplementation(requestPermission);
+
+  expect(await voiceRecorder.requestPermission()).toBe('denied');
+});
+
+it('releases the microphone when preparation hangs', async () => {
+  const recorder = createNativeRecorder({ prepareToRecordAsync: () => new Promise(() => {}) });
+
+  const assertion = expect(voiceRecorder.startRecording()).rejects.toThrow('Timed out');
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  await assertion;
+  expect(recorder.release).toHaveBeenCalled();
+});
+
+it.each([
+  ['throws', { stop: () => Promise.reject(new Error('Stop failed')) }],
+  ['produces no file', { uri: null }],
+])('rejects and releases the microphone when stopping %s', async (_, overrides) => {
+  const recorder = createNativeRecorder(overrides);
+  await voiceRecorder.startRecording();
+
+  await expect(voiceRecorder.stopRecording()).rejects.toThrow();
+
+  expect(recorder.release).toHaveBeenCalled();
+});
+
+it('rejects a repeated start and a repeated stop', async () => {
+  createNativeRecorder();
+
+  await voiceRecorder.startRecording();
+  await expect(voiceRecorder.startRecording()).rejects.toThrow('already in progress');
+  await voiceRecorder.stopRecording();
+  await expect(voiceRecorder.stopRecording()).rejects.toThrow('No recording');
+});

@@ -1,0 +1,160 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createErrorReply, TIMEOUT_REPLY } from '../fakes/FakeHttpServer';
+import { createFakePush } from '../fakes/push';
+import { calledTicket, joinPreview, waitingTicket } from '../support/queue';
+import {
+  advanceTime,
+  navigateTo,
+  pressButton,
+  pressElement,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
+import { customerUser } from '../support/users';
+
+const TICKET_ROUTE = ['Ticket', { ticketId: 'ticket-1' }];
+const SPOKEN_CALL = 'Number 12, Maya is ready for you.';
+const ticketWithClip = { ...calledTicket, audioUrl: '/voice-clips/1.m4a', audioDurationMs: 6_000 };
+
+async function renderTicket(ticket = waitingTicket, options = {}) {
+  const replies = { 'GET /tickets/ticket-1': ticket };
+  const app = await renderApp({ route: TICKET_ROUTE, replies, ...options });
+  await screen.findByTestId('ticket-number');
+  return app;
+}
+
+async function sendTicket({ server, socketServer }, ticket) {
+  server.replies['GET /tickets/ticket-1'] = ticket;
+  await act(() => socketServer.sendState('ticket', ticket.id, ticket));
+  await advanceTime(100);
+}
+
+function renderJoinConfirmation(replies = {}) {
+  return renderApp({
+    route: ['JoinQueue', { queueCode: 'ABCD2345' }],
+    replies: {
+      'GET /join/ABCD2345': joinPreview,
+      'GET /tickets/ticket-1': waitingTicket,
+      ...replies,
+    },
+  });
+}
+
+describe('join confirmation', () => {
+  it('warns when the chosen stylist’s window ends after closing', async () => {
+    await renderJoinConfirmation();
+
+    await pressElement('radio', /Maya/);
+
+    expect(await screen.findByText(/The salon closes at 13:00/)).toBeOnTheScreen();
+  });
+
+  it('retries a timed-out join with the same key, then asks for notifications', async () => {
+    const { server, push } = await renderJoinConfirmation({ 'POST /tickets': TIMEOUT_REPLY });
+    await pressButton('Join queue');
+    await screen.findByText(/took too long/);
+
+    server.replies['POST /tickets'] = waitingTicket;
+    await pressButton('Join queue');
+
+    await screen.findByTestId('ticket-number');
+    const [first, second] = server.getRequests('POST /tickets');
+    expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
+    expect(push.requestPermission).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('ticket', () => {
+  it('explains a window that differs from the estimated wait', async () => {
+    await renderTicket({ ...waitingTicket, ahead: 0, callWindowReason: 'all_stylists_busy' });
+
+    expect(screen.getByText('Likely called 12:15–12:30')).toBeOnTheScreen();
+    expect(screen.getByText('You’re next. Every stylist is with a customer.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ status: 'waiting' }, 'Now serving 7, 8 and 9'],
+    [{ status: 'no_show' }, 'You missed your turn'],
+    [{ status: 'cancelled', isExpired: true }, 'This ticket closed at the end of the day.'],
+  ])('describes %j', async (fields, expectedText) => {
+    await renderTicket({ ...waitingTicket, ...fields });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake until service starts when notifications are denied', async () => {
+    const app = await renderTicket(waitingTicket, {
+      push: createFakePush({ permission: 'denied' }),
+    });
+    await screen.findByText(/keep this screen open/);
+    const releaseLock = app.keepAwake.acquireLock.mock.results[0].value;
+    expect(releaseLock).not.toHaveBeenCalled();
+
+    await sendTicket(app, { ...calledTicket, status: 'serving' });
+
+    expect(releaseLock).toHaveBeenCalled();
+  });
+});
+
+describe('voice reminder', () => {
+  it('speaks the called stylist’s name and vibrates when there is no clip', async () => {
+    const app = await renderTicket();
+
+    await sendTicket(app, calledTicket);
+
+    expect(app.speech.speakText.mock.calls).toEqual([[SPOKEN_CALL]]);
+    expect(app.haptics.playVibration).toHaveBeenCalled();
+  });
+
+  it('shows the text and speaks when the clip fails to play', async () => {
+    const app = await renderTicket();
+    app.audioPlayer.playAudio.mockRejectedValue(new Error('Response code: 404'));
+
+    await sendTicket(app, ticketWithClip);
+
+    expect(screen.getByText('Maya is ready for you')).toBeOnTheScreen();
+    expect(app.speech.speakText).toHaveBeenCalledWith(SPOKEN_CALL);
+  });
+
+  it('refreshes an expired access token before playing the clip', async () => {
+    const app = await renderTicket();
+    Object.assign(app.server.replies, {
+      'GET /me': ({ headers }) =>
+        headers.Authorization === 'Bearer access-2'
+          ? customerUser
+          : createErrorReply(401, 'unauthenticated'),
+      'POST /auth/refresh': { accessToken: 'access-2', refreshToken: 'refresh-2' },
+    });
+
+    await sendTicket(app, ticketWithClip);
+
+    expect(app.audioPlayer.playAudio).toHaveBeenCalledWith({
+      uri: 'https://api.example.com/voice-clips/1.m4a',
+      headers: { Authorization: 'Bearer access-2' },
+    });
+    expect(app.speech.speakText).not.toHaveBeenCalled();
+  });
+
+  it('does not play again after a reconnect or a restart', async () => {
+    const app = await renderTicket(calledTicket);
+
+    await act(() => app.socketServer.closeConnection());
+    await advanceTime(2_000);
+    await sendTicket(app, calledTicket);
+    await restartApp(app);
+    await navigateTo(...TICKET_ROUTE);
+    await screen.findByText('It’s your turn');
+
+    expect(app.speech.speakText).toHaveBeenCalledTimes(1);
+  });
+
+  it('plays again for a new call and on request', async () => {
+    const app = await renderTicket(calledTicket);
+
+    await sendTicket(app, { ...calledTicket, reminderId: 'reminder-2' });
+    await pressButton('Play again');
+
+    expect(app.speech.speakText).toHaveBeenCalledTimes(3);
+  });
+});
