@@ -6,6 +6,7 @@ import { SignedOutMessage } from '../components/states/SignedOutMessage';
 import { Screen, TabHeader } from '../components/ui';
 import { useUserId } from '../hooks/profile';
 import { BalanceScreen } from '../screens/customer/BalanceScreen';
+import { CouponsScreen } from '../screens/customer/CouponsScreen';
 import { OrdersScreen } from '../screens/customer/OrdersScreen';
 import { ServiceCardsScreen } from '../screens/customer/ServiceCardsScreen';
 import type { MemberCenterRoutes } from '../types/routes/wallet';
@@ -35,6 +36,7 @@ export function MemberCenterTabs() {
         <Tabs.Screen name="Balance" component={BalanceScreen} />
         <Tabs.Screen name="Orders" component={OrdersScreen} />
         <Tabs.Screen name="ServiceCards" component={ServiceCardsScreen} />
+        <Tabs.Screen name="Coupons" component={CouponsScreen} />
       </Tabs.Navigator>
     </Screen>
   );
