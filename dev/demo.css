@@ -79,3 +79,8 @@ body {
   font: inherit;
   cursor: pointer;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #ffffff !important;
+}

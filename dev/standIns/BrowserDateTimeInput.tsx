@@ -1,34 +1,41 @@
-import { useColorScheme } from 'react-native';
-
-import { radii, sizes, spacing, typography, useColors } from '../../src/theme';
+import { Icon, Row, Text } from '../../src/components/ui';
+import { createThemedStyles, radii, sizes } from '../../src/theme';
 import type { DateTimeInputProps } from '../../src/types/dateTimeInput';
+import { formatDate } from '../../src/utils/dates';
 
+/** Looks like the Android control. A transparent input above it opens the browser's picker. */
 export function BrowserDateTimeInput({
   mode,
   value,
   accessibilityLabel,
   onChange,
 }: DateTimeInputProps) {
-  const colors = useColors();
+  const styles = useStyles();
+  const isDate = mode === 'date';
   return (
-    <input
-      type={mode}
-      aria-label={accessibilityLabel}
-      value={value}
-      onChange={(event) => event.target.value && onChange(event.target.value)}
-      style={{
-        boxSizing: 'border-box',
-        width: '100%',
-        height: sizes.control,
-        paddingInline: spacing.md,
-        border: 0,
-        borderRadius: radii.button,
-        background: colors.tint,
-        color: colors.accent,
-        colorScheme: useColorScheme(),
-        fontFamily: typography.button.fontFamily,
-        fontSize: typography.button.fontSize,
-      }}
-    />
+    <Row gap="sm" justify="center" style={styles.control}>
+      <Icon name={isDate ? 'calendar-outline' : 'time-outline'} />
+      <Text aria-hidden variant="button" color="accent">
+        {isDate ? formatDate(value) : value}
+      </Text>
+      <input
+        type={mode}
+        aria-label={accessibilityLabel}
+        value={value}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onChange={(event) => event.target.value && onChange(event.target.value)}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          width: '100%',
+          boxSizing: 'border-box',
+          opacity: 0,
+        }}
+      />
+    </Row>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  control: { minHeight: sizes.control, borderRadius: radii.button, backgroundColor: colors.tint },
+}));

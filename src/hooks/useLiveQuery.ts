@@ -29,7 +29,8 @@ export function useLiveQuery<State>(
         void queryClient.cancelQueries({ queryKey, exact: true });
         queryClient.setQueryData(queryKey, state);
       },
-      onStale: () => void queryClient.invalidateQueries({ queryKey }),
+      onReconnect: () => void queryClient.invalidateQueries({ queryKey }),
+      onRefusal: () => void queryClient.invalidateQueries(),
     });
   }, [realtime, queryClient, type, id, enabled]);
 

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache';
+import { useIsOnline } from './useIsOnline';
 
 interface Page<Item> {
   items: Item[];
@@ -32,11 +33,12 @@ export function usePagedQuery<Item>({
   isPersisted,
   keepsPreviousData,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  const isOnline = useIsOnline();
   return useInfiniteQuery({
     ...(isPersisted && PERSISTED_QUERY_OPTIONS),
     queryKey,
     enabled,
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    placeholderData: keepsPreviousData && isOnline ? keepPreviousData : undefined,
     queryFn: async ({ pageParam }) => (await fetchPage(pageParam)).data,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (lastPage) => lastPage.nextCursor,

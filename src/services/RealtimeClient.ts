@@ -25,8 +25,9 @@ interface Subscription {
   topic: Topic;
   /** Receives the whole state, in the shape of the topic's REST response. */
   onState: (state: object) => void;
-  /** Called when the state must be reloaded over REST: after a reconnect or a refusal. */
-  onStale: () => void;
+  onReconnect: () => void;
+  /** Called when the server refuses the subscription, or ends it after a permission change. */
+  onRefusal: () => void;
 }
 
 interface ServerMessage {
@@ -102,9 +103,9 @@ export class RealtimeClient {
   private handleOpen(accessToken: string): void {
     this.isOpen = true;
     this.socket?.send(JSON.stringify({ type: 'auth', accessToken }));
-    for (const { topic, onStale } of this.subscriptions) {
+    for (const { topic, onReconnect } of this.subscriptions) {
       this.sendTopicMessage('subscribe', topic);
-      if (this.isReconnect) onStale();
+      if (this.isReconnect) onReconnect();
     }
   }
 
@@ -113,7 +114,7 @@ export class RealtimeClient {
     this.startTimer(() => this.scheduleReconnect(), HEARTBEAT_TIMEOUT_MS);
     this.isLive.setValue(true);
     for (const subscription of this.findSubscriptions(topicId)) {
-      if (type === 'error') subscription.onStale();
+      if (type === 'error') subscription.onRefusal();
       else subscription.onState(state);
     }
   }

@@ -14,7 +14,7 @@ async function subscribeToTicket() {
   const subscription = {
     topic: { type: 'ticket', id: 'ticket-1' },
     onState: jest.fn(),
-    onStale: jest.fn(),
+    onReconnect: jest.fn(),
   };
   const unsubscribe = client.addSubscription(subscription);
   await jest.advanceTimersByTimeAsync(0);
@@ -59,7 +59,7 @@ it('reloads over REST after a reconnect', async () => {
   server.closeConnection();
   await jest.advanceTimersByTimeAsync(1_000);
 
-  expect(subscription.onStale).toHaveBeenCalledTimes(1);
+  expect(subscription.onReconnect).toHaveBeenCalledTimes(1);
 });
 
 it('replaces a socket that misses its heartbeat', async () => {
@@ -86,7 +86,7 @@ it('reloads over REST on return to the foreground', async () => {
   client.setEnabled(true);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(subscription.onStale).toHaveBeenCalledTimes(1);
+  expect(subscription.onReconnect).toHaveBeenCalledTimes(1);
 });
 
 it('closes the socket after the last subscription ends', async () => {
