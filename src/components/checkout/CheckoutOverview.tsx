@@ -2,21 +2,32 @@ import { useTranslation } from 'react-i18next';
 
 import { SalonOrderRow } from './SalonOrderRow';
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { useUnbilledTickets } from '../../hooks/checkout';
-import { useSalonOrders } from '../../hooks/orders';
+import { useCheckoutOverview } from '../../hooks/checkout';
+import type { PageOrderResponse, UnbilledTicketResponse } from '../../api/generated';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { joinDetails } from '../../utils/text';
 import { StaleDataBanner } from '../states/QueryStatus';
-import { Badge, Button, GroupHeading, InitialsCircle, ListRow, Row, RowGroup } from '../ui';
-
-const UNPAID_BILL_PREVIEW_COUNT = 3;
+import {
+  Badge,
+  Button,
+  GroupHeading,
+  InitialsCircle,
+  ListRow,
+  Row,
+  RowGroup,
+  SkeletonRows,
+} from '../ui';
 
 /** The desk's shortcuts and pending work, shown above the member list. */
 export function CheckoutOverview({ branchId }: { branchId: string }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { isCashier } = useEmployment();
+  const overviewQuery = useCheckoutOverview(branchId);
+  useRefetchOnFocus(overviewQuery);
+  const overview = overviewQuery.data;
+
   return (
     <>
       <Row wrap gap="sm">
@@ -39,20 +50,19 @@ export function CheckoutOverview({ branchId }: { branchId: string }) {
           />
         )}
       </Row>
-      <UnbilledTickets branchId={branchId} />
-      <UnpaidBillsPreview branchId={branchId} />
+      {overviewQuery.isLoading && <SkeletonRows rowCount={1} />}
+      {overviewQuery.error && <StaleDataBanner query={overviewQuery} />}
+      {overview && <UnbilledTickets tickets={overview.tickets} />}
+      {overview && <UnpaidBillsPreview page={overview.unpaidBills} />}
       <GroupHeading title={t('checkout.members')} />
     </>
   );
 }
 
-function UnbilledTickets({ branchId }: { branchId: string }) {
+function UnbilledTickets({ tickets }: { tickets: UnbilledTicketResponse[] }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const ticketsQuery = useUnbilledTickets(branchId);
-  useRefetchOnFocus(ticketsQuery);
-  const tickets = ticketsQuery.data;
-  if (!tickets?.length) return ticketsQuery.error && <StaleDataBanner query={ticketsQuery} />;
+  if (tickets.length === 0) return null;
 
   return (
     <>
@@ -79,26 +89,19 @@ function UnbilledTickets({ branchId }: { branchId: string }) {
   );
 }
 
-function UnpaidBillsPreview({ branchId }: { branchId: string }) {
+function UnpaidBillsPreview({ page }: { page: PageOrderResponse }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const ordersQuery = useSalonOrders({
-    branchId,
-    status: 'open',
-    limit: UNPAID_BILL_PREVIEW_COUNT,
-  });
-  useRefetchOnFocus(ordersQuery);
-  const orders = ordersQuery.data;
-  if (!orders?.length) return ordersQuery.error && <StaleDataBanner query={ordersQuery} />;
+  if (page.items.length === 0) return null;
 
   return (
     <>
       <GroupHeading title={t('checkout.unpaid.title')} />
       <RowGroup>
-        {orders.map((order) => (
+        {page.items.map((order) => (
           <SalonOrderRow key={order.id} order={order} />
         ))}
-        {ordersQuery.hasNextPage && (
+        {page.nextCursor && (
           <Button
             variant="link"
             label={t('checkout.unpaid.seeAll')}

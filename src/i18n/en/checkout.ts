@@ -3,7 +3,6 @@ export const checkout = {
   counterTopUp: 'Take a top-up',
   walkIn: 'Walk-in',
   member: 'Member',
-  branch: 'Branch',
   members: 'Members',
   tickets: {
     heading: 'Ready to bill · {{count}}',

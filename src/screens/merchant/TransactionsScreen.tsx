@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentSource } from '../../api/generated';
-import { BranchFilter } from '../../components/checkout/BranchFilter';
+import { BranchChips } from '../../components/reports/BranchChips';
 import { SalonOrderRow } from '../../components/checkout/SalonOrderRow';
 import { DateRangeFilter } from '../../components/forms/DateRangeFilter';
 import { ExportButton } from '../../components/reports/ExportButton';
@@ -43,7 +43,7 @@ export function TransactionsScreen() {
         query={ordersQuery}
         header={
           <>
-            <BranchFilter value={branchId} onChange={setBranchId} />
+            <BranchChips allowsAllBranches value={branchId} onChange={setBranchId} />
             <DateRangeFilter allowsAllTime value={dateRange} onChange={setDateRange} />
             <ChipGroup
               label={t('checkout.transactions.source')}

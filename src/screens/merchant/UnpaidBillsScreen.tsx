@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { BranchFilter } from '../../components/checkout/BranchFilter';
+import { BranchChips } from '../../components/reports/BranchChips';
 import { SalonOrderRow } from '../../components/checkout/SalonOrderRow';
 import { PagedList } from '../../components/states/PagedList';
 import { Screen, StackHeader, StatusMessage } from '../../components/ui';
@@ -17,7 +17,7 @@ export function UnpaidBillsScreen() {
       <PagedList
         isGrouped
         query={ordersQuery}
-        header={<BranchFilter value={branchId} onChange={setBranchId} />}
+        header={<BranchChips allowsAllBranches value={branchId} onChange={setBranchId} />}
         getKey={(order) => order.id}
         renderItem={(order) => <SalonOrderRow order={order} />}
         emptyState={

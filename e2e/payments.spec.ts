@@ -1,0 +1,99 @@
+import { enterPin, findText, pressButton, selectOption } from './support/actions';
+import { callApi, createBill, createCustomer, createSalon } from './support/api';
+import { expect, test } from './support/fixtures';
+import {
+  confirmPayment,
+  createCareService,
+  issueCard,
+  openPayScreen,
+  payBill,
+} from './support/orders';
+
+const WRONG_PIN = '135791';
+
+async function getBalanceCents(customer) {
+  return (await callApi(customer, 'GET /me/summary')).balanceCents;
+}
+
+test('acceptance check 8: five wrong passwords lock balance pay for 30 minutes', async ({
+  openApp,
+}) => {
+  const customer = await createCustomer({ balanceCents: 10000 });
+  const order = await createBill(await createSalon(), customer);
+  const page = await openPayScreen(openApp, customer);
+
+  await pressButton(page, 'Pay €60.00');
+  for (const attemptsLeft of [4, 3, 2, 1]) {
+    await enterPin(page, WRONG_PIN);
+    await expect(page.getByText(`Wrong password. ${attemptsLeft} attempt`)).toBeVisible();
+  }
+  await enterPin(page, WRONG_PIN);
+
+  await expect(findText(page, /Locked for (30:0|29:5)\d/)).toBeVisible();
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('button', { name: 'Pay €60.00' })).toBeDisabled();
+  await expect(payBill(customer, order)).rejects.toThrow('pin_locked');
+  expect(await getBalanceCents(customer)).toBe(10000);
+});
+
+test('acceptance check 9: a bill of 60 fails and leaves a balance of 30', async ({ openApp }) => {
+  const customer = await createCustomer({ balanceCents: 3000 });
+  const order = await createBill(await createSalon(), customer);
+
+  const page = await openPayScreen(openApp, customer);
+
+  await expect(findText(page, /Insufficient balance\. Add €30\.00/)).toBeVisible();
+  await expect(payBill(customer, order)).rejects.toThrow('insufficient_balance');
+  expect(await getBalanceCents(customer)).toBe(3000);
+});
+
+test('acceptance check 10: the last use is redeemed and the next is refused', async ({
+  openApp,
+}) => {
+  const salon = await createSalon();
+  const customer = await createCustomer();
+  await createBill(salon, customer);
+  const { serviceCardId } = await issueCard(salon, customer.id, { usesTotal: 1 });
+  const page = await openPayScreen(openApp, customer);
+
+  await selectOption(page, 'Service card · 1 visit left');
+  await confirmPayment(page, 'Use 1 visit');
+  await expect(findText(page, '0 visits')).toBeVisible();
+
+  await pressButton(page, 'Done');
+  const nextOrder = await createBill(salon, customer);
+  await pressButton(page, /to pay/);
+  await expect(page.getByRole('radio', { name: 'has no visits left' })).toBeDisabled();
+  await expect(
+    payBill(customer, nextOrder, { paidBy: 'service_card', serviceCardId }),
+  ).rejects.toThrow('service_card_used_up');
+});
+
+test('a top-up from Pay returns to the bill, which can then be paid', async ({ openApp }) => {
+  const customer = await createCustomer({ balanceCents: 3000 });
+  await createBill(await createSalon(), customer);
+  const page = await openPayScreen(openApp, customer);
+
+  await findText(page, /Insufficient balance/).waitFor();
+  await pressButton(page, 'Top up');
+  await pressButton(page, /^Top up €/);
+  await pressButton(page, 'Done');
+  await confirmPayment(page, 'Pay €60.00');
+
+  await expect(findText(page, 'Receipt')).toBeVisible();
+});
+
+test('the rest of a bill opens after a service card pays its line', async ({ openApp }) => {
+  const salon = await createSalon();
+  const customer = await createCustomer({ balanceCents: 10000 });
+  await createBill(salon, customer, [salon.service, await createCareService(salon)]);
+  await issueCard(salon, customer.id);
+  const page = await openPayScreen(openApp, customer);
+
+  await selectOption(page, '€39.90 to pay after');
+  await confirmPayment(page, 'Use 1 visit');
+  await confirmPayment(page, 'Pay €39.90');
+
+  await expect(findText(page, 'Receipt')).toBeVisible();
+  expect(await getBalanceCents(customer)).toBe(6010);
+});

@@ -1,0 +1,133 @@
+import { addDays } from 'date-fns/addDays';
+
+import { findText, openTab, pressButton, selectOption, enterPin } from '../support/actions';
+import {
+  callApi,
+  createBill,
+  createCustomer,
+  createSalon,
+  createService,
+  PIN,
+} from '../support/api';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import {
+  claimNewCoupon,
+  confirmPayment,
+  createCareService,
+  issueCard,
+  openPayScreen,
+  payBill,
+} from '../support/orders';
+
+function getDateAfter(dayCount) {
+  return addDays(new Date(), dayCount).toISOString().slice(0, 10);
+}
+
+test('paying a bill', async ({ openApp }) => {
+  const salon = await createSalon();
+  const customer = await createCustomer({ balanceCents: 34000 });
+  await createBill(salon, customer, [salon.service, await createCareService(salon)]);
+  await claimNewCoupon(salon, customer);
+  await issueCard(salon, customer.id, { usesTotal: 4 });
+  const page = await openPayScreen(openApp, customer);
+  await findText(page, 'Pay €84.91').waitFor();
+  await captureScreen(page, 'payments/pay');
+
+  await selectOption(page, 'Service card');
+  await captureScreen(page, 'payments/pay-with-card');
+
+  await confirmPayment(page, 'Use 1 visit');
+  await findText(page, 'Pay €33.91').waitFor();
+  await captureScreen(page, 'payments/pay-remainder');
+
+  await pressButton(page, 'Pay €33.91');
+  await enterPin(page, PIN.slice(0, 4));
+  await captureScreen(page, 'payments/pay-password');
+
+  await enterPin(page, PIN.slice(4));
+  await findText(page, 'Paid').waitFor();
+  await captureScreen(page, 'payments/receipt');
+});
+
+test('a large bill with long names and too little balance', async ({ openApp }) => {
+  const salon = await createSalon({ name: 'La Maison de Coiffure Saint-Germain-des-Prés' });
+  const service = await createService(salon, {
+    name: 'Bridal balayage with hand-tied extensions and gloss',
+    priceCents: 1450000,
+    memberPriceCents: 1234550,
+  });
+  const customer = await createCustomer({ balanceCents: 3000 });
+  await createBill(salon, customer, [service]);
+  await claimNewCoupon(salon, customer, { minSpendCents: 2000000 });
+  const page = await openPayScreen(openApp, customer);
+  await findText(page, /Insufficient balance/).waitFor();
+  await captureScreen(page, 'payments/pay-insufficient');
+
+  await pressButton(page, 'Decline this bill');
+  await captureScreen(page, 'payments/decline');
+
+  await pressButton(page, 'Decline bill');
+  await findText(page, 'Declined').waitFor();
+  await captureScreen(page, 'payments/declined');
+});
+
+test('a payment that fails or is offline', async ({ openApp }) => {
+  const customer = await createCustomer({ balanceCents: 10000 });
+  await createBill(await createSalon(), customer);
+  const page = await openPayScreen(openApp, customer);
+
+  await page.route('**/pay', (route) => route.abort());
+  await confirmPayment(page, 'Pay €60.00');
+  await findText(page, 'Retry').waitFor();
+  await captureScreen(page, 'payments/pay-unconfirmed');
+
+  await page.context().setOffline(true);
+  await findText(page, /Last updated/).waitFor();
+  await captureScreen(page, 'payments/pay-offline');
+});
+
+test('orders and service cards', async ({ openApp }) => {
+  const customer = await createCustomer({ balanceCents: 34000 });
+  const page = await openApp(customer);
+  await openTab(page, 'Member');
+  await openTab(page, 'Orders');
+  await findText(page, 'No orders yet').waitFor();
+  await captureScreen(page, 'payments/orders-empty');
+  await openTab(page, 'Service cards');
+  await findText(page, 'No service cards to use').waitFor();
+  await captureScreen(page, 'payments/cards-empty');
+
+  await createOrderHistory(customer);
+  await openTab(page, 'Orders');
+  await findText(page, 'Refunded').waitFor();
+  await captureScreen(page, 'payments/orders');
+
+  await openTab(page, 'Service cards');
+  await findText(page, 'Used up or expired').waitFor();
+  await page.context().setOffline(true);
+  await findText(page, /Last updated/).waitFor();
+  await captureScreen(page, 'payments/cards-offline');
+
+  await openTab(page, 'Orders');
+  await pressButton(page, /Refunded/);
+  await findText(page, 'Receipt').waitFor();
+  await captureScreen(page, 'payments/receipt-refunded-offline');
+});
+
+async function createOrderHistory(customer) {
+  const salon = await createSalon();
+  const otherSalon = await createSalon({ name: 'Studio Sauge' });
+  for (const [cardSalon, terms] of [
+    [salon, { usesTotal: 1 }],
+    [salon, { usesTotal: 10, expiresAt: getDateAfter(260) }],
+    [otherSalon, { usesTotal: 6, expiresAt: getDateAfter(5) }],
+  ]) {
+    const order = await createBill(cardSalon, customer);
+    const { serviceCardId } = await issueCard(cardSalon, customer.id, terms);
+    await payBill(customer, order, { paidBy: 'service_card', serviceCardId });
+  }
+  const paidOrder = await payBill(customer, await createBill(salon, customer));
+  await callApi(salon.owner, `POST /orders/${paidOrder.id}/refund`, { reason: 'Uneven fringe' });
+  await createBill(salon, customer, [salon.service, await createCareService(salon)]);
+}

@@ -1,0 +1,65 @@
+import { enterPin, pressButton } from './actions';
+import { callApi, createService, joinQueue, PIN } from './api';
+
+export function createCareService(salon) {
+  return createService(salon, {
+    category: 'care',
+    name: 'Repair treatment',
+    priceCents: 5000,
+    memberPriceCents: 3990,
+    durationMin: 30,
+  });
+}
+
+/** Takes `customer` through the queue, which makes them a member, and creates no bill. */
+export async function completeVisit(salon, customer, stylist = salon.owner) {
+  const ticket = await joinQueue(salon, customer);
+  await callApi(salon.owner, `POST /queue/${ticket.id}/call`, {
+    colleagueStaffId: stylist.staffId,
+  });
+  await callApi(salon.owner, `POST /queue/${ticket.id}/complete`);
+}
+
+export function issueCard(salon, userId, fields = {}) {
+  return callApi(salon.owner, 'POST /service-cards', {
+    branchId: salon.branch.id,
+    userId,
+    serviceId: salon.service.id,
+    usesTotal: 5,
+    paidBy: 'counter',
+    ...fields,
+  });
+}
+
+export async function claimNewCoupon(salon, customer, fields = {}) {
+  const coupon = await callApi(salon.owner, `POST /salons/${salon.id}/coupons`, {
+    title: 'Winter offer',
+    kind: 'percent_off',
+    value: 15,
+    minSpendCents: 0,
+    validFrom: '2020-01-01',
+    validTo: '2099-12-31',
+    ...fields,
+  });
+  return callApi(customer, `POST /coupons/${coupon.id}/claim`);
+}
+
+export function payBill(customer, order, fields = {}) {
+  return callApi(customer, `POST /orders/${order.id}/pay`, {
+    paidBy: 'balance',
+    pin: PIN,
+    ...fields,
+  });
+}
+
+/** Opens the app as `customer`, then their one unpaid bill from Home. */
+export async function openPayScreen(openApp, customer) {
+  const page = await openApp(customer);
+  await pressButton(page, /to pay/);
+  return page;
+}
+
+export async function confirmPayment(page, buttonName) {
+  await pressButton(page, buttonName);
+  await enterPin(page, PIN);
+}
