@@ -68,6 +68,7 @@ class Order(Base):
     __table_args__ = build_table_args(
         Index(None, "user_id", "created_at"),
         Index(None, "salon_id", "paid_at"),
+        Index(None, "branch_id", "paid_at"),
         Index(None, "branch_id", "status", "created_at"),
         Index(None, "branch_id", "paid_day", "paid_at", "total_cents"),
         Index(None, "branch_id", "refunded_day", "refunded_at", "refunded_cents"),

@@ -1,6 +1,9 @@
 """Reading orders, for their customer and for the salon's staff."""
 
-from sqlalchemy import ColumnElement, bindparam
+from typing import Any
+
+from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy.orm import InstrumentedAttribute, load_only
 
 from plait.enums import OrderStatus
 from plait.errors.base import NotFoundError
@@ -43,14 +46,7 @@ def list_open_orders(work: UnitOfWork, user_id: str) -> list[OrderResponse]:
 def list_customer_orders(
     work: UnitOfWork, *, user_id: str, query: PageQuery
 ) -> Page[OrderResponse]:
-    return fetch_page(
-        work,
-        ORDER_STATEMENT.where(Order.user_id == user_id),
-        query,
-        sort_column=Order.created_at,
-        id_column=Order.id,
-        build_item=build_order_response,
-    )
+    return _fetch_order_page(work, [Order.user_id == user_id], query, Order.created_at)
 
 
 @read_only
@@ -63,14 +59,7 @@ def list_salon_orders(
     if query.status:
         conditions.append(Order.status == query.status)
     sort_column = Order.created_at if query.user_id or query.status else Order.paid_at
-    return fetch_page(
-        work,
-        ORDER_STATEMENT.where(*conditions, sort_column.is_not(None)),
-        query,
-        sort_column=sort_column,
-        id_column=Order.id,
-        build_item=build_order_response,
-    )
+    return _fetch_order_page(work, conditions, query, sort_column)
 
 
 def build_order_conditions(
@@ -99,3 +88,26 @@ def _fetch_order(work: UnitOfWork, order_id: str) -> OrderResponse:
     if order is None:
         raise NotFoundError
     return build_order_response(order)
+
+
+def _fetch_order_page(
+    work: UnitOfWork,
+    conditions: list[ColumnElement[bool]],
+    query: PageQuery,
+    sort_column: InstrumentedAttribute[Any],
+) -> Page[OrderResponse]:
+    # The ids are selected first: with the joins, MySQL sorts every match to find one page.
+    id_page = fetch_page(
+        work,
+        select(Order).options(load_only(sort_column)).where(*conditions, sort_column.is_not(None)),
+        query,
+        sort_column=sort_column,
+        id_column=Order.id,
+        build_item=lambda order: order.id,
+    )
+    orders = work.session.scalars(ORDER_STATEMENT.where(Order.id.in_(id_page.items)))
+    responses_by_id = {order.id: build_order_response(order) for order in orders}
+    return Page(
+        items=[responses_by_id[order_id] for order_id in id_page.items],
+        next_cursor=id_page.next_cursor,
+    )
