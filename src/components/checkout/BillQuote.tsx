@@ -5,16 +5,24 @@ import { formatMoney } from '../../utils/currency';
 import { PaymentOptionRow } from '../pay/PaymentOptionRow';
 import { Column, GroupHeading, OptionRow, Row, Text } from '../ui';
 
+interface QuoteTotalsProps {
+  quote: OrderQuoteResponse;
+  selectedOption: PaymentOption | undefined;
+  isGuest: boolean;
+}
+
 /** The member total and the standard total. A guest has only the second. */
-export function QuoteTotals({ quote, isGuest }: { quote: OrderQuoteResponse; isGuest: boolean }) {
+export function QuoteTotals({ quote, selectedOption, isGuest }: QuoteTotalsProps) {
   const { t } = useTranslation();
   return (
     <Row wrap justify="space-between">
       {!isGuest && (
         <Column accessible>
-          <Text variant="secondary">{t('checkout.newBill.memberTotal')}</Text>
+          <Text variant="secondary">
+            {t(`checkout.newBill.total.${selectedOption?.paidBy ?? 'balance'}`)}
+          </Text>
           <Text variant="title" color="accent">
-            {formatMoney(quote.totalCents)}
+            {formatMoney((selectedOption ?? quote).totalCents)}
           </Text>
         </Column>
       )}

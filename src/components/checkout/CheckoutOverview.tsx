@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { SalonOrderRow } from './SalonOrderRow';
+import type { PageOrderResponse, UnbilledTicketResponse } from '../../api/generated';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { useCheckoutOverview } from '../../hooks/checkout';
-import type { PageOrderResponse, UnbilledTicketResponse } from '../../api/generated';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { joinDetails } from '../../utils/text';

@@ -42,7 +42,10 @@ export function OrderOverview({ order, header }: { order: OrderResponse; header:
         />
       </BillCard>
       <RowGroup>
-        {paidAt && <SummaryRow label={t('orders.details.paid')} value={formatDateTime(paidAt)} />}
+        <SummaryRow
+          label={t(paidAt ? 'orders.details.paid' : 'orders.details.created')}
+          value={formatDateTime(paidAt ?? order.createdAt)}
+        />
         {order.status === 'paid' && cardUsesLeft !== null && (
           <SummaryRow
             label={t('orders.details.usesLeft')}

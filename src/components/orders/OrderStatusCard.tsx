@@ -3,6 +3,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { formatOrderAmount, formatOrderStatus } from './orderLabels';
 import type { OrderResponse } from '../../api/generated';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { i18n } from '../../i18n';
 import { durations, sizes } from '../../theme';
 import { formatMoney } from '../../utils/currency';
@@ -15,10 +16,20 @@ const STATUS_APPEARANCES = {
   refunded: { gradient: 'inactive', icon: 'return-up-back' },
 } as const;
 
-export function OrderStatusCard({ order }: { order: OrderResponse }) {
+interface OrderStatusCardProps {
+  order: OrderResponse;
+  /** Plays a haptic and announces the payment. */
+  isNewPayment: boolean;
+}
+
+export function OrderStatusCard({ order, isNewPayment }: OrderStatusCardProps) {
   const { t } = useTranslation();
   const { status, savingsCents } = order;
   const { gradient, icon } = STATUS_APPEARANCES[status];
+  useSuccessFeedback(
+    isNewPayment,
+    t('orders.receipt.announcement', { amount: formatOrderAmount(order) }),
+  );
 
   return (
     <GradientCard gradient={gradient}>

@@ -36,7 +36,11 @@ export const checkout = {
     removeService: 'Remove {{serviceName}}',
     changeStylist: 'Changes the stylist for {{serviceName}}',
     chooseStylist: 'Who did this service?',
-    memberTotal: 'With Plait card',
+    total: {
+      balance: 'With Plait card',
+      coupon_balance: 'With the coupon',
+      service_card: 'After the service card',
+    },
     source: 'Card or coupon',
     noSource: 'Let them choose',
     noSourceDetail: 'They pick how to pay on their phone',

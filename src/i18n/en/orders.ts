@@ -43,11 +43,13 @@ export const orders = {
     awaitingCounter: 'To pay at the counter',
   },
   details: {
+    created: 'Created',
     paid: 'Payment time',
     usesLeft: 'Left on the card now',
     refunded: 'Refund time',
     reason: 'Refund reason',
     reference: 'Reference',
+    parent: 'First part of this bill',
     remainder: 'The rest of this bill',
   },
 } as const;

@@ -1,7 +1,7 @@
 export const pay = {
   title: 'Your bill',
   payWith: 'Pay with',
-  remainder: 'Your service card paid its part. This is the rest of the bill.',
+  remainder: '1 visit used. This is the rest of your bill.',
   leftToPay: 'Left to pay',
   counterHint: 'Or pay {{amount}} at the counter.',
   option: {
@@ -10,7 +10,7 @@ export const pay = {
     card_one: 'Service card · {{count}} visit left',
     card_other: 'Service card · {{count}} visits left',
     covers: 'Covers {{serviceName}}',
-    coversPart: 'Covers {{serviceName}}; {{amount}} to pay after',
+    coversPart: '{{serviceName}}; {{amount}} to pay after',
     minimumSpend: 'Needs a bill of at least {{amount}}.',
     validFrom: 'Valid from {{date}}.',
   },

@@ -12,6 +12,7 @@ import { findSelectedOption } from '../../components/pay/paymentOptions';
 import { QueryContent } from '../../components/states/QueryContent';
 import { QueryFallback } from '../../components/states/QueryStatus';
 import { Banner, GroupHeading, Screen, SkeletonRows, StackHeader, Text } from '../../components/ui';
+import { useServices } from '../../contexts/ServicesContext';
 import { useOrder } from '../../hooks/orders';
 import { usePaymentOptions } from '../../hooks/payments';
 import type { RootScreenProps } from '../../types/navigation';
@@ -19,6 +20,7 @@ import { formatMoney } from '../../utils/currency';
 
 export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
   const { t } = useTranslation();
+  const { haptics } = useServices();
   const isFocused = useIsFocused();
   const orderQuery = useOrder(route.params.orderId);
   const order = orderQuery.data;
@@ -26,10 +28,13 @@ export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
   // Staff or another device can also close the bill, so this follows the order's live state.
   useEffect(() => {
     if (!isFocused || !order || order.status === 'open') return;
-    if (order.remainderOrderId) navigation.setParams({ orderId: order.remainderOrderId });
-    else
+    if (order.remainderOrderId) {
+      haptics.playFeedback('success');
+      navigation.setParams({ orderId: order.remainderOrderId });
+    } else {
       navigation.replace('Receipt', { orderId: order.id, isNewPayment: order.status === 'paid' });
-  }, [isFocused, order, navigation]);
+    }
+  }, [isFocused, order, navigation, haptics]);
 
   if (order?.status === 'open') return <OpenBill key={order.id} order={order} />;
   return (

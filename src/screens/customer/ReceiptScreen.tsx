@@ -2,22 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import { SalonBillHeader } from '../../components/orders/BillHeaders';
 import { OpenBillCard } from '../../components/orders/OpenBillCard';
-import { formatOrderAmount } from '../../components/orders/orderLabels';
 import { OrderOverview } from '../../components/orders/OrderOverview';
 import { OrderSkeleton } from '../../components/orders/OrderSkeleton';
 import { OrderStatusCard } from '../../components/orders/OrderStatusCard';
-import { RemainderLink } from '../../components/orders/RemainderLink';
+import { SplitBillLinks } from '../../components/orders/SplitBillLinks';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Button, Screen, StackHeader } from '../../components/ui';
 import { useOrder } from '../../hooks/orders';
-import { usePaymentFeedback } from '../../hooks/usePaymentFeedback';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function ReceiptScreen({ route, navigation }: RootScreenProps<'Receipt'>) {
   const { t } = useTranslation();
-  const { orderId, isNewPayment } = route.params;
+  const { orderId, isNewPayment = false } = route.params;
   const orderQuery = useOrder(orderId);
-  usePaymentFeedback(isNewPayment && orderQuery.data ? formatOrderAmount(orderQuery.data) : null);
   const isNeverPaid = orderQuery.data?.paidAt === null;
 
   return (
@@ -31,11 +28,9 @@ export function ReceiptScreen({ route, navigation }: RootScreenProps<'Receipt'>)
             {order.status === 'open' ? (
               <OpenBillCard order={order} />
             ) : (
-              <OrderStatusCard order={order} />
+              <OrderStatusCard order={order} isNewPayment={isNewPayment} />
             )}
-            {order.remainderOrderId && (
-              <RemainderLink orderId={order.remainderOrderId} routeName="Receipt" />
-            )}
+            <SplitBillLinks order={order} routeName="Receipt" />
             <OrderOverview order={order} header={<SalonBillHeader order={order} />} />
           </>
         )}

@@ -6,36 +6,26 @@ import { GuestCardList } from '../../components/checkout/GuestCardList';
 import { OpenBillActions } from '../../components/checkout/OpenBillActions';
 import { RefundButton } from '../../components/checkout/RefundButton';
 import { CustomerBillHeader } from '../../components/orders/BillHeaders';
-import { formatOrderAmount } from '../../components/orders/orderLabels';
 import { OrderOverview } from '../../components/orders/OrderOverview';
 import { OrderSkeleton } from '../../components/orders/OrderSkeleton';
 import { OrderStatusCard } from '../../components/orders/OrderStatusCard';
-import { RemainderLink } from '../../components/orders/RemainderLink';
+import { SplitBillLinks } from '../../components/orders/SplitBillLinks';
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Banner, Button, Screen, StackHeader } from '../../components/ui';
+import { Banner, Button, Row, Screen, StackHeader } from '../../components/ui';
 import { useOrder } from '../../hooks/orders';
-import { usePaymentFeedback } from '../../hooks/usePaymentFeedback';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { RootScreenProps } from '../../types/navigation';
 
-export function BillDetailScreen({ route, navigation }: RootScreenProps<'BillDetail'>) {
+export function BillDetailScreen({ route }: RootScreenProps<'BillDetail'>) {
   const { t } = useTranslation();
   const orderQuery = useOrder(route.params.orderId);
-  const openOrder = orderQuery.data?.status === 'open' ? orderQuery.data : undefined;
+  const isOpen = orderQuery.data?.status === 'open';
 
   return (
     <Screen
-      header={
-        <StackHeader title={t('checkout.bill.title')} trailing={openOrder && <LiveBadge />} />
-      }
-      footer={
-        openOrder ? (
-          <OpenBillActions order={openOrder} />
-        ) : (
-          orderQuery.data && <Button label={t('common.done')} onPress={navigation.goBack} />
-        )
-      }
+      header={<StackHeader title={t('checkout.bill.title')} trailing={isOpen && <LiveBadge />} />}
+      footer={orderQuery.data && <BillActions order={orderQuery.data} />}
       onRefresh={orderQuery.refetch}
     >
       <QueryContent query={orderQuery} skeleton={<OrderSkeleton />}>
@@ -50,18 +40,15 @@ function BillContent({ order }: { order: OrderResponse }) {
   const navigation = useRootNavigation();
   const [initialStatus] = useState(order.status);
   const isNewPayment = initialStatus === 'open' && order.status === 'paid';
-  usePaymentFeedback(isNewPayment ? formatOrderAmount(order) : null);
 
   return (
     <>
-      <OrderStatusCard order={order} />
+      <OrderStatusCard order={order} isNewPayment={isNewPayment} />
       {order.refundBlockedAt && (
         <Banner tone="warning" message={t('checkout.bill.refundBlocked')} />
       )}
       {order.status === 'open' && order.isGuest && <GuestCardList order={order} />}
-      {order.remainderOrderId && (
-        <RemainderLink orderId={order.remainderOrderId} routeName="BillDetail" />
-      )}
+      <SplitBillLinks order={order} routeName="BillDetail" />
       <OrderOverview
         order={order}
         header={
@@ -71,7 +58,18 @@ function BillContent({ order }: { order: OrderResponse }) {
           />
         }
       />
-      {order.status === 'paid' && <RefundButton order={order} />}
     </>
+  );
+}
+
+function BillActions({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  if (order.status === 'open') return <OpenBillActions order={order} />;
+  return (
+    <Row wrap gap="sm">
+      {order.status === 'paid' && <RefundButton order={order} />}
+      <Button grow label={t('common.done')} onPress={navigation.goBack} />
+    </Row>
   );
 }

@@ -53,7 +53,9 @@ function NewBillForm({
       createdOrderId={createOrder.data?.id}
       footer={
         <>
-          {quote && <QuoteTotals quote={quote} isGuest={member.isGuest} />}
+          {quote && (
+            <QuoteTotals quote={quote} selectedOption={selectedOption} isGuest={member.isGuest} />
+          )}
           <SubmitButton
             label={t(member.isGuest ? 'checkout.newBill.sendGuest' : 'checkout.newBill.send')}
             disabled={lines.length === 0}

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentSource } from '../../api/generated';
-import { BranchChips } from '../../components/reports/BranchChips';
 import { SalonOrderRow } from '../../components/checkout/SalonOrderRow';
 import { DateRangeFilter } from '../../components/forms/DateRangeFilter';
+import { BranchChips } from '../../components/reports/BranchChips';
 import { ExportButton } from '../../components/reports/ExportButton';
 import { PagedList } from '../../components/states/PagedList';
 import { ChipGroup, Screen, StackHeader, StatusMessage } from '../../components/ui';

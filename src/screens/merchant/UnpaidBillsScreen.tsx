@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { BranchChips } from '../../components/reports/BranchChips';
 import { SalonOrderRow } from '../../components/checkout/SalonOrderRow';
+import { BranchChips } from '../../components/reports/BranchChips';
 import { PagedList } from '../../components/states/PagedList';
 import { Screen, StackHeader, StatusMessage } from '../../components/ui';
 import { useSalonOrders } from '../../hooks/orders';

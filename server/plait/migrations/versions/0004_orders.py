@@ -149,6 +149,9 @@ def upgrade() -> None:
         **TABLE_OPTIONS,
     )
     op.create_index(
+        op.f("ix_orders_branch_id_paid_at"), "orders", ["branch_id", "paid_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_orders_branch_id_paid_day_paid_at_total_cents"),
         "orders",
         ["branch_id", "paid_day", "paid_at", "total_cents"],
