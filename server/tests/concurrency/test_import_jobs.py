@@ -1,0 +1,92 @@
+from concurrent.futures import Executor
+from dataclasses import replace
+from functools import partial
+
+import pytest
+from sqlalchemy import event
+
+from plait.models.orders import ServiceCard
+from tests.support.concurrency import run_concurrently
+from tests.support.members import MemberDriver
+
+CONTENT = "Name,Service,Visits Left\nOdile,Cut,4\nHugo,,\n"
+
+
+class DeferredExecutor(Executor):
+    def __init__(self):
+        self._tasks = []
+
+    def submit(self, function, /, *args, **kwargs):
+        self._tasks.append(partial(function, *args, **kwargs))
+
+    def run_tasks(self):
+        run_concurrently(lambda task: task(), self._tasks)
+
+
+@pytest.fixture
+def executor():
+    return DeferredExecutor()
+
+
+@pytest.fixture
+def context(context, executor):
+    return replace(context, background_executor=executor)
+
+
+@pytest.fixture
+def members(api, salon):
+    return MemberDriver(api, salon)
+
+
+@pytest.fixture
+def failing_card_insert(context):
+    def fail_card_insert(connection, cursor, statement, *_):
+        if statement.startswith("INSERT INTO service_cards"):
+            raise ConnectionError
+
+    event.listen(context.database.write_engine, "before_cursor_execute", fail_card_insert)
+    yield
+    event.remove(context.database.write_engine, "before_cursor_execute", fail_card_insert)
+
+
+def test_confirmation_answers_before_the_import_runs(members, executor):
+    started = members.start_import(CONTENT).json()
+    executor.run_tasks()
+
+    finished = members.get_import(started["id"])
+    assert (started["status"], started["readRowCount"], started["rowCount"]) == ("reading", 0, 2)
+    assert (finished["status"], finished["readRowCount"]) == ("succeeded", 2)
+
+
+def test_concurrent_confirmations_share_one_import(members, executor, factory):
+    responses = run_concurrently(members.start_import, [CONTENT] * 6)
+    executor.run_tasks()
+
+    assert len({response.json()["id"] for response in responses}) == 1
+    assert (members.list_names(), len(factory.list_rows(ServiceCard))) == (["Hugo", "Odile"], 1)
+
+
+def test_another_file_is_refused_while_an_import_runs(members):
+    members.start_import(CONTENT)
+
+    assert members.start_import("Name\nLéa").json()["code"] == "import_running"
+
+
+@pytest.mark.usefixtures("failing_card_insert")
+def test_failure_during_the_write_leaves_no_guest(members, executor):
+    started = members.start_import(CONTENT).json()
+    executor.run_tasks()
+
+    assert (members.get_import(started["id"])["status"], members.list_names()) == ("failed", [])
+
+
+def test_import_without_progress_fails_and_can_be_repeated(members, executor, clock):
+    stalled = members.start_import(CONTENT).json()
+    clock.advance_time(minutes=3)
+    assert members.get_import(stalled["id"])["status"] == "failed"
+
+    repeated = members.start_import(CONTENT).json()
+    executor.run_tasks()
+
+    assert members.get_import(repeated["id"])["guestCount"] == 2
+    assert members.list_names() == ["Hugo", "Odile"]
