@@ -22,6 +22,7 @@ export function useMemberSearch(search: string, filters?: MemberFilters) {
   return usePagedQuery({
     queryKey: ['members', salonId, search, filters],
     fetchPage: (cursor) => api.searchMembers(salonId, { search, cursor, ...filters }),
+    keepsPreviousData: true,
   });
 }
 

@@ -81,7 +81,6 @@ class ImportPreviewResponse(ImportCounts):
 
     sheet_name: str | None
     is_header_recognized: bool
-    has_name_column: bool
     columns: list[ImportColumnResponse]
     ambiguous_date: AmbiguousDateResponse | None
     unknown_service_names: list[str]

@@ -12,7 +12,7 @@ from plait.rules.imports import columns
 from plait.rules.imports.cells import fold_text
 from plait.rules.imports.enums import ImportField
 from plait.rules.imports.plans import build_guest_fingerprint
-from plait.rules.imports.rows import NAME_FIELDS, RowParser
+from plait.rules.imports.rows import RowParser
 from plait.rules.imports.tables import Table, read_table
 from plait.schemas.imports import ImportOptions
 from plait.services import access
@@ -32,10 +32,6 @@ class ImportFile:
     fields: list[ImportField | None]
     parser: RowParser
     service_names_by_id: dict[str, str]
-
-    @property
-    def has_name_column(self) -> bool:
-        return any(field in NAME_FIELDS for field in self.fields)
 
 
 @dataclass(frozen=True)

@@ -36,7 +36,6 @@ def preview_import(
     return ImportPreviewResponse(
         sheet_name=file.table.sheet_name,
         is_header_recognized=columns.count_known_headers(file.table.headers) > 0,
-        has_name_column=file.has_name_column,
         columns=_list_columns(file),
         ambiguous_date=_build_ambiguous_date(file.parser.expiry_column.ambiguous_text),
         unknown_service_names=_list_unknown_service_names(plan),

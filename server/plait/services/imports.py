@@ -11,6 +11,7 @@ from plait.errors.imports import DateOrderRequiredError, ImportRunningError, Nam
 from plait.models.members import MemberImport
 from plait.rules.csv_encoding import encode_csv
 from plait.rules.imports.enums import ImportStatus
+from plait.rules.imports.rows import NAME_FIELDS
 from plait.schemas.imports import ImportResponse
 from plait.services import access, import_files, import_jobs
 from plait.services.import_files import ImportFile, ImportUpload
@@ -34,7 +35,7 @@ def start_import(
 ) -> ImportResponse:
     """Check the file, then import it in the background. A repeat returns the running import."""
     file = import_files.open_file(context, user_id=user_id, salon_id=salon_id, upload=upload)
-    if not file.has_name_column:
+    if not any(field in NAME_FIELDS for field in file.fields):
         raise NameColumnRequiredError
     ambiguous_text = file.parser.expiry_column.ambiguous_text
     if ambiguous_text and upload.options.date_order is None:

@@ -94,7 +94,7 @@ def test_variant_gives_the_same_members_as_the_clean_file(members, variant):
 
 
 def test_cyrillic_windows_encoding_is_decoded(members):
-    preview = members.preview_import("Name\nЮлия Шишкина\nДарья Лебедева\n".encode("cp1251"))
+    preview = members.preview_import("Name\nЮлия Шишкина\nЮлия Лебедева\n".encode("cp1251"))
 
     assert preview["createdRows"][0]["name"] == "Юлия Шишкина"
 

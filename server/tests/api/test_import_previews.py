@@ -68,7 +68,7 @@ def test_cash_balance_cannot_be_imported_as_another_field(members):
 
 def test_owner_corrects_the_matched_columns(members):
     content = "Kunde;Handy\nInès;0612345678"
-    assert not members.preview_import(content)["hasNameColumn"]
+    assert not members.preview_import(content)["isHeaderRecognized"]
 
     [row] = members.preview_import(content, fields=["name", "phone"])["createdRows"]
 

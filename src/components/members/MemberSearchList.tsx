@@ -2,22 +2,31 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberRow } from './MemberRow';
+import type { MemberSummaryResponse } from '../../api/generated';
 import { type MemberFilters, useMemberSearch } from '../../hooks/members';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { PagedList } from '../states/PagedList';
 import { SearchField, StatusMessage } from '../ui';
 
 interface MemberSearchListProps {
-  onSelect: (userId: string) => void;
+  onSelect: (userId: string, member: MemberSummaryResponse) => void;
   /** Shown below the search field while that is empty. */
   header?: ReactNode;
   filters?: MemberFilters;
+  /** Stays visible during a search, which `filters` also narrows. */
+  filterControl?: ReactNode;
   /** Replaces "No members yet". */
   emptyState?: ReactElement;
 }
 
 /** Place it in a `Screen` with `isScrollable={false}`. */
-export function MemberSearchList({ onSelect, header, filters, emptyState }: MemberSearchListProps) {
+export function MemberSearchList({
+  onSelect,
+  header,
+  filters,
+  filterControl,
+  emptyState,
+}: MemberSearchListProps) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
@@ -43,7 +52,9 @@ export function MemberSearchList({ onSelect, header, filters, emptyState }: Memb
       isGrouped
       query={membersQuery}
       getKey={(member) => member.userId}
-      renderItem={(member) => <MemberRow member={member} onPress={() => onSelect(member.userId)} />}
+      renderItem={(member) => (
+        <MemberRow member={member} onPress={() => onSelect(member.userId, member)} />
+      )}
       header={
         <>
           <SearchField
@@ -52,6 +63,7 @@ export function MemberSearchList({ onSelect, header, filters, emptyState }: Memb
             onChange={setSearchText}
           />
           {searchText === '' && header}
+          {filterControl}
         </>
       }
       emptyState={search ? noResults : noMembers}

@@ -12,8 +12,8 @@ export const members = {
     emptyHint: 'Customers become members when they join your queue or show you their member code.',
   },
   list: {
-    scan: 'Scan code',
-    addGuest: 'Add guest',
+    scan: 'Scan',
+    import: 'Import',
     filter: 'Members to show',
     duplicates: 'Possible duplicates',
     noDuplicates: 'No possible duplicates',
@@ -21,9 +21,11 @@ export const members = {
   },
   detail: {
     noPhone: 'No phone number',
-    joined: 'With you since',
-    lastVisit: 'Last visit',
-    noVisit: 'None yet',
+    title: 'Member',
+    edit: 'Edit',
+    guestSince: 'Guest since {{month}}',
+    memberSince: 'Member since {{month}}',
+    lastVisit: 'Last visit {{date}}',
     newBill: 'New bill',
     issueCard: 'Issue a service card',
     sharesPhone_one: 'Possible duplicate: {{name}} has the same phone number.',
@@ -31,9 +33,7 @@ export const members = {
     review: 'Review',
     serviceCards: 'Service cards',
     coupons: 'Coupons',
-    showInactive_one: 'Show {{count}} used or expired',
-    showInactive_other: 'Show {{count}} used or expired',
-    hideInactive: 'Hide used or expired',
+    inactive: 'Used or expired',
     history: 'History at this salon',
   },
   form: {
@@ -47,6 +47,7 @@ export const members = {
     note: 'Note',
     noteHint: 'Only your salon’s staff can read this.',
     saved: '{{name}} saved',
+    noteIntroduction: '{{name}} keeps their own name and phone number up to date in Plait.',
     noteSaved: 'Note saved',
   },
   code: {
@@ -55,6 +56,8 @@ export const members = {
     instruction: 'Show this at the salon’s desk',
     renewsIn: 'New code in {{time}}',
     renewing: 'Getting a new code',
+    expired: 'Your code has expired',
+    expiredHint: 'A new one appears as soon as we can reach Plait.',
     benefit: 'Bills come to your phone',
     benefitDetail: 'The salon that scans it adds you as a member.',
     privacy: 'Your balance stays private',
@@ -67,6 +70,7 @@ export const members = {
   link: {
     title: 'Move to an account',
     summary: 'Scan their member code to move cards and history',
+    instruction: 'Ask {{name}} to open Plait and show you their member code.',
     confirmTitle: 'Move to {{name}}’s account?',
     confirmMessage:
       'The service cards, bills and visits of the guest {{guestName}} will belong to {{name}}, who then confirms each use on their own phone. This can’t be undone.',
@@ -82,7 +86,8 @@ export const members = {
     empty: 'No other guests',
     confirmTitle: 'Merge these two guests?',
     confirmMessage:
-      'Their service cards, history and notes are put together. This can’t be undone. Choose the name and phone number to keep.',
+      'Their service cards, history and notes are put together. This can’t be undone.',
+    keep: 'Name and phone to keep',
     confirm: 'Merge',
     done: 'Merged into {{name}}',
   },

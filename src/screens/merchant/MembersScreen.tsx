@@ -1,8 +1,45 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, TabHeader } from '../../components/ui';
+import { MemberListActions } from '../../components/members/MemberListActions';
+import { MemberSearchList } from '../../components/members/MemberSearchList';
+import { MerchantHeader } from '../../components/merchant/MerchantHeader';
+import { ChipGroup, Screen, StatusMessage } from '../../components/ui';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 
 export function MembersScreen() {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Members')} />} />;
+  const navigation = useRootNavigation();
+  const [duplicatesOnly, setDuplicatesOnly] = useState(false);
+  const filterOptions = [
+    { value: false, label: t('common.all') },
+    { value: true, label: t('members.list.duplicates') },
+  ];
+  const noDuplicates = (
+    <StatusMessage
+      icon="checkmark-done-outline"
+      tone="success"
+      title={t('members.list.noDuplicates')}
+      message={t('members.list.noDuplicatesHint')}
+    />
+  );
+
+  return (
+    <Screen header={<MerchantHeader />} isScrollable={false}>
+      <MemberSearchList
+        filters={{ duplicatesOnly }}
+        filterControl={
+          <ChipGroup
+            label={t('members.list.filter')}
+            options={filterOptions}
+            value={duplicatesOnly}
+            onChange={setDuplicatesOnly}
+          />
+        }
+        header={<MemberListActions />}
+        emptyState={duplicatesOnly ? noDuplicates : undefined}
+        onSelect={(userId) => navigation.navigate('MemberDetail', { userId })}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,59 @@
+import { findText, pressButton, selectOption } from '../support/actions';
+import { createSalon } from '../support/api';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { chooseImportFile, openMembersTab } from '../support/members';
+import { pressRow } from '../support/salons';
+
+const CLIENT_LIST = [
+  'Atelier Lune client list',
+  'Name;Mobile;Email;Package;No of Visit(s) Remaining;Expire On;Balance',
+  'Odile Blanc;06 12 34 56 78;odile@example.com;Cut and blow-dry;4;03/04/2028;40,00',
+  'Léa Blanc;+33612345678;;;;;',
+  'Hugo Petit;07 98 76 54 32;;Ten-cut pack;7;;',
+  'Sami Haddad;ask his wife;;;;;',
+  ';06 00 11 22 33;;;;;',
+  'Total;;;;11;;40,00',
+];
+const STATUS_ROUTE = /\/imports\/[0-9a-f-]{36}$/;
+
+test('member import', async ({ openApp }) => {
+  test.slow();
+  const page = await openMembersTab(openApp, (await createSalon()).owner);
+
+  await pressButton(page, 'Import');
+  await captureScreen(page, 'imports/start');
+
+  await chooseImportFile(page, ['Name,Note', 'Odile,"Mornings']);
+  await findText(page, 'Choose another file').waitFor();
+  await captureScreen(page, 'imports/unusable-file');
+
+  await chooseImportFile(page, CLIENT_LIST, 'Choose another file');
+  await findText(page, 'Never imported').waitFor();
+  await captureScreen(page, 'imports/columns');
+  await pressRow(page, 'Email');
+  await captureScreen(page, 'imports/column-choice');
+  await selectOption(page, 'Ignored');
+
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'imports/preview-questions');
+  await selectOption(page, '3 April 2028');
+  await pressRow(page, 'Ten-cut pack');
+  await selectOption(page, 'Cut and blow-dry');
+  await findText(page, '3 guests').waitFor();
+  await findText(page, 'Row 5').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'imports/preview-rows');
+
+  // A file this small finishes before its progress can be captured.
+  await page.route(STATUS_ROUTE, async (route) => {
+    const json = { status: 'reading', readRowCount: 12_000, rowCount: 20_000 };
+    await route.fulfill({ response: await route.fetch(), json });
+  });
+  await pressButton(page, 'Confirm import');
+  await findText(page, '12,000 of 20,000 rows checked').waitFor();
+  await captureScreen(page, 'imports/progress');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await findText(page, 'Import finished').waitFor();
+  await captureScreen(page, 'imports/result');
+});

@@ -1,0 +1,116 @@
+import { fillField, findText, pressButton, selectOption } from '../support/actions';
+import { callApi, createBill, createCustomer, createSalon } from '../support/api';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { createGuest, issueMemberCode, openMembersTab } from '../support/members';
+import { pressRow } from '../support/salons';
+
+const LONG_NAME = 'Marie-Alexandrine de La Rochefoucauld-Montmorency';
+
+function issueCard(salon, userId) {
+  return callApi(salon.owner, 'POST /service-cards', {
+    branchId: salon.branch.id,
+    userId,
+    serviceId: salon.service.id,
+    usesTotal: 6,
+    paidBy: 'counter',
+  });
+}
+
+async function createSalonWithMembers() {
+  const salon = await createSalon();
+  const customer = await createCustomer();
+  await callApi(customer, 'PATCH /me', { phone: '06 55 50 01 42' });
+  await callApi(customer, 'PUT /me/hair-profile', {
+    length: 'long',
+    scalp: 'dry',
+    notes: 'Balayage in October.',
+  });
+  await createBill(salon, customer);
+  await issueCard(salon, customer.id);
+  const guest = await createGuest(salon, {
+    displayName: 'Odile Blanc',
+    phone: '06 12 34 56 78',
+    note: 'Prefers mornings. No ammonia.',
+  });
+  await issueCard(salon, guest.userId);
+  await createGuest(salon, { displayName: LONG_NAME, phone: '+33612345678' });
+  await createGuest(salon, { displayName: 'Hugo Petit', phone: '07 98 76 54 32' });
+  await createGuest(salon, { displayName: 'Clara Roux' });
+  return { salon, customer };
+}
+
+test('member list and page', async ({ openApp }) => {
+  const { salon } = await createSalonWithMembers();
+  const page = await openMembersTab(openApp, salon.owner);
+
+  await findText(page, 'Clara Roux').waitFor();
+  await captureScreen(page, 'members/list');
+
+  await pressRow(page, 'Inès Morel');
+  await findText(page, 'Balayage in October.').waitFor();
+  await captureScreen(page, 'members/account');
+
+  await pressButton(page, 'Edit');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'members/note-offline');
+});
+
+test('guest page, merge and move', async ({ openApp }) => {
+  const { salon, customer } = await createSalonWithMembers();
+  const page = await openMembersTab(openApp, salon.owner);
+
+  await pressRow(page, LONG_NAME);
+  await findText(page, 'History at this salon').waitFor();
+  await captureScreen(page, 'members/guest-long-name');
+  await pressButton(page, 'Back');
+
+  await pressRow(page, 'Odile Blanc');
+  await findText(page, 'Service cards').waitFor();
+  await captureScreen(page, 'members/guest');
+
+  await pressRow(page, 'Merge guests');
+  await findText(page, 'Clara Roux').waitFor();
+  await captureScreen(page, 'members/merge');
+  await pressRow(page, LONG_NAME);
+  await captureScreen(page, 'members/merge-confirm');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
+
+  await pressRow(page, 'Move to an account');
+  await fillField(page, 'Member code', await issueMemberCode(customer));
+  await pressButton(page, 'Continue');
+  await findText(page, 'Move guest').waitFor();
+  await captureScreen(page, 'members/link-confirm');
+});
+
+test('empty and invalid states', async ({ openApp }) => {
+  const page = await openMembersTab(openApp, (await createSalon()).owner);
+
+  await findText(page, 'No members yet').waitFor();
+  await captureScreen(page, 'members/list-empty');
+  await selectOption(page, 'Possible duplicates');
+  await findText(page, 'No possible duplicates').waitFor();
+  await captureScreen(page, 'members/no-duplicates');
+
+  await pressButton(page, 'Scan a member code');
+  await fillField(page, 'Member code', 'ABCD 2345');
+  await pressButton(page, 'Continue');
+  await page.getByText('That member code is wrong').waitFor();
+  await captureScreen(page, 'members/scan-invalid');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Add a guest');
+  await fillField(page, 'Phone (optional)', '06 12');
+  await pressButton(page, 'Save');
+  await findText(page, 'Please fill this in.').waitFor();
+  await captureScreen(page, 'members/add-guest-invalid');
+});
+
+test('member code', async ({ openApp }) => {
+  const page = await openApp(await createCustomer());
+
+  await pressButton(page, 'Show member code');
+  await page.getByTestId('short-code').waitFor();
+  await captureScreen(page, 'members/code');
+});

@@ -1,0 +1,28 @@
+import { openTab, pressButton } from './actions';
+import { callApi } from './api';
+
+export function createGuest(salon, fields) {
+  return callApi(salon.owner, `POST /salons/${salon.id}/guests`, fields);
+}
+
+export async function issueMemberCode(customer) {
+  return (await callApi(customer, 'POST /me/member-code')).shortCode;
+}
+
+export async function openMembersTab(openApp, account, options) {
+  const page = await openApp(account, options);
+  await openTab(page, 'Members');
+  return page;
+}
+
+export async function chooseImportFile(page, lines, buttonName = 'Choose a file') {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await chooser.setFiles({
+    name: 'clients.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\r\n')),
+  });
+}

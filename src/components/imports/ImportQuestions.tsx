@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceRow } from './ChoiceRow';
+import type { ImportDraft } from './importDraft';
+import { useSalonServices } from '../../hooks/services';
+import { formatDate } from '../../utils/dates';
+import { Column, GroupHeading, OptionRow, RowGroup } from '../ui';
+
+export function DateOrderQuestion({ draft }: { draft: ImportDraft }) {
+  const { t } = useTranslation();
+  const { ambiguousDate } = draft.preview;
+  if (!ambiguousDate) return null;
+
+  const question = t('imports.dates.question', { text: ambiguousDate.text });
+  const readings = [
+    { dateOrder: 'day_first', date: ambiguousDate.dayFirst },
+    { dateOrder: 'month_first', date: ambiguousDate.monthFirst },
+  ] as const;
+  return (
+    <>
+      <GroupHeading title={question} />
+      <Column role="radiogroup" aria-label={question} gap="sm">
+        {readings.map(({ dateOrder, date }) => (
+          <OptionRow
+            key={dateOrder}
+            title={formatDate(date, 'd MMMM yyyy')}
+            subtitle={t(`imports.dates.${dateOrder}`)}
+            isSelected={draft.options.dateOrder === dateOrder}
+            onPress={() => draft.updateOptions({ dateOrder })}
+          />
+        ))}
+      </Column>
+    </>
+  );
+}
+
+export function ServiceQuestions({ draft }: { draft: ImportDraft }) {
+  const { t } = useTranslation();
+  const services = useSalonServices().data ?? [];
+  const serviceIds = new Map(Object.entries(draft.options.serviceIds ?? {}));
+  const names = [...new Set([...serviceIds.keys(), ...draft.preview.unknownServiceNames])].sort();
+  if (names.length === 0) return null;
+
+  function matchService(name: string, serviceId: string | null) {
+    const otherMatches = [...serviceIds].filter(([otherName]) => otherName !== name);
+    const matches = serviceId ? [...otherMatches, [name, serviceId]] : otherMatches;
+    draft.updateOptions({ serviceIds: Object.fromEntries(matches) });
+  }
+
+  return (
+    <>
+      <GroupHeading title={t('imports.services.heading')} />
+      <RowGroup>
+        {names.map((name) => (
+          <ChoiceRow
+            key={name}
+            title={name || t('imports.services.unnamed')}
+            subtitle={t('imports.services.inFile')}
+            question={t('imports.services.question')}
+            options={services.map((service) => ({ value: service.id, label: service.name }))}
+            emptyLabel={t('imports.services.unmatched')}
+            value={serviceIds.get(name) ?? null}
+            onChange={(serviceId) => matchService(name, serviceId)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatPhoneSuffix } from './memberText';
+import type { MemberResponse } from '../../api/generated';
+import { useEmployment } from '../../contexts/EmploymentContext';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { sizes } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import { Badge, Button, Column, GradientCard, InitialsCircle, Row, Text } from '../ui';
+
+export function MemberCard({ member }: { member: MemberResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { isCashier } = useEmployment();
+  const { userId, displayName, lastVisitAt } = member;
+
+  return (
+    <GradientCard>
+      <Row>
+        <InitialsCircle name={displayName} tone="onGradient" size={sizes.header} />
+        <Column grow>
+          <Text role="heading" variant="title" color="onPrimary">
+            {displayName}
+          </Text>
+          <Text selectable variant="secondary" color="onGradientMuted">
+            {member.guestPhone ??
+              formatPhoneSuffix(member.phoneSuffix) ??
+              t('members.detail.noPhone')}
+          </Text>
+        </Column>
+      </Row>
+      <Row wrap gap="sm">
+        <Badge
+          tone="onGradient"
+          label={t(member.isGuest ? 'members.detail.guestSince' : 'members.detail.memberSince', {
+            month: formatDate(member.joinedAt, 'MMM yyyy'),
+          })}
+        />
+        {lastVisitAt && (
+          <Badge
+            tone="onGradient"
+            label={t('members.detail.lastVisit', { date: formatDate(lastVisitAt) })}
+          />
+        )}
+      </Row>
+      <Row wrap gap="sm">
+        <Button
+          grow
+          isCompact
+          variant="onGradient"
+          icon="receipt-outline"
+          label={t('members.detail.newBill')}
+          onPress={() => navigation.navigate('NewBill', { userId })}
+        />
+        {isCashier && (
+          <Button
+            grow
+            isCompact
+            variant="onGradientSecondary"
+            label={t('members.detail.issueCard')}
+            onPress={() => navigation.navigate('IssueCard', { userId })}
+          />
+        )}
+      </Row>
+    </GradientCard>
+  );
+}

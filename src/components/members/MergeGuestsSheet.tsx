@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatMemberDetails } from './memberText';
+import type { MemberSummaryResponse } from '../../api/generated';
+import { useMergeGuests } from '../../hooks/members';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { showSuccessToast } from '../../services/toasts';
+import { ConfirmSheet } from '../forms/ConfirmSheet';
+import { Column, GroupHeading, InitialsCircle, OptionRow } from '../ui';
+
+interface MergeGuestsSheetProps {
+  guest: MemberSummaryResponse;
+  otherGuest: MemberSummaryResponse;
+  onClose: () => void;
+}
+
+export function MergeGuestsSheet({ guest, otherGuest, onClose }: MergeGuestsSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const mergeGuests = useMergeGuests();
+  const [keptId, setKeptId] = useState(guest.userId);
+  const duplicateId = keptId === guest.userId ? otherGuest.userId : guest.userId;
+
+  function openMergedGuest({ userId, displayName }: MemberSummaryResponse) {
+    onClose();
+    showSuccessToast(t('members.merge.done', { name: displayName }));
+    navigation.popTo('MemberDetail', { userId });
+  }
+
+  return (
+    <ConfirmSheet
+      variant="primary"
+      title={t('members.merge.confirmTitle')}
+      message={t('members.merge.confirmMessage')}
+      confirmLabel={t('members.merge.confirm')}
+      isLoading={mergeGuests.isPending}
+      errorMessage={mergeGuests.error?.message}
+      onConfirm={() =>
+        mergeGuests.mutate({ guestId: keptId, duplicateId }, { onSuccess: openMergedGuest })
+      }
+      onClose={onClose}
+    >
+      <GroupHeading title={t('members.merge.keep')} />
+      <Column role="radiogroup" aria-label={t('members.merge.keep')} gap="sm">
+        {[guest, otherGuest].map((option) => (
+          <OptionRow
+            key={option.userId}
+            leading={
+              <InitialsCircle
+                name={option.displayName}
+                tone={option.userId === keptId ? 'primary' : 'accent'}
+              />
+            }
+            title={option.displayName}
+            subtitle={formatMemberDetails(option)}
+            isSelected={option.userId === keptId}
+            onPress={() => setKeptId(option.userId)}
+          />
+        ))}
+      </Column>
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,86 @@
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+
+import { useShareCsv } from './exports';
+import { ApiError } from '../api/ApiError';
+import type { ImportOptions, ImportResponse } from '../api/generated';
+import { useEmployment } from '../contexts/EmploymentContext';
+import { useServices } from '../contexts/ServicesContext';
+import { i18n } from '../i18n';
+import type { PickedDocument } from '../types/files';
+
+const MAX_FILE_BYTES = 10 * 1024 * 1024;
+const POLL_INTERVAL_MS = 500;
+// The usual timeout is too short to send 10 MB over a mobile connection.
+const UPLOAD_OPTIONS = { timeout: 120_000 };
+
+function buildUpload(file: PickedDocument, options: ImportOptions) {
+  return { file: file.uploadPart, options: JSON.stringify(options) };
+}
+
+/** `data` is the chosen file, or null after the user cancelled. */
+export function usePickImportFile() {
+  const { documentPicker } = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      const file = await documentPicker.pickDocument();
+      if (file?.sizeBytes && file.sizeBytes > MAX_FILE_BYTES) {
+        throw new ApiError('import_file_too_large', i18n.t('imports.start.tooLarge'));
+      }
+      return file;
+    },
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useShareImportTemplate() {
+  const { api } = useServices();
+  const { salonId } = useEmployment();
+  const { mutate, isPending } = useShareCsv();
+  const shareTemplate = () =>
+    mutate({
+      fileName: 'plait-members-template.csv',
+      requestCsv: (options) => api.getImportTemplate(salonId, options),
+    });
+  return { shareTemplate, isPending };
+}
+
+export function useImportPreview(file: PickedDocument, options: ImportOptions) {
+  const { api } = useServices();
+  const { salonId } = useEmployment();
+  return useQuery({
+    queryKey: ['importPreview', salonId, file, options],
+    queryFn: async ({ signal }) =>
+      (await api.previewImport(salonId, buildUpload(file, options), { ...UPLOAD_OPTIONS, signal }))
+        .data,
+    placeholderData: keepPreviousData,
+    // Each request uploads the file, so only a change of options sends another.
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+export function useStartImport(file: PickedDocument) {
+  const { api } = useServices();
+  const { salonId } = useEmployment();
+  return useMutation({
+    mutationFn: async (options: ImportOptions) =>
+      (await api.startImport(salonId, buildUpload(file, options), UPLOAD_OPTIONS)).data,
+    meta: { showsOwnError: true },
+  });
+}
+
+export function isImportRunning({ status }: ImportResponse): boolean {
+  return status === 'reading' || status === 'saving';
+}
+
+/** Polls `startedImport` until it has ended. */
+export function useImportProgress(startedImport: ImportResponse) {
+  const { api } = useServices();
+  const { salonId } = useEmployment();
+  return useQuery({
+    queryKey: ['import', salonId, startedImport.id],
+    queryFn: async () => (await api.getImport(salonId, startedImport.id)).data,
+    initialData: startedImport,
+    refetchInterval: ({ state: { data } }) => data && isImportRunning(data) && POLL_INTERVAL_MS,
+  });
+}

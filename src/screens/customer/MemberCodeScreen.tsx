@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { MemberCodeCard } from '../../components/members/MemberCodeCard';
+import { QueryContent } from '../../components/states/QueryContent';
+import { ListRow, RowGroup, Screen, Skeleton, StackHeader } from '../../components/ui';
+import { useMemberCode } from '../../hooks/useMemberCode';
+import { radii } from '../../theme';
+
+const SKELETON_HEIGHT = 410;
+
+export function MemberCodeScreen() {
+  const { t } = useTranslation();
+  const codeQuery = useMemberCode();
+  return (
+    <Screen header={<StackHeader title={t('members.code.title')} />}>
+      <QueryContent
+        query={codeQuery}
+        skeleton={<Skeleton height={SKELETON_HEIGHT} borderRadius={radii.gradientCard} />}
+      >
+        {(memberCode) => <MemberCodeCard memberCode={memberCode} />}
+      </QueryContent>
+      <RowGroup>
+        <ListRow
+          icon="receipt-outline"
+          title={t('members.code.benefit')}
+          subtitle={t('members.code.benefitDetail')}
+        />
+        <ListRow
+          icon="eye-off-outline"
+          title={t('members.code.privacy')}
+          subtitle={t('members.code.privacyDetail')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

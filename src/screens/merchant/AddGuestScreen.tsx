@@ -1,0 +1,5 @@
+import { GuestForm } from '../../components/members/MemberForms';
+
+export function AddGuestScreen() {
+  return <GuestForm />;
+}
