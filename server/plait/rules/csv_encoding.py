@@ -32,6 +32,7 @@ def mask_phone_suffix(suffix: str | None) -> str | None:
 def _format_cell(cell: Cell) -> Cell:
     if isinstance(cell, datetime):
         return cell.strftime("%Y-%m-%d %H:%M")
-    if isinstance(cell, str) and cell.startswith(FORMULA_PREFIXES):
+    # Without the apostrophe, a spreadsheet would evaluate a formula or drop leading zeros.
+    if isinstance(cell, str) and (cell.startswith(FORMULA_PREFIXES) or cell.isdigit()):
         return f"'{cell}"
     return cell

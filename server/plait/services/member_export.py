@@ -11,7 +11,16 @@ from plait.services.report_scope import get_salon_time_zone
 from plait.services.unit_of_work import UnitOfWork, read_only
 from plait.services.unused_visits import build_usable_card_filter
 
-_HEADER = ("Name", "Phone ending", "Type", "Note", "Member since", "Last visit", "Card visits left")
+_HEADER = (
+    "Name",
+    "Phone ending",
+    "Guest phone",
+    "Type",
+    "Note",
+    "Member since",
+    "Last visit",
+    "Card visits left",
+)
 
 
 @read_only
@@ -29,6 +38,7 @@ def export_members(work: UnitOfWork, *, user_id: str, salon_id: str) -> bytes:
         (
             member.display_name,
             mask_phone_suffix(member.phone_suffix),
+            member.guest_phone,
             "Guest" if member.is_guest else "Account",
             member.note,
             get_local_date(member.joined_at, time_zone),

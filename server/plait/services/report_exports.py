@@ -53,7 +53,6 @@ def export_statement(
                 _KIND_LABELS[line.kind],
                 convert_to_units(line.amount_cents),
                 convert_to_units(owed_cents),
-                # The prefix stops a spreadsheet from reading a numeric reference as a number.
                 f"Reference {line.reference}" if line.reference else line.customer_name,
                 line.branch_name,
                 line.order_id,

@@ -1,0 +1,177 @@
+import pytest
+
+from plait.enums import AuditAction
+from plait.models.audit import AuditEntry
+from plait.models.wallets import RefundRequest, Transaction, Wallet
+from tests.support.concurrency import count_outcomes, run_concurrently
+from tests.support.orders import pay_order
+from tests.support.reports import get_salon_report, record_transfer
+from tests.support.statements import count_statements
+from tests.support.wallet import request_refund
+
+
+@pytest.fixture
+def operator(factory):
+    return factory.create_customer(is_operator=True)
+
+
+@pytest.fixture
+def refund_request_id(api, factory):
+    customer = factory.create_customer(balance_cents=12_000, email="ines@example.com")
+    return request_refund(api, customer).json()["id"]
+
+
+def update_terms(api, operator, salon, **fields):
+    return api.patch(operator, f"/operator/salons/{salon.id}", fields)
+
+
+def record_payout(api, operator, transaction_id, reference="PO-1", **options):
+    path = f"/operator/refund-requests/{transaction_id}/payout"
+    return api.post(operator, path, {"reference": reference}, **options)
+
+
+def get_totals(api, operator):
+    return api.get(operator, "/operator/overview").json()["totals"]
+
+
+def list_salons(api, operator, **params):
+    return api.get(operator, "/operator/salons", params=params).json()
+
+
+@pytest.mark.parametrize(("search", "expected_names"), [("eclat", ["Studio Éclat"]), ("%", [])])
+def test_salon_search_ignores_accents_and_wildcards(api, factory, operator, search, expected_names):
+    for name in ("Studio Éclat", "Atelier Lune"):
+        factory.create_salon(name=name)
+
+    page = list_salons(api, operator, search=search)
+
+    assert [position["name"] for position in page["items"]] == expected_names
+
+
+def test_salons_are_paged_by_name(api, factory, operator):
+    for name in ("Zeta", "Alpha", "Maison"):
+        factory.create_salon(name=name)
+
+    first_page = list_salons(api, operator, limit=2)
+    second_page = list_salons(api, operator, cursor=first_page["nextCursor"])
+
+    names = [position["name"] for position in first_page["items"] + second_page["items"]]
+    assert names == ["Alpha", "Maison", "Zeta"]
+
+
+def test_salon_list_statement_count_does_not_grow(api, context, factory, operator):
+    counts = []
+    for _ in range(2):
+        factory.create_salon()
+        counts.append(count_statements(context, lambda: list_salons(api, operator)))
+
+    assert counts[0] == counts[1]
+
+
+def test_owner_cannot_raise_their_own_credit_limit(api, salon):
+    assert update_terms(api, salon.owner, salon, creditLimitCents=1).status_code == 403
+
+
+def test_suspended_salon_takes_no_balance_payment_until_restored(api, factory, salon, operator):
+    customer = factory.create_customer(balance_cents=6000)
+    order = factory.create_order(salon, customer)
+
+    update_terms(api, operator, salon, participating=False)
+    assert pay_order(api, customer, order.id).json()["code"] == "salon_suspended"
+
+    update_terms(api, operator, salon, participating=True)
+    assert pay_order(api, customer, order.id).is_success
+
+
+def test_owner_reads_each_operator_change_once_in_the_audit_log(api, factory, salon, operator):
+    for participating in (False, False, True):
+        update_terms(api, operator, salon, participating=participating, creditLimitCents=50_000)
+    record_transfer(api, operator, salon, "to_salon", 1000)
+    update_terms(api, operator, factory.create_salon(), creditLimitCents=1)
+
+    entries = get_salon_report(api, salon, "audit-log")["items"]
+
+    assert [(entry["action"], entry["amountCents"]) for entry in entries] == [
+        ("transfer_recorded", -1000),
+        ("salon_restored", None),
+        ("credit_limit_changed", 50_000),
+        ("salon_suspended", None),
+    ]
+    assert {entry["actorName"] for entry in entries} == {None}
+
+
+def test_reference_of_another_salons_transfer_is_refused(api, factory, salon, operator):
+    record_transfer(api, operator, factory.create_salon(), "from_salon", 1000, "TR-1")
+
+    response = record_transfer(api, operator, salon, "from_salon", 1000, " tr-1 ")
+
+    assert response.json()["code"] == "duplicate_reference"
+    assert get_salon_report(api, salon, "position")["owedCents"] == 0
+
+
+def test_retried_transfer_is_recorded_once(api, salon, operator):
+    for _ in range(2):
+        response = record_transfer(api, operator, salon, "from_salon", 1000, idempotency_key="key")
+
+    assert response.json()["owedCents"] == get_totals(api, operator)["operatorCashCents"] == 1000
+
+
+def test_concurrent_transfers_cannot_share_a_reference(api, factory, operator):
+    responses = run_concurrently(
+        lambda salon: record_transfer(api, operator, salon, "from_salon", 1000),
+        [factory.create_salon() for _ in range(4)],
+    )
+
+    assert count_outcomes(responses) == {"success": 1, "duplicate_reference": 3}
+
+
+@pytest.mark.parametrize("amount_cents", [0, -1000, 10_000_001])
+def test_transfer_amount_must_be_in_range(api, salon, operator, amount_cents):
+    assert record_transfer(api, operator, salon, "to_salon", amount_cents).status_code == 422
+
+
+def test_refund_request_is_listed_with_its_contact_address(api, operator, refund_request_id):
+    [payout] = api.get(operator, "/operator/refund-requests").json()["items"]
+
+    assert (payout["transactionId"], payout["contactEmail"]) == (
+        refund_request_id,
+        "ines@example.com",
+    )
+    assert payout["amountCents"] == get_totals(api, operator)["pendingRefundCents"] == 12_000
+
+
+def test_payout_lowers_the_cash_and_erases_the_address(api, factory, operator, refund_request_id):
+    record_payout(api, operator, refund_request_id)
+
+    totals = get_totals(api, operator)
+    assert (totals["pendingRefundCents"], totals["operatorCashCents"]) == (0, 0)
+    assert factory.get_row(Transaction, refund_request_id).status == "succeeded"
+    assert factory.list_rows(RefundRequest) == []
+
+
+def test_retried_payout_succeeds_and_is_audited_once(api, factory, operator, refund_request_id):
+    for _ in range(2):
+        record_payout(api, operator, refund_request_id, idempotency_key="key").raise_for_status()
+
+    assert len(factory.list_rows(AuditEntry, action=AuditAction.REFUND_REQUEST_PAID)) == 1
+
+
+def test_concurrent_payouts_pay_a_request_once(api, operator, refund_request_id):
+    responses = run_concurrently(
+        lambda index: record_payout(api, operator, refund_request_id, f"PO-{index}"), range(4)
+    )
+
+    assert count_outcomes(responses) == {"success": 1, "refund_request_paid": 3}
+
+
+def test_topup_cannot_be_paid_out(api, factory, operator):
+    factory.create_customer(balance_cents=5000)
+    [topup] = factory.list_rows(Transaction)
+
+    assert record_payout(api, operator, topup.id).status_code == 404
+
+
+def test_balance_changed_outside_the_ledger_unbalances_the_totals(api, factory, customer, operator):
+    factory.update_row(Wallet, customer.id, balance_cents=1)
+
+    assert get_totals(api, operator)["isBalanced"] is False

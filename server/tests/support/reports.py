@@ -1,0 +1,59 @@
+"""Sales and requests that the dashboard, report, export and operator tests share."""
+
+from dataclasses import replace
+
+from plait.integrations.counter_gateway import CounterGateway
+from tests.support.orders import issue_card, pay_at_counter, pay_order
+from tests.support.wallet import confirm_topup, create_topup
+
+TODAY = "2027-01-11"
+
+
+def sell_from_balance(api, factory, salon, *, coupon_columns=None, **order_options):
+    """Return the id of a bill that a new customer paid from their balance."""
+    customer = factory.create_customer(balance_cents=100_000)
+    order = factory.create_order(salon, customer, **order_options)
+    coupon = coupon_columns and factory.create_user_coupon(salon, customer, **coupon_columns)
+    pay_order(api, customer, order.id, coupon=coupon).raise_for_status()
+    return order.id
+
+
+def sell_at_counter(api, factory, salon, *, cashier=None, customer=None, **order_options):
+    order = factory.create_order(salon, customer or factory.create_guest(salon), **order_options)
+    pay_at_counter(api, cashier or salon.owner, order.id).raise_for_status()
+    return order.id
+
+
+def sell_card(api, factory, salon, **options):
+    """Return the order of a card of 10 cuts, sold to a guest at the counter for 500.00."""
+    guest = factory.create_guest(salon)
+    return issue_card(api, salon, guest, priceCents=50_000, **options).raise_for_status().json()
+
+
+def redeem_card(api, factory, salon, **order_options):
+    """Return the order of a bill whose cut a new customer paid with a service card."""
+    customer = factory.create_customer()
+    card = factory.create_service_card(salon, customer)
+    order = factory.create_order(salon, customer, **order_options)
+    return pay_order(api, customer, order.id, card=card).raise_for_status().json()
+
+
+def top_up_at_counter(api, salon, customer, amount_cents, *, cashier=None):
+    """Requires a context from `use_counter_gateway`."""
+    return confirm_topup(
+        api, salon, create_topup(api, customer, amount_cents).json(), cashier=cashier
+    )
+
+
+def use_counter_gateway(context):
+    return replace(context, payment_gateway=CounterGateway())
+
+
+def record_transfer(api, operator, salon, direction, amount_cents, reference="TR-1", **options):
+    body = {"direction": direction, "amountCents": amount_cents, "reference": reference}
+    return api.post(operator, f"/operator/salons/{salon.id}/transfers", body, **options)
+
+
+def get_salon_report(api, salon, path, **params):
+    response = api.get(salon.owner, f"/salons/{salon.id}/{path}", params=params)
+    return response.raise_for_status().json()
