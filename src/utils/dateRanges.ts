@@ -34,18 +34,8 @@ export function shiftDate(isoDate: string, dayCount: number): string {
 
 /** Returns the branch day at `instant` in `timeZone`, which defaults to the phone's. */
 export function getBranchDay(instant: number, timeZone?: string): string {
-  const parts = new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    hourCycle: 'h23',
-  }).formatToParts(instant);
-  const getPart = (type: string) => Number(parts.find((part) => part.type === type)?.value);
-
-  const dayOffset = getPart('hour') < BRANCH_DAY_START_HOUR ? -1 : 0;
-  return formatIsoDate(new Date(getPart('year'), getPart('month') - 1, getPart('day') + dayOffset));
+  const { date, hour } = getLocalTime(instant, timeZone);
+  return shiftDate(formatIsoDate(date), hour < BRANCH_DAY_START_HOUR ? -1 : 0);
 }
 
 /** Formats a range as "11 Jan 2027" or "13 Dec – 11 Jan 2027". */
@@ -57,4 +47,26 @@ export function formatDateRange({ fromDate, toDate }: Required<DateRange>): stri
 
 function getMonthStart(isoDate: string): string {
   return formatIsoDate(startOfMonth(parseISO(isoDate)));
+}
+
+function getLocalTime(instant: number, timeZone?: string): { date: Date; hour: number } {
+  try {
+    const parts = new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      hourCycle: 'h23',
+    }).formatToParts(instant);
+    const getPart = (type: string) => Number(parts.find((part) => part.type === type)?.value);
+    return {
+      date: new Date(getPart('year'), getPart('month') - 1, getPart('day')),
+      hour: getPart('hour'),
+    };
+  } catch {
+    // Hermes on iOS rejects some valid zone names. The phone is usually in the branch's zone.
+    const date = new Date(instant);
+    return { date, hour: date.getHours() };
+  }
 }

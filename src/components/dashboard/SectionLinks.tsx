@@ -33,6 +33,7 @@ export function SectionLinks() {
       {SECTIONS.map(({ route, icon }) => (
         <Touchable
           key={route}
+          aria-label={t(`dashboard.sections.${route}`)}
           onPress={() => navigation.dispatch(CommonActions.navigate(route))}
           style={[styles.link, { width: `${Math.floor(100 / columnCount)}%` }]}
         >

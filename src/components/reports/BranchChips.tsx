@@ -13,7 +13,7 @@ interface BranchChipsProps {
 /** A branch filter. It renders nothing for a salon with one branch. */
 export function BranchChips({ value, onChange, allowsAllBranches }: BranchChipsProps) {
   const { t } = useTranslation();
-  const branches = useBranches().data ?? [];
+  const branches = useBranches({ includesInactive: true }).data ?? [];
   if (branches.length < 2) return null;
 
   const branchOptions = branches.map(({ id, name }) => ({ value: id, label: name }));

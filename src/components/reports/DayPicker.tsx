@@ -13,7 +13,7 @@ interface DayPickerProps {
 export function DayPicker({ value, maximumDay, onChange }: DayPickerProps) {
   const { t } = useTranslation();
   return (
-    <Row justify="space-between">
+    <Row gap="sm" justify="center">
       <IconButton
         icon="chevron-back"
         variant="tinted"

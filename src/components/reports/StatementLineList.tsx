@@ -1,6 +1,8 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReportSkeleton } from './ReportSkeleton';
 import type { StatementLineResponse } from '../../api/generated';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { formatSignedMoney } from '../../utils/currency';
@@ -16,30 +18,47 @@ const KIND_ICONS = {
   transfer: 'swap-horizontal-outline',
 } as const;
 
-interface StatementLineListProps {
-  query: PagedQuery<StatementLineResponse>;
-  header: ReactNode;
-  /** Reloads the figures in `header`, which the lines must add up to. */
-  refetchHeader: () => unknown;
-  onOpenOrder?: (orderId: string) => void;
+type OpenOrder = (orderId: string) => void;
+
+interface StatementLineListProps<Summary> {
+  linesQuery: PagedQuery<StatementLineResponse>;
+  /** The figures that the lines add up to. They are reloaded together. */
+  summaryQuery: UseQueryResult<Summary>;
+  renderSummary: (summary: Summary) => ReactNode;
+  filter?: ReactNode;
+  onOpenOrder?: OpenOrder;
 }
 
-export function StatementLineList({
-  query,
-  header,
-  refetchHeader,
+export function StatementLineList<Summary>({
+  linesQuery,
+  summaryQuery,
+  renderSummary,
+  filter,
   onOpenOrder,
-}: StatementLineListProps) {
+}: StatementLineListProps<Summary>) {
   const { t } = useTranslation();
-  const refetch: typeof query.refetch = (options) => {
-    refetchHeader();
-    return query.refetch(options);
-  };
+  // The list shows one loading, offline or failed state for both queries.
+  const combinedQuery = {
+    ...linesQuery,
+    data: summaryQuery.data && linesQuery.data,
+    error: summaryQuery.error ?? linesQuery.error,
+    refetch: (options) => {
+      void summaryQuery.refetch(options);
+      return linesQuery.refetch(options);
+    },
+  } as typeof linesQuery;
+
   return (
     <PagedList
       isGrouped
-      query={{ ...query, refetch }}
-      header={header}
+      query={combinedQuery}
+      skeleton={summaryQuery.data ? undefined : <ReportSkeleton />}
+      header={
+        <>
+          {filter}
+          {summaryQuery.data && renderSummary(summaryQuery.data)}
+        </>
+      }
       getKey={(line) => line.id}
       renderItem={(line) => <StatementLineRow line={line} onOpenOrder={onOpenOrder} />}
       emptyState={
@@ -56,7 +75,10 @@ export function StatementLineList({
 function StatementLineRow({
   line,
   onOpenOrder,
-}: { line: StatementLineResponse } & Pick<StatementLineListProps, 'onOpenOrder'>) {
+}: {
+  line: StatementLineResponse;
+  onOpenOrder?: OpenOrder;
+}) {
   const { t } = useTranslation();
   const { kind, amountCents, orderId } = line;
   return (

@@ -6,9 +6,7 @@ import { DateRangeFilter } from '../../components/forms/DateRangeFilter';
 import { BreakdownCard } from '../../components/reports/BreakdownCard';
 import { ExportButton } from '../../components/reports/ExportButton';
 import { FigureCard } from '../../components/reports/FigureCard';
-import { ReportSkeleton } from '../../components/reports/ReportSkeleton';
 import { StatementLineList } from '../../components/reports/StatementLineList';
-import { QueryContent } from '../../components/states/QueryContent';
 import { GroupHeading, Screen, StackHeader } from '../../components/ui';
 import { useExportRequests } from '../../hooks/exports';
 import { useStatement, useStatementLines } from '../../hooks/reports';
@@ -41,17 +39,13 @@ export function StatementScreen({ navigation }: RootScreenProps<'Statement'>) {
       }
     >
       <StatementLineList
-        query={linesQuery}
-        refetchHeader={statementQuery.refetch}
+        linesQuery={linesQuery}
+        summaryQuery={statementQuery}
+        filter={<DateRangeFilter allowsAllTime value={range} onChange={setRange} />}
+        renderSummary={(statement) => (
+          <StatementSummary statement={statement} closingDay={closingDay} />
+        )}
         onOpenOrder={(orderId) => navigation.navigate('BillDetail', { orderId })}
-        header={
-          <>
-            <DateRangeFilter allowsAllTime value={range} onChange={setRange} />
-            <QueryContent query={statementQuery} skeleton={<ReportSkeleton />}>
-              {(statement) => <StatementSummary statement={statement} closingDay={closingDay} />}
-            </QueryContent>
-          </>
-        }
       />
     </Screen>
   );

@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SalonActions } from '../../components/operator/SalonActions';
 import { PositionCard } from '../../components/reports/PositionCard';
-import { ReportSkeleton } from '../../components/reports/ReportSkeleton';
 import { StatementLineList } from '../../components/reports/StatementLineList';
-import { QueryContent } from '../../components/states/QueryContent';
 import { GroupHeading, Screen, StackHeader } from '../../components/ui';
 import { useOperatorSalon, useOperatorStatementLines } from '../../hooks/operator';
 import type { RootScreenProps } from '../../types/navigation';
@@ -20,19 +18,15 @@ export function OperatorSalonScreen({ route }: RootScreenProps<'OperatorSalon'>)
       header={<StackHeader title={positionQuery.data?.name ?? t('operator.salon')} />}
     >
       <StatementLineList
-        query={linesQuery}
-        refetchHeader={positionQuery.refetch}
-        header={
-          <QueryContent query={positionQuery} skeleton={<ReportSkeleton />}>
-            {(position) => (
-              <>
-                <PositionCard position={position} viewer="operator" />
-                <SalonActions position={position} />
-                <GroupHeading title={t('reports.statement.title')} />
-              </>
-            )}
-          </QueryContent>
-        }
+        linesQuery={linesQuery}
+        summaryQuery={positionQuery}
+        renderSummary={(position) => (
+          <>
+            <PositionCard position={position} viewer="operator" />
+            <SalonActions position={position} />
+            <GroupHeading title={t('reports.statement.title')} />
+          </>
+        )}
       />
     </Screen>
   );
