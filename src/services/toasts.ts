@@ -1,13 +1,13 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import { convertToApiError } from '../api/ApiError';
+import { displayToast } from '../utils/toastDisplay';
 
 export function showSuccessToast(message: string): void {
-  Toast.show({ type: 'success', text1: message, visibilityTime: 2_500 });
+  displayToast('success', message, 2_500);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showErrorToast(error: unknown): void {
-  Toast.show({ type: 'error', text1: convertToApiError(error).message, visibilityTime: 5_000 });
+  displayToast('error', convertToApiError(error).message, 5_000);
 }

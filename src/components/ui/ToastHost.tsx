@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { Banner } from './Banner';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { displayCurrentToast } from '../../utils/toastDisplay';
 
 const TOAST_CONFIG: ToastConfig = {
   success: (params) => <ToastMessage {...params} />,
@@ -12,6 +14,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => displayCurrentToast, []);
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + sizes.header} swipeable={false} />;
 }
 
