@@ -1,10 +1,10 @@
 import pytest
 
 from tests.support.factory import PIN
+from tests.support.orders import pay_order
 from tests.support.wallet import (
     NEW_PIN,
     lock_pin,
-    pay_from_balance,
     request_refund,
     request_reset_code,
     reset_pin,
@@ -25,7 +25,7 @@ def pay_amount(api, factory, salon, customer):
             salon, price_cents=amount_cents, member_price_cents=amount_cents
         )
         order = factory.create_order(salon, customer, services=[service])
-        return pay_from_balance(api, customer, order, pin=pin)
+        return pay_order(api, customer, order.id, pin=pin)
 
     return pay_new_order
 

@@ -2,7 +2,8 @@ import pytest
 
 from plait.models.wallets import Wallet
 from tests.support.factory import PIN, WRONG_PIN
-from tests.support.wallet import NEW_PIN, get_summary, lock_pin, pay_from_balance, verify_pin
+from tests.support.orders import pay_order
+from tests.support.wallet import NEW_PIN, get_summary, lock_pin, verify_pin
 
 
 def change_pin(api, customer, current_pin):
@@ -44,7 +45,7 @@ def test_change_is_refused_without_the_current_pin(api, customer, current_pin, e
 
 def test_change_and_payment_share_one_failure_count(api, factory, salon):
     customer = factory.create_customer(balance_cents=10_000)
-    pay_from_balance(api, customer, factory.create_order(salon, customer), pin=WRONG_PIN)
+    pay_order(api, customer, factory.create_order(salon, customer).id, pin=WRONG_PIN)
 
     response = change_pin(api, customer, WRONG_PIN)
 

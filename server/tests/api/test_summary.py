@@ -1,6 +1,7 @@
+from tests.support.orders import pay_order
 from tests.support.queue import QueueDriver
 from tests.support.statements import count_statements
-from tests.support.wallet import get_summary, pay_from_balance
+from tests.support.wallet import get_summary
 
 
 def test_summary_of_a_new_account_is_empty(api, factory):
@@ -22,7 +23,7 @@ def test_summary_has_the_active_ticket(api, factory, salon, customer):
 
 def test_summary_has_the_balance_and_only_open_bills(api, factory, salon):
     customer = factory.create_customer(balance_cents=10_000)
-    pay_from_balance(api, customer, factory.create_order(salon, customer))
+    pay_order(api, customer, factory.create_order(salon, customer).id)
     open_order = factory.create_order(salon, customer)
 
     summary = get_summary(api, customer)

@@ -1,8 +1,9 @@
 import pytest
 
 from plait.enums import OrderKind
+from tests.support.orders import pay_order, refund_order
 from tests.support.statements import count_statements
-from tests.support.wallet import create_topup, list_entries, pay_from_balance
+from tests.support.wallet import create_topup, list_entries
 
 
 @pytest.fixture
@@ -12,25 +13,21 @@ def customer(factory):
 
 @pytest.fixture
 def pay_cut(api, factory, salon, customer):
-    def pay_new_order(**fields):
+    def pay_new_order(**source):
         order = factory.create_order(salon, customer)
-        assert pay_from_balance(api, customer, order, **fields).is_success
+        assert pay_order(api, customer, order.id, **source).is_success
         return order
 
     return pay_new_order
 
 
-def refund_order(api, salon, order):
-    api.post(salon.owner, f"/orders/{order.id}/refund", {"reason": "Unhappy"})
-
-
 def buy_card(api, factory, salon, customer):
     order = factory.create_order(salon, customer, kind=OrderKind.CARD_SALE, card_uses=6)
-    assert pay_from_balance(api, customer, order).is_success
+    assert pay_order(api, customer, order.id).is_success
 
 
 def test_entries_are_newest_first_with_the_balance_after_each(api, salon, customer, pay_cut):
-    refund_order(api, salon, pay_cut())
+    refund_order(api, salon.owner, pay_cut().id)
 
     entries = list_entries(api, customer)
 
@@ -96,9 +93,9 @@ def test_savings_cover_only_unrefunded_balance_and_coupon_payments(
     api, factory, salon, customer, pay_cut
 ):
     pay_cut()
-    pay_cut(paidBy="coupon_balance", userCouponId=factory.create_user_coupon(salon, customer).id)
-    pay_cut(paidBy="service_card", serviceCardId=factory.create_service_card(salon, customer).id)
-    refund_order(api, salon, pay_cut())
+    pay_cut(coupon=factory.create_user_coupon(salon, customer))
+    pay_cut(card=factory.create_service_card(salon, customer))
+    refund_order(api, salon.owner, pay_cut().id)
     buy_card(api, factory, salon, customer)
     factory.create_order(salon, customer)
 

@@ -13,7 +13,7 @@ import { emailCodeSchema } from '../../utils/fieldSchemas';
 import { PIN_RESET_LIMIT_CENTS } from '../../utils/pins';
 import { FormSubmitButton } from '../forms/FormSubmitButton';
 import { FormTextField } from '../forms/FormTextField';
-import { Button, GroupHeading, ListRow, RowGroup, Screen } from '../ui';
+import { Button, GroupHeading, ListRow, RowGroup, Screen, SectionHeading } from '../ui';
 
 const codeFormSchema = z.object({ code: emailCodeSchema });
 
@@ -41,6 +41,7 @@ export function ResetCodeStep({ header, onSubmit }: ResetCodeStepProps) {
 
   return (
     <Screen header={header} footer={<FormSubmitButton form={form} label={t('pin.reset.title')} />}>
+      <SectionHeading title={t('pin.reset.codeTitle')} />
       <FormTextField
         control={form.control}
         name="code"

@@ -24,7 +24,12 @@ export function AmountPresets({ selectedAmount, onSelect }: AmountPresetsProps) 
             onPress={() => onSelect(amount)}
             style={[styles.preset, isSelected && styles.selected]}
           >
-            <Text variant="section" color={isSelected ? 'onPrimary' : 'text'}>
+            <Text
+              variant="section"
+              color={isSelected ? 'onPrimary' : 'text'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {formatWholeAmount(amount)}
             </Text>
           </Touchable>
@@ -37,7 +42,7 @@ export function AmountPresets({ selectedAmount, onSelect }: AmountPresetsProps) 
 const useStyles = createThemedStyles((colors) => ({
   preset: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     minHeight: sizes.control + spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',

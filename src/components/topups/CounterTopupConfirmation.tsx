@@ -56,6 +56,7 @@ export function CounterTopupConfirmation({ topup, onScanAgain }: CounterTopupCon
       <TransactionReceipt
         key={status}
         status={status}
+        icon={confirmTopup.isSuccess ? undefined : 'cash-outline'}
         title={t(`topups.counter.${status}.title`)}
         amountCents={topup.amountCents}
         message={t(`topups.counter.${status}.message`, { name: topup.customerName })}

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import type { TransactionStatus } from '../../api/generated';
-import { durations, sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatMoney } from '../../utils/currency';
-import { Column, GradientCard, IconCircle, Row, RowGroup, Text } from '../ui';
+import { ResultCard } from '../domain/ResultCard';
+import { type IconName, Row, RowGroup, Text } from '../ui';
 
 const STATUS_APPEARANCES = {
   succeeded: { gradient: 'called', icon: 'checkmark' },
@@ -14,6 +14,7 @@ const STATUS_APPEARANCES = {
 
 interface TransactionReceiptProps {
   status: TransactionStatus;
+  icon?: IconName;
   title: string;
   amountCents: number;
   message: string;
@@ -23,30 +24,22 @@ interface TransactionReceiptProps {
 
 export function TransactionReceipt({
   status,
+  icon = STATUS_APPEARANCES[status].icon,
   title,
   amountCents,
   message,
   details,
 }: TransactionReceiptProps) {
-  const { gradient, icon } = STATUS_APPEARANCES[status];
+  const { gradient } = STATUS_APPEARANCES[status];
   return (
     <>
-      <GradientCard gradient={gradient} style={styles.card}>
-        <Animated.View entering={ZoomIn.duration(durations.medium)}>
-          <IconCircle icon={icon} tone="onGradient" size={sizes.illustration} />
-        </Animated.View>
-        <Column>
-          <Text role="heading" variant="section" color="onPrimary" align="center">
-            {title}
-          </Text>
-          <Text variant="amount" color="onPrimary" align="center">
-            {formatMoney(Math.abs(amountCents))}
-          </Text>
-        </Column>
-        <Text color="onGradientMuted" align="center">
-          {message}
-        </Text>
-      </GradientCard>
+      <ResultCard
+        gradient={gradient}
+        icon={icon}
+        title={title}
+        amount={formatMoney(Math.abs(amountCents))}
+        caption={message}
+      />
       <RowGroup>
         {details.map(
           ({ label, value }) =>
@@ -67,7 +60,6 @@ export function TransactionReceipt({
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: spacing.xl },
   detail: { paddingVertical: spacing.md },
   label: { flexShrink: 0, maxWidth: '50%' },
 });

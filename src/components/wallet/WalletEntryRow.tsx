@@ -8,7 +8,7 @@ import { formatMoney, formatSignedMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { CATEGORY_ICONS } from '../domain/categoryIcons';
-import { Badge, type IconName, ListRow, Text } from '../ui';
+import { Badge, type IconName, ListRow, Row, Text } from '../ui';
 
 const STATUS_TONES = { pending: 'warning', failed: 'neutral' } as const;
 
@@ -35,14 +35,16 @@ export function WalletEntryRow({ entry }: { entry: WalletEntryResponse }) {
           <Text variant="cardTitle" color={getAmountColor(entry)}>
             {formatSignedMoney(entry.amountCents)}
           </Text>
-          {balance && (
-            <Text variant="secondary" accessibilityLabel={t('wallet.entry.balance', { balance })}>
-              {balance}
-            </Text>
-          )}
-          {status !== 'succeeded' && (
-            <Badge tone={STATUS_TONES[status]} label={t(`wallet.entry.${status}`)} />
-          )}
+          <Row gap="sm" wrap justify="flex-end">
+            {status !== 'succeeded' && (
+              <Badge tone={STATUS_TONES[status]} label={t(`wallet.entry.${status}`)} />
+            )}
+            {balance && (
+              <Text variant="secondary" accessibilityLabel={t('wallet.entry.balance', { balance })}>
+                {balance}
+              </Text>
+            )}
+          </Row>
         </>
       }
     />
@@ -50,7 +52,7 @@ export function WalletEntryRow({ entry }: { entry: WalletEntryResponse }) {
 }
 
 function describeEntry(
-  { type, orderId, salonName, category, cardUses }: WalletEntryResponse,
+  { type, status, orderId, salonName, category, cardUses }: WalletEntryResponse,
   t: TFunction,
 ): { icon: IconName; title: string } {
   switch (type) {
@@ -66,7 +68,12 @@ function describeEntry(
     case 'refund':
       return orderId
         ? { icon: 'return-up-back', title: joinDetails(t('wallet.entry.refund'), salonName) }
-        : { icon: 'arrow-up', title: t('wallet.refund.statusTitle') };
+        : {
+            icon: 'arrow-up',
+            title: t(
+              status === 'succeeded' ? 'wallet.refund.paid.title' : 'wallet.refund.statusTitle',
+            ),
+          };
   }
 }
 

@@ -1,6 +1,6 @@
 export const wallet = {
   title: 'Wallet',
-  subtitle: 'History and payment password',
+  subtitle: 'History and password',
   balance: 'Card balance',
   saved: 'Member prices have saved you {{amount}}',
   nothingSaved: 'Pay member prices at every Plait salon',

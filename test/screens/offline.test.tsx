@@ -1,0 +1,119 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { CREDENTIALS_KEY } from '../../src/services/Session';
+import { TIMEOUT_REPLY } from '../fakes/FakeHttpServer';
+import {
+  advanceTime,
+  fillField,
+  navigateTo,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
+import { customerUser } from '../support/users';
+import { enterPin, walletReplies } from '../support/wallet';
+
+const OFFLINE_REASON = 'You’re offline. Connect to the internet to do this.';
+const otherUser = { ...customerUser, id: 'user-9', email: 'leo@example.com', displayName: 'Léo' };
+
+async function renderLoadedWallet() {
+  const app = await renderApp({ route: ['Wallet'], replies: walletReplies });
+  await screen.findByText('+€100.00');
+  return app;
+}
+
+async function signOut() {
+  await pressButton('Back');
+  await navigateTo('CustomerTabs', { screen: 'Me' });
+  await pressButton('Sign out');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+}
+
+function listWrites(server) {
+  return server.requests.filter(({ route }) => route.startsWith('POST /wallet'));
+}
+
+it('shows the balance, the history and their age after an offline restart', async () => {
+  const app = await renderLoadedWallet();
+  await act(() => app.network.setOnline(false));
+  await advanceTime(10 * 60_000);
+
+  await restartApp(app);
+  await navigateTo('CustomerTabs', { screen: 'MemberCenter' });
+
+  expect(await screen.findByTestId('wallet-balance')).toHaveTextContent('€340.00');
+  expect(screen.getByText('+€100.00')).toBeVisible();
+  expect(screen.getByText('You’re offline. Last updated 12:00.')).toBeVisible();
+});
+
+it('blocks a top-up with a reason and does not send it after reconnecting', async () => {
+  const { network, server } = await renderLoadedWallet();
+  await act(() => network.setOnline(false));
+
+  await pressButton('Top up');
+  await pressButton('Top up €100.00');
+  expect(screen.getByText(OFFLINE_REASON)).toBeVisible();
+  await act(() => network.setOnline(true));
+  await advanceTime(30_000);
+
+  expect(listWrites(server)).toEqual([]);
+});
+
+it('blocks an open PIN sheet with a reason and sends nothing after reconnecting', async () => {
+  const { network, server } = await renderApp({ route: ['RequestRefund'], replies: walletReplies });
+  await pressButton('Request €340.00');
+  await act(() => network.setOnline(false));
+
+  await enterPin('246810');
+  expect(screen.getAllByText(OFFLINE_REASON)).not.toEqual([]);
+  await act(() => network.setOnline(true));
+  await advanceTime(30_000);
+
+  expect(listWrites(server)).toEqual([]);
+});
+
+it('erases the stored balance on sign-out', async () => {
+  const { storage } = await renderLoadedWallet();
+  const readStoredText = () => [...storage.values.values()].join();
+  await advanceTime(2_000);
+  expect(readStoredText()).toContain('balanceCents');
+
+  await signOut();
+  await advanceTime(2_000);
+
+  expect(readStoredText()).not.toMatch(/balanceCents|topup-1/);
+});
+
+it('shows the next account nothing from the previous account’s cache', async () => {
+  const { server } = await renderLoadedWallet();
+  await signOut();
+  Object.assign(server.replies, {
+    ...Object.fromEntries(Object.keys(walletReplies).map((route) => [route, TIMEOUT_REPLY])),
+    'POST /auth/code': null,
+    'POST /auth/login': { accessToken: 'access-9', refreshToken: 'refresh-9', user: otherUser },
+    'GET /me': otherUser,
+  });
+
+  await navigateTo('SignIn');
+  await fillField('Email address', otherUser.email);
+  await pressButton('Sign in');
+  await fillField('6-digit code', '123456');
+  await pressButton('Sign in');
+  await navigateTo('Wallet');
+
+  expect(await screen.findByText('History')).toBeVisible();
+  expect(screen.queryAllByText(/€/)).toEqual([]);
+});
+
+it('discards a stored cache that belongs to another account', async () => {
+  const app = await renderLoadedWallet();
+  await act(() => app.network.setOnline(false));
+  const credentials = { accessToken: 'access-9', refreshToken: 'refresh-9', userId: otherUser.id };
+  await app.secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+
+  await restartApp(app);
+  await navigateTo('Wallet');
+
+  expect(await screen.findByText('History')).toBeVisible();
+  expect(screen.queryAllByText(/€/)).toEqual([]);
+});
