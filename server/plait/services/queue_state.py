@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
@@ -17,10 +17,17 @@ from plait.services import access, stylists, voice_clips
 from plait.services.queue_snapshots import QueueBranch, load_snapshot, load_snapshots
 from plait.services.ticket_responses import (
     build_ticket_response,
+    load_ticket,
     load_ticket_response,
     load_tickets,
 )
 from plait.services.unit_of_work import UnitOfWork, read_only
+
+_SELECT_ACTIVE_TICKET_ID = (
+    select(QueueTicket.id)
+    .where(QueueTicket.user_id == bindparam("user_id"), QueueTicket.is_active_at(bindparam("now")))
+    .order_by(QueueTicket.id.desc())
+)
 
 
 @dataclass(frozen=True)
@@ -40,15 +47,8 @@ class LiveQueue:
 
 def find_active_ticket(work: UnitOfWork, user_id: str) -> TicketResponse | None:
     """Return the user's newest waiting, called or serving ticket."""
-    ticket_id = work.session.scalar(
-        select(QueueTicket.id)
-        .where(QueueTicket.user_id == user_id, QueueTicket.is_active_at(work.now))
-        .order_by(QueueTicket.id.desc())
-    )
-    if ticket_id is None:
-        return None
-    [ticket] = load_tickets(work, QueueTicket.id == ticket_id)
-    return load_ticket_response(work, ticket)
+    ticket_id = work.session.scalar(_SELECT_ACTIVE_TICKET_ID, {"user_id": user_id, "now": work.now})
+    return load_ticket_response(work, load_ticket(work, ticket_id)) if ticket_id else None
 
 
 def load_queue_summaries(

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
 
 from plait.enums import TicketStatus
+from plait.errors.base import NotFoundError
 from plait.models.queue import QueueTicket
 from plait.models.staff import Staff
 from plait.models.voice import VoiceReminder
@@ -36,6 +37,13 @@ _SELECT_TICKETS = (
 def load_tickets(work: UnitOfWork, *conditions: ColumnElement[bool]) -> Sequence[QueueTicket]:
     """Return the matching tickets in queue order, with their related rows, in one statement."""
     return work.session.scalars(_SELECT_TICKETS.where(*conditions)).unique().all()
+
+
+def load_ticket(work: UnitOfWork, ticket_id: str) -> QueueTicket:
+    tickets = load_tickets(work, QueueTicket.id == ticket_id)
+    if not tickets:
+        raise NotFoundError
+    return tickets[0]
 
 
 def load_ticket_response(work: UnitOfWork, ticket: QueueTicket) -> TicketResponse:
