@@ -5,6 +5,7 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { createLocalFile } from './localFiles';
 import { resolvePermission } from './permissions';
@@ -13,6 +14,8 @@ import { applyTimeout } from '../utils/promises';
 
 // The only preset that produces AAC in an .m4a file on both platforms.
 const PRESET = RecordingPresets.HIGH_QUALITY;
+// Unlike `prepareToRecordAsync`, the constructor takes the platform's options at the top level.
+const NATIVE_OPTIONS = { ...PRESET, ...(Platform.OS === 'ios' ? PRESET.ios : PRESET.android) };
 const RECORDER_TIMEOUT_MS = 5_000;
 
 let recorder: AudioRecorder | null = null;
@@ -24,8 +27,7 @@ export const voiceRecorder: VoiceRecorder = {
     if (recorder) throw new Error('A recording is already in progress');
     try {
       await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-      // The native constructor reads the iOS options at the top level, and ignores nested ones.
-      recorder = new AudioModule.AudioRecorder({ ...PRESET, ...PRESET.ios });
+      recorder = new AudioModule.AudioRecorder(NATIVE_OPTIONS);
       await applyTimeout(recorder.prepareToRecordAsync(PRESET), RECORDER_TIMEOUT_MS);
       recorder.record();
     } catch (error) {

@@ -1,10 +1,13 @@
 import { AudioModule, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { voiceRecorder } from '../../src/lib/voiceRecorder';
 
 jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
-  RecordingPresets: { HIGH_QUALITY: { extension: '.m4a' } },
+  RecordingPresets: {
+    HIGH_QUALITY: { ios: { outputFormat: 'aac ' }, android: { outputFormat: 'mpeg4' } },
+  },
   requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
 }));
@@ -38,6 +41,16 @@ it('returns an .m4a upload and leaves recording mode', async () => {
     { allowsRecording: true, playsInSilentMode: true },
     { allowsRecording: false, playsInSilentMode: true },
   ]);
+});
+
+it('passes the output format of its own platform to the native constructor', async () => {
+  createNativeRecorder();
+
+  await voiceRecorder.startRecording();
+  await voiceRecorder.stopRecording();
+
+  const [{ outputFormat }] = AudioModule.AudioRecorder.mock.calls[0];
+  expect(outputFormat).toBe(Platform.select({ ios: 'aac ', android: 'mpeg4' }));
 });
 
 it.each([

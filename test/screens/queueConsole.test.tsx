@@ -79,6 +79,15 @@ it('is read-only while offline', async () => {
   }
 });
 
+it('polls for arrivals while the socket delivers nothing', async () => {
+  const { server } = await renderConsole();
+  server.replies[QUEUE_ROUTE] = buildQueue([buildQueueEntry(2)]);
+
+  await advanceTime(11_000);
+
+  expect(screen.getByText('Customer 2')).toBeOnTheScreen();
+});
+
 it('enables No-show when its countdown ends', async () => {
   const { server } = await renderConsole([calledEntry]);
   expect(screen.getByRole('button', { name: /No-show in 0:/ })).toBeDisabled();

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ConsoleButton } from './ConsoleButton';
 import type { QueueEntryResponse } from '../../api/generated';
@@ -10,24 +11,24 @@ import { formatCountdown } from '../../utils/dates';
 import { ConfirmSheet } from '../forms/ConfirmSheet';
 import type { ButtonProps } from '../ui';
 
-interface EntryButtonProps extends Pick<ButtonProps, 'style'> {
+interface EntryButtonProps {
   entry: QueueEntryResponse;
 }
 
-export function ServeButton({ entry, style }: EntryButtonProps) {
+/** In a wrapping `Row`, two of these share a line equally. */
+export function EntryActionButton(props: ButtonProps) {
+  return <ConsoleButton style={styles.action} {...props} />;
+}
+
+export function ServeButton({ entry }: EntryButtonProps) {
   const { t } = useTranslation();
   const { mutate, isPending } = useServeTicket(entry.id);
   return (
-    <ConsoleButton
-      label={t('queueConsole.serve')}
-      isLoading={isPending}
-      onPress={mutate}
-      style={style}
-    />
+    <EntryActionButton label={t('queueConsole.serve')} isLoading={isPending} onPress={mutate} />
   );
 }
 
-export function CompleteButton({ entry }: { entry: QueueEntryResponse }) {
+export function CompleteButton({ entry }: EntryButtonProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { mutate, isPending } = useCompleteTicket(entry.id, () =>
@@ -39,7 +40,7 @@ export function CompleteButton({ entry }: { entry: QueueEntryResponse }) {
     }),
   );
   return (
-    <ConsoleButton
+    <EntryActionButton
       variant="success"
       icon="checkmark"
       label={t('queueConsole.complete')}
@@ -49,7 +50,7 @@ export function CompleteButton({ entry }: { entry: QueueEntryResponse }) {
   );
 }
 
-export function NoShowButton({ entry, style }: EntryButtonProps) {
+export function NoShowButton({ entry }: EntryButtonProps) {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useMarkNoShow(entry.id);
   const seconds = useSecondsUntil(entry.heldUntil ?? entry.statusChangedAt);
@@ -57,7 +58,7 @@ export function NoShowButton({ entry, style }: EntryButtonProps) {
 
   return (
     <>
-      <ConsoleButton
+      <EntryActionButton
         variant="dangerSecondary"
         label={
           seconds > 0
@@ -66,7 +67,6 @@ export function NoShowButton({ entry, style }: EntryButtonProps) {
         }
         disabled={seconds > 0}
         onPress={() => setIsConfirming(true)}
-        style={style}
       />
       {isConfirming && (
         <ConfirmSheet
@@ -82,3 +82,7 @@ export function NoShowButton({ entry, style }: EntryButtonProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { CallSheet } from './CallSheet';
 import { ConsoleButton } from './ConsoleButton';
-import { CompleteButton, NoShowButton, ServeButton } from './EntryButtons';
+import { CompleteButton, EntryActionButton, NoShowButton, ServeButton } from './EntryButtons';
 import { describeEntryService, formatEntryName } from './entryLabels';
 import { RemoveTicketSheet } from './RemoveTicketSheet';
 import type { QueueEntryResponse, QueueResponse } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { joinDetails } from '../../utils/text';
 import { MemberHairProfile } from '../hairProfile/MemberHairProfile';
-import { Button, Column, Sheet } from '../ui';
+import { Button, Row, Sheet } from '../ui';
 
 interface EntrySheetProps {
   entry: QueueEntryResponse;
@@ -42,25 +42,21 @@ export function EntrySheet({ entry, queue, onClose }: EntrySheetProps) {
       onClose={onClose}
     >
       {!entry.isGuest && <MemberHairProfile userId={entry.userId} />}
-      <Column gap="sm">
+      <Row gap="sm" align="stretch" wrap>
         {isCalled && <ServeButton entry={entry} />}
         {entry.status !== 'waiting' && <CompleteButton entry={entry} />}
         {isQueued && (
-          <ConsoleButton
+          <EntryActionButton
             variant={isCalled ? 'secondary' : 'primary'}
             icon="megaphone-outline"
             label={t(isCalled ? 'queueConsole.call.again' : 'queueConsole.call.action')}
             onPress={() => setEntryToCall(entry)}
           />
         )}
-        <Button
-          isCompact
-          variant="secondary"
-          icon="person-outline"
-          label={t('queueConsole.entry.viewMember')}
-          onPress={openMember}
-        />
         {isCalled && <NoShowButton entry={entry} />}
+      </Row>
+      <Row justify="space-around" wrap>
+        <Button variant="link" label={t('queueConsole.entry.viewMember')} onPress={openMember} />
         {isQueued && (
           <ConsoleButton
             variant="dangerLink"
@@ -68,7 +64,7 @@ export function EntrySheet({ entry, queue, onClose }: EntrySheetProps) {
             onPress={() => setIsRemoving(true)}
           />
         )}
-      </Column>
+      </Row>
       {entryToCall && <CallSheet entry={entryToCall} queue={queue} onClose={onClose} />}
       {isRemoving && <RemoveTicketSheet entry={entry} onClose={onClose} />}
     </Sheet>

@@ -18,8 +18,6 @@ import { formatDuration } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { Badge, Card, Column, Row, Text, Touchable } from '../ui';
 
-const MIN_ACTION_WIDTH = 120;
-
 interface QueueEntryCardProps extends QueueEntryResponse {
   isNext: boolean;
   onOpen: (entryId: string) => void;
@@ -63,11 +61,15 @@ export const QueueEntryCard = memo(function QueueEntryCard({
         </Row>
         {status === 'called' && (
           <Row gap="sm" align="stretch" wrap>
-            <ServeButton entry={entry} style={styles.action} />
-            <NoShowButton entry={entry} style={styles.action} />
+            <ServeButton entry={entry} />
+            <NoShowButton entry={entry} />
           </Row>
         )}
-        {status === 'serving' && <CompleteButton entry={entry} />}
+        {status === 'serving' && (
+          <Row>
+            <CompleteButton entry={entry} />
+          </Row>
+        )}
       </Card>
     </Animated.View>
   );
@@ -119,5 +121,4 @@ const useStyles = createThemedStyles((colors) => ({
   summary: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   number: { minWidth: spacing.xxl, flexShrink: 0 },
   callButton: { paddingHorizontal: spacing.lg },
-  action: { flexGrow: 1, flexBasis: MIN_ACTION_WIDTH },
 }));

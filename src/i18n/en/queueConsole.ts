@@ -37,7 +37,7 @@ export const queueConsole = {
     reminderHeading: 'Voice reminder',
     greeting: '{{name}}’s greeting',
     spokenTitle: 'Spoken call',
-    spokenDetail: 'Their phone says the number and name',
+    spokenDetail: 'Read out by their phone',
     guestNote: 'Walk-ins have no app, so call their name out loud.',
   },
   activity: {
