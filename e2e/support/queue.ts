@@ -1,0 +1,43 @@
+import { fillField, findText, openTab, pressButton } from './actions';
+import { callApi, createAccount } from './api';
+
+/** Returns a new customer and their waiting ticket. `fields` override the join request. */
+export async function createQueuedCustomer(salon, displayName = 'Inès Morel', fields = {}) {
+  const customer = await createAccount(displayName);
+  const request = { queueCode: salon.branch.queueCode, serviceId: salon.service.id, ...fields };
+  return { customer, ticket: await callApi(customer, 'POST /tickets', request) };
+}
+
+export function sendTicketAction(salon, ticket, action, body) {
+  return callApi(salon.owner, `POST /queue/${ticket.id}/${action}`, body);
+}
+
+export function callTicket(salon, ticket, stylist = salon.owner) {
+  return sendTicketAction(salon, ticket, 'call', { colleagueStaffId: stylist.staffId });
+}
+
+export async function openTicket(openApp, customer) {
+  const page = await openApp(customer);
+  await page.getByRole('button', { name: /^Ticket \d+ at/ }).click();
+  await page.getByTestId('ticket-number').waitFor();
+  await findText(page, 'Live').waitFor();
+  return page;
+}
+
+export async function openConsole(openApp, staff) {
+  const page = await openApp(staff);
+  await openTab(page, 'Queue');
+  await findText(page, 'Walk-in').waitFor();
+  return page;
+}
+
+export async function submitQueueCode(page, queueCode) {
+  await fillField(page, 'Salon code', queueCode);
+  await pressButton(page, 'Continue');
+}
+
+export async function recordClip(page) {
+  await pressButton(page, 'Record');
+  await pressButton(page, 'Stop');
+  await findText(page, 'Your recording').waitFor();
+}
