@@ -65,7 +65,7 @@ def test_guest_phone_is_complete_and_stays_text(api, factory, salon):
 
     [row] = read_rows(request_export(api, salon, "members"))
 
-    assert row["Guest phone"] == "'+33612345678"
+    assert row["Guest phone"] == "'+33 6 12 34 56 78"
 
 
 @pytest.mark.parametrize(("name", "column"), [("members", "Name"), ("transactions", "Customer")])
