@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from '../types/device';
+import { ignoreError } from '../utils/promises';
 
 export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   // The library's default probe goes to Google. `configure` must precede every listener.
@@ -15,7 +16,7 @@ export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
       );
       // iOS delivers no network events while the app is in the background.
       const appStateSubscription = AppState.addEventListener('change', (appState) => {
-        if (appState === 'active') void NetInfo.refresh();
+        if (appState === 'active') NetInfo.refresh().catch(ignoreError);
       });
       return () => {
         removeListener();

@@ -54,7 +54,9 @@ def test_salon_reads_the_profile_during_an_active_ticket(api, salon, customer, t
 
 
 @pytest.mark.parametrize("last_action", ["serve", "complete"])
-def test_salon_reads_the_profile_after_a_visit(api, clock, salon, customer, ticket, last_action):
+def test_salon_reads_the_profile_after_a_visit(
+    api, clock, queue, salon, customer, ticket, last_action
+):
     queue.call_ticket(ticket)
     queue.send_action(ticket, last_action)
     clock.advance_time(days=30)
