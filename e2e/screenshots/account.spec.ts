@@ -85,7 +85,7 @@ test('account deletion', async ({ openApp }) => {
 
   await openTab(page, 'Me');
   await findText(page, 'Delete account').click();
-  await findText(page, 'Refunded to you').waitFor();
+  await findText(page, 'To be refunded').waitFor();
   await captureScreen(page, 'account/deletion');
 
   await pressButton(page, 'Request refund and delete');

@@ -6,7 +6,7 @@ export const account = {
   groups: { visits: 'Your visits', work: 'At work', account: 'Account' },
   profile: {
     edit: 'Edit profile',
-    memberSince: 'Member since {{month}}',
+    memberSince: 'Since {{month}}',
     phone: 'Phone number (optional)',
     phoneHint: 'Salons see only the last 4 digits, to find you at the desk.',
     emailHint: 'You sign in with this address.',
@@ -121,7 +121,7 @@ export const account = {
         detail: 'Your salon still owes money, or is owed some.',
       },
     },
-    refundHeading: 'Refunded to you',
+    refundHeading: 'To be refunded',
     refundDetail:
       'We’ll email you to arrange the payment, and keep your address only until it’s paid.',
     lossesHeading: 'You will lose',
