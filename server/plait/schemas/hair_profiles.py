@@ -26,6 +26,7 @@ class HairProfileSalonResponse(ApiModel):
 
     salon_id: str
     salon_name: str
+    cover_url: str | None
     is_shared: bool
     last_visit_at: datetime | None
 

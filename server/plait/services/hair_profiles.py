@@ -13,26 +13,15 @@ from plait.schemas.hair_profiles import (
     HairProfileSalonResponse,
     OwnHairProfileResponse,
 )
+from plait.schemas.photos import build_cover_url
 from plait.services import access
 from plait.services.unit_of_work import UnitOfWork, read_only, transactional
 
 
 @read_only
 def get_own_profile(work: UnitOfWork, *, user_id: str) -> OwnHairProfileResponse:
-    salons = work.session.execute(
-        select(
-            Member.salon_id,
-            Salon.name.label("salon_name"),
-            Member.shares_hair_profile.label("is_shared"),
-            Member.last_visit_at,
-        )
-        .join(Salon)
-        .where(Member.user_id == user_id, _build_visit_condition(work))
-        .order_by(Salon.name, Salon.id)
-    )
     return OwnHairProfileResponse(
-        profile=_find_profile(work, user_id),
-        salons=[HairProfileSalonResponse.model_validate(salon) for salon in salons],
+        profile=_find_profile(work, user_id), salons=_list_visited_salons(work, user_id)
     )
 
 
@@ -69,6 +58,29 @@ def set_sharing(work: UnitOfWork, *, user_id: str, salon_id: str, is_shared: boo
 def _find_profile(work: UnitOfWork, user_id: str) -> HairProfileResponse | None:
     profile = work.session.get(HairProfile, user_id)
     return HairProfileResponse.model_validate(profile) if profile else None
+
+
+def _list_visited_salons(work: UnitOfWork, user_id: str) -> list[HairProfileSalonResponse]:
+    rows = work.session.execute(
+        select(Member, Salon)
+        .join_from(Member, Salon)
+        .where(Member.user_id == user_id, _build_visit_condition(work))
+        .order_by(Salon.name, Salon.id)
+    ).all()
+    photo_keys: dict[str, list[str]] = {salon.id: [] for _, salon in rows}
+    branches = select(Branch).where(Branch.salon_id.in_(photo_keys), Branch.active)
+    for branch in work.session.scalars(branches.order_by(Branch.id)):
+        photo_keys[branch.salon_id] += branch.photo_keys
+    return [
+        HairProfileSalonResponse(
+            salon_id=salon.id,
+            salon_name=salon.name,
+            cover_url=build_cover_url(photo_keys[salon.id]),
+            is_shared=member.shares_hair_profile,
+            last_visit_at=member.last_visit_at,
+        )
+        for member, salon in rows
+    ]
 
 
 def _build_visit_condition(work: UnitOfWork) -> ColumnElement[bool]:

@@ -37,7 +37,7 @@ function SharingRow({ salon }: { salon: HairProfileSalonResponse }) {
 
   return (
     <SwitchRow
-      leading={<SalonPhoto salonName={salon.salonName} photoUrl={null} />}
+      leading={<SalonPhoto salonName={salon.salonName} photoUrl={salon.coverUrl} />}
       title={salon.salonName}
       subtitle={isShared ? visitLabel : t('account.hairProfile.notShared')}
       value={isShared}
