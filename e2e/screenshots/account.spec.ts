@@ -106,3 +106,30 @@ test('merchant Me and a blocked deletion', async ({ openApp }) => {
   await findText(page, 'Remove every branch').waitFor();
   await captureScreen(page, 'account/deletion-blocked');
 });
+
+test('a hair profile as staff see it', async ({ openApp }) => {
+  const salon = await createSalon();
+  const customer = await createCustomer();
+  await callApi(customer, 'PUT /me/hair-profile', {
+    length: 'medium',
+    scalp: 'normal',
+    notes: HAIR_NOTES,
+  });
+  await joinQueue(salon, customer);
+  const page = await openApp(salon.owner);
+
+  await openTab(page, 'Queue');
+  await findText(page, customer.displayName).click();
+  await findText(page, HAIR_NOTES).waitFor();
+  await captureScreen(page, 'account/hair-profile-staff');
+});
+
+test('the error boundary', async ({ openApp }) => {
+  const page = await openApp(await createCustomer());
+  await page.route('**/me/deletion', (route) => route.fulfill({ json: {} }));
+
+  await openTab(page, 'Me');
+  await findText(page, 'Delete account').click();
+  await findText(page, 'Back to the start').waitFor();
+  await captureScreen(page, 'account/error-boundary');
+});

@@ -101,5 +101,11 @@ def test_customer_sees_only_the_salons_with_a_visit(api, factory, salon, custome
     factory.create_member(factory.create_salon(name="Maison Ocre"), customer)
 
     assert api.get(customer, "/me/hair-profile").json()["salons"] == [
-        {"salonId": salon.id, "salonName": "Atelier Lune", "coverUrl": None, "isShared": True, "lastVisitAt": None}
+        {
+            "salonId": salon.id,
+            "salonName": "Atelier Lune",
+            "coverUrl": None,
+            "isShared": True,
+            "lastVisitAt": None,
+        }
     ]
