@@ -1,8 +1,7 @@
-import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { DateRange } from './dateRanges';
+import { type DateRange, shiftDate } from './dateRanges';
 import { formatDate, formatIsoDate } from './dates';
 
 /** Consecutive closed dates. */
@@ -41,10 +40,6 @@ export function removeClosure(closedDates: readonly string[], closure: Closure):
 
 /** Keeps yesterday, which may still be the current date in the branch's time zone. */
 export function removePastDates(closedDates: readonly string[]): string[] {
-  const yesterday = formatIsoDate(addDays(new Date(), -1));
+  const yesterday = shiftDate(formatIsoDate(new Date()), -1);
   return closedDates.filter((day) => day >= yesterday);
-}
-
-function shiftDate(isoDate: string, dayCount: number): string {
-  return formatIsoDate(addDays(parseISO(isoDate), dayCount));
 }

@@ -29,11 +29,12 @@ def encode_photo(content: bytes) -> bytes:
         # `Image.open` parses only the header, so the pixel count is checked before decoding.
         with _decoder_limiter, Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_UPLOAD_MEGAPIXELS * 1_000_000:
-                raise too_large_error
+                raise Image.DecompressionBombError
             return _convert_to_jpeg(image)
     except Image.DecompressionBombError as error:
         raise too_large_error from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # Pillow has no base error: corrupt input raises OSError, IndexError, struct.error and more.
         raise UnsupportedPhotoError from error
 
 

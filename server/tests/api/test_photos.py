@@ -69,6 +69,20 @@ def test_type_is_checked_from_the_bytes(api, salon, content):
     assert upload_photo(api, salon, content).json()["code"] == "unsupported_photo"
 
 
+def test_corrupt_exif_is_refused(api, salon):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Artist] = "Camille"
+    # Relabels the text value as a numeric tag.
+    corrupt_exif = exif.tobytes().replace(
+        ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    )
+
+    response = upload_photo(api, salon, encode_image(exif=corrupt_exif))
+
+    assert response.json()["code"] == "unsupported_photo"
+
+
 def test_file_above_the_byte_limit_is_refused(api, salon):
     content = encode_image().ljust(MAX_UPLOAD_BYTES + 1, b"\0")
 
