@@ -1,0 +1,119 @@
+"""One salon with a record of every kind, so that each operation has something to act on."""
+
+from pathlib import Path
+
+from pydantic.alias_generators import to_camel
+
+from plait.models.salons import Branch
+from plait.models.wallets import Transaction
+from plait.services import auth, ledger
+from tests.contract.operations import OPERATIONS
+from tests.support.factory import PIN
+from tests.support.salons import BRANCH_REQUEST, SERVICE_REQUEST, encode_image
+
+AAC_CLIP = (Path(__file__).parents[1] / "fixtures" / "audio" / "aac_3s.m4a").read_bytes()
+MEMBER_CSV = b"Name,Mobile\nOdile,0639980101\n"
+
+FIELD_VALUES = {
+    **BRANCH_REQUEST,
+    **SERVICE_REQUEST,
+    "amountCents": 1000,
+    "audience": "all_members",
+    "code": "123456",
+    "direction": "to_salon",
+    "displayName": "Odile",
+    "fromDate": "2027-01-01",
+    "isOnShift": True,
+    "isShared": True,
+    "kind": "amount_off",
+    "length": "long",
+    "note": "Prefers mornings",
+    "paidBy": "balance",
+    "paused": False,
+    "pin": PIN,
+    "reason": "Requested",
+    "reference": "TRANSFER-1",
+    "scalp": "dry",
+    "shortCode": "ABCD2345",
+    "title": "Title",
+    "toDate": "2027-01-31",
+    "token": "ExponentPushToken[scenario]",
+    "usesTotal": 5,
+    "validFrom": "2027-01-01",
+    "validTo": "2027-01-31",
+    "value": 1000,
+}
+
+
+class Scenario:
+    """`values` maps each path parameter and request field to a valid value."""
+
+    def __init__(self, api, factory):
+        self._api, self._factory = api, factory
+        self.salon = factory.create_salon()
+        self.owner = self.salon.owner
+        self.stylist = factory.create_staff(self.salon)
+        self.customer = factory.create_customer(balance_cents=1000)
+        self.operator = factory.create_customer(is_operator=True)
+        self.files = {
+            "add_branch_photo": encode_image(),
+            "preview_import": MEMBER_CSV,
+            "start_import": MEMBER_CSV,
+            "save_greeting": AAC_CLIP,
+            "upload_voice_clip": AAC_CLIP,
+        }
+        self.values = dict(FIELD_VALUES)
+        self._insert_records()
+        self._create_records_through_api()
+
+    def send_operation(self, operation_id, account):
+        response = OPERATIONS[operation_id].send_request(self._api, self, account)
+        return response.raise_for_status()
+
+    def _add_values(self, **values):
+        self.values |= values | {to_camel(name): value for name, value in values.items()}
+
+    def _insert_records(self):
+        factory, salon, customer = self._factory, self.salon, self.customer
+        refund = factory.run_transaction(
+            lambda work: ledger.record_refund_request(work, customer.id)
+        )
+        factory.credit_wallet(customer, 100_000)
+        self._add_values(
+            salon_id=salon.id,
+            branch_id=salon.branch.id,
+            branch_ids=[salon.branch.id],
+            queue_code=salon.branch.queue_code,
+            service_id=salon.service.id,
+            lines=[{"serviceId": salon.service.id}],
+            staff_id=self.stylist.staff_id,
+            colleague_staff_id=self.stylist.staff_id,
+            user_id=customer.id,
+            member_id=customer.id,
+            email=customer.email,
+            refresh_token=auth.create_auth_session(
+                factory.context, email=customer.email
+            ).refresh_token,
+            guest_id=factory.create_guest(salon).id,
+            duplicate_id=factory.create_guest(salon).id,
+            order_id=factory.create_order(salon, customer).id,
+            service_card_id=factory.create_service_card(salon, customer).id,
+            coupon_id=factory.create_user_coupon(salon, customer).coupon_id,
+            transaction_id=refund.id,
+        )
+
+    def _create_records_through_api(self):
+        self.send_operation("add_branch_photo", self.owner)
+        self._add_values(
+            photo_key=self._factory.get_row(Branch, self.salon.branch.id).photo_keys[0],
+            clip_id=self.send_operation("save_greeting", self.stylist).json()["clip"]["id"],
+            import_id=self.send_operation("start_import", self.owner).json()["id"],
+            invitation_id=self.send_operation("invite_staff", self.owner).json()["id"],
+            ticket_id=self.send_operation("join_queue", self.customer).json()["id"],
+            topup_id=self.send_operation("create_topup", self.customer).json()["id"],
+        )
+        self._factory.update_row(
+            Transaction, self.values["topup_id"], topup_code=self.values["code"]
+        )
+        self.send_operation("call_ticket", self.owner)
+        self.send_operation("save_hair_profile", self.customer)

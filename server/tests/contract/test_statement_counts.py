@@ -1,0 +1,50 @@
+from functools import partial
+
+from tests.contract.access_policies import POLICIES_BY_OPERATION_ID
+from tests.contract.operations import OPERATIONS
+from tests.support.factory import PIN
+from tests.support.queue import QueueDriver
+from tests.support.salons import invite_staff
+from tests.support.statements import count_statements
+
+
+def add_rows(api, factory, scenario):
+    """Add one more of each listed record, with related records that no other row shares."""
+    for salon in (scenario.salon, factory.create_salon()):
+        branch, service = factory.create_branch(salon), factory.create_service(salon)
+        stylist, member = factory.create_staff(salon), factory.create_customer(balance_cents=10000)
+        invite_staff(
+            api, salon, member.email if salon is scenario.salon else scenario.customer.email
+        )
+        queue = QueueDriver(api, factory, salon)
+        queue.create_ticket(serviceId=service.id, preferredStaffId=stylist.staff_id)
+        queue.send_action(queue.create_serving_ticket(member, stylist=stylist), "complete")
+        for customer in (scenario.customer, member):
+            factory.create_order(salon, customer, services=[service])
+            factory.create_user_coupon(salon, customer)
+            factory.create_service_card(salon, customer, service_id=service.id)
+            order = factory.create_order(salon, customer, services=[service], branch_id=branch.id)
+            api.post(
+                customer, f"/orders/{order.id}/pay", {"paidBy": "balance", "pin": PIN}
+            ).raise_for_status()
+        api.post(member, "/wallet/refund-requests", {"pin": PIN}).raise_for_status()
+
+
+def count_read_statements(context, scenario):
+    statement_counts = {}
+    for operation_id, policy in POLICIES_BY_OPERATION_ID.items():
+        if OPERATIONS[operation_id].method == "GET":
+            account = getattr(scenario, policy.permitted_actor, None)
+            send_request = partial(scenario.send_operation, operation_id, account)
+            statement_counts[operation_id] = count_statements(context, send_request)
+    return statement_counts
+
+
+def test_no_read_runs_more_statements_as_rows_grow(api, context, factory, scenario):
+    add_rows(api, factory, scenario)
+    initial_counts = count_read_statements(context, scenario)
+
+    for _ in range(3):
+        add_rows(api, factory, scenario)
+
+    assert count_read_statements(context, scenario) == initial_counts
