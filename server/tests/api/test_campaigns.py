@@ -2,6 +2,7 @@ import pytest
 
 from plait.models.coupons import Coupon, UserCoupon
 from plait.services import memberships
+from tests.support.statements import count_statements
 
 
 @pytest.fixture
@@ -80,3 +81,12 @@ def test_campaign_past_the_issue_limit_issues_nothing(api, factory, salon):
 
     assert send_campaign(api, salon, coupon)["code"] == "campaign_exceeds_limit"
     assert list_holder_ids(factory) == set()
+
+
+def test_statement_count_does_not_grow_with_the_audience(api, context, factory, salon, coupon):
+    create_member(factory, salon)
+    initial_count = count_statements(context, lambda: send_campaign(api, salon, coupon))
+    for _ in range(5):
+        create_member(factory, salon)
+
+    assert count_statements(context, lambda: send_campaign(api, salon, coupon)) == initial_count

@@ -3,6 +3,7 @@ import pytest
 from plait.enums import ServiceCategory
 from plait.models.salons import Salon
 from tests.support.discovery import ORIGIN, create_salon_at, fetch_nearby_page, list_salon_names
+from tests.support.statements import count_statements
 
 in_both_areas = pytest.mark.parametrize("area", [ORIGIN, {"city": "Paris"}])
 
@@ -121,3 +122,12 @@ def test_cities_count_their_listed_branches(api, factory, salon):
         {"name": "Lyon", "salonCount": 1},
         {"name": "Paris", "salonCount": 2},
     ]
+
+
+@in_both_areas
+def test_statement_count_does_not_grow_with_the_salons(api, context, factory, salon, area):
+    initial_count = count_statements(context, lambda: fetch_nearby_page(api, **area))
+    for _ in range(5):
+        factory.create_salon()
+
+    assert count_statements(context, lambda: fetch_nearby_page(api, **area)) == initial_count

@@ -1,7 +1,7 @@
 from datetime import date
 
 from plait.models.salons import Branch, Salon
-from tests.support.queue import QueueDriver
+from tests.support.statements import count_statements
 
 
 def get_detail(api, salon, **params):
@@ -54,9 +54,9 @@ def test_past_closed_dates_are_omitted(api, factory):
     assert get_detail(api, salon)["branch"]["upcomingClosedDates"] == ["2027-01-11", "2027-05-01"]
 
 
-def test_queue_count_and_wait_follow_the_tickets(api, factory, salon):
+def test_queue_count_and_wait_follow_the_tickets(api, salon, queue):
     for _ in range(2):
-        QueueDriver(api, factory, salon).create_ticket()
+        queue.create_ticket()
 
     status = get_detail(api, salon)["branch"]["status"]
 
@@ -89,3 +89,15 @@ def test_detail_omits_queue_codes_and_coupon_counts(api, factory, salon):
 
     for private_text in (salon.branch.queue_code, other_branch.queue_code, "issuedCount"):
         assert private_text not in body
+
+
+def test_statement_count_does_not_grow_with_the_salon(api, context, factory, salon, queue):
+    queue.create_ticket()
+    initial_count = count_statements(context, lambda: get_detail(api, salon))
+    for _ in range(3):
+        factory.create_branch(salon)
+        factory.create_service(salon)
+        factory.create_coupon(salon)
+        queue.create_ticket()
+
+    assert count_statements(context, lambda: get_detail(api, salon)) == initial_count

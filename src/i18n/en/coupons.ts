@@ -53,7 +53,7 @@ export const coupons = {
     saved: 'Coupon saved',
   },
   removal: {
-    action: 'Delete coupon',
+    action: 'Remove coupon',
     message:
       'Nobody else can claim it or be sent it. If customers already hold it, it is deactivated instead, and they can still use it.',
     inactive: 'Deactivated. Only customers who already hold this coupon can use it.',

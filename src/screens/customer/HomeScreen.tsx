@@ -7,9 +7,11 @@ import { SalonCarousel } from '../../components/home/SalonCarousel';
 import { OpenBillCard } from '../../components/orders/OpenBillCard';
 import { QueryContent } from '../../components/states/QueryContent';
 import { ActiveTicketCard } from '../../components/ticket/ActiveTicketCard';
+import { PendingTopupCard } from '../../components/topups/PendingTopupCard';
 import { Screen } from '../../components/ui';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSummary } from '../../hooks/summary';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { durations } from '../../theme';
 
 export function HomeScreen() {
@@ -17,20 +19,21 @@ export function HomeScreen() {
   return (
     <Screen header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
       <MembershipCard />
-      <CurrentVisit />
+      <CurrentActivity />
       <CategoryShortcuts />
       <SalonCarousel />
     </Screen>
   );
 }
 
-/** The open bills and the live ticket, or the reason why they are missing or out of date. */
-function CurrentVisit() {
+/** Open bills, the live ticket and a pending top-up, or why they are missing or out of date. */
+function CurrentActivity() {
+  const navigation = useRootNavigation();
   const summaryQuery = useSummary();
   if (!summaryQuery.isEnabled || summaryQuery.isLoading) return null;
   return (
     <QueryContent query={summaryQuery}>
-      {({ activeTicket, openOrders }) => (
+      {({ activeTicket, openOrders, pendingTopup }) => (
         <>
           {openOrders.map((order) => (
             <Animated.View key={order.id} entering={FadeInDown.duration(durations.medium)}>
@@ -38,6 +41,12 @@ function CurrentVisit() {
             </Animated.View>
           ))}
           {activeTicket && <ActiveTicketCard ticket={activeTicket} />}
+          {pendingTopup && (
+            <PendingTopupCard
+              topup={pendingTopup}
+              onPress={({ id }) => navigation.navigate('TopUpStatus', { topupId: id })}
+            />
+          )}
         </>
       )}
     </QueryContent>

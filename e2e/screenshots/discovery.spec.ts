@@ -1,0 +1,152 @@
+import { fillField, findText, openTab, pressButton, selectOption } from '../support/actions';
+import {
+  callApi,
+  createBill,
+  createBranch,
+  createCustomer,
+  createSalon,
+  createService,
+  joinQueue,
+} from '../support/api';
+import { captureScreen } from '../support/captureScreen';
+import {
+  createCoupon,
+  getIsoDate,
+  getSalonRows,
+  openCityPicker,
+  openSalon,
+} from '../support/discovery';
+import { test } from '../support/fixtures';
+import { uploadCover } from '../support/salons';
+
+const LYON_POSITION = { latitude: 45.764, longitude: 4.8357 };
+const LONG_HOURS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
+  weekday,
+  opensAt: '07:00',
+  closesAt: '23:00',
+}));
+
+async function createLyonSalon(name, coverNumber, branch) {
+  const salon = await createSalon({
+    name,
+    branch: { name: 'Bellecour', city: 'Lyon', hours: LONG_HOURS, ...branch },
+  });
+  await uploadCover(salon, salon.branch, coverNumber);
+  return salon;
+}
+
+/** Returns the salon with the full menu. It is always open, so that tickets can be created. */
+async function createLyonSalons() {
+  const ocre = await createLyonSalon('Maison Ocre', 2, { lat: 45.767, lng: 4.8335 });
+  await createService(ocre, { name: 'Short cut', memberPriceCents: 4500 });
+  await createLyonSalon('Le Peigne Noir', 4, {
+    lat: 45.7615,
+    lng: 4.8235,
+    closedDates: [0, 1].map(getIsoDate),
+  });
+  await createLyonSalon('Studio Sauge', 3, { lat: 45.775, lng: 4.85 });
+
+  const lune = await createLyonSalon('Atelier Lune', 1, {
+    lat: 45.7635,
+    lng: 4.8435,
+    phone: '04 65 71 20 27',
+    hours: LONG_HOURS.map((interval) => ({ ...interval, closesAt: '06:59' })),
+    closedDates: [getIsoDate(20)],
+  });
+  for (const coverNumber of [5, 6]) await uploadCover(lune, lune.branch, coverNumber);
+  for (const [category, name, priceCents, durationMin] of [
+    ['coloring', 'Full colour', 15000, 90],
+    ['perm', 'Soft wave perm', 18000, 120],
+    ['care', 'Repair treatment', 5000, 30],
+  ]) {
+    await createService(lune, {
+      category,
+      name,
+      priceCents,
+      memberPriceCents: priceCents * 0.8,
+      durationMin,
+    });
+  }
+  await createBranch(lune, { name: 'Vieux Port', city: 'Marseille', lat: 43.295, lng: 5.374 });
+  await createCoupon(lune);
+  return lune;
+}
+
+async function captureAfterText(page, text, name) {
+  await findText(page, text).waitFor();
+  await captureScreen(page, `discovery/${name}`);
+}
+
+test('Home, Nearby and Salon detail', async ({ openApp }) => {
+  const salon = await createLyonSalons();
+  const customer = await createCustomer({ balanceCents: 34000 });
+  await joinQueue(salon, await createCustomer());
+  await joinQueue(salon, customer);
+
+  const page = await openApp(customer, { geolocation: LYON_POSITION });
+  await captureAfterText(page, 'Maison Ocre', 'home');
+  await openTab(page, 'Nearby');
+  await captureAfterText(page, '€45.00', 'nearby');
+  await pressButton(page, 'Sort salons: Nearest');
+  await captureAfterText(page, 'Lowest price', 'nearby-sort');
+  await pressButton(page, 'Close');
+  await getSalonRows(page).nth(1).click();
+  await captureAfterText(page, 'Claim', 'salon-before-scan');
+  await findText(page, 'Vieux Port').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'discovery/salon-scrolled');
+  await pressButton(page, 'Back');
+  await fillField(page, 'Search salons', 'Barbier');
+  await captureAfterText(page, 'No salons match', 'nearby-no-results');
+  await openTab(page, 'Home');
+  await page.context().setOffline(true);
+  await captureAfterText(page, /^You’re offline/, 'home-offline');
+
+  const guestPage = await openApp();
+  await openTab(guestPage, 'Nearby');
+  await openCityPicker(guestPage);
+  await captureAfterText(guestPage, 'Marseille', 'nearby-cities');
+  await selectOption(guestPage, 'Lyon');
+  await captureAfterText(guestPage, '€45.00', 'nearby-denied');
+  await getSalonRows(guestPage).first().click();
+  await captureAfterText(guestPage, 'Claim', 'salon');
+  await findText(guestPage, 'All hours').click();
+  await captureAfterText(guestPage, 'Opening hours', 'salon-hours');
+  await pressButton(guestPage, 'Close');
+  await pressButton(guestPage, 'Back');
+  await openTab(guestPage, 'Home');
+  await captureAfterText(guestPage, 'Salons in Lyon', 'home-signed-out');
+});
+
+test('long names, large amounts and no salon in range', async ({ openApp }) => {
+  const salon = await createSalon({
+    name: 'La Grande Maison de Coiffure et de Beauté des Frères Montgolfier',
+    branch: {
+      name: 'Place de la République',
+      city: 'Saint-Rémy-de-Provence',
+      lat: 43.79,
+      lng: 4.83,
+    },
+  });
+  await callApi(salon.owner, `PATCH /services/${salon.service.id}`, {
+    name: 'Bridal styling with two rehearsals and extensions',
+    priceCents: 1250000,
+    memberPriceCents: 999900,
+  });
+  await createCoupon(salon, {
+    title: 'Our twenty-fifth anniversary celebration',
+    kind: 'amount_off',
+    value: 125000,
+  });
+  const customer = await createCustomer({
+    displayName: 'Marie-Charlotte de La Rochefoucauld',
+    balanceCents: 200000,
+  });
+  await createBill(salon, customer);
+
+  const page = await openApp(customer, { geolocation: { latitude: 64.14, longitude: -21.94 } });
+  await captureAfterText(page, /^Salons in/, 'home-long');
+  await openSalon(page, salon);
+  await captureAfterText(page, 'Claim', 'salon-long');
+  await pressButton(page, 'Back');
+  await captureAfterText(page, /^No salons within/, 'nearby-out-of-range');
+});
