@@ -62,13 +62,18 @@ def find_nearest_branches(
 def find_city_branches(work: UnitOfWork, city: str, query: NearbyQuery) -> BranchPage:
     sort_columns = (Salon.name, Branch.name, Branch.id)
     statement = _filter_by_name(_select_listed_branches(query.category), query.search)
+    statement = statement.where(Branch.city == city)
     if query.cursor:
-        last_position = decode_cursor(_NAME_POSITION, query.cursor)
-        statement = statement.where(tuple_(*sort_columns) > last_position)
+        position = decode_cursor(_NAME_POSITION, query.cursor)
+        statement = statement.where(Salon.name >= position[0], tuple_(*sort_columns) > position)
 
-    rows = work.session.execute(
-        statement.where(Branch.city == city).order_by(*sort_columns).limit(query.limit + 1)
-    ).all()
+    # No index covers a sort across two tables. Reading the page's last salon name from its own
+    # index first limits the sort to one page instead of the whole city.
+    salon_names = statement.with_only_columns(Salon.name).order_by(Salon.name)
+    if last_name := work.session.scalar(salon_names.offset(query.limit).limit(1)):
+        statement = statement.where(Salon.name <= last_name)
+
+    rows = work.session.execute(statement.order_by(*sort_columns).limit(query.limit + 1)).all()
     if len(rows) > query.limit:
         position = (rows[-2].salon_name, rows[-2].name, rows[-2].id)
         return BranchPage(rows[:-1], encode_cursor(_NAME_POSITION, position))

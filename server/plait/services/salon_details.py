@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, select
 
 from plait.errors.base import NotFoundError
 from plait.models.coupons import Coupon
@@ -24,6 +24,7 @@ from plait.services.unit_of_work import UnitOfWork, read_only
 _SELECT_SALON_WITH_BRANCHES = (
     select(*PUBLIC_BRANCH_COLUMNS, Branch.address, Branch.city, Branch.phone)
     .add_columns(Salon.name.label("salon_name"), Salon.participating)
+    .add_columns(exists().where(Coupon.salon_id == Salon.id, Coupon.active).label("has_coupons"))
     .outerjoin_from(Salon, Branch, (Branch.salon_id == Salon.id) & Branch.active)
     .where(Salon.id == bindparam("salon_id"))
     .order_by(Branch.id)
@@ -63,7 +64,7 @@ def get_salon_detail(
             if branch and row.id != branch.id
         ],
         services=[ServiceResponse(**row) for row in services],
-        coupons=_load_offers(work, salon, branch),
+        coupons=_load_offers(work, salon, branch) if rows[0].has_coupons else [],
     )
 
 

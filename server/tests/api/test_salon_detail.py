@@ -92,6 +92,7 @@ def test_detail_omits_queue_codes_and_coupon_counts(api, factory, salon):
 
 
 def test_statement_count_does_not_grow_with_the_salon(api, context, factory, salon, queue):
+    factory.create_coupon(salon)
     queue.create_ticket()
     initial_count = count_statements(context, lambda: get_detail(api, salon))
     for _ in range(3):
