@@ -38,7 +38,7 @@ test('Marketing', async ({ openApp }) => {
   await pressButton(page, 'Save');
   await captureScreen(page, 'coupons/form-invalid');
 
-  await issueCoupons(salon, await createCustomer());
+  await issueCoupons(salon, await createCustomer({ balanceCents: 10000 }));
   await createBill(salon, await createCustomer());
   await joinQueue(salon, await createCustomer());
   await page.reload();

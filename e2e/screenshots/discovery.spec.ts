@@ -50,7 +50,7 @@ async function createLyonSalons() {
     lat: 45.7635,
     lng: 4.8435,
     phone: '04 65 71 20 27',
-    hours: LONG_HOURS.map((interval) => ({ ...interval, closesAt: '06:59' })),
+    hours: LONG_HOURS.map((interval) => ({ ...interval, closesAt: interval.opensAt })),
     closedDates: [getIsoDate(20)],
   });
   for (const coverNumber of [5, 6]) await uploadCover(lune, lune.branch, coverNumber);
@@ -82,6 +82,10 @@ test('Home, Nearby and Salon detail', async ({ openApp }) => {
   const customer = await createCustomer({ balanceCents: 34000 });
   await joinQueue(salon, await createCustomer());
   await joinQueue(salon, customer);
+  await callApi(salon.owner, `PUT /branches/${salon.branch.id}`, {
+    ...salon.branch,
+    hours: LONG_HOURS,
+  });
 
   const page = await openApp(customer, { geolocation: LYON_POSITION });
   await captureAfterText(page, 'Maison Ocre', 'home');

@@ -27,8 +27,10 @@ export function CouponCard({ coupon, salonName, isMuted, trailing, onPress }: Co
               {salonName}
             </Text>
           ) : null}
-          <Row wrap gap="none" align="baseline" style={styles.heading}>
-            <Text variant="cardTitle">{formatCouponValue(coupon)}</Text>
+          <Row wrap gap="none" align="baseline">
+            <Text variant="cardTitle" style={styles.value}>
+              {formatCouponValue(coupon)}
+            </Text>
             <Text variant="label">{coupon.title}</Text>
           </Row>
           <Text variant="secondary">{formatCouponConditions(coupon)}</Text>
@@ -47,5 +49,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.tint,
   },
   muted: { borderColor: colors.controlBorder, backgroundColor: colors.surface },
-  heading: { columnGap: spacing.sm },
+  value: { marginRight: spacing.sm },
 }));

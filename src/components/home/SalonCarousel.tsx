@@ -36,7 +36,7 @@ export function SalonCarousel() {
           }
         />
       </View>
-      {salons ? (
+      {salons?.length ? (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { HeaderPicker } from './HeaderPicker';
 import { useCities } from '../../hooks/discovery';
@@ -23,6 +24,11 @@ export function CityPicker() {
       }))}
       value={selectedCity}
       onChange={selectCity}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { maxWidth: '60%', flexDirection: 'row-reverse' },
+});

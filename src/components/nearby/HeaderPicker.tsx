@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps, Column, type ListRowProps, OptionRow, Sheet } from '../ui';
 
-interface HeaderPickerProps<Value> extends Pick<ButtonProps, 'icon' | 'variant'> {
+interface HeaderPickerProps<Value> extends Pick<ButtonProps, 'icon' | 'variant' | 'style'> {
   title: string;
   options: (ListRowProps & { value: Value })[];
   value: Value;
@@ -33,7 +32,6 @@ export function HeaderPicker<Value extends string>({
         label={label}
         aria-label={`${title}: ${label}`}
         onPress={() => setIsOpen(true)}
-        style={styles.button}
         {...buttonProps}
       />
       {isOpen && (
@@ -53,7 +51,3 @@ export function HeaderPicker<Value extends string>({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { maxWidth: '60%' },
-});

@@ -5,13 +5,12 @@ import {
   formatLocation,
   formatOpeningStatus,
   getQueueBadge,
-  isAcceptingTickets,
+  formatShortWait,
 } from './branchStatus';
 import type { NearbySalonResponse } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { spacing } from '../../theme';
 import { formatMoney } from '../../utils/currency';
-import { formatDuration } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { SalonPhoto } from '../domain/SalonPhoto';
 import { Badge, Card, Column, Row, Skeleton, Text } from '../ui';
@@ -23,8 +22,6 @@ export function SalonRow({ salon }: { salon: NearbySalonResponse }) {
   const navigation = useRootNavigation();
   const { salonId, branchId, name, status, lowestMemberPriceCents } = salon;
   const badge = getQueueBadge(status);
-  const wait =
-    isAcceptingTickets(status) && status.nextCallMin > 0 && formatDuration(status.nextCallMin);
 
   return (
     <Card
@@ -40,7 +37,7 @@ export function SalonRow({ salon }: { salon: NearbySalonResponse }) {
           {joinDetails(formatLocation(salon), formatOpeningStatus(status))}
         </Text>
         <Row wrap gap="xs" justify="space-between" style={styles.footer}>
-          <Badge tone={badge.tone} label={joinDetails(badge.label, wait)} />
+          <Badge tone={badge.tone} label={joinDetails(badge.label, formatShortWait(status))} />
           {lowestMemberPriceCents !== null && (
             <Row gap="xs" align="baseline">
               <Text variant="secondary">{t('discovery.from')}</Text>
@@ -56,16 +53,20 @@ export function SalonRow({ salon }: { salon: NearbySalonResponse }) {
 }
 
 export function SalonRowSkeletons() {
-  return Array.from({ length: 3 }, (_, index) => (
-    <Card key={index} style={styles.card}>
-      <Skeleton height={PHOTO_SIZE} width={PHOTO_SIZE} />
-      <Column grow gap="sm">
-        <Skeleton height={spacing.lg} width="60%" />
-        <Skeleton height={spacing.md} width="80%" />
-        <Skeleton height={spacing.gutter} width="35%" />
-      </Column>
-    </Card>
-  ));
+  return (
+    <Column gap="md">
+      {Array.from({ length: 3 }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <Skeleton height={PHOTO_SIZE} width={PHOTO_SIZE} />
+          <Column grow gap="sm">
+            <Skeleton height={spacing.lg} width="60%" />
+            <Skeleton height={spacing.md} width="80%" />
+            <Skeleton height={spacing.gutter} width="35%" />
+          </Column>
+        </Card>
+      ))}
+    </Column>
+  );
 }
 
 const styles = StyleSheet.create({

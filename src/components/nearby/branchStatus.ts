@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { BranchStatusResponse, NearbySalonResponse } from '../../api/generated';
 import { i18n } from '../../i18n';
 import type { Tone } from '../../theme';
-import { formatBranchTime } from '../../utils/dates';
+import { formatBranchTime, formatDuration } from '../../utils/dates';
 import { formatDistance } from '../../utils/geography';
 
 /** Returns the distance or, in a list by city, the branch's name. */
@@ -27,8 +27,11 @@ export function formatOpeningStatus({
   return i18n.t(`discovery.opening.${isOpen ? 'openUntil' : 'opensAt'}`, { time });
 }
 
-export function isAcceptingTickets({ isOpen, paused }: BranchStatusResponse): boolean {
-  return isOpen && !paused;
+/** Returns the wait that follows the queue badge's label, or null when there is none. */
+export function formatShortWait(status: BranchStatusResponse): string | null {
+  if (!status.isOpen || status.paused || status.nextCallMin === 0) return null;
+  const duration = formatDuration(status.nextCallMin);
+  return status.waitingCount > 0 ? duration : i18n.t('discovery.queue.freeIn', { duration });
 }
 
 export function getQueueBadge(status: BranchStatusResponse): { label: string; tone: Tone } {

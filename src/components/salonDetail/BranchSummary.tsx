@@ -14,6 +14,9 @@ import { joinDetails } from '../../utils/text';
 import { formatOpeningStatus } from '../nearby/branchStatus';
 import { Badge, Column, Icon, Row, Text, Touchable } from '../ui';
 
+// The flat projection loses accuracy beyond this.
+const MAX_SHOWN_DISTANCE_METERS = 100_000;
+
 interface BranchSummaryProps {
   salonName: string;
   branch: PublicBranchResponse;
@@ -22,13 +25,15 @@ interface BranchSummaryProps {
 export function BranchSummary({ salonName, branch }: BranchSummaryProps) {
   const { t } = useTranslation();
   const position = usePosition();
-  const distance =
-    position?.status === 'available' &&
-    formatDistance(calculateDistanceMeters(position.coordinates, branch));
+  const distanceMeters =
+    position?.status === 'available'
+      ? calculateDistanceMeters(position.coordinates, branch)
+      : Infinity;
+  const distance = distanceMeters <= MAX_SHOWN_DISTANCE_METERS && formatDistance(distanceMeters);
 
   return (
     <Column gap="xs">
-      <Row justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         <Text role="heading" variant="title">
           {joinDetails(salonName, branch.name !== salonName && branch.name)}
         </Text>

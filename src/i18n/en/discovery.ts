@@ -18,15 +18,16 @@ export const discovery = {
     empty: 'No queue',
     paused: 'Queue paused',
     waiting: '{{count}} waiting',
+    freeIn: 'free in {{duration}}',
   },
   sort: {
     title: 'Sort salons',
     distance: 'Nearest',
     distanceDetail: 'The shortest distance from you',
     soonest_call: 'Soonest call',
-    soonest_callDetail: 'The shortest wait among your nearest salons',
+    soonest_callDetail: 'The shortest wait near you',
     lowest_price: 'Lowest price',
-    lowest_priceDetail: 'The lowest member price among your nearest salons',
+    lowest_priceDetail: 'The lowest member price near you',
   },
   city: {
     title: 'Choose a city',

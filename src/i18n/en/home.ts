@@ -7,7 +7,7 @@ export const home = {
     acceptedAt_other: 'Accepted at {{count, number}} salons',
     balance: 'Card balance',
     balanceUnavailable: 'Not loaded yet',
-    signedOutTitle: 'One card, every salon',
+    signedOutTitle: 'One card, many salons',
     signedOutMessage: 'Top up once and pay member prices across the city.',
     scan: 'Scan to queue',
     topUp: 'Top up',

@@ -67,12 +67,16 @@ export function NearbyScreen({
           </>
         }
         emptyState={
-          <StatusMessage
-            icon="search-outline"
-            title={t('discovery.noResults.title')}
-            message={t('discovery.noResults.message')}
-            action={{ label: t('discovery.noResults.action'), onPress: clearFilters }}
-          />
+          salonsQuery.isPlaceholderData ? (
+            <SalonRowSkeletons />
+          ) : (
+            <StatusMessage
+              icon="search-outline"
+              title={t('discovery.noResults.title')}
+              message={t('discovery.noResults.message')}
+              action={{ label: t('discovery.noResults.action'), onPress: clearFilters }}
+            />
+          )
         }
       />
     </Screen>
