@@ -1,6 +1,7 @@
 import { fillField, findText, openTab, pressButton, selectOption } from './support/actions';
 import { callApi, createBill, createCustomer, createSalon, createStylist } from './support/api';
 import { expect, test } from './support/fixtures';
+import { createGuest } from './support/members';
 import {
   claimNewCoupon,
   completeVisit,
@@ -55,7 +56,7 @@ test('staff see at once that a customer declined', async ({ openApp }) => {
 
 test('a walk-in redeems a card and pays the rest at the counter', async ({ openApp }) => {
   const salon = await createSalon();
-  const guest = await callApi(salon.owner, `POST /salons/${salon.id}/guests`, {
+  const guest = await createGuest(salon, {
     displayName: 'Odile',
   });
   await createCareService(salon);

@@ -1,6 +1,5 @@
 import { fillField, findText, openTab, pressButton, selectOption } from '../support/actions';
 import {
-  callApi,
   createBill,
   createBranch,
   createCustomer,
@@ -9,6 +8,7 @@ import {
 } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { createGuest } from '../support/members';
 import {
   claimNewCoupon,
   completeVisit,
@@ -81,7 +81,7 @@ test('issuing and refunding a service card', async ({ openApp }) => {
 
 test('a walk-in with a service card', async ({ openApp }) => {
   const salon = await createSalon();
-  const { userId } = await callApi(salon.owner, `POST /salons/${salon.id}/guests`, {
+  const { userId } = await createGuest(salon, {
     displayName: 'Marie-Odile de La Rochefoucauld-Montmorency',
   });
   await issueCard(salon, userId);

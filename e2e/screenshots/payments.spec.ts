@@ -19,6 +19,7 @@ import {
   openPayScreen,
   payBill,
 } from '../support/orders';
+import { uploadCover } from '../support/salons';
 
 function getDateAfter(dayCount) {
   return addDays(new Date(), dayCount).toISOString().slice(0, 10);
@@ -28,6 +29,7 @@ test('paying a bill', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer({ balanceCents: 34000 });
   await createBill(salon, customer, [salon.service, await createCareService(salon)]);
+  await uploadCover(salon, salon.branch, 1);
   await claimNewCoupon(salon, customer);
   await issueCard(salon, customer.id, { usesTotal: 4 });
   const page = await openPayScreen(openApp, customer);
@@ -118,6 +120,7 @@ test('orders and service cards', async ({ openApp }) => {
 async function createOrderHistory(customer) {
   const salon = await createSalon();
   const otherSalon = await createSalon({ name: 'Studio Sauge' });
+  await uploadCover(salon, salon.branch, 1);
   for (const [cardSalon, terms] of [
     [salon, { usesTotal: 1 }],
     [salon, { usesTotal: 10, expiresAt: getDateAfter(260) }],

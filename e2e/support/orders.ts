@@ -1,5 +1,6 @@
 import { enterPin, pressButton } from './actions';
 import { callApi, createService, joinQueue, PIN } from './api';
+import { callTicket, sendTicketAction } from './queue';
 
 export function createCareService(salon) {
   return createService(salon, {
@@ -14,10 +15,8 @@ export function createCareService(salon) {
 /** Takes `customer` through the queue, which makes them a member, and creates no bill. */
 export async function completeVisit(salon, customer, stylist = salon.owner) {
   const ticket = await joinQueue(salon, customer);
-  await callApi(salon.owner, `POST /queue/${ticket.id}/call`, {
-    colleagueStaffId: stylist.staffId,
-  });
-  await callApi(salon.owner, `POST /queue/${ticket.id}/complete`);
+  await callTicket(salon, ticket, stylist);
+  await sendTicketAction(salon, ticket, 'complete');
 }
 
 export function issueCard(salon, userId, fields = {}) {

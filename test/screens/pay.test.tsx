@@ -11,18 +11,10 @@ import {
   renderApp,
   restartApp,
 } from '../support/renderApp';
+import { customerSummary, enterPin } from '../support/wallet';
 
 const PAY_ROUTE = 'POST /orders/order-1/pay';
 const ORDER_ROUTE = 'GET /orders/order-1';
-
-const summary = {
-  balanceCents: 10000,
-  hasPin: true,
-  pinLockedUntil: null,
-  activeTicket: null,
-  openOrders: [],
-  pendingTopup: null,
-};
 
 const balanceOption = {
   id: 'balance',
@@ -52,7 +44,7 @@ function renderPay(replies = {}) {
   return renderApp({
     route: ['Pay', { orderId: 'order-1' }],
     replies: {
-      'GET /me/summary': summary,
+      'GET /me/summary': customerSummary,
       [ORDER_ROUTE]: openOrder,
       'GET /orders/order-1/payment-options': { balanceCents: 10000, options: [balanceOption] },
       ...replies,
@@ -62,7 +54,7 @@ function renderPay(replies = {}) {
 
 async function confirmPayment(buttonName = 'Pay €60.00') {
   await pressButton(buttonName);
-  for (const digit of '246810') await pressButton(digit);
+  await enterPin('246810');
 }
 
 /** Makes the server commit the next payment and answer it with `reply`. */
@@ -75,7 +67,10 @@ function acceptPayment(server, reply) {
 
 async function reopenMemberTabOffline(tabName, replies) {
   const route = ['CustomerTabs', { screen: 'MemberCenter', params: { screen: tabName } }];
-  const app = await renderApp({ route, replies: { 'GET /me/summary': summary, ...replies } });
+  const app = await renderApp({
+    route,
+    replies: { 'GET /me/summary': customerSummary, ...replies },
+  });
   await screen.findByText('Atelier Lune');
   await act(() => app.network.setOnline(false));
   await restartApp(app);
@@ -138,7 +133,7 @@ it('shows the server’s refusal of a payment', async () => {
 });
 
 it('asks for a payment password first when none is set', async () => {
-  await renderPay({ 'GET /me/summary': { ...summary, hasPin: false } });
+  await renderPay({ 'GET /me/summary': { ...customerSummary, hasPin: false } });
 
   await pressButton('Set payment password');
 
@@ -146,7 +141,9 @@ it('asks for a payment password first when none is set', async () => {
 });
 
 it('enables Pay when the lock’s countdown ends', async () => {
-  await renderPay({ 'GET /me/summary': { ...summary, pinLockedUntil: '2027-01-11T11:00:20Z' } });
+  await renderPay({
+    'GET /me/summary': { ...customerSummary, pinLockedUntil: '2027-01-11T11:00:20Z' },
+  });
   expect(await screen.findByRole('button', { name: 'Pay €60.00' })).toBeDisabled();
 
   await advanceTime(21_000);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { OrderResponse, ServiceCardResponse } from '../../api/generated';
 import { useMember } from '../../hooks/members';
 import { useRedeemGuestCard } from '../../hooks/payments';
-import { ConfirmedActionButton } from '../orders/ConfirmedActionButton';
+import { ConfirmedActionButton } from '../forms/ConfirmedActionButton';
 import { QueryFallback } from '../states/QueryStatus';
 import { ListRow, RowGroup } from '../ui';
 

@@ -4,7 +4,7 @@ import type { OrderResponse } from '../../api/generated';
 import { useCancelOrder } from '../../hooks/checkout';
 import { useRecordCounterPayment } from '../../hooks/payments';
 import { formatMoney } from '../../utils/currency';
-import { ConfirmedActionButton } from '../orders/ConfirmedActionButton';
+import { ConfirmedActionButton } from '../forms/ConfirmedActionButton';
 import { Column } from '../ui';
 
 export function OpenBillActions({ order }: { order: OrderResponse }) {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { BillCard } from './BillCard';
 import { getDisplayedTotalCents } from './orderLabels';
-import { SummaryRow } from './SummaryRow';
 import type { OrderResponse } from '../../api/generated';
 import { formatMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import { SummaryRow } from '../domain/SummaryRow';
 import { RowGroup } from '../ui';
 
 const REFERENCE_LENGTH = 8;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { formatSourceName } from './paymentOptions';
 import type { OrderResponse, PaymentOption } from '../../api/generated';
 import { formatMoney } from '../../utils/currency';
+import { SummaryRow } from '../domain/SummaryRow';
 import { BillCard } from '../orders/BillCard';
 import { SalonBillHeader } from '../orders/BillHeaders';
-import { SummaryRow } from '../orders/SummaryRow';
 
 interface BillPreviewProps {
   order: OrderResponse;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OrderResponse } from '../../api/generated';
 import { useDeclineOrder } from '../../hooks/payments';
-import { ConfirmedActionButton } from '../orders/ConfirmedActionButton';
+import { ConfirmedActionButton } from '../forms/ConfirmedActionButton';
 
 export function DeclineButton({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();

@@ -1,13 +1,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ComponentProps, useState } from 'react';
 
+import { ConfirmSheet } from './ConfirmSheet';
 import type { ApiError } from '../../api/ApiError';
-import type { OrderResponse } from '../../api/generated';
-import { ConfirmSheet } from '../forms/ConfirmSheet';
 import { Button, type ButtonProps } from '../ui';
 
 interface ConfirmedActionButtonProps extends Omit<ButtonProps, 'onPress'> {
-  mutation: UseMutationResult<OrderResponse, ApiError, void>;
+  mutation: UseMutationResult<unknown, ApiError, void>;
   confirmation: Pick<
     ComponentProps<typeof ConfirmSheet>,
     'title' | 'message' | 'confirmLabel' | 'cancelLabel' | 'variant'
