@@ -11,7 +11,7 @@ const CLIENT_LIST = [
   'Odile Blanc;06 12 34 56 78;odile@example.com;Cut and blow-dry;4;03/04/2028;40,00',
   'Léa Blanc;+33612345678;;;;;',
   'Hugo Petit;07 98 76 54 32;;Ten-cut pack;7;;',
-  'Sami Haddad;ask his wife;;;;;',
+  'Sami Haddad;unknown;;;;;',
   ';06 00 11 22 33;;;;;',
   'Total;;;;11;;40,00',
 ];

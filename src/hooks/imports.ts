@@ -1,4 +1,5 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useShareCsv } from './exports';
 import { ApiError } from '../api/ApiError';
@@ -17,19 +18,21 @@ function buildUpload(file: PickedDocument, options: ImportOptions) {
   return { file: file.uploadPart, options: JSON.stringify(options) };
 }
 
-/** `data` is the chosen file, or null after the user cancelled. */
-export function usePickImportFile() {
+/** A cancelled or refused choice keeps the previous `file`. */
+export function useImportFile() {
+  const [file, setFile] = useState<PickedDocument | null>(null);
   const { documentPicker } = useServices();
-  return useMutation({
+  const { mutate: pickFile, isPending: isPicking } = useMutation({
     mutationFn: async () => {
-      const file = await documentPicker.pickDocument();
-      if (file?.sizeBytes && file.sizeBytes > MAX_FILE_BYTES) {
+      const pickedFile = await documentPicker.pickDocument();
+      if (!pickedFile) return;
+      if ((pickedFile.sizeBytes ?? 0) > MAX_FILE_BYTES) {
         throw new ApiError('import_file_too_large', i18n.t('imports.start.tooLarge'));
       }
-      return file;
+      setFile(pickedFile);
     },
-    meta: { showsOwnError: true },
   });
+  return { file, pickFile, isPicking };
 }
 
 export function useShareImportTemplate() {

@@ -8,7 +8,7 @@ from plait.errors.members import BothQueuedError, NotesTooLongError, SameGuestEr
 from plait.models.members import ImportedRecord, Member
 from plait.models.orders import Order, ServiceCard
 from plait.models.queue import QueueTicket
-from plait.rules.member_notes import MAX_NOTE_LENGTH, join_notes
+from plait.rules.member_details import MAX_NOTE_LENGTH, join_notes
 from plait.rules.tickets import QUEUED_STATUSES
 from plait.schemas.members import MemberResponse
 from plait.services import (

@@ -1,13 +1,12 @@
 """Finding a salon's members and their possible duplicates."""
 
-import re
-
 from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.orm import aliased, joinedload, with_expression
 
 from plait.models.members import Member
 from plait.models.users import User
 from plait.rules import phones
+from plait.rules.member_details import split_name
 from plait.schemas.base import Page
 from plait.schemas.members import MemberQuery, MemberSummaryResponse
 from plait.services import access
@@ -95,6 +94,5 @@ def _build_search_condition(search: str) -> ColumnElement[bool]:
         if len(suffix) == phones.PHONE_SUFFIX_LENGTH:
             return Member.phone_suffix == suffix
         return Member.phone_suffix.contains(suffix)
-    # Keyboards differ in the apostrophe that they type, and people in their use of hyphens.
-    words = re.findall(r"[^\s'’-]+", search) or [search]
+    words = split_name(search) or [search]
     return and_(*(Member.display_name.contains(word, autoescape=True) for word in words))

@@ -66,6 +66,7 @@ EQUIVALENT_FILES = {
     "empty rows": CLEAN.replace("\n", "\n\n,,,,,\n"),
     "totals row": CLEAN + "Total:,,,,4,\n",
     "totals row labelled in another column": CLEAN + ",,,Grand Total,4,\n",
+    "footer": CLEAN + "Generated on 9 January 2027\nPage 1 of 1\n",
     "repeated header": CLEAN + HEADER,
     "dashes for empty": CLEAN.replace(",,,,", ",---,---,---,---"),
     "short rows": CLEAN.replace(",,,,", ""),

@@ -83,6 +83,12 @@ def test_second_import_creates_nothing(members):
     assert get_created_counts(members.import_file(CONTENT)) == (0, 0)
 
 
+def test_retyped_apostrophe_does_not_create_a_second_guest(members):
+    members.import_file("Name\nAnna O'Neil")
+
+    assert get_created_counts(members.import_file("Name\nAnna O’Neil")) == (0, 0)
+
+
 def test_newer_export_of_the_same_card_creates_nothing(members):
     members.import_file(CONTENT)
 

@@ -5,6 +5,7 @@ import { ColumnList } from './ColumnList';
 import type { ImportDraft } from './importDraft';
 import type { ImportField } from '../../api/generated';
 import { SubmitButton } from '../forms/SubmitButton';
+import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
 import {
   Banner,
   Button,
@@ -70,6 +71,7 @@ export function ColumnsStep({ draft, onPickFile, onContinue }: ColumnsStepProps)
       </RowGroup>
       <GroupHeading title={t('imports.columns.heading')} />
       <ColumnList columns={preview.columns} fields={fields} onChange={setCorrectedFields} />
+      <UnsavedChangesGuard hasUnsavedChanges={Boolean(correctedFields ?? options.serviceIds)} />
     </Screen>
   );
 }

@@ -12,11 +12,10 @@ const EXPLANATIONS = [
 
 interface FileStepProps {
   isPicking: boolean;
-  errorMessage: string | undefined;
   onPickFile: () => void;
 }
 
-export function FileStep({ isPicking, errorMessage, onPickFile }: FileStepProps) {
+export function FileStep({ isPicking, onPickFile }: FileStepProps) {
   const { t } = useTranslation();
   const { shareTemplate, isPending } = useShareImportTemplate();
   return (
@@ -27,7 +26,7 @@ export function FileStep({ isPicking, errorMessage, onPickFile }: FileStepProps)
           icon="document-attach-outline"
           label={t('imports.start.choose')}
           isLoading={isPicking}
-          errorMessage={errorMessage}
+
           onPress={onPickFile}
         />
       }

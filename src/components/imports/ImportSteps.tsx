@@ -7,7 +7,6 @@ import { ResultStep } from './ResultStep';
 import type { ImportOptions, ImportResponse } from '../../api/generated';
 import { useImportPreview } from '../../hooks/imports';
 import type { PickedDocument } from '../../types/files';
-import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
 import { QueryFallback } from '../states/QueryStatus';
 import { Screen, StackHeader, StatusMessage } from '../ui';
 
@@ -59,22 +58,17 @@ export function ImportSteps({ file, onPickFile }: ImportStepsProps) {
     isUpdating: previewQuery.isPlaceholderData,
     updateOptions: (changes: ImportOptions) => setOptions({ ...options, ...changes }),
   };
-  return (
-    <>
-      {areColumnsConfirmed ? (
-        <PreviewStep
-          draft={draft}
-          onEditColumns={() => setAreColumnsConfirmed(false)}
-          onStart={setStartedImport}
-        />
-      ) : (
-        <ColumnsStep
-          draft={draft}
-          onPickFile={onPickFile}
-          onContinue={() => setAreColumnsConfirmed(true)}
-        />
-      )}
-      <UnsavedChangesGuard hasUnsavedChanges={Object.keys(options).length > 0} />
-    </>
+  return areColumnsConfirmed ? (
+    <PreviewStep
+      draft={draft}
+      onEditColumns={() => setAreColumnsConfirmed(false)}
+      onStart={setStartedImport}
+    />
+  ) : (
+    <ColumnsStep
+      draft={draft}
+      onPickFile={onPickFile}
+      onContinue={() => setAreColumnsConfirmed(true)}
+    />
   );
 }

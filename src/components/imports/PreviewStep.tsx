@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,7 @@ import { ImportRowList, type RowOutcome } from './ImportRowList';
 import type { ImportResponse } from '../../api/generated';
 import { useStartImport } from '../../hooks/imports';
 import { SubmitButton } from '../forms/SubmitButton';
-import { ChipGroup, IconButton, Screen, StackHeader } from '../ui';
+import { ChipGroup, Screen, StackHeader } from '../ui';
 
 const OUTCOMES: RowOutcome[] = ['created', 'skipped', 'refused'];
 
@@ -21,21 +22,21 @@ interface PreviewStepProps {
 
 export function PreviewStep({ draft, onEditColumns, onStart }: PreviewStepProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { preview } = draft;
   const [chosenOutcome, setChosenOutcome] = useState<RowOutcome>('created');
   const outcomes = OUTCOMES.filter((name) => preview[`${name}Count`] > 0);
   const outcome = outcomes.find((name) => name === chosenOutcome) ?? outcomes[0] ?? chosenOutcome;
-  const columnsButton = (
-    <IconButton
-      icon="options-outline"
-      label={t('imports.preview.editColumns')}
-      onPress={onEditColumns}
-    />
-  );
+
+  // Back returns to the previous step, whether by button, gesture or Android back.
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') onEditColumns();
+    else navigation.dispatch(action);
+  });
 
   return (
     <Screen
-      header={<StackHeader title={t('imports.preview.title')} trailing={columnsButton} />}
+      header={<StackHeader title={t('imports.preview.title')} />}
       footer={<ConfirmImportButton draft={draft} onStart={onStart} />}
       isScrollable={false}
     >

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatPhoneSuffix } from './memberText';
+import { formatMemberPhone } from './memberText';
 import type { MemberResponse } from '../../api/generated';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -23,9 +23,7 @@ export function MemberCard({ member }: { member: MemberResponse }) {
             {displayName}
           </Text>
           <Text selectable variant="secondary" color="onGradientMuted">
-            {member.guestPhone ??
-              formatPhoneSuffix(member.phoneSuffix) ??
-              t('members.detail.noPhone')}
+            {formatMemberPhone(member)}
           </Text>
         </Column>
       </Row>

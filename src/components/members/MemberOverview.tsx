@@ -21,12 +21,9 @@ export function MemberOverview({ member }: { member: MemberResponse }) {
           />
         </RowGroup>
       )}
-      {member.isGuest ? (
-        <GuestActions guest={member} />
-      ) : (
-        <MemberHairProfile userId={member.userId} />
-      )}
+      {!member.isGuest && <MemberHairProfile userId={member.userId} />}
       <MemberCardsAndCoupons member={member} />
+      {member.isGuest && <GuestActions guest={member} />}
     </>
   );
 }

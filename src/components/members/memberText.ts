@@ -1,10 +1,11 @@
-import type { MemberSummaryResponse } from '../../api/generated';
+import type { MemberResponse, MemberSummaryResponse } from '../../api/generated';
 import { i18n } from '../../i18n';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
-export function formatPhoneSuffix(suffix: string | null): string | null {
-  return suffix && i18n.t('members.phoneSuffix', { suffix });
+export function formatMemberPhone({ guestPhone, phoneSuffix }: MemberResponse): string {
+  if (!phoneSuffix) return i18n.t('members.detail.noPhone');
+  return guestPhone ?? i18n.t('members.detail.phoneSuffix', { suffix: phoneSuffix });
 }
 
 /** Returns what tells two members of the same name apart. */
@@ -15,7 +16,7 @@ export function formatMemberDetails({
 }: MemberSummaryResponse): string {
   return joinDetails(
     i18n.t(isGuest ? 'members.guest' : 'members.accountHolder'),
-    formatPhoneSuffix(phoneSuffix),
+    phoneSuffix && i18n.t('members.phoneSuffix', { suffix: phoneSuffix }),
     lastVisitAt && i18n.t('members.visitedOn', { date: formatDate(lastVisitAt) }),
   );
 }

@@ -63,7 +63,6 @@ export const imports = {
   preview: {
     title: 'Preview',
     summary: 'This import will add',
-    editColumns: 'Change the columns',
     filter: 'Rows to show',
     cashBalance:
       '“{{header}}” isn’t imported. A Plait balance can be spent at every salon in the city, so only a paid top-up can add to it.',
@@ -98,7 +97,7 @@ export const imports = {
     card_already_imported: 'Their card for this service was imported before.',
     repeated_row: 'The same person as row {{value}}.',
     repeated_header: 'The header row again.',
-    totals_row: 'A totals row.',
+    footer_row: 'A totals row or a footer.',
     extra_cells: 'More cells than the header has. Look for a stray comma or semicolon.',
     missing_name: 'The name is missing.',
     name_too_long: 'The name is longer than 80 characters.',

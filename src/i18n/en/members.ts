@@ -1,7 +1,7 @@
 export const members = {
   guest: 'Guest',
   accountHolder: 'Member',
-  phoneSuffix: '••••\u00A0{{suffix}}',
+  phoneSuffix: 'ends\u00A0{{suffix}}',
   visitedOn: 'visited {{date}}',
   duplicateBadge: 'Duplicate?',
   search: {
@@ -20,6 +20,7 @@ export const members = {
     noDuplicatesHint: 'Guests who share a phone number appear here, so you can merge them.',
   },
   detail: {
+    phoneSuffix: 'Phone ends in {{suffix}}',
     noPhone: 'No phone number',
     title: 'Member',
     edit: 'Edit',

@@ -1,17 +1,9 @@
-import { convertToApiError } from '../../api/ApiError';
 import { FileStep } from '../../components/imports/FileStep';
 import { ImportSteps } from '../../components/imports/ImportSteps';
-import { usePickImportFile } from '../../hooks/imports';
+import { useImportFile } from '../../hooks/imports';
 
 export function ImportMembersScreen() {
-  const { data: file, error, mutate: pickFile, isPending } = usePickImportFile();
-
-  if (file) return <ImportSteps key={file.uri} file={file} onPickFile={pickFile} />;
-  return (
-    <FileStep
-      isPicking={isPending}
-      errorMessage={error ? convertToApiError(error).message : undefined}
-      onPickFile={pickFile}
-    />
-  );
+  const { file, pickFile, isPicking } = useImportFile();
+  if (!file) return <FileStep isPicking={isPicking} onPickFile={pickFile} />;
+  return <ImportSteps key={file.uri} file={file} onPickFile={pickFile} />;
 }

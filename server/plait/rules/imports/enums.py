@@ -22,7 +22,7 @@ class RowSkipReason(StrEnum):
     CARD_ALREADY_IMPORTED = auto()
     REPEATED_ROW = auto()
     REPEATED_HEADER = auto()
-    TOTALS_ROW = auto()
+    FOOTER_ROW = auto()
 
 
 class RowRefusalReason(StrEnum):

@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 from plait.rules.imports.enums import RowRefusalReason, RowSkipReason
 from plait.rules.imports.rows import CardRow, MemberRow, RowIssue
-from plait.rules.member_notes import MAX_NOTE_LENGTH, join_notes
+from plait.rules.member_details import MAX_NOTE_LENGTH, join_notes, split_name
 
 
 class PlannedCard(NamedTuple):
@@ -29,7 +29,7 @@ class ImportPlan:
 
 
 def build_guest_fingerprint(name: str, phone: str | None) -> str:
-    return _build_fingerprint(name.casefold(), phone or "")
+    return _build_fingerprint(phone or "", *split_name(name.casefold()))
 
 
 def _build_fingerprint(*parts: str) -> str:

@@ -14,9 +14,11 @@ from plait.rules.imports.values import InvalidRowError
 
 NAME_FIELDS = (ImportField.FIRST_NAME, ImportField.NAME, ImportField.LAST_NAME)
 
-_TOTALS_LABEL = re.compile(
-    r"(grand |sub-?)?totals?[\W\d]*(clients|customers|members|rows|records|visits|général)?[\W\d]*",
-    re.IGNORECASE,
+_FOOTER_LABEL = re.compile(
+    r"""(grand\s|sub-?)?totals? [\W\d]*+ (clients|customers|members|rows|records|général)? [\W\d]*
+    | (report\s)? (generated|exported|printed) \b.*
+    | page\s\d.*""",
+    re.IGNORECASE | re.VERBOSE,
 )
 _NO_EXPIRY_LABELS = ("", "never", "none", "no expiry", "no expiration", "unlimited")
 
@@ -66,10 +68,9 @@ class RowParser:
         name = values.join_name(*(self._get_text(row, field) for field in NAME_FIELDS))
         if self._header_row and row.cells == self._header_row.cells:
             return RowIssue(row.number, "", RowSkipReason.REPEATED_HEADER)
-        if _TOTALS_LABEL.fullmatch(
-            name if values.has_letter(name) else next(filter(None, row.cells))
-        ):
-            return RowIssue(row.number, "", RowSkipReason.TOTALS_ROW)
+        label = name if values.has_letter(name) else next(filter(None, row.cells))
+        if _FOOTER_LABEL.fullmatch(label):
+            return RowIssue(row.number, "", RowSkipReason.FOOTER_ROW)
         try:
             return self._parse_member(row, name)
         except InvalidRowError as error:

@@ -5,7 +5,7 @@ from decimal import Decimal
 
 from plait.rules import phones
 from plait.rules.imports.enums import RowRefusalReason
-from plait.rules.member_notes import MAX_NOTE_LENGTH, join_notes
+from plait.rules.member_details import MAX_NOTE_LENGTH, join_notes
 from plait.rules.service_cards import MAX_CARD_USES
 
 MAX_NAME_LENGTH = 80

@@ -1,4 +1,11 @@
+import re
+
 MAX_NOTE_LENGTH = 500
+
+
+def split_name(name: str) -> list[str]:
+    """Also splits at apostrophes and hyphens, which keyboards and people type differently."""
+    return re.findall(r"[^\s'’-]+", name)
 
 
 def join_notes(*notes: str) -> str:
