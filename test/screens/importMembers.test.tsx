@@ -66,7 +66,7 @@ it('does not continue without a name column', async () => {
   await chooseFile();
 
   await pressButton(/Client/);
-  await pressElement('radio', 'Ignored');
+  await pressElement('radio', /Ignored/);
 
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });

@@ -44,8 +44,8 @@ def enroll_code_holder(work: UnitOfWork, salon_id: str, short_code: str) -> Memb
     member_code = work.session.get(MemberCode, short_code)
     if member_code is None or member_code.expires_at <= work.now:
         raise InvalidMemberCodeError
+    member = work.lock_optional_row(Member, (salon_id, member_code.user_id))
     customer = work.lock_row(User, member_code.user_id)
     if customer.deleted_at:
         raise InvalidMemberCodeError
-    member = work.lock_optional_row(Member, (salon_id, customer.id))
     return member or memberships.get_or_create_member(work, salon_id, customer)

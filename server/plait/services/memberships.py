@@ -40,10 +40,9 @@ def set_guest_details(
 
 
 def lock_guest(work: UnitOfWork, salon_id: str, guest_id: str) -> Member:
-    # The user's lock waits for uncommitted rows that refer to the guest by foreign key.
-    user = work.lock_row(User, guest_id)
+    # A new bill or ticket takes the same two locks in this order, the second by its foreign key.
     member = work.lock_row(Member, (salon_id, guest_id))
-    if not user.is_guest:
+    if not work.lock_row(User, guest_id).is_guest:
         raise GuestRequiredError
     return member
 

@@ -15,7 +15,7 @@ MAX_DATE_LENGTH = 64
 SPREADSHEET_EPOCH = date(1899, 12, 30)
 # dateutil fills a missing part from its default, so only a complete date is the same under both.
 _DEFAULTS = (datetime(2000, 1, 1, tzinfo=UTC), datetime(2004, 3, 3, tzinfo=UTC))
-_YEAR_LAST_DATE = re.compile(r"\D*(\d{1,2})[./ -]+\d{1,2}[./ -]+(\d{4}|\d{2})(?![\d:])")
+_YEAR_LAST_DATE = re.compile(r"(?<![\d:./-])(\d{1,2})[./ -]+\d{1,2}[./ -]+(\d{4}|\d{2})(?![\d:])")
 
 
 @dataclass(frozen=True)
@@ -55,7 +55,7 @@ def parse_date(text: str) -> dict[DateOrder, date]:
     if value is None or not MIN_YEAR <= value.year <= MAX_YEAR:
         return {}
 
-    numeric_date = _YEAR_LAST_DATE.match(text)
+    numeric_date = _YEAR_LAST_DATE.search(text)
     if numeric_date is None:
         return dict.fromkeys(DateOrder, value)
     # dateutil reads the month first, unless the first number cannot be a month.
