@@ -24,7 +24,7 @@ export const serviceCards = {
     expiry: 'Valid until',
     payment: 'Payment',
     counter: 'At the counter',
-    counterDetail: 'Take the money now; the card is ready at once',
+    counterDetail: 'The card is ready at once',
     balance: 'From their Plait card',
     balanceDetail: 'They confirm a bill on their phone',
     submit: 'Issue card',
