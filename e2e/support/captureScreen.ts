@@ -28,6 +28,8 @@ export async function captureScreen(page, name) {
 
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // react-native-web removes the role of a sheet that another sheet covers.
+    .exclude('[aria-modal="true"]:not([role])')
     .withTags(['wcag2a', 'wcag2aa'])
     .analyze();
   const findings = violations

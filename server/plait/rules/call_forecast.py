@@ -53,6 +53,10 @@ class _Workload:
     minutes: float = 0
     variance: float = 0
 
+    @property
+    def half_width(self) -> float:
+        return WINDOW_DEVIATIONS * math.sqrt(self.variance)
+
     def add_visit(self, expected_min: float, elapsed_min: float = 0) -> None:
         remaining_min = estimate_remaining_time(expected_min, elapsed_min)
         self.minutes += remaining_min
@@ -100,16 +104,17 @@ def forecast_calls(
         staff_id = ticket.preferred_staff_id
         candidates = [workloads[staff_id]] if staff_id in workloads else all_workloads
         workload = min(candidates, key=lambda candidate: candidate.minutes)
-        forecasts.append(_build_forecast(workload, len(candidates)))
+        forecasts.append(_build_forecast(workload, candidates))
         workload.add_visit(ticket.expected_min)
     return forecasts
 
 
-def _build_forecast(workload: _Workload, candidate_count: int) -> CallForecast:
-    half_width = WINDOW_DEVIATIONS * math.sqrt(workload.variance)
+def _build_forecast(first_free: _Workload, candidates: Sequence[_Workload]) -> CallForecast:
+    earliest_min = min(candidate.minutes - candidate.half_width for candidate in candidates)
+    # One stylist's overrun matters less when another can take the ticket instead.
+    latest_min = first_free.minutes + first_free.half_width / math.sqrt(len(candidates))
     return CallForecast(
-        wait_min=workload.minutes,
-        earliest_min=max(0, workload.minutes - half_width - WINDOW_MARGIN_MIN),
-        # One stylist's overrun matters less when another can take the ticket instead.
-        latest_min=workload.minutes + half_width / math.sqrt(candidate_count) + WINDOW_MARGIN_MIN,
+        wait_min=first_free.minutes,
+        earliest_min=max(0, earliest_min - WINDOW_MARGIN_MIN),
+        latest_min=latest_min + WINDOW_MARGIN_MIN,
     )

@@ -39,13 +39,13 @@ export function StackHeader({ title, trailing }: HeaderProps) {
   const navigation = useNavigation();
   return (
     <HeaderBar>
-      <Row grow style={styles.side}>
+      <Row style={styles.side}>
         <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
       </Row>
       <Text role="heading" variant="section" align="center" numberOfLines={1}>
         {title}
       </Text>
-      <Row grow justify="flex-end" style={styles.side}>
+      <Row justify="flex-end" style={styles.side}>
         {trailing}
       </Row>
     </HeaderBar>
@@ -54,5 +54,5 @@ export function StackHeader({ title, trailing }: HeaderProps) {
 
 const styles = StyleSheet.create({
   bar: { minHeight: sizes.header, paddingHorizontal: spacing.gutter },
-  side: { minWidth: sizes.touchTarget },
+  side: { flexGrow: 1, minWidth: sizes.touchTarget },
 });
