@@ -28,7 +28,10 @@ export function useLocationPrompt(): { isPending: boolean } {
     queryKey: ['locationPrompt'],
     queryFn: async () => {
       if ((await location.getPermission()) === 'undetermined') {
-        queryClient.setQueryData(POSITION_KEY, await location.getPosition());
+        const position = await location.getPosition();
+        // A read that started before the answer would otherwise overwrite it with 'denied'.
+        await queryClient.cancelQueries({ queryKey: POSITION_KEY });
+        queryClient.setQueryData(POSITION_KEY, position);
       }
       return null;
     },

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,7 +6,8 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PhotoGallery } from './PhotoGallery';
-import { createThemedStyles, durations, radii, sizes, spacing, useColors } from '../../theme';
+import { StatusBarContrast } from './StatusBarContrast';
+import { createThemedStyles, durations, radii, sizes, spacing } from '../../theme';
 import { HeaderBar, IconButton, Skeleton, SkeletonRows, Text, useRefreshControl } from '../ui';
 
 const GALLERY_HEIGHT = 200;
@@ -31,18 +31,13 @@ export function GalleryLayout({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const { background } = useColors();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   return (
     <>
-      {/* Keeps the status bar legible over any photo. The suffix is a zero alpha channel. */}
-      <LinearGradient
-        colors={[background, `${background}00`]}
-        style={[styles.header, styles.scrim, { height: insets.top + spacing.xl }]}
-      />
+      {!isCollapsed && <StatusBarContrast hasPhoto={photoUrls.length > 0} />}
       <View style={[styles.header, { paddingTop: insets.top }]}>
         {isCollapsed && (
           <Animated.View
@@ -90,7 +85,6 @@ export function GallerySkeleton() {
 
 const useStyles = createThemedStyles((colors) => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  scrim: { opacity: 0.85 },
   headerBackground: {
     ...StyleSheet.absoluteFill,
     borderBottomWidth: 1,
