@@ -55,7 +55,7 @@ describe('notifications', () => {
   it('registers the token once per signed-in start', async () => {
     const { server } = await renderApp({ route: ME_ROUTE, replies });
 
-    await fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+    await fireEvent(await screen.findByLabelText('Notifications'), 'valueChange', false);
     await advanceTime(1_000);
 
     expect(server.getRequests('PUT /me/push-token')).toMatchObject([
@@ -74,7 +74,7 @@ describe('notifications', () => {
     const push = createFakePush({ permission: 'undetermined' });
     const { server } = await renderApp({ route: ME_ROUTE, replies, push });
 
-    await fireEvent(await screen.findByRole('switch'), 'valueChange', true);
+    await fireEvent(await screen.findByLabelText('Notifications'), 'valueChange', true);
 
     await waitFor(() => expect(server.getRequests('PUT /me/push-token')).toHaveLength(1));
   });
