@@ -8,6 +8,8 @@ import { createTemporaryDirectory, runExpoCommand } from './expo-cli.mjs';
 
 const MAX_SIZE_BYTES = 6_700_000;
 const EXCLUDED_SOURCE_PATTERN = /^\/(dev|test|e2e)\//;
+// The Hermes compiler has no Linux Arm binary, so there the script measures minified JavaScript.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
 const outputDirectory = createTemporaryDirectory();
 
@@ -40,19 +42,27 @@ function checkSources(bundlePath) {
   );
 }
 
-runExpoCommand(['expo', 'export', '--source-maps', '--output-dir', outputDirectory]);
+const formatFlags = HAS_HERMES_COMPILER ? [] : ['--no-bytecode'];
+runExpoCommand([
+  'expo',
+  'export',
+  '--source-maps',
+  '--output-dir',
+  outputDirectory,
+  ...formatFlags,
+]);
 
 for (const platform of ['ios', 'android']) {
   /** @type {{ bundle: string, assets: { path: string }[] }} */
   const { bundle, assets } = readJson('metadata.json').fileMetadata[platform];
-  assert.equal(path.extname(bundle), '.hbc');
+  assert.equal(path.extname(bundle), HAS_HERMES_COMPILER ? '.hbc' : '.js');
   checkSources(bundle);
 
-  const bytecodeSize = sumFileSizes([bundle]);
+  const bundleSize = sumFileSizes([bundle]);
   const assetSize = sumFileSizes(assets.map((asset) => asset.path));
-  const totalSize = bytecodeSize + assetSize;
+  const totalSize = bundleSize + assetSize;
   console.log(
-    `${platform}: ${formatMegabytes(bytecodeSize)} bytecode + ${formatMegabytes(assetSize)} assets` +
+    `${platform}: ${formatMegabytes(bundleSize)} ${path.extname(bundle)} bundle + ${formatMegabytes(assetSize)} assets` +
       ` = ${formatMegabytes(totalSize)} (limit ${formatMegabytes(MAX_SIZE_BYTES)})`,
   );
   if (totalSize > MAX_SIZE_BYTES) process.exitCode = 1;
