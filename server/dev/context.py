@@ -12,6 +12,8 @@ from plait.integrations.disk_file_store import DiskFileStore
 from plait.integrations.in_process_broker import InProcessEventBroker
 
 UPLOAD_DIRECTORY = Path(__file__).parent / ".uploads"
+SECRET_KEY = "development-secret-key-not-for-production"
+PIN_PEPPER = "development-pin-pepper-not-for-production"
 
 
 @dataclass(frozen=True)
@@ -27,8 +29,8 @@ def create_dev_context(database: Database) -> DevContext:
     return DevContext(
         settings=Settings(
             database_url=str(database.write_engine.url),
-            secret_key=SecretStr("development-secret-key-not-for-production"),
-            pin_pepper=SecretStr("development-pin-pepper-not-for-production"),
+            secret_key=SecretStr(SECRET_KEY),
+            pin_pepper=SecretStr(PIN_PEPPER),
         ),
         database=database,
         clock=AdjustableClock(),

@@ -6,9 +6,9 @@ from pydantic import SecretStr
 from structlog.contextvars import merge_contextvars
 from structlog.testing import capture_logs
 
+from dev.processes import find_free_port
 from plait.app import create_app
 from plait.database import connect_database
-from tests.support.processes import find_free_port
 
 METRICS_TOKEN = "m" * 32
 

@@ -5,10 +5,10 @@ from uuid import uuid4
 
 import pytest
 
+from dev.processes import find_free_port
 from plait.integrations.rate_limiter import WindowRateLimiter
 from plait.integrations.redis_broker import RedisEventBroker
 from plait.interfaces import ALL_CHANNELS
-from tests.support.processes import find_free_port
 
 REDIS_URL = os.environ.get("REDIS_URL")
 requires_redis = pytest.mark.skipif(not REDIS_URL, reason="REDIS_URL is not set")

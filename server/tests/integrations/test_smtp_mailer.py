@@ -1,10 +1,10 @@
 from structlog.testing import capture_logs
 
+from dev.processes import find_free_port
 from plait.config import SmtpSettings
 from plait.integrations.smtp_mailer import SmtpMailer
 from plait.interfaces import Email
 from tests.support.fakes import InlineExecutor
-from tests.support.processes import find_free_port
 from tests.support.smtp import run_smtp_server
 
 

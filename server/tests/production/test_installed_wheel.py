@@ -10,9 +10,9 @@ import httpx
 import pytest
 
 from dev import databases
+from dev.processes import find_free_port, wait_until
 from plait.models.wallets import Wallet
 from tests.support.factory import ALWAYS_OPEN, PIN
-from tests.support.processes import find_free_port, wait_until
 from tests.support.smtp import run_smtp_server
 
 PROJECT_DIRECTORY = Path(__file__).parents[2]

@@ -4,7 +4,7 @@ from queue import Queue
 
 from aiosmtpd.controller import Controller
 
-from tests.support.processes import find_free_port
+from dev.processes import find_free_port
 
 
 class SmtpInbox:
