@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ConsoleButton } from './ConsoleButton';
 import type { QueueEntryResponse } from '../../api/generated';
 import { useCompleteTicket, useMarkNoShow, useServeTicket } from '../../hooks/queue';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSecondsUntil } from '../../hooks/useServerTime';
 import { formatCountdown } from '../../utils/dates';
-import { ConfirmSheet } from '../forms/ConfirmSheet';
+import { ConfirmedActionButton } from '../forms/ConfirmedActionButton';
 import type { ButtonProps } from '../ui';
 
 interface EntryButtonProps {
@@ -52,34 +52,28 @@ export function CompleteButton({ entry }: EntryButtonProps) {
 
 export function NoShowButton({ entry }: EntryButtonProps) {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useMarkNoShow(entry.id);
+  const isOnline = useIsOnline();
+  const markNoShow = useMarkNoShow(entry.id);
   const seconds = useSecondsUntil(entry.heldUntil ?? entry.statusChangedAt);
-  const [isConfirming, setIsConfirming] = useState(false);
-
+  const countdown = formatCountdown(seconds);
   return (
-    <>
-      <EntryActionButton
-        variant="dangerSecondary"
-        label={
-          seconds > 0
-            ? t('queueConsole.noShow.countdown', { countdown: formatCountdown(seconds) })
-            : t('queueConsole.noShow.action')
-        }
-        disabled={seconds > 0}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('queueConsole.noShow.title', { number: entry.number })}
-          message={t('queueConsole.noShow.message', { name: entry.displayName })}
-          confirmLabel={t('queueConsole.noShow.confirm')}
-          isLoading={isPending}
-          errorMessage={error?.message}
-          onConfirm={mutate}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmedActionButton
+      isCompact
+      variant="dangerSecondary"
+      label={
+        seconds > 0
+          ? t('queueConsole.noShow.countdown', { countdown })
+          : t('queueConsole.noShow.action')
+      }
+      disabled={seconds > 0 || !isOnline}
+      mutation={markNoShow}
+      confirmation={{
+        title: t('queueConsole.noShow.title', { number: entry.number }),
+        message: t('queueConsole.noShow.message', { name: entry.displayName }),
+        confirmLabel: t('queueConsole.noShow.confirm'),
+      }}
+      style={styles.action}
+    />
   );
 }
 

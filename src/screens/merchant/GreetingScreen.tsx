@@ -1,13 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../components/forms/ConfirmSheet';
+import { ConfirmedActionButton } from '../../components/forms/ConfirmedActionButton';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
 import { QueryContent } from '../../components/states/QueryContent';
 import {
   Banner,
-  Button,
   Column,
   GradientCard,
   IconCircle,
@@ -94,26 +92,17 @@ function SaveButton({ file, onSaved }: { file: LocalFile; onSaved: () => void })
 
 function DeleteButton() {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useDeleteGreeting();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const deleteGreeting = useDeleteGreeting();
   return (
-    <>
-      <Button
-        variant="dangerLink"
-        label={t('queueConsole.greeting.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('queueConsole.greeting.deleteTitle')}
-          message={t('queueConsole.greeting.deleteMessage')}
-          confirmLabel={t('queueConsole.greeting.delete')}
-          isLoading={isPending}
-          errorMessage={error?.message}
-          onConfirm={mutate}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmedActionButton
+      variant="dangerLink"
+      label={t('queueConsole.greeting.delete')}
+      mutation={deleteGreeting}
+      confirmation={{
+        title: t('queueConsole.greeting.deleteTitle'),
+        message: t('queueConsole.greeting.deleteMessage'),
+        confirmLabel: t('queueConsole.greeting.delete'),
+      }}
+    />
   );
 }
