@@ -17,6 +17,8 @@ const VARIANTS = {
 
 /** Writes screenshots/NAME.{light,dark,small}.png and fails on a serious axe finding. */
 export async function captureScreen(page, name) {
+  // A bundle that Metro serves in production mode omits style sheets.
+  await page.addStyleTag({ path: 'dev/demo.css' });
   const devtools = await page.context().newCDPSession(page);
   for (const [variantName, { colorScheme, viewport, insets }] of Object.entries(VARIANTS)) {
     await page.emulateMedia({ colorScheme });
