@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
 
 import { CREDENTIALS_KEY } from '../../src/services/Session';
 import { TIMEOUT_REPLY } from '../fakes/FakeHttpServer';
@@ -25,7 +26,7 @@ async function renderLoadedWallet() {
 async function signOut() {
   await pressButton('Back');
   await navigateTo('CustomerTabs', { screen: 'Me' });
-  await pressButton('Sign out');
+  await pressButton(/Sign out(?! other)/);
   await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
 }
 
@@ -35,6 +36,7 @@ function listWrites(server) {
 
 it('shows the balance, the history and their age after an offline restart', async () => {
   const app = await renderLoadedWallet();
+  const loadTime = format(Date.now(), 'HH:mm');
   await act(() => app.network.setOnline(false));
   await advanceTime(10 * 60_000);
 
@@ -43,7 +45,7 @@ it('shows the balance, the history and their age after an offline restart', asyn
 
   expect(await screen.findByTestId('wallet-balance')).toHaveTextContent('€340.00');
   expect(screen.getByText('+€100.00')).toBeVisible();
-  expect(screen.getByText('You’re offline. Last updated 12:00.')).toBeVisible();
+  expect(screen.getByText(`You’re offline. Last updated ${loadTime}.`)).toBeVisible();
 });
 
 it('blocks a top-up with a reason and does not send it after reconnecting', async () => {

@@ -78,12 +78,12 @@ describe('history', () => {
 
     await pressElement('radio', 'Payments');
     await pressButton('All months');
-    await pressElement('radio', 'December 2026');
+    await pressElement('radio', /December 2026/);
 
     expect(server.getRequests('GET /wallet/transactions').at(-1).params).toEqual({
       type: 'payment',
-      postedFrom: '2026-11-30T23:00:00.000Z',
-      postedBefore: '2026-12-31T23:00:00.000Z',
+      postedFrom: new Date('2026-12-01T00:00').toISOString(),
+      postedBefore: new Date('2027-01-01T00:00').toISOString(),
     });
   });
 
