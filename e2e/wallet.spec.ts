@@ -9,12 +9,12 @@ import {
 } from './support/api';
 import { writeCameraFrame } from './support/camera';
 import { expect, test } from './support/fixtures';
+import { pressRow } from './support/salons';
 import {
   createSalonWithCreditLimit,
   findWalletBalance,
   openCounterTopup,
   openWallet,
-  pressRow,
   submitTopupCode,
 } from './support/wallet';
 
@@ -52,9 +52,9 @@ test('a changed payment password approves a refund request', async ({ openApp })
   const page = await openApp(await createCustomer({ balanceCents: 14_000 }));
   await openWallet(page);
 
-  await pressRow(page, /^Payment password/);
+  await pressRow(page, 'Payment password');
   await enterPin(page, PIN + NEW_PIN + NEW_PIN);
-  await pressRow(page, /^Request a refund/);
+  await pressRow(page, 'Request a refund');
   await pressButton(page, 'Request €140.00');
   await enterPin(page, NEW_PIN);
   await pressButton(page, 'Done');
@@ -67,7 +67,7 @@ test('a forgotten payment password is reset with an emailed code', async ({ open
   const customer = await createCustomer({ balanceCents: 14_000 });
   const page = await openApp(customer);
   await openWallet(page);
-  await pressRow(page, /^Request a refund/);
+  await pressRow(page, 'Request a refund');
   await pressButton(page, 'Request €140.00');
 
   await pressButton(page, 'Forgot it?');
@@ -111,7 +111,7 @@ test('a cancelled top-up code is refused', { tag: '@counter' }, async ({ openApp
   const customerPage = await openApp(customer);
   await openWallet(customerPage);
 
-  await pressRow(customerPage, /top-up waiting/);
+  await pressRow(customerPage, '€50.00 top-up waiting');
   await pressButton(customerPage, 'Cancel top-up');
   await pressButton(customerPage.getByRole('dialog'), 'Cancel top-up');
   await findText(customerPage, 'Top-up not completed').waitFor();

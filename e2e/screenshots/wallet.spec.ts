@@ -17,11 +17,11 @@ import {
 } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { pressRow } from '../support/salons';
 import {
   createSalonWithCreditLimit,
   openCounterTopup,
   openWallet,
-  pressRow,
   submitTopupCode,
 } from '../support/wallet';
 
@@ -99,7 +99,7 @@ test('refund request', async ({ openApp }) => {
   const page = await openApp(await createCustomer({ balanceCents: 200_000 }));
   await openWallet(page);
   await captureWhenShown(page, 'History', 'wallet-large-balance');
-  await pressRow(page, /^Request a refund/);
+  await pressRow(page, 'Request a refund');
   await captureWhenShown(page, 'What happens next', 'refund');
   await pressButton(page, 'Request €2,000.00');
   await enterPin(page, PIN.slice(0, 4));
@@ -113,10 +113,10 @@ test('refund request', async ({ openApp }) => {
 test('wrong, locked and reset payment password', async ({ openApp }) => {
   const page = await openApp(await createCustomer({ balanceCents: 34_000 }));
   await openWallet(page);
-  await pressRow(page, /^Payment password/);
+  await pressRow(page, 'Payment password');
   await captureWhenShown(page, 'Your current password', 'pin-change');
   await pressButton(page, 'Back');
-  await pressRow(page, /^Request a refund/);
+  await pressRow(page, 'Request a refund');
   await pressButton(page, 'Request €340.00');
   await enterPin(page, WRONG_PIN);
   await captureWhenShown(page, /4 attempts left/, 'pin-sheet-wrong');
@@ -134,7 +134,7 @@ test('counter top-up', { tag: '@counter' }, async ({ openApp }) => {
   const page = await openApp(customer);
   await openWallet(page);
   await captureWhenShown(page, 'Pending', 'wallet-topup-pending');
-  await pressRow(page, /top-up waiting/);
+  await pressRow(page, '€2,000.00 top-up waiting');
   await captureWhenShown(page, 'Live', 'topup-code');
 
   const cashierPage = await openApp(salon.owner);

@@ -1,14 +1,10 @@
 import { fillField, openTab, pressButton } from './actions';
 import { callApi, createAccount, createSalon } from './api';
-
-/** Presses a list row, whose name also holds its details, by its title. */
-export async function pressRow(page, title) {
-  await page.getByRole('button', { name: title }).first().click();
-}
+import { pressRow } from './salons';
 
 export async function openWallet(page) {
   await openTab(page, 'Member');
-  await pressRow(page, /^Wallet/);
+  await pressRow(page, 'Wallet');
 }
 
 export function findWalletBalance(page) {
@@ -25,7 +21,7 @@ export async function createSalonWithCreditLimit(creditLimitCents) {
 
 export async function openCounterTopup(page) {
   await openTab(page, 'Checkout');
-  await pressRow(page, /top-up/i);
+  await pressButton(page, 'Take a top-up');
 }
 
 export async function submitTopupCode(page, code) {

@@ -46,11 +46,12 @@ export function useCreateTopup() {
   });
 }
 
-export function useCancelTopup() {
+export function useCancelTopup(topupId: string) {
   const { api, queryClient } = useServices();
   return useMutation({
-    mutationFn: async (topupId: string) => (await api.cancelTopup(topupId)).data,
-    onSuccess: (topup) => queryClient.setQueryData(getTopupQueryKey(topup.id), topup),
+    mutationFn: async () => (await api.cancelTopup(topupId)).data,
+    onSuccess: (topup) => queryClient.setQueryData(getTopupQueryKey(topupId), topup),
+    meta: { showsOwnError: true },
   });
 }
 

@@ -54,7 +54,6 @@ export function CounterTopupConfirmation({ topup, onScanAgain }: CounterTopupCon
       }
     >
       <TransactionReceipt
-        key={status}
         status={status}
         icon={confirmTopup.isSuccess ? undefined : 'cash-outline'}
         title={t(`topups.counter.${status}.title`)}

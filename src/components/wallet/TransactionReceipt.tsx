@@ -1,10 +1,8 @@
-import { StyleSheet } from 'react-native';
-
 import type { TransactionStatus } from '../../api/generated';
-import { spacing } from '../../theme';
 import { formatMoney } from '../../utils/currency';
 import { ResultCard } from '../domain/ResultCard';
-import { type IconName, Row, RowGroup, Text } from '../ui';
+import { SummaryRow } from '../domain/SummaryRow';
+import { type IconName, RowGroup } from '../ui';
 
 const STATUS_APPEARANCES = {
   succeeded: { gradient: 'called', icon: 'checkmark' },
@@ -42,24 +40,9 @@ export function TransactionReceipt({
       />
       <RowGroup>
         {details.map(
-          ({ label, value }) =>
-            value && (
-              <Row key={label} accessible justify="space-between" style={styles.detail}>
-                <Text color="textMuted" style={styles.label}>
-                  {label}
-                </Text>
-                <Text variant="button" align="right">
-                  {value}
-                </Text>
-              </Row>
-            ),
+          ({ label, value }) => value && <SummaryRow key={label} label={label} value={value} />,
         )}
       </RowGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  detail: { paddingVertical: spacing.md },
-  label: { flexShrink: 0, maxWidth: '50%' },
-});

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TopupResponse } from '../../api/generated';
+import { ConfirmedActionButton } from '../../components/forms/ConfirmedActionButton';
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
-import { CancelTopupButton } from '../../components/topups/CancelTopupButton';
 import { TopupCode } from '../../components/topups/TopupCode';
 import { Button, Screen, StackHeader } from '../../components/ui';
 import { TransactionReceipt } from '../../components/wallet/TransactionReceipt';
-import { useTopup } from '../../hooks/topups';
+import { useCancelTopup, useTopup } from '../../hooks/topups';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatMoney } from '../../utils/currency';
@@ -60,6 +60,24 @@ export function TopUpStatusScreen({ navigation, route }: RootScreenProps<'TopUpS
         }
       </QueryContent>
     </Screen>
+  );
+}
+
+function CancelTopupButton({ topupId }: { topupId: string }) {
+  const { t } = useTranslation();
+  const cancelTopup = useCancelTopup(topupId);
+  return (
+    <ConfirmedActionButton
+      variant="dangerLink"
+      label={t('topups.cancel.action')}
+      mutation={cancelTopup}
+      confirmation={{
+        title: t('topups.cancel.title'),
+        message: t('topups.cancel.message'),
+        confirmLabel: t('topups.cancel.action'),
+        cancelLabel: t('topups.cancel.keep'),
+      }}
+    />
   );
 }
 
