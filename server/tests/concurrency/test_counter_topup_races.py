@@ -1,7 +1,7 @@
 from dataclasses import replace
-from functools import partial
 
 import pytest
+from sqlalchemy import event
 
 from plait.integrations.counter_gateway import CounterGateway
 from plait.models.settlement import SalonAccount
@@ -35,13 +35,19 @@ def test_topups_racing_for_the_remaining_credit_cannot_both_pass(api, factory):
     assert factory.get_row(SalonAccount, salon.id).owed_cents == -20_000
 
 
-def test_only_one_of_cancellation_and_confirmation_succeeds(api, factory, customer):
-    salon = factory.create_salon(credit_limit_cents=200_000)
-    topups = [create_topup(api, customer, 20_000).json() for _ in range(8)]
-    requests = [partial(confirm_topup, api, salon, topup) for topup in topups]
-    requests += [partial(cancel_topup, api, customer, topup) for topup in topups]
+def test_cancellation_between_the_code_lookup_and_the_lock_wins(api, database, factory, customer):
+    salon = factory.create_salon(credit_limit_cents=20_000)
+    topup = create_topup(api, customer, 20_000).json()
 
-    outcomes = count_outcomes(run_concurrently(lambda send_request: send_request(), requests))
+    def cancel_before_wallet_lock(connection, cursor, statement, *_):
+        if "FROM wallets" in statement:
+            cancel_topup(api, customer, topup)
 
-    assert outcomes["success"] == len(topups)
-    assert factory.get_balance(customer) == 20_000 * outcomes["topup_already_confirmed"]
+    event.listen(database.write_engine, "before_cursor_execute", cancel_before_wallet_lock)
+    try:
+        response = confirm_topup(api, salon, topup)
+    finally:
+        event.remove(database.write_engine, "before_cursor_execute", cancel_before_wallet_lock)
+
+    assert factory.get_balance(customer) == 0
+    assert response.json()["code"] == "topup_expired"
