@@ -43,15 +43,16 @@ VISIT_COUNT = (
     .scalar_subquery()
 )
 
-# A day with both payments and refunds has two rows.
-SELECT_DAILY_REVENUE = union_all(
+_DAILY_AMOUNTS = union_all(
     select(Order.paid_day.label("day"), build_integer_sum(Order.total_cents).label("cents"))
     .where(IS_PAID_IN_RANGE)
     .group_by(Order.paid_day),
     select(Order.refunded_day, -build_integer_sum(Order.refunded_cents))
     .where(IS_REFUNDED_IN_RANGE)
     .group_by(Order.refunded_day),
-)
+).subquery()
+
+SELECT_DAILY_REVENUE = select(_DAILY_AMOUNTS.c.day, build_integer_sum(_DAILY_AMOUNTS.c.cents)).group_by(_DAILY_AMOUNTS.c.day)
 
 
 def build_revenue_sum(

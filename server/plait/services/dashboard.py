@@ -101,14 +101,14 @@ def _load_figures(work: UnitOfWork, time_zone: str, branch_ids: list[str]) -> _T
         # Subtracting from the local time keeps the time of day across a daylight saving change.
         "comparison_time": convert_to_local_time(now, time_zone) - COMPARISON_OFFSET,
     }
-    totals = work.session.execute(_SELECT_TOTALS, parameters).mappings().one()
-    call_times = work.session.execute(_SELECT_CALL_TIMES, parameters)
-    waits = [called_at - joined_at for joined_at, called_at in call_times if called_at]
+    chart_parameters = parameters | {"from_date": today - timedelta(days=CHART_DAY_COUNT - 1)}
 
-    revenue_by_day: Counter[date] = Counter()
-    chart_parameters = parameters | {"from_date": _list_chart_days(today)[0]}
-    for row in work.session.execute(SELECT_DAILY_REVENUE, chart_parameters):
-        revenue_by_day[row.day] += row.cents
+    # These statements load no entity, so they bypass the session's result processing.
+    connection = work.session.connection()
+    totals = connection.execute(_SELECT_TOTALS, parameters).mappings().one()
+    revenue_by_day = Counter(dict(connection.execute(SELECT_DAILY_REVENUE, chart_parameters).all()))
+    call_times = connection.execute(_SELECT_CALL_TIMES, parameters)
+    waits = [called_at - joined_at for joined_at, called_at in call_times if called_at]
     return _TimeZoneFigures(today, revenue_by_day, waits, **totals)
 
 
