@@ -1,0 +1,78 @@
+import { fillField, findText, pressButton } from '../support/actions';
+import { callApi, createCustomer, createSalon, PIN } from '../support/api';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import {
+  createBlockedRefund,
+  createOperator,
+  createPaidBill,
+  openOperatorScreen,
+} from '../support/reports';
+import { pressRow } from '../support/salons';
+
+const LONG_SALON_NAME = 'Maison de Coiffure du Faubourg Saint-Antoine';
+const USED_REFERENCE = 'SEPA-2027-0042';
+
+async function createCity(operator) {
+  const customer = await createCustomer({ balanceCents: 50_000 });
+  const salon = await createSalon({ name: 'Maison Ocre' });
+  await callApi(operator, `PATCH /operator/salons/${salon.id}`, { creditLimitCents: 50_000 });
+  await createPaidBill(salon, customer);
+
+  const suspendedSalon = await createSalon({ name: LONG_SALON_NAME });
+  const transfer = { direction: 'from_salon', amountCents: 1_248_050, reference: USED_REFERENCE };
+  await callApi(operator, `POST /operator/salons/${suspendedSalon.id}/transfers`, transfer);
+  await callApi(operator, `PATCH /operator/salons/${suspendedSalon.id}`, { participating: false });
+
+  await createBlockedRefund(operator, await createSalon({ name: 'Maison Sauge' }), customer);
+  await callApi(customer, 'POST /wallet/refund-requests', { pin: PIN });
+}
+
+async function captureSheet(page, name) {
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, name);
+  await pressButton(page, 'Close');
+}
+
+test('operator screens', async ({ openApp }) => {
+  const operator = await createOperator();
+  await createCity(operator);
+  const page = await openApp(operator);
+  await openOperatorScreen(page);
+  await findText(page, 'Total you owe').waitFor();
+  await captureScreen(page, 'operator/overview');
+
+  for (const [title, actionLabel, name] of [
+    ['Blocked refunds', 'Refund', 'blocked-refunds'],
+    ['Refund requests', 'Record payout', 'refund-requests'],
+  ]) {
+    await pressRow(page, title);
+    await findText(page, actionLabel).waitFor();
+    await captureScreen(page, `operator/${name}`);
+    await findText(page, actionLabel).click();
+    await captureSheet(page, `operator/${name}-confirm`);
+    await pressButton(page, 'Back');
+  }
+
+  await pressRow(page, 'Salons');
+  await fillField(page, 'Search salons', 'Barbershop Z');
+  await findText(page, 'No salon matches').waitFor();
+  await captureScreen(page, 'operator/salons-no-results');
+  await fillField(page, 'Search salons', 'Maison');
+  await findText(page, LONG_SALON_NAME).waitFor();
+  await captureScreen(page, 'operator/salons');
+
+  await findText(page, 'Limit €500.00').click();
+  await findText(page, '+€60.00').waitFor();
+  await captureScreen(page, 'operator/salon');
+  await pressRow(page, 'Set the credit limit');
+  await captureSheet(page, 'operator/credit-limit');
+  await pressRow(page, 'Suspend salon');
+  await captureSheet(page, 'operator/suspend');
+
+  await pressRow(page, 'Record a transfer');
+  await fillField(page, 'Bank reference', USED_REFERENCE);
+  await pressButton(page, 'Record transfer');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'operator/transfer-duplicate-reference');
+});

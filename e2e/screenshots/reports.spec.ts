@@ -1,0 +1,167 @@
+import { findText, pressButton, selectOption } from '../support/actions';
+import {
+  callApi,
+  createAccount,
+  createBill,
+  createBranch,
+  createCustomer,
+  createSalon,
+  createService,
+  createStylist,
+  joinQueue,
+} from '../support/api';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { createOperator, createPaidBill } from '../support/reports';
+import { pressRow, uploadCover } from '../support/salons';
+
+const WEEKLY_REVENUE_CENTS = [138_000, 172_450, 41_000, 84_000, 96_500, 108_000, 117_000];
+const HOURLY_TICKET_COUNTS = [6, 11, 14, 19, 12, 9, 13, 17, 24, 16, 5];
+
+// Row title, screenshot name, then a text that marks the filled and the empty state.
+const REPORTS = [
+  ['Statement', 'statement', 'SEPA-0108', 'No lines to show'],
+  ['Day close', 'day-close', 'By cashier', 'Nothing to account for'],
+  ['Revenue', 'revenue', 'By stylist', 'No revenue in this period'],
+  ['Unused visits', 'unused-visits', 'By service', 'No unused visits'],
+  ['Waiting times', 'queue', 'Busiest hour', 'Nobody queued in this period'],
+  ['Audit log', 'audit-log', /^Maya joined/, /^Camille added/],
+];
+
+/** Edits a response to add past days, which cannot be created without setting the shared clock. */
+function addHistory(page, urlPattern, buildFields) {
+  return page.route(urlPattern, async (route) => {
+    const response = await route.fetch();
+    const body = await response.json();
+    await route.fulfill({ response, json: { ...body, ...buildFields(body) } });
+  });
+}
+
+function buildDashboardHistory({ dailyRevenue }) {
+  const days = dailyRevenue.map(({ date }, index) => ({
+    date,
+    revenueCents: WEEKLY_REVENUE_CENTS[index % 7] + ((29 - index) % 5) * 5_500,
+  }));
+  return {
+    dailyRevenue: days,
+    revenueCents: days.at(-1).revenueCents,
+    periodRevenueCents: days.reduce((sum, day) => sum + day.revenueCents, 0),
+    revenueChangePercent: 12,
+    visitCount: 23,
+    averageWaitMin: 14,
+  };
+}
+
+function buildQueueHistory() {
+  return {
+    hours: HOURLY_TICKET_COUNTS.map((ticketCount, index) => ({ hour: 9 + index, ticketCount })),
+    ticketCount: 146,
+    servedCount: 131,
+    averageWaitMin: 14,
+    noShowPercent: 4,
+    withinWindowPercent: 84,
+  };
+}
+
+async function createCounterCustomer(salon, cashier, displayName) {
+  const customer = await createCustomer({ displayName });
+  const topup = await callApi(customer, 'POST /wallet/topup', { amountCents: 40_000 });
+  await callApi(cashier, `POST /branches/${salon.branch.id}/topups/confirm`, { code: topup.code });
+  return customer;
+}
+
+async function createTradingSalon() {
+  const salon = await createSalon();
+  const { owner, branch, service: cut } = salon;
+  const operator = await createOperator();
+  await callApi(operator, `PATCH /operator/salons/${salon.id}`, { creditLimitCents: 200_000 });
+  await uploadCover(salon, branch, 1);
+  await createBranch(salon, { name: 'Opéra' });
+  const cashier = await createStylist(salon, { isCashier: true });
+  const colour = await createService(salon, {
+    category: 'coloring',
+    name: 'Full head balayage with gloss and bond treatment',
+    priceCents: 30_000,
+    memberPriceCents: 24_000,
+  });
+
+  const ines = await createCounterCustomer(salon, cashier, 'Inès Morel');
+  const anne = await createCounterCustomer(salon, owner, 'Anne-Charlotte de la Rochefoucauld');
+  await createPaidBill(salon, anne, [cut, colour]);
+  const refundedBill = await createPaidBill(salon, ines);
+  await callApi(owner, `POST /orders/${refundedBill.id}/refund`, { reason: 'Uneven fringe' });
+  const counterBill = await createBill({ ...salon, owner: cashier }, ines);
+  await callApi(cashier, `POST /orders/${counterBill.id}/counter-payment`);
+  for (const { id: serviceId } of [cut, colour]) {
+    const card = { branchId: branch.id, userId: ines.id, serviceId, usesTotal: 3 };
+    await callApi(cashier, 'POST /service-cards', { ...card, paidBy: 'counter' });
+  }
+  const transfer = { direction: 'from_salon', amountCents: 20_000, reference: 'SEPA-0108' };
+  await callApi(operator, `POST /operator/salons/${salon.id}/transfers`, transfer);
+  await createBill(salon, anne);
+  await joinQueue(salon, ines);
+  return salon;
+}
+
+test('dashboard and reports of a trading salon', { tag: '@counter' }, async ({ openApp }) => {
+  const page = await openApp((await createTradingSalon()).owner);
+  await addHistory(page, '**/dashboard', buildDashboardHistory);
+  await addHistory(page, '**/reports/queue?*', buildQueueHistory);
+  await page.reload();
+
+  await findText(page, '€1,724.50').waitFor();
+  await captureScreen(page, 'reports/dashboard');
+  await page.getByRole('slider').click();
+  await captureScreen(page, 'reports/dashboard-bar-selected');
+
+  await pressButton(page, 'Reports');
+  await findText(page, 'You owe the operator').waitFor();
+  await captureScreen(page, 'reports/index');
+  for (const [title, name, filledText] of REPORTS) {
+    await pressRow(page, title);
+    await findText(page, filledText).waitFor();
+    await captureScreen(page, `reports/${name}`);
+    await pressButton(page, 'Back');
+  }
+
+  await pressRow(page, 'Statement');
+  await findText(page, 'Anne-Charlotte de la Rochefoucauld').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reports/statement-lines');
+  await selectOption(page, 'Custom');
+  await findText(page, 'Closing balance').waitFor();
+  await captureScreen(page, 'reports/statement-custom-period');
+  await page.context().setOffline(true);
+  await findText(page, /^You’re offline/).waitFor();
+  await captureScreen(page, 'reports/statement-offline');
+});
+
+test('dashboard of a salon without a branch', async ({ openApp }) => {
+  const owner = await createAccount('Camille');
+  await callApi(owner, 'POST /salons', { name: 'Atelier Lune' });
+  const page = await openApp(owner);
+
+  await findText(page, '0 of 4 done').waitFor();
+  await captureScreen(page, 'reports/dashboard-empty');
+});
+
+test('reports of a salon without sales', async ({ openApp }) => {
+  const page = await openApp((await createSalon()).owner);
+  await findText(page, '2 of 4 done').waitFor();
+  await captureScreen(page, 'reports/dashboard-checklist');
+
+  await pressButton(page, 'Reports');
+  await findText(page, 'Settled with the operator').waitFor();
+  await captureScreen(page, 'reports/index-empty');
+  for (const [title, name, , emptyText] of REPORTS) {
+    await pressRow(page, title);
+    await findText(page, emptyText).waitFor();
+    await captureScreen(page, `reports/${name}-empty`);
+    await pressButton(page, 'Back');
+  }
+
+  await page.route(/\/statement/, (route) => route.abort());
+  await pressRow(page, 'Statement');
+  await selectOption(page, 'Today');
+  await findText(page, 'This didn’t load').waitFor();
+  await captureScreen(page, 'reports/statement-failed');
+});
