@@ -10,7 +10,7 @@ export interface ChartScale {
 export function buildChartScale(values: number[], minimumStep: number, height: number): ChartScale {
   const minimum = Math.min(0, ...values);
   const maximum = Math.max(minimumStep * TICK_INTERVAL_COUNT, ...values);
-  const step = roundUpToLeadingDigit(Math.max(maximum, -minimum) / TICK_INTERVAL_COUNT);
+  const step = roundUpStep(Math.max(maximum, -minimum) / TICK_INTERVAL_COUNT);
   const firstIndex = Math.floor(minimum / step);
   const lastIndex = Math.ceil(maximum / step);
   const intervalCount = lastIndex - firstIndex;
@@ -28,7 +28,8 @@ export function formatCompactNumber(value: number): string {
   return value >= 1_000 ? `${value / 1_000}k` : String(value);
 }
 
-function roundUpToLeadingDigit(value: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(value));
-  return Math.ceil(value / magnitude) * magnitude;
+/** Rounds 12 up to 15 and 860 up to 900. The result is an integer. */
+function roundUpStep(value: number): number {
+  const increment = Math.max(1, 10 ** Math.floor(Math.log10(value)) / 2);
+  return Math.ceil(value / increment) * increment;
 }

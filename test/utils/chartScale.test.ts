@@ -2,6 +2,7 @@ import { buildChartScale, formatCompactNumber } from '../../src/utils/chartScale
 
 it.each([
   { values: [0, 0], expectedTicks: [0, 50, 100] },
+  { values: [240], expectedTicks: [0, 150, 300] },
   { values: [400, 1990], expectedTicks: [0, 1000, 2000] },
   { values: [-80, 580], expectedTicks: [-300, 0, 300, 600] },
   { values: [-2000], expectedTicks: [-2000, -1000, 0, 1000] },

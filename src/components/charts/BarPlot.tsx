@@ -5,7 +5,7 @@ import { typography, useColors } from '../../theme';
 import { type ChartScale, formatCompactNumber } from '../../utils/chartScale';
 import { Text } from '../ui';
 
-export const PLOT_HEIGHT = 100;
+export const PLOT_HEIGHT = 90;
 const BAR_WIDTH_RATIO = 0.68;
 const BAR_RADIUS = 3;
 // Keeps a zero value visible, so that its bar can be seen to be selected.

@@ -81,12 +81,13 @@ function StatementLineRow({
 }) {
   const { t } = useTranslation();
   const { kind, amountCents, orderId } = line;
+  const labelKey = kind === 'transfer' && amountCents < 0 ? 'transferToSalon' : kind;
   return (
     <ListRow
       icon={KIND_ICONS[kind]}
       iconTone={amountCents > 0 ? 'success' : 'accent'}
       title={line.customerName ?? line.reference ?? ''}
-      subtitle={joinDetails(t(`reports.statement.kind.${kind}`), formatDateTime(line.createdAt))}
+      subtitle={joinDetails(t(`reports.statement.kind.${labelKey}`), formatDateTime(line.createdAt))}
       trailing={
         <Text variant="cardTitle" color={amountCents > 0 ? 'success' : 'text'}>
           {formatSignedMoney(amountCents)}

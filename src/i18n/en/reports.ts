@@ -49,7 +49,7 @@ export const reports = {
     transfers: 'Transfers',
     closing: 'Closing balance',
     lines: 'Line by line',
-    kind: { payment: 'Payment', refund: 'Refund', counter_topup: 'Top-up', transfer: 'Transfer' },
+    kind: { payment: 'Payment', refund: 'Refund', counter_topup: 'Top-up', transfer: 'Paid to operator', transferToSalon: 'Paid to salon' },
     emptyTitle: 'No lines to show',
     emptyMessage: 'Balance payments, top-ups, refunds and transfers are listed here.',
   },
