@@ -1,18 +1,19 @@
 import { useState } from 'react';
 
 import { useBranchDay } from './useBranchDay';
-import { useSelectedBranch } from './useSelectedBranch';
+import { useBranchFilter } from './useBranchFilter';
 import { buildPresetRanges, type DateRange } from '../utils/dateRanges';
 
-export interface ReportFilters extends Required<DateRange> {
-  branchId: string | undefined;
+export interface ReportFilters {
+  params: Required<DateRange> & { branchId: string | undefined };
+  setBranchId: (branchId: string | undefined) => void;
+  setRange: (range: DateRange) => void;
 }
 
 /** Starts with the last 7 days at the branch that the dashboard shows. */
-export function useReportFilters() {
-  const { branch, isAllBranches, canSelectAllBranches } = useSelectedBranch();
-  return useState<ReportFilters>({
-    ...buildPresetRanges(useBranchDay()).last7Days,
-    branchId: canSelectAllBranches && !isAllBranches ? branch?.id : undefined,
-  });
+export function useReportFilters(): ReportFilters {
+  const [branchId, setBranchId] = useBranchFilter();
+  const [range, setRange] = useState<DateRange>();
+  const defaultRange = buildPresetRanges(useBranchDay()).last7Days;
+  return { params: { ...defaultRange, ...range, branchId }, setBranchId, setRange };
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { formatMoney } from '../../utils/currency';
-import { Card, Column, Row, Separator, Text } from '../ui';
+import { SummaryRow } from '../domain/SummaryRow';
+import { RowGroup } from '../ui';
 
-export interface LabelledAmount {
+interface LabelledAmount {
   label: string;
   cents: number;
 }
@@ -18,33 +18,12 @@ interface BreakdownCardProps {
 /** Signed amounts above the total that they add up to. */
 export function BreakdownCard({ heading, parts, total }: BreakdownCardProps) {
   return (
-    <Card>
+    <RowGroup>
       {heading}
-      <Column gap="sm">
-        {parts.map((part) => (
-          <AmountRow key={part.label} {...part} />
-        ))}
-      </Column>
-      <Separator />
-      <AmountRow isTotal {...total} />
-    </Card>
+      {parts.map((part) => (
+        <SummaryRow key={part.label} label={part.label} value={formatMoney(part.cents)} />
+      ))}
+      <SummaryRow variant="total" label={total.label} value={formatMoney(total.cents)} />
+    </RowGroup>
   );
 }
-
-function AmountRow({ label, cents, isTotal }: LabelledAmount & { isTotal?: boolean }) {
-  const variant = isTotal ? 'cardTitle' : 'body';
-  return (
-    <Row accessible justify="space-between">
-      <Text variant={variant} color={isTotal ? 'text' : 'textMuted'}>
-        {label}
-      </Text>
-      <Text variant={variant} style={styles.amount}>
-        {formatMoney(cents)}
-      </Text>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  amount: { flexShrink: 0 },
-});

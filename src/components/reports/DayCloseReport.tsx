@@ -5,7 +5,7 @@ import { FigureCard } from './FigureCard';
 import type { CashierTotals, DayCloseResponse } from '../../api/generated';
 import { formatMoney } from '../../utils/currency';
 import { formatDate } from '../../utils/dates';
-import { GroupHeading, InitialsCircle, Row, StatusMessage, Text } from '../ui';
+import { GroupHeading, InitialsCircle, ListRow, StatusMessage, Text } from '../ui';
 
 export function DayCloseReport({ dayClose }: { dayClose: DayCloseResponse }) {
   const { t } = useTranslation();
@@ -49,22 +49,20 @@ function CashBreakdown({
   cashierName?: string;
 }) {
   const { t } = useTranslation();
+  const parts = [
+    { label: t('reports.dayClose.payments'), cents: totals.paymentCents },
+    { label: t('reports.cardSales'), cents: totals.cardSaleCents },
+    { label: t('reports.dayClose.topups'), cents: totals.topupCents },
+    { label: t('reports.dayClose.refunds'), cents: totals.refundCents },
+  ];
   return (
     <BreakdownCard
       heading={
         cashierName !== undefined && (
-          <Row>
-            <InitialsCircle name={cashierName} />
-            <Text variant="cardTitle">{cashierName}</Text>
-          </Row>
+          <ListRow leading={<InitialsCircle name={cashierName} />} title={cashierName} />
         )
       }
-      parts={[
-        { label: t('reports.dayClose.payments'), cents: totals.paymentCents },
-        { label: t('reports.cardSales'), cents: totals.cardSaleCents },
-        { label: t('reports.dayClose.topups'), cents: totals.topupCents },
-        { label: t('reports.dayClose.refunds'), cents: totals.refundCents },
-      ]}
+      parts={parts.filter((part) => part.cents !== 0)}
       total={{ label: t('reports.total'), cents: totals.totalCents }}
     />
   );

@@ -14,15 +14,15 @@ export function DayPicker({ value, maximumDay, onChange }: DayPickerProps) {
   const { t } = useTranslation();
   return (
     <Row gap="sm">
-<Column grow>
-      <DateTimeField
-        isLabelHidden
-        mode="date"
-        label={t('reports.dayClose.day')}
-        value={value}
-        onChange={(day) => onChange(day > maximumDay ? maximumDay : day)}
-      />
-</Column>
+      <Column grow>
+        <DateTimeField
+          isLabelHidden
+          mode="date"
+          label={t('reports.dayClose.day')}
+          value={value}
+          onChange={(day) => onChange(day > maximumDay ? maximumDay : day)}
+        />
+      </Column>
       <IconButton
         icon="chevron-back"
         variant="tinted"

@@ -11,7 +11,6 @@ import { Screen, StackHeader } from '../ui';
 interface FilteredReportScreenProps<Report> {
   title: string;
   filters: ReportFilters;
-  onFiltersChange: (filters: ReportFilters) => void;
   query: UseQueryResult<Report>;
   children: (report: Report) => ReactNode;
 }
@@ -20,7 +19,6 @@ interface FilteredReportScreenProps<Report> {
 export function FilteredReportScreen<Report>({
   title,
   filters,
-  onFiltersChange,
   query,
   children,
 }: FilteredReportScreenProps<Report>) {
@@ -28,13 +26,10 @@ export function FilteredReportScreen<Report>({
     <Screen header={<StackHeader title={title} />} onRefresh={query.refetch}>
       <BranchChips
         allowsAllBranches
-        value={filters.branchId}
-        onChange={(branchId) => onFiltersChange({ ...filters, branchId })}
+        value={filters.params.branchId}
+        onChange={filters.setBranchId}
       />
-      <DateRangeFilter
-        value={filters}
-        onChange={(range) => onFiltersChange({ ...filters, ...range })}
-      />
+      <DateRangeFilter value={filters.params} onChange={filters.setRange} />
       <QueryContent query={query} skeleton={<ReportSkeleton />}>
         {children}
       </QueryContent>

@@ -87,7 +87,10 @@ function StatementLineRow({
       icon={KIND_ICONS[kind]}
       iconTone={amountCents > 0 ? 'success' : 'accent'}
       title={line.customerName ?? line.reference ?? ''}
-      subtitle={joinDetails(t(`reports.statement.kind.${labelKey}`), formatDateTime(line.createdAt))}
+      subtitle={joinDetails(
+        t(`reports.statement.kind.${labelKey}`),
+        formatDateTime(line.createdAt),
+      )}
       trailing={
         <Text variant="cardTitle" color={amountCents > 0 ? 'success' : 'text'}>
           {formatSignedMoney(amountCents)}

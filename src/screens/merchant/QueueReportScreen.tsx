@@ -16,16 +16,11 @@ import {
 
 export function QueueReportScreen() {
   const { t } = useTranslation();
-  const [filters, setFilters] = useReportFilters();
-  const reportQuery = useQueueReport(filters);
+  const filters = useReportFilters();
+  const reportQuery = useQueueReport(filters.params);
 
   return (
-    <FilteredReportScreen
-      title={t('reports.queue.title')}
-      filters={filters}
-      onFiltersChange={setFilters}
-      query={reportQuery}
-    >
+    <FilteredReportScreen title={t('reports.queue.title')} filters={filters} query={reportQuery}>
       {(report) =>
         report.ticketCount === 0 ? (
           <StatusMessage
@@ -34,7 +29,7 @@ export function QueueReportScreen() {
             message={t('reports.period.tryLonger')}
           />
         ) : (
-          <QueueFigures report={report} periodLabel={formatDateRange(filters)} />
+          <QueueFigures report={report} periodLabel={formatDateRange(filters.params)} />
         )
       }
     </FilteredReportScreen>

@@ -13,22 +13,17 @@ import { formatCount } from '../../utils/reportFigures';
 
 export function RevenueReportScreen() {
   const { t } = useTranslation();
-  const [filters, setFilters] = useReportFilters();
-  const reportQuery = useRevenueReport(filters);
+  const filters = useReportFilters();
+  const reportQuery = useRevenueReport(filters.params);
 
   return (
-    <FilteredReportScreen
-      title={t('reports.revenue.title')}
-      filters={filters}
-      onFiltersChange={setFilters}
-      query={reportQuery}
-    >
+    <FilteredReportScreen title={t('reports.revenue.title')} filters={filters} query={reportQuery}>
       {(report) => (
         <>
           <FigureCard
             label={t('reports.revenue.title')}
             value={formatMoney(report.revenueCents)}
-            badge={formatDateRange(filters)}
+            badge={formatDateRange(filters.params)}
             details={[
               { label: t('dashboard.visits'), value: formatCount(report.visitCount) },
               { label: t('reports.revenue.refunded'), value: formatMoney(report.refundedCents) },
