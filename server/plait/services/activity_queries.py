@@ -52,7 +52,9 @@ _DAILY_AMOUNTS = union_all(
     .group_by(Order.refunded_day),
 ).subquery()
 
-SELECT_DAILY_REVENUE = select(_DAILY_AMOUNTS.c.day, build_integer_sum(_DAILY_AMOUNTS.c.cents)).group_by(_DAILY_AMOUNTS.c.day)
+SELECT_DAILY_REVENUE = select(
+    _DAILY_AMOUNTS.c.day, build_integer_sum(_DAILY_AMOUNTS.c.cents)
+).group_by(_DAILY_AMOUNTS.c.day)
 
 
 def build_revenue_sum(
