@@ -2,6 +2,7 @@
 
 from sqlalchemy import update
 
+from plait.errors.ledger import AccountDeletedError
 from plait.errors.members import GuestRequiredError
 from plait.models.members import Member
 from plait.models.users import User
@@ -11,6 +12,8 @@ from plait.services.unit_of_work import UnitOfWork
 
 def get_or_create_member(work: UnitOfWork, salon_id: str, user: User) -> Member:
     """Call only for the user's own act: joining the salon's queue or showing a member code."""
+    if user.deleted_at:
+        raise AccountDeletedError
     return work.session.get(Member, (salon_id, user.id)) or work.insert_row(
         Member(
             salon_id=salon_id,

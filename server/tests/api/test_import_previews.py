@@ -148,6 +148,10 @@ def test_every_template_column_is_matched(members):
     assert preview["cardCount"] == 1
 
 
+def test_unknown_field_in_the_options_is_invalid_input(members):
+    assert members.preview_import("Name\nInès", fields=["balance"])["code"] == "invalid_input"
+
+
 def test_only_the_owner_imports(api, factory, salon):
     cashier = MemberDriver(api, salon, factory.create_staff(salon, is_cashier=True))
 

@@ -2,6 +2,7 @@ import pytest
 
 from plait.models.audit import AuditEntry
 from plait.models.orders import Order, ServiceCard
+from plait.models.users import User
 from tests.support.members import MemberDriver, list_issues
 
 HEADER = "Name,Mobile,Note,Service,Visits Left,Expire On\n"
@@ -117,6 +118,14 @@ def test_new_card_of_a_linked_guest_reaches_their_account(members, factory, cust
     members.import_file(CONTENT)
 
     assert [card.user_id for card in factory.list_rows(ServiceCard)] == [customer.id]
+
+
+def test_no_card_is_created_for_a_linked_account_that_was_deleted(members, factory, customer):
+    members.import_file("Name,Mobile\nOdile Blanc,0612345678")
+    members.link_guest(members.find_member("Odile")["userId"], customer)
+    factory.update_row(User, customer.id, deleted_at=factory.now)
+
+    assert get_created_counts(members.import_file(CONTENT)) == (1, 0)
 
 
 def test_guest_added_by_hand_receives_the_card_and_stays_imported(members, factory, salon):
