@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from sqlalchemy import ForeignKey, Index, String
-from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plait.models.base import (
     Base,
@@ -40,9 +40,6 @@ class Member(Base):
     shares_hair_profile: Mapped[bool] = mapped_column(default=True)
     joined_at: Mapped[datetime]
     last_visit_at: Mapped[datetime | None]
-
-    # Loaded only by the member search.
-    is_possible_duplicate: Mapped[bool] = query_expression()
 
     user: Mapped[User] = relationship()
 

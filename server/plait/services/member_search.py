@@ -1,7 +1,7 @@
 """Finding a salon's members and their possible duplicates."""
 
-from sqlalchemy import ColumnElement, Select, and_, select
-from sqlalchemy.orm import aliased, joinedload, with_expression
+from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy.orm import joinedload
 
 from plait.models.members import Member
 from plait.models.users import User
@@ -29,15 +29,17 @@ def search_members(
     if query.excluded_id:
         statement = statement.where(Member.user_id != query.excluded_id)
     if query.duplicates_only:
-        statement = statement.where(_build_duplicate_condition())
-    return fetch_page(
+        shared = _select_shared_phones(salon_id).subquery()
+        statement = statement.join(shared, shared.c.guest_phone == Member.guest_phone)
+    page = fetch_page(
         work,
         statement,
         query,
         sort_column=Member.display_name,
         id_column=Member.user_id,
-        build_item=lambda member: build_summary(member, member.is_possible_duplicate),
+        build_item=lambda member: member,
     )
+    return Page(items=_build_summaries(work, salon_id, page.items), next_cursor=page.next_cursor)
 
 
 def list_possible_duplicates(work: UnitOfWork, member: Member) -> list[MemberSummaryResponse]:
@@ -64,27 +66,26 @@ def build_summary(member: Member, is_possible_duplicate: bool) -> MemberSummaryR
     )
 
 
+def _build_summaries(
+    work: UnitOfWork, salon_id: str, members: list[Member]
+) -> list[MemberSummaryResponse]:
+    guest_phones = {member.guest_phone for member in members if member.guest_phone}
+    statement = _select_shared_phones(salon_id).where(Member.guest_phone.in_(guest_phones))
+    shared_phones = set(work.session.scalars(statement))
+    return [build_summary(member, member.guest_phone in shared_phones) for member in members]
+
+
 def _select_members(salon_id: str) -> Select[Member]:
-    return (
-        select(Member)
-        .where(Member.salon_id == salon_id)
-        .options(
-            joinedload(Member.user),
-            with_expression(Member.is_possible_duplicate, _build_duplicate_condition()),
-        )
-    )
+    return select(Member).where(Member.salon_id == salon_id).options(joinedload(Member.user))
 
 
-def _build_duplicate_condition() -> ColumnElement[bool]:
-    other = aliased(Member)
+def _select_shared_phones(salon_id: str) -> Select[str | None]:
+    # A correlated EXISTS can get a quadratic plan just after an import, when statistics are stale.
     return (
-        select(other.user_id)
-        .where(
-            other.salon_id == Member.salon_id,
-            other.guest_phone == Member.guest_phone,
-            other.user_id != Member.user_id,
-        )
-        .exists()
+        select(Member.guest_phone)
+        .where(Member.salon_id == salon_id, Member.guest_phone.is_not(None))
+        .group_by(Member.guest_phone)
+        .having(func.count() > 1)
     )
 
 
