@@ -1,3 +1,5 @@
+process.env.TZ = 'Europe/Paris';
+
 const UNTRANSPILED_PACKAGES =
   '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation';
 

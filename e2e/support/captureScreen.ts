@@ -15,7 +15,7 @@ const VARIANTS = {
   light: { colorScheme: 'light', viewport: PHONE_VIEWPORT, insets: NOTCH_INSETS },
 };
 
-/** Writes screenshots/NAME.{light,dark,small}.png and fails on a serious axe finding. */
+/** Writes screenshots/NAME.{light,dark,small,large-text}.png and fails on a serious axe finding. */
 export async function captureScreen(page, name) {
   // A bundle that Metro serves in production mode omits style sheets.
   await page.addStyleTag({ path: 'dev/demo.css' });
@@ -27,6 +27,11 @@ export async function captureScreen(page, name) {
     await page.evaluate(waitForLayout);
     await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
   }
+
+  const restoreTextSize = await page.evaluateHandle(enlargeText);
+  await page.evaluate(waitForLayout);
+  await page.screenshot({ path: `screenshots/${name}.large-text.png` });
+  await restoreTextSize.evaluate((restore) => restore());
 
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -48,4 +53,21 @@ async function waitForLayout() {
     .filter((animation) => animation instanceof CSSTransition);
   await Promise.allSettled(transitions.map((transition) => transition.finished));
   for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+}
+
+/** Runs in the page. Imitates a phone's 200% text size, with the caps that the app sets. */
+function enlargeText() {
+  const elements = [...document.querySelectorAll('[dir="auto"]:not([aria-hidden="true"] *)')];
+  const originalStyles = elements.map(({ style }) => ({
+    fontSize: style.fontSize,
+    lineHeight: style.lineHeight,
+  }));
+  for (const element of elements) {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const variantScale = { '96px': 1, '36px': 1.2, '22px': 1.5 }[fontSize] ?? 2;
+    const scale = element.closest('[role="tab"]') ? 1.3 : variantScale;
+    element.style.fontSize = `calc(${fontSize} * ${scale})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+  }
+  return () => elements.forEach(({ style }, index) => Object.assign(style, originalStyles[index]));
 }

@@ -127,8 +127,10 @@ export class RealtimeClient {
   private scheduleReconnect(): void {
     this.closeSocket();
     this.isReconnect = true;
-    this.startTimer(() => this.openSocket(), this.reconnectDelayMs);
-    this.reconnectDelayMs = Math.min(this.reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
+    // The jitter spreads out the phones that a server restart disconnected together.
+    const delayMs = Math.min(this.reconnectDelayMs * (1 + Math.random()), MAX_RECONNECT_DELAY_MS);
+    this.startTimer(() => this.openSocket(), delayMs);
+    this.reconnectDelayMs *= 2;
   }
 
   private closeSocket(): void {

@@ -1,7 +1,10 @@
 import { RealtimeClient } from '../../src/services/RealtimeClient';
 import { FakeSocketServer } from '../fakes/FakeSocketServer';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(Math, 'random').mockReturnValue(0);
+});
 afterEach(() => jest.clearAllTimers());
 
 async function subscribeToTicket() {

@@ -13,6 +13,7 @@ def seed_demo(context: DevContext) -> None:
         context.clock.set_time(now - timedelta(days=history.HISTORY_DAY_COUNT + 1))
         setup.create_accounts_and_salons(context)
         history.sell_service_cards(context)
+        context.mailer.emails.clear()
         databases.mark_seeded(context.database)
     history.create_missing_history(context, now)
     history.fill_empty_queues(context, now)
