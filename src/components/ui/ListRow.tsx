@@ -11,6 +11,7 @@ import { sizes, spacing, type Tone } from '../../theme';
 export interface ListRowProps {
   title: string;
   subtitle?: string | null;
+  subtitleLineCount?: number;
   /** Shorthand for a leading `IconCircle`. */
   icon?: IconName;
   iconTone?: Tone;
@@ -23,6 +24,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   iconTone,
   leading,
@@ -36,7 +38,11 @@ export function ListRow({
         <Text variant="cardTitle" numberOfLines={3}>
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       {trailing ? (
         <View style={styles.trailing}>{trailing}</View>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -20,10 +21,10 @@ interface SheetProps {
 }
 
 /**
- * A modal bottom sheet that is open for as long as it is mounted.
+ * A modal bottom sheet that is open while it is mounted and its screen is focused.
  *
- * iOS presents one sibling modal at a time. Render a follow-up sheet inside this one's children, or
- * keep this one mounted and change its content.
+ * iOS does not reliably present or dismiss two modals together. For a follow-up step, keep one sheet
+ * mounted and change its content.
  */
 export function Sheet({
   title,
@@ -36,10 +37,12 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const titleAlignment = isCentered ? 'center' : undefined;
 
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
