@@ -11,6 +11,7 @@ from tests.support.api_client import ApiClient
 from tests.support.databases import delete_all_rows
 from tests.support.factory import Factory
 from tests.support.fakes import FrozenClock, InlineExecutor
+from tests.support.members import MemberDriver
 from tests.support.queue import QueueDriver
 
 
@@ -75,8 +76,23 @@ def customer(factory):
 
 
 @pytest.fixture
+def operator(factory):
+    return factory.create_customer(is_operator=True)
+
+
+@pytest.fixture
+def order(factory, salon, customer):
+    return factory.create_order(salon, customer)
+
+
+@pytest.fixture
 def queue(api, factory, salon):
     return QueueDriver(api, factory, salon)
+
+
+@pytest.fixture
+def members(api, salon):
+    return MemberDriver(api, salon)
 
 
 @pytest.fixture

@@ -6,9 +6,9 @@ from plait.enums import TransactionStatus, TransactionType
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount
 from plait.models.wallets import RefundRequest, Transaction, Wallet
-from tests.support.account_deletion import delete_account
+from tests.support.accounts import delete_account
 from tests.support.factory import PIN, WRONG_PIN
-from tests.support.queue import QueueDriver
+from tests.support.orders import pay_order, refund_order
 
 
 @pytest.fixture
@@ -34,8 +34,8 @@ def test_preview_lists_only_usable_cards_and_coupons(api, factory, salon, custom
     assert [item["id"] for item in preview["coupons"]] == [user_coupon.id]
 
 
-def test_active_ticket_blocks_deletion(api, factory, salon, customer):
-    QueueDriver(api, factory, salon).create_ticket(customer)
+def test_active_ticket_blocks_deletion(api, queue, customer):
+    queue.create_ticket(customer)
 
     assert_blocked(api, customer, "active_ticket")
 
@@ -107,10 +107,10 @@ def test_deletion_fails_pending_topups(api, factory, customer):
 def test_nothing_is_refunded_to_a_deleted_wallet(api, factory, salon):
     customer = factory.create_customer(balance_cents=6000)
     order = factory.create_order(salon, customer)
-    api.post(customer, f"/orders/{order.id}/pay", {"paidBy": "balance", "pin": PIN})
+    pay_order(api, customer, order.id)
     delete_account(api, customer)
 
-    response = api.post(salon.owner, f"/orders/{order.id}/refund", {"reason": "Mistake"})
+    response = refund_order(api, salon.owner, order.id)
 
     assert response.json()["code"] == "account_deleted"
 

@@ -6,8 +6,9 @@ from plait.models.staff import Staff
 from plait.models.voice import VoiceClip
 from plait.services import auth
 from plait.services.channels import get_access_channel
-from tests.support.account_deletion import delete_account
+from tests.support.accounts import delete_account, register_push_token
 from tests.support.factory import PIN
+from tests.support.orders import pay_order, send_bill
 from tests.support.salons import invite_staff
 
 PERSONAL_VALUES = {
@@ -30,7 +31,7 @@ def customer(api, factory):
     )
     hair_profile = {"length": "long", "scalp": "dry", "notes": PERSONAL_VALUES["hair_notes"]}
     api.put(customer, "/me/hair-profile", hair_profile)
-    api.put(customer, "/me/push-token", {"token": PERSONAL_VALUES["push_token"]})
+    register_push_token(api, customer, PERSONAL_VALUES["push_token"])
     api.post(None, "/auth/code", {"email": customer.email})
     return customer
 
@@ -38,14 +39,8 @@ def customer(api, factory):
 @pytest.fixture
 def paid_order_id(api, factory, salon, customer):
     factory.create_member(salon, customer)
-    request = {
-        "branchId": salon.branch.id,
-        "userId": customer.id,
-        "staffId": salon.owner.staff_id,
-        "lines": [{"serviceId": salon.service.id}],
-    }
-    order_id = api.post(salon.owner, "/orders", request).json()["id"]
-    api.post(customer, f"/orders/{order_id}/pay", {"paidBy": "balance", "pin": PIN})
+    order_id = send_bill(api, salon, customer).json()["id"]
+    pay_order(api, customer, order_id)
     return order_id
 
 

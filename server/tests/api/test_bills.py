@@ -1,14 +1,14 @@
 import pytest
 
 from plait.models.orders import Order
-from plait.models.push import PushToken
 from plait.models.salons import Branch, Service
 from plait.models.wallets import Wallet
+from tests.support.accounts import register_push_token
+from tests.support.api_client import select_fields
 from tests.support.orders import (
     build_bill_request,
     complete_visit,
     create_colour_service,
-    get_fields,
     pay_order,
     send_bill,
 )
@@ -20,17 +20,13 @@ def member(factory, salon, customer):
     return customer
 
 
-def list_unbilled_tickets(api, salon):
-    return api.get(salon.owner, f"/branches/{salon.branch.id}/unbilled-tickets").json()
-
-
 def test_bill_has_both_totals_and_a_stylist_for_each_line(api, factory, salon, member):
     colour, stylist = create_colour_service(factory, salon), factory.create_staff(salon)
     lines = [{"serviceId": salon.service.id}, {"serviceId": colour.id, "staffId": stylist.staff_id}]
 
     response = send_bill(api, salon, member, lines=lines)
 
-    assert get_fields(response, "totalCents", "standardTotalCents") == (30000, 38000)
+    assert select_fields(response.json(), "totalCents", "standardTotalCents") == (30000, 38000)
     assert [line["staffName"] for line in response.json()["lines"]] == ["Camille", "Maya"]
 
 
@@ -42,14 +38,17 @@ def test_line_keeps_its_name_and_prices_after_the_service_changes(api, factory, 
     assert api.get(member, f"/orders/{order['id']}").json() == order
 
 
-def test_new_bill_is_published_and_pushed(api, factory, context, salon, member, published_channels):
-    factory.insert_row(
-        PushToken(token="token-1", auth_session_id=member.auth_session_id, created_at=factory.now)
-    )
+def test_new_bill_is_published(api, salon, member, published_channels):
+    send_bill(api, salon, member)
+
+    assert f"summary:{member.id}" in published_channels
+
+
+def test_new_bill_is_pushed(api, context, salon, member):
+    register_push_token(api, member)
 
     order_id = send_bill(api, salon, member).json()["id"]
 
-    assert f"summary:{member.id}" in published_channels
     assert [message.data for message in context.push_sender.messages] == [{"orderId": order_id}]
 
 
@@ -115,27 +114,7 @@ def test_staff_see_that_the_customer_declined(api, factory, salon, customer):
     api.post(customer, f"/orders/{order.id}/decline")
 
     response = api.get(salon.owner, f"/orders/{order.id}")
-    assert get_fields(response, "status", "isDeclined") == ("cancelled", True)
-
-
-def test_ticket_is_listed_for_checkout_while_it_has_no_bill(api, salon, customer):
-    ticket_id = complete_visit(api, salon, customer)
-    [ticket] = list_unbilled_tickets(api, salon)
-    assert (ticket["customerName"], ticket["staffName"]) == ("Inès Morel", "Camille")
-
-    order_id = send_bill(api, salon, customer, ticketId=ticket_id).json()["id"]
-    assert list_unbilled_tickets(api, salon) == []
-
-    api.post(salon.owner, f"/orders/{order_id}/cancel")
-    assert list_unbilled_tickets(api, salon) == [ticket]
-
-
-def test_ticket_of_an_earlier_branch_day_is_not_listed(api, clock, salon, customer):
-    complete_visit(api, salon, customer)
-
-    clock.advance_time(days=1)
-
-    assert list_unbilled_tickets(api, salon) == []
+    assert select_fields(response.json(), "status", "isDeclined") == ("cancelled", True)
 
 
 def test_remainder_of_a_split_bill_keeps_the_ticket(api, factory, salon, customer):

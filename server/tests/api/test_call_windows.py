@@ -5,7 +5,8 @@ import pytest
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
 from plait.services.nearly_up_pushes import send_nearly_up_pushes
-from tests.support.queue import register_push_token, select_fields
+from tests.support.accounts import register_push_token
+from tests.support.api_client import select_fields
 
 
 def parse_window(ticket):
@@ -108,9 +109,9 @@ def test_preview_warns_only_for_the_stylist_who_is_busy_past_closing(queue, fact
 
 
 def test_one_push_is_sent_10_minutes_before_the_window_opens(
-    queue, context, factory, customer, clock, perm
+    api, queue, context, customer, clock, perm
 ):
-    register_push_token(factory, customer)
+    register_push_token(api, customer)
     queue.create_serving_ticket(serviceId=perm.id)
     window_start, _ = parse_window(queue.create_ticket(customer))
     clock.set_time((window_start - timedelta(minutes=11)).isoformat())

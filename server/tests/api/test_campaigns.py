@@ -2,6 +2,7 @@ import pytest
 
 from plait.models.coupons import Coupon, UserCoupon
 from plait.services import memberships
+from tests.support.accounts import delete_account
 from tests.support.statements import count_statements
 
 
@@ -10,8 +11,8 @@ def coupon(factory, salon):
     return factory.create_coupon(salon)
 
 
-def create_member(factory, salon, **user_columns):
-    customer = factory.create_customer(**user_columns)
+def create_member(factory, salon):
+    customer = factory.create_customer()
     factory.create_member(salon, customer)
     return customer
 
@@ -33,7 +34,7 @@ def list_holder_ids(factory):
 def test_campaign_reaches_only_the_salons_account_holders(api, factory, salon, coupon):
     members = [create_member(factory, salon) for _ in range(2)]
     factory.create_guest(salon)
-    create_member(factory, salon, deleted_at=factory.now)
+    delete_account(api, create_member(factory, salon))
     create_member(factory, factory.create_salon())
 
     assert send_campaign(api, salon, coupon)["recipientCount"] == 2

@@ -3,16 +3,8 @@ from datetime import date
 import pytest
 
 from plait.models.orders import Order, ServiceCard
-from tests.support.orders import create_colour_service, get_fields, pay_order
-
-
-@pytest.fixture
-def order(factory, salon, customer):
-    return factory.create_order(salon, customer)
-
-
-def redeem_card(api, staff, order, card):
-    return api.post(staff, f"/orders/{order.id}/redeem", {"serviceCardId": card.id})
+from tests.support.api_client import select_fields
+from tests.support.orders import create_colour_service, pay_order, redeem_guest_card
 
 
 def test_last_use_is_redeemed_and_the_next_attempt_is_refused(api, factory, salon, customer, order):
@@ -21,7 +13,7 @@ def test_last_use_is_redeemed_and_the_next_attempt_is_refused(api, factory, salo
     first_response = pay_order(api, customer, order.id, card=card)
     second_response = pay_order(api, customer, factory.create_order(salon, customer).id, card=card)
 
-    assert get_fields(first_response, "totalCents", "cardUsesLeft") == (0, 0)
+    assert select_fields(first_response.json(), "totalCents", "cardUsesLeft") == (0, 0)
     assert second_response.json()["code"] == "service_card_used_up"
 
 
@@ -33,9 +25,9 @@ def test_card_pays_its_line_and_moves_the_others_to_a_new_order(api, factory, sa
     response = pay_order(api, customer, order.id, card=card)
 
     remainder = api.get(customer, f"/orders/{response.json()['remainderOrderId']}")
-    assert get_fields(response, "cardUsesLeft", "standardTotalCents") == (4, 8000)
+    assert select_fields(response.json(), "cardUsesLeft", "standardTotalCents") == (4, 8000)
     assert [line["serviceName"] for line in response.json()["lines"]] == ["Cut"]
-    assert get_fields(remainder, "status", "totalCents", "parentOrderId") == (
+    assert select_fields(remainder.json(), "status", "totalCents", "parentOrderId") == (
         "open",
         24000,
         order.id,
@@ -50,7 +42,7 @@ def test_two_matching_lines_take_one_redemption_each(api, factory, salon, custom
     remainder_id = pay_order(api, customer, order.id, card=card).json()["remainderOrderId"]
     response = pay_order(api, customer, remainder_id, card=card)
 
-    assert get_fields(response, "cardUsesLeft", "remainderOrderId") == (3, None)
+    assert select_fields(response.json(), "cardUsesLeft", "remainderOrderId") == (3, None)
 
 
 def test_card_pays_at_any_branch_of_its_salon(api, factory, salon, customer):
@@ -90,16 +82,16 @@ def test_staff_redeem_a_guests_card_directly(api, factory, salon):
     guest, stylist = factory.create_guest(salon), factory.create_staff(salon)
     order = factory.create_order(salon, guest)
 
-    response = redeem_card(api, stylist, order, factory.create_service_card(salon, guest))
+    response = redeem_guest_card(api, stylist, order, factory.create_service_card(salon, guest))
 
-    assert get_fields(response, "paidBy", "cardUsesLeft") == ("service_card", 4)
+    assert select_fields(response.json(), "paidBy", "cardUsesLeft") == ("service_card", 4)
     assert factory.get_row(Order, order.id).cashier_staff_id == stylist.staff_id
 
 
 def test_staff_cannot_redeem_an_account_holders_card(api, factory, salon, customer, order):
     card = factory.create_service_card(salon, customer, uses_left=5)
 
-    response = redeem_card(api, salon.owner, order, card)
+    response = redeem_guest_card(api, salon.owner, order, card)
 
     assert response.json()["code"] == "customer_confirmation_required"
     assert factory.get_row(ServiceCard, card.id).uses_left == 5

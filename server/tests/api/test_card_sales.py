@@ -4,7 +4,8 @@ from plait.models.audit import AuditEntry
 from plait.models.members import Member
 from plait.models.orders import Order, ServiceCard
 from plait.models.wallets import Transaction
-from tests.support.orders import get_fields, issue_card, pay_at_counter, pay_order
+from tests.support.api_client import select_fields
+from tests.support.orders import issue_card, pay_at_counter, pay_order
 
 
 @pytest.fixture
@@ -18,7 +19,7 @@ def test_counter_sale_creates_the_card_at_once(api, salon, member):
     response = issue_card(api, salon, member, priceCents=50000, expiresAt="2027-09-30")
 
     [card] = api.get(member, "/me/service-cards").json()
-    assert get_fields(response, "status", "totalCents", "serviceCardId") == (
+    assert select_fields(response.json(), "status", "totalCents", "serviceCardId") == (
         "paid",
         50000,
         card["id"],
@@ -65,11 +66,16 @@ def test_neither_a_coupon_nor_a_card_pays_a_card_sale(api, factory, salon, membe
     assert pay_order(api, member, order_id, card=card).json()["code"] == "not_for_card_sale"
 
 
-def test_card_sale_is_audited_and_is_not_a_visit(api, factory, salon, member):
+def test_card_sale_is_audited(api, factory, salon, member):
     issue_card(api, salon, member)
 
     [entry] = factory.list_rows(AuditEntry, action="card_issued")
     assert (entry.actor_id, entry.amount_cents) == (salon.owner.id, 60000)
+
+
+def test_card_sale_is_not_a_visit(api, factory, salon, member):
+    issue_card(api, salon, member)
+
     assert factory.get_row(Member, (salon.id, member.id)).last_visit_at is None
 
 

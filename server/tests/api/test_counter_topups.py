@@ -1,10 +1,8 @@
-from dataclasses import replace
 from datetime import date
 
 import pytest
 
 from plait.enums import AuditAction, TransactionStatus
-from plait.integrations.counter_gateway import CounterGateway
 from plait.models.audit import AuditEntry
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount
@@ -19,14 +17,15 @@ from tests.support.wallet import (
     list_entries,
     preview_topup,
     request_refund,
+    use_counter_gateway,
 )
 
-at_both_steps = pytest.mark.parametrize("submit_code", [preview_topup, confirm_topup])
+parametrize_by_step = pytest.mark.parametrize("submit_code", [preview_topup, confirm_topup])
 
 
 @pytest.fixture
 def context(context):
-    return replace(context, payment_gateway=CounterGateway())
+    return use_counter_gateway(context)
 
 
 @pytest.fixture
@@ -96,14 +95,14 @@ def test_retry_of_the_topup_returns_its_current_outcome(api, salon, customer, to
     assert (retry["status"], retry["salonName"]) == ("succeeded", "Atelier Lune")
 
 
-@at_both_steps
+@parametrize_by_step
 def test_stylist_is_refused(api, factory, salon, topup, submit_code):
     response = submit_code(api, salon, topup, cashier=factory.create_staff(salon))
 
     assert response.json()["code"] == "cashier_required"
 
 
-@at_both_steps
+@parametrize_by_step
 def test_own_topup_is_refused_even_for_the_owner(api, factory, salon, submit_code):
     for cashier in (factory.create_staff(salon, is_cashier=True), salon.owner):
         response = submit_code(api, salon, create_topup(api, cashier).json(), cashier=cashier)
@@ -111,7 +110,7 @@ def test_own_topup_is_refused_even_for_the_owner(api, factory, salon, submit_cod
         assert response.json()["code"] == "own_account"
 
 
-@at_both_steps
+@parametrize_by_step
 @pytest.mark.parametrize("credit_limit_cents", [0, 19_999])
 def test_credit_limit_is_refused(api, factory, salon, topup, submit_code, credit_limit_cents):
     factory.update_row(SalonAccount, salon.id, credit_limit_cents=credit_limit_cents)
@@ -120,26 +119,26 @@ def test_credit_limit_is_refused(api, factory, salon, topup, submit_code, credit
     assert factory.get_row(Transaction, topup["id"]).status is TransactionStatus.PENDING
 
 
-@at_both_steps
+@parametrize_by_step
 def test_suspended_salon_is_refused(api, factory, salon, topup, submit_code):
     factory.update_row(Salon, salon.id, participating=False)
 
     assert submit_code(api, salon, topup).json()["code"] == "salon_suspended"
 
 
-@at_both_steps
+@parametrize_by_step
 def test_balance_limit_is_checked_again(api, factory, salon, customer, topup, submit_code):
     factory.credit_wallet(customer, 990_000)
 
     assert submit_code(api, salon, topup).json()["code"] == "balance_limit_exceeded"
 
 
-@at_both_steps
+@parametrize_by_step
 def test_unknown_code_is_refused(api, salon, submit_code):
     assert submit_code(api, salon, {"code": "ABCD2345"}).json()["code"] == "topup_code_not_found"
 
 
-@at_both_steps
+@parametrize_by_step
 def test_cancelled_code_is_refused(api, salon, customer, topup, submit_code):
     cancel_topup(api, customer, topup)
 

@@ -4,7 +4,8 @@ import pytest
 
 from plait.enums import CouponKind
 from plait.models.coupons import Coupon, UserCoupon
-from tests.support.orders import create_care_service, get_fields, pay_order
+from tests.support.api_client import select_fields
+from tests.support.orders import create_care_service, pay_order
 
 
 @pytest.fixture
@@ -12,17 +13,12 @@ def customer(factory):
     return factory.create_customer(balance_cents=20000)
 
 
-@pytest.fixture
-def order(factory, salon, customer):
-    return factory.create_order(salon, customer)
-
-
 def test_coupon_applies_when_the_subtotal_equals_its_minimum(api, factory, salon, customer, order):
     coupon = factory.create_user_coupon(salon, customer, value=1000, min_spend_cents=6000)
 
     response = pay_order(api, customer, order.id, coupon=coupon)
 
-    assert get_fields(response, "paidBy", "totalCents") == ("coupon_balance", 5000)
+    assert select_fields(response.json(), "paidBy", "totalCents") == ("coupon_balance", 5000)
     assert factory.get_balance(customer) == 15000
     assert factory.get_row(Coupon, coupon.coupon_id).used_count == 1
 
@@ -45,7 +41,7 @@ def test_percent_discount_is_rounded_once_per_order(
 
     response = pay_order(api, customer, order.id, coupon=coupon)
 
-    assert get_fields(response, "discountCents", "totalCents") == expected_cents
+    assert select_fields(response.json(), "discountCents", "totalCents") == expected_cents
 
 
 def test_coupon_above_the_subtotal_does_not_raise_the_balance(api, factory, salon, customer, order):

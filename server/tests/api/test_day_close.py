@@ -1,15 +1,8 @@
 import pytest
 
 from tests.support.orders import refund_order
-from tests.support.reports import (
-    TODAY,
-    redeem_card,
-    sell_at_counter,
-    sell_card,
-    sell_from_balance,
-    top_up_at_counter,
-    use_counter_gateway,
-)
+from tests.support.reports import TODAY, redeem_card, sell_at_counter, sell_card, sell_from_balance
+from tests.support.wallet import top_up_at_counter, use_counter_gateway
 
 AMOUNT_FIELDS = ("paymentCents", "cardSaleCents", "topupCents", "refundCents", "totalCents")
 
@@ -61,8 +54,7 @@ def test_refund_belongs_to_the_day_on_which_it_is_made(api, factory, salon, cloc
     assert get_day_close(api, salon)["totalCents"] == -8000
 
 
-def test_counter_refund_by_the_operator_has_no_cashier(api, factory, salon):
-    operator = factory.create_customer(is_operator=True)
+def test_counter_refund_by_the_operator_has_no_cashier(api, factory, salon, operator):
     refund_order(api, operator, sell_at_counter(api, factory, salon))
 
     cashiers = get_day_close(api, salon)["cashiers"]

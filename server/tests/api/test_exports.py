@@ -4,14 +4,9 @@ from io import StringIO
 
 import pytest
 
+from tests.support.operator import record_transfer
 from tests.support.orders import refund_order
-from tests.support.reports import (
-    TODAY,
-    record_transfer,
-    sell_at_counter,
-    sell_card,
-    sell_from_balance,
-)
+from tests.support.reports import TODAY, sell_at_counter, sell_card, sell_from_balance
 
 SALON_EXPORTS = ["members", "transactions", "statement"]
 

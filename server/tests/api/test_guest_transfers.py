@@ -4,17 +4,7 @@ from plait.models.audit import AuditEntry
 from plait.models.orders import Order, ServiceCard
 from plait.services import channels
 from tests.support.members import MemberDriver
-from tests.support.queue import QueueDriver
-
-
-@pytest.fixture
-def members(api, salon):
-    return MemberDriver(api, salon)
-
-
-@pytest.fixture
-def queue(api, factory, salon):
-    return QueueDriver(api, factory, salon)
+from tests.support.orders import pay_at_counter, redeem_guest_card, refund_order
 
 
 @pytest.fixture
@@ -147,10 +137,10 @@ def test_refund_of_a_guests_counter_payment_credits_no_wallet(
     members, api, factory, salon, guest, customer
 ):
     order = factory.create_order(salon, guest)
-    api.post(salon.owner, f"/orders/{order.id}/counter-payment").raise_for_status()
+    pay_at_counter(api, salon.owner, order.id).raise_for_status()
     members.link_guest(guest.id, customer)
 
-    api.post(salon.owner, f"/orders/{order.id}/refund", {"reason": "Mistake"}).raise_for_status()
+    refund_order(api, salon.owner, order.id).raise_for_status()
 
     assert factory.get_balance(customer) == 0
 
@@ -160,10 +150,10 @@ def test_refund_of_a_guests_redemption_restores_the_moved_card(
 ):
     card = factory.create_service_card(salon, guest, uses_left=5)
     order = factory.create_order(salon, guest)
-    api.post(salon.owner, f"/orders/{order.id}/redeem", {"serviceCardId": card.id})
+    redeem_guest_card(api, salon.owner, order, card)
     members.link_guest(guest.id, customer)
 
-    api.post(salon.owner, f"/orders/{order.id}/refund", {"reason": "Mistake"}).raise_for_status()
+    refund_order(api, salon.owner, order.id).raise_for_status()
 
     card = factory.get_row(ServiceCard, card.id)
     assert (card.user_id, card.uses_left) == (customer.id, 5)

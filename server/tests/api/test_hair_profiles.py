@@ -1,7 +1,5 @@
 import pytest
 
-from tests.support.queue import QueueDriver
-
 PROFILE = {"length": "long", "scalp": "dry", "notes": "Copper 7.4 in March; no ammonia 🌿"}
 
 
@@ -9,11 +7,6 @@ PROFILE = {"length": "long", "scalp": "dry", "notes": "Copper 7.4 in March; no a
 def customer(api, customer):
     api.put(customer, "/me/hair-profile", PROFILE)
     return customer
-
-
-@pytest.fixture
-def queue(api, factory, salon):
-    return QueueDriver(api, factory, salon)
 
 
 @pytest.fixture

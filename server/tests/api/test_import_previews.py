@@ -6,11 +6,6 @@ from tests.support.members import MemberDriver, list_issues
 HEADER = "Name,Mobile,Note,Service,Visits Left,Expire On\n"
 
 
-@pytest.fixture
-def members(api, salon):
-    return MemberDriver(api, salon)
-
-
 def build_expiry_file(*texts):
     return HEADER + "".join(f"Guest {index},,,Cut,4,{text}\n" for index, text in enumerate(texts))
 

@@ -1,5 +1,3 @@
-import pytest
-
 from plait.models.audit import AuditEntry
 from plait.models.orders import Order, ServiceCard
 from plait.models.users import User
@@ -7,11 +5,6 @@ from tests.support.members import MemberDriver, list_issues
 
 HEADER = "Name,Mobile,Note,Service,Visits Left,Expire On\n"
 CONTENT = HEADER + "Odile Blanc,0612345678,Mornings,Cut,4,2027-09-30\nHugo Petit,,,,,\n"
-
-
-@pytest.fixture
-def members(api, salon):
-    return MemberDriver(api, salon)
 
 
 def get_created_counts(result):

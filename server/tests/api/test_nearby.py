@@ -5,7 +5,7 @@ from plait.models.salons import Salon
 from tests.support.discovery import ORIGIN, create_salon_at, fetch_nearby_page, list_salon_names
 from tests.support.statements import count_statements
 
-in_both_areas = pytest.mark.parametrize("area", [ORIGIN, {"city": "Paris"}])
+parametrize_by_area = pytest.mark.parametrize("area", [ORIGIN, {"city": "Paris"}])
 
 
 def test_pages_follow_distance_up_to_50_km(api, factory):
@@ -24,7 +24,7 @@ def test_branch_in_the_corner_of_the_box_does_not_precede_a_nearer_one(api, fact
     assert list_salon_names(api, **ORIGIN, limit=1) == ["Nearer", "Corner", "Corner"]
 
 
-@in_both_areas
+@parametrize_by_area
 def test_tied_branches_each_appear_once(api, factory, salon, area):
     for _ in range(4):
         factory.create_branch(salon)
@@ -48,7 +48,7 @@ def test_city_list_is_alphabetical_whatever_the_case_and_accents(api, factory):
     assert list_salon_names(api, city="paris", limit=1) == ["alpha", "Éclat", "Fil", "Zeta"]
 
 
-@in_both_areas
+@parametrize_by_area
 def test_suspended_salons_and_inactive_branches_are_not_listed(api, factory, salon, area):
     factory.update_row(Salon, salon.id, participating=False)
     factory.create_salon(active=False)
@@ -56,7 +56,7 @@ def test_suspended_salons_and_inactive_branches_are_not_listed(api, factory, sal
     assert list_salon_names(api, **area) == []
 
 
-@in_both_areas
+@parametrize_by_area
 def test_category_selects_the_salons_and_their_lowest_price(api, factory, salon, area):
     care = {"category": ServiceCategory.CARE}
     factory.create_service(salon, **care, member_price_cents=7500)
@@ -69,7 +69,7 @@ def test_category_selects_the_salons_and_their_lowest_price(api, factory, salon,
     assert (item["salonId"], item["lowestMemberPriceCents"]) == (salon.id, 7000)
 
 
-@in_both_areas
+@parametrize_by_area
 @pytest.mark.parametrize(
     ("search", "expected_names"),
     [("eclat", ["Éclat"]), ("lune marais", ["Atelier Lune"]), ("%", []), ("_", [])],
@@ -89,7 +89,7 @@ def test_closed_branch_reports_its_next_opening_in_local_time(api, factory):
     assert item["status"]["changesAt"] == "2027-01-12T09:00:00+01:00"
 
 
-@in_both_areas
+@parametrize_by_area
 def test_list_omits_the_queue_code(api, salon, area):
     assert salon.branch.queue_code not in str(fetch_nearby_page(api, **area)["items"][0])
 
@@ -124,7 +124,7 @@ def test_cities_count_their_listed_branches(api, factory, salon):
     ]
 
 
-@in_both_areas
+@parametrize_by_area
 def test_statement_count_does_not_grow_with_the_salons(api, context, factory, salon, area):
     initial_count = count_statements(context, lambda: fetch_nearby_page(api, **area))
     for _ in range(5):

@@ -1,37 +1,10 @@
 import pytest
 
-from plait.enums import AuditAction
-from plait.models.audit import AuditEntry
-from plait.models.wallets import RefundRequest, Transaction, Wallet
-from tests.support.concurrency import count_outcomes, run_concurrently
+from plait.models.wallets import Wallet
+from tests.support.operator import get_totals, record_transfer, update_terms
 from tests.support.orders import pay_order
-from tests.support.reports import get_salon_report, record_transfer
+from tests.support.reports import get_salon_report
 from tests.support.statements import count_statements
-from tests.support.wallet import request_refund
-
-
-@pytest.fixture
-def operator(factory):
-    return factory.create_customer(is_operator=True)
-
-
-@pytest.fixture
-def refund_request_id(api, factory):
-    customer = factory.create_customer(balance_cents=12_000, email="ines@example.com")
-    return request_refund(api, customer).json()["id"]
-
-
-def update_terms(api, operator, salon, **fields):
-    return api.patch(operator, f"/operator/salons/{salon.id}", fields)
-
-
-def record_payout(api, operator, transaction_id, reference="PO-1", **options):
-    path = f"/operator/refund-requests/{transaction_id}/payout"
-    return api.post(operator, path, {"reference": reference}, **options)
-
-
-def get_totals(api, operator):
-    return api.get(operator, "/operator/overview").json()["totals"]
 
 
 def list_salons(api, operator, **params):
@@ -116,59 +89,9 @@ def test_retried_transfer_is_recorded_once(api, salon, operator):
     assert response.json()["owedCents"] == get_totals(api, operator)["operatorCashCents"] == 1000
 
 
-def test_concurrent_transfers_cannot_share_a_reference(api, factory, operator):
-    responses = run_concurrently(
-        lambda salon: record_transfer(api, operator, salon, "from_salon", 1000),
-        [factory.create_salon() for _ in range(4)],
-    )
-
-    assert count_outcomes(responses) == {"success": 1, "duplicate_reference": 3}
-
-
 @pytest.mark.parametrize("amount_cents", [0, -1000, 10_000_001])
 def test_transfer_amount_must_be_in_range(api, salon, operator, amount_cents):
     assert record_transfer(api, operator, salon, "to_salon", amount_cents).status_code == 422
-
-
-def test_refund_request_is_listed_with_its_contact_address(api, operator, refund_request_id):
-    [payout] = api.get(operator, "/operator/refund-requests").json()["items"]
-
-    assert (payout["transactionId"], payout["contactEmail"]) == (
-        refund_request_id,
-        "ines@example.com",
-    )
-    assert payout["amountCents"] == get_totals(api, operator)["pendingRefundCents"] == 12_000
-
-
-def test_payout_lowers_the_cash_and_erases_the_address(api, factory, operator, refund_request_id):
-    record_payout(api, operator, refund_request_id)
-
-    totals = get_totals(api, operator)
-    assert (totals["pendingRefundCents"], totals["operatorCashCents"]) == (0, 0)
-    assert factory.get_row(Transaction, refund_request_id).status == "succeeded"
-    assert factory.list_rows(RefundRequest) == []
-
-
-def test_retried_payout_succeeds_and_is_audited_once(api, factory, operator, refund_request_id):
-    for _ in range(2):
-        record_payout(api, operator, refund_request_id, idempotency_key="key").raise_for_status()
-
-    assert len(factory.list_rows(AuditEntry, action=AuditAction.REFUND_REQUEST_PAID)) == 1
-
-
-def test_concurrent_payouts_pay_a_request_once(api, operator, refund_request_id):
-    responses = run_concurrently(
-        lambda index: record_payout(api, operator, refund_request_id, f"PO-{index}"), range(4)
-    )
-
-    assert count_outcomes(responses) == {"success": 1, "refund_request_paid": 3}
-
-
-def test_topup_cannot_be_paid_out(api, factory, operator):
-    factory.create_customer(balance_cents=5000)
-    [topup] = factory.list_rows(Transaction)
-
-    assert record_payout(api, operator, topup.id).status_code == 404
 
 
 def test_balance_changed_outside_the_ledger_unbalances_the_totals(api, factory, customer, operator):

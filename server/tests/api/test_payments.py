@@ -5,8 +5,9 @@ from plait.models.orders import Order
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount
 from plait.models.wallets import Wallet
+from tests.support.api_client import select_fields
 from tests.support.factory import PIN, WRONG_PIN
-from tests.support.orders import create_colour_service, get_fields, pay_at_counter, pay_order
+from tests.support.orders import create_colour_service, pay_at_counter, pay_order
 
 
 @pytest.fixture
@@ -14,19 +15,18 @@ def customer(factory):
     return factory.create_customer(balance_cents=10000)
 
 
-@pytest.fixture
-def order(factory, salon, customer):
-    return factory.create_order(salon, customer)
-
-
-def lock_pin(api, customer, order):
+def submit_wrong_pins(api, customer, order):
     return [pay_order(api, customer, order.id, pin=WRONG_PIN).json()["code"] for _ in range(5)]
 
 
 def test_balance_payment_moves_the_member_price_to_the_salon(api, factory, salon, customer, order):
     response = pay_order(api, customer, order.id)
 
-    assert get_fields(response, "status", "paidBy", "totalCents") == ("paid", "balance", 6000)
+    assert select_fields(response.json(), "status", "paidBy", "totalCents") == (
+        "paid",
+        "balance",
+        6000,
+    )
     assert factory.get_balance(customer) == 4000
     assert factory.get_row(SalonAccount, salon.id).owed_cents == 6000
 
@@ -38,7 +38,7 @@ def test_counter_payment_takes_the_standard_price_and_no_balance(
 
     response = pay_at_counter(api, stylist, order.id)
 
-    assert get_fields(response, "paidBy", "totalCents") == ("counter", 8000)
+    assert select_fields(response.json(), "paidBy", "totalCents") == ("counter", 8000)
     assert factory.get_balance(customer) == 10000
     assert factory.get_row(Order, order.id).cashier_staff_id == stylist.staff_id
 
@@ -74,8 +74,8 @@ def test_cancelled_bill_cannot_be_paid(api, factory, salon, customer, order):
     assert factory.get_balance(customer) == 10000
 
 
-def test_five_wrong_passwords_lock_payment_for_30_minutes(api, clock, customer, order):
-    assert lock_pin(api, customer, order) == ["wrong_pin"] * 4 + ["pin_locked"]
+def test_five_wrong_pins_lock_payment_for_30_minutes(api, clock, customer, order):
+    assert submit_wrong_pins(api, customer, order) == ["wrong_pin"] * 4 + ["pin_locked"]
 
     clock.advance_time(minutes=29, seconds=59)
     assert pay_order(api, customer, order.id).json()["code"] == "pin_locked"
@@ -84,7 +84,7 @@ def test_five_wrong_passwords_lock_payment_for_30_minutes(api, clock, customer, 
     assert pay_order(api, customer, order.id).is_success
 
 
-def test_service_card_payment_requires_the_password(api, factory, salon, customer, order):
+def test_service_card_payment_requires_the_pin(api, factory, salon, customer, order):
     card = factory.create_service_card(salon, customer)
 
     response = pay_order(api, customer, order.id, card=card, pin=WRONG_PIN)
@@ -92,13 +92,13 @@ def test_service_card_payment_requires_the_password(api, factory, salon, custome
     assert (response.status_code, response.json()["code"]) == (409, "wrong_pin")
 
 
-def test_another_customers_bill_is_not_found_before_the_password_is_checked(api, factory, order):
+def test_another_customers_bill_is_not_found_before_the_pin_is_checked(api, factory, order):
     assert pay_order(api, factory.create_customer(), order.id, pin=WRONG_PIN).status_code == 404
 
 
-def test_retry_replays_the_payment_even_after_a_password_lock(api, factory, customer, order):
+def test_retry_replays_the_payment_even_after_a_pin_lock(api, factory, customer, order):
     first_response = pay_order(api, customer, order.id, idempotency_key="key-1")
-    lock_pin(api, customer, order)
+    submit_wrong_pins(api, customer, order)
 
     retry_response = pay_order(api, customer, order.id, idempotency_key="key-1")
 
@@ -114,7 +114,7 @@ def test_suspended_salon_takes_service_cards_but_no_balance(api, factory, salon,
     assert pay_order(api, customer, order.id, card=card).is_success
 
 
-def test_payments_after_a_password_reset_stop_at_300(api, factory, salon, customer, order):
+def test_payments_after_a_pin_reset_stop_at_300(api, factory, salon, customer, order):
     services = [salon.service, create_colour_service(factory, salon)]
     order_of_300 = factory.create_order(salon, customer, services=services)
     factory.credit_wallet(customer, 50000)

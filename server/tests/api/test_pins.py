@@ -10,12 +10,17 @@ def change_pin(api, customer, current_pin):
     return api.put(customer, "/wallet/pin", {"pin": NEW_PIN, "currentPin": current_pin})
 
 
-def test_first_pin_needs_no_current_pin_and_is_stored_as_a_hash(api, factory):
+def test_first_pin_needs_no_current_pin(api, factory):
     customer = factory.create_customer(has_pin=False)
 
     api.put(customer, "/wallet/pin", {"pin": "001234"})
 
     assert verify_pin(api, customer, "001234").is_success
+
+
+def test_pin_is_stored_as_a_bcrypt_hash(api, factory, customer):
+    change_pin(api, customer, PIN).raise_for_status()
+
     assert factory.get_row(Wallet, customer.id).pin_hash.startswith("$2b$10$")
 
 

@@ -4,6 +4,7 @@ import pytest
 
 from plait.models.push import PendingPushReceipt, PushToken
 from plait.services import notifications
+from tests.support.accounts import register_push_token
 from tests.support.expo_push import UNREGISTERED, MockExpoServer
 
 TOKEN = "ExponentPushToken[first]"
@@ -21,12 +22,8 @@ def context(context, expo):
 
 @pytest.fixture
 def customer(api, customer):
-    register_token(api, customer, TOKEN)
+    register_push_token(api, customer, TOKEN)
     return customer
-
-
-def register_token(api, account, token):
-    return api.put(account, "/me/push-token", {"token": token})
 
 
 def notify_account(factory, account):
@@ -40,7 +37,7 @@ def check_receipts_after(context, **duration):
 
 
 def test_each_signed_in_device_receives_the_push(api, factory, expo, customer):
-    register_token(api, factory.create_auth_session(customer), "ExpoPushToken[second]")
+    register_push_token(api, factory.create_auth_session(customer), "ExpoPushToken[second]")
 
     notify_account(factory, customer)
 
@@ -48,7 +45,7 @@ def test_each_signed_in_device_receives_the_push(api, factory, expo, customer):
 
 
 def test_token_belongs_only_to_its_latest_user(api, factory, expo, customer):
-    register_token(api, factory.create_customer(), TOKEN)
+    register_push_token(api, factory.create_customer(), TOKEN)
 
     notify_account(factory, customer)
 
@@ -57,7 +54,7 @@ def test_token_belongs_only_to_its_latest_user(api, factory, expo, customer):
 
 @pytest.mark.parametrize("token", [TOKEN, "0f8fad5b-d9cb-469f-a165-70867728950e"])
 def test_device_has_one_token(api, factory, expo, customer, token):
-    register_token(api, customer, token)
+    register_push_token(api, customer, token)
 
     notify_account(factory, customer)
 
@@ -66,7 +63,7 @@ def test_device_has_one_token(api, factory, expo, customer, token):
 
 @pytest.mark.parametrize("token", ["", "native-token", f"ExpoPushToken[{'a' * 200}]"])
 def test_malformed_token_is_rejected(api, customer, token):
-    assert register_token(api, customer, token).status_code == 422
+    assert register_push_token(api, customer, token).status_code == 422
 
 
 def test_signed_out_device_receives_no_push(api, factory, expo, customer):
@@ -119,7 +116,7 @@ def test_token_registered_after_the_failed_message_is_kept(
     expo.receipt = UNREGISTERED
     notify_account(factory, customer)
     clock.advance_time(minutes=1)
-    register_token(api, customer, TOKEN)
+    register_push_token(api, customer, TOKEN)
 
     check_receipts_after(context, minutes=15)
 

@@ -3,11 +3,12 @@ import pytest
 from plait.models.members import Member
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
-from tests.support.queue import register_push_token, select_fields
+from tests.support.accounts import register_push_token
+from tests.support.api_client import select_fields
 
 
 @pytest.fixture
-def maya(factory, salon):
+def stylist(factory, salon):
     return factory.create_staff(salon, display_name="Maya")
 
 
@@ -28,12 +29,12 @@ def test_call_with_a_deactivated_colleague_changes_nothing(queue, factory, salon
 
 
 def test_ticket_console_and_push_name_the_called_stylist_not_the_preferred_one(
-    queue, context, factory, salon, customer, maya
+    api, queue, context, salon, customer, stylist
 ):
-    register_push_token(factory, customer)
+    register_push_token(api, customer)
 
     ticket = queue.create_called_ticket(
-        customer, preferredStaffId=salon.owner.staff_id, stylist=maya
+        customer, preferredStaffId=salon.owner.staff_id, stylist=stylist
     )
 
     [push] = context.push_sender.messages
@@ -43,8 +44,8 @@ def test_ticket_console_and_push_name_the_called_stylist_not_the_preferred_one(
     assert push.data == {"ticketId": ticket["id"]}
 
 
-def test_call_puts_the_stylist_on_shift_until_the_branch_day_ends(queue, clock, maya):
-    queue.create_called_ticket(stylist=maya)
+def test_call_puts_the_stylist_on_shift_until_the_branch_day_ends(queue, clock, stylist):
+    queue.create_called_ticket(stylist=stylist)
 
     clock.set_time("2027-01-12T03:59+01:00")
     assert [stylist["isOnShift"] for stylist in queue.get_console()["stylists"]] == [False, True]
@@ -60,18 +61,18 @@ def test_shift_can_be_switched_off(queue, salon):
     assert not queue.get_console()["stylists"][0]["isOnShift"]
 
 
-def test_second_caller_is_told_who_called(queue, maya):
+def test_second_caller_is_told_who_called(queue, stylist):
     ticket = queue.create_ticket()
-    queue.call_ticket(ticket, actor=maya)
+    queue.call_ticket(ticket, actor=stylist)
 
     assert queue.call_ticket(ticket).json()["message"] == "Maya has already called number 1."
 
 
-def test_call_again_changes_the_stylist_and_reminder_but_not_the_hold(queue, clock, maya):
+def test_call_again_changes_the_stylist_and_reminder_but_not_the_hold(queue, clock, stylist):
     first_call = queue.create_called_ticket()
     clock.advance_time(minutes=6)
 
-    second_call = queue.call_ticket(first_call, maya, action="call-again").json()
+    second_call = queue.call_ticket(first_call, stylist, action="call-again").json()
 
     assert second_call["calledStaffName"] == "Maya"
     assert second_call["reminderId"] not in (None, first_call["reminderId"])

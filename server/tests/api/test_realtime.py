@@ -5,7 +5,7 @@ import pytest
 from plait.models.salons import Branch
 from plait.realtime import connection, hub
 from plait.services.channels import get_branch_channel
-from tests.support.factory import PIN
+from tests.support.orders import pay_order, send_bill
 from tests.support.sockets import open_socket, receive_until
 from tests.support.statements import count_statements
 
@@ -46,16 +46,10 @@ def test_join_reaches_the_branch_console(api, queue, salon, customer):
 
 def test_new_bill_reaches_the_customer(api, factory, salon, customer):
     factory.create_member(salon, customer)
-    bill = {
-        "branchId": salon.branch.id,
-        "userId": customer.id,
-        "staffId": salon.owner.staff_id,
-        "lines": [{"serviceId": salon.service.id}],
-    }
     with open_socket(api, customer, userId=customer.id) as socket:
         socket.receive_json()
 
-        order_id = api.post(salon.owner, "/orders", bill).json()["id"]
+        order_id = send_bill(api, salon, customer).json()["id"]
 
         assert [order["id"] for order in socket.receive_json()["openOrders"]] == [order_id]
 
@@ -66,7 +60,7 @@ def test_payment_reaches_the_staff(api, factory, salon):
     with open_socket(api, salon.owner, orderId=order.id) as socket:
         socket.receive_json()
 
-        api.post(customer, f"/orders/{order.id}/pay", {"paidBy": "balance", "pin": PIN})
+        pay_order(api, customer, order.id)
 
         assert socket.receive_json()["status"] == "paid"
 

@@ -2,6 +2,7 @@ import pytest
 
 from plait.models.wallets import RefundRequest
 from tests.support.factory import WRONG_PIN
+from tests.support.operator import record_payout
 from tests.support.wallet import list_entries, lock_pin, request_refund
 
 
@@ -49,11 +50,10 @@ def test_pending_refund_does_not_expire(api, clock, customer):
     assert list_entries(api, customer)[0]["status"] == "pending"
 
 
-def test_payout_completes_the_refund(api, factory, customer):
+def test_payout_completes_the_refund(api, customer, operator):
     refund_id = request_refund(api, customer).json()["id"]
-    operator = factory.create_customer(is_operator=True)
 
-    api.post(operator, f"/operator/refund-requests/{refund_id}/payout", {"reference": "SEPA-1"})
+    record_payout(api, operator, refund_id)
 
     assert api.get(customer, f"/wallet/refund-requests/{refund_id}").json()["status"] == "succeeded"
 

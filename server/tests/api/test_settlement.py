@@ -1,14 +1,10 @@
 import pytest
 
 from plait.enums import CouponKind
+from tests.support.operator import get_totals, list_blocked_refunds, record_transfer, update_terms
 from tests.support.orders import create_care_service, issue_card, pay_order, refund_order
-from tests.support.reports import (
-    get_salon_report,
-    record_transfer,
-    sell_from_balance,
-    top_up_at_counter,
-    use_counter_gateway,
-)
+from tests.support.reports import get_salon_report, sell_from_balance
+from tests.support.wallet import top_up_at_counter, use_counter_gateway
 
 
 @pytest.fixture
@@ -17,25 +13,15 @@ def context(context):
 
 
 @pytest.fixture
-def operator(factory):
-    return factory.create_customer(is_operator=True)
-
-
-@pytest.fixture
 def blocked_refund(api, factory, salon, operator):
     """The refused refund of a 2,000.00 payment after a 2,000.00 top-up, at a limit of 500.00."""
-    set_credit_limit(api, operator, salon, 50_000)
+    update_terms(api, operator, salon, creditLimitCents=50_000)
     customer = factory.create_customer(balance_cents=200_000)
     service = factory.create_service(salon, price_cents=200_000, member_price_cents=200_000)
     order = factory.create_order(salon, customer, services=[service])
     pay_order(api, customer, order.id).raise_for_status()
     top_up_at_counter(api, salon, customer, 200_000).raise_for_status()
     return refund_order(api, salon.owner, order.id)
-
-
-def set_credit_limit(api, operator, salon, limit_cents):
-    path = f"/operator/salons/{salon.id}"
-    api.patch(operator, path, {"creditLimitCents": limit_cents}).raise_for_status()
 
 
 def get_owed_cents(api, salon):
@@ -46,10 +32,10 @@ def test_ledger_follows_money_between_a_wallet_two_salons_and_the_operator(
     api, factory, customer, operator
 ):
     salon_a, salon_b = factory.create_salon(), factory.create_salon()
-    set_credit_limit(api, operator, salon_a, 100_000)
+    update_terms(api, operator, salon_a, creditLimitCents=100_000)
 
     def read_figures():
-        totals = api.get(operator, "/operator/overview").json()["totals"]
+        totals = get_totals(api, operator)
         assert totals["isBalanced"]
         owed_cents = [get_owed_cents(api, salon) for salon in (salon_a, salon_b)]
         return (totals["walletCents"], *owed_cents, totals["operatorCashCents"])
@@ -79,7 +65,7 @@ def test_ledger_follows_money_between_a_wallet_two_salons_and_the_operator(
 
 
 def test_refund_past_the_credit_limit_is_left_to_the_operator(api, operator, blocked_refund):
-    [item] = api.get(operator, "/operator/blocked-refunds").json()["items"]
+    [item] = list_blocked_refunds(api, operator)
 
     assert blocked_refund.json()["code"] == "refund_requires_operator"
     assert (item["amountCents"], item["reason"]) == (200_000, "Uneven fringe")
@@ -88,16 +74,17 @@ def test_refund_past_the_credit_limit_is_left_to_the_operator(api, operator, blo
 
 @pytest.mark.usefixtures("blocked_refund")
 def test_operator_refunds_a_blocked_order_past_the_credit_limit(api, salon, operator):
-    [item] = api.get(operator, "/operator/blocked-refunds").json()["items"]
+    [item] = list_blocked_refunds(api, operator)
 
     refund_order(api, operator, item["orderId"])
 
     position = get_salon_report(api, salon, "position")
     assert (position["owedCents"], position["availableCreditCents"]) == (-200_000, 0)
-    assert api.get(operator, "/operator/blocked-refunds").json()["items"] == []
+    assert list_blocked_refunds(api, operator) == []
 
 
-def test_statement_lines_add_up_to_the_position(api, factory, salon, customer, operator):
+def test_statement_lines_add_up_to_the_position(api, factory, customer, operator):
+    salon = factory.create_salon(credit_limit_cents=50_000)
     refund_order(api, salon.owner, sell_from_balance(api, factory, salon))
     sell_from_balance(api, factory, salon)
     top_up_at_counter(api, salon, customer, 2000)

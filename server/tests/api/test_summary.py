@@ -1,5 +1,4 @@
 from tests.support.orders import pay_order
-from tests.support.queue import QueueDriver
 from tests.support.statements import count_statements
 from tests.support.wallet import get_summary
 
@@ -15,8 +14,8 @@ def test_summary_of_a_new_account_is_empty(api, factory):
     }
 
 
-def test_summary_has_the_active_ticket(api, factory, salon, customer):
-    QueueDriver(api, factory, salon).create_ticket(customer)
+def test_summary_has_the_active_ticket(api, queue, customer):
+    queue.create_ticket(customer)
 
     assert get_summary(api, customer)["activeTicket"]["number"] == 1
 
@@ -33,10 +32,10 @@ def test_summary_has_the_balance_and_only_open_bills(api, factory, salon):
 
 
 def test_summary_without_a_ticket_or_bill_takes_one_statement_after_authentication(
-    api, context, factory, salon, customer
+    api, context, factory, queue, salon, customer
 ):
     other_customer = factory.create_customer()
-    QueueDriver(api, factory, salon).create_ticket(other_customer)
+    queue.create_ticket(other_customer)
     factory.create_order(salon, other_customer)
 
     assert count_statements(context, lambda: get_summary(api, customer)) == 2

@@ -2,7 +2,7 @@ import pytest
 
 from plait.models.queue import QueueTicket
 from plait.services.ticket_expiry import close_expired_tickets
-from tests.support.queue import select_fields
+from tests.support.api_client import select_fields
 
 TUESDAY_NOON = "2027-01-12T12:00+01:00"
 

@@ -1,16 +1,8 @@
-from pathlib import Path
-
 import pytest
 
 from plait.models.voice import VoiceClip
 from plait.services.voice_clips import MAX_CLIP_BYTES, delete_expired_clips
-
-
-def read_audio(file_name):
-    return (Path(__file__).parents[1] / "fixtures" / "audio" / file_name).read_bytes()
-
-
-AAC_CLIP = read_audio("aac_3s.m4a")
+from tests.support.audio import AAC_CLIP, read_audio
 
 
 def upload_clip(api, account, content=AAC_CLIP):

@@ -1,17 +1,14 @@
-from dataclasses import replace
-
 import pytest
-from sqlalchemy import event
 
-from plait.integrations.counter_gateway import CounterGateway
 from plait.models.settlement import SalonAccount
 from tests.support.concurrency import count_outcomes, run_concurrently
-from tests.support.wallet import cancel_topup, confirm_topup, create_topup
+from tests.support.statements import run_before_statement
+from tests.support.wallet import cancel_topup, confirm_topup, create_topup, use_counter_gateway
 
 
 @pytest.fixture
 def context(context):
-    return replace(context, payment_gateway=CounterGateway())
+    return use_counter_gateway(context)
 
 
 def test_cashiers_confirming_one_code_credit_it_once(api, factory, customer):
@@ -39,15 +36,8 @@ def test_cancellation_between_the_code_lookup_and_the_lock_wins(api, database, f
     salon = factory.create_salon(credit_limit_cents=20_000)
     topup = create_topup(api, customer, 20_000).json()
 
-    def cancel_before_wallet_lock(connection, cursor, statement, *_):
-        if "FROM wallets" in statement:
-            cancel_topup(api, customer, topup)
-
-    event.listen(database.write_engine, "before_cursor_execute", cancel_before_wallet_lock)
-    try:
+    with run_before_statement(database, "FROM wallets", lambda: cancel_topup(api, customer, topup)):
         response = confirm_topup(api, salon, topup)
-    finally:
-        event.remove(database.write_engine, "before_cursor_execute", cancel_before_wallet_lock)
 
     assert factory.get_balance(customer) == 0
     assert response.json()["code"] == "topup_expired"

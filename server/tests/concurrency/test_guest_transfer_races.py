@@ -1,13 +1,9 @@
-import pytest
+from functools import partial
+from operator import call
 
 from plait.models.orders import ServiceCard
 from tests.support.concurrency import count_outcomes, run_concurrently
-from tests.support.members import MemberDriver
-
-
-@pytest.fixture
-def members(api, salon):
-    return MemberDriver(api, salon)
+from tests.support.orders import issue_card
 
 
 def test_guest_moves_to_exactly_one_account(members, factory, salon):
@@ -30,21 +26,10 @@ def test_opposite_merges_leave_one_guest_with_both_cards(members, factory, salon
 
 def test_card_sold_during_a_link_is_never_left_on_the_guest(members, api, factory, salon, customer):
     guest = factory.create_guest(salon)
-    link = (
-        f"/salons/{salon.id}/guests/{guest.id}/link",
-        {"shortCode": members.issue_code(customer)},
-    )
-    sale = {
-        "branchId": salon.branch.id,
-        "userId": guest.id,
-        "serviceId": salon.service.id,
-        "usesTotal": 5,
-        "paidBy": "counter",
-    }
+    body = {"shortCode": members.issue_code(customer)}
+    link = partial(members.send_request, "POST", f"/guests/{guest.id}/link", body)
 
-    responses = run_concurrently(
-        lambda request: api.post(salon.owner, *request), [link, *[("/service-cards", sale)] * 6]
-    )
+    responses = run_concurrently(call, [link, *[partial(issue_card, api, salon, guest)] * 6])
 
     assert responses[0].is_success
     assert set(count_outcomes(responses)) <= {"success", "not_found"}

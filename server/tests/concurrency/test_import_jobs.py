@@ -3,11 +3,10 @@ from dataclasses import replace
 from functools import partial
 
 import pytest
-from sqlalchemy import event
 
 from plait.models.orders import ServiceCard
 from tests.support.concurrency import run_concurrently
-from tests.support.members import MemberDriver
+from tests.support.statements import run_before_statement
 
 CONTENT = "Name,Service,Visits Left\nOdile,Cut,4\nHugo,,\n"
 
@@ -33,20 +32,8 @@ def context(context, executor):
     return replace(context, background_executor=executor)
 
 
-@pytest.fixture
-def members(api, salon):
-    return MemberDriver(api, salon)
-
-
-@pytest.fixture
-def failing_card_insert(context):
-    def fail_card_insert(connection, cursor, statement, *_):
-        if statement.startswith("INSERT INTO service_cards"):
-            raise ConnectionError
-
-    event.listen(context.database.write_engine, "before_cursor_execute", fail_card_insert)
-    yield
-    event.remove(context.database.write_engine, "before_cursor_execute", fail_card_insert)
+def raise_connection_error():
+    raise ConnectionError
 
 
 def test_confirmation_answers_before_the_import_runs(members, executor):
@@ -72,10 +59,11 @@ def test_another_file_is_refused_while_an_import_runs(members):
     assert members.start_import("Name\nLéa").json()["code"] == "import_running"
 
 
-@pytest.mark.usefixtures("failing_card_insert")
-def test_failure_during_the_write_leaves_no_guest(members, executor):
+def test_failure_during_the_write_leaves_no_guest(members, database, executor):
     started = members.start_import(CONTENT).json()
-    executor.run_tasks()
+
+    with run_before_statement(database, "INSERT INTO service_cards", raise_connection_error):
+        executor.run_tasks()
 
     assert (members.get_import(started["id"])["status"], members.list_names()) == ("failed", [])
 

@@ -1,10 +1,8 @@
-from contextlib import contextmanager
 from itertools import count
 from operator import call
 from threading import Barrier
 
 import pytest
-from sqlalchemy import event
 
 from plait.models.coupons import Coupon
 from plait.models.orders import Order, ServiceCard
@@ -12,6 +10,7 @@ from plait.models.settlement import SalonAccount
 from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.factory import WRONG_PIN
 from tests.support.orders import complete_visit, pay_at_counter, pay_order, refund_order, send_bill
+from tests.support.statements import listen_to_engine
 
 
 @pytest.fixture
@@ -19,12 +18,6 @@ def customer(factory):
     return factory.create_customer(balance_cents=30000)
 
 
-@pytest.fixture
-def order(factory, salon, customer):
-    return factory.create_order(salon, customer)
-
-
-@contextmanager
 def align_transactions(engine, transaction_count):
     """Make the next `transaction_count` transactions on `engine` begin at the same time."""
     barrier, indexes = Barrier(transaction_count, timeout=30), count()
@@ -33,11 +26,7 @@ def align_transactions(engine, transaction_count):
         if next(indexes) < transaction_count:
             barrier.wait()
 
-    event.listen(engine, "begin", wait_at_barrier)
-    try:
-        yield
-    finally:
-        event.remove(engine, "begin", wait_at_barrier)
+    return listen_to_engine(engine, "begin", wait_at_barrier)
 
 
 def pay_concurrently(api, customer, orders, **options):
@@ -58,7 +47,7 @@ def test_50_payments_of_10_from_300_give_exactly_30_successes(api, factory, salo
     assert factory.get_row(SalonAccount, salon.id).owed_cents == 30000
 
 
-def test_20_parallel_wrong_passwords_share_five_attempts(api, database, customer, order):
+def test_20_parallel_wrong_pins_share_five_attempts(api, database, customer, order):
     # Hashing staggers the requests enough to hide a missing lock.
     with align_transactions(database.write_engine, transaction_count=10):
         outcomes = pay_concurrently(api, customer, [order] * 20, pin=WRONG_PIN)

@@ -1,17 +1,15 @@
 """One salon with a record of every kind, so that each operation has something to act on."""
 
-from pathlib import Path
-
 from pydantic.alias_generators import to_camel
 
 from plait.models.salons import Branch
 from plait.models.wallets import Transaction
 from plait.services import auth, ledger
 from tests.contract.operations import OPERATIONS
+from tests.support.audio import AAC_CLIP
 from tests.support.factory import PIN
 from tests.support.salons import BRANCH_REQUEST, SERVICE_REQUEST, encode_image
 
-AAC_CLIP = (Path(__file__).parents[1] / "fixtures" / "audio" / "aac_3s.m4a").read_bytes()
 MEMBER_CSV = b"Name,Mobile\nOdile,0639980101\n"
 
 FIELD_VALUES = {

@@ -2,10 +2,11 @@ from functools import partial
 
 from tests.contract.access_policies import POLICIES_BY_OPERATION_ID
 from tests.contract.operations import OPERATIONS
-from tests.support.factory import PIN
+from tests.support.orders import pay_order
 from tests.support.queue import QueueDriver
 from tests.support.salons import invite_staff
 from tests.support.statements import count_statements
+from tests.support.wallet import request_refund
 
 
 def add_rows(api, factory, scenario):
@@ -24,10 +25,8 @@ def add_rows(api, factory, scenario):
             factory.create_user_coupon(salon, customer)
             factory.create_service_card(salon, customer, service_id=service.id)
             order = factory.create_order(salon, customer, services=[service], branch_id=branch.id)
-            api.post(
-                customer, f"/orders/{order.id}/pay", {"paidBy": "balance", "pin": PIN}
-            ).raise_for_status()
-        api.post(member, "/wallet/refund-requests", {"pin": PIN}).raise_for_status()
+            pay_order(api, customer, order.id).raise_for_status()
+        request_refund(api, member).raise_for_status()
 
 
 def count_read_statements(context, scenario):

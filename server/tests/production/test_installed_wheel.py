@@ -13,26 +13,10 @@ from dev import databases
 from dev.processes import find_free_port, wait_until
 from plait.models.wallets import Wallet
 from tests.support.factory import ALWAYS_OPEN, PIN
+from tests.support.salons import BRANCH_REQUEST, SERVICE_REQUEST
 from tests.support.smtp import run_smtp_server
 
 PROJECT_DIRECTORY = Path(__file__).parents[2]
-BRANCH = {
-    "name": "Marais",
-    "address": "18 Rue des Tresses",
-    "city": "Paris",
-    "lat": 48.86,
-    "lng": 2.36,
-    "timeZone": "Europe/Paris",
-    "avgServiceMin": 30,
-    "hours": ALWAYS_OPEN,
-}
-CUT = {
-    "category": "wash_cut_blowdry",
-    "name": "Cut",
-    "priceCents": 8000,
-    "memberPriceCents": 6000,
-    "durationMin": 45,
-}
 
 
 class Installation:
@@ -135,8 +119,8 @@ def test_visit_runs_from_an_emailed_code_and_a_counter_topup_to_payment(installa
     as_operator = installation.sign_in(client, "operator@example.com")
     installation.run_command("grant-operator", "Operator@example.com")
     salon_path = f"/salons/{as_owner('POST', '/salons', {'name': 'Lune'})['id']}"
-    branch = as_owner("POST", f"{salon_path}/branches", BRANCH)
-    line = {"serviceId": as_owner("POST", f"{salon_path}/services", CUT)["id"]}
+    branch = as_owner("POST", f"{salon_path}/branches", BRANCH_REQUEST | {"hours": ALWAYS_OPEN})
+    line = {"serviceId": as_owner("POST", f"{salon_path}/services", SERVICE_REQUEST)["id"]}
     [staff] = as_owner("GET", f"{salon_path}/staff")
     as_operator("PATCH", f"/operator{salon_path}", {"creditLimitCents": 50000})
 

@@ -1,24 +1,13 @@
 import pytest
 
 from plait.services.ledger_verification import find_ledger_mismatches
-from tests.support.factory import PIN
+from tests.support.reports import redeem_card, sell_from_balance
 
 
 @pytest.fixture(autouse=True)
 def paid_orders(api, factory, salon):
-    customer = factory.create_customer(balance_cents=20000)
-    for source in [
-        {
-            "paidBy": "coupon_balance",
-            "userCouponId": factory.create_user_coupon(salon, customer).id,
-        },
-        {
-            "paidBy": "service_card",
-            "serviceCardId": factory.create_service_card(salon, customer).id,
-        },
-    ]:
-        order = factory.create_order(salon, customer)
-        api.post(customer, f"/orders/{order.id}/pay", {"pin": PIN, **source}).raise_for_status()
+    sell_from_balance(api, factory, salon, coupon_columns={"value": 1000})
+    redeem_card(api, factory, salon)
 
 
 def test_untouched_ledger_has_no_mismatch(database):

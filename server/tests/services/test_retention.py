@@ -8,6 +8,7 @@ from plait.models.members import MemberCode
 from plait.models.push import PushToken
 from plait.models.staff import StaffInvitation
 from plait.services import auth, invitations, retention
+from tests.support.accounts import register_push_token
 from tests.support.salons import invite_staff
 
 
@@ -46,7 +47,7 @@ def test_row_is_pruned_exactly_at_the_end_of_its_lifetime(context, clock, factor
 
 
 def test_revoked_sign_in_is_pruned_with_its_push_token(api, context, factory, customer):
-    api.put(customer, "/me/push-token", {"token": "ExpoPushToken[a]"})
+    register_push_token(api, customer)
     api.post(customer, "/auth/logout")
 
     retention.prune_expired_rows(context)

@@ -34,6 +34,7 @@ from tests.stateful.ledger_model import (
 )
 from tests.support.databases import delete_all_rows
 from tests.support.factory import PIN
+from tests.support.orders import build_bill_request
 
 SETTINGS = settings(
     max_examples=int(os.environ.get("STATE_MACHINE_EXAMPLES", "8")),
@@ -130,12 +131,7 @@ class LedgerMachine(RuleBasedStateMachine):
 
     def bill_and_pay(self, purchase):
         salon = self.salons[purchase.salon_id]
-        bill = {
-            "branchId": salon.branch.id,
-            "userId": purchase.user_id,
-            "staffId": salon.owner.staff_id,
-            "lines": [{"serviceId": salon.service.id}],
-        }
+        bill = build_bill_request(salon, self.customers[purchase.user_id])
         purchase.order_id = self.send_request(salon.owner, "/orders", bill)["id"]
 
         is_allowed = self.model.pay_purchase(

@@ -31,3 +31,7 @@ class ApiClient:
     put = partialmethod(send_request, "PUT")
     patch = partialmethod(send_request, "PATCH")
     delete = partialmethod(send_request, "DELETE")
+
+
+def select_fields(payload, *names):
+    return tuple(payload[name] for name in names)

@@ -71,5 +71,5 @@ def refund_order(api, account, order_id):
     return api.post(account, f"/orders/{order_id}/refund", {"reason": "Uneven fringe"})
 
 
-def get_fields(response, *names):
-    return tuple(response.json()[name] for name in names)
+def redeem_guest_card(api, staff, order, card):
+    return api.post(staff, f"/orders/{order.id}/redeem", {"serviceCardId": card.id})

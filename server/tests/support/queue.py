@@ -1,18 +1,5 @@
 """Drives a salon's queue through the API."""
 
-from plait.models.push import PushToken
-
-
-def register_push_token(factory, account):
-    token = f"ExponentPushToken[{account.id}]"
-    factory.insert_row(
-        PushToken(token=token, auth_session_id=account.auth_session_id, created_at=factory.now)
-    )
-
-
-def select_fields(payload, *names):
-    return tuple(payload[name] for name in names)
-
 
 class QueueDriver:
     """Acts on one branch of `salon`. Staff actions default to its owner."""

@@ -1,10 +1,6 @@
 """Sales and requests that the dashboard, report, export and operator tests share."""
 
-from dataclasses import replace
-
-from plait.integrations.counter_gateway import CounterGateway
 from tests.support.orders import issue_card, pay_at_counter, pay_order
-from tests.support.wallet import confirm_topup, create_topup
 
 TODAY = "2027-01-11"
 
@@ -36,22 +32,6 @@ def redeem_card(api, factory, salon, **order_options):
     card = factory.create_service_card(salon, customer)
     order = factory.create_order(salon, customer, **order_options)
     return pay_order(api, customer, order.id, card=card).raise_for_status().json()
-
-
-def top_up_at_counter(api, salon, customer, amount_cents, *, cashier=None):
-    """Requires a context from `use_counter_gateway`."""
-    return confirm_topup(
-        api, salon, create_topup(api, customer, amount_cents).json(), cashier=cashier
-    )
-
-
-def use_counter_gateway(context):
-    return replace(context, payment_gateway=CounterGateway())
-
-
-def record_transfer(api, operator, salon, direction, amount_cents, reference="TR-1", **options):
-    body = {"direction": direction, "amountCents": amount_cents, "reference": reference}
-    return api.post(operator, f"/operator/salons/{salon.id}/transfers", body, **options)
 
 
 def get_salon_report(api, salon, path, **params):

@@ -1,5 +1,8 @@
 """API calls shared by the wallet, top-up and PIN tests."""
 
+from dataclasses import replace
+
+from plait.integrations.counter_gateway import CounterGateway
 from tests.support.factory import PIN, WRONG_PIN
 
 NEW_PIN = "975310"
@@ -59,3 +62,14 @@ def reset_pin(api, context, customer, pin=NEW_PIN):
 
 def request_refund(api, customer, pin=PIN, **options):
     return api.post(customer, "/wallet/refund-requests", {"pin": pin}, **options)
+
+
+def use_counter_gateway(context):
+    return replace(context, payment_gateway=CounterGateway())
+
+
+def top_up_at_counter(api, salon, customer, amount_cents, *, cashier=None):
+    """Requires a context from `use_counter_gateway`."""
+    return confirm_topup(
+        api, salon, create_topup(api, customer, amount_cents).json(), cashier=cashier
+    )

@@ -1,2 +1,0 @@
-def delete_account(api, account, pin=None):
-    return api.post(account, "/me/deletion", {"pin": pin})
