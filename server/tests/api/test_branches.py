@@ -5,15 +5,11 @@ import pytest
 from plait.enums import OrderStatus
 from plait.models.salons import Branch
 from plait.services.channels import get_branch_channel
-from tests.support.salons import BRANCH_REQUEST
+from tests.support.salons import BRANCH_REQUEST, remove_branch
 
 
 def create_branch(api, salon, **fields):
     return api.post(salon.owner, f"/salons/{salon.id}/branches", BRANCH_REQUEST | fields)
-
-
-def remove_branch(api, salon):
-    return api.delete(salon.owner, f"/branches/{salon.branch.id}")
 
 
 def test_new_branch_has_the_requested_fields(api, salon):

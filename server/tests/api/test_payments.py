@@ -146,3 +146,15 @@ def test_counter_payment_publishes_the_order_and_the_summary(
     pay_at_counter(api, salon.owner, order.id)
 
     assert set(published_channels) == {f"order:{order.id}", f"summary:{customer.id}"}
+
+
+def test_suspended_salon_takes_counter_payments(api, factory, salon, order):
+    factory.update_row(Salon, salon.id, participating=False)
+
+    assert pay_at_counter(api, salon.owner, order.id).is_success
+
+
+def test_payment_is_refused_until_a_pin_is_set(api, factory, customer, order):
+    factory.update_row(Wallet, customer.id, pin_hash=None)
+
+    assert pay_order(api, customer, order.id).json()["code"] == "pin_not_set"

@@ -34,3 +34,9 @@ def test_role_follows_the_active_salon_relationship(api, factory, salon):
     roles = [api.get(account, "/me").json()["role"] for account in accounts]
 
     assert roles == ["owner", "staff", "customer"]
+
+
+def test_profile_update_grants_no_role(api, customer):
+    user = api.patch(customer, "/me", {"isOperator": True, "role": "owner"}).json()
+
+    assert (user["isOperator"], user["role"]) == (False, "customer")

@@ -165,3 +165,11 @@ def test_pause_and_shift_changes_publish_the_branch_channel(queue, salon, publis
     queue.set_shift(salon.owner)
 
     assert published_channels == [f"branch:{salon.branch.id}"] * 2
+
+
+def test_ticket_of_a_paused_queue_can_be_called(queue):
+    ticket = queue.create_ticket()
+
+    queue.set_pause(paused=True)
+
+    assert queue.call_ticket(ticket).json()["status"] == "called"

@@ -142,3 +142,9 @@ def test_preview_is_public_and_lists_only_active_services_and_stylists(queue, fa
 
 def test_preview_and_ticket_omit_the_queue_code(queue, salon):
     assert salon.branch.queue_code not in str([queue.get_preview(), queue.create_ticket()])
+
+
+def test_closed_date_refuses_joins(queue, factory, salon, customer):
+    factory.update_row(Branch, salon.branch.id, closed_dates=["2027-01-11"])
+
+    assert queue.join_queue(customer).json()["code"] == "branch_closed"

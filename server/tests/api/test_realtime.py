@@ -5,6 +5,7 @@ import pytest
 from plait.models.salons import Branch
 from plait.realtime import connection, hub
 from plait.services.channels import get_branch_channel
+from tests.support.api_client import select_fields
 from tests.support.orders import pay_order, send_bill
 from tests.support.sockets import open_socket, receive_until
 from tests.support.statements import count_statements
@@ -133,3 +134,11 @@ def test_statement_count_of_an_event_does_not_grow_with_sockets(
             return count_statements(context, deliver_event)
 
     assert count_event_statements(6) == count_event_statements(1)
+
+
+def test_socket_opened_after_a_call_receives_the_stylists_name(api, queue, customer):
+    with open_socket(api, customer, ticketId=queue.create_called_ticket(customer)["id"]) as socket:
+        assert select_fields(socket.receive_json(), "status", "calledStaffName") == (
+            "called",
+            "Camille",
+        )

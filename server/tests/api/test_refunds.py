@@ -166,3 +166,12 @@ def test_suspended_salon_can_refund(api, factory, salon, paid_order):
     factory.update_row(Salon, salon.id, participating=False)
 
     assert refund_order(api, salon.owner, paid_order.id).is_success
+
+
+def test_refund_may_exceed_the_maximum_balance(api, context, factory, salon, customer, paid_order):
+    max_balance_cents = context.settings.max_balance_cents
+    factory.credit_wallet(customer, max_balance_cents - factory.get_balance(customer))
+
+    refund_order(api, salon.owner, paid_order.id)
+
+    assert factory.get_balance(customer) == max_balance_cents + 6000

@@ -12,6 +12,12 @@ CONDITIONALLY_REQUIRED_FIELDS = {
 }
 
 
+def resolve_schema(schema):
+    if "$ref" in schema:
+        return OPENAPI["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
+    return schema
+
+
 @dataclass(frozen=True)
 class Operation:
     id: str
@@ -36,8 +42,9 @@ class Operation:
         if "multipart/form-data" in content:
             request["files"] = {"file": scenario.files[self.id]}
         elif content:
-            schema_name = content["application/json"]["schema"]["$ref"].rpartition("/")[2]
-            required_names = OPENAPI["components"]["schemas"][schema_name].get("required", [])
+            required_names = resolve_schema(content["application/json"]["schema"]).get(
+                "required", []
+            )
             request["json"] = {name: values[name] for name in required_names + extra_names}
         return request
 

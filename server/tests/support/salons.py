@@ -44,3 +44,7 @@ def upload_photo(api, salon, content=None):
 
 def list_audit_actions(factory):
     return [entry.action for entry in factory.list_rows(AuditEntry)]
+
+
+def remove_branch(api, salon):
+    return api.delete(salon.owner, f"/branches/{salon.branch.id}")

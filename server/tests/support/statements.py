@@ -4,6 +4,8 @@ from contextlib import contextmanager
 
 from sqlalchemy import event
 
+ANY_STATEMENT = ""
+
 
 @contextmanager
 def listen_to_engine(engine, event_name, listener):
