@@ -66,6 +66,9 @@ class PaymentSource(StrEnum):
     COUNTER = auto()
 
 
+WALLET_SOURCES = (PaymentSource.BALANCE, PaymentSource.COUPON_BALANCE)
+
+
 class CouponKind(StrEnum):
     AMOUNT_OFF = auto()
     PERCENT_OFF = auto()

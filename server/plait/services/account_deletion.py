@@ -3,7 +3,7 @@
 from sqlalchemy import select
 
 from plait.context import AppContext
-from plait.enums import OrderStatus, UserCouponStatus
+from plait.enums import OrderKind, OrderStatus, UserCouponStatus
 from plait.errors.account import BalanceRemainingError, DeletionBlockedError
 from plait.interfaces import Email
 from plait.models.orders import Order, ServiceCard
@@ -12,12 +12,14 @@ from plait.models.salons import Branch, Salon
 from plait.models.settlement import SalonAccount
 from plait.models.users import User
 from plait.models.wallets import Wallet
+from plait.rules.csv_encoding import convert_to_units
 from plait.rules.service_cards import ServiceCardStatus
 from plait.schemas.account import DeletionBlocker, DeletionBlockerReason, DeletionPreviewResponse
 from plait.services import (
     account_erasure,
     pin_reset_limits,
     refund_requests,
+    refunds,
     service_cards,
     topups,
     user_coupons,
@@ -73,6 +75,7 @@ def _commit_deletion(work: UnitOfWork, user_id: str, *, is_refund_authorized: bo
 
 def _close_wallet(work: UnitOfWork, wallet: Wallet) -> None:
     topups.fail_pending_topups(work, wallet.user_id)
+    refunds.withdraw_blocked_refunds(work, wallet.user_id)
     if wallet.balance_cents:
         refund_requests.create_refund_request(work, wallet.user_id)
     wallet.closed_at = work.now
@@ -112,7 +115,12 @@ def _find_customer_blockers(work: UnitOfWork, wallet: Wallet) -> _RecordIdsByRea
 
 
 def _find_owner_blockers(work: UnitOfWork, salon_id: str) -> _RecordIdsByReason:
-    cards = select(ServiceCard.id).where(build_usable_card_filter(work, salon_id))
+    # An imported card has no sale that the owner could refund.
+    cards = (
+        select(ServiceCard.id)
+        .join_from(Order, Order.service_card)
+        .where(Order.kind == OrderKind.CARD_SALE, build_usable_card_filter(work, salon_id))
+    )
     branches = select(Branch.id).where(Branch.salon_id == salon_id, Branch.active)
     is_settled = work.get_row(SalonAccount, salon_id).owed_cents == 0
     return {
@@ -125,10 +133,10 @@ def _find_owner_blockers(work: UnitOfWork, salon_id: str) -> _RecordIdsByReason:
 def _build_confirmation(work: UnitOfWork, wallet: Wallet) -> Email:
     body = "Your Plait account and its personal details have been deleted.\n"
     if wallet.balance_cents:
-        units, cents = divmod(wallet.balance_cents, 100)
+        amount = convert_to_units(wallet.balance_cents)
         currency_code = work.context.settings.currency_code
         body += (
-            f"\nYour refund of {units:,}.{cents:02d} {currency_code} is pending. "
+            f"\nYour refund of {amount:,} {currency_code} is pending. "
             "We will contact you at this address to pay it, and then erase the address too.\n"
         )
     recipient = wallets.get_holder_email(work, wallet.user_id)

@@ -39,7 +39,7 @@ def _select_recipients(work: UnitOfWork, coupon: Coupon, audience: CampaignAudie
         select(Member.user_id)
         .join(User)
         .where(Member.salon_id == coupon.salon_id)
-        .where(~User.is_guest, User.deleted_at.is_(None), ~is_holder)
+        .where(~User.is_guest, ~is_holder)
     )
     if audience == CampaignAudience.LAPSED_MEMBERS:
         cutoff = work.now - LAPSED_MEMBER_PERIOD

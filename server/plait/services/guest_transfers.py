@@ -5,6 +5,7 @@ from sqlalchemy import select, update
 from plait.enums import AuditAction
 from plait.errors.auth import OwnAccountError
 from plait.errors.members import BothQueuedError, NotesTooLongError, SameGuestError
+from plait.models.audit import AuditEntry
 from plait.models.members import ImportedRecord, Member
 from plait.models.orders import Order, ServiceCard
 from plait.models.queue import QueueTicket
@@ -18,10 +19,19 @@ from plait.services import (
     member_codes,
     members,
     memberships,
+    stored_responses,
     ticket_expiry,
 )
 from plait.services.idempotency import idempotent
 from plait.services.unit_of_work import UnitOfWork
+
+_USER_ID_COLUMNS = (
+    QueueTicket.user_id,
+    Order.user_id,
+    ServiceCard.user_id,
+    ImportedRecord.user_id,
+    AuditEntry.subject_user_id,
+)
 
 
 @idempotent
@@ -60,10 +70,7 @@ def _transfer_guest(
     _merge_details(source, target)
     members.publish_guest_change(work, source.user_id)
     work.publish_after_commit(channels.get_summary_channel(target.user_id))
-    for model in (QueueTicket, Order, ServiceCard, ImportedRecord):
-        work.session.execute(
-            update(model).filter_by(user_id=source.user_id).values(user_id=target.user_id)
-        )
+    _move_records(work, source, target.user_id)
     audit.record_action(
         work,
         action,
@@ -72,10 +79,17 @@ def _transfer_guest(
         subject_user_id=target.user_id,
         detail=source.display_name,
     )
-    # The `User` row stays, because earlier audit entries refer to it.
-    source.user.deleted_at = work.now
+    # The foreign keys refuse this if any record still refers to the guest.
+    work.session.delete(source.user)
     work.session.delete(source)
     return members.build_member_response(work, target)
+
+
+def _move_records(work: UnitOfWork, source: Member, target_id: str) -> None:
+    for column in _USER_ID_COLUMNS:
+        statement = update(column.class_).where(column == source.user_id)
+        work.session.execute(statement.values({column: target_id}))
+    stored_responses.replace_guest_id(work, source.salon_id, source.user_id, target_id)
 
 
 def _check_queued_tickets(work: UnitOfWork, user_ids: list[str]) -> None:

@@ -13,8 +13,7 @@ from plait.schemas.hair_profiles import (
     HairProfileSalonResponse,
     OwnHairProfileResponse,
 )
-from plait.schemas.photos import build_cover_url
-from plait.services import access
+from plait.services import access, salon_records, users
 from plait.services.unit_of_work import UnitOfWork, read_only, transactional
 
 
@@ -42,6 +41,7 @@ def get_member_profile(
 
 @transactional
 def save_profile(work: UnitOfWork, *, user_id: str, request: HairProfileRequest) -> None:
+    users.lock_account(work, user_id)
     work.session.merge(HairProfile(user_id=user_id, **request.model_dump(by_alias=False)))
 
 
@@ -67,15 +67,12 @@ def _list_visited_salons(work: UnitOfWork, user_id: str) -> list[HairProfileSalo
         .where(Member.user_id == user_id, _build_visit_condition(work))
         .order_by(Salon.name, Salon.id)
     ).all()
-    photo_keys: dict[str, list[str]] = {salon.id: [] for _, salon in rows}
-    branches = select(Branch).where(Branch.salon_id.in_(photo_keys), Branch.active)
-    for branch in work.session.scalars(branches.order_by(Branch.id)):
-        photo_keys[branch.salon_id] += branch.photo_keys
+    branches = salon_records.load_active_branches(work, [salon.id for _, salon in rows])
     return [
         HairProfileSalonResponse(
             salon_id=salon.id,
             salon_name=salon.name,
-            cover_url=build_cover_url(photo_keys[salon.id]),
+            cover_url=salon_records.build_salon_cover_url(branches[salon.id]),
             is_shared=member.shares_hair_profile,
             last_visit_at=member.last_visit_at,
         )

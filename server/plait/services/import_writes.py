@@ -44,7 +44,7 @@ def save_rows(work: UnitOfWork, salon_id: str, rows: list[MemberRow | RowIssue])
 
 
 def _lock_holders(work: UnitOfWork, user_ids: set[str | None]) -> None:
-    """Block merges of `user_ids` until commit, and fail if one has happened since the plan."""
+    """Block merges and deletions of `user_ids` until commit, and fail for a deleted account."""
     statement = select(User.deleted_at).where(User.id.in_(user_ids)).with_for_update(read=True)
     if any(work.session.scalars(statement)):
         raise ServiceUnavailableError

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from plait.context import AppContext
 from plait.database import Database
-from plait.enums import OrderStatus, PaymentSource
+from plait.enums import WALLET_SOURCES, OrderStatus, PaymentSource
 from plait.models.coupons import Coupon, UserCoupon
 from plait.models.orders import Order, ServiceCard
 from plait.models.settlement import SalonAccount, SettlementEntry
@@ -40,7 +40,7 @@ def _select_count(*conditions: ColumnElement[bool]) -> Expression:
 
 
 _IS_PAID = Order.status == OrderStatus.PAID
-_IS_FROM_WALLET = Order.paid_by.in_([PaymentSource.BALANCE, PaymentSource.COUPON_BALANCE])
+_IS_FROM_WALLET = Order.paid_by.in_(WALLET_SOURCES)
 
 _CHECKS = (
     _Check(

@@ -31,7 +31,7 @@ def export_members(work: UnitOfWork, *, user_id: str, salon_id: str) -> bytes:
     members = work.session.execute(
         select(Member.__table__, User.is_guest)
         .join(User)
-        .where(Member.salon_id == salon_id, User.deleted_at.is_(None))
+        .where(Member.salon_id == salon_id)
         .order_by(Member.display_name, Member.user_id)
     )
     rows = (

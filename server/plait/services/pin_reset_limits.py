@@ -2,11 +2,12 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from plait.enums import TransactionType
 from plait.errors.pins import PinResetPaymentLimitError, PinResetRefundBlockedError
 from plait.models.wallets import Transaction, Wallet
+from plait.services.aggregates import build_integer_sum
 from plait.services.unit_of_work import UnitOfWork
 
 LIMIT_DURATION = timedelta(hours=24)
@@ -50,11 +51,9 @@ def _get_limit_start(wallet: Wallet) -> datetime | None:
 
 
 def _sum_limited_payments(work: UnitOfWork, wallet: Wallet) -> int:
-    signed_total_cents = work.session.scalar(
-        select(func.sum(Transaction.amount_cents)).where(
-            Transaction.user_id == wallet.user_id,
-            Transaction.type.in_([TransactionType.PAYMENT, TransactionType.CARD_PURCHASE]),
-            Transaction.posted_at >= _get_limit_start(wallet),
-        )
+    statement = select(build_integer_sum(-Transaction.amount_cents)).where(
+        Transaction.user_id == wallet.user_id,
+        Transaction.type.in_([TransactionType.PAYMENT, TransactionType.CARD_PURCHASE]),
+        Transaction.posted_at >= _get_limit_start(wallet),
     )
-    return -int(signed_total_cents or 0)
+    return work.session.scalars(statement).one()

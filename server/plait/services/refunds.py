@@ -3,7 +3,7 @@
 from sqlalchemy import update
 
 from plait.context import AppContext
-from plait.enums import AuditAction, OrderKind, OrderStatus, PaymentSource
+from plait.enums import WALLET_SOURCES, AuditAction, OrderKind, OrderStatus
 from plait.errors.ledger import RefundCreditLimitError
 from plait.errors.orders import (
     CardClosedError,
@@ -15,16 +15,13 @@ from plait.models.coupons import Coupon, UserCoupon
 from plait.models.orders import Order, ServiceCard
 from plait.models.staff import Staff
 from plait.models.users import User
-from plait.models.wallets import Wallet
 from plait.rules.branch_time import get_branch_day
 from plait.schemas.orders import OrderResponse
-from plait.services import access, audit, ledger
+from plait.services import access, audit, ledger, wallets
 from plait.services.idempotency import IdempotencyKey, idempotent
 from plait.services.order_lifecycle import publish_order
 from plait.services.order_responses import reload_order_response
 from plait.services.unit_of_work import UnitOfWork, transactional
-
-_WALLET_SOURCES = (PaymentSource.BALANCE, PaymentSource.COUPON_BALANCE)
 
 
 def refund_order(
@@ -41,7 +38,7 @@ def refund_order(
 @idempotent
 def _commit_refund(work: UnitOfWork, *, user_id: str, order_id: str, reason: str) -> OrderResponse:
     order = work.lock_row(Order, order_id)
-    is_by_operator = work.get_row(User, user_id).is_operator
+    is_by_operator = _acts_as_operator(work, user_id, order)
     staff = None if is_by_operator else _require_refunding_staff(work, user_id, order)
     if order.status is OrderStatus.REFUNDED:
         raise OrderAlreadyRefundedError
@@ -52,6 +49,14 @@ def _commit_refund(work: UnitOfWork, *, user_id: str, order_id: str, reason: str
     order.refund_staff_id = staff.id if staff else None
     _mark_order_refunded(work, order, actor_id=user_id, reason=reason)
     return reload_order_response(work, order)
+
+
+def _acts_as_operator(work: UnitOfWork, user_id: str, order: Order) -> bool:
+    """An operator who works at the salon refunds as its staff, within its credit limit."""
+    if not work.get_row(User, user_id).is_operator:
+        return False
+    staff = access.find_active_staff(work, user_id)
+    return staff is None or staff.salon_id != order.salon_id
 
 
 def _require_refunding_staff(work: UnitOfWork, user_id: str, order: Order) -> Staff:
@@ -65,8 +70,9 @@ def _require_refunding_staff(work: UnitOfWork, user_id: str, order: Order) -> St
 
 def _reverse_payment(work: UnitOfWork, order: Order, *, is_by_operator: bool) -> int:
     """Give back what the payment of `order` took, and return the money refunded."""
-    # The lock order puts the wallet before the card and the coupon. A guest has none.
-    work.lock_optional_row(Wallet, order.user_id)
+    # The lock order puts the wallet before the card and the coupon.
+    if order.paid_by in WALLET_SOURCES:
+        wallets.lock_open_wallet(work, order.user_id)
     if order.service_card_id:
         _reverse_card_change(work, order, work.lock_row(ServiceCard, order.service_card_id))
     if order.coupon_id:
@@ -77,7 +83,7 @@ def _reverse_payment(work: UnitOfWork, order: Order, *, is_by_operator: bool) ->
             .values(used_order_id=None)
         )
     amount_cents = order.get_refundable_cents()
-    if order.paid_by in _WALLET_SOURCES:
+    if order.paid_by in WALLET_SOURCES:
         ledger.record_refund(work, order, amount_cents, is_by_operator=is_by_operator)
     return amount_cents
 
@@ -113,6 +119,16 @@ def _mark_order_refunded(work: UnitOfWork, order: Order, *, actor_id: str, reaso
 def _mark_refund_blocked(work: UnitOfWork, *, order_id: str, reason: str) -> None:
     order = work.lock_row(Order, order_id)
     if order.status is OrderStatus.PAID:
+        wallets.lock_open_wallet(work, order.user_id)
         order.refund_blocked_at = order.refund_blocked_at or work.now
         order.refund_reason = reason
         publish_order(work, order)
+
+
+def withdraw_blocked_refunds(work: UnitOfWork, user_id: str) -> None:
+    """Remove a closing wallet's refunds from the operator's list: none can succeed any more."""
+    work.session.execute(
+        update(Order)
+        .where(Order.user_id == user_id, Order.refund_blocked_at.is_not(None))
+        .values(refund_blocked_at=None, refund_reason=None)
+    )

@@ -1,11 +1,14 @@
 """Operations common to a salon's branches, services and staff."""
 
+from collections.abc import Collection
+
 from sqlalchemy import delete, exists, func, or_, select
 
 from plait.errors.salons import SalonLimitReachedError
 from plait.models import metadata
 from plait.models.salons import Branch, Service
 from plait.models.staff import Staff, StaffAssignment
+from plait.schemas.photos import build_cover_url
 from plait.schemas.salons import RemovalResponse
 from plait.services.channels import get_branch_channel
 from plait.services.unit_of_work import UnitOfWork
@@ -49,3 +52,16 @@ def publish_branch_changes(work: UnitOfWork, salon_id: str) -> None:
     """Publish the channel of every branch of `salon_id`."""
     for branch_id in work.session.scalars(select(Branch.id).where(Branch.salon_id == salon_id)):
         work.publish_after_commit(get_branch_channel(branch_id))
+
+
+def load_active_branches(work: UnitOfWork, salon_ids: Collection[str]) -> dict[str, list[Branch]]:
+    """Return the active branches of each salon, oldest first."""
+    branches: dict[str, list[Branch]] = {salon_id: [] for salon_id in salon_ids}
+    statement = select(Branch).where(Branch.salon_id.in_(salon_ids), Branch.active)
+    for branch in work.session.scalars(statement.order_by(Branch.id)):
+        branches[branch.salon_id].append(branch)
+    return branches
+
+
+def build_salon_cover_url(branches: list[Branch]) -> str | None:
+    return build_cover_url([key for branch in branches for key in branch.photo_keys])

@@ -1,6 +1,5 @@
 """Reading a customer's prepaid service cards."""
 
-from collections import defaultdict
 from datetime import date
 
 from sqlalchemy import select
@@ -8,8 +7,8 @@ from sqlalchemy.orm import joinedload
 
 from plait.models.orders import ServiceCard
 from plait.models.salons import Branch
-from plait.schemas.photos import build_cover_url
 from plait.schemas.service_cards import ServiceCardResponse
+from plait.services import salon_records
 from plait.services.salon_dates import load_salon_dates
 from plait.services.unit_of_work import UnitOfWork, read_only
 
@@ -25,11 +24,7 @@ def list_card_responses(
     cards = list_cards(work, user_id, salon_id)
     salon_ids = {card.salon_id for card in cards}
     local_dates = load_salon_dates(work, salon_ids)
-    branches_by_salon_id = defaultdict(list)
-    for branch in work.session.scalars(
-        select(Branch).where(Branch.salon_id.in_(salon_ids), Branch.active).order_by(Branch.id)
-    ):
-        branches_by_salon_id[branch.salon_id].append(branch)
+    branches_by_salon_id = salon_records.load_active_branches(work, salon_ids)
     return [
         _build_response(card, branches_by_salon_id[card.salon_id], local_dates[card.salon_id])
         for card in cards
@@ -57,7 +52,7 @@ def _build_response(
         user_id=card.user_id,
         salon_id=card.salon_id,
         salon_name=card.salon.name,
-        cover_url=build_cover_url([key for branch in branches for key in branch.photo_keys]),
+        cover_url=salon_records.build_salon_cover_url(branches),
         branch_count=len(branches),
         service_id=card.service_id,
         service_name=card.service.name,

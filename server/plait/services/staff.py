@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from plait.enums import AuditAction
@@ -13,11 +13,11 @@ from plait.errors.salons import (
     UnknownBranchError,
 )
 from plait.models.salons import Branch
-from plait.models.staff import Staff, StaffAssignment
+from plait.models.staff import Staff, StaffAssignment, StaffInvitation
 from plait.models.users import User
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.staff import StaffResponse, UpdateStaffRequest
-from plait.services import access, audit, salon_records
+from plait.services import access, audit, salon_records, users
 from plait.services.channels import get_access_channel, get_branch_channel
 from plait.services.unit_of_work import UnitOfWork, read_only, transactional
 
@@ -68,9 +68,7 @@ def remove_staff(work: UnitOfWork, *, user_id: str, staff_id: str) -> RemovalRes
 
     if staff.active:
         record_staff_action(work, AuditAction.STAFF_REMOVED, user_id, staff)
-    for assignment in staff.assignments:
-        assignment.shift_day = None
-    publish_staff_change(work, staff.user_id, staff.branch_ids)
+    deactivate_staff(work, staff)
     return salon_records.delete_or_deactivate(work, staff)
 
 
@@ -87,17 +85,27 @@ def reactivate_staff(work: UnitOfWork, *, user_id: str, staff_id: str) -> StaffR
     return build_staff_response(staff)
 
 
+def deactivate_staff(work: UnitOfWork, staff: Staff) -> None:
+    staff.active = False
+    for assignment in staff.assignments:
+        assignment.shift_day = None
+    # An unused invitation would let the person restore their own access.
+    work.session.execute(
+        delete(StaffInvitation).filter_by(salon_id=staff.salon_id, email=staff.user.email)
+    )
+    publish_staff_change(work, staff.user_id, staff.branch_ids)
+
+
 def _lock_managed_staff(work: UnitOfWork, user_id: str, staff_id: str) -> Staff:
     access.require_salon_owner(work, user_id, work.get_row(Staff, staff_id).salon_id)
     return work.lock_row(Staff, staff_id)
 
 
-def lock_unemployed_user(work: UnitOfWork, user_id: str) -> User:
+def lock_unemployed_user(work: UnitOfWork, user_id: str) -> None:
     """Lock the user, and raise `AlreadyEmployedError` if they are active staff of any salon."""
-    user = work.lock_row(User, user_id)
+    users.lock_account(work, user_id)
     if access.find_active_staff(work, user_id):
         raise AlreadyEmployedError
-    return user
 
 
 def filter_branch_ids(work: UnitOfWork, salon_id: str, branch_ids: Collection[str]) -> set[str]:

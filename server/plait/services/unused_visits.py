@@ -1,9 +1,10 @@
 """Visits that customers have prepaid with service cards and can still redeem."""
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, exists, func, select
 
 from plait.models.orders import ServiceCard
 from plait.models.salons import Service
+from plait.models.users import User
 from plait.schemas.reports import UnusedVisits, UnusedVisitsResponse
 from plait.services import access
 from plait.services.aggregates import build_integer_sum
@@ -45,5 +46,6 @@ def build_usable_card_filter(work: UnitOfWork, salon_id: str) -> ColumnElement[b
         (ServiceCard.salon_id == salon_id)
         & (ServiceCard.uses_left > 0)
         & ServiceCard.closed_at.is_(None)
+        & exists().where(User.id == ServiceCard.user_id, User.deleted_at.is_(None))
         & (ServiceCard.expires_at.is_(None) | (ServiceCard.expires_at >= local_date))
     )

@@ -14,6 +14,7 @@ from plait.errors.coupons import (
 from plait.models.coupons import Coupon, UserCoupon
 from plait.rules.coupon_issuance import ISSUABLE_STATUSES, CouponStatus, get_coupon_status
 from plait.schemas.coupons import CouponOfferResponse, UserCouponResponse
+from plait.services import users
 from plait.services.salon_dates import load_salon_date, load_salon_dates
 from plait.services.unit_of_work import UnitOfWork, read_only, transactional
 
@@ -21,6 +22,7 @@ from plait.services.unit_of_work import UnitOfWork, read_only, transactional
 @transactional
 def claim_coupon(work: UnitOfWork, *, user_id: str, coupon_id: str) -> UserCouponResponse:
     coupon = work.lock_row(Coupon, coupon_id)
+    users.lock_account(work, user_id)
     is_own_claim = (UserCoupon.user_id == user_id) & (UserCoupon.coupon_id == coupon_id)
     if work.session.scalar(select(UserCoupon.id).where(is_own_claim)):
         raise CouponAlreadyClaimedError

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from plait.enums import UserRole
 from plait.errors.base import NotFoundError
+from plait.errors.ledger import AccountDeletedError
 from plait.models.staff import Staff
 from plait.models.users import User
 from plait.models.wallets import Wallet
@@ -13,10 +14,19 @@ from plait.services.unit_of_work import UnitOfWork, read_only, transactional
 
 
 def get_or_create_account(work: UnitOfWork, email: str) -> User:
-    user = work.session.scalar(select(User).where(User.email == email))
+    # Locked, so that a concurrent deletion cannot miss the sign-in that the caller creates.
+    user = work.session.scalar(select(User).where(User.email == email).with_for_update())
     if user is None:
         user = work.insert_row(User(email=email, created_at=work.now))
         work.insert_row(Wallet(user_id=user.id))
+    return user
+
+
+def lock_account(work: UnitOfWork, user_id: str) -> User:
+    """Lock the user, and raise if the account was deleted after this request authenticated."""
+    user = work.lock_row(User, user_id)
+    if user.deleted_at:
+        raise AccountDeletedError
     return user
 
 
@@ -29,7 +39,7 @@ def get_profile(work: UnitOfWork, *, user_id: str) -> UserResponse:
 def update_profile(
     work: UnitOfWork, *, user_id: str, request: UpdateProfileRequest
 ) -> UserResponse:
-    user = work.lock_row(User, user_id)
+    user = lock_account(work, user_id)
     if request.display_name is not None:
         user.display_name = request.display_name
     if "phone" in request.model_fields_set:

@@ -16,7 +16,7 @@ from plait.models.queue import QueueTicket
 from plait.models.staff import Staff
 from plait.models.voice import VoiceClip, VoiceReminder
 from plait.schemas.voice_clips import GreetingResponse, VoiceClipResponse
-from plait.services import access, channels
+from plait.services import access, channels, users
 from plait.services.unit_of_work import UnitOfWork, read_only, transactional
 
 MAX_CLIP_BYTES = 1_000_000
@@ -43,7 +43,8 @@ def get_greeting(work: UnitOfWork, *, user_id: str) -> GreetingResponse:
 @transactional
 def replace_greeting(work: UnitOfWork, *, user_id: str, file: BinaryIO | None) -> GreetingResponse:
     """Replace the caller's greeting with `file`, or only delete it when `file` is None."""
-    staff = work.lock_row(Staff, _require_staff(work, user_id).id)
+    users.lock_account(work, user_id)
+    staff = _require_staff(work, user_id)
     delete_clips(work, _is_greeting_of([staff.id]))
     for branch_id in staff.branch_ids:
         work.publish_after_commit(channels.get_branch_channel(branch_id))

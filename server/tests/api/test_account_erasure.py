@@ -8,8 +8,9 @@ from plait.services import auth
 from plait.services.channels import get_access_channel
 from tests.support.accounts import delete_account, register_push_token
 from tests.support.factory import PIN
-from tests.support.orders import pay_order, send_bill
+from tests.support.orders import issue_card, pay_order, send_bill
 from tests.support.salons import invite_staff
+from tests.support.wallet import top_up_at_counter, use_counter_gateway
 
 PERSONAL_VALUES = {
     "email": "yolanda@example.com",
@@ -19,6 +20,11 @@ PERSONAL_VALUES = {
     "salon_note": "Prefers mornings",
     "push_token": "ExpoPushToken[private]",
 }
+
+
+@pytest.fixture
+def context(context):
+    return use_counter_gateway(context)
 
 
 @pytest.fixture
@@ -118,3 +124,25 @@ def test_deletion_removes_voice_recordings(api, context, factory, salon):
 
     assert factory.list_rows(VoiceClip) == []
     assert context.file_store.get_path(file_key) is None
+
+
+def test_deletion_erases_the_name_of_a_merged_and_linked_guest(
+    api, database, factory, members, salon, customer
+):
+    guests = [factory.create_guest(salon, display_name=PERSONAL_VALUES["name"]) for _ in range(2)]
+    issue_card(api, salon, guests[1]).raise_for_status()
+    members.merge_guests(guests[0].id, guests[1].id).raise_for_status()
+    members.link_guest(guests[0].id, customer).raise_for_status()
+
+    delete_account(api, customer, PIN)
+
+    assert "name" not in find_stored_values(database)
+
+
+def test_deletion_erases_the_name_that_a_cashier_saw_on_a_topup(api, database, factory, customer):
+    salon = factory.create_salon(credit_limit_cents=50_000)
+    top_up_at_counter(api, salon, customer, 1000).raise_for_status()
+
+    delete_account(api, customer, PIN)
+
+    assert "name" not in find_stored_values(database)

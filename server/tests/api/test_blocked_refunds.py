@@ -1,7 +1,10 @@
 import pytest
 
 from plait.models.orders import Order
-from tests.support.operator import record_transfer
+from plait.models.users import User
+from tests.support.accounts import delete_account
+from tests.support.factory import PIN
+from tests.support.operator import list_blocked_refunds, record_transfer
 from tests.support.orders import (
     pay_order,
     refund_order,
@@ -41,3 +44,27 @@ def test_operator_refunds_past_the_credit_limit(
     order = factory.get_row(Order, settled_order.id)
     assert (order.refund_staff_id, order.refund_blocked_at) == (None, None)
     assert factory.get_balance(customer) == INITIAL_BALANCE_CENTS
+
+
+def test_operator_who_works_at_the_salon_is_bound_by_its_limit(api, factory, salon, settled_order):
+    factory.update_row(User, salon.owner.id, is_operator=True)
+
+    response = refund_order(api, salon.owner, settled_order.id)
+
+    assert response.json().get("code") == "refund_requires_operator"
+
+
+def test_refund_to_a_deleted_wallet_is_not_left_to_the_operator(
+    api, salon, customer, settled_order
+):
+    delete_account(api, customer, PIN)
+
+    assert refund_order(api, salon.owner, settled_order.id).json()["code"] == "account_deleted"
+
+
+def test_deletion_withdraws_a_blocked_refund(api, salon, customer, operator, settled_order):
+    refund_order(api, salon.owner, settled_order.id)
+
+    delete_account(api, customer, PIN)
+
+    assert list_blocked_refunds(api, operator) == []

@@ -134,3 +134,13 @@ def test_invitation_emails_are_limited_per_day(api, salon, invitation, clock):
     clock.advance_time(days=1)
 
     assert invite_staff(api, salon, "lou@example.com").is_success
+
+
+def test_removed_employee_cannot_return_with_an_earlier_invitation(api, factory, salon):
+    stylist = factory.create_staff(salon, active=False)
+    invitation = invite_staff(api, salon, stylist.email).json()
+    api.post(salon.owner, f"/staff/{stylist.staff_id}/reactivate")
+
+    api.delete(salon.owner, f"/staff/{stylist.staff_id}")
+
+    assert accept_invitation(api, stylist, invitation).status_code == 404

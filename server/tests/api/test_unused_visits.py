@@ -1,5 +1,6 @@
 from datetime import date
 
+from tests.support.accounts import delete_account
 from tests.support.orders import create_colour_service
 from tests.support.reports import get_salon_report
 
@@ -24,3 +25,11 @@ def test_cards_that_cannot_be_redeemed_at_the_salon_are_excluded(api, factory, s
     factory.create_service_card(factory.create_salon(), customer)
 
     assert get_salon_report(api, salon, "reports/unused-visits")["services"] == []
+
+
+def test_cards_of_a_deleted_account_are_excluded(api, factory, salon, customer):
+    factory.create_service_card(salon, customer)
+
+    delete_account(api, customer)
+
+    assert get_salon_report(api, salon, "reports/unused-visits")["visitCount"] == 0

@@ -2,13 +2,19 @@ from functools import partial
 from operator import call
 
 import pytest
+from sqlalchemy import select
 
 from plait.models.push import PushToken
+from plait.models.users import User
+from plait.models.voice import VoiceClip
 from plait.models.wallets import RefundRequest, Wallet
+from plait.services import auth
 from tests.support.accounts import delete_account, register_push_token
+from tests.support.audio import AAC_CLIP
 from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.factory import PIN
 from tests.support.orders import pay_order, refund_order
+from tests.support.statements import ANY_STATEMENT, run_before_statement
 
 
 def test_parallel_deletions_create_one_refund_request(api, factory):
@@ -44,3 +50,50 @@ def test_parallel_registrations_leave_a_token_with_one_user(api, factory):
 
     assert count_outcomes(responses) == {"success": 2}
     assert len(factory.list_rows(PushToken)) == 1
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("PATCH", "/me", {"displayName": "Zoë"}),
+        ("PUT", "/me/hair-profile", {"length": "long", "scalp": "dry"}),
+        ("POST", "/salons", {"name": "Maison Ocre"}),
+        ("POST", "/coupons/{coupon_id}/claim", None),
+        ("POST", "/wallet/topup", {"amountCents": 1000}),
+    ],
+)
+def test_write_authenticated_before_a_deletion_is_refused(
+    api, database, factory, salon, customer, method, path, body
+):
+    path = path.format(coupon_id=factory.create_coupon(salon).id)
+
+    with run_before_statement(database, ANY_STATEMENT, partial(delete_account, api, customer)):
+        response = api.send_request(method, customer, path, body)
+
+    assert (response.status_code, response.json()["code"]) == (409, "account_deleted")
+
+
+def test_join_authenticated_before_a_deletion_is_refused(api, database, queue, customer):
+    with run_before_statement(database, ANY_STATEMENT, partial(delete_account, api, customer)):
+        response = queue.join_queue(customer)
+
+    assert response.json()["code"] == "account_deleted"
+
+
+def test_greeting_saved_during_a_deletion_is_not_kept(api, database, factory, salon):
+    stylist = factory.create_staff(salon)
+
+    with run_before_statement(database, "FOR UPDATE", partial(delete_account, api, stylist)):
+        api.put(stylist, "/me/greeting", files={"file": AAC_CLIP})
+
+    assert factory.list_rows(VoiceClip) == []
+
+
+def test_sign_in_holds_the_lock_that_a_deletion_needs(context, database, factory, customer):
+    statement = select(User.id).where(User.id == customer.id).with_for_update(skip_locked=True)
+
+    def assert_user_is_locked():
+        assert factory.run_transaction(lambda work: work.session.scalar(statement)) is None
+
+    with run_before_statement(database, "INSERT INTO auth_sessions", assert_user_is_locked):
+        auth.create_auth_session(context, email=customer.email)
