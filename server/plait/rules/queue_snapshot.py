@@ -72,6 +72,9 @@ class QueueSnapshot:
     def calculate_eta_min(self, ahead_count: int) -> int:
         return calculate_eta_min(ahead_count, self.avg_service_min, len(self.on_shift_staff_ids))
 
+    def estimate_duration(self, service_id: str, listed_min: int) -> float:
+        return estimate_duration(listed_min, self.measured_mins_by_service_id.get(service_id, ()))
+
     @cached_property
     def call_windows(self) -> dict[str, CallWindow]:
         """The window of each waiting ticket, by ticket id."""
@@ -100,7 +103,10 @@ class QueueSnapshot:
 
     def _forecast_calls(self, *new_tickets: WaitingTicket) -> list[CallForecast]:
         waiting_tickets = [
-            WaitingTicket(self._estimate_duration(ticket), ticket.preferred_staff_id)
+            WaitingTicket(
+                self.estimate_duration(ticket.service_id, ticket.duration_min),
+                ticket.preferred_staff_id,
+            )
             for ticket in self.list_tickets(TicketStatus.WAITING)
         ]
         return forecast_calls(
@@ -111,16 +117,12 @@ class QueueSnapshot:
         return [
             VisitInProgress(
                 staff_id=ticket.called_staff_id,
-                expected_min=self._estimate_duration(ticket),
+                expected_min=self.estimate_duration(ticket.service_id, ticket.duration_min),
                 elapsed_min=(self.now - (ticket.served_at or self.now)) / MINUTE,
             )
             for ticket in self.tickets
             if ticket.called_staff_id
         ]
-
-    def _estimate_duration(self, ticket: ActiveTicket) -> float:
-        measured_mins = self.measured_mins_by_service_id.get(ticket.service_id, ())
-        return estimate_duration(ticket.duration_min, measured_mins)
 
     def _build_window(self, forecast: CallForecast) -> CallWindow:
         latest_time = self.now + forecast.latest_min * MINUTE

@@ -37,7 +37,10 @@ class ShiftRequest(ApiModel):
 
 
 class QueueEntryResponse(ApiModel):
-    """Has no field that depends on another ticket, so that a queue event changes few entries."""
+    """Has no field that depends on the queue position, so that a queue event changes few entries.
+
+    `durationMin` is the expected duration, which follows the branch's measured visits.
+    """
 
     id: str
     number: int

@@ -1,5 +1,7 @@
 """Creation and upkeep of the `Member` rows that link a user to a salon."""
 
+from datetime import datetime
+
 from sqlalchemy import update
 
 from plait.errors.ledger import AccountDeletedError
@@ -50,12 +52,13 @@ def lock_guest(work: UnitOfWork, salon_id: str, guest_id: str) -> Member:
     return member
 
 
-def record_visit(work: UnitOfWork, salon_id: str, user_id: str) -> None:
-    """Record a completed ticket or a paid service bill."""
+def record_visit(work: UnitOfWork, salon_id: str, user_id: str, visited_at: datetime) -> None:
+    """Record a completed ticket or a paid service bill, unless a later one is recorded."""
     work.session.execute(
         update(Member)
         .where(Member.salon_id == salon_id, Member.user_id == user_id)
-        .values(last_visit_at=work.now)
+        .where(Member.last_visit_at.is_(None) | (Member.last_visit_at < visited_at))
+        .values(last_visit_at=visited_at)
     )
 
 

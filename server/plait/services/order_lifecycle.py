@@ -87,7 +87,7 @@ def mark_order_paid(
     if order.card_uses:
         _create_sold_card(work, order, order.card_uses)
     else:
-        memberships.record_visit(work, order.salon_id, order.user_id)
+        memberships.record_visit(work, order.salon_id, order.user_id, order.paid_at)
     publish_order(work, order)
 
 

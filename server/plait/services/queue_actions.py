@@ -56,7 +56,7 @@ def complete_ticket(work: UnitOfWork, *, user_id: str, ticket_id: str) -> Ticket
     ticket, staff = _lock_ticket_as_staff(work, user_id, ticket_id)
     change_status(work, ticket, TicketStatus.DONE)
     ticket.served_at = ticket.served_at or ticket.closed_at
-    memberships.record_visit(work, staff.salon_id, ticket.user_id)
+    memberships.record_visit(work, staff.salon_id, ticket.user_id, work.now)
     return finish_change(work, ticket)
 
 

@@ -31,7 +31,6 @@ _CHARGED_PRICE = case(
 )
 
 _SELECT_TOTALS = select(
-    build_revenue_sum(IS_PAID_IN_RANGE, IS_REFUNDED_IN_RANGE).label("revenue_cents"),
     build_revenue_sum(IS_PAID_IN_RANGE & _IS_CARD_SALE, IS_REFUNDED_IN_RANGE & _IS_CARD_SALE).label(
         "card_sale_cents"
     ),
@@ -64,10 +63,13 @@ def get_revenue_report(
     ]
     services = select(Service.id, Service.name).where(Service.salon_id == salon_id)
     stylists = select(Staff.id, User.display_name).join(User).where(Staff.salon_id == salon_id)
+    totals = work.session.execute(_SELECT_TOTALS, scope.parameters).mappings().one()
     return RevenueReportResponse(
+        # Summed here, because a separate query could count a payment that `parts` lacks.
+        revenue_cents=sum(part.cents for part in parts) + totals["card_sale_cents"],
         services=_sum_shares(work, services, parts, lambda part: part.service_id),
         stylists=_sum_shares(work, stylists, parts, lambda part: part.staff_id),
-        **work.session.execute(_SELECT_TOTALS, scope.parameters).mappings().one(),
+        **totals,
     )
 
 

@@ -3,7 +3,6 @@
 from sqlalchemy import select
 
 from plait.context import AppContext
-from plait.enums import TicketStatus
 from plait.models.queue import QueueTicket
 from plait.rules.tickets import ACTIVE_STATUSES
 from plait.services import memberships, ticket_transitions
@@ -24,8 +23,8 @@ def close_ticket_if_expired(work: UnitOfWork, ticket_id: str) -> None:
         return
     ticket.status = status
     ticket.closed_at = ticket.expires_at
-    if status is TicketStatus.DONE:
-        memberships.record_visit(work, ticket.branch.salon_id, ticket.user_id)
+    if ticket.served_at:
+        memberships.record_visit(work, ticket.branch.salon_id, ticket.user_id, ticket.served_at)
     ticket_transitions.publish_change(work, ticket)
 
 

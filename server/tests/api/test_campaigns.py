@@ -19,7 +19,9 @@ def create_member(factory, salon):
 
 def create_member_with_visit(factory, salon):
     member = create_member(factory, salon)
-    factory.run_transaction(lambda work: memberships.record_visit(work, salon.id, member.id))
+    factory.run_transaction(
+        lambda work: memberships.record_visit(work, salon.id, member.id, work.now)
+    )
     return member
 
 

@@ -3,6 +3,7 @@ import pytest
 from plait.models.queue import QueueTicket
 from plait.services.ticket_expiry import close_expired_tickets
 from tests.support.api_client import select_fields
+from tests.support.orders import complete_visit
 
 TUESDAY_NOON = "2027-01-12T12:00+01:00"
 
@@ -56,3 +57,24 @@ def test_job_closes_only_expired_tickets(queue, context, factory, clock):
         "done",
         "waiting",
     ]
+
+
+def test_visit_that_the_job_completes_is_dated_by_its_service(
+    queue, context, members, customer, clock
+):
+    queue.create_serving_ticket(customer)
+    clock.set_time(TUESDAY_NOON)
+
+    close_expired_tickets(context)
+
+    assert members.get_member(customer.id).json()["lastVisitAt"] == "2027-01-11T11:00:00Z"
+
+
+def test_late_job_keeps_a_more_recent_visit(api, queue, context, members, salon, customer, clock):
+    queue.create_serving_ticket(customer)
+    clock.set_time(TUESDAY_NOON)
+    complete_visit(api, salon, customer)
+
+    close_expired_tickets(context)
+
+    assert members.get_member(customer.id).json()["lastVisitAt"] == "2027-01-12T11:00:00Z"

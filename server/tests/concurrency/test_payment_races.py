@@ -10,6 +10,7 @@ from plait.models.settlement import SalonAccount
 from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.factory import WRONG_PIN
 from tests.support.orders import complete_visit, pay_at_counter, pay_order, refund_order, send_bill
+from tests.support.reports import TODAY, get_salon_report, sell_at_counter
 from tests.support.statements import listen_to_engine
 
 
@@ -123,3 +124,14 @@ def test_ticket_billed_in_parallel_gets_one_bill(api, factory, salon, customer):
 
     assert count_outcomes(responses) == {"success": 1, "ticket_already_billed": 3}
     assert len(factory.list_rows(Order)) == 1
+
+
+def test_report_parts_sum_to_its_total_while_payments_arrive(api, database, factory, salon):
+    def pay_before_report_query(connection, cursor, statement, *_):
+        if "FROM orders" in statement:
+            sell_at_counter(api, factory, salon)
+
+    with listen_to_engine(database.read_engine, "before_cursor_execute", pay_before_report_query):
+        report = get_salon_report(api, salon, "reports/revenue", fromDate=TODAY, toDate=TODAY)
+
+    assert sum(share["revenueCents"] for share in report["services"]) == report["revenueCents"]
