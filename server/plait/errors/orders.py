@@ -18,11 +18,6 @@ class TicketAlreadyBilledError(RefusalError):
     message = "This visit already has an unpaid bill."
 
 
-class UnbillableBranchError(RefusalError):
-    code = "branch_not_billable"
-    message = "This branch is deactivated, so it can’t create bills."
-
-
 class UnbillableServiceError(RefusalError):
     code = "service_not_billable"
     message = "“{service_name}” is no longer offered."

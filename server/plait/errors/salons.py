@@ -22,6 +22,11 @@ class BranchInUseError(RefusalError):
     message = "This branch still has people in its queue or unpaid bills. Finish those first."
 
 
+class BranchDeactivatedError(RefusalError):
+    code = "branch_deactivated"
+    message = "This branch is deactivated. The owner can reactivate it under Branches."
+
+
 class UnknownBranchError(InvalidInputError):
     code = "unknown_branch"
     message = "One of these branches no longer exists. Please choose again."

@@ -20,7 +20,8 @@ from plait.services.unit_of_work import UnitOfWork, transactional
 @idempotent
 def create_bill(work: UnitOfWork, *, user_id: str, request: CreateOrderRequest) -> OrderResponse:
     access.require_branch_staff(work, user_id, request.branch_id)
-    order = build_draft_order(work, request, OrderKind.SERVICES)
+    branch = work.lock_row(Branch, request.branch_id)
+    order = build_draft_order(work, branch, request, OrderKind.SERVICES)
     _preselect_source(work, order, request)
     if request.ticket_id:
         _attach_ticket(work, order, request.ticket_id)
@@ -62,8 +63,6 @@ def _preselect_source(work: UnitOfWork, order: Order, request: CreateOrderReques
 
 
 def _attach_ticket(work: UnitOfWork, order: Order, ticket_id: str) -> None:
-    # The lock stops two colleagues from billing one ticket at the same time.
-    work.lock_row(Branch, order.branch_id)
     ticket = work.get_row(QueueTicket, ticket_id)
     if (ticket.branch_id, ticket.user_id) != (order.branch_id, order.user_id):
         raise NotFoundError

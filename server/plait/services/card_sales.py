@@ -1,9 +1,10 @@
 """Selling a service card. The card is created when its order is paid."""
 
 from plait.enums import OrderKind, PaymentSource
+from plait.errors.ledger import SalonSuspendedError
 from plait.errors.orders import CardExpiryInPastError, GuestHasNoWalletError
 from plait.models.orders import Order
-from plait.models.salons import Service
+from plait.models.salons import Branch, Service
 from plait.models.staff import Staff
 from plait.rules.pricing import calculate_default_card_price
 from plait.schemas.checkout import OrderLineRequest, QuoteOrderRequest
@@ -38,6 +39,8 @@ def issue_card(work: UnitOfWork, *, user_id: str, request: IssueCardRequest) -> 
         payments.pay_at_counter(work, order, staff)
     elif order.user.is_guest:
         raise GuestHasNoWalletError
+    elif not order.salon.participating:
+        raise SalonSuspendedError
     else:
         order_lifecycle.send_bill_notification(work, order)
     return reload_order_response(work, order)
@@ -50,7 +53,8 @@ def _build_card_sale(work: UnitOfWork, staff: Staff, request: IssueCardRequest) 
         staff_id=staff.id,
         lines=[OrderLineRequest(service_id=request.service_id)],
     )
-    order = build_draft_order(work, draft_request, OrderKind.CARD_SALE)
+    branch = work.lock_row(Branch, request.branch_id)
+    order = build_draft_order(work, branch, draft_request, OrderKind.CARD_SALE)
     if request.expires_at and request.expires_at < order_lifecycle.get_current_date(work, order):
         raise CardExpiryInPastError
     order.card_uses = request.uses_total

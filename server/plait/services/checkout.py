@@ -23,7 +23,8 @@ MAX_UNBILLED_TICKETS = 30
 @read_only
 def quote_bill(work: UnitOfWork, *, user_id: str, request: QuoteOrderRequest) -> OrderQuoteResponse:
     access.require_branch_staff(work, user_id, request.branch_id)
-    order = build_draft_order(work, request, OrderKind.SERVICES)
+    branch = work.get_row(Branch, request.branch_id)
+    order = build_draft_order(work, branch, request, OrderKind.SERVICES)
     options = payment_options.build_options(work, order)
     return OrderQuoteResponse(
         total_cents=order.total_cents,
@@ -71,6 +72,7 @@ def list_unbilled_tickets(
             QueueTicket.branch_day >= branch_day - timedelta(days=1),
             is_serving | is_completed_today,
             ~has_bill,
+            User.deleted_at.is_(None),
         )
         .order_by(QueueTicket.branch_day.desc(), QueueTicket.number.desc())
         .limit(MAX_UNBILLED_TICKETS)

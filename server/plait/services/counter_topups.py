@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from plait.enums import AuditAction, TransactionStatus
 from plait.errors.auth import CashierRequiredError, OwnAccountError
+from plait.errors.salons import BranchDeactivatedError
 from plait.errors.wallet import (
     TopupAlreadyConfirmedError,
     TopupCodeNotFoundError,
@@ -72,6 +73,8 @@ def _authorize_cashier(
         raise TopupCodeNotFoundError
     if topup.user_id == user_id:
         raise OwnAccountError
+    if not work.get_row(Branch, branch_id).active:
+        raise BranchDeactivatedError
     return cashier, topup
 
 

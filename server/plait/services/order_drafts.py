@@ -4,7 +4,8 @@ from sqlalchemy import select
 
 from plait.enums import OrderKind
 from plait.errors.base import NotFoundError
-from plait.errors.orders import UnbillableBranchError, UnbillableServiceError
+from plait.errors.orders import UnbillableServiceError
+from plait.errors.salons import BranchDeactivatedError
 from plait.models.members import Member
 from plait.models.orders import Order, OrderLine
 from plait.models.salons import Branch, Service
@@ -16,14 +17,19 @@ from plait.services.order_lifecycle import get_current_date
 from plait.services.unit_of_work import UnitOfWork
 
 
-def build_draft_order(work: UnitOfWork, request: QuoteOrderRequest, kind: OrderKind) -> Order:
-    """Return an unsaved order at current prices. The caller has checked access to the branch."""
-    branch = work.get_row(Branch, request.branch_id)
+def build_draft_order(
+    work: UnitOfWork, branch: Branch, request: QuoteOrderRequest, kind: OrderKind
+) -> Order:
+    """Return an unsaved order at current prices.
+
+    The caller has checked access to `branch`. To save the order, it must also hold the branch's
+    lock, which excludes a deactivation and a colleague's bill for the same ticket.
+    """
     member = work.get_row(Member, (branch.salon_id, request.user_id))
     _require_stylists(work, branch.salon_id, request)
     services = _list_line_services(work, branch.salon_id, request)
     if not branch.active:
-        raise UnbillableBranchError
+        raise BranchDeactivatedError
 
     order = Order(
         kind=kind,

@@ -13,6 +13,7 @@ from plait.errors.queue import (
     UnknownQueueCodeError,
     WalkInHasAccountError,
 )
+from plait.errors.salons import BranchDeactivatedError
 from plait.models.members import Member
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch, Service
@@ -58,7 +59,7 @@ def add_walk_in(
     access.require_branch_staff(work, user_id, branch_id)
     branch = work.lock_row(Branch, branch_id)
     if not branch.active:
-        raise BranchClosedError
+        raise BranchDeactivatedError
     guest = _get_or_create_guest(work, branch.salon_id, request)
     if ticket := _find_blocking_ticket(work, guest.id):
         raise GuestAlreadyQueuedError(

@@ -5,6 +5,7 @@ from sqlalchemy.orm import contains_eager
 
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount
+from plait.rules.topups import calculate_available_credit
 from plait.schemas.base import Page
 from plait.schemas.operator import SalonSearchQuery
 from plait.schemas.settlement import SalonPositionResponse
@@ -56,5 +57,7 @@ def build_position_response(account: SalonAccount) -> SalonPositionResponse:
         participating=account.salon.participating,
         owed_cents=account.owed_cents,
         credit_limit_cents=account.credit_limit_cents,
-        available_credit_cents=max(0, account.credit_limit_cents + account.owed_cents),
+        available_credit_cents=calculate_available_credit(
+            account.credit_limit_cents, account.owed_cents
+        ),
     )

@@ -99,7 +99,7 @@ def test_deactivated_service_is_billable_only_to_a_card_holder(api, factory, sal
 def test_deactivated_branch_creates_no_bill(api, factory, salon, member):
     factory.update_row(Branch, salon.branch.id, active=False)
 
-    assert send_bill(api, salon, member).json()["code"] == "branch_not_billable"
+    assert send_bill(api, salon, member).json()["code"] == "branch_deactivated"
 
 
 def test_deleted_account_cannot_be_billed(api, factory, salon, member):

@@ -5,6 +5,7 @@ from plait.models.members import Member
 from plait.models.orders import Order, ServiceCard
 from plait.models.wallets import Transaction
 from tests.support.api_client import select_fields
+from tests.support.operator import update_terms
 from tests.support.orders import issue_card, pay_at_counter, pay_order
 
 
@@ -108,3 +109,15 @@ def test_cashier_issues_cards_except_to_their_own_account(api, factory, salon, m
 
     assert issue_card(api, salon, member, staff=cashier).is_success
     assert issue_card(api, salon, cashier, staff=cashier).status_code == 403
+
+
+def test_owner_issues_a_card_to_their_own_account(api, factory, salon):
+    factory.create_member(salon, salon.owner)
+
+    assert issue_card(api, salon, salon.owner).is_success
+
+
+def test_suspended_salon_cannot_bill_a_card_to_the_balance(api, salon, member, operator):
+    update_terms(api, operator, salon, participating=False)
+
+    assert issue_card(api, salon, member, paidBy="balance").json().get("code") == "salon_suspended"

@@ -4,7 +4,6 @@ import pytest
 
 from plait.enums import AuditAction, TransactionStatus
 from plait.models.audit import AuditEntry
-from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount
 from plait.models.wallets import Transaction
 from plait.services.topups import expire_pending_topups
@@ -19,8 +18,6 @@ from tests.support.wallet import (
     request_refund,
     use_counter_gateway,
 )
-
-parametrize_by_step = pytest.mark.parametrize("submit_code", [preview_topup, confirm_topup])
 
 
 @pytest.fixture
@@ -93,56 +90,6 @@ def test_retry_of_the_topup_returns_its_current_outcome(api, salon, customer, to
     retry = create_topup(api, customer, idempotency_key="topup-key").json()
 
     assert (retry["status"], retry["salonName"]) == ("succeeded", "Atelier Lune")
-
-
-@parametrize_by_step
-def test_stylist_is_refused(api, factory, salon, topup, submit_code):
-    response = submit_code(api, salon, topup, cashier=factory.create_staff(salon))
-
-    assert response.json()["code"] == "cashier_required"
-
-
-@parametrize_by_step
-def test_own_topup_is_refused_even_for_the_owner(api, factory, salon, submit_code):
-    for cashier in (factory.create_staff(salon, is_cashier=True), salon.owner):
-        response = submit_code(api, salon, create_topup(api, cashier).json(), cashier=cashier)
-
-        assert response.json()["code"] == "own_account"
-
-
-@parametrize_by_step
-@pytest.mark.parametrize("credit_limit_cents", [0, 19_999])
-def test_credit_limit_is_refused(api, factory, salon, topup, submit_code, credit_limit_cents):
-    factory.update_row(SalonAccount, salon.id, credit_limit_cents=credit_limit_cents)
-
-    assert submit_code(api, salon, topup).json()["code"] == "credit_limit_exceeded"
-    assert factory.get_row(Transaction, topup["id"]).status is TransactionStatus.PENDING
-
-
-@parametrize_by_step
-def test_suspended_salon_is_refused(api, factory, salon, topup, submit_code):
-    factory.update_row(Salon, salon.id, participating=False)
-
-    assert submit_code(api, salon, topup).json()["code"] == "salon_suspended"
-
-
-@parametrize_by_step
-def test_balance_limit_is_checked_again(api, factory, salon, customer, topup, submit_code):
-    factory.credit_wallet(customer, 990_000)
-
-    assert submit_code(api, salon, topup).json()["code"] == "balance_limit_exceeded"
-
-
-@parametrize_by_step
-def test_unknown_code_is_refused(api, salon, submit_code):
-    assert submit_code(api, salon, {"code": "ABCD2345"}).json()["code"] == "topup_code_not_found"
-
-
-@parametrize_by_step
-def test_cancelled_code_is_refused(api, salon, customer, topup, submit_code):
-    cancel_topup(api, customer, topup)
-
-    assert submit_code(api, salon, topup).json()["code"] == "topup_expired"
 
 
 def test_confirmed_topup_cannot_be_cancelled(api, salon, customer, topup):

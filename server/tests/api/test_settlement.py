@@ -125,3 +125,9 @@ def test_operator_and_owner_read_the_same_lines(api, factory, salon, operator):
     [line] = api.get(operator, f"/operator/salons/{salon.id}/statement/lines").json()["items"]
 
     assert get_salon_report(api, salon, "statement/lines")["items"] == [line]
+
+
+def test_salon_with_a_credit_limit_of_zero_has_no_available_credit(api, factory, salon):
+    sell_from_balance(api, factory, salon)
+
+    assert get_salon_report(api, salon, "position")["availableCreditCents"] == 0

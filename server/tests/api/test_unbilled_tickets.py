@@ -1,3 +1,4 @@
+from tests.support.accounts import delete_account
 from tests.support.orders import complete_visit, send_bill
 
 
@@ -21,5 +22,13 @@ def test_ticket_of_an_earlier_branch_day_is_not_listed(api, clock, salon, custom
     complete_visit(api, salon, customer)
 
     clock.advance_time(days=1)
+
+    assert list_unbilled_tickets(api, salon) == []
+
+
+def test_ticket_of_a_deleted_account_is_not_listed(api, salon, customer):
+    complete_visit(api, salon, customer)
+
+    delete_account(api, customer)
 
     assert list_unbilled_tickets(api, salon) == []

@@ -1,5 +1,6 @@
 import pytest
 
+from plait.models.salons import Branch
 from tests.support.api_client import select_fields
 
 
@@ -40,3 +41,15 @@ def test_staff_cannot_queue_an_account_holder(queue, factory, salon, customer):
 @pytest.mark.parametrize("fields", [{}, {"displayName": " "}])
 def test_new_walk_in_needs_a_name(queue, fields):
     assert "displayName" in queue.add_walk_in(**fields).json()["fieldErrors"]
+
+
+def test_staff_can_add_a_walk_in_outside_opening_hours(queue, factory, salon):
+    factory.update_row(Branch, salon.branch.id, hours=[])
+
+    assert queue.add_walk_in(displayName="Odile").status_code == 201
+
+
+def test_deactivated_branch_takes_no_walk_in(queue, factory, salon):
+    factory.update_row(Branch, salon.branch.id, active=False)
+
+    assert queue.add_walk_in(displayName="Odile").json()["code"] == "branch_deactivated"

@@ -1,5 +1,13 @@
+from functools import partial
+
+import pytest
+
+from plait.models.orders import Order
 from tests.support.concurrency import count_outcomes, run_concurrently
-from tests.support.salons import invite_staff, upload_photo
+from tests.support.orders import issue_card, send_bill
+from tests.support.reports import sell_at_counter
+from tests.support.salons import invite_staff, remove_branch, upload_photo
+from tests.support.statements import run_before_statement
 
 
 def test_parallel_requests_create_one_salon(api, customer):
@@ -36,3 +44,17 @@ def test_parallel_uploads_stop_at_6_photos(api, salon):
     responses = run_concurrently(lambda _: upload_photo(api, salon), range(8))
 
     assert count_outcomes(responses) == {"success": 6, "photo_limit_reached": 2}
+
+
+@pytest.mark.parametrize(
+    "create_order", [send_bill, partial(issue_card, paidBy="balance")], ids=["bill", "card sale"]
+)
+def test_branch_deactivated_during_checkout_gets_no_open_bill(
+    api, database, factory, salon, customer, create_order
+):
+    sell_at_counter(api, factory, salon, customer=customer)
+
+    with run_before_statement(database, "FOR UPDATE", partial(remove_branch, api, salon)):
+        create_order(api, salon, customer)
+
+    assert factory.list_rows(Order, status="open") == []
