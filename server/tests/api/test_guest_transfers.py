@@ -85,14 +85,16 @@ def test_link_gives_the_account_the_cards(members, api, factory, salon, guest, c
     assert members.list_names() == ["Inès Morel"]
 
 
-def test_merge_and_link_are_audited(members, factory, salon, guest, customer):
+def test_merge_and_link_are_audited_under_the_current_holder(
+    members, factory, salon, guest, customer
+):
     members.merge_guests(guest.id, factory.create_guest(salon, display_name="Odile B").id)
     members.link_guest(guest.id, customer)
 
     entries = factory.list_rows(AuditEntry, actor_id=salon.owner.id)
 
     assert [(entry.action, entry.subject_user_id, entry.detail) for entry in entries] == [
-        ("guests_merged", guest.id, "Odile B"),
+        ("guests_merged", customer.id, "Odile B"),
         ("guest_linked", customer.id, "Odile"),
     ]
 
