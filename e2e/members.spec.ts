@@ -1,9 +1,15 @@
-import { fillField, findText, openTab, pressButton, selectOption } from './support/actions';
+import {
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  pressRow,
+  selectOption,
+} from './support/actions';
 import { createCustomer, createSalon } from './support/api';
 import { writeCameraFrame } from './support/camera';
 import { expect, test } from './support/fixtures';
 import { chooseImportFile, createGuest, issueMemberCode, openMembersTab } from './support/members';
-import { pressRow } from './support/salons';
 
 test('an imported card is redeemed, then moves with its guest to an account', async ({
   openApp,

@@ -4,12 +4,13 @@ import {
   findText,
   openTab,
   pressButton,
+  pressRow,
   selectOption,
   signInByEmail,
 } from './support/actions';
 import { generateEmail } from './support/api';
 import { expect, test } from './support/fixtures';
-import { fillBranchAddress, fillInterval, fillServiceForm, pressRow } from './support/salons';
+import { fillBranchAddress, fillInterval, fillServiceForm } from './support/salons';
 
 async function signUp(page, email, displayName, role) {
   await pressButton(page, 'Sign in');

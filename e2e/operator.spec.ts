@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { fillField, findText, pressButton } from './support/actions';
-import { callApi, createCustomer, createSalon, PIN } from './support/api';
+import { fillField, findText, pressButton, pressRow } from './support/actions';
+import { callApi, createCustomer, createOperator, createSalon, PIN } from './support/api';
 import { expect, test } from './support/fixtures';
-import {
-  createBlockedRefund,
-  createOperator,
-  createPaidBill,
-  openOperatorScreen,
-} from './support/reports';
-import { pressRow } from './support/salons';
+import { createBlockedRefund, createPaidBill, openOperatorScreen } from './support/reports';
 
 async function openOperatorList(openApp, operator, title) {
   const page = await openApp(operator);

@@ -3,6 +3,7 @@ import {
   findText,
   openTab,
   pressButton,
+  pressRow,
   selectOption,
   signInByEmail,
 } from './support/actions';
@@ -17,7 +18,6 @@ import {
   recordClip,
   submitQueueCode,
 } from './support/queue';
-import { pressRow } from './support/salons';
 
 async function openJoinConfirmation(openApp, customer, salon) {
   const page = await openApp(customer);

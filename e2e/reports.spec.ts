@@ -1,8 +1,8 @@
-import { findText, pressButton } from './support/actions';
+import { findText, pressButton, pressRow } from './support/actions';
 import { callApi, createAccount, createBranch, createCustomer, createSalon } from './support/api';
 import { expect, test } from './support/fixtures';
 import { createPaidBill, downloadExport } from './support/reports';
-import { fillServiceForm, pressRow } from './support/salons';
+import { fillServiceForm } from './support/salons';
 
 async function openNewSalon(openApp) {
   const owner = await createAccount('Camille');

@@ -4,6 +4,7 @@ import {
   findText,
   openTab,
   pressButton,
+  pressRow,
   selectOption,
   signInByEmail,
 } from './support/actions';
@@ -23,7 +24,6 @@ import {
   fillInterval,
   fillServiceForm,
   getCoverPath,
-  pressRow,
   printPoster,
 } from './support/salons';
 

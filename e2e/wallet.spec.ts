@@ -1,4 +1,11 @@
-import { enterPin, fillField, findText, pressButton, selectOption } from './support/actions';
+import {
+  enterPin,
+  fillField,
+  findText,
+  pressButton,
+  pressRow,
+  selectOption,
+} from './support/actions';
 import {
   callApi,
   createAccount,
@@ -9,7 +16,6 @@ import {
 } from './support/api';
 import { writeCameraFrame } from './support/camera';
 import { expect, test } from './support/fixtures';
-import { pressRow } from './support/salons';
 import {
   createSalonWithCreditLimit,
   findWalletBalance,

@@ -8,7 +8,7 @@ import {
   createService,
   joinQueue,
 } from '../support/api';
-import { captureScreen } from '../support/captureScreen';
+import { captureAfterText, captureScreen } from '../support/captureScreen';
 import {
   createCoupon,
   getIsoDate,
@@ -72,11 +72,6 @@ async function createLyonSalons() {
   return lune;
 }
 
-async function captureAfterText(page, text, name) {
-  await findText(page, text).waitFor();
-  await captureScreen(page, `discovery/${name}`);
-}
-
 test('Home, Nearby and Salon detail', async ({ openApp }) => {
   const salon = await createLyonSalons();
   const customer = await createCustomer({ balanceCents: 34000 });
@@ -88,37 +83,37 @@ test('Home, Nearby and Salon detail', async ({ openApp }) => {
   });
 
   const page = await openApp(customer, { geolocation: LYON_POSITION });
-  await captureAfterText(page, 'Maison Ocre', 'home');
+  await captureAfterText(page, 'Maison Ocre', 'discovery/home');
   await openTab(page, 'Nearby');
-  await captureAfterText(page, '€45.00', 'nearby');
+  await captureAfterText(page, '€45.00', 'discovery/nearby');
   await pressButton(page, 'Sort salons: Nearest');
-  await captureAfterText(page, 'Lowest price', 'nearby-sort');
+  await captureAfterText(page, 'Lowest price', 'discovery/nearby-sort');
   await pressButton(page, 'Close');
   await getSalonRows(page).nth(1).click();
-  await captureAfterText(page, 'Claim', 'salon-before-scan');
+  await captureAfterText(page, 'Claim', 'discovery/salon-before-scan');
   await findText(page, 'Vieux Port').scrollIntoViewIfNeeded();
   await captureScreen(page, 'discovery/salon-scrolled');
   await pressButton(page, 'Back');
   await fillField(page, 'Search salons', 'Barbier');
-  await captureAfterText(page, 'No salons match', 'nearby-no-results');
+  await captureAfterText(page, 'No salons match', 'discovery/nearby-no-results');
   await openTab(page, 'Home');
   await page.context().setOffline(true);
-  await captureAfterText(page, /^You’re offline/, 'home-offline');
+  await captureAfterText(page, /^You’re offline/, 'discovery/home-offline');
 
   const guestPage = await openApp();
   await openTab(guestPage, 'Nearby');
   await openCityPicker(guestPage);
-  await captureAfterText(guestPage, 'Marseille', 'nearby-cities');
+  await captureAfterText(guestPage, 'Marseille', 'discovery/nearby-cities');
   await selectOption(guestPage, 'Lyon');
-  await captureAfterText(guestPage, '€45.00', 'nearby-denied');
+  await captureAfterText(guestPage, '€45.00', 'discovery/nearby-denied');
   await getSalonRows(guestPage).first().click();
-  await captureAfterText(guestPage, 'Claim', 'salon');
+  await captureAfterText(guestPage, 'Claim', 'discovery/salon');
   await findText(guestPage, 'All hours').click();
-  await captureAfterText(guestPage, 'Opening hours', 'salon-hours');
+  await captureAfterText(guestPage, 'Opening hours', 'discovery/salon-hours');
   await pressButton(guestPage, 'Close');
   await pressButton(guestPage, 'Back');
   await openTab(guestPage, 'Home');
-  await captureAfterText(guestPage, 'Salons in Lyon', 'home-signed-out');
+  await captureAfterText(guestPage, 'Salons in Lyon', 'discovery/home-signed-out');
 });
 
 test('long names, large amounts and no salon in range', async ({ openApp }) => {
@@ -148,9 +143,9 @@ test('long names, large amounts and no salon in range', async ({ openApp }) => {
   await createBill(salon, customer);
 
   const page = await openApp(customer, { geolocation: { latitude: 64.14, longitude: -21.94 } });
-  await captureAfterText(page, /^Salons in/, 'home-long');
+  await captureAfterText(page, /^Salons in/, 'discovery/home-long');
   await openSalon(page, salon);
-  await captureAfterText(page, 'Claim', 'salon-long');
+  await captureAfterText(page, 'Claim', 'discovery/salon-long');
   await pressButton(page, 'Back');
-  await captureAfterText(page, /^No salons within/, 'nearby-out-of-range');
+  await captureAfterText(page, /^No salons within/, 'discovery/nearby-out-of-range');
 });

@@ -1,9 +1,8 @@
-import { findText, pressButton, selectOption } from '../support/actions';
+import { findText, pressButton, pressRow, selectOption } from '../support/actions';
 import { createSalon } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { chooseImportFile, openMembersTab } from '../support/members';
-import { pressRow } from '../support/salons';
 
 const CLIENT_LIST = [
   'Atelier Lune client list',

@@ -1,21 +1,15 @@
-import { fillField, findText, pressButton, selectOption } from '../support/actions';
-import { callApi, createBill, createCustomer, createSalon } from '../support/api';
+import { fillField, findText, pressButton, pressRow, selectOption } from '../support/actions';
+import {
+  callApi,
+  createBill,
+  createCustomer,
+  createSalon,
+  LONG_DISPLAY_NAME,
+} from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { createGuest, issueMemberCode, openMembersTab } from '../support/members';
-import { pressRow } from '../support/salons';
-
-const LONG_NAME = 'Marie-Alexandrine de La Rochefoucauld-Montmorency';
-
-function issueCard(salon, userId) {
-  return callApi(salon.owner, 'POST /service-cards', {
-    branchId: salon.branch.id,
-    userId,
-    serviceId: salon.service.id,
-    usesTotal: 6,
-    paidBy: 'counter',
-  });
-}
+import { issueCard } from '../support/orders';
 
 async function createSalonWithMembers() {
   const salon = await createSalon();
@@ -34,7 +28,7 @@ async function createSalonWithMembers() {
     note: 'Prefers mornings. No ammonia.',
   });
   await issueCard(salon, guest.userId);
-  await createGuest(salon, { displayName: LONG_NAME, phone: '+33612345678' });
+  await createGuest(salon, { displayName: LONG_DISPLAY_NAME, phone: '+33612345678' });
   await createGuest(salon, { displayName: 'Hugo Petit', phone: '07 98 76 54 32' });
   await createGuest(salon, { displayName: 'Clara Roux' });
   return { salon, customer };
@@ -60,7 +54,7 @@ test('guest page, merge and move', async ({ openApp }) => {
   const { salon, customer } = await createSalonWithMembers();
   const page = await openMembersTab(openApp, salon.owner);
 
-  await pressRow(page, LONG_NAME);
+  await pressRow(page, LONG_DISPLAY_NAME);
   await findText(page, 'History at this salon').waitFor();
   await captureScreen(page, 'members/guest-long-name');
   await pressButton(page, 'Back');
@@ -72,7 +66,7 @@ test('guest page, merge and move', async ({ openApp }) => {
   await pressRow(page, 'Merge guests');
   await findText(page, 'Clara Roux').waitFor();
   await captureScreen(page, 'members/merge');
-  await pressRow(page, LONG_NAME);
+  await pressRow(page, LONG_DISPLAY_NAME);
   await captureScreen(page, 'members/merge-confirm');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');

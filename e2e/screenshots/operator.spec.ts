@@ -1,14 +1,8 @@
-import { fillField, findText, pressButton } from '../support/actions';
-import { callApi, createCustomer, createSalon, PIN } from '../support/api';
+import { fillField, findText, pressButton, pressRow } from '../support/actions';
+import { callApi, createCustomer, createOperator, createSalon, PIN } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import {
-  createBlockedRefund,
-  createOperator,
-  createPaidBill,
-  openOperatorScreen,
-} from '../support/reports';
-import { pressRow } from '../support/salons';
+import { createBlockedRefund, createPaidBill, openOperatorScreen } from '../support/reports';
 
 const LONG_SALON_NAME = 'Maison de Coiffure du Faubourg Saint-Antoine';
 const USED_REFERENCE = 'SEPA-2027-0042';

@@ -1,6 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-
-import { findText, openTab, pressButton, selectOption, enterPin } from '../support/actions';
+import { enterPin, findText, openTab, pressButton, selectOption } from '../support/actions';
 import {
   callApi,
   createBill,
@@ -10,6 +8,7 @@ import {
   PIN,
 } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
+import { getIsoDate } from '../support/discovery';
 import { test } from '../support/fixtures';
 import {
   claimNewCoupon,
@@ -20,10 +19,6 @@ import {
   payBill,
 } from '../support/orders';
 import { uploadCover } from '../support/salons';
-
-function getDateAfter(dayCount) {
-  return addDays(new Date(), dayCount).toISOString().slice(0, 10);
-}
 
 test('paying a bill', async ({ openApp }) => {
   const salon = await createSalon();
@@ -123,8 +118,8 @@ async function createOrderHistory(customer) {
   await uploadCover(salon, salon.branch, 1);
   for (const [cardSalon, terms] of [
     [salon, { usesTotal: 1 }],
-    [salon, { usesTotal: 10, expiresAt: getDateAfter(260) }],
-    [otherSalon, { usesTotal: 6, expiresAt: getDateAfter(5) }],
+    [salon, { usesTotal: 10, expiresAt: getIsoDate(260) }],
+    [otherSalon, { usesTotal: 6, expiresAt: getIsoDate(5) }],
   ]) {
     const order = await createBill(cardSalon, customer);
     const { serviceCardId } = await issueCard(cardSalon, customer.id, terms);

@@ -1,10 +1,11 @@
-import { findText, pressButton, selectOption } from '../support/actions';
+import { findText, pressButton, pressRow, selectOption } from '../support/actions';
 import {
   callApi,
   createAccount,
   createBill,
   createBranch,
   createCustomer,
+  createOperator,
   createSalon,
   createService,
   createStylist,
@@ -12,8 +13,8 @@ import {
 } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { createOperator, createPaidBill } from '../support/reports';
-import { pressRow, uploadCover } from '../support/salons';
+import { createPaidBill } from '../support/reports';
+import { uploadCover } from '../support/salons';
 
 const WEEKLY_REVENUE_CENTS = [138_000, 172_450, 41_000, 84_000, 96_500, 108_000, 117_000];
 const HOURLY_TICKET_COUNTS = [6, 11, 14, 19, 12, 9, 13, 17, 24, 16, 5];

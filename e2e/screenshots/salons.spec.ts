@@ -3,6 +3,7 @@ import {
   fillField,
   findText,
   pressButton,
+  pressRow,
   selectOption,
   signInByEmail,
 } from '../support/actions';
@@ -21,7 +22,6 @@ import {
   fillInterval,
   fillServiceForm,
   inviteStylist,
-  pressRow,
   printPoster,
   uploadCover,
 } from '../support/salons';

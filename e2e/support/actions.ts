@@ -14,6 +14,14 @@ export async function pressButton(page, name) {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
+/** Presses a row by the start of its name, which continues with the row's details. */
+export async function pressRow(page, title) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${title}`) })
+    .last()
+    .click();
+}
+
 export async function openTab(page, name) {
   await page.getByRole('tab', { name, exact: true }).click();
 }

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { getApiUrl } from './environment';
 
 export const PIN = '246810';
+export const LONG_DISPLAY_NAME = 'Marie-Charlotte de La Rochefoucauld-Montmorency';
 
 const ALWAYS_OPEN = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
   weekday,
@@ -47,6 +48,12 @@ export async function createCustomer({ displayName = 'Inès Morel', balanceCents
   await callApi(customer, 'PUT /wallet/pin', { pin: PIN });
   if (balanceCents) await callApi(customer, 'POST /wallet/topup', { amountCents: balanceCents });
   return customer;
+}
+
+export async function createOperator() {
+  const operator = await createAccount('Olivia');
+  await callApi(null, 'POST /dev/operators', { email: operator.email });
+  return operator;
 }
 
 /** Returns a salon with its owner, one always-open branch, and a cut at 80.00 / 60.00. */

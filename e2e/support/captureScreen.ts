@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { findText } from './actions';
 import { expect, PHONE_VIEWPORT } from './fixtures';
 
 const NOTCH_INSETS = { top: 47, bottom: 34 };
@@ -43,6 +44,11 @@ export async function captureScreen(page, name) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
   expect.soft(findings, `axe findings on ${name}`).toEqual([]);
+}
+
+export async function captureAfterText(page, text, name) {
+  await findText(page, text).waitFor();
+  await captureScreen(page, name);
 }
 
 /** Runs in the page. The safe area provider reports new insets at the end of a CSS transition. */

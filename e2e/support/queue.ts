@@ -1,5 +1,6 @@
 import { fillField, findText, openTab, pressButton } from './actions';
-import { callApi, createAccount } from './api';
+import { callApi, createAccount, createSalon, createService, createStylist } from './api';
+import { uploadCover } from './salons';
 
 /** Returns a new customer and their waiting ticket. `fields` override the join request. */
 export async function createQueuedCustomer(salon, displayName = 'Inès Morel', fields = {}) {
@@ -14,6 +15,33 @@ export function sendTicketAction(salon, ticket, action, body) {
 
 export function callTicket(salon, ticket, stylist = salon.owner) {
   return sendTicketAction(salon, ticket, 'call', { colleagueStaffId: stylist.staffId });
+}
+
+/** Returns a salon with one serving, one called and one waiting ticket. */
+export async function createBusySalon() {
+  const salon = await createSalon();
+  await uploadCover(salon, salon.branch, 1);
+  const theo = await createStylist(salon, { displayName: 'Théo' });
+  const maya = await createStylist(salon);
+  const colour = await createService(salon, {
+    category: 'coloring',
+    name: 'Full colour',
+    priceCents: 15000,
+    memberPriceCents: 12000,
+    durationMin: 90,
+  });
+  const clara = await createQueuedCustomer(salon, 'Clara Roux');
+  await callTicket(salon, clara.ticket, theo);
+  await sendTicketAction(salon, clara.ticket, 'serve');
+  const sami = await createQueuedCustomer(salon, 'Sami Haddad', { serviceId: colour.id });
+  await callApi(sami.customer, 'PUT /me/hair-profile', {
+    length: 'short',
+    scalp: 'dry',
+    notes: 'Sensitive to ammonia.',
+  });
+  await callTicket(salon, sami.ticket);
+  await createQueuedCustomer(salon, 'Hugo Petit', { preferredStaffId: theo.staffId });
+  return { salon, maya };
 }
 
 export async function openTicket(openApp, customer) {

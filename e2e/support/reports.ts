@@ -1,19 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import { openTab, pressButton } from './actions';
-import { callApi, createAccount, createBill, PIN } from './api';
+import { openTab, pressButton, pressRow } from './actions';
+import { callApi, createBill } from './api';
 import { expect } from './fixtures';
-import { pressRow } from './salons';
-
-export async function createOperator() {
-  const operator = await createAccount('Olivia');
-  await callApi(null, 'POST /dev/operators', { email: operator.email });
-  return operator;
-}
+import { payBill } from './orders';
 
 export async function createPaidBill(salon, customer, services = [salon.service]) {
-  const bill = await createBill(salon, customer, services);
-  return callApi(customer, `POST /orders/${bill.id}/pay`, { paidBy: 'balance', pin: PIN });
+  return payBill(customer, await createBill(salon, customer, services));
 }
 
 /** Pays a new salon for a bill, so that its credit limit of 0 refuses the refund. */

@@ -3,14 +3,6 @@ import { readFile } from 'node:fs/promises';
 import { fillField, pressButton } from './actions';
 import { callApi } from './api';
 
-/** Presses a row by the start of its name, which continues with the row's details. */
-export async function pressRow(page, title) {
-  await page
-    .getByRole('button', { name: new RegExp(`^${title}`) })
-    .last()
-    .click();
-}
-
 export async function fillServiceForm(
   page,
   { name = 'Short cut', price = '80.00', memberPrice = '60.00' } = {},

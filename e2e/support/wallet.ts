@@ -1,6 +1,5 @@
-import { fillField, openTab, pressButton } from './actions';
-import { callApi, createAccount, createSalon } from './api';
-import { pressRow } from './salons';
+import { fillField, openTab, pressButton, pressRow } from './actions';
+import { callApi, createOperator, createSalon } from './api';
 
 export async function openWallet(page) {
   await openTab(page, 'Member');
@@ -13,8 +12,7 @@ export function findWalletBalance(page) {
 
 export async function createSalonWithCreditLimit(creditLimitCents) {
   const salon = await createSalon();
-  const operator = await createAccount('Operator');
-  await callApi(null, 'POST /dev/operators', { email: operator.email });
+  const operator = await createOperator();
   await callApi(operator, `PATCH /operator/salons/${salon.id}`, { creditLimitCents });
   return salon;
 }

@@ -1,0 +1,58 @@
+import { fillField, openTab, pressButton, pressRow, selectOption } from '../support/actions';
+import { callApi, createSalon, LONG_DISPLAY_NAME } from '../support/api';
+import { captureAfterText, captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { createBusySalon, createQueuedCustomer, openConsole } from '../support/queue';
+
+test('queue console', async ({ openApp }) => {
+  const { salon, maya } = await createBusySalon();
+  await createQueuedCustomer(salon, LONG_DISPLAY_NAME);
+  await callApi(maya, `POST /branches/${salon.branch.id}/walk-ins`, {
+    displayName: 'Odile',
+    phone: '06 12 34 56 78',
+    serviceId: salon.service.id,
+  });
+  const page = await openConsole(openApp, maya);
+  await captureScreen(page, 'console/queue');
+
+  await pressButton(page, 'Call number 3');
+  await pressButton(page, 'Call');
+  await captureAfterText(page, /Choose who/, 'console/call-invalid');
+  await selectOption(page, 'Maya');
+  await captureScreen(page, 'console/call');
+  await pressButton(page, 'Close');
+
+  await pressRow(page, '2 Sami Haddad');
+  await captureAfterText(page, 'Sensitive to ammonia.', 'console/entry-actions');
+  await pressButton(page, 'Remove from the queue');
+  await pressButton(page, 'Remove ticket');
+  await captureAfterText(page, 'Please fill this in.', 'console/remove-invalid');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, '2 on shift');
+  await captureAfterText(page, 'Who is on shift?', 'console/shifts');
+  await pressButton(page, 'Close');
+
+  await page.context().setOffline(true);
+  await captureAfterText(page, /read-only/, 'console/offline');
+  await page.context().setOffline(false);
+
+  await pressButton(page, 'Walk-in');
+  await fillField(page, 'Name', 'Odi');
+  await captureAfterText(page, 'Been here before?', 'console/walk-in');
+});
+
+test('empty console and greeting', async ({ openApp }) => {
+  const page = await openConsole(openApp, (await createSalon()).owner);
+  await pressButton(page, 'Pause');
+  await captureAfterText(page, 'Resume', 'console/empty-paused');
+
+  await openTab(page, 'Me');
+  await pressRow(page, 'Voice greeting');
+  await captureAfterText(page, 'No greeting yet', 'console/greeting-empty');
+  await pressButton(page, 'Record');
+  await captureAfterText(page, 'Recording…', 'console/greeting-recording');
+  // The recording stops by itself after 15 seconds.
+  await pressButton(page, 'Save greeting');
+  await captureAfterText(page, 'Your greeting', 'console/greeting-saved');
+});
