@@ -11,6 +11,11 @@ database = context.config.attributes.get("database") or connect_database(
 )
 
 with database.write_engine.connect() as connection:
-    context.configure(connection=connection, target_metadata=metadata)
+    context.configure(
+        connection=connection,
+        target_metadata=metadata,
+        # Stops autogenerate from dropping the tables that other tools keep in the database.
+        include_name=lambda name, kind, _: kind != "table" or name in metadata.tables,
+    )
     with context.begin_transaction():
         context.run_migrations()
