@@ -40,5 +40,6 @@ def create_dev_context(database: Database) -> DevContext:
         file_store=DiskFileStore(UPLOAD_DIRECTORY),
         event_broker=InProcessEventBroker(),
         rate_limiter=UnlimitedRateLimiter(),
+        push_executor=ThreadPoolExecutor(),
         background_executor=ThreadPoolExecutor(),
     )

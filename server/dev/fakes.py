@@ -32,6 +32,9 @@ class Mailbox:
     def send_email(self, email: Email) -> None:
         self.emails.append(email)
 
+    def close(self) -> None:
+        """No email is ever queued."""
+
     def find_latest_code(self, recipient: str) -> str | None:
         for email in reversed(self.emails):
             if email.recipient == recipient and (match := re.search(r"\d{6}", email.body)):

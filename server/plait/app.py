@@ -21,6 +21,8 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "ws_per_message_deflate": False,
     "ws_max_size": 4096,
     "timeout_graceful_shutdown": 15,
+    # A new worker answers only after its imports, which can exceed the default 5 s under load.
+    "timeout_worker_healthcheck": 30,
     "log_config": None,
     "access_log": False,
     "server_header": False,
@@ -58,3 +60,4 @@ async def _run_background_services(app: FastAPI) -> AsyncIterator[None]:
 
     with context.event_broker.register_listener(forward_event), run_scheduler(context):
         yield
+    context.finish_background_tasks()

@@ -27,4 +27,12 @@ class AppContext:
     file_store: FileStore
     event_broker: EventBroker
     rate_limiter: RateLimiter
+    # Separate from `background_executor`, so that a hanging push service delays no other task.
+    push_executor: Executor
     background_executor: Executor
+
+    def finish_background_tasks(self) -> None:
+        """Wait for the tasks that outlive their request. Call it once, at shutdown."""
+        self.background_executor.shutdown()
+        self.push_executor.shutdown()
+        self.mailer.close()

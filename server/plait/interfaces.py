@@ -26,6 +26,9 @@ class Mailer(Protocol):
     def send_email(self, email: Email) -> None:
         """Queue `email` for delivery. Does not block or raise."""
 
+    def close(self) -> None:
+        """Wait a bounded time for the queued emails."""
+
 
 @dataclass(frozen=True)
 class PushMessage:

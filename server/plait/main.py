@@ -1,14 +1,16 @@
 """The production entry: `create_app` with the real integrations."""
 
 import logging
-from concurrent.futures import ThreadPoolExecutor
+import os
 
+import structlog
 from fastapi import FastAPI
 
 from plait.app import create_app
 from plait.config import ProductionSettings
 from plait.context import AppContext
 from plait.database import connect_database
+from plait.integrations.bounded_executor import BoundedExecutor
 from plait.integrations.counter_gateway import CounterGateway
 from plait.integrations.disk_file_store import DiskFileStore
 from plait.integrations.expo_push import ExpoPushSender
@@ -26,17 +28,18 @@ def create_production_context(settings: ProductionSettings) -> AppContext:
         settings=settings,
         database=connect_database(settings.database_url),
         clock=SystemClock(),
-        # Mail has its own threads, so that a slow SMTP server delays no push notification.
-        mailer=SmtpMailer(settings, ThreadPoolExecutor(max_workers=4)),
+        mailer=SmtpMailer(settings, BoundedExecutor("mail", thread_count=4)),
         push_sender=ExpoPushSender(settings.expo_access_token),
         payment_gateway=CounterGateway(),
         file_store=DiskFileStore(settings.upload_directory),
         event_broker=RedisEventBroker(redis_url) if redis_url else InProcessEventBroker(),
         rate_limiter=WindowRateLimiter(redis_url),
-        background_executor=ThreadPoolExecutor(max_workers=6),
+        push_executor=BoundedExecutor("push", thread_count=6),
+        background_executor=BoundedExecutor("background", thread_count=4),
     )
 
 
 def create_production_app() -> FastAPI:
     configure_logging(logging.INFO)
+    structlog.get_logger().info("worker_starting", pid=os.getpid())
     return create_app(create_production_context(ProductionSettings()))

@@ -45,6 +45,7 @@ def context(database, clock, tmp_path):
         create_dev_context(database),
         clock=clock,
         file_store=DiskFileStore(tmp_path / "uploads"),
+        push_executor=InlineExecutor(),
         background_executor=InlineExecutor(),
     )
 

@@ -1,11 +1,11 @@
 from collections.abc import Iterator
-from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from threading import Event, Thread
 
 import structlog
 from redis import Redis, RedisError
 
+from plait.integrations.bounded_executor import BoundedExecutor
 from plait.interfaces import ALL_CHANNELS, EventListener
 
 REDIS_CHANNEL = "plait:events"
@@ -27,16 +27,19 @@ class RedisEventBroker:
             health_check_interval=10,
         )
         # One thread keeps the events in commit order and off the request's thread.
-        self._publisher = ThreadPoolExecutor(max_workers=1)
+        self._publisher = BoundedExecutor("events", thread_count=1)
+        self._has_lost_events = False
 
     def publish_event(self, channel: str) -> None:
-        self._publisher.submit(self._send_event, channel)
+        if self._publisher.submit(self._send_event, channel).cancelled():
+            self._has_lost_events = True
 
     def _send_event(self, channel: str) -> None:
         try:
             self._client.publish(REDIS_CHANNEL, channel)
         except RedisError as error:
             logger.warning("event_publish_failed", error=str(error))
+            self._has_lost_events = True
 
     @contextmanager
     def register_listener(self, listener: EventListener) -> Iterator[None]:
@@ -67,5 +70,9 @@ class RedisEventBroker:
                     case {"type": "message", "data": str(channel)}:
                         listener(channel)
                     case {"type": "subscribe"}:
-                        # Redis does not keep the events published while disconnected.
-                        listener(ALL_CHANNELS)
+                        # This worker was disconnected, or it replaces one that may have died
+                        # between a commit and its event.
+                        self._has_lost_events = True
+                if self._has_lost_events:
+                    self._has_lost_events = False
+                    self._send_event(ALL_CHANNELS)

@@ -22,6 +22,9 @@ class SmtpMailer:
     def send_email(self, email: Email) -> None:
         self._executor.submit(lambda: asyncio.run(self._deliver_email(email)))
 
+    def close(self) -> None:
+        self._executor.shutdown()
+
     async def _deliver_email(self, email: Email) -> None:
         settings = self._settings
         try:

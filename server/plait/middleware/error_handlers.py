@@ -7,7 +7,6 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_camel
-from pymysql.constants import CR, ER
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
@@ -22,19 +21,10 @@ from plait.errors.base import (
     ServiceUnavailableError,
 )
 from plait.schemas.errors import ErrorCode, ErrorResponse
-from plait.services.unit_of_work import get_error_number
+from plait.services.database_errors import is_transient_error
 
 logger = structlog.get_logger()
 
-_TRANSIENT_ERROR_NUMBERS = (
-    ER.LOCK_WAIT_TIMEOUT,
-    ER.CON_COUNT_ERROR,
-    ER.SERVER_SHUTDOWN,
-    ER.QUERY_INTERRUPTED,
-    CR.CR_CONN_HOST_ERROR,
-    CR.CR_SERVER_GONE_ERROR,
-    CR.CR_SERVER_LOST,
-)
 _ROUTING_ERRORS: dict[int, type[AppError]] = {
     404: NotFoundError,
     405: MethodNotAllowedError,
@@ -73,10 +63,7 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(DBAPIError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
-        if (
-            isinstance(error, DBAPIError)
-            and get_error_number(error) not in _TRANSIENT_ERROR_NUMBERS
-        ):
+        if not is_transient_error(error):
             raise error
         logger.warning("database_unavailable", error=str(error))
         return build_error_response(ServiceUnavailableError(), headers={"Retry-After": "1"})

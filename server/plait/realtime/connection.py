@@ -5,7 +5,6 @@ import json
 import time
 from contextlib import suppress
 
-from anyio import to_thread
 from fastapi import WebSocket, WebSocketDisconnect
 
 from plait.errors.base import AppError, ForbiddenError, NotFoundError, RateLimitedError
@@ -96,36 +95,27 @@ class Connection:
 
     async def _reauthorize_topics(self) -> None:
         self._reauthorize_at = time.monotonic() + REAUTHORIZATION_INTERVAL_SECONDS
-        hub = self._hub
-        await to_thread.run_sync(
-            auth.require_unrevoked_session,
-            hub.context,
-            self._user.auth_session_id,
-            limiter=hub.authorization_limiter,
-        )
+        await self._hub.run_access_check(auth.require_unrevoked_session, self._user.auth_session_id)
         async with self._topics_lock:
             for topic in list(self._topics.values()):
-                await self._add_topic(topic.type, topic.id)
+                await self._authorize_topic(topic.type, topic.id)
 
     async def _add_topic(self, topic_type: TopicType, topic_id: str) -> None:
         if topic_id not in self._topics and len(self._topics) >= MAX_TOPIC_COUNT:
             self._refuse_topic(topic_id, RateLimitedError())
-            return
-        hub = self._hub
+        elif topic := await self._authorize_topic(topic_type, topic_id):
+            self._topics[topic_id] = topic
+            self._hub.add_topic_listener(topic, self._queue_message)
+
+    async def _authorize_topic(self, topic_type: TopicType, topic_id: str) -> Topic | None:
+        """Return the topic, or send a refusal, end any subscription to it and return None."""
         try:
-            topic = await to_thread.run_sync(
-                authorize_topic,
-                hub.context,
-                self._user.id,
-                topic_type,
-                topic_id,
-                limiter=hub.authorization_limiter,
+            return await self._hub.run_access_check(
+                authorize_topic, self._user.id, topic_type, topic_id
             )
         except (NotFoundError, ForbiddenError) as error:
             self._refuse_topic(topic_id, error)
-            return
-        self._topics[topic_id] = topic
-        hub.add_topic_listener(topic, self._queue_message)
+            return None
 
     def _refuse_topic(self, topic_id: str, error: AppError) -> None:
         self._remove_topic(topic_id)

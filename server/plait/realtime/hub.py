@@ -2,23 +2,33 @@
 
 import asyncio
 import json
+import random
 from collections import defaultdict
 from collections.abc import Callable
 from contextlib import suppress
 from dataclasses import dataclass, field
+from functools import partial
+from typing import Concatenate, ParamSpec, TypeVar
 
 import structlog
 from anyio import CapacityLimiter, to_thread
 
 from plait.context import AppContext
+from plait.errors.base import ServiceUnavailableError
 from plait.interfaces import ALL_CHANNELS
+from plait.services.database_errors import is_transient_error
 from plait.services.live_topics import Topic, load_states
 
 # Reloading without an event repairs a lost one and keeps time-dependent fields current.
 RELOAD_INTERVAL_SECONDS = 60
-RETRY_DELAY_SECONDS = 1
+# After an outage every channel needs a read. Spreading them over this time avoids a burst.
+RECOVERY_WINDOW_SECONDS = 10
 
+Params = ParamSpec("Params")
+ResultT = TypeVar("ResultT")
 MessageListener = Callable[[str, str], None]
+
+logger = structlog.get_logger()
 
 
 @dataclass
@@ -34,19 +44,37 @@ class Hub:
         self.context = context
         # Separate from the HTTP thread limiter and from each other, so that neither a burst of
         # requests nor a burst of reconnects delays a live update.
-        self.authorization_limiter = CapacityLimiter(2)
+        self._authorization_limiter = CapacityLimiter(2)
         self._load_limiter = CapacityLimiter(4)
         self._channels: dict[str, _Channel] = {}
         self._tasks: dict[str, asyncio.Task[None]] = {}
         self._access_listeners: dict[str, set[Callable[[], None]]] = defaultdict(set)
 
+    async def run_access_check(
+        self,
+        check: Callable[Concatenate[AppContext, Params], ResultT],
+        *args: Params.args,
+        **kwargs: Params.kwargs,
+    ) -> ResultT:
+        """Run `check` on a thread. Raises `ServiceUnavailableError` during a database outage."""
+        try:
+            return await to_thread.run_sync(
+                partial(check, self.context, *args, **kwargs), limiter=self._authorization_limiter
+            )
+        except Exception as error:
+            if is_transient_error(error):
+                raise ServiceUnavailableError from error
+            raise
+
     def handle_event(self, channel_name: str) -> None:
-        is_broadcast = channel_name == ALL_CHANNELS
-        for name in [*self._access_listeners, *self._channels] if is_broadcast else [channel_name]:
-            for listener in self._access_listeners.get(name, ()):
-                listener()
-            if name in self._channels:
-                self._channels[name].is_stale.set()
+        if channel_name == ALL_CHANNELS:
+            loop = asyncio.get_running_loop()
+            for name in [*self._access_listeners, *self._channels]:
+                loop.call_later(_choose_recovery_delay(), self.handle_event, name)
+        for listener in self._access_listeners.get(channel_name, ()):
+            listener()
+        if channel := self._channels.get(channel_name):
+            channel.is_stale.set()
 
     def add_access_listener(self, channel_name: str, listener: Callable[[], None]) -> None:
         self._access_listeners[channel_name].add(listener)
@@ -82,12 +110,12 @@ class Hub:
             channel.is_stale.clear()
             try:
                 await self._deliver_states(channel)
-            except Exception:
-                structlog.get_logger().exception("live_state_load_failed")
-                await asyncio.sleep(RETRY_DELAY_SECONDS)
-                continue
+                delay_seconds = random.uniform(0.75, 1) * RELOAD_INTERVAL_SECONDS
+            except Exception as error:
+                logger.error("live_state_load_failed", exc_info=not is_transient_error(error))
+                delay_seconds = _choose_recovery_delay()
             with suppress(TimeoutError):
-                async with asyncio.timeout(RELOAD_INTERVAL_SECONDS):
+                async with asyncio.timeout(delay_seconds):
                     await channel.is_stale.wait()
 
     async def _deliver_states(self, channel: _Channel) -> None:
@@ -100,3 +128,7 @@ class Hub:
             message = json.dumps({**state, "type": topic.type, "topicId": topic.id})
             for listener in channel.listeners.get(topic, ()):
                 listener(topic.id, message)
+
+
+def _choose_recovery_delay() -> float:
+    return random.uniform(0, RECOVERY_WINDOW_SECONDS)

@@ -1,11 +1,10 @@
 import asyncio
 from contextlib import suppress
 
-from anyio import to_thread
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
-from plait.errors.base import RateLimitedError, UnauthenticatedError
+from plait.errors.base import RateLimitedError, ServiceUnavailableError, UnauthenticatedError
 from plait.realtime.connection import Connection, receive_text
 from plait.realtime.hub import Hub
 from plait.schemas.realtime import AuthMessage
@@ -35,6 +34,8 @@ async def _run_connection(hub: Hub, websocket: WebSocket) -> int | None:
         close_code = UNAUTHENTICATED_CLOSE_CODE
     except* (ValidationError, RateLimitedError, TimeoutError):
         close_code = status.WS_1008_POLICY_VIOLATION
+    except* ServiceUnavailableError:
+        close_code = status.WS_1013_TRY_AGAIN_LATER
     except* WebSocketDisconnect:
         close_code = None
     return close_code
@@ -43,6 +44,4 @@ async def _run_connection(hub: Hub, websocket: WebSocket) -> int | None:
 async def _authenticate_socket(hub: Hub, websocket: WebSocket) -> auth.AuthenticatedUser:
     async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
         message = AuthMessage.model_validate_json(await receive_text(websocket))
-    return await to_thread.run_sync(
-        auth.authenticate_user, hub.context, message.access_token, limiter=hub.authorization_limiter
-    )
+    return await hub.run_access_check(auth.authenticate_user, message.access_token)

@@ -47,7 +47,7 @@ def notify_user(
     if messages:
         context = work.context
         work.run_after_commit(
-            lambda: context.background_executor.submit(_send_messages, context, messages)
+            lambda: context.push_executor.submit(_send_messages, context, messages)
         )
 
 

@@ -18,6 +18,7 @@ from sqlalchemy.orm import Session
 from plait.context import AppContext
 from plait.errors.base import NotFoundError, ServiceUnavailableError
 from plait.models.base import Base
+from plait.services.database_errors import get_error_number
 
 MAX_TRANSACTION_ATTEMPTS = 4
 # After a key violation, the next attempt sees what the concurrent transaction inserted or deleted.
@@ -100,11 +101,6 @@ def _commit_operation(context: AppContext, operation: Callable[[UnitOfWork], Res
     for callback in work.commit_callbacks:
         callback()
     return result
-
-
-def get_error_number(error: DBAPIError) -> object:
-    """Return the MySQL error number of `error`, or None when the driver gave none."""
-    return error.orig.args[0] if error.orig and error.orig.args else None
 
 
 def transactional(
