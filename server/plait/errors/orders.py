@@ -12,10 +12,10 @@ class OrderCancelledError(RefusalError):
 
 
 class TicketAlreadyBilledError(RefusalError):
-    """Details: the `order_id` of the ticket's open bill."""
+    """Details: the `order_id` of the ticket's open or paid bill."""
 
     code = "ticket_already_billed"
-    message = "This visit already has an unpaid bill."
+    message = "This visit already has a bill."
 
 
 class UnbillableServiceError(RefusalError):

@@ -66,9 +66,12 @@ def _attach_ticket(work: UnitOfWork, order: Order, ticket_id: str) -> None:
     ticket = work.get_row(QueueTicket, ticket_id)
     if (ticket.branch_id, ticket.user_id) != (order.branch_id, order.user_id):
         raise NotFoundError
-    open_order_id = work.session.scalar(
-        select(Order.id).where(Order.ticket_id == ticket_id, Order.status == OrderStatus.OPEN)
+    # Only the latest counts, so that staff can replace the cancelled remainder of a split bill.
+    latest_bill = work.session.scalar(
+        select(Order)
+        .where(Order.ticket_id == ticket_id)
+        .order_by(Order.created_at.desc(), Order.id.desc())
     )
-    if open_order_id:
-        raise TicketAlreadyBilledError(order_id=open_order_id)
+    if latest_bill and latest_bill.status in (OrderStatus.OPEN, OrderStatus.PAID):
+        raise TicketAlreadyBilledError(order_id=latest_bill.id)
     order.ticket_id = ticket_id

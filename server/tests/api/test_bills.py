@@ -9,7 +9,9 @@ from tests.support.orders import (
     build_bill_request,
     complete_visit,
     create_colour_service,
+    pay_at_counter,
     pay_order,
+    refund_order,
     send_bill,
 )
 
@@ -125,3 +127,26 @@ def test_remainder_of_a_split_bill_keeps_the_ticket(api, factory, salon, custome
     pay_order(api, customer, order_id, card=factory.create_service_card(salon, customer))
 
     assert [order.ticket_id for order in factory.list_rows(Order)] == [ticket_id] * 2
+
+
+def test_ticket_with_a_paid_bill_is_not_billed_again(api, salon, customer):
+    ticket_id = complete_visit(api, salon, customer)
+    order_id = send_bill(api, salon, customer, ticketId=ticket_id).json()["id"]
+    pay_at_counter(api, salon.owner, order_id)
+
+    response = send_bill(api, salon, customer, ticketId=ticket_id)
+
+    assert select_fields(response.json(), "code", "details") == (
+        "ticket_already_billed",
+        {"orderId": order_id},
+    )
+
+
+def test_ticket_with_a_refunded_bill_can_be_billed_again(api, salon, customer):
+    ticket_id = complete_visit(api, salon, customer)
+    order_id = send_bill(api, salon, customer, ticketId=ticket_id).json()["id"]
+    pay_at_counter(api, salon.owner, order_id)
+
+    refund_order(api, salon.owner, order_id)
+
+    assert send_bill(api, salon, customer, ticketId=ticket_id).is_success

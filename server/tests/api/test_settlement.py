@@ -64,7 +64,9 @@ def test_ledger_follows_money_between_a_wallet_two_salons_and_the_operator(
     assert read_figures() == (44_909, 0, 0, 44_909)
 
 
-def test_refund_past_the_credit_limit_is_left_to_the_operator(api, operator, blocked_refund):
+def test_refund_after_a_topup_took_the_credit_is_left_to_the_operator(
+    api, operator, blocked_refund
+):
     [item] = list_blocked_refunds(api, operator)
 
     assert blocked_refund.json()["code"] == "refund_requires_operator"
