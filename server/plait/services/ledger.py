@@ -17,6 +17,7 @@ from plait.models.orders import Order
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount, SettlementEntry
 from plait.models.wallets import Transaction, Wallet
+from plait.rules.topups import calculate_available_credit
 from plait.services.channels import get_summary_channel
 from plait.services.unit_of_work import UnitOfWork
 
@@ -39,7 +40,7 @@ def record_refund(
     """Move `amount_cents` back to the wallet. Only the operator may exceed the credit limit."""
     wallet = work.lock_row(Wallet, order.user_id)
     account = work.lock_row(SalonAccount, order.salon_id)
-    if not is_by_operator and exceeds_credit_limit(account, amount_cents):
+    if not is_by_operator and _exceeds_credit_limit(account, amount_cents):
         raise RefundCreditLimitError
 
     transaction = _build_order_transaction(work, order, TransactionType.REFUND, amount_cents)
@@ -130,7 +131,7 @@ def check_counter_topup(
     if not account.salon.participating:
         raise SalonSuspendedError
     check_balance_limit(work, wallet, amount_cents)
-    if exceeds_credit_limit(account, amount_cents):
+    if amount_cents > calculate_available_credit(account.credit_limit_cents, account.owed_cents):
         raise TopupCreditLimitError
 
 
@@ -140,7 +141,7 @@ def check_balance_limit(work: UnitOfWork, wallet: Wallet, topup_cents: int) -> N
         raise BalanceLimitExceededError(max_balance_cents=max_balance_cents)
 
 
-def exceeds_credit_limit(account: SalonAccount, debit_cents: int) -> bool:
+def _exceeds_credit_limit(account: SalonAccount, debit_cents: int) -> bool:
     return debit_cents > 0 and debit_cents - account.owed_cents > account.credit_limit_cents
 
 

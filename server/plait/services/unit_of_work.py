@@ -55,8 +55,9 @@ class UnitOfWork:
     def lock_row(self, model: type[RowT], primary_key: PrimaryKey) -> RowT:
         """Lock the row until commit and reload its attributes, or raise `NotFoundError`.
 
-        Lock order: Branch, Order, Wallet, Transaction, ServiceCard, Coupon, UserCoupon,
-        SalonAccount.
+        Lock order: Branch, QueueTicket, Order, Wallet, Transaction, ServiceCard, Coupon,
+        UserCoupon, SalonAccount, Member, User. Account deletion, profile updates and guest
+        transfers lock the user first, and rely on the deadlock retry.
         """
         row = self.lock_optional_row(model, primary_key)
         if row is None:

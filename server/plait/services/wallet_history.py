@@ -6,7 +6,13 @@ from typing import Any
 from sqlalchemy import Row, func, select
 from sqlalchemy.orm import Bundle
 
-from plait.enums import OrderKind, OrderStatus, PaymentSource, TransactionStatus, TransactionType
+from plait.enums import (
+    WALLET_SOURCES,
+    OrderKind,
+    OrderStatus,
+    TransactionStatus,
+    TransactionType,
+)
 from plait.models.orders import Order, OrderLine
 from plait.models.salons import Branch, Salon
 from plait.models.wallets import Transaction, Wallet
@@ -82,7 +88,7 @@ def get_overview(work: UnitOfWork, *, user_id: str) -> WalletOverviewResponse:
         Order.user_id == user_id,
         Order.kind == OrderKind.SERVICES,
         Order.status == OrderStatus.PAID,
-        Order.paid_by.in_([PaymentSource.BALANCE, PaymentSource.COUPON_BALANCE]),
+        Order.paid_by.in_(WALLET_SOURCES),
     )
     pending_refund_cents = select(func.sum(-Transaction.amount_cents)).where(
         Transaction.user_id == user_id,

@@ -85,3 +85,12 @@ def test_deactivated_branch_is_refused(api, factory, salon, topup, submit_code):
     factory.update_row(Branch, salon.branch.id, active=False)
 
     assert submit_code(api, salon, topup).json().get("code") == "branch_deactivated"
+
+
+@parametrize_by_step
+def test_credit_limit_of_zero_is_refused_while_the_salon_is_owed_money(
+    api, factory, salon, topup, submit_code
+):
+    factory.update_row(SalonAccount, salon.id, credit_limit_cents=0, owed_cents=50_000)
+
+    assert submit_code(api, salon, topup).json().get("code") == "credit_limit_exceeded"
