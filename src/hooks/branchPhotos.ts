@@ -20,15 +20,15 @@ export function useAddBranchPhoto(branchId: string) {
   });
 }
 
-export function useSetBranchCover(branchId: string) {
+export function useSetBranchCover(branchId: string, photoKey: string) {
   const { api } = useServices();
-  return useMutation({ mutationFn: (photoKey: string) => api.setBranchCover(branchId, photoKey) });
+  return useMutation({ mutationFn: () => api.setBranchCover(branchId, photoKey) });
 }
 
-export function useRemoveBranchPhoto(branchId: string) {
+export function useRemoveBranchPhoto(branchId: string, photoKey: string) {
   const { api } = useServices();
   return useMutation({
-    mutationFn: (photoKey: string) => api.removeBranchPhoto(branchId, photoKey),
+    mutationFn: () => api.removeBranchPhoto(branchId, photoKey),
     meta: { showsOwnError: true },
   });
 }

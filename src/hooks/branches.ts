@@ -12,32 +12,23 @@ export function useBranches(options?: SalonRecordOptions) {
 
 /** Updates the branch `branchId`, or creates one when it is undefined. */
 export function useSaveBranch(branchId: string | undefined) {
-  const { api } = useServices();
+  const { api, idempotencyKeys } = useServices();
   const { salonId } = useEmployment();
   return useMutation({
     mutationFn: (request: BranchRequest) =>
-      branchId ? api.updateBranch(branchId, request) : api.createBranch(salonId, request),
+      branchId
+        ? api.updateBranch(branchId, request)
+        : idempotencyKeys.sendOnce(['createBranch', salonId, request], (options) =>
+            api.createBranch(salonId, request, options),
+          ),
     meta: { showsOwnError: true },
   });
 }
 
-export function useRemoveBranch() {
+export function useReplaceQueueCode(branchId: string) {
   const { api } = useServices();
   return useMutation({
-    mutationFn: async (branchId: string) => (await api.removeBranch(branchId)).data,
-    meta: { showsOwnError: true },
-  });
-}
-
-export function useReactivateBranch() {
-  const { api } = useServices();
-  return useMutation({ mutationFn: (branchId: string) => api.reactivateBranch(branchId) });
-}
-
-export function useReplaceQueueCode() {
-  const { api } = useServices();
-  return useMutation({
-    mutationFn: (branchId: string) => api.replaceQueueCode(branchId),
+    mutationFn: () => api.replaceQueueCode(branchId),
     meta: { showsOwnError: true },
   });
 }

@@ -33,26 +33,17 @@ export function useSalonCoupons() {
 
 /** Updates the coupon `couponId`, or creates one when it is undefined. */
 export function useSaveCoupon(couponId: string | undefined) {
-  const { api } = useServices();
+  const { api, idempotencyKeys } = useServices();
   const { salonId } = useEmployment();
   return useMutation({
     mutationFn: (request: CouponRequest) =>
-      couponId ? api.updateCoupon(couponId, request) : api.createCoupon(salonId, request),
+      couponId
+        ? api.updateCoupon(couponId, request)
+        : idempotencyKeys.sendOnce(['createCoupon', salonId, request], (options) =>
+            api.createCoupon(salonId, request, options),
+          ),
     meta: { showsOwnError: true },
   });
-}
-
-export function useRemoveCoupon() {
-  const { api } = useServices();
-  return useMutation({
-    mutationFn: async (couponId: string) => (await api.removeCoupon(couponId)).data,
-    meta: { showsOwnError: true },
-  });
-}
-
-export function useReactivateCoupon() {
-  const { api } = useServices();
-  return useMutation({ mutationFn: (couponId: string) => api.reactivateCoupon(couponId) });
 }
 
 export function useCampaignPreviews(couponId: string) {

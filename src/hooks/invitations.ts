@@ -23,15 +23,15 @@ export function useInviteStaff() {
   });
 }
 
-export function useResendInvitation() {
+export function useResendInvitation(invitationId: string) {
   const { api } = useServices();
-  return useMutation({ mutationFn: (invitationId: string) => api.resendInvitation(invitationId) });
+  return useMutation({ mutationFn: () => api.resendInvitation(invitationId) });
 }
 
-export function useRevokeInvitation() {
+export function useRevokeInvitation(invitationId: string) {
   const { api } = useServices();
   return useMutation({
-    mutationFn: (invitationId: string) => api.revokeInvitation(invitationId),
+    mutationFn: () => api.revokeInvitation(invitationId),
     meta: { showsOwnError: true },
   });
 }
@@ -45,11 +45,11 @@ export function useReceivedInvitations() {
 }
 
 /** Stays pending until the profile has the new employment. */
-export function useAcceptInvitation() {
+export function useAcceptInvitation(invitationId: string) {
   const { api } = useServices();
   const profile = useProfile();
   return useMutation({
-    mutationFn: (invitationId: string) => api.acceptInvitation(invitationId),
+    mutationFn: () => api.acceptInvitation(invitationId),
     onSuccess: () => profile.refetch(),
   });
 }

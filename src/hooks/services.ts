@@ -11,26 +11,15 @@ export function useSalonServices(options?: SalonRecordOptions) {
 
 /** Updates the service `serviceId`, or creates one when it is undefined. */
 export function useSaveService(serviceId: string | undefined) {
-  const { api } = useServices();
+  const { api, idempotencyKeys } = useServices();
   const { salonId } = useEmployment();
   return useMutation({
     mutationFn: (request: CreateServiceRequest) =>
-      serviceId ? api.updateService(serviceId, request) : api.createService(salonId, request),
+      serviceId
+        ? api.updateService(serviceId, request)
+        : idempotencyKeys.sendOnce(['createService', salonId, request], (options) =>
+            api.createService(salonId, request, options),
+          ),
     meta: { showsOwnError: true },
-  });
-}
-
-export function useRemoveService() {
-  const { api } = useServices();
-  return useMutation({
-    mutationFn: async (serviceId: string) => (await api.removeService(serviceId)).data,
-    meta: { showsOwnError: true },
-  });
-}
-
-export function useReactivateService() {
-  const { api } = useServices();
-  return useMutation({
-    mutationFn: (serviceId: string) => api.updateService(serviceId, { active: true }),
   });
 }

@@ -15,16 +15,3 @@ export function useUpdateStaff(staffId: string) {
     meta: { showsOwnError: true },
   });
 }
-
-export function useRemoveStaff() {
-  const { api } = useServices();
-  return useMutation({
-    mutationFn: async (staffId: string) => (await api.removeStaff(staffId)).data,
-    meta: { showsOwnError: true },
-  });
-}
-
-export function useReactivateStaff() {
-  const { api } = useServices();
-  return useMutation({ mutationFn: (staffId: string) => api.reactivateStaff(staffId) });
-}

@@ -7,7 +7,7 @@ import { LocationFields } from './LocationFields';
 import { OpeningHoursField } from './OpeningHoursField';
 import { TimeZoneField } from './TimeZoneField';
 import type { BranchResponse } from '../../api/generated';
-import { useReactivateBranch, useRemoveBranch, useSaveBranch } from '../../hooks/branches';
+import { useSaveBranch } from '../../hooks/branches';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showSuccessToast } from '../../services/toasts';
 import { FormTextField } from '../forms/FormTextField';
@@ -22,8 +22,6 @@ interface BranchFormProps {
 export function BranchForm({ branch, defaultValues }: BranchFormProps) {
   const { t } = useTranslation();
   const saveBranch = useSaveBranch(branch?.id);
-  const removal = useRemoveBranch();
-  const reactivation = useReactivateBranch();
   const form = useValidatedForm({
     schema: branchSchema,
     defaultValues,
@@ -37,10 +35,8 @@ export function BranchForm({ branch, defaultValues }: BranchFormProps) {
     <RecordFormScreen
       title={t(branch ? 'branches.edit' : 'branches.add')}
       form={form}
-      namespace="branches"
+      kind="branches"
       record={branch}
-      removal={removal}
-      reactivation={reactivation}
     >
       <FormProvider {...form}>
         <FormTextField

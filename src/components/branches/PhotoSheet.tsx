@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { BranchResponse } from '../../api/generated';
 import { useRemoveBranchPhoto, useSetBranchCover } from '../../hooks/branchPhotos';
 import { showSuccessToast } from '../../services/toasts';
+import { RemovableItemSheet } from '../forms/RemovableItemSheet';
 import { SubmitButton } from '../forms/SubmitButton';
-import { DestructiveButton } from '../merchant/DestructiveButton';
-import { Sheet } from '../ui';
 
 interface PhotoSheetProps {
   branch: BranchResponse;
@@ -21,8 +20,8 @@ export function PhotoSheet({
   children,
 }: PropsWithChildren<PhotoSheetProps>) {
   const { t } = useTranslation();
-  const setCover = useSetBranchCover(branch.id);
-  const removePhoto = useRemoveBranchPhoto(branch.id);
+  const setCover = useSetBranchCover(branch.id, photoKey);
+  const removePhoto = useRemoveBranchPhoto(branch.id, photoKey);
   const isCover = branch.photos[0]?.key === photoKey;
 
   function reportResult(result: 'coverChanged' | 'removed') {
@@ -31,25 +30,27 @@ export function PhotoSheet({
   }
 
   return (
-    <Sheet title={t(`branches.photos.${isCover ? 'cover' : 'photo'}`)} onClose={onClose}>
+    <RemovableItemSheet
+      title={t(`branches.photos.${isCover ? 'cover' : 'photo'}`)}
+      removal={removePhoto}
+      confirmation={{
+        title: t('branches.photos.removeTitle'),
+        message: t('branches.photos.removeMessage'),
+        confirmLabel: t('branches.photos.remove'),
+      }}
+      onRemoved={() => reportResult('removed')}
+      onClose={onClose}
+    >
       {children}
       {!isCover && (
         <SubmitButton
           label={t('branches.photos.makeCover')}
           isLoading={setCover.isPending}
           onPress={() =>
-            setCover.mutate(photoKey, { onSuccess: () => reportResult('coverChanged') })
+            setCover.mutate(undefined, { onSuccess: () => reportResult('coverChanged') })
           }
         />
       )}
-      <DestructiveButton
-        label={t('branches.photos.remove')}
-        title={t('branches.photos.removeTitle')}
-        message={t('branches.photos.removeMessage')}
-        mutation={removePhoto}
-        targetId={photoKey}
-        onSuccess={() => reportResult('removed')}
-      />
-    </Sheet>
+    </RemovableItemSheet>
   );
 }

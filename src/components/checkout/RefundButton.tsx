@@ -1,21 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import type { OrderResponse } from '../../api/generated';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { useRefundOrder } from '../../hooks/payments';
 import { useUserId } from '../../hooks/profile';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { i18n } from '../../i18n';
-import { showSuccessToast } from '../../services/toasts';
 import { shortTextSchema } from '../../utils/fieldSchemas';
-import { ConfirmSheet } from '../forms/ConfirmSheet';
-import { FormTextField } from '../forms/FormTextField';
+import { ConfirmWithTextSheet } from '../forms/ConfirmWithTextSheet';
 import { formatOrderAmount } from '../orders/orderLabels';
 import { Button } from '../ui';
-
-const refundSchema = z.object({ reason: shortTextSchema });
 
 /** Renders nothing for staff whose role cannot refund the paid `order`. */
 export function RefundButton({ order }: { order: OrderResponse }) {
@@ -43,33 +37,21 @@ function RefundSheet({ order, onClose }: { order: OrderResponse; onClose: () => 
   const { t } = useTranslation();
   const refundOrder = useRefundOrder(order.id);
   const amount = formatOrderAmount(order, order.refundableCents);
-  const form = useValidatedForm({
-    schema: refundSchema,
-    defaultValues: { reason: '' },
-    onSubmit: async ({ reason }) => {
-      await refundOrder.mutateAsync(reason);
-      showSuccessToast(t('checkout.refund.done'));
-    },
-  });
-
   return (
-    <ConfirmSheet
+    <ConfirmWithTextSheet
       title={t('checkout.refund.title')}
       message={formatConsequence(order, amount)}
+      field={{
+        name: 'reason',
+        schema: shortTextSchema,
+        label: t('checkout.refund.reason'),
+        hint: t('checkout.refund.reasonHint'),
+      }}
       confirmLabel={t('checkout.refund.confirm', { amount })}
-      isLoading={form.isSubmitting}
-      errorMessage={form.errorMessage}
-      onConfirm={form.submitForm}
+      successMessage={t('checkout.refund.done')}
+      onConfirm={refundOrder.mutateAsync}
       onClose={onClose}
-    >
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label={t('checkout.refund.reason')}
-        hint={t('checkout.refund.reasonHint')}
-        returnKeyType="done"
-      />
-    </ConfirmSheet>
+    />
   );
 }
 

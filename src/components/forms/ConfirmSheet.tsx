@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, Sheet, Text } from '../ui';
 import { SubmitButton } from './SubmitButton';
 
-interface ConfirmSheetProps {
+export interface Confirmation {
   title: string;
   /** Names the consequence. */
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   variant?: 'danger' | 'primary';
+}
+
+interface ConfirmSheetProps extends Confirmation {
   isLoading: boolean;
   errorMessage?: string;
   onConfirm: () => void;
@@ -21,6 +24,18 @@ interface ConfirmSheetProps {
 export function ConfirmSheet({
   title,
   message,
+  children,
+  ...buttonProps
+}: PropsWithChildren<ConfirmSheetProps>) {
+  return (
+    <Sheet title={title} onClose={buttonProps.onClose} footer={<ConfirmButtons {...buttonProps} />}>
+      <Text color="textMuted">{message}</Text>
+      {children}
+    </Sheet>
+  );
+}
+
+export function ConfirmButtons({
   confirmLabel,
   cancelLabel,
   variant = 'danger',
@@ -28,28 +43,18 @@ export function ConfirmSheet({
   errorMessage,
   onConfirm,
   onClose,
-  children,
-}: PropsWithChildren<ConfirmSheetProps>) {
+}: Omit<ConfirmSheetProps, 'title' | 'message'>) {
   const { t } = useTranslation();
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      footer={
-        <Column gap="xs">
-          <SubmitButton
-            label={confirmLabel}
-            variant={variant}
-            isLoading={isLoading}
-            errorMessage={errorMessage}
-            onPress={onConfirm}
-          />
-          <Button variant="link" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-        </Column>
-      }
-    >
-      <Text color="textMuted">{message}</Text>
-      {children}
-    </Sheet>
+    <Column gap="xs">
+      <SubmitButton
+        label={confirmLabel}
+        variant={variant}
+        isLoading={isLoading}
+        errorMessage={errorMessage}
+        onPress={onConfirm}
+      />
+      <Button variant="link" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+    </Column>
   );
 }

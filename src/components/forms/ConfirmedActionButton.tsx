@@ -1,36 +1,45 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { type ComponentProps, useState } from 'react';
+import { useState } from 'react';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { type Confirmation, ConfirmSheet } from './ConfirmSheet';
 import type { ApiError } from '../../api/ApiError';
 import { Button, type ButtonProps } from '../ui';
 
-interface ConfirmedActionButtonProps extends Omit<ButtonProps, 'onPress'> {
-  mutation: UseMutationResult<unknown, ApiError, void>;
-  confirmation: Pick<
-    ComponentProps<typeof ConfirmSheet>,
-    'title' | 'message' | 'confirmLabel' | 'cancelLabel' | 'variant'
-  >;
+interface ConfirmedActionButtonProps<Result> extends Omit<ButtonProps, 'onPress'> {
+  mutation: UseMutationResult<Result, ApiError, void>;
+  confirmation: Confirmation;
+  onSuccess?: (result: Result) => void;
 }
 
 /** A button that runs `mutation` after the user accepts `confirmation`. */
-export function ConfirmedActionButton({
+export function ConfirmedActionButton<Result>({
   mutation,
   confirmation,
+  onSuccess,
   ...buttonProps
-}: ConfirmedActionButtonProps) {
+}: ConfirmedActionButtonProps<Result>) {
   const [isConfirming, setIsConfirming] = useState(false);
-  const closeSheet = () => setIsConfirming(false);
+
+  function openSheet() {
+    if (mutation.isError) mutation.reset();
+    setIsConfirming(true);
+  }
+
+  function handleSuccess(result: Result) {
+    setIsConfirming(false);
+    onSuccess?.(result);
+  }
+
   return (
     <>
-      <Button {...buttonProps} onPress={() => setIsConfirming(true)} />
+      <Button {...buttonProps} onPress={openSheet} />
       {isConfirming && (
         <ConfirmSheet
           {...confirmation}
           isLoading={mutation.isPending}
           errorMessage={mutation.error?.message}
-          onConfirm={() => mutation.mutate(undefined, { onSuccess: closeSheet })}
-          onClose={closeSheet}
+          onConfirm={() => mutation.mutate(undefined, { onSuccess: handleSuccess })}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -7,7 +7,7 @@ import {
 
 import { TextField, type TextFieldProps } from '../ui';
 
-interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
+export interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   control: Control<Input, unknown, Output>;
   name: FieldPathByValue<Input, string>;
 }

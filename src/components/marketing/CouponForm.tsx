@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { buildCouponFormInput, couponSchema } from './couponSchema';
 import { CouponTermFields } from './CouponTermFields';
 import type { CouponResponse } from '../../api/generated';
-import { useReactivateCoupon, useRemoveCoupon, useSaveCoupon } from '../../hooks/coupons';
+import { useSaveCoupon } from '../../hooks/coupons';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showSuccessToast } from '../../services/toasts';
 import { CouponCard } from '../coupons/CouponCard';
@@ -14,8 +14,6 @@ import { Banner } from '../ui';
 export function CouponForm({ coupon }: { coupon?: CouponResponse }) {
   const { t } = useTranslation();
   const saveCoupon = useSaveCoupon(coupon?.id);
-  const removal = useRemoveCoupon();
-  const reactivation = useReactivateCoupon();
   const isFrozen = coupon !== undefined && coupon.issuedCount > 0;
   const form = useValidatedForm({
     schema: couponSchema,
@@ -31,10 +29,8 @@ export function CouponForm({ coupon }: { coupon?: CouponResponse }) {
     <RecordFormScreen
       title={t(coupon ? 'coupons.form.edit' : 'coupons.marketing.create')}
       form={form}
-      namespace="coupons"
+      kind="coupons"
       record={coupon && { ...coupon, name: coupon.title }}
-      removal={removal}
-      reactivation={reactivation}
     >
       {isFrozen && <CouponCard coupon={coupon} />}
       <FormTextField

@@ -2,10 +2,9 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { CouponFormInput, CouponFormOutput } from './couponSchema';
-import { appConfig } from '../../config/appConfig';
 import { DateRangeFields } from '../forms/DateRangeFields';
-import { FormTextField } from '../forms/FormTextField';
-import { ChipGroup, Field, GroupHeading, Text } from '../ui';
+import { FormAmountField } from '../forms/FormAmountField';
+import { ChipGroup, Field, GroupHeading } from '../ui';
 
 const COUPON_KINDS = ['percent_off', 'amount_off'] as const;
 
@@ -36,20 +35,18 @@ export function CouponTermFields({ control }: CouponTermFieldsProps) {
           onChange={setKind}
         />
       </Field>
-      <FormTextField
+      <FormAmountField
         control={control}
         name="value"
         label={t('coupons.form.value')}
         keyboardType={isPercent ? 'number-pad' : 'decimal-pad'}
-        trailing={<Text variant="secondary">{isPercent ? '%' : appConfig.currencyCode}</Text>}
+        unit={isPercent ? '%' : undefined}
       />
-      <FormTextField
+      <FormAmountField
         control={control}
         name="minSpendCents"
         label={t('coupons.form.minimumSpend')}
         hint={t('coupons.form.minimumSpendHint')}
-        keyboardType="decimal-pad"
-        trailing={<Text variant="secondary">{appConfig.currencyCode}</Text>}
       />
       <GroupHeading title={t('coupons.form.validity')} />
       <DateRangeFields {...validity} onChange={setValidity} />

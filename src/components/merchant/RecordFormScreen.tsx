@@ -1,70 +1,95 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DestructiveButton, type MutationById } from './DestructiveButton';
-import type { RemovalResponse } from '../../api/generated';
+import { type RecordKind, useReactivateRecord, useRemoveRecord } from '../../hooks/recordRemoval';
 import type { SalonRecord } from '../../hooks/useSalonRecords';
 import type { FormSubmission } from '../../hooks/useValidatedForm';
 import { showSuccessToast } from '../../services/toasts';
+import { ConfirmedActionButton } from '../forms/ConfirmedActionButton';
 import { FormScreen } from '../forms/FormScreen';
 import { Banner } from '../ui';
+
+type NamedRecord = SalonRecord & { name: string };
 
 interface RecordFormScreenProps {
   title: string;
   form: FormSubmission;
-  /** The translation namespace that holds the `removal` texts. */
-  namespace: 'branches' | 'coupons' | 'services' | 'staff';
+  kind: RecordKind;
   /** Undefined for a new record, or one that cannot be removed. */
-  record: (SalonRecord & { name: string }) | undefined;
-  removal: MutationById<RemovalResponse>;
-  reactivation: MutationById<unknown>;
+  record: NamedRecord | undefined;
 }
 
 /** The form of a branch, coupon, service or staff member, with its removal and reactivation. */
 export function RecordFormScreen({
   title,
   form,
-  namespace,
+  kind,
   record,
-  removal,
-  reactivation,
   children,
 }: PropsWithChildren<RecordFormScreenProps>) {
+  const [isRemoved, setIsRemoved] = useState(false);
+  return (
+    <FormScreen title={title} form={form} isDeleted={isRemoved}>
+      {record?.active === false && <DeactivatedBanner kind={kind} record={record} />}
+      {children}
+      {record?.active && (
+        <RemoveButton kind={kind} record={record} onRemoved={() => setIsRemoved(true)} />
+      )}
+    </FormScreen>
+  );
+}
+
+interface RecordProps {
+  kind: RecordKind;
+  record: NamedRecord;
+}
+
+function DeactivatedBanner({ kind, record: { id, name } }: RecordProps) {
   const { t } = useTranslation();
+  const reactivation = useReactivateRecord(kind, id);
 
-  function reportResult(result: 'deleted' | 'deactivated' | 'reactivated') {
-    if (record) showSuccessToast(t(`salonSetup.records.${result}`, { name: record.name }));
-  }
-
-  function reactivateRecord(recordId: string) {
+  function reactivateRecord() {
     if (reactivation.isPending) return;
-    reactivation.mutate(recordId, { onSuccess: () => reportResult('reactivated') });
+    reactivation.mutate(undefined, {
+      onSuccess: () => showSuccessToast(t('salonSetup.records.reactivated', { name })),
+    });
   }
 
   return (
-    <FormScreen title={title} form={form} isDeleted={removal.isSuccess}>
-      {record?.active === false && (
-        <Banner
-          tone="warning"
-          icon="eye-off-outline"
-          message={t(`${namespace}.removal.inactive`)}
-          action={{
-            label: t('salonSetup.records.reactivate'),
-            onPress: () => reactivateRecord(record.id),
-          }}
-        />
-      )}
-      {children}
-      {record?.active && (
-        <DestructiveButton
-          label={t(`${namespace}.removal.action`)}
-          title={t('salonSetup.records.removeTitle', { name: record.name })}
-          message={t(`${namespace}.removal.message`)}
-          mutation={removal}
-          targetId={record.id}
-          onSuccess={({ isDeleted }) => reportResult(isDeleted ? 'deleted' : 'deactivated')}
-        />
-      )}
-    </FormScreen>
+    <Banner
+      tone="warning"
+      icon="eye-off-outline"
+      message={t(`${kind}.removal.inactive`)}
+      action={{ label: t('salonSetup.records.reactivate'), onPress: reactivateRecord }}
+    />
+  );
+}
+
+function RemoveButton({
+  kind,
+  record: { id, name },
+  onRemoved,
+}: RecordProps & { onRemoved: () => void }) {
+  const { t } = useTranslation();
+  const removal = useRemoveRecord(kind, id);
+  const label = t(`${kind}.removal.action`);
+  return (
+    <ConfirmedActionButton
+      variant="dangerLink"
+      icon="trash-outline"
+      label={label}
+      mutation={removal}
+      confirmation={{
+        title: t('salonSetup.records.removeTitle', { name }),
+        message: t(`${kind}.removal.message`),
+        confirmLabel: label,
+      }}
+      onSuccess={({ isDeleted }) => {
+        onRemoved();
+        showSuccessToast(
+          t(`salonSetup.records.${isDeleted ? 'deleted' : 'deactivated'}`, { name }),
+        );
+      }}
+    />
   );
 }

@@ -7,8 +7,8 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showSuccessToast } from '../../services/toasts';
 import { formatAmountInput } from '../../utils/currency';
 import { amountCentsSchema } from '../../utils/fieldSchemas';
+import { FormAmountField } from '../forms/FormAmountField';
 import { FormSubmitButton } from '../forms/FormSubmitButton';
-import { FormTextField } from '../forms/FormTextField';
 import { Sheet } from '../ui';
 
 const creditLimitSchema = z.object({ creditLimitCents: amountCentsSchema });
@@ -38,12 +38,11 @@ export function CreditLimitSheet({ position, onClose }: CreditLimitSheetProps) {
       footer={<FormSubmitButton form={form} label={t('common.save')} />}
       onClose={onClose}
     >
-      <FormTextField
+      <FormAmountField
         control={form.control}
         name="creditLimitCents"
         label={t('reports.position.creditLimit')}
         hint={t('operator.creditLimit.hint')}
-        inputMode="decimal"
         selectTextOnFocus
       />
     </Sheet>

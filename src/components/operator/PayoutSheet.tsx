@@ -1,16 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import type { PendingPayoutResponse } from '../../api/generated';
 import { useRecordPayout } from '../../hooks/operator';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { showSuccessToast } from '../../services/toasts';
 import { formatMoney } from '../../utils/currency';
 import { nameSchema } from '../../utils/fieldSchemas';
-import { ConfirmSheet } from '../forms/ConfirmSheet';
-import { FormTextField } from '../forms/FormTextField';
-
-const payoutSchema = z.object({ reference: nameSchema });
+import { ConfirmWithTextSheet } from '../forms/ConfirmWithTextSheet';
 
 interface PayoutSheetProps {
   payout: PendingPayoutResponse;
@@ -20,35 +14,23 @@ interface PayoutSheetProps {
 export function PayoutSheet({ payout, onClose }: PayoutSheetProps) {
   const { t } = useTranslation();
   const recordPayout = useRecordPayout(payout.transactionId);
-  const form = useValidatedForm({
-    schema: payoutSchema,
-    defaultValues: { reference: '' },
-    onSubmit: async (request) => {
-      await recordPayout.mutateAsync(request);
-      onClose();
-      showSuccessToast(t('operator.payouts.done'));
-    },
-  });
-
   return (
-    <ConfirmSheet
+    <ConfirmWithTextSheet
       variant="primary"
       title={t('operator.payouts.confirmTitle', { amount: formatMoney(payout.amountCents) })}
       message={t('operator.payouts.confirmMessage', { email: payout.contactEmail })}
+      field={{
+        name: 'reference',
+        schema: nameSchema,
+        label: t('operator.reference.label'),
+        hint: t('operator.reference.hint'),
+        autoCapitalize: 'characters',
+        autoCorrect: false,
+      }}
       confirmLabel={t('operator.payouts.action')}
-      isLoading={form.isSubmitting}
-      errorMessage={form.errorMessage}
-      onConfirm={form.submitForm}
+      successMessage={t('operator.payouts.done')}
+      onConfirm={(reference) => recordPayout.mutateAsync({ reference })}
       onClose={onClose}
-    >
-      <FormTextField
-        control={form.control}
-        name="reference"
-        label={t('operator.reference.label')}
-        hint={t('operator.reference.hint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-    </ConfirmSheet>
+    />
   );
 }

@@ -9,6 +9,7 @@ import { i18n } from '../../i18n';
 import { showSuccessToast } from '../../services/toasts';
 import { formatAmountInput } from '../../utils/currency';
 import { amountCentsSchema, nameSchema } from '../../utils/fieldSchemas';
+import { FormAmountField } from '../forms/FormAmountField';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { Banner, Column, OptionRow, RowGroup } from '../ui';
@@ -63,11 +64,10 @@ export function TransferForm({ position }: { position: SalonPositionResponse }) 
           />
         ))}
       </Column>
-      <FormTextField
+      <FormAmountField
         control={form.control}
         name="amountCents"
         label={t('operator.transfer.amount')}
-        inputMode="decimal"
       />
       <FormTextField
         control={form.control}

@@ -45,8 +45,8 @@ export function ReceivedInvitations() {
 function InvitationCard({ invitation }: { invitation: InvitationResponse }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const acceptance = useAcceptInvitation();
-  const { id, salonName, title, isCashier, expiresAt } = invitation;
+  const acceptance = useAcceptInvitation(invitation.id);
+  const { salonName, title, isCashier, expiresAt } = invitation;
 
   return (
     <GradientCard>
@@ -66,7 +66,7 @@ function InvitationCard({ invitation }: { invitation: InvitationResponse }) {
         aria-label={t('salonSetup.join.acceptLabel', { salonName })}
         disabled={!isOnline}
         isLoading={acceptance.isPending}
-        onPress={() => acceptance.mutate(id)}
+        onPress={acceptance.mutate}
       />
     </GradientCard>
   );

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ServiceCategory, type ServiceResponse } from '../../api/generated';
-import { appConfig } from '../../config/appConfig';
-import { useReactivateService, useRemoveService, useSaveService } from '../../hooks/services';
+import { useSaveService } from '../../hooks/services';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { i18n } from '../../i18n';
 import { showSuccessToast } from '../../services/toasts';
 import { formatAmountInput } from '../../utils/currency';
 import { amountCentsSchema, createIntegerSchema, nameSchema } from '../../utils/fieldSchemas';
+import { FormAmountField } from '../forms/FormAmountField';
 import { FormTextField } from '../forms/FormTextField';
 import { RecordFormScreen } from '../merchant/RecordFormScreen';
-import { ChipGroup, Field, GroupHeading, Text } from '../ui';
+import { ChipGroup, Field, GroupHeading } from '../ui';
 
 const serviceSchema = z
   .object({
@@ -30,8 +30,6 @@ const serviceSchema = z
 export function ServiceForm({ service }: { service?: ServiceResponse }) {
   const { t } = useTranslation();
   const saveService = useSaveService(service?.id);
-  const removal = useRemoveService();
-  const reactivation = useReactivateService();
   const form = useValidatedForm({
     schema: serviceSchema,
     defaultValues: buildDefaultValues(service),
@@ -40,16 +38,13 @@ export function ServiceForm({ service }: { service?: ServiceResponse }) {
       showSuccessToast(t('services.saved'));
     },
   });
-  const currencyLabel = <Text variant="secondary">{appConfig.currencyCode}</Text>;
 
   return (
     <RecordFormScreen
       title={t(service ? 'services.edit' : 'services.add')}
       form={form}
-      namespace="services"
+      kind="services"
       record={service}
-      removal={removal}
-      reactivation={reactivation}
     >
       <FormTextField control={form.control} name="name" label={t('services.form.name')} />
       <Controller
@@ -64,21 +59,17 @@ export function ServiceForm({ service }: { service?: ServiceResponse }) {
         keyboardType="number-pad"
       />
       <GroupHeading title={t('services.form.prices')} />
-      <FormTextField
+      <FormAmountField
         control={form.control}
         name="priceCents"
         label={t('services.form.price')}
         hint={t('services.form.priceHint')}
-        keyboardType="decimal-pad"
-        trailing={currencyLabel}
       />
-      <FormTextField
+      <FormAmountField
         control={form.control}
         name="memberPriceCents"
         label={t('services.form.memberPrice')}
         hint={t('services.form.memberPriceHint')}
-        keyboardType="decimal-pad"
-        trailing={currencyLabel}
       />
     </RecordFormScreen>
   );

@@ -5,9 +5,9 @@ import type { InvitationResponse } from '../../api/generated';
 import { useResendInvitation, useRevokeInvitation } from '../../hooks/invitations';
 import { showSuccessToast } from '../../services/toasts';
 import { joinDetails } from '../../utils/text';
+import { RemovableItemSheet } from '../forms/RemovableItemSheet';
 import { SubmitButton } from '../forms/SubmitButton';
-import { DestructiveButton } from '../merchant/DestructiveButton';
-import { Badge, ListRow, Sheet, Text } from '../ui';
+import { Badge, ListRow, Text } from '../ui';
 
 interface InvitationProps {
   invitation: InvitationResponse;
@@ -40,9 +40,9 @@ export function InvitationRow({ invitation }: InvitationProps) {
 
 function InvitationSheet({ invitation, onClose }: InvitationProps & { onClose: () => void }) {
   const { t } = useTranslation();
-  const resendInvitation = useResendInvitation();
-  const revokeInvitation = useRevokeInvitation();
-  const { id, email, isExpired } = invitation;
+  const resendInvitation = useResendInvitation(invitation.id);
+  const revokeInvitation = useRevokeInvitation(invitation.id);
+  const { email, isExpired } = invitation;
 
   function reportResult(result: 'sent' | 'revoked') {
     onClose();
@@ -50,7 +50,18 @@ function InvitationSheet({ invitation, onClose }: InvitationProps & { onClose: (
   }
 
   return (
-    <Sheet title={t('staff.invitations.sheetTitle')} subtitle={email} onClose={onClose}>
+    <RemovableItemSheet
+      title={t('staff.invitations.sheetTitle')}
+      subtitle={email}
+      removal={revokeInvitation}
+      confirmation={{
+        title: t('staff.invitations.revokeTitle'),
+        message: t('staff.invitations.revokeMessage', { email }),
+        confirmLabel: t('staff.invitations.revoke'),
+      }}
+      onRemoved={() => reportResult('revoked')}
+      onClose={onClose}
+    >
       <Text color="textMuted">
         {t(`staff.invitations.${isExpired ? 'expiredMessage' : 'pendingMessage'}`)}
       </Text>
@@ -58,16 +69,10 @@ function InvitationSheet({ invitation, onClose }: InvitationProps & { onClose: (
         icon="paper-plane-outline"
         label={t('staff.invitations.resend')}
         isLoading={resendInvitation.isPending}
-        onPress={() => resendInvitation.mutate(id, { onSuccess: () => reportResult('sent') })}
+        onPress={() =>
+          resendInvitation.mutate(undefined, { onSuccess: () => reportResult('sent') })
+        }
       />
-      <DestructiveButton
-        label={t('staff.invitations.revoke')}
-        title={t('staff.invitations.revokeTitle')}
-        message={t('staff.invitations.revokeMessage', { email })}
-        mutation={revokeInvitation}
-        targetId={id}
-        onSuccess={() => reportResult('revoked')}
-      />
-    </Sheet>
+    </RemovableItemSheet>
   );
 }

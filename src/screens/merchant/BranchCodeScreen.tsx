@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type Svg from 'react-native-svg';
 
 import { ShortCodeDisplay } from '../../components/domain/ShortCodeDisplay';
-import { DestructiveButton } from '../../components/merchant/DestructiveButton';
+import { ConfirmedActionButton } from '../../components/forms/ConfirmedActionButton';
 import { RecordLoader } from '../../components/merchant/RecordLoader';
 import { StaleDataBanner } from '../../components/states/QueryStatus';
 import { Button, Column, GradientCard, Screen, StackHeader, Text } from '../../components/ui';
@@ -64,15 +64,18 @@ export function BranchCodeScreen({ route }: RootScreenProps<'BranchCode'>) {
 
 function ReplaceCodeButton({ branchId }: { branchId: string }) {
   const { t } = useTranslation();
-  const replaceQueueCode = useReplaceQueueCode();
+  const replaceQueueCode = useReplaceQueueCode(branchId);
   return (
-    <DestructiveButton
+    <ConfirmedActionButton
+      variant="dangerLink"
       icon="refresh-outline"
       label={t('branches.code.replace')}
-      title={t('branches.code.replaceTitle')}
-      message={t('branches.code.replaceMessage')}
       mutation={replaceQueueCode}
-      targetId={branchId}
+      confirmation={{
+        title: t('branches.code.replaceTitle'),
+        message: t('branches.code.replaceMessage'),
+        confirmLabel: t('branches.code.replace'),
+      }}
       onSuccess={() => showSuccessToast(t('branches.code.replaced'))}
     />
   );

@@ -8,12 +8,7 @@ import { RecordFormScreen } from '../../components/merchant/RecordFormScreen';
 import { RecordLoader } from '../../components/merchant/RecordLoader';
 import { StaffAccessFields, staffSchema } from '../../components/staff/StaffAccessFields';
 import { Banner, InitialsCircle, ListRow, RowGroup } from '../../components/ui';
-import {
-  useReactivateStaff,
-  useRemoveStaff,
-  useSalonStaff,
-  useUpdateStaff,
-} from '../../hooks/staff';
+import { useSalonStaff, useUpdateStaff } from '../../hooks/staff';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
@@ -34,8 +29,6 @@ function StaffForm({ staff }: { staff: StaffResponse }) {
   const { t } = useTranslation();
   const { displayName, email, isOwner } = staff;
   const updateStaff = useUpdateStaff(staff.id);
-  const removal = useRemoveStaff();
-  const reactivation = useReactivateStaff();
   const form = useValidatedForm<z.input<typeof ownerSchema>, UpdateStaffRequest>({
     schema: isOwner ? ownerSchema : staffSchema,
     defaultValues: staff,
@@ -49,10 +42,8 @@ function StaffForm({ staff }: { staff: StaffResponse }) {
     <RecordFormScreen
       title={t('staff.edit')}
       form={form}
-      namespace="staff"
+      kind="staff"
       record={isOwner ? undefined : { ...staff, name: displayName }}
-      removal={removal}
-      reactivation={reactivation}
     >
       <RowGroup>
         <ListRow
