@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.dependencies import HASHING_SLOT, AppContextDep, CurrentUser
 from plait.schemas.account import DeleteAccountRequest, DeletionPreviewResponse
 from plait.services import account_deletion
 
@@ -12,7 +12,7 @@ def preview_account_deletion(user: CurrentUser, context: AppContextDep) -> Delet
     return account_deletion.preview_deletion(context, user_id=user.id)
 
 
-@router.post("/me/deletion", status_code=204)
+@router.post("/me/deletion", status_code=204, dependencies=[HASHING_SLOT])
 def delete_account(
     request: DeleteAccountRequest, user: CurrentUser, context: AppContextDep
 ) -> None:

@@ -2,6 +2,7 @@
 
 import hashlib
 import json
+from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Header, Request
@@ -13,6 +14,7 @@ from plait.errors.base import InvalidInputError, UnauthenticatedError
 from plait.services import auth
 from plait.services.auth import AuthenticatedUser
 from plait.services.idempotency import IdempotencyKey
+from plait.services.pin_verification import MAX_PARALLEL_HASHES
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -61,3 +63,12 @@ async def get_idempotency_key(
 
 
 IdempotencyKeyDep = Annotated[IdempotencyKey, Depends(get_idempotency_key)]
+
+
+async def hold_hashing_slot() -> AsyncIterator[None]:
+    yield
+
+
+# For routes that hash a PIN. Requests beyond this limit wait without a thread, which leaves the
+# thread pool to other routes. The factor keeps bcrypt busy while some admitted requests run SQL.
+HASHING_SLOT = Depends(hold_hashing_slot, scope="function", max_concurrency=3 * MAX_PARALLEL_HASHES)

@@ -1,18 +1,18 @@
 from fastapi import APIRouter
 
-from plait.routes.dependencies import AppContextDep, CurrentUser, IpAddress
+from plait.routes.dependencies import HASHING_SLOT, AppContextDep, CurrentUser, IpAddress
 from plait.schemas.pins import PinConfirmationRequest, ResetPinRequest, SetPinRequest
 from plait.services import pin_verification, pins
 
 router = APIRouter()
 
 
-@router.put("/wallet/pin", status_code=204)
+@router.put("/wallet/pin", status_code=204, dependencies=[HASHING_SLOT])
 def set_pin(request: SetPinRequest, user: CurrentUser, context: AppContextDep) -> None:
     pins.set_pin(context, user_id=user.id, request=request)
 
 
-@router.post("/wallet/pin/verify", status_code=204)
+@router.post("/wallet/pin/verify", status_code=204, dependencies=[HASHING_SLOT])
 def verify_pin(request: PinConfirmationRequest, user: CurrentUser, context: AppContextDep) -> None:
     pin_verification.verify_pin(context, user_id=user.id, pin=request.pin)
 
@@ -22,7 +22,7 @@ def send_pin_reset_code(user: CurrentUser, ip_address: IpAddress, context: AppCo
     pins.send_reset_code(context, user_id=user.id, ip_address=ip_address)
 
 
-@router.post("/wallet/pin/reset", status_code=204)
+@router.post("/wallet/pin/reset", status_code=204, dependencies=[HASHING_SLOT])
 def reset_pin(
     request: ResetPinRequest, user: CurrentUser, ip_address: IpAddress, context: AppContextDep
 ) -> None:

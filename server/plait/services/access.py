@@ -4,7 +4,7 @@ A caller with no right to know that a record exists gets `NotFoundError`. A call
 but lacks the role gets a `ForbiddenError`.
 """
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from plait.errors.auth import CashierRequiredError, OwnAccountError, OwnerRequiredError
 from plait.errors.base import ForbiddenError, NotFoundError
@@ -12,9 +12,15 @@ from plait.models.staff import Staff, StaffAssignment
 from plait.models.users import User
 from plait.services.unit_of_work import UnitOfWork
 
+# Built once, because every staff request executes one of them.
+_SELECT_ACTIVE_STAFF = select(Staff).where(Staff.active_user_id == bindparam("user_id"))
+_SELECT_BRANCH_STAFF = _SELECT_ACTIVE_STAFF.join(StaffAssignment).where(
+    StaffAssignment.branch_id == bindparam("branch_id")
+)
+
 
 def find_active_staff(work: UnitOfWork, user_id: str) -> Staff | None:
-    return work.session.scalar(select(Staff).where(Staff.active_user_id == user_id))
+    return work.session.scalar(_SELECT_ACTIVE_STAFF, {"user_id": user_id})
 
 
 def require_salon_staff(work: UnitOfWork, user_id: str, salon_id: str) -> Staff:
@@ -25,11 +31,7 @@ def require_salon_staff(work: UnitOfWork, user_id: str, salon_id: str) -> Staff:
 
 
 def require_branch_staff(work: UnitOfWork, user_id: str, branch_id: str) -> Staff:
-    staff = work.session.scalar(
-        select(Staff)
-        .join(StaffAssignment)
-        .where(Staff.active_user_id == user_id, StaffAssignment.branch_id == branch_id)
-    )
+    staff = work.session.scalar(_SELECT_BRANCH_STAFF, {"user_id": user_id, "branch_id": branch_id})
     if staff is None:
         raise NotFoundError
     return staff

@@ -50,7 +50,7 @@ def find_nearest_branches(
     radius = sqrt(last_squared_distance) + INITIAL_RADIUS_METERS
     while True:
         area = build_search_area(lat, lng, min(radius, MAX_RADIUS_METERS))
-        rows = work.session.execute(statement, area._asdict() | page_values).all()
+        rows = work.fetch_rows(statement, area._asdict() | page_values)
         if len(rows) > query.limit:
             position = (rows[-2].squared_distance, rows[-2].id)
             return BranchPage(rows[:-1], encode_cursor(_DISTANCE_POSITION, position))

@@ -73,8 +73,8 @@ class _TimeZoneFigures:
 @read_only
 def get_branch_dashboard(work: UnitOfWork, *, user_id: str, branch_id: str) -> DashboardResponse:
     access.require_branch_owner(work, user_id, branch_id)
-    time_zone = work.session.scalars(_SELECT_TIME_ZONE, {"branch_id": branch_id}).one()
-    return _build_response([_load_figures(work, time_zone, [branch_id])])
+    [branch] = work.fetch_rows(_SELECT_TIME_ZONE, {"branch_id": branch_id})
+    return _build_response([_load_figures(work, branch.time_zone, [branch_id])])
 
 
 @read_only
@@ -103,13 +103,11 @@ def _load_figures(work: UnitOfWork, time_zone: str, branch_ids: list[str]) -> _T
     }
     chart_parameters = parameters | {"from_date": today - timedelta(days=CHART_DAY_COUNT - 1)}
 
-    # These statements load no entity, so they bypass the session's result processing.
-    connection = work.session.connection()
-    totals = connection.execute(_SELECT_TOTALS, parameters).mappings().one()
-    revenue_by_day = Counter(dict(connection.execute(SELECT_DAILY_REVENUE, chart_parameters).all()))
-    call_times = connection.execute(_SELECT_CALL_TIMES, parameters)
+    [totals] = work.fetch_rows(_SELECT_TOTALS, parameters)
+    revenue_by_day = Counter(dict(work.fetch_rows(SELECT_DAILY_REVENUE, chart_parameters)))
+    call_times = work.fetch_rows(_SELECT_CALL_TIMES, parameters)
     waits = [called_at - joined_at for joined_at, called_at in call_times if called_at]
-    return _TimeZoneFigures(today, revenue_by_day, waits, **totals)
+    return _TimeZoneFigures(today, revenue_by_day, waits, **totals._asdict())
 
 
 def _build_response(groups: list[_TimeZoneFigures]) -> DashboardResponse:

@@ -46,7 +46,7 @@ def get_salon_detail(
     work: UnitOfWork, *, salon_id: str, branch_id: str | None
 ) -> SalonDetailResponse:
     """Return the salon at `branch_id`, which defaults to its oldest active branch."""
-    rows = work.session.execute(_SELECT_SALON_WITH_BRANCHES, {"salon_id": salon_id}).all()
+    rows = work.fetch_rows(_SELECT_SALON_WITH_BRANCHES, {"salon_id": salon_id})
     if not rows:
         raise NotFoundError
     salon = PublicSalonResponse(
@@ -54,7 +54,7 @@ def get_salon_detail(
     )
     branches = [row for row in rows if row.id is not None]
     branch = _load_selected_branch(work, branches, branch_id)
-    services = work.session.execute(_SELECT_SERVICES, {"salon_id": salon_id}).mappings()
+    services = work.fetch_rows(_SELECT_SERVICES, {"salon_id": salon_id})
     return SalonDetailResponse(
         salon=salon,
         branch=branch,
@@ -63,7 +63,7 @@ def get_salon_detail(
             for row in branches
             if branch and row.id != branch.id
         ],
-        services=[ServiceResponse(**row) for row in services],
+        services=[ServiceResponse(**row._asdict()) for row in services],
         coupons=_load_offers(work, salon, branch) if rows[0].has_coupons else [],
     )
 
@@ -95,7 +95,7 @@ def _load_offers(
     if branch is None or not salon.participating:
         return []
     local_date = branch.status.local_date
-    coupons = work.session.execute(
+    coupons = work.fetch_rows(
         _SELECT_UNEXPIRED_COUPONS, {"salon_id": salon.id, "local_date": local_date}
     )
     return [

@@ -33,7 +33,7 @@ _SELECT_SUMMARY = select(
 @read_only
 def get_summary(work: UnitOfWork, *, user_id: str) -> SummaryResponse:
     parameters = topups.build_open_topup_parameters(work, user_id)
-    row = work.session.connection().execute(_SELECT_SUMMARY, parameters).one()
+    [row] = work.fetch_rows(_SELECT_SUMMARY, parameters)
     is_locked = row.pin_locked_until and row.pin_locked_until > work.now
     topup = work.get_row(Transaction, row.topup_id) if row.topup_id else None
     return SummaryResponse(
