@@ -65,25 +65,43 @@ class QueueBranch(Protocol):
 
 def load_snapshot(work: UnitOfWork, branch: QueueBranch) -> QueueSnapshot:
     """Return the snapshot of `branch`, including its measured durations."""
-    snapshot = load_snapshots(work, [branch])[branch.id]
+    snapshots = _load_active_tickets(work, [branch])
+    _add_shifts(work, [branch], snapshots)
+    snapshot = snapshots[branch.id]
     if snapshot.tickets:
         snapshot.measured_mins_by_service_id = _load_measured_durations(work, branch.id)
     return snapshot
 
 
 def load_snapshots(work: UnitOfWork, branches: Sequence[QueueBranch]) -> dict[str, QueueSnapshot]:
-    """Return a snapshot per branch id in two statements, without measured durations."""
+    """Return a snapshot per branch id, without measured durations or an empty queue's shifts."""
+    snapshots = _load_active_tickets(work, branches)
+    if branches_with_tickets := [branch for branch in branches if snapshots[branch.id].tickets]:
+        _add_shifts(work, branches_with_tickets, snapshots)
+    return snapshots
+
+
+def _load_active_tickets(
+    work: UnitOfWork, branches: Sequence[QueueBranch]
+) -> dict[str, QueueSnapshot]:
     now = work.now
     snapshots = {branch.id: QueueSnapshot(now, branch.avg_service_min) for branch in branches}
-    branch_days = {branch.id: get_branch_day(now, branch.time_zone) for branch in branches}
     parameters = {"branch_ids": list(snapshots), "now": now}
-
-    for branch_id, *columns in work.session.execute(_SELECT_ACTIVE_TICKETS, parameters):
+    for branch_id, *columns in work.fetch_rows(_SELECT_ACTIVE_TICKETS, parameters):
         snapshots[branch_id].tickets.append(ActiveTicket._make(columns))
-    for branch_id, staff_id, shift_day in work.session.execute(_SELECT_SHIFTS, parameters):
+    return snapshots
+
+
+def _add_shifts(
+    work: UnitOfWork, branches: Sequence[QueueBranch], snapshots: dict[str, QueueSnapshot]
+) -> None:
+    branch_days = {
+        branch.id: get_branch_day(snapshots[branch.id].now, branch.time_zone) for branch in branches
+    }
+    shifts = work.fetch_rows(_SELECT_SHIFTS, {"branch_ids": list(branch_days)})
+    for branch_id, staff_id, shift_day in shifts:
         if shift_day == branch_days[branch_id]:
             snapshots[branch_id].on_shift_staff_ids.append(staff_id)
-    return snapshots
 
 
 def _load_measured_durations(work: UnitOfWork, branch_id: str) -> dict[str, list[float]]:
