@@ -38,6 +38,8 @@ test('queue console', async ({ openApp }) => {
   await page.context().setOffline(false);
 
   await pressButton(page, 'Walk-in');
+  await pressButton(page, 'Add to the queue');
+  await captureAfterText(page, 'Please fill this in.', 'console/walk-in-invalid');
   await fillField(page, 'Name', 'Odi');
   await captureAfterText(page, 'Been here before?', 'console/walk-in');
 });

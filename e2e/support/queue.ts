@@ -39,6 +39,9 @@ export async function createBusySalon() {
     scalp: 'dry',
     notes: 'Sensitive to ammonia.',
   });
+  await callApi(salon.owner, `PUT /salons/${salon.id}/members/${sami.customer.id}/note`, {
+    note: 'Formula 6N with 20 vol.',
+  });
   await callTicket(salon, sami.ticket);
   await createQueuedCustomer(salon, 'Hugo Petit', { preferredStaffId: theo.staffId });
   return { salon, maya };

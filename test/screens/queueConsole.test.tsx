@@ -116,6 +116,25 @@ it('shows who called first when a colleague calls while the sheet is open', asyn
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
+it('replaces the actions sheet with the Call sheet', async () => {
+  await renderConsole([calledEntry]);
+  await pressButton(/Customer 1/);
+
+  await pressButton('Call again');
+
+  expect(screen.getByText('Call number 1 again')).toBeOnTheScreen();
+  expect(screen.queryByText('View member', { includeHiddenElements: true })).toBeNull();
+});
+
+it('closes the Call sheet when its customer leaves the queue', async () => {
+  const app = await renderConsole();
+  await pressButton('Call number 1');
+
+  await sendEntries(app, [buildQueueEntry(2)]);
+
+  expect(screen.queryByText('Who will take them?')).toBeNull();
+});
+
 it('opens the bill when the socket removes the card before the response arrives', async () => {
   const app = await renderConsole([{ ...calledEntry, status: 'serving' }]);
   const response = Promise.withResolvers();

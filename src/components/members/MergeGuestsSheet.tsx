@@ -6,8 +6,9 @@ import type { MemberSummaryResponse } from '../../api/generated';
 import { useMergeGuests } from '../../hooks/members';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { showSuccessToast } from '../../services/toasts';
+import { PersonOption } from '../domain/PersonOption';
 import { ConfirmSheet } from '../forms/ConfirmSheet';
-import { Column, GroupHeading, InitialsCircle, OptionRow } from '../ui';
+import { Column, GroupHeading } from '../ui';
 
 interface MergeGuestsSheetProps {
   guest: MemberSummaryResponse;
@@ -44,16 +45,10 @@ export function MergeGuestsSheet({ guest, otherGuest, onClose }: MergeGuestsShee
       <GroupHeading title={t('members.merge.keep')} />
       <Column role="radiogroup" aria-label={t('members.merge.keep')} gap="sm">
         {[guest, otherGuest].map((option) => (
-          <OptionRow
+          <PersonOption
             key={option.userId}
-            leading={
-              <InitialsCircle
-                name={option.displayName}
-                tone={option.userId === keptId ? 'primary' : 'accent'}
-              />
-            }
-            title={option.displayName}
-            subtitle={formatMemberDetails(option)}
+            name={option.displayName}
+            detail={formatMemberDetails(option)}
             isSelected={option.userId === keptId}
             onPress={() => setKeptId(option.userId)}
           />

@@ -7,13 +7,13 @@ import {
   ELAPSED_TIME_REFRESH_MS,
   formatEntryName,
 } from './entryLabels';
-import { StylistOption } from './StylistOption';
 import type { QueueEntryResponse, QueueResponse, QueueStylistResponse } from '../../api/generated';
 import { useCallTicket } from '../../hooks/queue';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useVoiceRecording, type VoiceRecording } from '../../hooks/useVoiceRecording';
 import { showSuccessToast } from '../../services/toasts';
 import { joinDetails } from '../../utils/text';
+import { PersonOption } from '../domain/PersonOption';
 import { SubmitButton } from '../forms/SubmitButton';
 import { Banner, Column, GroupHeading, Sheet } from '../ui';
 import { RecorderCard } from '../voice/RecorderCard';
@@ -78,7 +78,7 @@ export function CallSheet({ entry, queue, onClose }: CallSheetProps) {
       <Column role="radiogroup" aria-label={t('queueConsole.call.stylistHeading')} gap="sm">
         <GroupHeading title={t('queueConsole.call.stylistHeading')} />
         {queue.stylists.map((option) => (
-          <StylistOption
+          <PersonOption
             key={option.id}
             name={option.displayName}
             detail={describeStylistActivity(option, queue.entries, now)}

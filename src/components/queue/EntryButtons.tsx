@@ -3,12 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { ConsoleButton } from './ConsoleButton';
 import type { QueueEntryResponse } from '../../api/generated';
-import { useCompleteTicket, useMarkNoShow, useServeTicket } from '../../hooks/queue';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useCompleteTicket, useServeTicket } from '../../hooks/queue';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSecondsUntil } from '../../hooks/useServerTime';
 import { formatCountdown } from '../../utils/dates';
-import { ConfirmedActionButton } from '../forms/ConfirmedActionButton';
 import type { ButtonProps } from '../ui';
 
 interface EntryButtonProps {
@@ -50,29 +48,19 @@ export function CompleteButton({ entry }: EntryButtonProps) {
   );
 }
 
-export function NoShowButton({ entry }: EntryButtonProps) {
+export function NoShowButton({ entry, onPress }: EntryButtonProps & { onPress: () => void }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const markNoShow = useMarkNoShow(entry.id);
-  const seconds = useSecondsUntil(entry.heldUntil ?? entry.statusChangedAt);
-  const countdown = formatCountdown(seconds);
+  const remainingSeconds = useSecondsUntil(entry.heldUntil ?? entry.statusChangedAt);
   return (
-    <ConfirmedActionButton
-      isCompact
+    <EntryActionButton
       variant="dangerSecondary"
       label={
-        seconds > 0
-          ? t('queueConsole.noShow.countdown', { countdown })
+        remainingSeconds > 0
+          ? t('queueConsole.noShow.countdown', { countdown: formatCountdown(remainingSeconds) })
           : t('queueConsole.noShow.action')
       }
-      disabled={seconds > 0 || !isOnline}
-      mutation={markNoShow}
-      confirmation={{
-        title: t('queueConsole.noShow.title', { number: entry.number }),
-        message: t('queueConsole.noShow.message', { name: entry.displayName }),
-        confirmLabel: t('queueConsole.noShow.confirm'),
-      }}
-      style={styles.action}
+      disabled={remainingSeconds > 0}
+      onPress={onPress}
     />
   );
 }

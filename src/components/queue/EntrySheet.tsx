@@ -1,72 +1,31 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-
 import { CallSheet } from './CallSheet';
-import { ConsoleButton } from './ConsoleButton';
-import { CompleteButton, EntryActionButton, NoShowButton, ServeButton } from './EntryButtons';
-import { describeEntryService, formatEntryName } from './entryLabels';
+import { EntryActionsSheet } from './EntryActionsSheet';
+import { formatEntryName } from './entryLabels';
+import type { EntrySheetState } from './entrySheetState';
+import { NoShowSheet } from './NoShowSheet';
 import { RemoveTicketSheet } from './RemoveTicketSheet';
-import type { QueueEntryResponse, QueueResponse } from '../../api/generated';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { joinDetails } from '../../utils/text';
-import { MemberHairProfile } from '../hairProfile/MemberHairProfile';
-import { Button, Row, Sheet } from '../ui';
+import type { QueueResponse } from '../../api/generated';
+import { SharedSheetModal } from '../ui';
 
-interface EntrySheetProps {
-  entry: QueueEntryResponse;
+interface EntrySheetProps extends EntrySheetState {
   queue: QueueResponse;
-  onClose: () => void;
+  onChange: (sheet: EntrySheetState | null) => void;
 }
 
-/** The customer's hair profile and every action that the ticket's status allows. */
-export function EntrySheet({ entry, queue, onClose }: EntrySheetProps) {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const [entryToCall, setEntryToCall] = useState<QueueEntryResponse>();
-  const [isRemoving, setIsRemoving] = useState(false);
-  const isCalled = entry.status === 'called';
-  const isQueued = isCalled || entry.status === 'waiting';
-
-  function openMember() {
-    onClose();
-    navigation.navigate('MemberDetail', { userId: entry.userId });
-  }
+/** Shows the sheet `name` for as long as `entry` is in `queue`. */
+export function EntrySheet({ name, entry, queue, onChange }: EntrySheetProps) {
+  const currentEntry = queue.entries.find(({ id }) => id === entry.id);
+  const closeSheet = () => onChange(null);
+  if (!currentEntry) return null;
 
   return (
-    <Sheet
-      title={formatEntryName(entry)}
-      subtitle={joinDetails(
-        t('queueConsole.entry.number', { number: entry.number }),
-        describeEntryService(entry),
+    <SharedSheetModal label={formatEntryName(entry)} onClose={closeSheet}>
+      {name === 'actions' && (
+        <EntryActionsSheet entry={currentEntry} onOpenSheet={onChange} onClose={closeSheet} />
       )}
-      onClose={onClose}
-    >
-      {!entry.isGuest && <MemberHairProfile userId={entry.userId} />}
-      <Row gap="sm" align="stretch" wrap>
-        {isCalled && <ServeButton entry={entry} />}
-        {entry.status !== 'waiting' && <CompleteButton entry={entry} />}
-        {isQueued && (
-          <EntryActionButton
-            variant={isCalled ? 'secondary' : 'primary'}
-            icon="megaphone-outline"
-            label={t(isCalled ? 'queueConsole.call.again' : 'queueConsole.call.action')}
-            onPress={() => setEntryToCall(entry)}
-          />
-        )}
-        {isCalled && <NoShowButton entry={entry} />}
-      </Row>
-      <Row justify="space-around" wrap>
-        <Button variant="link" label={t('queueConsole.entry.viewMember')} onPress={openMember} />
-        {isQueued && (
-          <ConsoleButton
-            variant="dangerLink"
-            label={t('queueConsole.remove.action')}
-            onPress={() => setIsRemoving(true)}
-          />
-        )}
-      </Row>
-      {entryToCall && <CallSheet entry={entryToCall} queue={queue} onClose={onClose} />}
-      {isRemoving && <RemoveTicketSheet entry={entry} onClose={onClose} />}
-    </Sheet>
+      {name === 'call' && <CallSheet entry={entry} queue={queue} onClose={closeSheet} />}
+      {name === 'noShow' && <NoShowSheet entry={entry} onClose={closeSheet} />}
+      {name === 'remove' && <RemoveTicketSheet entry={entry} onClose={closeSheet} />}
+    </SharedSheetModal>
   );
 }

@@ -10,6 +10,7 @@ import {
   formatEntryName,
   getElapsedMinutes,
 } from './entryLabels';
+import type { EntrySheetState } from './entrySheetState';
 import type { QueueEntryResponse } from '../../api/generated';
 import { useServerTime } from '../../hooks/useServerTime';
 import { i18n } from '../../i18n';
@@ -20,15 +21,13 @@ import { Badge, Card, Column, Row, Text, Touchable } from '../ui';
 
 interface QueueEntryCardProps extends QueueEntryResponse {
   isNext: boolean;
-  onOpen: (entryId: string) => void;
-  onCall: (entry: QueueEntryResponse) => void;
+  onOpenSheet: (sheet: EntrySheetState) => void;
 }
 
 /** The entry's fields are separate props, so that `memo` compares them by value. */
 export const QueueEntryCard = memo(function QueueEntryCard({
   isNext,
-  onOpen,
-  onCall,
+  onOpenSheet,
   ...entry
 }: QueueEntryCardProps) {
   const { t } = useTranslation();
@@ -45,7 +44,11 @@ export const QueueEntryCard = memo(function QueueEntryCard({
         ]}
       >
         <Row gap="sm">
-          <Touchable onPress={() => onOpen(entry.id)} hitSlop={spacing.sm} style={styles.summary}>
+          <Touchable
+            onPress={() => onOpenSheet({ name: 'actions', entry })}
+            hitSlop={spacing.sm}
+            style={styles.summary}
+          >
             <EntrySummary entry={entry} />
           </Touchable>
           {status === 'waiting' && (
@@ -54,7 +57,7 @@ export const QueueEntryCard = memo(function QueueEntryCard({
               icon={isNext ? 'megaphone-outline' : undefined}
               label={t('queueConsole.call.action')}
               aria-label={t('queueConsole.call.title', { number: entry.number })}
-              onPress={() => onCall(entry)}
+              onPress={() => onOpenSheet({ name: 'call', entry })}
               style={styles.callButton}
             />
           )}
@@ -62,7 +65,7 @@ export const QueueEntryCard = memo(function QueueEntryCard({
         {status === 'called' && (
           <Row gap="sm" align="stretch" wrap>
             <ServeButton entry={entry} />
-            <NoShowButton entry={entry} />
+            <NoShowButton entry={entry} onPress={() => onOpenSheet({ name: 'noShow', entry })} />
           </Row>
         )}
         {status === 'serving' && (

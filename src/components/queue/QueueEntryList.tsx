@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CallSheet } from './CallSheet';
 import { EntrySheet } from './EntrySheet';
+import type { EntrySheetState } from './entrySheetState';
 import { QueueEntryCard } from './QueueEntryCard';
-import type { QueueEntryResponse, QueueResponse } from '../../api/generated';
+import type { QueueResponse } from '../../api/generated';
 import { joinDetails } from '../../utils/text';
 import { Column, GroupHeading } from '../ui';
 
@@ -12,9 +12,7 @@ const GROUP_STATUSES = ['waiting', 'called', 'serving'] as const;
 
 export function QueueEntryList({ queue }: { queue: QueueResponse }) {
   const { t } = useTranslation();
-  const [openEntryId, setOpenEntryId] = useState<string>();
-  const [entryToCall, setEntryToCall] = useState<QueueEntryResponse>();
-  const openEntry = queue.entries.find(({ id }) => id === openEntryId);
+  const [sheet, setSheet] = useState<EntrySheetState | null>(null);
   const groups = GROUP_STATUSES.map((status) => ({
     status,
     entries: queue.entries.filter((entry) => entry.status === status),
@@ -32,18 +30,12 @@ export function QueueEntryList({ queue }: { queue: QueueResponse }) {
               key={entry.id}
               {...entry}
               isNext={status === 'waiting' && index === 0}
-              onOpen={setOpenEntryId}
-              onCall={setEntryToCall}
+              onOpenSheet={setSheet}
             />
           ))}
         </Column>
       ))}
-      {openEntry && (
-        <EntrySheet entry={openEntry} queue={queue} onClose={() => setOpenEntryId(undefined)} />
-      )}
-      {entryToCall && (
-        <CallSheet entry={entryToCall} queue={queue} onClose={() => setEntryToCall(undefined)} />
-      )}
+      {sheet && <EntrySheet {...sheet} queue={queue} onChange={setSheet} />}
     </>
   );
 }

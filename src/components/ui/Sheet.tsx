@@ -1,15 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { SheetModal } from './SheetModal';
 import { Text } from './Text';
-import { ToastHost } from './ToastHost';
 import { createThemedStyles, durations, radii, sizes, spacing } from '../../theme';
 
 interface SheetProps {
@@ -23,8 +22,7 @@ interface SheetProps {
 /**
  * A modal bottom sheet that is open while it is mounted and its screen is focused.
  *
- * iOS does not reliably present or dismiss two modals together. For a follow-up step, keep one sheet
- * mounted and change its content.
+ * For a sheet that leads to another, see `SharedSheetModal`.
  */
 export function Sheet({
   title,
@@ -37,18 +35,10 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isScreenFocused = useIsFocused();
   const titleAlignment = isCentered ? 'center' : undefined;
 
   return (
-    <Modal
-      visible={isScreenFocused}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -93,9 +83,7 @@ export function Sheet({
           {footer && <View style={styles.section}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      {/* A modal covers the app's own toast host. */}
-      <ToastHost />
-    </Modal>
+    </SheetModal>
   );
 }
 

@@ -17,6 +17,7 @@ export * from './OptionRow';
 export * from './Screen';
 export * from './SearchField';
 export * from './Sheet';
+export { SharedSheetModal } from './SheetModal';
 export * from './Skeleton';
 export * from './StatusMessage';
 export * from './SwitchRow';
