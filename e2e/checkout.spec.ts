@@ -1,7 +1,7 @@
 import { fillField, findText, openTab, pressButton, selectOption } from './support/actions';
 import { callApi, createBill, createCustomer, createSalon, createStylist } from './support/api';
 import { expect, test } from './support/fixtures';
-import { createGuest } from './support/members';
+import { createGuest, issueMemberCode } from './support/members';
 import {
   claimNewCoupon,
   completeVisit,
@@ -11,6 +11,7 @@ import {
   openPayScreen,
   payBill,
 } from './support/orders';
+import { createPaidBill, downloadExport } from './support/reports';
 
 test('staff send a bill with a coupon and watch it turn Paid', async ({ openApp }) => {
   const salon = await createSalon();
@@ -116,4 +117,49 @@ test('the owner refunds a transaction with a reason', async ({ openApp }) => {
 
   await expect(findText(page, 'Refunded')).toBeVisible();
   expect(await callApi(customer, 'GET /me/summary')).toMatchObject({ balanceCents: 10000 });
+});
+
+test('a scanned member’s bill starts from their completed ticket', async ({ openApp }) => {
+  const salon = await createSalon();
+  const customer = await createCustomer();
+  await completeVisit(salon, customer);
+  const page = await openApp(salon.owner);
+
+  await openTab(page, 'Checkout');
+  await pressButton(page, 'Scan member');
+  await fillField(page, 'Member code', await issueMemberCode(customer));
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Send bill');
+  await findText(page, 'Sent to their phone').waitFor();
+  await pressButton(page, 'Back');
+
+  await expect(findText(page, 'Unpaid bills')).toBeVisible();
+  await expect(findText(page, /Ready to bill/)).toBeHidden();
+});
+
+test('a paid bill leaves the Checkout tab within 3 seconds', async ({ openApp }) => {
+  const salon = await createSalon();
+  const customer = await createCustomer({ balanceCents: 10000 });
+  const bill = await createBill(salon, customer);
+  const page = await openApp(salon.owner);
+  await openTab(page, 'Checkout');
+  await findText(page, 'Unpaid bills').waitFor();
+
+  await payBill(customer, bill);
+
+  await expect(findText(page, 'Unpaid bills')).toBeHidden({ timeout: 3_000 });
+});
+
+test('the transactions export applies the source filter', async ({ openApp }) => {
+  const salon = await createSalon();
+  await createPaidBill(salon, await createCustomer({ balanceCents: 10000 }));
+  await issueCard(salon, (await createGuest(salon, { displayName: 'Odile' })).userId);
+  const page = await openApp(salon.owner);
+  await pressButton(page, 'Transactions');
+  await selectOption(page, 'Counter');
+
+  const csv = await downloadExport(page);
+
+  expect(csv).toContain('Odile');
+  expect(csv).not.toContain('Inès Morel');
 });

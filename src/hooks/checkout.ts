@@ -1,33 +1,26 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useOrderMutation } from './orders';
 import type { CreateOrderRequest, QuoteOrderRequest } from '../api/generated';
-import { useEmployment } from '../contexts/EmploymentContext';
 import { useServices } from '../contexts/ServicesContext';
 
-const UNPAID_BILL_PREVIEW_COUNT = 3;
-const OVERVIEW_POLL_INTERVAL_MS = 10_000;
-
-/** Returns the branch's tickets that have no bill, and its newest unpaid bills. */
-export function useCheckoutOverview(branchId: string) {
+/** Returns the member's ticket that has no bill yet, or null. */
+export function useUnbilledTicket(
+  branchId: string,
+  userId: string,
+  { enabled }: { enabled: boolean },
+) {
   const { api } = useServices();
-  const { salonId } = useEmployment();
-  const isFocused = useIsFocused();
   return useQuery({
-    queryKey: ['checkoutOverview', salonId, branchId],
+    queryKey: ['unbilledTicket', branchId, userId],
     queryFn: async () => {
-      const [tickets, unpaidBills] = await Promise.all([
-        api.listUnbilledTickets(branchId),
-        api.listSalonOrders(salonId, {
-          branchId,
-          status: 'open',
-          limit: UNPAID_BILL_PREVIEW_COUNT,
-        }),
-      ]);
-      return { tickets: tickets.data, unpaidBills: unpaidBills.data };
+      const { data: tickets } = await api.listUnbilledTickets(branchId);
+      return tickets.find((ticket) => ticket.userId === userId) ?? null;
     },
-    refetchInterval: isFocused && OVERVIEW_POLL_INTERVAL_MS,
+    enabled,
+    // A reload after a lost response would change the draft, and with it the idempotency key.
+    staleTime: 'static',
+    gcTime: 0,
   });
 }
 

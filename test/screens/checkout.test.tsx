@@ -1,28 +1,36 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createErrorReply } from '../fakes/FakeHttpServer';
+import { createErrorReply, TIMEOUT_REPLY } from '../fakes/FakeHttpServer';
 import { openOrder, paidOrder } from '../support/orders';
+import { buildQueue, buildQueueEntry } from '../support/queue';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 import { ownerUser, stylistUser } from '../support/users';
 
+const UNBILLED_TICKETS_ROUTE = 'GET /branches/branch-1/unbilled-tickets';
+
+const branch = {
+  id: 'branch-1',
+  name: 'Marais',
+  timeZone: 'Europe/Paris',
+  active: true,
+  photos: [],
+};
 const cashierUser = { ...stylistUser, employment: { ...stylistUser.employment, isCashier: true } };
 const cut = { ...openOrder.lines[0], id: 'service-1', name: 'Cut', durationMin: 45, active: true };
+const visit = { userId: 'user-1', serviceId: cut.id, staffId: 'staff-2' };
+const unbilledTicket = { ...visit, id: 'ticket-1', number: 1, customerName: 'Inès Morel' };
 
-function renderPrefilledBill(createOrderReply) {
+function renderPrefilledBill(createOrderReply, params = { ...visit, ticketId: 'ticket-1' }) {
   return renderApp({
     user: stylistUser,
-    route: [
-      'NewBill',
-      { userId: 'user-1', ticketId: 'ticket-1', serviceId: cut.id, staffId: 'staff-2' },
-    ],
+    route: ['NewBill', params],
     replies: {
-      'GET /salons/salon-1/branches': [
-        { id: 'branch-1', name: 'Marais', active: true, photos: [] },
-      ],
+      'GET /salons/salon-1/branches': [branch],
       'GET /salons/salon-1/services': [cut],
       'GET /salons/salon-1/staff': [{ id: 'staff-2', displayName: 'Maya', active: true }],
       'GET /salons/salon-1/members/user-1': { displayName: 'Inès Morel', serviceCards: [] },
       'POST /order-quotes': { totalCents: 6000, standardTotalCents: 8000, options: [] },
+      [UNBILLED_TICKETS_ROUTE]: [unbilledTicket],
       'POST /orders': createOrderReply,
       'GET /orders/order-1': openOrder,
     },
@@ -33,7 +41,7 @@ function renderBill(user, order, replies = {}) {
   return renderApp({
     user,
     route: ['BillDetail', { orderId: 'order-1' }],
-    replies: { 'GET /orders/order-1': order, ...replies },
+    replies: { 'GET /salons/salon-1/branches': [branch], 'GET /orders/order-1': order, ...replies },
   });
 }
 
@@ -52,12 +60,45 @@ it('sends a bill that the queue prefilled with one tap', async () => {
   });
 });
 
+it('repeats a timed-out bill unchanged after its ticket has left the unbilled list', async () => {
+  const { server } = await renderPrefilledBill(TIMEOUT_REPLY, { userId: 'user-1' });
+  await screen.findByText('With Plait card');
+  server.replies[UNBILLED_TICKETS_ROUTE] = [];
+  await pressButton('Send bill');
+  await screen.findByText(/took too long/);
+
+  await pressButton('Send bill');
+
+  const [first, second] = server.getRequests('POST /orders');
+  expect(first.body.ticketId).toBe('ticket-1');
+  expect(second).toEqual(first);
+});
+
+it('lists a completed ticket on Checkout as soon as the queue changes', async () => {
+  const { server, socketServer } = await renderApp({
+    user: stylistUser,
+    route: ['MerchantTabs', { screen: 'Checkout' }],
+    replies: {
+      'GET /salons/salon-1/branches': [branch],
+      'GET /branches/branch-1/queue': buildQueue([buildQueueEntry(1)]),
+      'GET /salons/salon-1/orders': { items: [openOrder], nextCursor: null },
+      [UNBILLED_TICKETS_ROUTE]: [],
+    },
+  });
+  await screen.findByText('Unpaid bills');
+  server.replies[UNBILLED_TICKETS_ROUTE] = [unbilledTicket];
+
+  await act(() => socketServer.sendState('queue', 'branch-1', buildQueue([])));
+
+  expect(await screen.findByText('Ready to bill · 1')).toBeVisible();
+});
+
 it('links to the bill that a colleague already sent for the ticket', async () => {
   const details = { orderId: 'order-1' };
   await renderPrefilledBill(createErrorReply(409, 'ticket_already_billed', 'Billed', { details }));
 
   await pressButton('Send bill');
-  await pressButton('Open the unpaid bill');
+  await pressButton('Open that bill');
 
   expect(await screen.findByText('Sent to their phone')).toBeVisible();
 });
@@ -80,10 +121,15 @@ it('blocks sending a bill while offline', async () => {
   expect(screen.getByRole('button', { name: 'Send bill' })).toBeDisabled();
 });
 
+// 03:59 in Paris, one minute before the current branch day began.
+const earlierOrder = { ...paidOrder, paidAt: '2027-01-11T02:59:00Z' };
+
 it.each([
   ['hides Refund from a stylist', stylistUser, paidOrder, 0],
   ['shows Refund to a cashier', cashierUser, paidOrder, 1],
   ['hides Refund on a cashier’s own bill', cashierUser, { ...paidOrder, userId: 'user-2' }, 0],
+  ['hides Refund from a cashier on an earlier branch day', cashierUser, earlierOrder, 0],
+  ['shows Refund to the owner on an earlier branch day', ownerUser, earlierOrder, 1],
 ])('%s', async (_title, user, order, expectedCount) => {
   await renderBill(user, order);
 

@@ -5,6 +5,7 @@ import { ServicePickerSheet } from './ServicePickerSheet';
 import { StylistPicker } from './StylistPicker';
 import type { ServiceResponse } from '../../api/generated';
 import { useSalonServices } from '../../hooks/services';
+import type { DraftLine } from '../../hooks/useBillDraft';
 import { formatDuration } from '../../utils/dates';
 import { CATEGORY_ICONS } from '../domain/categoryIcons';
 import { PricePair } from '../domain/PricePair';
@@ -12,11 +13,6 @@ import { QueryFallback } from '../states/QueryStatus';
 import { Button, Card, Column, IconButton, IconCircle, Row, SkeletonRows, Text } from '../ui';
 
 const MAX_LINE_COUNT = 20;
-
-export interface DraftLine {
-  serviceId: string;
-  staffId: string;
-}
 
 interface BillLinesEditorProps {
   branchId: string;

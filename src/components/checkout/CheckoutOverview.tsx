@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SalonOrderRow } from './SalonOrderRow';
 import type { PageOrderResponse, UnbilledTicketResponse } from '../../api/generated';
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { useCheckoutOverview } from '../../hooks/checkout';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useCheckoutOverview } from '../../hooks/useCheckoutOverview';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { joinDetails } from '../../utils/text';
 import { StaleDataBanner } from '../states/QueryStatus';
@@ -25,7 +24,6 @@ export function CheckoutOverview({ branchId }: { branchId: string }) {
   const navigation = useRootNavigation();
   const { isCashier } = useEmployment();
   const overviewQuery = useCheckoutOverview(branchId);
-  useRefetchOnFocus(overviewQuery);
   const overview = overviewQuery.data;
 
   return (

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSalonStaff } from '../../hooks/staff';
+import { PersonOption } from '../domain/PersonOption';
 import { QueryContent } from '../states/QueryContent';
-import { Button, InitialsCircle, OptionRow, Sheet } from '../ui';
+import { Button, Sheet } from '../ui';
 
 interface StylistPickerProps {
   branchId: string;
@@ -39,16 +40,10 @@ export function StylistPicker({ branchId, serviceName, staffId, onChange }: Styl
               staff
                 .filter(({ branchIds }) => branchIds.includes(branchId))
                 .map(({ id, displayName, title }) => (
-                  <OptionRow
+                  <PersonOption
                     key={id}
-                    leading={
-                      <InitialsCircle
-                        name={displayName}
-                        tone={id === staffId ? 'primary' : 'accent'}
-                      />
-                    }
-                    title={displayName}
-                    subtitle={title}
+                    name={displayName}
+                    detail={title}
                     isSelected={id === staffId}
                     onPress={() => {
                       onChange(id);

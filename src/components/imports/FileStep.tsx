@@ -26,7 +26,6 @@ export function FileStep({ isPicking, onPickFile }: FileStepProps) {
           icon="document-attach-outline"
           label={t('imports.start.choose')}
           isLoading={isPicking}
-
           onPress={onPickFile}
         />
       }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatMemberPhone } from './memberText';
 import type { MemberResponse } from '../../api/generated';
-import { useEmployment } from '../../contexts/EmploymentContext';
+import { useIsCashierFor } from '../../hooks/useIsCashierFor';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { sizes } from '../../theme';
 import { formatDate } from '../../utils/dates';
@@ -11,7 +11,7 @@ import { Badge, Button, Column, GradientCard, InitialsCircle, Row, Text } from '
 export function MemberCard({ member }: { member: MemberResponse }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { isCashier } = useEmployment();
+  const isCashier = useIsCashierFor(member.userId);
   const { userId, displayName, lastVisitAt } = member;
 
   return (

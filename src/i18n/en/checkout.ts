@@ -46,7 +46,7 @@ export const checkout = {
     noSourceDetail: 'They pick how to pay on their phone',
     send: 'Send bill',
     sendGuest: 'Continue to payment',
-    openExisting: 'Open the unpaid bill',
+    openExisting: 'Open that bill',
   },
   bill: {
     title: 'Bill',
@@ -83,6 +83,7 @@ export const checkout = {
     reasonHint: 'The customer sees this on their receipt.',
     confirm: 'Refund {{amount}}',
     done: 'Refund recorded',
+    ownerOnly: 'Only the owner can refund a bill from an earlier day.',
   },
   transactions: {
     title: 'Transactions',

@@ -31,7 +31,6 @@ export const members = {
     issueCard: 'Issue a service card',
     sharesPhone_one: 'Possible duplicate: {{name}} has the same phone number.',
     sharesPhone_other: 'Possible duplicates: {{name}} and others have the same phone number.',
-    review: 'Review',
     serviceCards: 'Service cards',
     coupons: 'Coupons',
     inactive: 'Used or expired',

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderResponse } from '../../api/generated';
+import { ClosedBillActions } from '../../components/checkout/ClosedBillActions';
 import { GuestCardList } from '../../components/checkout/GuestCardList';
 import { OpenBillActions } from '../../components/checkout/OpenBillActions';
-import { RefundButton } from '../../components/checkout/RefundButton';
 import { CustomerBillHeader } from '../../components/orders/BillHeaders';
 import { OrderOverview } from '../../components/orders/OrderOverview';
 import { OrderSkeleton } from '../../components/orders/OrderSkeleton';
@@ -12,7 +12,7 @@ import { OrderStatusCard } from '../../components/orders/OrderStatusCard';
 import { SplitBillLinks } from '../../components/orders/SplitBillLinks';
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Banner, Button, Row, Screen, StackHeader } from '../../components/ui';
+import { Banner, Screen, StackHeader } from '../../components/ui';
 import { useOrder } from '../../hooks/orders';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { RootScreenProps } from '../../types/navigation';
@@ -21,6 +21,7 @@ export function BillDetailScreen({ route }: RootScreenProps<'BillDetail'>) {
   const { t } = useTranslation();
   const orderQuery = useOrder(route.params.orderId);
   const isOpen = orderQuery.data?.status === 'open';
+  const BillActions = isOpen ? OpenBillActions : ClosedBillActions;
 
   return (
     <Screen
@@ -59,17 +60,5 @@ function BillContent({ order }: { order: OrderResponse }) {
         }
       />
     </>
-  );
-}
-
-function BillActions({ order }: { order: OrderResponse }) {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  if (order.status === 'open') return <OpenBillActions order={order} />;
-  return (
-    <Row wrap gap="sm">
-      {order.status === 'paid' && <RefundButton order={order} />}
-      <Button grow label={t('common.done')} onPress={navigation.goBack} />
-    </Row>
   );
 }

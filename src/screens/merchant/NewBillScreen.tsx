@@ -1,16 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BillLinesEditor, type DraftLine } from '../../components/checkout/BillLinesEditor';
+import { BillLinesEditor } from '../../components/checkout/BillLinesEditor';
 import { QuoteOptions, QuoteTotals } from '../../components/checkout/BillQuote';
 import { SaleScreen } from '../../components/checkout/SaleScreen';
 import { type SaleParties, SaleScreenLoader } from '../../components/checkout/SaleScreenLoader';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { StaleDataBanner } from '../../components/states/QueryStatus';
-import { Button, GroupHeading } from '../../components/ui';
-import { useEmployment } from '../../contexts/EmploymentContext';
-import { useCreateOrder, useOrderQuote } from '../../hooks/checkout';
-import { getSourceIds } from '../../hooks/payments';
+import { Button, GroupHeading, SkeletonRows } from '../../components/ui';
+import { useCreateOrder } from '../../hooks/checkout';
+import { useBillDraft } from '../../hooks/useBillDraft';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function NewBillScreen(props: RootScreenProps<'NewBill'>) {
@@ -29,19 +27,9 @@ function NewBillForm({
   member,
 }: RootScreenProps<'NewBill'> & SaleParties) {
   const { t } = useTranslation();
-  const employment = useEmployment();
-  const { userId, ticketId, serviceId, staffId = employment.staffId } = route.params;
-  const [editedLines, setEditedLines] = useState<DraftLine[]>();
-  const [chosenOptionId, setChosenOptionId] = useState<string>();
+  const draft = useBillDraft(branch.id, route.params);
+  const { request, quote, quoteQuery, selectedOption } = draft;
   const createOrder = useCreateOrder();
-
-  const lines = editedLines ?? (serviceId ? [{ serviceId, staffId }] : []);
-  const draft = { branchId: branch.id, userId, staffId: lines[0]?.staffId ?? staffId, lines };
-  const quoteQuery = useOrderQuote(draft);
-  const quote = lines.length > 0 ? quoteQuery.data : undefined;
-  const selectedOption = quote?.options.find(
-    ({ id, refusal }) => id === chosenOptionId && !refusal,
-  );
   const existingOrderId = createOrder.error?.details.orderId;
 
   return (
@@ -49,7 +37,7 @@ function NewBillForm({
       branch={branch}
       member={member}
       title={t('checkout.newBill.title')}
-      isDirty={editedLines !== undefined}
+      isDirty={draft.isDirty}
       createdOrderId={createOrder.data?.id}
       footer={
         <>
@@ -58,12 +46,10 @@ function NewBillForm({
           )}
           <SubmitButton
             label={t(member.isGuest ? 'checkout.newBill.sendGuest' : 'checkout.newBill.send')}
-            disabled={lines.length === 0}
+            disabled={request.lines.length === 0}
             isLoading={createOrder.isPending || createOrder.isSuccess}
             errorMessage={createOrder.error?.message}
-            onPress={() =>
-              createOrder.mutate({ ...draft, ticketId, ...getSourceIds(selectedOption) })
-            }
+            onPress={() => createOrder.mutate(request)}
           />
           {typeof existingOrderId === 'string' && (
             <Button
@@ -76,21 +62,25 @@ function NewBillForm({
       }
     >
       <GroupHeading title={t('checkout.newBill.services')} />
-      <BillLinesEditor
-        branchId={branch.id}
-        defaultStaffId={draft.staffId}
-        prepaidServiceIds={member.serviceCards
-          .filter((card) => card.status === 'active')
-          .map((card) => card.serviceId)}
-        lines={lines}
-        onChange={setEditedLines}
-      />
+      {draft.isLoading ? (
+        <SkeletonRows rowCount={1} />
+      ) : (
+        <BillLinesEditor
+          branchId={branch.id}
+          defaultStaffId={request.staffId}
+          prepaidServiceIds={member.serviceCards
+            .filter((card) => card.status === 'active')
+            .map((card) => card.serviceId)}
+          lines={request.lines}
+          onChange={draft.setLines}
+        />
+      )}
       {quoteQuery.error && <StaleDataBanner query={quoteQuery} />}
       {quote && !member.isGuest && (
         <QuoteOptions
           options={quote.options}
           selectedId={selectedOption?.id}
-          onSelect={setChosenOptionId}
+          onSelect={draft.setOptionId}
         />
       )}
     </SaleScreen>
