@@ -70,7 +70,7 @@ function enlargeText() {
   }));
   for (const element of elements) {
     const { fontSize, lineHeight } = getComputedStyle(element);
-    const variantScale = { '96px': 1, '36px': 1.2, '22px': 1.5 }[fontSize] ?? 2;
+    const variantScale = { '96px': 1, '36px': 1.2, '22px': 1.5, '18px': 1.8 }[fontSize] ?? 2;
     const scale = element.closest('[role="tab"]') ? 1.3 : variantScale;
     element.style.fontSize = `calc(${fontSize} * ${scale})`;
     element.style.lineHeight = `calc(${lineHeight} * ${scale})`;

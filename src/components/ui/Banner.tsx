@@ -32,33 +32,35 @@ export function Banner({
   return (
     <Row gap="sm" style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} color={text} />
-      <Column grow style={styles.message}>
-        {tone === 'danger' ? (
-          <ErrorText message={message} />
-        ) : (
-          <Text aria-live="polite" variant="secondary" color={text}>
-            {message}
-          </Text>
+      <Row grow wrap gap="sm" justify="flex-end" style={styles.content}>
+        <Column style={styles.message}>
+          {tone === 'danger' ? (
+            <ErrorText message={message} />
+          ) : (
+            <Text aria-live="polite" variant="secondary" color={text}>
+              {message}
+            </Text>
+          )}
+        </Column>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="badge" color={text} align="right" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
         )}
-      </Column>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="badge" color={text} align="right" style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      </Row>{' '}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, borderRadius: radii.input },
-  message: { paddingVertical: spacing.md },
+  content: { rowGap: 0 },
+  message: { flexBasis: '65%', flexGrow: 1, paddingVertical: spacing.md },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
     justifyContent: 'center',
   },
   actionLabel: { textDecorationLine: 'underline' },

@@ -42,7 +42,7 @@ export function StackHeader({ title, trailing }: HeaderProps) {
       <Row style={styles.side}>
         <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
       </Row>
-      <Text role="heading" variant="section" align="center" numberOfLines={1}>
+      <Text role="heading" variant="section" align="center" numberOfLines={2}>
         {title}
       </Text>
       <Row justify="flex-end" style={styles.side}>

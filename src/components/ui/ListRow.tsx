@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconCircle } from './Circle';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { sizes, spacing, type Tone } from '../../theme';
@@ -34,21 +34,23 @@ export function ListRow({
   const content = (
     <View style={styles.row}>
       {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
-      <Column grow>
-        <Text variant="cardTitle" numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={subtitleLineCount}>
-            {subtitle}
+      <Row grow wrap justify="flex-end" style={styles.content}>
+        <Column style={styles.text}>
+          <Text variant="cardTitle" numberOfLines={3}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {trailing ? (
-        <View style={styles.trailing}>{trailing}</View>
-      ) : (
-        onPress && <Icon name="chevron-forward" color="text" />
-      )}
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {trailing ? (
+          <View style={styles.trailing}>{trailing}</View>
+        ) : (
+          onPress && <Icon name="chevron-forward" color="text" />
+        )}
+      </Row>{' '}
     </View>
   );
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
@@ -62,5 +64,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: spacing.md,
   },
-  trailing: { maxWidth: '55%', alignItems: 'flex-end' },
+  content: { rowGap: spacing.xs },
+  // A trailing element that needs more than the other half moves below the text.
+  text: { flexBasis: '52%', flexGrow: 1 },
+  trailing: { maxWidth: '100%', alignItems: 'flex-end' },
 });

@@ -11,6 +11,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1,
   amount: 1.2,
   title: 1.5,
+  section: 1.8,
 };
 
 interface TextProps extends NativeTextProps {
