@@ -105,7 +105,8 @@ def _create_salon(context: AppContext, owner_id: str, name: str, salon_index: in
             member_price_cents=service.member_price_cents - price_reduction_cents,
             duration_min=service.duration_min,
         )
-        catalog.create_service(context, user_id=owner_id, salon_id=salon_id, request=request)
+        key = create_idempotency_key(owner_id)
+        catalog.create_service(context, key, user_id=owner_id, salon_id=salon_id, request=request)
     if name == definitions.MAIN_SALON_NAME:
         _create_staff(context, owner_id, salon_id, branch_ids)
     return salon_id
@@ -130,8 +131,9 @@ def _create_branch(
             for weekday in range(1, 8)
         ],
     )
+    key = create_idempotency_key(owner_id)
     branch_id = branches.create_branch(
-        context, user_id=owner_id, salon_id=salon_id, request=request
+        context, key, user_id=owner_id, salon_id=salon_id, request=request
     ).id
     for photo_index in (cover_index, cover_index + 3):
         with COVER_PATHS[photo_index % len(COVER_PATHS)].open("rb") as file:
@@ -165,4 +167,7 @@ def _create_coupon(context: AppContext, owner_id: str, salon_id: str, percent: i
         valid_from=today,
         valid_to=today + timedelta(days=120),
     )
-    return coupons.create_coupon(context, user_id=owner_id, salon_id=salon_id, request=request).id
+    key = create_idempotency_key(owner_id)
+    return coupons.create_coupon(
+        context, key, user_id=owner_id, salon_id=salon_id, request=request
+    ).id

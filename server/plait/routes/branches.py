@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.dependencies import AppContextDep, CurrentUser, OptionalIdempotencyKeyDep
 from plait.schemas.branches import BranchRequest, BranchResponse, TimeZoneResponse
 from plait.schemas.salons import RemovalResponse
 from plait.services import branches
@@ -15,9 +15,13 @@ def list_branches(salon_id: str, user: CurrentUser, context: AppContextDep) -> l
 
 @router.post("/salons/{salon_id}/branches", status_code=201)
 def create_branch(
-    salon_id: str, request: BranchRequest, user: CurrentUser, context: AppContextDep
+    salon_id: str,
+    request: BranchRequest,
+    user: CurrentUser,
+    key: OptionalIdempotencyKeyDep,
+    context: AppContextDep,
 ) -> BranchResponse:
-    return branches.create_branch(context, user_id=user.id, salon_id=salon_id, request=request)
+    return branches.create_branch(context, key, user_id=user.id, salon_id=salon_id, request=request)
 
 
 @router.put("/branches/{branch_id}")

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.dependencies import AppContextDep, CurrentUser, OptionalIdempotencyKeyDep
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.coupons import (
     CampaignRequest,
@@ -19,9 +19,13 @@ router = APIRouter()
 
 @router.post("/salons/{salon_id}/coupons")
 def create_coupon(
-    salon_id: str, request: CouponRequest, user: CurrentUser, context: AppContextDep
+    salon_id: str,
+    request: CouponRequest,
+    user: CurrentUser,
+    key: OptionalIdempotencyKeyDep,
+    context: AppContextDep,
 ) -> CouponResponse:
-    return coupons.create_coupon(context, user_id=user.id, salon_id=salon_id, request=request)
+    return coupons.create_coupon(context, key, user_id=user.id, salon_id=salon_id, request=request)
 
 
 @router.get("/salons/{salon_id}/coupons")

@@ -4,6 +4,7 @@ import hashlib
 import json
 from collections.abc import AsyncIterator
 from typing import Annotated
+from uuid import uuid4
 
 from fastapi import Depends, Header, Request
 from fastapi.requests import HTTPConnection
@@ -15,6 +16,8 @@ from plait.services import auth
 from plait.services.auth import AuthenticatedUser
 from plait.services.idempotency import IdempotencyKey
 from plait.services.pin_verification import MAX_PARALLEL_HASHES
+
+IDEMPOTENCY_HEADER = Header(alias="Idempotency-Key", min_length=1, max_length=128)
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -49,7 +52,7 @@ IpAddress = Annotated[str, Depends(get_ip_address)]
 async def get_idempotency_key(
     request: Request,
     user: CurrentUser,
-    value: Annotated[str, Header(alias="Idempotency-Key", min_length=1, max_length=128)],
+    value: Annotated[str, IDEMPOTENCY_HEADER],
 ) -> IdempotencyKey:
     try:
         body = json.loads(await request.body() or "{}")
@@ -72,3 +75,13 @@ async def hold_hashing_slot() -> AsyncIterator[None]:
 # For routes that hash a PIN. Requests beyond this limit wait without a thread, which leaves the
 # thread pool to other routes. The factor keeps bcrypt busy while some admitted requests run SQL.
 HASHING_SLOT = Depends(hold_hashing_slot, scope="function", max_concurrency=3 * MAX_PARALLEL_HASHES)
+
+
+async def get_optional_idempotency_key(
+    request: Request, user: CurrentUser, value: Annotated[str | None, IDEMPOTENCY_HEADER] = None
+) -> IdempotencyKey:
+    """Give a request without the header a random key, so that it is never a repeat."""
+    return await get_idempotency_key(request, user, value or str(uuid4()))
+
+
+OptionalIdempotencyKeyDep = Annotated[IdempotencyKey, Depends(get_optional_idempotency_key)]

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.dependencies import AppContextDep, CurrentUser, OptionalIdempotencyKeyDep
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.services import CreateServiceRequest, ServiceResponse, UpdateServiceRequest
 from plait.services import catalog
@@ -17,9 +17,13 @@ def list_services(
 
 @router.post("/salons/{salon_id}/services", status_code=201)
 def create_service(
-    salon_id: str, request: CreateServiceRequest, user: CurrentUser, context: AppContextDep
+    salon_id: str,
+    request: CreateServiceRequest,
+    user: CurrentUser,
+    key: OptionalIdempotencyKeyDep,
+    context: AppContextDep,
 ) -> ServiceResponse:
-    return catalog.create_service(context, user_id=user.id, salon_id=salon_id, request=request)
+    return catalog.create_service(context, key, user_id=user.id, salon_id=salon_id, request=request)
 
 
 @router.patch("/services/{service_id}")

@@ -64,7 +64,8 @@ class BranchResponse(ApiModel):
     hours: list[OpeningHoursInterval]
     closed_dates: list[date]
     phone: str | None
-    photo_keys: list[str] = Field(exclude=True)
+    # The default applies when a creation's stored response, which omits this field, is replayed.
+    photo_keys: list[str] = Field(default=[], exclude=True)
     queue_code: str
     paused: bool
     active: bool

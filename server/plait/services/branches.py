@@ -14,13 +14,13 @@ from plait.models.staff import Staff, StaffAssignment
 from plait.rules.branch_time import convert_to_local_time
 from plait.rules.opening_hours import OpeningInterval
 from plait.rules.short_codes import generate_short_code
-from plait.rules.tickets import ACTIVE_STATUSES
 from plait.rules.time_zones import load_countries_by_zone
 from plait.schemas.branches import BranchRequest, BranchResponse, TimeZoneResponse
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.staff import MAX_BRANCHES_PER_SALON
 from plait.services import access, salon_records
 from plait.services.channels import get_access_channel, get_branch_channel
+from plait.services.idempotency import idempotent
 from plait.services.unit_of_work import UnitOfWork, read_only, transactional
 
 
@@ -37,7 +37,7 @@ def list_branches(work: UnitOfWork, *, user_id: str, salon_id: str) -> list[Bran
     return [BranchResponse.model_validate(branch) for branch in branches]
 
 
-@transactional
+@idempotent
 def create_branch(
     work: UnitOfWork, *, user_id: str, salon_id: str, request: BranchRequest
 ) -> BranchResponse:
@@ -126,9 +126,7 @@ def _apply_request(branch: Branch, request: BranchRequest) -> None:
 
 def _has_open_tickets_or_orders(work: UnitOfWork, branch_id: str) -> bool:
     has_ticket = exists().where(
-        QueueTicket.branch_id == branch_id,
-        QueueTicket.status.in_(ACTIVE_STATUSES),
-        QueueTicket.expires_at > work.now,
+        QueueTicket.branch_id == branch_id, QueueTicket.is_active_at(work.now)
     )
     has_order = exists().where(Order.branch_id == branch_id, Order.status == OrderStatus.OPEN)
     return bool(work.session.scalar(select(has_ticket | has_order)))

@@ -8,6 +8,7 @@ from plait.models.salons import Service
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.services import CreateServiceRequest, ServiceResponse, UpdateServiceRequest
 from plait.services import access, audit, salon_records
+from plait.services.idempotency import idempotent
 from plait.services.unit_of_work import UnitOfWork, read_only, transactional
 
 MAX_SERVICES_PER_SALON = 1000
@@ -23,7 +24,7 @@ def list_services(work: UnitOfWork, *, user_id: str, salon_id: str) -> list[Serv
     return [ServiceResponse.model_validate(service) for service in services]
 
 
-@transactional
+@idempotent
 def create_service(
     work: UnitOfWork, *, user_id: str, salon_id: str, request: CreateServiceRequest
 ) -> ServiceResponse:

@@ -11,6 +11,7 @@ from plait.schemas.base import Page, PageQuery
 from plait.schemas.coupons import CouponOfferResponse, CouponRequest, CouponResponse
 from plait.schemas.salons import RemovalResponse
 from plait.services import access
+from plait.services.idempotency import idempotent
 from plait.services.pagination import fetch_page
 from plait.services.salon_dates import load_salon_date
 from plait.services.unit_of_work import UnitOfWork, read_only, transactional
@@ -18,7 +19,7 @@ from plait.services.unit_of_work import UnitOfWork, read_only, transactional
 TERM_FIELDS = ("kind", "value", "min_spend_cents", "valid_from", "valid_to")
 
 
-@transactional
+@idempotent
 def create_coupon(
     work: UnitOfWork, *, user_id: str, salon_id: str, request: CouponRequest
 ) -> CouponResponse:

@@ -137,3 +137,13 @@ def test_waiting_ticket_blocks_removal_until_it_expires(api, salon, customer, qu
     clock.advance_time(days=1)
 
     assert remove_branch(api, salon).json() == {"isDeleted": False}
+
+
+def test_retried_creation_returns_the_first_branch(api, salon):
+    path = f"/salons/{salon.id}/branches"
+    first = api.post(salon.owner, path, BRANCH_REQUEST, idempotency_key="key-1")
+
+    retry = api.post(salon.owner, path, BRANCH_REQUEST, idempotency_key="key-1")
+
+    assert retry.is_success
+    assert retry.json() == first.json()

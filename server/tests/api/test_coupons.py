@@ -127,3 +127,13 @@ def test_status_follows_the_dates_and_the_limit(api, factory, salon, columns, ex
     factory.create_coupon(salon, **columns)
 
     assert get_only_coupon(api, salon)["status"] == expected_status
+
+
+def test_retried_creation_returns_the_first_coupon(api, salon):
+    path = f"/salons/{salon.id}/coupons"
+    first = api.post(salon.owner, path, COUPON_FIELDS, idempotency_key="key-1")
+
+    retry = api.post(salon.owner, path, COUPON_FIELDS, idempotency_key="key-1")
+
+    assert retry.is_success
+    assert retry.json() == first.json()

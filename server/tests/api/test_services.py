@@ -99,3 +99,22 @@ def test_service_beyond_the_limit_is_refused(api, factory, salon):
     factory.run_transaction(lambda work: work.session.add_all(services))
 
     assert create_service(api, salon).json()["code"] == "salon_limit_reached"
+
+
+def test_retried_creation_returns_the_first_service(api, salon):
+    path = f"/salons/{salon.id}/services"
+    first = api.post(salon.owner, path, SERVICE_REQUEST, idempotency_key="key-1")
+
+    retry = api.post(salon.owner, path, SERVICE_REQUEST, idempotency_key="key-1")
+
+    assert retry.is_success
+    assert retry.json() == first.json()
+
+
+def test_each_request_without_an_idempotency_key_creates_a_service(api, salon):
+    path = f"/salons/{salon.id}/services"
+    headers = {"Authorization": f"Bearer {api.create_access_token(salon.owner)}"}
+
+    responses = [api.client.post(path, json=SERVICE_REQUEST, headers=headers) for _ in range(2)]
+
+    assert len({response.json()["id"] for response in responses}) == 2
