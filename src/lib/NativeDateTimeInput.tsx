@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
 
 import { Button, Row } from '../components/ui';
-import { useColors } from '../theme';
+import { spacing, useColors } from '../theme';
 import type { DateTimeInputProps } from '../types/dateTimeInput';
 import { formatDate } from '../utils/dates';
 
@@ -46,6 +46,7 @@ export function NativeDateTimeInput({
       label={text}
       aria-label={`${accessibilityLabel}, ${text}`}
       onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true })}
+      style={{ paddingHorizontal: spacing.sm }}
     />
   );
 }

@@ -15,10 +15,15 @@ export function createCrashReporter(): CrashReporter {
     // This also installs the handlers for uncaught errors.
     const crashlytics = firebase.getCrashlytics();
     return {
-      setUserId: (userId) => void firebase.setUserId(crashlytics, userId ?? '').catch(ignoreError),
-      recordError: (error) => firebase.recordError(crashlytics, error),
+      setUserId: (userId) => callSafely(() => firebase.setUserId(crashlytics, userId ?? '')),
+      recordError: (error) => callSafely(() => firebase.recordError(crashlytics, error)),
     };
   } catch {
     return { setUserId: () => {}, recordError: () => {} };
   }
+}
+
+/** Discards a synchronous or asynchronous failure, because the error boundary is a caller. */
+function callSafely(operation: () => unknown): void {
+  new Promise((resolve) => resolve(operation())).catch(ignoreError);
 }

@@ -26,8 +26,9 @@ export const voiceRecorder: VoiceRecorder = {
   async startRecording() {
     if (recorder) throw new Error('A recording is already in progress');
     try {
-      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+      // Assigned before the first `await`, so that a concurrent start is rejected.
       recorder = new AudioModule.AudioRecorder(NATIVE_OPTIONS);
+      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
       await applyTimeout(recorder.prepareToRecordAsync(PRESET), RECORDER_TIMEOUT_MS);
       recorder.record();
     } catch (error) {

@@ -56,3 +56,9 @@ it('does nothing when Firebase is not configured', () => {
 
   expect(callEveryMethod).not.toThrow();
 });
+
+it('does not throw when a Crashlytics call does', () => {
+  mockFirebase({ setUserId: throwNativeError, recordError: throwNativeError });
+
+  expect(callEveryMethod).not.toThrow();
+});

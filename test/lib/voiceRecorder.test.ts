@@ -84,11 +84,18 @@ it.each([
   expect(recorder.release).toHaveBeenCalled();
 });
 
-it('rejects a repeated start and a repeated stop', async () => {
+it('rejects a start while another is still preparing', async () => {
   createNativeRecorder();
 
-  await voiceRecorder.startRecording();
-  await expect(voiceRecorder.startRecording()).rejects.toThrow('already in progress');
+  const results = await Promise.allSettled([
+    voiceRecorder.startRecording(),
+    voiceRecorder.startRecording(),
+  ]);
   await voiceRecorder.stopRecording();
+
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
+});
+
+it('rejects a stop without a recording', async () => {
   await expect(voiceRecorder.stopRecording()).rejects.toThrow('No recording');
 });
