@@ -1,5 +1,5 @@
 import { Icon, Row, Text } from '../../src/components/ui';
-import { createThemedStyles, radii, sizes } from '../../src/theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../src/theme';
 import type { DateTimeInputProps } from '../../src/types/dateTimeInput';
 import { formatDate } from '../../src/utils/dates';
 
@@ -37,5 +37,10 @@ export function BrowserDateTimeInput({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  control: { minHeight: sizes.control, borderRadius: radii.button, backgroundColor: colors.tint },
+  control: {
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.button,
+    backgroundColor: colors.tint,
+  },
 }));

@@ -1,6 +1,6 @@
 import { fillField, findText, openTab, pressButton } from '../support/actions';
 import { callApi, createBill, createCustomer, createSalon, joinQueue, PIN } from '../support/api';
-import { captureScreen } from '../support/captureScreen';
+import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { createCoupon, getIsoDate } from '../support/discovery';
 import { test } from '../support/fixtures';
 
@@ -31,8 +31,7 @@ test('Marketing', async ({ openApp }) => {
   const salon = await createSalon();
   const page = await openApp(salon.owner);
   await pressButton(page, 'Marketing');
-  await findText(page, 'No coupons yet').waitFor();
-  await captureScreen(page, 'coupons/marketing-empty');
+  await captureAfterText(page, 'No coupons yet', 'coupons/marketing-empty');
   await pressButton(page, 'Create coupon');
   await fillField(page, 'Discount', '95');
   await pressButton(page, 'Save');
@@ -43,11 +42,9 @@ test('Marketing', async ({ openApp }) => {
   await joinQueue(salon, await createCustomer());
   await page.reload();
   await pressButton(page, 'Marketing');
-  await findText(page, 'Welcome offer').waitFor();
-  await captureScreen(page, 'coupons/marketing');
+  await captureAfterText(page, 'Welcome offer', 'coupons/marketing');
   await pressButton(page, 'Send to members');
-  await findText(page, '2 recipients').waitFor();
-  await captureScreen(page, 'coupons/campaign');
+  await captureAfterText(page, '2 recipients', 'coupons/campaign');
   await pressButton(page, 'Close');
   await pressButton(page, 'Edit Welcome offer');
   await captureScreen(page, 'coupons/form-frozen');
@@ -60,8 +57,7 @@ test('the Coupons tab', async ({ openApp }) => {
   const page = await openApp(customer);
   await openTab(page, 'Member');
   await openTab(page, 'Coupons');
-  await findText(page, 'No coupons to use').waitFor();
-  await captureScreen(page, 'coupons/own-empty');
+  await captureAfterText(page, 'No coupons to use', 'coupons/own-empty');
 
   await openTab(page, 'Orders');
   await issueCoupons(await createSalon(), customer);

@@ -1,6 +1,6 @@
 import { fillField, findText, pressButton, pressRow } from '../support/actions';
 import { callApi, createCustomer, createOperator, createSalon, PIN } from '../support/api';
-import { captureScreen } from '../support/captureScreen';
+import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { createBlockedRefund, createPaidBill, openOperatorScreen } from '../support/reports';
 
@@ -33,16 +33,14 @@ test('operator screens', async ({ openApp }) => {
   await createCity(operator);
   const page = await openApp(operator);
   await openOperatorScreen(page);
-  await findText(page, 'Total you owe').waitFor();
-  await captureScreen(page, 'operator/overview');
+  await captureAfterText(page, 'Total you owe', 'operator/overview');
 
   for (const [title, actionLabel, name] of [
     ['Blocked refunds', 'Refund', 'blocked-refunds'],
     ['Refund requests', 'Record payout', 'refund-requests'],
   ]) {
     await pressRow(page, title);
-    await findText(page, actionLabel).waitFor();
-    await captureScreen(page, `operator/${name}`);
+    await captureAfterText(page, actionLabel, `operator/${name}`);
     await findText(page, actionLabel).click();
     await captureSheet(page, `operator/${name}-confirm`);
     await pressButton(page, 'Back');
@@ -50,15 +48,16 @@ test('operator screens', async ({ openApp }) => {
 
   await pressRow(page, 'Salons');
   await fillField(page, 'Search salons', 'Barbershop Z');
-  await findText(page, 'No salon matches').waitFor();
-  await captureScreen(page, 'operator/salons-no-results');
+  await captureAfterText(page, 'No salon matches', 'operator/salons-no-results');
   await fillField(page, 'Search salons', 'Maison');
-  await findText(page, LONG_SALON_NAME).waitFor();
-  await captureScreen(page, 'operator/salons');
+  await captureAfterText(page, LONG_SALON_NAME, 'operator/salons');
+
+  await findText(page, LONG_SALON_NAME).click();
+  await captureAfterText(page, 'Restore salon', 'operator/salon-suspended');
+  await pressButton(page, 'Back');
 
   await findText(page, 'Limit €500.00').click();
-  await findText(page, '+€60.00').waitFor();
-  await captureScreen(page, 'operator/salon');
+  await captureAfterText(page, '+€60.00', 'operator/salon');
   await pressRow(page, 'Set the credit limit');
   await captureSheet(page, 'operator/credit-limit');
   await pressRow(page, 'Suspend salon');
@@ -69,4 +68,19 @@ test('operator screens', async ({ openApp }) => {
   await pressButton(page, 'Record transfer');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'operator/transfer-duplicate-reference');
+});
+
+test('empty operator lists', async ({ openApp }) => {
+  const page = await openApp(await createOperator());
+  // Tests that run in parallel add items to these city-wide lists.
+  await page.route(/\/operator\/(?!overview)/, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
+  );
+  await openOperatorScreen(page);
+
+  await pressRow(page, 'Blocked refunds');
+  await captureAfterText(page, 'No blocked refunds', 'operator/blocked-refunds-empty');
+  await pressButton(page, 'Back');
+  await pressRow(page, 'Refund requests');
+  await captureAfterText(page, 'Nothing to pay out', 'operator/refund-requests-empty');
 });

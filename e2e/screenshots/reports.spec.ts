@@ -11,7 +11,7 @@ import {
   createStylist,
   joinQueue,
 } from '../support/api';
-import { captureScreen } from '../support/captureScreen';
+import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { createPaidBill } from '../support/reports';
 import { uploadCover } from '../support/salons';
@@ -26,7 +26,7 @@ const REPORTS = [
   ['Revenue', 'revenue', 'By stylist', 'No revenue in this period'],
   ['Unused visits', 'unused-visits', 'By service', 'No unused visits'],
   ['Waiting times', 'queue', 'Busiest hour', 'Nobody queued in this period'],
-  ['Audit log', 'audit-log', /^Maya joined/, /^Camille added/],
+  ['Audit log', 'audit-log', /^Maya joined/],
 ];
 
 /** Edits a response to add past days, which cannot be created without setting the shared clock. */
@@ -36,6 +36,11 @@ function addHistory(page, urlPattern, buildFields) {
     const body = await response.json();
     await route.fulfill({ response, json: { ...body, ...buildFields(body) } });
   });
+}
+
+async function switchBranch(page, name) {
+  await pressRow(page, 'Switch branch');
+  await selectOption(page, name);
 }
 
 function buildDashboardHistory({ dailyRevenue }) {
@@ -110,18 +115,15 @@ test('dashboard and reports of a trading salon', { tag: '@counter' }, async ({ o
   await addHistory(page, '**/reports/queue?*', buildQueueHistory);
   await page.reload();
 
-  await findText(page, '€1,724.50').waitFor();
-  await captureScreen(page, 'reports/dashboard');
+  await captureAfterText(page, '€1,724.50', 'reports/dashboard');
   await page.getByRole('slider').click();
   await captureScreen(page, 'reports/dashboard-bar-selected');
 
   await pressButton(page, 'Reports');
-  await findText(page, 'You owe the operator').waitFor();
-  await captureScreen(page, 'reports/index');
+  await captureAfterText(page, 'You owe the operator', 'reports/index');
   for (const [title, name, filledText] of REPORTS) {
     await pressRow(page, title);
-    await findText(page, filledText).waitFor();
-    await captureScreen(page, `reports/${name}`);
+    await captureAfterText(page, filledText, `reports/${name}`);
     await pressButton(page, 'Back');
   }
 
@@ -129,11 +131,9 @@ test('dashboard and reports of a trading salon', { tag: '@counter' }, async ({ o
   await findText(page, 'Anne-Charlotte de la Rochefoucauld').scrollIntoViewIfNeeded();
   await captureScreen(page, 'reports/statement-lines');
   await selectOption(page, 'Custom');
-  await findText(page, 'Closing balance').waitFor();
-  await captureScreen(page, 'reports/statement-custom-period');
+  await captureAfterText(page, 'Closing balance', 'reports/statement-custom-period');
   await page.context().setOffline(true);
-  await findText(page, /^You’re offline/).waitFor();
-  await captureScreen(page, 'reports/statement-offline');
+  await captureAfterText(page, /^You’re offline/, 'reports/statement-offline');
 });
 
 test('dashboard of a salon without a branch', async ({ openApp }) => {
@@ -141,28 +141,47 @@ test('dashboard of a salon without a branch', async ({ openApp }) => {
   await callApi(owner, 'POST /salons', { name: 'Atelier Lune' });
   const page = await openApp(owner);
 
-  await findText(page, '0 of 4 done').waitFor();
-  await captureScreen(page, 'reports/dashboard-empty');
+  await captureAfterText(page, '0 of 4 done', 'reports/dashboard-empty');
+
+  await pressButton(page, 'Reports');
+  await pressRow(page, 'Audit log');
+  await captureAfterText(page, 'Nothing recorded yet', 'reports/audit-log-empty');
+});
+
+test('dashboard while loading, failed and offline', async ({ openApp }) => {
+  const salon = await createSalon();
+  await createBranch(salon, { name: 'Opéra' });
+  const page = await openApp(salon.owner);
+  await findText(page, '2 of 4 done').waitFor();
+
+  await page.route('**/dashboard', () => {});
+  await switchBranch(page, 'Opéra');
+  await captureScreen(page, 'reports/dashboard-loading');
+
+  await page.route('**/dashboard', (route) => route.abort());
+  await switchBranch(page, 'All branches');
+  await captureAfterText(page, 'This didn’t load', 'reports/dashboard-failed');
+
+  await page.context().setOffline(true);
+  await switchBranch(page, 'Marais');
+  await captureAfterText(page, /^You’re offline/, 'reports/dashboard-offline');
 });
 
 test('reports of a salon without sales', async ({ openApp }) => {
   const page = await openApp((await createSalon()).owner);
-  await findText(page, '2 of 4 done').waitFor();
-  await captureScreen(page, 'reports/dashboard-checklist');
+  await captureAfterText(page, '2 of 4 done', 'reports/dashboard-checklist');
 
   await pressButton(page, 'Reports');
-  await findText(page, 'Settled with the operator').waitFor();
-  await captureScreen(page, 'reports/index-empty');
+  await captureAfterText(page, 'Settled with the operator', 'reports/index-empty');
   for (const [title, name, , emptyText] of REPORTS) {
+    if (!emptyText) continue;
     await pressRow(page, title);
-    await findText(page, emptyText).waitFor();
-    await captureScreen(page, `reports/${name}-empty`);
+    await captureAfterText(page, emptyText, `reports/${name}-empty`);
     await pressButton(page, 'Back');
   }
 
   await page.route(/\/statement/, (route) => route.abort());
   await pressRow(page, 'Statement');
   await selectOption(page, 'Today');
-  await findText(page, 'This didn’t load').waitFor();
-  await captureScreen(page, 'reports/statement-failed');
+  await captureAfterText(page, 'This didn’t load', 'reports/statement-failed');
 });

@@ -104,9 +104,28 @@ test('services', async ({ openApp }) => {
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'salons/service-form-invalid');
 
+  await pressButton(page, 'Back');
+  await captureWithText(page, 'Discard your changes?', 'discard');
+  await pressButton(page, 'Keep editing');
+
   await pressButton(page, 'Remove service');
   await page.context().setOffline(true);
   await captureWithText(page, 'Remove Short cut?', 'service-remove-offline');
+});
+
+test('searching a long list of services', async ({ openApp }) => {
+  const salon = await createSalon();
+  for (const style of ['Blow-dry', 'Layered cut', 'Restyle']) {
+    for (const length of ['short', 'medium', 'long']) {
+      await createService(salon, { name: `${style}, ${length} hair` });
+    }
+  }
+  const page = await openApp(salon.owner);
+  await pressButton(page, 'Services');
+  await fillField(page, 'Search services', 'long');
+  await captureWithText(page, 'Cut · 3', 'services-search');
+  await fillField(page, 'Search services', 'beard');
+  await captureWithText(page, 'No service matches', 'services-no-results');
 });
 
 test('staff', async ({ openApp }) => {
@@ -121,7 +140,13 @@ test('staff', async ({ openApp }) => {
 
   await findText(page, 'Invited').click();
   await captureWithText(page, 'Send again', 'invitation');
+  await pressButton(page, 'Revoke invitation');
+  await captureWithText(page, 'Revoke this invitation?', 'invitation-revoke');
   await pressButton(page, 'Close');
+
+  await pressRow(page, 'Camille');
+  await captureWithText(page, /^As the owner/, 'staff-form-owner');
+  await pressButton(page, 'Back');
 
   await pressRow(page, 'Maya');
   await captureWithText(page, 'Works at', 'staff-form');
@@ -140,18 +165,27 @@ test('branches, photos and the queue code', async ({ openApp }) => {
   await pressRow(page, 'Switch branch');
   await captureWithText(page, 'All branches', 'branch-switcher');
   await pressButton(page, 'Manage branches');
-  await captureWithText(page, 'Rename salon', 'branches');
+  await captureWithText(page, 'Add branch', 'branches');
+
+  await pressButton(page.getByRole('group', { name: LONG_BRANCH_NAME }), 'Photos');
+  await captureWithText(page, 'Show customers around', 'photos-empty');
+  await pressButton(page, 'Back');
 
   const branchCard = page.getByRole('group', { name: 'Marais' });
   await pressButton(branchCard, 'Photos');
   await captureWithText(page, 'Cover photo', 'photos');
   await pressButton(page, 'Photo 2');
   await captureWithText(page, 'Make this the cover', 'photo');
+  await pressButton(page, 'Remove photo');
+  await captureWithText(page, 'Remove this photo?', 'photo-remove');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
 
   await pressButton(branchCard, 'Queue code');
   await captureWithText(page, 'Print poster', 'queue-code');
+  await pressButton(page, 'Replace code');
+  await captureWithText(page, 'Replace this code?', 'queue-code-replace');
+  await pressButton(page, 'Cancel');
   const poster = await printPoster(page);
   await poster.setViewportSize(A4_VIEWPORT);
   await poster.screenshot({ path: 'screenshots/salons/poster.png' });

@@ -17,6 +17,7 @@ export function useOperatorSalons(search: string) {
   return usePagedQuery({
     queryKey: ['operator', 'salons', search],
     fetchPage: (cursor) => api.listOperatorSalons({ search, cursor }),
+    keepsPreviousData: true,
   });
 }
 

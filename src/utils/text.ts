@@ -9,3 +9,15 @@ export function getInitials(name: string, maxLength = 2): string {
   // Destructuring iterates by code point, which keeps an emoji intact.
   return words.map(([initial = '']) => initial.toUpperCase()).join('');
 }
+
+/** Returns whether `text` contains `searchText`, ignoring case, accents and surrounding spaces. */
+export function matchesSearch(text: string, searchText: string): boolean {
+  return !searchText || normalizeText(text).includes(normalizeText(searchText.trim()));
+}
+
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}

@@ -1,3 +1,5 @@
+import { matchesSearch } from './text';
+
 interface TimeZone {
   name: string;
   country: string;
@@ -13,18 +15,9 @@ export function getRegionPrefix(zoneName: string): string {
   return zoneName.slice(0, zoneName.indexOf('/') + 1);
 }
 
-/** Returns the `zones` whose name or country contains `query`, ignoring case and accents. */
+/** Returns the `zones` whose name or country contains `query`. */
 export function searchTimeZones<Zone extends TimeZone>(zones: Zone[], query: string): Zone[] {
-  const normalizedQuery = normalizeText(query.trim());
   return zones.filter(({ name, country }) =>
-    normalizeText(`${name} ${country}`).includes(normalizedQuery),
+    matchesSearch(`${name.replaceAll('_', ' ')} ${country}`, query),
   );
-}
-
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replaceAll('_', ' ')
-    .toLowerCase();
 }

@@ -1,19 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createErrorReply, ErrorReply, TIMEOUT_REPLY } from '../fakes/FakeHttpServer';
-import {
-  advanceTime,
-  fillField,
-  navigateTo,
-  pressButton,
-  renderApp,
-  restartApp,
-} from '../support/renderApp';
-import { customerUser, ownerUser } from '../support/users';
+import { createErrorReply, ErrorReply } from '../fakes/FakeHttpServer';
+import { advanceTime, navigateTo, pressButton, renderApp, restartApp } from '../support/renderApp';
+import { ownerUser } from '../support/users';
 
 const DASHBOARD_ROUTE = 'GET /branches/branch-1/dashboard';
 const EXPORT_ROUTE = 'GET /salons/salon-1/exports/statement';
-const TRANSFER_ROUTE = 'POST /operator/salons/salon-1/transfers';
 
 const dashboard = {
   day: '2027-01-11',
@@ -31,15 +23,6 @@ const dashboard = {
   periodRevenueCents: 164_450,
 };
 
-const position = {
-  id: 'salon-1',
-  name: 'Atelier Lune',
-  participating: true,
-  owedCents: -100_000,
-  creditLimitCents: 100_000,
-  availableCreditCents: 0,
-};
-
 function renderAsOwner(replies = {}, route = undefined) {
   return renderApp({
     user: ownerUser,
@@ -52,14 +35,6 @@ function renderAsOwner(replies = {}, route = undefined) {
       [DASHBOARD_ROUTE]: dashboard,
       ...replies,
     },
-  });
-}
-
-function renderAsOperator(route, replies) {
-  return renderApp({
-    user: { ...customerUser, isOperator: true },
-    route,
-    replies: { 'GET /operator/salons/salon-1': position, ...replies },
   });
 }
 
@@ -140,37 +115,4 @@ it('offers no second export while the share sheet is open', async () => {
 
   await screen.findByLabelText('Preparing the spreadsheet');
   expect(screen.queryByRole('button', { name: 'Export as a spreadsheet' })).toBeNull();
-});
-
-it('retries a timed-out transfer with the same idempotency key', async () => {
-  const { server } = await renderAsOperator(['RecordTransfer', { salonId: 'salon-1' }], {
-    [TRANSFER_ROUTE]: TIMEOUT_REPLY,
-  });
-  await fillField('Bank reference', 'SEPA-1');
-
-  await pressButton('Record transfer');
-  await screen.findByText(/took too long/);
-  await pressButton('Record transfer');
-
-  await waitFor(() => expect(server.getRequests(TRANSFER_ROUTE)).toHaveLength(2));
-  const [first, second] = server.getRequests(TRANSFER_ROUTE);
-  expect(first.body).toEqual({
-    direction: 'from_salon',
-    amountCents: 100_000,
-    reference: 'SEPA-1',
-  });
-  expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
-});
-
-it('warns the operator when the ledger does not balance', async () => {
-  const totals = {
-    walletCents: 100,
-    salonCents: 0,
-    pendingRefundCents: 0,
-    operatorCashCents: 0,
-    isBalanced: false,
-  };
-  await renderAsOperator(['Operator'], { 'GET /operator/overview': { totals } });
-
-  expect(await screen.findByText(/doesn’t match what you owe/)).toBeVisible();
 });

@@ -10,12 +10,24 @@ import { FormTextField } from '../forms/FormTextField';
 import { Banner, Button, Column, Field, Row } from '../ui';
 
 const COORDINATE_NAMES = ['lat', 'lng'] as const;
+// Map apps copy both coordinates as one text, such as "48.8589, 2.3622".
+const COORDINATE_PAIR_PATTERN = /^\(?(-?\d+\.\d+), ?(-?\d+\.\d+)\)?$/;
 // The numeric keypads of iOS have no minus sign.
 const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function LocationFields() {
   const { t } = useTranslation();
-  const { control } = useFormContext<BranchValues>();
+  const { control, getValues, setValue, formState } = useFormContext<BranchValues>();
+
+  function changeCoordinate(name: 'lat' | 'lng', text: string) {
+    const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+    const [, lat, lng] = COORDINATE_PAIR_PATTERN.exec(text) ?? [];
+    const isTyped = text.slice(0, -1) === getValues(name);
+    if (isTyped || !lat || !lng) return setValue(name, text, options);
+    setValue('lat', lat, options);
+    setValue('lng', lng, options);
+  }
+
   return (
     <>
       <FormTextField
@@ -39,6 +51,7 @@ export function LocationFields() {
               name={name}
               label={t(`branches.location.${name}`)}
               keyboardType={SIGNED_NUMBER_KEYBOARD}
+              onChangeText={(text) => changeCoordinate(name, text)}
             />
           </Column>
         ))}

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import type { BranchValues } from './branchSchema';
 import { DayHoursSheet } from './DayHoursSheet';
+import { sizes, spacing } from '../../theme';
 import { formatDayHours, formatWeekday, WEEKDAYS } from '../../utils/openingHours';
-import { Icon, ListRow, Row, RowGroup, Text } from '../ui';
+import { Icon, Row, RowGroup, Text, Touchable } from '../ui';
 
 export function OpeningHoursField() {
   const { value: hours, onChange } = useController<BranchValues, 'hours'>({ name: 'hours' }).field;
@@ -14,19 +16,15 @@ export function OpeningHoursField() {
     <>
       <RowGroup>
         {WEEKDAYS.map((weekday) => (
-          <ListRow
-            key={weekday}
-            title={formatWeekday(weekday)}
-            trailing={
-              <Row gap="xs">
-                <Text color="textMuted" align="right">
-                  {formatDayHours(hours, weekday, '\n')}
-                </Text>
-                <Icon name="chevron-forward" color="text" />
+          <Touchable key={weekday} onPress={() => setEditedWeekday(weekday)}>
+            <Row gap="xs" style={styles.row}>
+              <Row grow wrap gap="xs" justify="space-between">
+                <Text variant="cardTitle">{formatWeekday(weekday)}</Text>
+                <Text color="textMuted">{formatDayHours(hours, weekday, '\n')}</Text>
               </Row>
-            }
-            onPress={() => setEditedWeekday(weekday)}
-          />
+              <Icon name="chevron-forward" color="text" />
+            </Row>
+          </Touchable>
         ))}
       </RowGroup>
       {editedWeekday !== null && (
@@ -40,3 +38,7 @@ export function OpeningHoursField() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.control, paddingVertical: spacing.md },
+});

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoSheet } from './PhotoSheet';
 import type { BranchPhotoResponse, BranchResponse } from '../../api/generated';
@@ -8,27 +8,26 @@ import { radii, spacing } from '../../theme';
 import { SalonPhoto } from '../domain/SalonPhoto';
 import { Badge, Row, Touchable } from '../ui';
 
-const ASPECT_RATIO = 3 / 2;
+const COVER_HEIGHT = 220;
+const THUMBNAIL_HEIGHT = 108;
 
 /** The cover at full width above the other photos in two columns. */
 export function PhotoGrid({ branch }: { branch: BranchResponse }) {
   const { t } = useTranslation();
   const [selectedPhoto, setSelectedPhoto] = useState<BranchPhotoResponse | null>(null);
-  const fullWidth = useWindowDimensions().width - 2 * spacing.gutter;
-  const columnWidth = Math.floor((fullWidth - spacing.md) / 2);
 
-  const renderPhoto = ({ url }: BranchPhotoResponse, width: number) => (
+  const renderPhoto = ({ url }: BranchPhotoResponse, height: number) => (
     <SalonPhoto
       salonName={branch.name}
       photoUrl={url}
-      width={width}
-      height={width / ASPECT_RATIO}
+      width="100%"
+      height={height}
       borderRadius={radii.card}
     />
   );
 
   return (
-    <Row wrap>
+    <Row wrap justify="space-between" style={styles.grid}>
       {branch.photos.map((photo, index) => (
         <Touchable
           key={photo.key}
@@ -38,8 +37,9 @@ export function PhotoGrid({ branch }: { branch: BranchResponse }) {
               : t('branches.photos.label', { number: index + 1 })
           }
           onPress={() => setSelectedPhoto(photo)}
+          style={{ width: index === 0 ? '100%' : '48%' }}
         >
-          {renderPhoto(photo, index === 0 ? fullWidth : columnWidth)}
+          {renderPhoto(photo, index === 0 ? COVER_HEIGHT : THUMBNAIL_HEIGHT)}
           {index === 0 && (
             <View style={styles.coverBadge}>
               <Badge tone="surface" label={t('branches.photos.cover')} />
@@ -53,7 +53,7 @@ export function PhotoGrid({ branch }: { branch: BranchResponse }) {
           photoKey={selectedPhoto.key}
           onClose={() => setSelectedPhoto(null)}
         >
-          {renderPhoto(selectedPhoto, fullWidth)}
+          {renderPhoto(selectedPhoto, COVER_HEIGHT)}
         </PhotoSheet>
       )}
     </Row>
@@ -61,5 +61,6 @@ export function PhotoGrid({ branch }: { branch: BranchResponse }) {
 }
 
 const styles = StyleSheet.create({
+  grid: { columnGap: spacing.none },
   coverBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
 });

@@ -5,15 +5,16 @@ import { useTranslation } from 'react-i18next';
 import type { BranchValues } from './branchSchema';
 import { TimeZoneSheet } from './TimeZoneSheet';
 import { formatZoneCity } from '../../utils/timeZones';
-import { ListRow, RowGroup } from '../ui';
+import { ErrorText, ListRow, RowGroup } from '../ui';
 
 export function TimeZoneField() {
   const { t } = useTranslation();
-  const { value, onChange } = useController<BranchValues, 'timeZone'>({ name: 'timeZone' }).field;
+  const { field, fieldState } = useController<BranchValues, 'timeZone'>({ name: 'timeZone' });
+  const errorMessage = fieldState.error?.message;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectZone(zoneName: string) {
-    onChange(zoneName);
+    field.onChange(zoneName);
     setIsSheetOpen(false);
   }
 
@@ -23,13 +24,14 @@ export function TimeZoneField() {
         <ListRow
           icon="globe-outline"
           title={t('branches.timeZone.title')}
-          subtitle={formatZoneCity(value)}
+          subtitle={formatZoneCity(field.value)}
           onPress={() => setIsSheetOpen(true)}
         />
       </RowGroup>
+      {errorMessage ? <ErrorText message={errorMessage} /> : null}
       {isSheetOpen && (
         <TimeZoneSheet
-          selectedName={value}
+          selectedName={field.value}
           onSelect={selectZone}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -23,7 +23,7 @@ export function SetupChecklistCard() {
   return (
     <RowGroup>
       <Column gap="sm" style={styles.heading}>
-        <Row justify="space-between">
+        <Row wrap gap="xs" justify="space-between">
           <Text role="heading" variant="cardTitle">
             {t('dashboard.setup.title')}
           </Text>

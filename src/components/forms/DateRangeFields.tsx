@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DateTimeField } from './DateTimeField';
 import type { DateRange } from '../../utils/dateRanges';
@@ -12,8 +13,8 @@ interface DateRangeFieldsProps extends Required<DateRange> {
 export function DateRangeFields({ fromDate, toDate, onChange }: DateRangeFieldsProps) {
   const { t } = useTranslation();
   return (
-    <Row>
-      <Column grow>
+    <Row wrap>
+      <Column style={styles.field}>
         <DateTimeField
           mode="date"
           label={t('reports.period.from')}
@@ -21,7 +22,7 @@ export function DateRangeFields({ fromDate, toDate, onChange }: DateRangeFieldsP
           onChange={(date) => onChange({ fromDate: date, toDate: date > toDate ? date : toDate })}
         />
       </Column>
-      <Column grow>
+      <Column style={styles.field}>
         <DateTimeField
           mode="date"
           label={t('reports.period.to')}
@@ -34,3 +35,7 @@ export function DateRangeFields({ fromDate, toDate, onChange }: DateRangeFieldsP
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, minWidth: '47%' },
+});

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CampaignSheet } from './CampaignSheet';
 import type { CouponResponse, CouponStatus } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Tone } from '../../theme';
 import { formatCouponConditions, formatCouponValue, getRemainingCount } from '../../utils/coupons';
+import { formatCount } from '../../utils/reportFigures';
 import { Badge, Button, Card, Column, Row, Separator, Text } from '../ui';
 
 const STATUS_TONES: Record<CouponStatus, Tone> = {
@@ -36,7 +38,7 @@ export function CouponSummaryCard({ coupon }: { coupon: CouponResponse }) {
         <Text variant="secondary">{formatCouponConditions(coupon)}</Text>
       </Column>
       <Separator />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <CouponCount label={t('coupons.marketing.issued')} value={coupon.issuedCount} />
         <CouponCount label={t('coupons.marketing.used')} value={coupon.usedCount} />
         <CouponCount label={t('coupons.marketing.remaining')} value={getRemainingCount(coupon)} />
@@ -68,14 +70,15 @@ export function CouponSummaryCard({ coupon }: { coupon: CouponResponse }) {
 
 function CouponCount({ label, value }: { label: string; value: number }) {
   const { t } = useTranslation();
-  const figure =
-    value === Infinity
-      ? t('coupons.marketing.unlimited')
-      : t('coupons.marketing.figure', { value });
+  const figure = value === Infinity ? t('coupons.marketing.unlimited') : formatCount(value);
   return (
-    <Column grow accessible role="group" aria-label={`${label}: ${figure}`}>
+    <Column accessible role="group" aria-label={`${label}: ${figure}`} style={styles.count}>
       <Text variant="secondary">{label}</Text>
       <Text variant="section">{figure}</Text>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { flexGrow: 1, minWidth: '28%' },
+});

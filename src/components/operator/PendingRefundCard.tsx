@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatMoney } from '../../utils/currency';
-import { Button, Card, Column, Row, Text } from '../ui';
+import { Button, Card, Column, Text } from '../ui';
 
 interface PendingRefundCardProps {
   title: string;
@@ -23,15 +23,15 @@ export function PendingRefundCard({
   const { t } = useTranslation();
   return (
     <Card>
-      <Row align="flex-start">
-        <Column grow>
-          <Text selectable variant="cardTitle">
-            {title}
-          </Text>
-          <Text variant="secondary">{subtitle}</Text>
-        </Column>
-        <Text variant="cardTitle">{formatMoney(amountCents)}</Text>
-      </Row>
+      <Column>
+        <Text variant="title" color="accent">
+          {formatMoney(amountCents)}
+        </Text>
+        <Text selectable variant="cardTitle">
+          {title}
+        </Text>
+        <Text variant="secondary">{subtitle}</Text>
+      </Column>
       {reason ? <Text>{t('operator.blockedRefunds.reason', { reason })}</Text> : null}
       <Button
         isCompact

@@ -23,6 +23,7 @@ export function InvitationRow({ invitation }: InvitationProps) {
         icon="mail-outline"
         title={joinDetails(title, isCashier && t('staff.cashier'))}
         subtitle={email}
+        subtitleLineCount={1}
         trailing={
           <Badge
             tone={isExpired ? 'danger' : 'warning'}

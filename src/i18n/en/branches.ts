@@ -32,7 +32,7 @@ export const branches = {
     city: 'City',
     mapPosition: 'Position on the map',
     useMyLocation: 'Use my location',
-    hint: 'Not at the branch? Type its coordinates from a map app.',
+    hint: 'Not at the branch? Paste its coordinates from a map app.',
     found: 'Coordinates filled in',
     denied: 'Plait can’t use your location. Type the coordinates, or allow it in Settings.',
     unavailable: 'We couldn’t find your location. Try again, or type the coordinates.',

@@ -22,7 +22,6 @@ export const coupons = {
     issued: 'Issued',
     used: 'Used',
     remaining: 'Left',
-    figure: '{{value, number}}',
     unlimited: 'No limit',
     edit: 'Edit',
     editLabel: 'Edit {{title}}',

@@ -28,15 +28,14 @@ export const reports = {
       settled: 'Settled with the operator',
       suspended:
         'The operator has suspended your salon. It’s hidden from Nearby and can’t take balance payments or top-ups.',
-      noCredit:
-        'You have no credit left for top-ups or balance refunds. The operator can raise your limit.',
+      noCredit: 'You have no credit left for top-ups. The operator can raise your limit.',
     },
     operator: {
       creditor: 'You owe this salon',
       debtor: 'This salon owes you',
       settled: 'Settled with this salon',
       suspended: 'Suspended: hidden from Nearby, with no balance payments or top-ups.',
-      noCredit: 'This salon has no credit left for top-ups or balance refunds.',
+      noCredit: 'This salon has no credit left for top-ups.',
     },
   },
   statement: {

@@ -7,6 +7,11 @@ export const services = {
     title: 'Add your first service',
     message: 'Customers see each service with its standard price and its member price.',
   },
+  search: 'Search services',
+  noResults: {
+    title: 'No service matches',
+    message: 'Check the spelling, or try part of the name.',
+  },
   form: {
     name: 'Service name',
     category: 'Category',

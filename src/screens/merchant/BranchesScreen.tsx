@@ -2,9 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { BranchCard } from '../../components/branches/BranchCard';
 import { NoBranchMessage } from '../../components/merchant/NoBranchMessage';
-import { RecordGroup } from '../../components/merchant/RecordGroup';
-import { QueryContent } from '../../components/states/QueryContent';
-import { Button, ListRow, Screen, SectionHeading, StackHeader } from '../../components/ui';
+import { RecordList } from '../../components/merchant/RecordList';
+import {
+  Button,
+  IconButton,
+  ListRow,
+  Screen,
+  SectionHeading,
+  StackHeader,
+} from '../../components/ui';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { useBranches } from '../../hooks/branches';
 import type { RootScreenProps } from '../../types/navigation';
@@ -13,12 +19,14 @@ export function BranchesScreen({ navigation }: RootScreenProps<'Branches'>) {
   const { t } = useTranslation();
   const { salonName } = useEmployment();
   const query = useBranches({ includesInactive: true });
+  const branches = query.data ?? [];
 
   return (
     <Screen
+      isScrollable={false}
       header={<StackHeader title={t('branches.title')} />}
       footer={
-        Boolean(query.data?.length) && (
+        branches.length > 0 && (
           <Button
             icon="add"
             label={t('branches.add')}
@@ -26,41 +34,46 @@ export function BranchesScreen({ navigation }: RootScreenProps<'Branches'>) {
           />
         )
       }
-      onRefresh={query.refetch}
     >
-      <SectionHeading
-        title={salonName}
-        trailing={
-          <Button
-            variant="link"
-            label={t('salonSetup.rename')}
-            onPress={() => navigation.navigate('SalonName')}
+      <RecordList
+        query={query}
+        header={
+          <SectionHeading
+            title={salonName}
+            trailing={
+              <IconButton
+                icon="pencil-outline"
+                variant="tinted"
+                label={t('salonSetup.rename')}
+                onPress={() => navigation.navigate('SalonName')}
+              />
+            }
           />
         }
-      />
-      <QueryContent query={query}>
-        {(branches) => (
-          <>
-            {branches.length === 0 && <NoBranchMessage />}
-            {branches.map(
-              (branch) => branch.active && <BranchCard key={branch.id} branch={branch} />,
-            )}
-            <RecordGroup
-              title={t('salonSetup.records.deactivatedGroup')}
-              records={branches.filter((branch) => !branch.active)}
-              renderRow={({ id, name, address }) => (
+        sections={[
+          {
+            data: branches
+              .filter((branch) => branch.active)
+              .map((branch) => <BranchCard key={branch.id} branch={branch} />),
+          },
+          {
+            title: t('salonSetup.records.deactivatedGroup'),
+            data: branches
+              .filter((branch) => !branch.active)
+              .map(({ id, name, address }) => (
                 <ListRow
+                  key={id}
                   icon="storefront-outline"
                   iconTone="neutral"
                   title={name}
                   subtitle={address}
                   onPress={() => navigation.navigate('BranchForm', { branchId: id })}
                 />
-              )}
-            />
-          </>
-        )}
-      </QueryContent>
+              )),
+          },
+        ]}
+        emptyState={<NoBranchMessage />}
+      />
     </Screen>
   );
 }

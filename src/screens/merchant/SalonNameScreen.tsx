@@ -21,7 +21,7 @@ export function SalonNameScreen() {
   });
 
   return (
-    <FormScreen title={t('salonSetup.title')} form={form}>
+    <FormScreen title={t('salonSetup.rename')} form={form}>
       <SalonNameField control={form.control} onSubmit={form.submitForm} />
     </FormScreen>
   );

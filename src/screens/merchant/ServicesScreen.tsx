@@ -1,34 +1,67 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ServiceCategory, type ServiceResponse } from '../../api/generated';
-import { CATEGORY_ICONS } from '../../components/domain/categoryIcons';
-import { PricePair } from '../../components/domain/PricePair';
-import { RecordGroup } from '../../components/merchant/RecordGroup';
-import { QueryContent } from '../../components/states/QueryContent';
-import { Button, ListRow, Screen, StackHeader, StatusMessage } from '../../components/ui';
+import { RecordList } from '../../components/merchant/RecordList';
+import { ServiceRow } from '../../components/services/ServiceRow';
+import { Button, Screen, SearchField, StackHeader, StatusMessage } from '../../components/ui';
 import { useSalonServices } from '../../hooks/services';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { RootScreenProps } from '../../types/navigation';
-import { formatDuration } from '../../utils/dates';
+import { matchesSearch } from '../../utils/text';
+
+const MIN_COUNT_FOR_SEARCH = 10;
 
 export function ServicesScreen({ navigation }: RootScreenProps<'Services'>) {
   const { t } = useTranslation();
   const query = useSalonServices({ includesInactive: true });
+  const [searchText, setSearchText] = useState('');
+  const services = query.data ?? [];
+  const matches = services.filter(({ name }) => matchesSearch(name, searchText));
   const addAction = {
     label: t('services.add'),
     onPress: () => navigation.navigate('ServiceForm', {}),
   };
 
+  const renderRow = (service: ServiceResponse) => (
+    <ServiceRow
+      key={service.id}
+      service={service}
+      onPress={() => navigation.navigate('ServiceForm', { serviceId: service.id })}
+    />
+  );
+
   return (
     <Screen
+      isScrollable={false}
       header={<StackHeader title={t('services.title')} />}
-      footer={Boolean(query.data?.length) && <Button icon="add" {...addAction} />}
-      onRefresh={query.refetch}
+      footer={services.length > 0 && !searchText && <Button icon="add" {...addAction} />}
     >
-      <QueryContent query={query}>
-        {(services) =>
-          services.length > 0 ? (
-            <ServiceGroups services={services} />
+      <RecordList
+        query={query}
+        header={
+          (services.length >= MIN_COUNT_FOR_SEARCH || searchText !== '') && (
+            <SearchField label={t('services.search')} value={searchText} onChange={setSearchText} />
+          )
+        }
+        sections={[
+          ...Object.values(ServiceCategory).map((category) => ({
+            title: t(`common.category.${category}`),
+            data: matches
+              .filter((item) => item.active && item.category === category)
+              .map(renderRow),
+          })),
+          {
+            title: t('salonSetup.records.deactivatedGroup'),
+            data: matches.filter((item) => !item.active).map(renderRow),
+          },
+        ]}
+        emptyState={
+          searchText ? (
+            <StatusMessage
+              icon="search-outline"
+              title={t('services.noResults.title')}
+              message={t('services.noResults.message')}
+            />
           ) : (
             <StatusMessage
               icon="cut-outline"
@@ -38,41 +71,7 @@ export function ServicesScreen({ navigation }: RootScreenProps<'Services'>) {
             />
           )
         }
-      </QueryContent>
-    </Screen>
-  );
-}
-
-function ServiceGroups({ services }: { services: ServiceResponse[] }) {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
-
-  const renderRow = (service: ServiceResponse) => (
-    <ListRow
-      icon={CATEGORY_ICONS[service.category]}
-      iconTone={service.active ? 'accent' : 'neutral'}
-      title={service.name}
-      subtitle={formatDuration(service.durationMin)}
-      trailing={<PricePair {...service} />}
-      onPress={() => navigation.navigate('ServiceForm', { serviceId: service.id })}
-    />
-  );
-
-  return (
-    <>
-      {Object.values(ServiceCategory).map((category) => (
-        <RecordGroup
-          key={category}
-          title={t(`common.category.${category}`)}
-          records={services.filter((service) => service.active && service.category === category)}
-          renderRow={renderRow}
-        />
-      ))}
-      <RecordGroup
-        title={t('salonSetup.records.deactivatedGroup')}
-        records={services.filter((service) => !service.active)}
-        renderRow={renderRow}
       />
-    </>
+    </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { RecordGroup } from '../../components/merchant/RecordGroup';
+import { RecordList } from '../../components/merchant/RecordList';
 import { InvitationRow } from '../../components/staff/InvitationRow';
 import { StaffRow } from '../../components/staff/StaffRow';
-import { QueryContent } from '../../components/states/QueryContent';
 import { StaleDataBanner } from '../../components/states/QueryStatus';
 import { Button, Screen, StackHeader } from '../../components/ui';
 import { useBranches } from '../../hooks/branches';
@@ -16,9 +15,12 @@ export function StaffScreen({ navigation }: RootScreenProps<'Staff'>) {
   const staffQuery = useSalonStaff({ includesInactive: true });
   const invitationsQuery = useSentInvitations();
   const branches = useBranches().data;
+  const team = staffQuery.data ?? [];
+  const invitations = invitationsQuery.data ?? [];
 
   return (
     <Screen
+      isScrollable={false}
       header={<StackHeader title={t('staff.title')} />}
       footer={
         <Button
@@ -27,32 +29,33 @@ export function StaffScreen({ navigation }: RootScreenProps<'Staff'>) {
           onPress={() => navigation.navigate('InviteStaff')}
         />
       }
-      onRefresh={() => Promise.all([staffQuery.refetch(), invitationsQuery.refetch()])}
     >
-      {invitationsQuery.isError && !staffQuery.isError && (
-        <StaleDataBanner query={invitationsQuery} />
-      )}
-      <QueryContent query={staffQuery}>
-        {(team) => (
-          <>
-            <RecordGroup
-              title={t('staff.team')}
-              records={team.filter((staff) => staff.active)}
-              renderRow={(staff) => <StaffRow staff={staff} branches={branches} />}
-            />
-            <RecordGroup
-              title={t('staff.invitations.title')}
-              records={invitationsQuery.data ?? []}
-              renderRow={(invitation) => <InvitationRow invitation={invitation} />}
-            />
-            <RecordGroup
-              title={t('salonSetup.records.deactivatedGroup')}
-              records={team.filter((staff) => !staff.active)}
-              renderRow={(staff) => <StaffRow staff={staff} />}
-            />
-          </>
-        )}
-      </QueryContent>
+      <RecordList
+        query={staffQuery}
+        header={
+          invitationsQuery.isError &&
+          !staffQuery.isError && <StaleDataBanner query={invitationsQuery} />
+        }
+        sections={[
+          {
+            title: t('staff.team'),
+            data: team
+              .filter((staff) => staff.active)
+              .map((staff) => <StaffRow key={staff.id} staff={staff} branches={branches} />),
+          },
+          {
+            title: t('staff.invitations.title'),
+            data: invitations.map((item) => <InvitationRow key={item.id} invitation={item} />),
+          },
+          {
+            title: t('salonSetup.records.deactivatedGroup'),
+            data: team
+              .filter((staff) => !staff.active)
+              .map((staff) => <StaffRow key={staff.id} staff={staff} />),
+          },
+        ]}
+        onRefresh={() => Promise.all([staffQuery.refetch(), invitationsQuery.refetch()])}
+      />
     </Screen>
   );
 }
