@@ -53,6 +53,14 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name=/^(?!Text$)[A-Z]/] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A space outside <Text> renders in a browser but is an error on a phone.',
+        },
+      ],
       // These parse every imported package, and tsc already reports the same errors.
       'import/namespace': 'off',
       'import/default': 'off',

@@ -49,7 +49,7 @@ export function Banner({
             </Text>
           </Touchable>
         )}
-      </Row>{' '}
+      </Row>
     </Row>
   );
 }

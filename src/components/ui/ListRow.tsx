@@ -50,7 +50,7 @@ export function ListRow({
         ) : (
           onPress && <Icon name="chevron-forward" color="text" />
         )}
-      </Row>{' '}
+      </Row>
     </View>
   );
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
