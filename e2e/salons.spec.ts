@@ -24,6 +24,7 @@ import {
   fillInterval,
   fillServiceForm,
   getCoverPath,
+  inviteStylist,
   printPoster,
 } from './support/salons';
 
@@ -69,6 +70,21 @@ test('acceptance check 4: a member price above the price is refused', async ({ o
   );
   await expect(page.getByRole('textbox', { name: 'Member price' })).toHaveValue('90.00');
   expect(await callApi(salon.owner, `GET /salons/${salon.id}/services`)).toHaveLength(1);
+});
+
+test('saving again after a lost response creates one service', async ({ openApp }) => {
+  const salon = await createSalon();
+  const page = await openNewServiceForm(openApp, salon);
+  await fillServiceForm(page);
+  await page.route('**/services', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await pressButton(page, 'Save');
+  await page.getByRole('alert').waitFor();
+
+  await pressButton(page, 'Save');
+
+  await findText(page, 'Service saved').waitFor();
+  const services = await callApi(salon.owner, `GET /salons/${salon.id}/services`);
+  expect(services.filter(({ name }) => name === 'Short cut')).toHaveLength(1);
 });
 
 test('a service with a bill is deactivated and can be reactivated', async ({ openApp }) => {
@@ -177,6 +193,20 @@ test('the poster printed after a replacement opens the join confirmation', async
   await pressButton(page, 'Scan to queue');
 
   await expect(page.getByRole('radio', { name: 'Cut and blow-dry' })).toBeVisible();
+});
+
+test('a revoked invitation leaves the staff list', async ({ openApp }) => {
+  const salon = await createSalon();
+  await inviteStylist(salon, generateEmail());
+  const page = await openApp(salon.owner);
+  await pressButton(page, 'Staff');
+
+  await findText(page, 'Invited').click();
+  await pressButton(page, 'Revoke invitation');
+  await pressButton(page, 'Revoke invitation');
+
+  await expect(findText(page, 'Invitation revoked')).toBeVisible();
+  await expect(findText(page, 'Invited')).toBeHidden();
 });
 
 test('a removed stylist loses the salon screens', async ({ openApp }) => {

@@ -142,6 +142,7 @@ test('staff', async ({ openApp }) => {
   await captureWithText(page, 'Send again', 'invitation');
   await pressButton(page, 'Revoke invitation');
   await captureWithText(page, 'Revoke this invitation?', 'invitation-revoke');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Close');
 
   await pressRow(page, 'Camille');
@@ -178,6 +179,7 @@ test('branches, photos and the queue code', async ({ openApp }) => {
   await captureWithText(page, 'Make this the cover', 'photo');
   await pressButton(page, 'Remove photo');
   await captureWithText(page, 'Remove this photo?', 'photo-remove');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
 

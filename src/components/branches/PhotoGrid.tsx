@@ -27,7 +27,7 @@ export function PhotoGrid({ branch }: { branch: BranchResponse }) {
   );
 
   return (
-    <Row wrap justify="space-between" style={styles.grid}>
+    <Row wrap gap="none" justify="space-between" style={styles.grid}>
       {branch.photos.map((photo, index) => (
         <Touchable
           key={photo.key}
@@ -61,6 +61,6 @@ export function PhotoGrid({ branch }: { branch: BranchResponse }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { columnGap: spacing.none },
+  grid: { rowGap: spacing.md },
   coverBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
 });

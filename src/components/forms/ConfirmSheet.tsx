@@ -24,18 +24,6 @@ interface ConfirmSheetProps extends Confirmation {
 export function ConfirmSheet({
   title,
   message,
-  children,
-  ...buttonProps
-}: PropsWithChildren<ConfirmSheetProps>) {
-  return (
-    <Sheet title={title} onClose={buttonProps.onClose} footer={<ConfirmButtons {...buttonProps} />}>
-      <Text color="textMuted">{message}</Text>
-      {children}
-    </Sheet>
-  );
-}
-
-export function ConfirmButtons({
   confirmLabel,
   cancelLabel,
   variant = 'danger',
@@ -43,18 +31,28 @@ export function ConfirmButtons({
   errorMessage,
   onConfirm,
   onClose,
-}: Omit<ConfirmSheetProps, 'title' | 'message'>) {
+  children,
+}: PropsWithChildren<ConfirmSheetProps>) {
   const { t } = useTranslation();
   return (
-    <Column gap="xs">
-      <SubmitButton
-        label={confirmLabel}
-        variant={variant}
-        isLoading={isLoading}
-        errorMessage={errorMessage}
-        onPress={onConfirm}
-      />
-      <Button variant="link" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-    </Column>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Column gap="xs">
+          <SubmitButton
+            label={confirmLabel}
+            variant={variant}
+            isLoading={isLoading}
+            errorMessage={errorMessage}
+            onPress={onConfirm}
+          />
+          <Button variant="link" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+        </Column>
+      }
+    >
+      <Text color="textMuted">{message}</Text>
+      {children}
+    </Sheet>
   );
 }

@@ -11,8 +11,8 @@ interface FormScreenProps {
   title: string;
   form: FormSubmission;
   submitLabel?: string;
-  /** Closes the screen without a question, because the edited record no longer exists. */
-  isDeleted?: boolean;
+  /** Closes the screen without a question, because the edited record has been removed. */
+  isRemoved?: boolean;
 }
 
 /** A create or edit screen. It closes after a successful save and guards unsaved input. */
@@ -20,12 +20,12 @@ export function FormScreen({
   title,
   form,
   submitLabel,
-  isDeleted,
+  isRemoved,
   children,
 }: PropsWithChildren<FormScreenProps>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFinished = form.isSaved || isDeleted;
+  const isFinished = form.isSaved || isRemoved;
 
   useEffect(() => {
     if (isFinished) navigation.goBack();

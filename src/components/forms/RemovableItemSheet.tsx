@@ -1,9 +1,9 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type PropsWithChildren, useState } from 'react';
 
-import { type Confirmation, ConfirmButtons } from './ConfirmSheet';
+import { type Confirmation, ConfirmSheet } from './ConfirmSheet';
 import type { ApiError } from '../../api/ApiError';
-import { Button, Sheet, Text } from '../ui';
+import { Button, SharedSheetModal, Sheet } from '../ui';
 
 interface RemovableItemSheetProps {
   title: string;
@@ -14,10 +14,7 @@ interface RemovableItemSheetProps {
   onClose: () => void;
 }
 
-/**
- * An item's sheet with a remove button. `confirmation` replaces the sheet's content, because iOS
- * can leave a modal on screen when it is dismissed together with a nested one.
- */
+/** An item's sheet with a remove button, which replaces the sheet with `confirmation`. */
 export function RemovableItemSheet({
   removal,
   confirmation,
@@ -26,36 +23,29 @@ export function RemovableItemSheet({
   ...sheetProps
 }: PropsWithChildren<RemovableItemSheetProps>) {
   const [isConfirming, setIsConfirming] = useState(false);
-  const { title, message, confirmLabel } = confirmation;
+  const closeSheet = isConfirming ? () => setIsConfirming(false) : sheetProps.onClose;
 
-  if (!isConfirming) {
-    return (
-      <Sheet {...sheetProps}>
-        {children}
-        <Button
-          variant="dangerLink"
-          icon="trash-outline"
-          label={confirmLabel}
-          onPress={() => setIsConfirming(true)}
-        />
-      </Sheet>
-    );
-  }
   return (
-    <Sheet
-      title={title}
-      onClose={sheetProps.onClose}
-      footer={
-        <ConfirmButtons
-          confirmLabel={confirmLabel}
+    <SharedSheetModal label={sheetProps.title} onClose={closeSheet}>
+      {isConfirming ? (
+        <ConfirmSheet
+          {...confirmation}
           isLoading={removal.isPending}
           errorMessage={removal.error?.message}
           onConfirm={() => removal.mutate(undefined, { onSuccess: onRemoved })}
-          onClose={() => setIsConfirming(false)}
+          onClose={closeSheet}
         />
-      }
-    >
-      <Text color="textMuted">{message}</Text>
-    </Sheet>
+      ) : (
+        <Sheet {...sheetProps}>
+          {children}
+          <Button
+            variant="dangerLink"
+            icon="trash-outline"
+            label={confirmation.confirmLabel}
+            onPress={() => setIsConfirming(true)}
+          />
+        </Sheet>
+      )}
+    </SharedSheetModal>
   );
 }

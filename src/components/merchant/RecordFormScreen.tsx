@@ -29,7 +29,7 @@ export function RecordFormScreen({
 }: PropsWithChildren<RecordFormScreenProps>) {
   const [isRemoved, setIsRemoved] = useState(false);
   return (
-    <FormScreen title={title} form={form} isDeleted={isRemoved}>
+    <FormScreen title={title} form={form} isRemoved={isRemoved}>
       {record?.active === false && <DeactivatedBanner kind={kind} record={record} />}
       {children}
       {record?.active && (

@@ -4,7 +4,7 @@ import type { BranchResponse, StaffResponse } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../utils/text';
-import { Badge, Icon, InitialsCircle, ListRow, Row } from '../ui';
+import { Badge, InitialsCircle, ListRow } from '../ui';
 
 interface StaffRowProps {
   staff: StaffResponse;
@@ -23,12 +23,8 @@ export function StaffRow({ staff, branches }: StaffRowProps) {
       title={staff.displayName}
       subtitle={joinDetails(staff.title, branches && formatAssignments(staff, branches))}
       trailing={
-        <Row gap="xs">
-          {staff.active && staff.isCashier && (
-            <Badge label={t(staff.isOwner ? 'staff.you' : 'staff.cashier')} />
-          )}
-          <Icon name="chevron-forward" color="text" />
-        </Row>
+        staff.active &&
+        staff.isCashier && <Badge label={t(staff.isOwner ? 'staff.you' : 'staff.cashier')} />
       }
       onPress={() => navigation.navigate('StaffForm', { staffId: staff.id })}
     />

@@ -42,7 +42,7 @@ export function BranchesScreen({ navigation }: RootScreenProps<'Branches'>) {
             title={salonName}
             trailing={
               <IconButton
-                icon="pencil-outline"
+                icon="create-outline"
                 variant="tinted"
                 label={t('salonSetup.rename')}
                 onPress={() => navigation.navigate('SalonName')}
