@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -53,21 +53,30 @@ export async function startCachePersistence(
   storage: KeyValueStore,
   session: Session,
 ): Promise<void> {
-  const persister = createAsyncStoragePersister({ storage, key: 'plait.queryCache' });
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: 'plait.queryCache',
+    // A restored error would show as a failure of the next run.
+    serialize: (cache) =>
+      JSON.stringify(cache, (_key, value) => (value instanceof Error ? null : value)),
+  });
   const getOptions = () => ({ queryClient, persister, buster: session.userId.getValue() ?? '' });
 
   // An unreadable cache is discarded by the library, and the app starts without it.
   await persistQueryClientRestore({ ...getOptions(), maxAge: Infinity }).catch(ignoreError);
 
-  queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (!query.meta?.isPersisted || (type !== 'updated' && type !== 'removed')) return;
-    void persistQueryClientSave({
+  // Deferred, because `queryClient.clear()` notifies while the previous user's queries still exist.
+  const saveCache = notifyManager.batchCalls(() =>
+    persistQueryClientSave({
       ...getOptions(),
       dehydrateOptions: {
         shouldDehydrateMutation: () => false,
         shouldDehydrateQuery: ({ meta, state }) =>
           Boolean(meta?.isPersisted) && state.data !== undefined,
       },
-    });
+    }),
+  );
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (query.meta?.isPersisted && (type === 'updated' || type === 'removed')) saveCache();
   });
 }

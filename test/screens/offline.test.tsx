@@ -27,6 +27,10 @@ async function signOut() {
   await pressButton('Back');
   await navigateTo('CustomerTabs', { screen: 'Me' });
   await pressButton(/Sign out(?! other)/);
+  await confirmSignOut();
+}
+
+async function confirmSignOut() {
   await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
 }
 
@@ -46,6 +50,40 @@ it('shows the balance, the history and their age after an offline restart', asyn
   expect(await screen.findByTestId('wallet-balance')).toHaveTextContent('€340.00');
   expect(screen.getByText('+€100.00')).toBeVisible();
   expect(screen.getByText(`You’re offline. Last updated ${loadTime}.`)).toBeVisible();
+});
+
+it('draws Home from the cache before any request is answered', async () => {
+  const app = await renderLoadedWallet();
+  app.httpAdapter = () => new Promise(() => {});
+
+  await restartApp(app);
+
+  expect(screen.getByText('Inès Morel')).toBeVisible();
+  expect(screen.getByText('€340.00')).toBeVisible();
+});
+
+it('keeps the history through an offline run that never shows it', async () => {
+  const app = await renderLoadedWallet();
+  await act(() => app.network.setOnline(false));
+
+  await restartApp(app);
+  await advanceTime(10 * 60_000);
+  await restartApp(app);
+  await navigateTo('Wallet');
+
+  expect(await screen.findByText('+€100.00')).toBeVisible();
+});
+
+it('does not show the previous run’s failure after a restart', async () => {
+  const app = await renderLoadedWallet();
+  app.server.replies['GET /me/summary'] = TIMEOUT_REPLY;
+  await pressButton('Back');
+  await screen.findByText(/took too long/);
+  app.httpAdapter = () => new Promise(() => {});
+
+  await restartApp(app);
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 it('blocks a top-up with a reason and does not send it after reconnecting', async () => {
@@ -84,6 +122,19 @@ it('erases the stored balance on sign-out', async () => {
   await advanceTime(2_000);
 
   expect(readStoredText()).not.toMatch(/balanceCents|topup-1/);
+});
+
+it('never stores the balance as signed-out data', async () => {
+  const { storage } = await renderLoadedWallet();
+  await navigateTo('CustomerTabs', { screen: 'Me' });
+  await pressButton(/Sign out(?! other)/);
+  await advanceTime(3_000);
+  const setItem = jest.spyOn(storage, 'setItem');
+
+  await confirmSignOut();
+  await advanceTime(2_000);
+
+  expect(setItem.mock.calls.join()).not.toContain('balanceCents');
 });
 
 it('shows the next account nothing from the previous account’s cache', async () => {
