@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorReply } from '../fakes/FakeHttpServer';
+import { salonDetail, welcomeCoupon } from '../support/discovery';
 import {
   advanceTime,
   fillField,
@@ -80,6 +81,33 @@ it('shows the refusal of a wrong code', async () => {
   await submitEmailAndCode();
 
   expect(await screen.findByText('That code is wrong.')).toBeVisible();
+});
+
+it('discards the typed code when the email address changes', async () => {
+  await renderSignIn({ 'POST /auth/code': null });
+  await submitEmailAndCode();
+
+  await fillField('Email address', 'leo@example.com');
+  await pressButton('Sign in');
+
+  expect(await screen.findByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+it('shows the account’s data on the public screen that it returns to', async () => {
+  await renderApp({
+    user: null,
+    route: ['SalonDetail', { salonId: 'salon-1' }],
+    replies: {
+      ...buildSignInReplies(customerUser),
+      'GET /salons/salon-1': salonDetail,
+      'GET /me/coupons': [{ couponId: welcomeCoupon.id, status: 'unused' }],
+    },
+  });
+  await pressButton('Join queue');
+
+  await submitEmailAndCode();
+
+  expect(await screen.findByText('Claimed')).toBeVisible();
 });
 
 it('returns to the current route after an expired session', async () => {

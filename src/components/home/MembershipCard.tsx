@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Wordmark } from './Wordmark';
 import { useCities } from '../../hooks/discovery';
 import { useUserId } from '../../hooks/profile';
 import { useSummary } from '../../hooks/summary';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSignInNavigation } from '../../hooks/useSignInNavigation';
-import { sizes, typography, useColors } from '../../theme';
+import { radii, typography } from '../../theme';
 import { formatMoney } from '../../utils/currency';
-import { Badge, BrandMark, Button, Column, GradientCard, Row, Text } from '../ui';
+import { Badge, Button, Column, GradientCard, Row, Skeleton, Text } from '../ui';
 
 export function MembershipCard() {
   const { t } = useTranslation();
@@ -21,12 +22,7 @@ export function MembershipCard() {
   return (
     <GradientCard>
       <Row wrap gap="xs" justify="space-between">
-        <Row gap="xs">
-          <BrandMark size={sizes.iconLarge + 4} />
-          <Text variant="section" color="onPrimary">
-            {t('common.appName')}
-          </Text>
-        </Row>
+        <Wordmark />
         {salonCount > 0 && (
           <Badge tone="onGradient" label={t('home.card.acceptedAt', { count: salonCount })} />
         )}
@@ -55,7 +51,6 @@ export function MembershipCard() {
 
 function Balance() {
   const { t } = useTranslation();
-  const colors = useColors();
   const { data: summary, isLoading } = useSummary();
   return (
     <Column>
@@ -64,7 +59,7 @@ function Balance() {
       </Text>
       <Row style={styles.amount}>
         {isLoading ? (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.onPrimary} />
+          <Skeleton height={typography.amount.fontSize} width="45%" borderRadius={radii.input} />
         ) : (
           <Text variant={summary ? 'amount' : 'section'} color="onPrimary">
             {summary ? formatMoney(summary.balanceCents) : t('home.card.balanceUnavailable')}

@@ -6,14 +6,13 @@ import { useSendPinResetCode } from '../../hooks/pins';
 import { useProfile } from '../../hooks/profile';
 import { useSummary } from '../../hooks/summary';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { showErrorToast, showSuccessToast } from '../../services/toasts';
 import { formatMoney } from '../../utils/currency';
 import { formatTime } from '../../utils/dates';
 import { emailCodeSchema } from '../../utils/fieldSchemas';
 import { PIN_RESET_LIMIT_CENTS } from '../../utils/pins';
+import { EmailCodeField } from '../auth/EmailCodeField';
 import { FormSubmitButton } from '../forms/FormSubmitButton';
-import { FormTextField } from '../forms/FormTextField';
-import { Button, GroupHeading, ListRow, RowGroup, Screen, SectionHeading } from '../ui';
+import { GroupHeading, ListRow, RowGroup, Screen, SectionHeading } from '../ui';
 
 const codeFormSchema = z.object({ code: emailCodeSchema });
 
@@ -32,30 +31,15 @@ export function ResetCodeStep({ header, onSubmit }: ResetCodeStepProps) {
     onSubmit: ({ code }) => onSubmit(code),
   });
 
-  function resendCode() {
-    sendCode.mutate(undefined, {
-      onSuccess: () => showSuccessToast(t('auth.codeResent')),
-      onError: showErrorToast,
-    });
-  }
-
   return (
     <Screen header={header} footer={<FormSubmitButton form={form} label={t('pin.reset.title')} />}>
       <SectionHeading title={t('pin.reset.codeTitle')} />
-      <FormTextField
+      <EmailCodeField
         control={form.control}
         name="code"
-        label={t('auth.code')}
-        hint={t('auth.codeHint', { email })}
-        inputMode="numeric"
-        autoComplete="one-time-code"
+        email={email}
         onSubmitEditing={form.submitForm}
-      />
-      <Button
-        variant="link"
-        label={t('auth.resendCode')}
-        isLoading={sendCode.isPending}
-        onPress={resendCode}
+        onResend={sendCode.mutateAsync}
       />
       <ResetConsequences />
     </Screen>

@@ -2,24 +2,15 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { EmailCodeField } from '../../components/auth/EmailCodeField';
+import { IntroductionCard } from '../../components/auth/IntroductionCard';
 import { FormSubmitButton } from '../../components/forms/FormSubmitButton';
 import { FormTextField } from '../../components/forms/FormTextField';
-import {
-  BrandMark,
-  Button,
-  Column,
-  GradientCard,
-  Row,
-  Screen,
-  StackHeader,
-  Text,
-} from '../../components/ui';
+import { Screen, StackHeader } from '../../components/ui';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSendSignInCode, useSignIn } from '../../hooks/auth';
 import { useSignInNavigation } from '../../hooks/useSignInNavigation';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { showErrorToast, showSuccessToast } from '../../services/toasts';
-import { spacing } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 import { emailCodeSchema, emailSchema } from '../../utils/fieldSchemas';
 
@@ -57,11 +48,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
     [navigation, session, savedRoutes],
   );
 
-  function resendCode(email: string) {
-    sendCode.mutate(email, {
-      onSuccess: () => showSuccessToast(t('auth.codeResent')),
-      onError: showErrorToast,
-    });
+  function discardCode() {
+    setCodeRecipient(null);
+    form.resetField('code');
   }
 
   return (
@@ -79,49 +68,19 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
-        onChange={() => setCodeRecipient(null)}
+        onChange={discardCode}
         onSubmitEditing={form.submitForm}
       />
       {codeRecipient && (
-        <>
-          <FormTextField
-            control={form.control}
-            name="code"
-            label={t('auth.code')}
-            hint={t('auth.codeHint', { email: codeRecipient })}
-            inputMode="numeric"
-            autoComplete="one-time-code"
-            autoFocus
-            onSubmitEditing={form.submitForm}
-          />
-          <Button
-            variant="link"
-            label={t('auth.resendCode')}
-            isLoading={sendCode.isPending}
-            onPress={() => resendCode(codeRecipient)}
-          />
-        </>
+        <EmailCodeField
+          control={form.control}
+          name="code"
+          email={codeRecipient}
+          autoFocus
+          onSubmitEditing={form.submitForm}
+          onResend={() => sendCode.mutateAsync(codeRecipient)}
+        />
       )}
     </Screen>
-  );
-}
-
-function IntroductionCard() {
-  const { t } = useTranslation();
-  return (
-    <GradientCard style={{ gap: spacing.xxl, marginBottom: spacing.sm }}>
-      <Row gap="xs">
-        <BrandMark size={spacing.xxl} />
-        <Text variant="section" color="onPrimary">
-          {t('common.appName')}
-        </Text>
-      </Row>
-      <Column gap="xs">
-        <Text variant="title" color="onPrimary">
-          {t('auth.headline')}
-        </Text>
-        <Text color="onGradientMuted">{t('auth.tagline')}</Text>
-      </Column>
-    </GradientCard>
   );
 }
