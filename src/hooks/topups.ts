@@ -1,35 +1,21 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
-import { useSummary } from './summary';
-import { useObservable } from './useObservable';
+import { useRefetchOnSummaryChange } from './useRefetchOnSummaryChange';
 import { useServices } from '../contexts/ServicesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache';
-
-const POLL_INTERVAL_MS = 5_000;
 
 function getTopupQueryKey(topupId: string) {
   return ['topup', topupId];
 }
 
-/** A pending top-up reloads with each summary event, and polls while the socket is down. */
 export function useTopup(topupId: string) {
-  const { api, realtime } = useServices();
-  const isLive = useObservable(realtime.isLive);
-  const summaryUpdatedAt = useSummary().dataUpdatedAt;
+  const { api } = useServices();
   const query = useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: getTopupQueryKey(topupId),
     queryFn: async () => (await api.getTopup(topupId)).data,
-    refetchInterval: ({ state }) => state.data?.status === 'pending' && !isLive && POLL_INTERVAL_MS,
   });
-
-  const { refetch } = query;
-  const isPending = query.data?.status === 'pending';
-  useEffect(() => {
-    if (isPending) void refetch();
-  }, [summaryUpdatedAt, isPending, refetch]);
-
+  useRefetchOnSummaryChange(query);
   return query;
 }
 

@@ -1,8 +1,11 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useObservable } from './useObservable';
 import { useServices } from '../contexts/ServicesContext';
 import type { Topic } from '../services/RealtimeClient';
+
+const FALLBACK_POLL_INTERVAL_MS = 10_000;
 
 type LiveQueryOptions<State> = Omit<UseQueryOptions<State>, 'queryKey' | 'enabled'> & {
   enabled?: boolean;
@@ -12,12 +15,16 @@ export function getLiveQueryKey({ type, id }: Topic): readonly [string, string] 
   return [type, id];
 }
 
-/** Loads the state of `topic` over REST with `queryFn`, then keeps it current over the socket. */
+/**
+ * Loads the state of `topic` over REST with `queryFn`, then keeps it current over the socket. It
+ * polls while the socket is down, because some networks block WebSockets.
+ */
 export function useLiveQuery<State>(
   { type, id }: Topic,
   { enabled = true, ...options }: LiveQueryOptions<State>,
 ): UseQueryResult<State> {
   const { realtime, queryClient } = useServices();
+  const isLive = useObservable(realtime.isLive);
 
   useEffect(() => {
     if (!enabled) return;
@@ -34,5 +41,10 @@ export function useLiveQuery<State>(
     });
   }, [realtime, queryClient, type, id, enabled]);
 
-  return useQuery({ ...options, enabled, queryKey: getLiveQueryKey({ type, id }) });
+  return useQuery({
+    ...options,
+    enabled,
+    queryKey: getLiveQueryKey({ type, id }),
+    refetchInterval: !isLive && FALLBACK_POLL_INTERVAL_MS,
+  });
 }

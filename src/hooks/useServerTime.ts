@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
+import type { Unsubscribe } from '../types/device';
 
 /** Returns the server's time in epoch milliseconds, updated every `intervalMs`. */
 export function useServerTime(intervalMs: number): number {
@@ -15,7 +16,16 @@ export function useServerTime(intervalMs: number): number {
   return now;
 }
 
-/** Counts down to the ISO 8601 timestamp `deadline` and stays at 0 after it. */
-export function useSecondsUntil(deadline: string): number {
-  return Math.max(0, Math.ceil((Date.parse(deadline) - useServerTime(1_000)) / 1_000));
+/** Counts down to the ISO 8601 timestamp `deadline`. Returns 0 after it, or without one. */
+export function useSecondsUntil(deadline: string | null | undefined): number {
+  const { serverClock } = useServices();
+  return useSyncExternalStore(subscribeToSeconds, () => {
+    const remainingMs = deadline ? Date.parse(deadline) - serverClock.getCurrentTime() : 0;
+    return Math.max(0, Math.ceil(remainingMs / 1_000));
+  });
+}
+
+function subscribeToSeconds(listener: () => void): Unsubscribe {
+  const timer = setInterval(listener, 1_000);
+  return () => clearInterval(timer);
 }

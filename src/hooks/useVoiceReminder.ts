@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -8,12 +9,17 @@ import type { TicketResponse } from '../api/generated';
 import { useServices } from '../contexts/ServicesContext';
 import { getCalledStylistName } from '../utils/tickets';
 
+export function usePlayedReminderId() {
+  return useStoredValue<string>('playedReminderId');
+}
+
 /** Plays each reminder of a called `ticket` once, across reconnects and restarts. */
 export function useVoiceReminder(ticket: TicketResponse) {
   const { t } = useTranslation();
   const { haptics, speech } = useServices();
+  const isFocused = useIsFocused();
   const { isPlaying, playClip, stopClip } = useClipPlayer();
-  const [playedReminderId, setPlayedReminderId] = useStoredValue<string>('playedReminderId');
+  const [playedReminderId, setPlayedReminderId] = usePlayedReminderId();
   const { number, reminderId, audioUrl } = ticket;
   const callText = t('ticket.reminder.speech', { number, name: getCalledStylistName(ticket) });
 
@@ -40,8 +46,8 @@ export function useVoiceReminder(ticket: TicketResponse) {
   });
 
   useEffect(() => {
-    if (reminderId) announceCall(reminderId);
-  }, [reminderId]);
+    if (reminderId && isFocused) announceCall(reminderId);
+  }, [reminderId, isFocused]);
 
   return { isPlaying, playReminder, stopReminder: stopClip };
 }

@@ -1,8 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
-import { useSummary } from './summary';
 import { usePagedQuery } from './usePagedQuery';
+import { useRefetchOnSummaryChange } from './useRefetchOnSummaryChange';
 import type { TransactionType } from '../api/generated';
 import { useServices } from '../contexts/ServicesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache';
@@ -16,39 +15,26 @@ export interface HistoryFilters {
 
 export function useWalletOverview() {
   const { api } = useServices();
-  return useQuery({
+  const query = useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['wallet', 'overview'],
     queryFn: async () => (await api.getWalletOverview()).data,
   });
+  useRefetchOnSummaryChange(query);
+  return query;
 }
 
 export function useWalletEntries({ type, month }: HistoryFilters = {}) {
   const { api } = useServices();
   const bounds = month ? getMonthBounds(month) : undefined;
-  return usePagedQuery({
+  const query = usePagedQuery({
     queryKey: ['wallet', 'entries', { type, month }],
     fetchPage: (cursor) =>
       api.listWalletEntries({ cursor, type, postedFrom: bounds?.start, postedBefore: bounds?.end }),
     isPersisted: !type && !month,
   });
-}
-
-/**
- * Returns the summary, and reloads the overview and the history when it reports a change that
- * another device made, such as a confirmed top-up or a refund.
- */
-export function useWalletSummary() {
-  const { queryClient } = useServices();
-  const summary = useSummary();
-  const balanceCents = summary.data?.balanceCents;
-  const pendingTopupId = summary.data?.pendingTopup?.id;
-
-  useEffect(() => {
-    void queryClient.invalidateQueries({ queryKey: ['wallet'] }, { cancelRefetch: false });
-  }, [queryClient, balanceCents, pendingTopupId]);
-
-  return summary;
+  useRefetchOnSummaryChange(query);
+  return query;
 }
 
 export function useBalanceRefund(transactionId: string) {

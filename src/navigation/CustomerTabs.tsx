@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { MemberCenterTabs } from './MemberCenterTabs';
 import { TabBar } from './TabBar';
+import { useOpenCalledTicket } from './useOpenCalledTicket';
 import { HomeScreen } from '../screens/customer/HomeScreen';
 import { MeScreen } from '../screens/customer/MeScreen';
 import { NearbyScreen } from '../screens/customer/NearbyScreen';
@@ -10,6 +11,7 @@ import type { CustomerTabRoutes } from '../types/navigation';
 const Tabs = createBottomTabNavigator<CustomerTabRoutes>();
 
 export function CustomerTabs() {
+  useOpenCalledTicket();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -27,7 +27,8 @@ export function MemberCenterTabs() {
   return (
     <Screen header={<TabHeader title={t('wallet.memberCenter.title')} />} isScrollable={false}>
       <Tabs.Navigator
-        screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+        // Every tab loads at once, so that it is cached before the phone goes offline.
+        screenOptions={{ headerShown: false, tabBarPosition: 'top', lazy: false }}
         tabBar={(props) => <MemberCenterTabBar {...props} />}
         screenLayout={({ route, children }) =>
           isSignedIn ? children : <SignedOutTab name={route.name} />

@@ -38,12 +38,13 @@ interface ServerMessage {
 /** Keeps one WebSocket open while it is enabled and has a subscription. */
 export class RealtimeClient {
   readonly isLive = new Observable(false);
+  /** False until a connection is lost or disabled; any connection after that is a reconnect. */
+  readonly wasInterrupted = new Observable(false);
 
   private readonly subscriptions = new Set<Subscription>();
   private socket: WebSocket | null = null;
   private isOpen = false;
   private isEnabled = true;
-  private isReconnect = false;
   private reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
   /** The heartbeat timeout while a socket exists; otherwise the reconnect delay. */
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -64,7 +65,7 @@ export class RealtimeClient {
   setEnabled(isEnabled: boolean): void {
     if (isEnabled === this.isEnabled) return;
     this.isEnabled = isEnabled;
-    this.isReconnect = true;
+    this.wasInterrupted.setValue(true);
     this.reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
     this.closeSocket();
     this.openSocket();
@@ -73,7 +74,7 @@ export class RealtimeClient {
   private removeSubscription(subscription: Subscription): void {
     this.subscriptions.delete(subscription);
     if (this.subscriptions.size === 0) {
-      this.isReconnect = false;
+      this.wasInterrupted.setValue(!this.isEnabled);
       this.closeSocket();
     } else if (this.findSubscriptions(subscription.topic.id).length === 0) {
       this.sendTopicMessage('unsubscribe', subscription.topic);
@@ -105,7 +106,7 @@ export class RealtimeClient {
     this.socket?.send(JSON.stringify({ type: 'auth', accessToken }));
     for (const { topic, onReconnect } of this.subscriptions) {
       this.sendTopicMessage('subscribe', topic);
-      if (this.isReconnect) onReconnect();
+      if (this.wasInterrupted.getValue()) onReconnect();
     }
   }
 
@@ -120,13 +121,13 @@ export class RealtimeClient {
   }
 
   private sendTopicMessage(type: 'subscribe' | 'unsubscribe', topic: Topic): void {
-    if (this.isOpen)
-      this.socket?.send(JSON.stringify({ type, [TOPIC_ID_FIELDS[topic.type]]: topic.id }));
+    if (!this.isOpen) return;
+    this.socket?.send(JSON.stringify({ type, [TOPIC_ID_FIELDS[topic.type]]: topic.id }));
   }
 
   private scheduleReconnect(): void {
     this.closeSocket();
-    this.isReconnect = true;
+    this.wasInterrupted.setValue(true);
     // The jitter spreads out the phones that a server restart disconnected together.
     const delayMs = Math.min(this.reconnectDelayMs * (1 + Math.random()), MAX_RECONNECT_DELAY_MS);
     this.startTimer(() => this.openSocket(), delayMs);

@@ -14,6 +14,7 @@ import {
 import { customerSummary, enterPin } from '../support/wallet';
 
 const PAY_ROUTE = 'POST /orders/order-1/pay';
+const OPTIONS_ROUTE = 'GET /orders/order-1/payment-options';
 const ORDER_ROUTE = 'GET /orders/order-1';
 
 const balanceOption = {
@@ -46,7 +47,7 @@ function renderPay(replies = {}) {
     replies: {
       'GET /me/summary': customerSummary,
       [ORDER_ROUTE]: openOrder,
-      'GET /orders/order-1/payment-options': { balanceCents: 10000, options: [balanceOption] },
+      [OPTIONS_ROUTE]: { balanceCents: 10000, options: [balanceOption] },
       ...replies,
     },
   });
@@ -138,6 +139,22 @@ it('asks for a payment password first when none is set', async () => {
   await pressButton('Set payment password');
 
   expect(getCurrentRoute().name).toBe('SetPin');
+});
+
+it('offers Pay as soon as a cashier confirms the missing top-up', async () => {
+  const refusal = { code: 'insufficient_balance' };
+  const options = [{ ...balanceOption, refusal, shortfallCents: 3000 }];
+  const { server, socketServer } = await renderPay({
+    [OPTIONS_ROUTE]: { balanceCents: 3000, options },
+  });
+  await screen.findByText(/Insufficient balance/);
+  server.replies[OPTIONS_ROUTE] = { balanceCents: 13000, options: [balanceOption] };
+
+  await act(() =>
+    socketServer.sendState('summary', 'user-1', { ...customerSummary, balanceCents: 13000 }),
+  );
+
+  expect(await screen.findByRole('button', { name: 'Pay €60.00' })).toBeEnabled();
 });
 
 it('enables Pay when the lock’s countdown ends', async () => {

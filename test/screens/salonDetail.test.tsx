@@ -3,7 +3,15 @@ import { Linking } from 'react-native';
 
 import { createErrorReply } from '../fakes/FakeHttpServer';
 import { salonDetail, welcomeCoupon } from '../support/discovery';
-import { navigateTo, pressButton, renderApp, restartApp } from '../support/renderApp';
+import { waitingTicket } from '../support/queue';
+import {
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
+import { customerSummary } from '../support/wallet';
 
 function renderSalonDetail(replies) {
   return renderApp({
@@ -34,6 +42,16 @@ it('offers no queue for a salon without an active branch', async () => {
 
   expect(await screen.findByText('This salon has no open branch at the moment.')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Join queue' })).toBeNull();
+});
+
+it('links to the ticket that the user holds at the branch', async () => {
+  await renderSalonDetail({
+    'GET /me/summary': { ...customerSummary, activeTicket: waitingTicket },
+  });
+
+  await pressButton('View your ticket');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Ticket', params: { ticketId: 'ticket-1' } });
 });
 
 it('shows why a claim was refused', async () => {

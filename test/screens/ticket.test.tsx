@@ -5,6 +5,8 @@ import { createFakePush } from '../fakes/push';
 import { calledTicket, joinPreview, waitingTicket } from '../support/queue';
 import {
   advanceTime,
+  fillField,
+  getCurrentRoute,
   navigateTo,
   pressButton,
   pressElement,
@@ -12,6 +14,7 @@ import {
   restartApp,
 } from '../support/renderApp';
 import { customerUser } from '../support/users';
+import { customerSummary } from '../support/wallet';
 
 const TICKET_ROUTE = ['Ticket', { ticketId: 'ticket-1' }];
 const SPOKEN_CALL = 'Number 12, Maya is ready for you.';
@@ -42,6 +45,18 @@ function renderJoinConfirmation(replies = {}) {
 }
 
 describe('join confirmation', () => {
+  it('does not open after the user has left Scan', async () => {
+    const preview = Promise.withResolvers();
+    await renderApp({ route: ['Scan'], replies: { 'GET /join/ABCD2345': () => preview.promise } });
+    await fillField('Salon code', 'ABCD2345');
+    await pressButton('Continue');
+
+    await pressButton('Back');
+    await act(async () => preview.resolve(joinPreview));
+
+    expect(getCurrentRoute().name).toBe('Home');
+  });
+
   it('warns when the chosen stylist’s window ends after closing', async () => {
     await renderJoinConfirmation();
 
@@ -81,6 +96,24 @@ describe('ticket', () => {
     await renderTicket({ ...waitingTicket, ...fields });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows Reconnecting only after the socket has closed', async () => {
+    const { socketServer } = await renderTicket();
+    expect(screen.queryByText('Reconnecting')).toBeNull();
+
+    await act(() => socketServer.closeConnection());
+
+    expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
+  });
+
+  it('shows the call within 10 seconds when the socket delivers nothing', async () => {
+    const { server } = await renderTicket();
+    server.replies['GET /tickets/ticket-1'] = calledTicket;
+
+    await advanceTime(10_100);
+
+    expect(screen.getByText('It’s your turn')).toBeOnTheScreen();
   });
 
   it('keeps the screen awake until service starts when notifications are denied', async () => {
@@ -156,5 +189,33 @@ describe('voice reminder', () => {
     await pressButton('Play again');
 
     expect(app.speech.speakText).toHaveBeenCalledTimes(3);
+  });
+});
+
+describe('a call on another screen', () => {
+  async function receiveCallOnMeTab() {
+    const summary = { ...customerSummary, activeTicket: calledTicket };
+    const app = await renderApp({
+      route: ['CustomerTabs', { screen: 'Me' }],
+      replies: { 'GET /me/summary': customerSummary, 'GET /tickets/ticket-1': calledTicket },
+    });
+    await advanceTime(100);
+    app.server.replies['GET /me/summary'] = summary;
+    await act(() => app.socketServer.sendState('summary', customerUser.id, summary));
+    await screen.findByText('It’s your turn');
+    return app;
+  }
+
+  it('opens the ticket and plays the reminder', async () => {
+    const { speech } = await receiveCallOnMeTab();
+
+    expect(speech.speakText.mock.calls).toEqual([[SPOKEN_CALL]]);
+  });
+
+  it('does not open the ticket again after a restart', async () => {
+    await restartApp(await receiveCallOnMeTab());
+    await advanceTime(1_000);
+
+    expect(getCurrentRoute().name).toBe('Home');
   });
 });

@@ -60,6 +60,8 @@ describe('top-up', () => {
     await screen.findByText('ABCD 2345');
 
     server.replies['GET /wallet/topups/topup-1'] = succeededTopup;
+    server.replies['GET /me/summary'] = { ...customerSummary, balanceCents: 44_000 };
+    await advanceTime(10_000);
 
     expect(await screen.findByText('Added to your card')).toBeVisible();
     expect(haptics.playFeedback.mock.calls).toEqual([['success']]);

@@ -49,20 +49,16 @@ export function PayAction({ order, option }: PayActionProps) {
       </>
     );
   }
-  return <PayButton order={order} option={option} lockedUntil={summary?.pinLockedUntil} />;
+  return <PayButton order={order} option={option} />;
 }
 
-function PayButton({
-  order,
-  option,
-  lockedUntil,
-}: PayActionProps & { lockedUntil?: string | null }) {
+function PayButton({ order, option }: PayActionProps) {
   const { t } = useTranslation();
   const payOrder = usePayOrder(order.id);
   // The PIN approves the option that was shown, even if a reload changes the selection meanwhile.
   const [optionToApprove, setOptionToApprove] = useState<PaymentOption | null>(null);
   const [failure, setFailure] = useState<ApiError | null>(null);
-  const lockSeconds = useSecondsUntil(lockedUntil ?? new Date(0).toISOString());
+  const lockSeconds = useSecondsUntil(useSummary().data?.pinLockedUntil);
   const isUnconfirmed = failure !== null && !failure.isRejection;
   const label = option.card
     ? t('pay.useCard')

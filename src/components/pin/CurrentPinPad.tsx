@@ -8,8 +8,6 @@ import { useSecondsUntil } from '../../hooks/useServerTime';
 import { formatCountdown } from '../../utils/dates';
 import { Button } from '../ui';
 
-const EPOCH = new Date(0).toISOString();
-
 export interface PinSubmission {
   onSubmit: (pin: string) => Promise<unknown>;
   /** Receives a failure that is not about the PIN. Without it, the pad shows the message. */
@@ -26,7 +24,7 @@ export function CurrentPinPad({ heading, onSubmit, onError, onForgot }: CurrentP
   const { t } = useTranslation();
   const summary = useSummary().data;
   const [lockedUntil, setLockedUntil] = useState<string>();
-  const lockSeconds = useSecondsUntil(lockedUntil ?? summary?.pinLockedUntil ?? EPOCH);
+  const lockSeconds = useSecondsUntil(lockedUntil ?? summary?.pinLockedUntil);
 
   function handleFailure(error: ApiError): string | null {
     if (error.code === 'wrong_pin') {

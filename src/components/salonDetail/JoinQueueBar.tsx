@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { BranchStatusResponse, PublicBranchResponse } from '../../api/generated';
 import { useUserId } from '../../hooks/profile';
+import { useSummary } from '../../hooks/summary';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useScannedCode } from '../../hooks/useScannedCode';
 import { useSignInNavigation } from '../../hooks/useSignInNavigation';
@@ -17,6 +18,8 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
   const { openSignIn } = useSignInNavigation();
   const isSignedIn = useUserId() !== null;
   const queueCode = useScannedCode(branch.id);
+  const activeTicket = useSummary().data?.activeTicket;
+  const ticketId = activeTicket?.branchId === branch.id ? activeTicket.id : null;
   const joinLabel = t('discovery.detail.joinQueue');
 
   function joinQueue() {
@@ -24,7 +27,7 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
     else openSignIn();
   }
 
-  if (isSignedIn && !queueCode) {
+  if (isSignedIn && !queueCode && !ticketId) {
     return (
       <>
         <Row wrap gap="xs" justify="space-between">
@@ -47,7 +50,14 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
         <QueueSummary status={branch.status} />
       </Column>
       <Column grow>
-        <Button label={joinLabel} onPress={joinQueue} />
+        {ticketId ? (
+          <Button
+            label={t('ticket.join.viewTicket')}
+            onPress={() => navigation.navigate('Ticket', { ticketId }, { pop: true })}
+          />
+        ) : (
+          <Button label={joinLabel} onPress={joinQueue} />
+        )}
       </Column>
     </Row>
   );

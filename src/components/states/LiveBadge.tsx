@@ -1,15 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useObservable } from '../../hooks/useObservable';
-import { Badge } from '../ui';
+import { spacing } from '../../theme';
+import { Badge, IconCircle } from '../ui';
 
-export function LiveBadge() {
+/** The socket's state; nothing during the first connection. `isCompact` shows an outage as an icon. */
+export function LiveBadge({ isCompact }: { isCompact?: boolean }) {
   const { t } = useTranslation();
-  const isLive = useObservable(useServices().realtime.isLive);
-  return isLive ? (
-    <Badge hasDot tone="success" label={t('common.live')} />
-  ) : (
-    <Badge tone="warning" label={t('common.reconnecting')} />
+  const { realtime } = useServices();
+  const isLive = useObservable(realtime.isLive);
+  const wasInterrupted = useObservable(realtime.wasInterrupted);
+
+  if (isLive) return <Badge hasDot tone="success" label={t('common.live')} />;
+  if (!wasInterrupted) return null;
+  if (!isCompact) return <Badge tone="warning" label={t('common.reconnecting')} />;
+  return (
+    <View accessible role="img" aria-label={t('common.reconnecting')}>
+      <IconCircle icon="cloud-offline-outline" tone="warning" size={spacing.xxl} />
+    </View>
   );
 }

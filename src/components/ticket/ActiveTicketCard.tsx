@@ -46,7 +46,7 @@ export function ActiveTicketCard({ ticket: summaryTicket }: { ticket: TicketResp
             {joinDetails(ticket.salonName, ticket.service.name)}
           </Text>
         </Column>
-        <LiveBadge />
+        <LiveBadge isCompact />
       </Row>
     </Card>
   );

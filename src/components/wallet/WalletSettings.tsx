@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { SummaryResponse } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useSecondsUntil } from '../../hooks/useServerTime';
 import { formatTime } from '../../utils/dates';
 import { ListRow, RowGroup } from '../ui';
 
 export function WalletSettings({ summary }: { summary: SummaryResponse }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { hasPin, pinLockedUntil, balanceCents } = summary;
+  const { hasPin, balanceCents } = summary;
+  const pinLockedUntil = useSecondsUntil(summary.pinLockedUntil) > 0 && summary.pinLockedUntil;
 
   return (
     <RowGroup>

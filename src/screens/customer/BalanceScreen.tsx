@@ -16,14 +16,15 @@ import { NoEntriesMessage } from '../../components/wallet/NoEntriesMessage';
 import { WalletEntryRow } from '../../components/wallet/WalletEntryRow';
 import { WalletOverview } from '../../components/wallet/WalletOverview';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useWalletEntries, useWalletSummary } from '../../hooks/wallet';
+import { useWalletEntries } from '../../hooks/wallet';
+import { useSummary } from '../../hooks/summary';
 
 const RECENT_ENTRY_COUNT = 4;
 
 export function BalanceScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const summaryQuery = useWalletSummary();
+  const summaryQuery = useSummary();
   const entriesQuery = useWalletEntries();
   const openWallet = () => navigation.navigate('Wallet');
 

@@ -6,11 +6,13 @@ import { PagedList } from '../../components/states/PagedList';
 import { Screen, StatusMessage } from '../../components/ui';
 import { useMyOrders } from '../../hooks/orders';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
 
 export function OrdersScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const ordersQuery = useMyOrders();
+  useRefetchOnSummaryChange(ordersQuery);
 
   return (
     <Screen isScrollable={false}>

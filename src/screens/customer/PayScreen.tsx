@@ -17,6 +17,7 @@ import { useOrder } from '../../hooks/orders';
 import { usePaymentOptions } from '../../hooks/payments';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatMoney } from '../../utils/currency';
+import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
 
 export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
   const { t } = useTranslation();
@@ -47,6 +48,7 @@ export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
 function OpenBill({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
   const optionsQuery = usePaymentOptions(order.id);
+  useRefetchOnSummaryChange(optionsQuery);
   const [chosenOptionId, setChosenOptionId] = useState<string>();
   const selectedOption = findSelectedOption(optionsQuery.data?.options ?? [], chosenOptionId);
 

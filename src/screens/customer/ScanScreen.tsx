@@ -11,6 +11,8 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
 
   async function openJoinConfirmation(queueCode: string) {
     await loadJoinPreview(queueCode);
+    // `replace` acts on the top screen, which is another one if the user left during the request.
+    if (!navigation.isFocused()) return;
     navigation.replace('JoinQueue', { queueCode, scannedAt: Date.now() });
   }
 

@@ -7,9 +7,11 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { Screen, StatusMessage } from '../../components/ui';
 import { useMyServiceCards } from '../../hooks/serviceCards';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
 
 export function ServiceCardsScreen() {
   const cardsQuery = useMyServiceCards();
+  useRefetchOnSummaryChange(cardsQuery);
   return (
     <Screen onRefresh={cardsQuery.refetch}>
       <QueryContent query={cardsQuery}>{(cards) => <CardList cards={cards} />}</QueryContent>

@@ -10,12 +10,13 @@ import { NoEntriesMessage } from '../../components/wallet/NoEntriesMessage';
 import { WalletEntryRow } from '../../components/wallet/WalletEntryRow';
 import { WalletOverview } from '../../components/wallet/WalletOverview';
 import { WalletSettings } from '../../components/wallet/WalletSettings';
-import { type HistoryFilters, useWalletEntries, useWalletSummary } from '../../hooks/wallet';
+import { type HistoryFilters, useWalletEntries } from '../../hooks/wallet';
+import { useSummary } from '../../hooks/summary';
 
 export function WalletScreen() {
   const { t } = useTranslation();
   const [filters, setFilters] = useState<HistoryFilters>({});
-  const summaryQuery = useWalletSummary();
+  const summaryQuery = useSummary();
   const entriesQuery = useWalletEntries(filters);
 
   const noResultsMessage = (

@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+
+import { useSummary } from '../hooks/summary';
+import { useRootNavigation } from '../hooks/useRootNavigation';
+import { usePlayedReminderId } from '../hooks/useVoiceReminder';
+
+/** Opens the Ticket screen, which plays the voice reminder, once for each call. */
+export function useOpenCalledTicket(): void {
+  const navigation = useRootNavigation();
+  const [playedReminderId] = usePlayedReminderId();
+  const { id: ticketId, status, reminderId } = useSummary().data?.activeTicket ?? {};
+  const isNewCall = status === 'called' && reminderId !== playedReminderId;
+
+  useEffect(() => {
+    if (isNewCall && ticketId) navigation.navigate('Ticket', { ticketId }, { pop: true });
+  }, [navigation, isNewCall, ticketId]);
+}
