@@ -15,9 +15,9 @@ import { BalanceCardSkeleton } from '../../components/wallet/BalanceCard';
 import { NoEntriesMessage } from '../../components/wallet/NoEntriesMessage';
 import { WalletEntryRow } from '../../components/wallet/WalletEntryRow';
 import { WalletOverview } from '../../components/wallet/WalletOverview';
+import { useSummary } from '../../hooks/summary';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useWalletEntries } from '../../hooks/wallet';
-import { useSummary } from '../../hooks/summary';
 
 const RECENT_ENTRY_COUNT = 4;
 

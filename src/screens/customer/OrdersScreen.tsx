@@ -5,8 +5,8 @@ import { OrderRow } from '../../components/orders/OrderRow';
 import { PagedList } from '../../components/states/PagedList';
 import { Screen, StatusMessage } from '../../components/ui';
 import { useMyOrders } from '../../hooks/orders';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 
 export function OrdersScreen() {
   const { t } = useTranslation();

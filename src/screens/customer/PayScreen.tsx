@@ -15,9 +15,9 @@ import { Banner, GroupHeading, Screen, SkeletonRows, StackHeader, Text } from '.
 import { useServices } from '../../contexts/ServicesContext';
 import { useOrder } from '../../hooks/orders';
 import { usePaymentOptions } from '../../hooks/payments';
+import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatMoney } from '../../utils/currency';
-import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
 
 export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
   const { t } = useTranslation();

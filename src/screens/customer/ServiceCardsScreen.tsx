@@ -6,8 +6,8 @@ import { ServiceCardItem } from '../../components/serviceCards/ServiceCardItem';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Screen, StatusMessage } from '../../components/ui';
 import { useMyServiceCards } from '../../hooks/serviceCards';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 
 export function ServiceCardsScreen() {
   const cardsQuery = useMyServiceCards();

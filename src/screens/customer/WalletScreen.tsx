@@ -10,8 +10,8 @@ import { NoEntriesMessage } from '../../components/wallet/NoEntriesMessage';
 import { WalletEntryRow } from '../../components/wallet/WalletEntryRow';
 import { WalletOverview } from '../../components/wallet/WalletOverview';
 import { WalletSettings } from '../../components/wallet/WalletSettings';
-import { type HistoryFilters, useWalletEntries } from '../../hooks/wallet';
 import { useSummary } from '../../hooks/summary';
+import { type HistoryFilters, useWalletEntries } from '../../hooks/wallet';
 
 export function WalletScreen() {
   const { t } = useTranslation();
