@@ -84,9 +84,8 @@ test('a payment that fails or is offline', async ({ openApp }) => {
   await captureScreen(page, 'payments/pay-offline');
 });
 
-test('orders and service cards', async ({ openApp }) => {
-  const customer = await createCustomer({ balanceCents: 34000 });
-  const page = await openApp(customer);
+test('no orders or service cards', async ({ openApp }) => {
+  const page = await openApp(await createCustomer());
   await openTab(page, 'Member');
   await openTab(page, 'Orders');
   await findText(page, 'No orders yet').waitFor();
@@ -94,8 +93,13 @@ test('orders and service cards', async ({ openApp }) => {
   await openTab(page, 'Service cards');
   await findText(page, 'No service cards to use').waitFor();
   await captureScreen(page, 'payments/cards-empty');
+});
 
+test('orders and service cards', async ({ openApp }) => {
+  const customer = await createCustomer({ balanceCents: 34000 });
   await createOrderHistory(customer);
+  const page = await openApp(customer);
+  await openTab(page, 'Member');
   await openTab(page, 'Orders');
   await findText(page, 'Refunded').waitFor();
   await captureScreen(page, 'payments/orders');

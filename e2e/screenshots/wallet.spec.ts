@@ -51,7 +51,7 @@ test('member center and wallet', async ({ openApp }) => {
   await captureAfterText(page, 'History', 'wallet/wallet');
   await findText(page, '+€2,000.00').scrollIntoViewIfNeeded();
   await captureScreen(page, 'wallet/history');
-  await pressButton(page, 'All months');
+  await pressButton(page, 'Month: All months');
   await captureAfterText(page, 'Month', 'wallet/month-sheet');
   await pressButton(page, 'Close');
   await selectOption(page, 'Cards');

@@ -3,8 +3,6 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { HairProfileRequest } from '../api/generated';
 import { useEmployment } from '../contexts/EmploymentContext';
 import { useServices } from '../contexts/ServicesContext';
-import { i18n } from '../i18n';
-import { showSuccessToast } from '../services/toasts';
 
 const HAIR_PROFILE_QUERY_KEY = ['hairProfile'];
 
@@ -35,11 +33,7 @@ export function useSaveHairProfile() {
 
 export function useDeleteHairProfile() {
   const { api } = useServices();
-  return useMutation({
-    mutationFn: () => api.deleteHairProfile(),
-    onSuccess: () => showSuccessToast(i18n.t('account.hairProfile.deleted')),
-    meta: { showsOwnError: true },
-  });
+  return useMutation({ mutationFn: () => api.deleteHairProfile(), meta: { showsOwnError: true } });
 }
 
 export function useSetHairProfileSharing(salonId: string) {

@@ -15,13 +15,11 @@ export interface HistoryFilters {
 
 export function useWalletOverview() {
   const { api } = useServices();
-  const query = useQuery({
+  return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['wallet', 'overview'],
     queryFn: async () => (await api.getWalletOverview()).data,
   });
-  useRefetchOnSummaryChange(query);
-  return query;
 }
 
 export function useWalletEntries({ type, month }: HistoryFilters = {}) {

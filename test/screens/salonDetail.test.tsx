@@ -49,7 +49,7 @@ it('links to the ticket that the user holds at the branch', async () => {
     'GET /me/summary': { ...customerSummary, activeTicket: waitingTicket },
   });
 
-  await pressButton('View your ticket');
+  await pressButton('Your ticket');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Ticket', params: { ticketId: 'ticket-1' } });
 });

@@ -32,6 +32,13 @@ async function openPinSheet(replies) {
   return app;
 }
 
+function openFirstPinSetup() {
+  return renderRoute(['SetPin'], {
+    'GET /me/summary': { ...customerSummary, hasPin: false },
+    'PUT /wallet/pin': null,
+  });
+}
+
 describe('top-up', () => {
   it('reuses its idempotency key after a timeout and a restart', async () => {
     const app = await submitTopup(TIMEOUT_REPLY);
@@ -79,7 +86,7 @@ describe('history', () => {
     const { server } = await renderRoute(['Wallet']);
 
     await pressElement('radio', 'Payments');
-    await pressButton('All months');
+    await pressButton('Month: All months');
     await pressElement('radio', /December 2026/);
 
     expect(server.getRequests('GET /wallet/transactions').at(-1).params).toEqual({
@@ -136,14 +143,17 @@ describe('PIN entry', () => {
     expect([...storage.values.values()].join()).not.toContain('246810');
   });
 
-  it('refuses one repeated digit, then saves a corrected entry', async () => {
-    const { server } = await renderRoute(['SetPin'], {
-      'GET /me/summary': { ...customerSummary, hasPin: false },
-      'PUT /wallet/pin': null,
-    });
+  it('refuses one repeated digit', async () => {
+    await openFirstPinSetup();
 
     await enterPin('777777');
+
     expect(await screen.findByText('Don’t use the same digit six times.')).toBeVisible();
+  });
+
+  it('saves a first PIN without its deleted digit', async () => {
+    const { server } = await openFirstPinSetup();
+
     await enterPin('9');
     await pressButton('Delete the last digit');
     await enterPin('046810046810');

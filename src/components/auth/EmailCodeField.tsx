@@ -1,28 +1,30 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ComponentProps } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { showSuccessToast } from '../../services/toasts';
+import { showErrorToast, showSuccessToast } from '../../services/toasts';
 import { FormTextField } from '../forms/FormTextField';
-import { Button } from '../ui';
+import { Button, type TextFieldProps } from '../ui';
 
-interface EmailCodeFieldProps {
+interface EmailCodeFieldProps<Input extends FieldValues> extends Omit<TextFieldProps, 'label'> {
+  control: Control<Input>;
+  name: FieldPathByValue<Input, string>;
   email: string;
+  isResending: boolean;
   onResend: () => Promise<unknown>;
 }
 
 /** The field for a code that was sent to `email`, above a button that sends a new one. */
-export function EmailCodeField<Input extends FieldValues, Output>({
+export function EmailCodeField<Input extends FieldValues>({
   email,
+  isResending,
   onResend,
   ...fieldProps
-}: EmailCodeFieldProps & ComponentProps<typeof FormTextField<Input, Output>>) {
+}: EmailCodeFieldProps<Input>) {
   const { t } = useTranslation();
-  const resendCode = useMutation({
-    mutationFn: () => onResend(),
-    onSuccess: () => showSuccessToast(t('auth.codeResent')),
-  });
+
+  function resendCode() {
+    onResend().then(() => showSuccessToast(t('auth.codeResent')), showErrorToast);
+  }
 
   return (
     <>
@@ -36,8 +38,8 @@ export function EmailCodeField<Input extends FieldValues, Output>({
       <Button
         variant="link"
         label={t('auth.resendCode')}
-        isLoading={resendCode.isPending}
-        onPress={resendCode.mutate}
+        isLoading={isResending}
+        onPress={resendCode}
       />
     </>
   );

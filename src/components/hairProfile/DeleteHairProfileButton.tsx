@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteHairProfile } from '../../hooks/hairProfiles';
+import { showSuccessToast } from '../../services/toasts';
 import { ConfirmedActionButton } from '../forms/ConfirmedActionButton';
 
 export function DeleteHairProfileButton() {
@@ -11,6 +12,7 @@ export function DeleteHairProfileButton() {
       variant="dangerLink"
       label={t('account.hairProfile.delete')}
       mutation={deleteProfile}
+      onSuccess={() => showSuccessToast(t('account.hairProfile.deleted'))}
       confirmation={{
         title: t('account.hairProfile.deleteTitle'),
         message: t('account.hairProfile.deleteMessage'),

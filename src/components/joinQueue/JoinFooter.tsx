@@ -10,7 +10,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSignInNavigation } from '../../hooks/useSignInNavigation';
 import { formatBranchTime } from '../../utils/dates';
 import { SubmitButton } from '../forms/SubmitButton';
-import { Banner } from '../ui';
+import { Banner, Button } from '../ui';
 
 interface JoinFooterProps {
   preview: JoinPreviewResponse;
@@ -36,6 +36,7 @@ export function JoinFooter({ preview, params }: JoinFooterProps) {
     );
   }
 
+  if (error?.code === 'already_queued') return <ExistingTicketLink error={error} />;
   return (
     <>
       {callWindow.isAfterClosing && closesAt && (
@@ -44,29 +45,26 @@ export function JoinFooter({ preview, params }: JoinFooterProps) {
           message={t('ticket.join.afterClosing', { time: formatBranchTime(closesAt) })}
         />
       )}
-      {error && <RefusalBanner error={error} />}
       <SubmitButton
         label={t(isSignedIn ? 'ticket.join.submit' : 'ticket.join.signIn')}
         isLoading={isPending}
-        errorMessage={isSubmitted && !serviceId ? t('ticket.join.serviceRequired') : undefined}
+        errorMessage={isSubmitted && !serviceId ? t('ticket.join.serviceRequired') : error?.message}
         onPress={() => requireSignIn(joinQueue)}
       />
     </>
   );
 }
 
-function RefusalBanner({ error }: { error: ApiError }) {
+function ExistingTicketLink({ error }: { error: ApiError }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const ticketLink = {
-    label: t('ticket.join.viewTicket'),
-    onPress: () => navigation.replace('Ticket', { ticketId: String(error.details.ticketId) }),
-  };
   return (
-    <Banner
-      tone="danger"
-      message={error.message}
-      action={error.code === 'already_queued' ? ticketLink : undefined}
-    />
+    <>
+      <Banner tone="warning" message={error.message} />
+      <Button
+        label={t('ticket.join.viewTicket')}
+        onPress={() => navigation.replace('Ticket', { ticketId: String(error.details.ticketId) })}
+      />
+    </>
   );
 }

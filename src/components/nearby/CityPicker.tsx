@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { HeaderPicker } from './HeaderPicker';
 import { useCities } from '../../hooks/discovery';
 import { useSelectedCity } from '../../hooks/useSearchArea';
+import { OptionPicker } from '../domain/OptionPicker';
 
 export function CityPicker() {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function CityPicker() {
   if (!cities || !selectedCity) return null;
 
   return (
-    <HeaderPicker
+    <OptionPicker
       variant="secondary"
       icon="chevron-down"
       title={t('discovery.city.title')}
@@ -30,5 +30,5 @@ export function CityPicker() {
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '60%', flexDirection: 'row-reverse' },
+  button: { maxWidth: '65%', flexDirection: 'row-reverse' },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getQueueBadge } from './branchStatus';
 import type { NearbySalonResponse } from '../../api/generated';
@@ -26,6 +27,7 @@ export function NearbyMap({ salons, userPosition }: NearbyMapProps) {
   const navigation = useRootNavigation();
   const styles = useStyles();
   const [isUnavailable, setIsUnavailable] = useState(false);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   const markers = salons.map(({ branchId, name, lat, lng, status }, index) => ({
     id: branchId,
@@ -52,19 +54,23 @@ export function NearbyMap({ salons, userPosition }: NearbyMapProps) {
     );
   }
   return (
-    <View style={styles.frame}>
-      <MapView
-        markers={markers}
-        userPosition={userPosition}
-        bounds={calculateBounds(userPosition ? [userPosition, ...fittedMarkers] : fittedMarkers)}
-        onMarkerPress={openSalon}
-        onUnavailable={() => setIsUnavailable(true)}
-      />
+    <View aria-hidden={isKeyboardVisible} style={isKeyboardVisible && styles.collapsed}>
+      <View style={styles.frame}>
+        <MapView
+          markers={markers}
+          userPosition={userPosition}
+          bounds={calculateBounds(userPosition ? [userPosition, ...fittedMarkers] : fittedMarkers)}
+          onMarkerPress={openSalon}
+          onUnavailable={() => setIsUnavailable(true)}
+        />
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Leaves room for search results above the keyboard. Unmounting would reload the map.
+  collapsed: { height: 0, overflow: 'hidden' },
   frame: {
     height: MAP_HEIGHT,
     borderRadius: radii.card,

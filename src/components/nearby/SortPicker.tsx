@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { HeaderPicker } from './HeaderPicker';
 import { NearbySort } from '../../api/generated';
+import { OptionPicker } from '../domain/OptionPicker';
 
 const SORT_ICONS = {
   distance: 'navigate-outline',
@@ -12,7 +12,7 @@ const SORT_ICONS = {
 export function SortPicker(props: { value: NearbySort; onChange: (sort: NearbySort) => void }) {
   const { t } = useTranslation();
   return (
-    <HeaderPicker
+    <OptionPicker
       variant="link"
       icon="swap-vertical-outline"
       title={t('discovery.sort.title')}

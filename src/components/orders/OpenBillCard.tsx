@@ -16,6 +16,7 @@ export function OpenBillCard({ order }: { order: OrderResponse }) {
         iconTone="warning"
         title={t('orders.openBill.title', { amount: formatOrderAmount(order) })}
         subtitle={joinDetails(order.salonName, formatOrderContents(order))}
+        subtitleLineCount={2}
         trailing={<Badge tone="primary" label={t('orders.openBill.action')} />}
         onPress={() => navigation.navigate('Pay', { orderId: order.id })}
       />

@@ -39,6 +39,7 @@ export function ResetCodeStep({ header, onSubmit }: ResetCodeStepProps) {
         name="code"
         email={email}
         onSubmitEditing={form.submitForm}
+        isResending={sendCode.isPending}
         onResend={sendCode.mutateAsync}
       />
       <ResetConsequences />

@@ -19,7 +19,7 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
   const isSignedIn = useUserId() !== null;
   const queueCode = useScannedCode(branch.id);
   const activeTicket = useSummary().data?.activeTicket;
-  const ticketId = activeTicket?.branchId === branch.id ? activeTicket.id : null;
+  const ticket = activeTicket?.branchId === branch.id ? activeTicket : undefined;
   const joinLabel = t('discovery.detail.joinQueue');
 
   function joinQueue() {
@@ -27,7 +27,7 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
     else openSignIn();
   }
 
-  if (isSignedIn && !queueCode && !ticketId) {
+  if (isSignedIn && !queueCode && !ticket) {
     return (
       <>
         <Row wrap gap="xs" justify="space-between">
@@ -47,13 +47,13 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
   return (
     <Row>
       <Column grow>
-        <QueueSummary status={branch.status} />
+        <QueueSummary status={branch.status} ticketNumber={ticket?.number} />
       </Column>
       <Column grow>
-        {ticketId ? (
+        {ticket ? (
           <Button
-            label={t('ticket.join.viewTicket')}
-            onPress={() => navigation.navigate('Ticket', { ticketId }, { pop: true })}
+            label={t('ticket.title')}
+            onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id }, { pop: true })}
           />
         ) : (
           <Button label={joinLabel} onPress={joinQueue} />
@@ -63,7 +63,13 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
   );
 }
 
-function QueueSummary({ status }: { status: BranchStatusResponse }) {
+interface QueueSummaryProps {
+  status: BranchStatusResponse;
+  /** The user's own ticket. It replaces the wait, which applies to a new ticket. */
+  ticketNumber?: number;
+}
+
+function QueueSummary({ status, ticketNumber }: QueueSummaryProps) {
   const { t } = useTranslation();
   const count = status.waitingCount;
   const emptyLabel = t(status.isOpen ? 'discovery.queue.empty' : 'discovery.opening.closed');
@@ -72,7 +78,11 @@ function QueueSummary({ status }: { status: BranchStatusResponse }) {
       <Text variant="cardTitle">
         {count > 0 ? t('discovery.detail.queueCount', { count }) : emptyLabel}
       </Text>
-      <Text variant="secondary">{formatWait(status)}</Text>
+      <Text variant="secondary">
+        {ticketNumber
+          ? t('discovery.detail.ownNumber', { number: ticketNumber })
+          : formatWait(status)}
+      </Text>
     </>
   );
 }

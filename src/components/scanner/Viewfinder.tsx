@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { Banner, Text } from '../ui';
+import { Button, RowGroup, StatusMessage, Text } from '../ui';
 
 interface ViewfinderProps {
   instruction: string;
@@ -17,30 +17,13 @@ interface ViewfinderProps {
 export function Viewfinder({ instruction, onScan }: ViewfinderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { camera, openSettings } = useServices();
+  const { camera } = useServices();
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
   const [hasMountError, setHasMountError] = useState(false);
 
-  if (permission && permission !== 'granted') {
-    return (
-      <Banner
-        tone="warning"
-        icon="videocam-off-outline"
-        message={t('common.scanner.denied')}
-        action={{ label: t('common.openSettings'), onPress: openSettings }}
-      />
-    );
-  }
-  if (hasMountError) {
-    return (
-      <Banner
-        tone="warning"
-        icon="videocam-off-outline"
-        message={t('common.scanner.unavailable')}
-      />
-    );
-  }
+  const isDenied = permission !== undefined && permission !== 'granted';
+  if (isDenied || hasMountError) return <NoCameraMessage isDenied={isDenied} />;
   return (
     <View role="group" aria-label={t('common.scanner.viewfinder')} style={styles.viewfinder}>
       {permission && isFocused && (
@@ -53,6 +36,29 @@ export function Viewfinder({ instruction, onScan }: ViewfinderProps) {
         </Text>
       </View>
     </View>
+  );
+}
+
+function NoCameraMessage({ isDenied }: { isDenied: boolean }) {
+  const { t } = useTranslation();
+  const { openSettings } = useServices();
+  return (
+    <RowGroup>
+      <StatusMessage
+        icon="videocam-off-outline"
+        title={t('common.scanner.typeInstead')}
+        message={t(isDenied ? 'common.scanner.denied' : 'common.scanner.unavailable')}
+      >
+        {isDenied && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('common.openSettings')}
+            onPress={openSettings}
+          />
+        )}
+      </StatusMessage>
+    </RowGroup>
   );
 }
 

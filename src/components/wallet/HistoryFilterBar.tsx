@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MonthSheet } from './MonthSheet';
-import type { HistoryFilters } from '../../hooks/wallet';
+import { useServices } from '../../contexts/ServicesContext';
+import { type HistoryFilters, useWalletOverview } from '../../hooks/wallet';
 import { spacing } from '../../theme';
-import { formatMonth } from '../../utils/months';
-import { Button, ChipGroup, SectionHeading } from '../ui';
+import { formatMonth, listMonths } from '../../utils/months';
+import { OptionPicker } from '../domain/OptionPicker';
+import { ChipGroup, SectionHeading } from '../ui';
 
 const TRANSACTION_TYPES = ['topup', 'payment', 'refund', 'card_purchase'] as const;
 
@@ -17,23 +17,25 @@ interface HistoryFilterBarProps {
 
 export function HistoryFilterBar({ filters, onChange }: HistoryFilterBarProps) {
   const { t } = useTranslation();
-  const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
-
-  function selectMonth(month: string | undefined) {
-    setIsMonthSheetOpen(false);
-    onChange({ ...filters, month });
-  }
+  const now = useServices().serverClock.getCurrentTime();
+  const firstEntryAt = useWalletOverview().data?.firstEntryAt;
+  const months = listMonths(now, firstEntryAt ? Date.parse(firstEntryAt) : now);
 
   return (
     <>
       <SectionHeading
         title={t('wallet.history.title')}
         trailing={
-          <Button
+          <OptionPicker
             variant="link"
             icon="chevron-down"
-            label={filters.month ? formatMonth(filters.month) : t('wallet.history.allMonths')}
-            onPress={() => setIsMonthSheetOpen(true)}
+            title={t('wallet.history.month')}
+            options={[
+              { value: undefined, title: t('wallet.history.allMonths') },
+              ...months.map((month) => ({ value: month, title: formatMonth(month) })),
+            ]}
+            value={filters.month}
+            onChange={(month) => onChange({ ...filters, month })}
             style={styles.monthButton}
           />
         }
@@ -50,13 +52,6 @@ export function HistoryFilterBar({ filters, onChange }: HistoryFilterBarProps) {
         value={filters.type}
         onChange={(type) => onChange({ ...filters, type })}
       />
-      {isMonthSheetOpen && (
-        <MonthSheet
-          selectedMonth={filters.month}
-          onSelect={selectMonth}
-          onClose={() => setIsMonthSheetOpen(false)}
-        />
-      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BalanceCard } from './BalanceCard';
 import type { SummaryResponse } from '../../api/generated';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useWalletOverview } from '../../hooks/wallet';
 import { formatMoney } from '../../utils/currency';
@@ -17,6 +18,7 @@ export function WalletOverview({ summary }: { summary: SummaryResponse }) {
   const navigation = useRootNavigation();
   const overview = useWalletOverview();
   useRefetchOnFocus(overview);
+  useRefetchOnSummaryChange(overview);
   const { savedCents = 0, pendingRefundCents = 0, limitedUntil } = overview.data ?? {};
 
   return (

@@ -24,6 +24,6 @@ export const auth = {
     joinSalon: 'Join a salon',
     joinSalonDetail: 'I work at a salon that uses Plait',
     createSalon: 'Create a salon',
-    createSalonDetail: 'I own a salon and want to accept the card',
+    createSalonDetail: 'I own a salon and want to take Plait',
   },
 } as const;

@@ -64,8 +64,9 @@ export const common = {
   },
   scanner: {
     viewfinder: 'Camera viewfinder',
-    denied: 'Plait can’t use your camera. Type the code below, or allow the camera in Settings.',
-    unavailable: 'The camera didn’t start. Type the code below instead.',
+    typeInstead: 'Type the code below',
+    denied: 'Plait can’t use your camera until you allow it in Settings.',
+    unavailable: 'The camera didn’t start.',
     wrongKind: 'That isn’t the right kind of Plait code. Scan another, or type it here.',
     incomplete: 'The code has 8 letters and digits.',
     placeholder: 'ABCD 2345',

@@ -36,9 +36,9 @@ export const discovery = {
   },
   location: {
     pending: 'Finding your location…',
-    denied: 'Location is off. Choose a city to see its salons from A to Z.',
-    unavailable: 'We couldn’t find your location. Choose a city to see its salons from A to Z.',
-    outOfRange: 'No salons within 50 km of you. Choose a city to see its salons from A to Z.',
+    denied: 'Location is off. Choose a city instead.',
+    unavailable: 'We couldn’t find your location. Choose a city instead.',
+    outOfRange: 'No salons within 50 km of you. Choose a city instead.',
   },
   empty: {
     title: 'No salons yet',
@@ -71,6 +71,7 @@ export const discovery = {
     wait: 'About {{duration}}',
     noWait: 'No wait expected',
     pausedDetail: 'No new tickets for now',
+    ownNumber: 'You’re number {{number}}',
     joinQueue: 'Join queue',
     scanCode: 'Scan the salon’s code',
   },

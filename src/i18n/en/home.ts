@@ -1,6 +1,6 @@
 export const home = {
   greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
-  welcome: 'Welcome to Plait',
+  welcome: 'Welcome',
   memberCode: 'Show member code',
   card: {
     acceptedAt_one: 'Accepted at {{count}} salon',

@@ -37,7 +37,6 @@ export const wallet = {
     paidAt: 'Paid at',
     date: 'Date',
     requested: 'Requested',
-    contact: 'Contact',
   },
   refund: {
     title: 'Request a refund',
@@ -55,7 +54,10 @@ export const wallet = {
     blocked: 'Refund requests are paused for 24 hours after a password reset. Ends: {{time}}.',
     pendingTotal: 'Your refund of {{amount}} is waiting to be paid out.',
     statusTitle: 'Balance refund',
-    requested: { title: 'Refund requested', message: 'We’ll email you to arrange the payout.' },
+    requested: {
+      title: 'Refund requested',
+      message: 'We’ll write to {{email}} to arrange the payout.',
+    },
     paid: { title: 'Refund paid', message: 'We have sent you the money.' },
   },
   memberCenter: {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { FormSubmitButton } from '../../components/forms/FormSubmitButton';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { GroupHeading, OptionRow, Screen, TabHeader, Text } from '../../components/ui';
+import { Column, GroupHeading, OptionRow, Screen, TabHeader, Text } from '../../components/ui';
 import { useUpdateProfile } from '../../hooks/profile';
 import { useSignInNavigation } from '../../hooks/useSignInNavigation';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -48,17 +48,19 @@ export function OnboardingScreen() {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <GroupHeading title={t('auth.onboarding.role')} />
-      {ROLE_OPTIONS.map((option) => (
-        <OptionRow
-          key={option.name}
-          icon={option.icon}
-          title={t(`auth.onboarding.${option.name}`)}
-          subtitle={t(`auth.onboarding.${option.name}Detail`)}
-          isSelected={option === selectedRole}
-          onPress={() => setSelectedRole(option)}
-        />
-      ))}
+      <Column role="radiogroup" aria-label={t('auth.onboarding.role')} gap="sm">
+        <GroupHeading title={t('auth.onboarding.role')} />
+        {ROLE_OPTIONS.map((option) => (
+          <OptionRow
+            key={option.name}
+            icon={option.icon}
+            title={t(`auth.onboarding.${option.name}`)}
+            subtitle={t(`auth.onboarding.${option.name}Detail`)}
+            isSelected={option === selectedRole}
+            onPress={() => setSelectedRole(option)}
+          />
+        ))}
+      </Column>
     </Screen>
   );
 }

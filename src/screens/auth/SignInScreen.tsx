@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { PrivacyPolicyLink } from '../../components/account/PrivacyPolicyLink';
 import { EmailCodeField } from '../../components/auth/EmailCodeField';
 import { IntroductionCard } from '../../components/auth/IntroductionCard';
 import { FormSubmitButton } from '../../components/forms/FormSubmitButton';
@@ -71,15 +72,18 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         onChange={discardCode}
         onSubmitEditing={form.submitForm}
       />
-      {codeRecipient && (
+      {codeRecipient ? (
         <EmailCodeField
           control={form.control}
           name="code"
           email={codeRecipient}
           autoFocus
           onSubmitEditing={form.submitForm}
+          isResending={sendCode.isPending}
           onResend={() => sendCode.mutateAsync(codeRecipient)}
         />
+      ) : (
+        <PrivacyPolicyLink />
       )}
     </Screen>
   );

@@ -10,7 +10,7 @@ import { formatDateTime } from '../../utils/dates';
 
 export function RefundStatusScreen({ navigation, route }: RootScreenProps<'RefundStatus'>) {
   const { t } = useTranslation();
-  const email = useProfile().data?.email ?? null;
+  const email = useProfile().data?.email ?? '';
   const refundQuery = useBalanceRefund(route.params.transactionId);
   const stage = refundQuery.data?.status === 'succeeded' ? 'paid' : 'requested';
 
@@ -26,10 +26,9 @@ export function RefundStatusScreen({ navigation, route }: RootScreenProps<'Refun
             status={refund.status}
             title={t(`wallet.refund.${stage}.title`)}
             amountCents={refund.amountCents}
-            message={t(`wallet.refund.${stage}.message`)}
+            message={t(`wallet.refund.${stage}.message`, { email })}
             details={[
               { label: t('wallet.receipt.requested'), value: formatDateTime(refund.createdAt) },
-              { label: t('wallet.receipt.contact'), value: email },
             ]}
           />
         )}

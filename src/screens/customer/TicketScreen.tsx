@@ -22,9 +22,10 @@ const CARD_SKELETON_HEIGHT = 280;
 export function TicketScreen({ route }: RootScreenProps<'Ticket'>) {
   const { t } = useTranslation();
   const query = useTicket(route.params.ticketId);
+  const liveBadge = !hasEndedEarly(query.data) && <LiveBadge />;
   return (
     <Screen
-      header={<StackHeader title={t('ticket.title')} trailing={<LiveBadge />} />}
+      header={<StackHeader title={t('ticket.title')} trailing={liveBadge} />}
       onRefresh={query.refetch}
     >
       <QueryContent
@@ -58,7 +59,7 @@ function TicketContent({ ticket }: { ticket: TicketResponse }) {
       {isQueued && isPushBlocked && <KeepAwakeBanner />}
       <TicketDetails ticket={ticket} />
       {isQueued && <LeaveQueueButton ticket={ticket} />}
-      {(status === 'cancelled' || status === 'no_show') && (
+      {hasEndedEarly(ticket) && (
         <Button
           icon="scan-outline"
           label={t('ticket.joinAgain')}
@@ -67,4 +68,8 @@ function TicketContent({ ticket }: { ticket: TicketResponse }) {
       )}
     </>
   );
+}
+
+function hasEndedEarly(ticket: TicketResponse | undefined): boolean {
+  return ticket?.status === 'cancelled' || ticket?.status === 'no_show';
 }

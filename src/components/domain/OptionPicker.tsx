@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button, type ButtonProps, Column, type ListRowProps, OptionRow, Sheet } from '../ui';
 
-interface HeaderPickerProps<Value> extends Pick<ButtonProps, 'icon' | 'variant' | 'style'> {
+interface OptionPickerProps<Value> extends Pick<ButtonProps, 'icon' | 'variant' | 'style'> {
   title: string;
   options: (ListRowProps & { value: Value })[];
   value: Value;
@@ -10,13 +10,13 @@ interface HeaderPickerProps<Value> extends Pick<ButtonProps, 'icon' | 'variant' 
 }
 
 /** A button that shows the selected option and opens a sheet with all of them. */
-export function HeaderPicker<Value extends string>({
+export function OptionPicker<Value extends string | undefined>({
   title,
   options,
   value,
   onChange,
   ...buttonProps
-}: HeaderPickerProps<Value>) {
+}: OptionPickerProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const label = options.find((option) => option.value === value)?.title ?? title;
 
@@ -39,7 +39,7 @@ export function HeaderPicker<Value extends string>({
           <Column role="radiogroup" aria-label={title} gap="sm">
             {options.map(({ value: optionValue, ...rowProps }) => (
               <OptionRow
-                key={optionValue}
+                key={String(optionValue)}
                 isSelected={optionValue === value}
                 onPress={() => selectValue(optionValue)}
                 {...rowProps}
