@@ -59,7 +59,12 @@ function Balance() {
       </Text>
       <Row style={styles.amount}>
         {isLoading ? (
-          <Skeleton height={typography.amount.fontSize} width="45%" borderRadius={radii.input} />
+          <Skeleton
+            height={typography.amount.fontSize}
+            width="45%"
+            color="onGradientLine"
+            borderRadius={radii.input}
+          />
         ) : (
           <Text variant={summary ? 'amount' : 'section'} color="onPrimary">
             {summary ? formatMoney(summary.balanceCents) : t('home.card.balanceUnavailable')}

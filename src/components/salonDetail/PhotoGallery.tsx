@@ -15,13 +15,14 @@ interface PhotoGalleryProps {
 export function PhotoGallery({ salonName, photoUrls, height }: PhotoGalleryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const [photoIndex, setPhotoIndex] = useState(0);
-  const photoProps = { salonName, width, height, borderRadius: 0 };
+  const photoProps = { salonName, height, borderRadius: 0 };
 
-  if (photoUrls.length <= 1) return <SalonPhoto photoUrl={photoUrls.at(0)} {...photoProps} />;
+  if (photoUrls.length <= 1)
+    return <SalonPhoto photoUrl={photoUrls.at(0)} width="100%" {...photoProps} />;
   return (
-    <View>
+    <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
       <ScrollView
         horizontal
         pagingEnabled
@@ -34,7 +35,7 @@ export function PhotoGallery({ salonName, photoUrls, height }: PhotoGalleryProps
         onScroll={(event) => setPhotoIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
       >
         {photoUrls.map((photoUrl) => (
-          <SalonPhoto key={photoUrl} photoUrl={photoUrl} {...photoProps} />
+          <SalonPhoto key={photoUrl} photoUrl={photoUrl} width={width} {...photoProps} />
         ))}
       </ScrollView>
       <View style={styles.counter}>

@@ -4,16 +4,22 @@ import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-r
 
 import { Card } from './Card';
 import { Column, Row } from './Layout';
-import { durations, radii, sizes, spacing, useColors } from '../../theme';
+import { type ColorName, durations, radii, sizes, spacing, useColors } from '../../theme';
 
 interface SkeletonProps {
   height: number;
   width?: DimensionValue;
   borderRadius?: number;
+  color?: ColorName;
 }
 
-export function Skeleton({ height, width, borderRadius = radii.card }: SkeletonProps) {
-  const backgroundColor = useColors().border;
+export function Skeleton({
+  height,
+  width,
+  borderRadius = radii.card,
+  color = 'border',
+}: SkeletonProps) {
+  const backgroundColor = useColors()[color];
   const opacity = useSharedValue(0.8);
 
   useEffect(() => {
