@@ -9,7 +9,7 @@ from plait.models.salons import Branch, Service
 from plait.models.staff import Staff
 from plait.models.users import User
 from plait.models.voice import VoiceReminder
-from plait.rules.tickets import ACTIVE_STATUSES, NO_SHOW_DELAY
+from plait.rules.tickets import ACTIVE_STATUSES, calculate_hold_end
 
 
 class QueueTicket(Base):
@@ -60,8 +60,7 @@ class QueueTicket(Base):
 
     @property
     def held_until(self) -> datetime | None:
-        """The time from which staff may mark a called ticket as a no-show."""
-        return self.called_at + NO_SHOW_DELAY if self.called_at else None
+        return calculate_hold_end(self.called_at)
 
     @classmethod
     def is_active_at(cls, now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:

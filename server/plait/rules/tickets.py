@@ -29,6 +29,11 @@ def calculate_eta_min(ahead_count: int, avg_service_min: int, on_shift_count: in
     return ceil(ahead_count * avg_service_min / max(1, on_shift_count))
 
 
+def calculate_hold_end(called_at: datetime | None) -> datetime | None:
+    """Return the time from which staff may mark a called ticket as a no-show."""
+    return called_at + NO_SHOW_DELAY if called_at else None
+
+
 def calculate_expiry_time(joined_at: datetime, time_zone: str) -> datetime:
     """Return the first instant at which the branch day has ended and the ticket is 3 hours old."""
     next_day = get_branch_day(joined_at, time_zone) + timedelta(days=1)

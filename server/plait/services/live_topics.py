@@ -21,6 +21,7 @@ class Topic:
 
 
 _require_branch_staff = read_only(access.require_branch_staff)
+_require_ticket_access = read_only(tickets.require_ticket_access)
 
 
 def authorize_topic(
@@ -30,7 +31,7 @@ def authorize_topic(
     source_id = topic_id
     match topic_type:
         case TopicType.TICKET:
-            source_id = tickets.get_ticket(context, user_id=user_id, ticket_id=topic_id).branch_id
+            source_id = _require_ticket_access(context, user_id, topic_id).branch_id
             channel = channels.get_branch_channel(source_id)
         case TopicType.QUEUE:
             _require_branch_staff(context, user_id, topic_id)
@@ -50,9 +51,8 @@ def load_states(context: AppContext, topics: Sequence[Topic]) -> Mapping[str, Ap
     source_id = topics[0].source_id
     match topics[0].type:
         case TopicType.TICKET | TopicType.QUEUE:
-            ticket_ids = [topic.id for topic in topics if topic.type is TopicType.TICKET]
-            live = queue_state.load_live_queue(context, branch_id=source_id, ticket_ids=ticket_ids)
-            return {source_id: live.queue, **live.tickets}
+            topic_ids = {topic.id for topic in topics}
+            return queue_state.load_live_states(context, branch_id=source_id, topic_ids=topic_ids)
         case TopicType.ORDER:
             return {source_id: order_queries.load_order(context, order_id=source_id)}
         case TopicType.SUMMARY:

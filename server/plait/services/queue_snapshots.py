@@ -5,14 +5,13 @@ from typing import Protocol
 
 from sqlalchemy import bindparam, select
 
-from plait.enums import TicketStatus
 from plait.models.queue import QueueTicket
 from plait.models.salons import Service
 from plait.models.staff import Staff, StaffAssignment
 from plait.rules.branch_time import get_branch_day
-from plait.rules.call_forecast import RECENT_VISIT_COUNT
-from plait.rules.queue_snapshot import MINUTE, ActiveTicket, QueueSnapshot
+from plait.rules.queue_snapshot import ActiveTicket, QueueSnapshot
 from plait.services.unit_of_work import UnitOfWork
+from plait.services.visit_durations import load_measured_durations
 
 _SELECT_ACTIVE_TICKETS = (
     select(
@@ -39,15 +38,6 @@ _SELECT_SHIFTS = (
     .where(StaffAssignment.shift_day.is_not(None), Staff.active)
     .order_by(StaffAssignment.staff_id)
 )
-_SELECT_MEASURED_VISITS = (
-    select(QueueTicket.service_id, QueueTicket.served_at, QueueTicket.closed_at)
-    .where(QueueTicket.branch_id == bindparam("branch_id"), QueueTicket.status == TicketStatus.DONE)
-    # Excludes tickets that were completed without Serve, or closed by expiry.
-    .where(QueueTicket.served_at < QueueTicket.closed_at)
-    .where(QueueTicket.closed_at < QueueTicket.expires_at)
-    .order_by(QueueTicket.branch_day.desc(), QueueTicket.id.desc())
-    .limit(RECENT_VISIT_COUNT)
-)
 
 
 class QueueBranch(Protocol):
@@ -69,7 +59,7 @@ def load_snapshot(work: UnitOfWork, branch: QueueBranch) -> QueueSnapshot:
     _add_shifts(work, [branch], snapshots)
     snapshot = snapshots[branch.id]
     if snapshot.tickets:
-        snapshot.measured_mins_by_service_id = _load_measured_durations(work, branch.id)
+        snapshot.measured_mins_by_service_id = load_measured_durations(work, branch.id)
     return snapshot
 
 
@@ -102,11 +92,3 @@ def _add_shifts(
     for branch_id, staff_id, shift_day in shifts:
         if shift_day == branch_days[branch_id]:
             snapshots[branch_id].on_shift_staff_ids.append(staff_id)
-
-
-def _load_measured_durations(work: UnitOfWork, branch_id: str) -> dict[str, list[float]]:
-    durations: dict[str, list[float]] = {}
-    for visit in work.session.execute(_SELECT_MEASURED_VISITS, {"branch_id": branch_id}):
-        duration_min = (visit.closed_at - visit.served_at) / MINUTE
-        durations.setdefault(visit.service_id, []).append(duration_min)
-    return durations

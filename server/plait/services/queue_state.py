@@ -7,22 +7,28 @@ from datetime import datetime
 from sqlalchemy import bindparam, select
 
 from plait.models.queue import QueueTicket
-from plait.models.salons import Branch
+from plait.models.staff import Staff, StaffAssignment
+from plait.models.users import User
+from plait.models.voice import VoiceClip
 from plait.rules.opening_hours import get_opening_status
 from plait.rules.queue_snapshot import QueueSnapshot
-from plait.rules.tickets import QUEUED_STATUSES
+from plait.rules.tickets import QUEUED_STATUSES, calculate_hold_end
 from plait.schemas.queue import QueueEntryResponse, QueueResponse, QueueStylistResponse
 from plait.schemas.tickets import TicketResponse
-from plait.services import access, stylists, voice_clips
+from plait.services import access
 from plait.services.queue_snapshots import QueueBranch, load_snapshot, load_snapshots
-from plait.services.ticket_responses import (
-    build_ticket_response,
-    load_ticket,
-    load_ticket_response,
-    load_tickets,
-)
-from plait.services.unit_of_work import UnitOfWork, read_only
+from plait.services.ticket_responses import build_ticket_response, load_ticket_response
+from plait.services.ticket_rows import CLIP_COLUMNS, build_optional_clip, load_branch, load_tickets
+from plait.services.unit_of_work import ColumnRow, UnitOfWork, read_only
 
+_SELECT_STYLISTS = (
+    select(Staff.id, User.display_name, *CLIP_COLUMNS)
+    .join_from(StaffAssignment, Staff)
+    .join(User)
+    .outerjoin(VoiceClip, (VoiceClip.staff_id == Staff.id) & VoiceClip.is_greeting)
+    .where(StaffAssignment.branch_id == bindparam("branch_id"), Staff.active)
+    .order_by(Staff.id)
+)
 _SELECT_ACTIVE_TICKET_ID = (
     select(QueueTicket.id)
     .where(QueueTicket.user_id == bindparam("user_id"), QueueTicket.is_active_at(bindparam("now")))
@@ -39,16 +45,10 @@ class QueueSummary:
     next_call_at: datetime
 
 
-@dataclass(frozen=True)
-class LiveQueue:
-    queue: QueueResponse
-    tickets: dict[str, TicketResponse]
-
-
 def find_active_ticket(work: UnitOfWork, user_id: str) -> TicketResponse | None:
     """Return the user's newest waiting, called or serving ticket."""
     ticket_id = work.session.scalar(_SELECT_ACTIVE_TICKET_ID, {"user_id": user_id, "now": work.now})
-    return load_ticket_response(work, load_ticket(work, ticket_id)) if ticket_id else None
+    return load_ticket_response(work, ticket_id) if ticket_id else None
 
 
 def load_queue_summaries(
@@ -70,69 +70,74 @@ def summarize_queue(snapshot: QueueSnapshot) -> QueueSummary:
 @read_only
 def get_queue(work: UnitOfWork, *, user_id: str, branch_id: str) -> QueueResponse:
     access.require_branch_staff(work, user_id, branch_id)
-    return _read_live_queue(work, branch_id, ticket_ids=()).queue
+    branch = load_branch(work, branch_id)
+    snapshot = load_snapshot(work, branch)
+    tickets = load_tickets(work, [ticket.id for ticket in snapshot.tickets])
+    return _build_queue(work, branch, snapshot, tickets)
 
 
 @read_only
-def load_live_queue(work: UnitOfWork, *, branch_id: str, ticket_ids: Collection[str]) -> LiveQueue:
-    """Return the queue and its tickets among `ticket_ids`, closed ones too. Checks no access."""
-    return _read_live_queue(work, branch_id, ticket_ids)
-
-
-def _read_live_queue(work: UnitOfWork, branch_id: str, ticket_ids: Collection[str]) -> LiveQueue:
-    branch = work.get_row(Branch, branch_id)
+def load_live_states(
+    work: UnitOfWork, *, branch_id: str, topic_ids: set[str]
+) -> dict[str, TicketResponse | QueueResponse]:
+    """Return the state of each id: a ticket, or the queue for `branch_id`. Checks no access."""
+    branch = load_branch(work, branch_id)
     snapshot = load_snapshot(work, branch)
+    has_console = branch_id in topic_ids
+    entry_ids = {ticket.id for ticket in snapshot.tickets if has_console}
+    tickets = load_tickets(work, topic_ids | entry_ids)
+    states: dict[str, TicketResponse | QueueResponse] = {
+        ticket.id: build_ticket_response(ticket, branch, snapshot)
+        for ticket in tickets
+        if ticket.id in topic_ids and ticket.branch_id == branch_id
+    }
+    if has_console:
+        states[branch_id] = _build_queue(work, branch, snapshot, tickets)
+    return states
+
+
+def _build_queue(
+    work: UnitOfWork, branch: ColumnRow, snapshot: QueueSnapshot, tickets: Sequence[ColumnRow]
+) -> QueueResponse:
     active_ids = {ticket.id for ticket in snapshot.tickets}
-    tickets = load_tickets(
-        work, QueueTicket.id.in_(active_ids.union(ticket_ids)), QueueTicket.branch_id == branch_id
-    )
     opening = get_opening_status(branch.hours, branch.closed_dates, branch.time_zone, snapshot.now)
-    return LiveQueue(
-        queue=QueueResponse(
-            branch_id=branch_id,
-            is_open=branch.active and opening.is_open,
-            paused=branch.paused,
-            entries=[_build_entry(ticket) for ticket in tickets if ticket.id in active_ids],
-            stylists=_load_stylist_responses(work, branch_id, snapshot.on_shift_staff_ids),
-        ),
-        tickets={
-            ticket.id: build_ticket_response(ticket, snapshot)
-            for ticket in tickets
-            if ticket.id in ticket_ids
-        },
+    return QueueResponse(
+        branch_id=branch.id,
+        is_open=branch.active and opening.is_open,
+        paused=branch.paused,
+        entries=[_build_entry(ticket, snapshot) for ticket in tickets if ticket.id in active_ids],
+        stylists=_load_stylist_responses(work, branch.id, snapshot.on_shift_staff_ids),
     )
 
 
-def _build_entry(ticket: QueueTicket) -> QueueEntryResponse:
+def _build_entry(ticket: ColumnRow, snapshot: QueueSnapshot) -> QueueEntryResponse:
     return QueueEntryResponse(
         id=ticket.id,
         number=ticket.number,
         status=ticket.status,
         user_id=ticket.user_id,
-        display_name=ticket.user.display_name,
-        is_guest=ticket.user.is_guest,
+        display_name=ticket.display_name,
+        is_guest=ticket.is_guest,
         service_id=ticket.service_id,
-        service_name=ticket.service.name,
-        duration_min=ticket.service.duration_min,
-        preferred_staff_name=stylists.get_stylist_name(ticket.preferred_staff),
+        service_name=ticket.service_name,
+        duration_min=round(snapshot.estimate_duration(ticket.service_id, ticket.duration_min)),
+        preferred_staff_name=ticket.preferred_staff_name,
         called_staff_id=ticket.called_staff_id,
-        called_staff_name=stylists.get_stylist_name(ticket.called_staff),
+        called_staff_name=ticket.called_staff_name,
         status_changed_at=ticket.served_at or ticket.called_at or ticket.joined_at,
-        held_until=ticket.held_until,
+        held_until=calculate_hold_end(ticket.called_at),
     )
 
 
 def _load_stylist_responses(
     work: UnitOfWork, branch_id: str, on_shift_staff_ids: Collection[str]
 ) -> list[QueueStylistResponse]:
-    branch_stylists = stylists.list_stylists(work, branch_id)
-    greetings = voice_clips.load_greetings(work, [stylist.id for stylist in branch_stylists])
     return [
         QueueStylistResponse(
             id=stylist.id,
-            display_name=stylist.user.display_name,
+            display_name=stylist.display_name,
             is_on_shift=stylist.id in on_shift_staff_ids,
-            greeting=greetings.get(stylist.id),
+            greeting=build_optional_clip(stylist),
         )
-        for stylist in branch_stylists
+        for stylist in work.fetch_rows(_SELECT_STYLISTS, {"branch_id": branch_id})
     ]

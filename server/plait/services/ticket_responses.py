@@ -1,64 +1,34 @@
 """Builds the ticket payload that REST and the socket share."""
 
-from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import joinedload
-
 from plait.enums import TicketStatus
-from plait.errors.base import NotFoundError
-from plait.models.queue import QueueTicket
-from plait.models.staff import Staff
-from plait.models.voice import VoiceReminder
 from plait.rules.branch_time import convert_to_local_time
 from plait.rules.queue_snapshot import QueueSnapshot
-from plait.rules.tickets import QUEUED_STATUSES, get_effective_status
+from plait.rules.tickets import QUEUED_STATUSES, calculate_hold_end, get_effective_status
 from plait.schemas.services import ServiceResponse
 from plait.schemas.tickets import TicketResponse
 from plait.services.queue_snapshots import load_snapshot
-from plait.services.stylists import get_stylist_name
-from plait.services.unit_of_work import UnitOfWork
-from plait.services.voice_clips import build_clip_response
-
-_SELECT_TICKETS = (
-    select(QueueTicket)
-    .options(
-        joinedload(QueueTicket.user),
-        joinedload(QueueTicket.service),
-        joinedload(QueueTicket.preferred_staff).joinedload(Staff.user),
-        joinedload(QueueTicket.called_staff).joinedload(Staff.user),
-        joinedload(QueueTicket.reminders).joinedload(VoiceReminder.voice_clip),
-    )
-    .order_by(QueueTicket.branch_day, QueueTicket.number)
-)
+from plait.services.ticket_rows import build_optional_clip, load_branch, load_tickets
+from plait.services.unit_of_work import ColumnRow, UnitOfWork
 
 
-def load_tickets(work: UnitOfWork, *conditions: ColumnElement[bool]) -> Sequence[QueueTicket]:
-    """Return the matching tickets in queue order, with their related rows, in one statement."""
-    return work.session.scalars(_SELECT_TICKETS.where(*conditions)).unique().all()
+def load_ticket_response(work: UnitOfWork, ticket_id: str) -> TicketResponse:
+    [ticket] = load_tickets(work, [ticket_id])
+    branch = load_branch(work, ticket.branch_id)
+    return build_ticket_response(ticket, branch, load_snapshot(work, branch))
 
 
-def load_ticket(work: UnitOfWork, ticket_id: str) -> QueueTicket:
-    tickets = load_tickets(work, QueueTicket.id == ticket_id)
-    if not tickets:
-        raise NotFoundError
-    return tickets[0]
-
-
-def load_ticket_response(work: UnitOfWork, ticket: QueueTicket) -> TicketResponse:
-    return build_ticket_response(ticket, load_snapshot(work, ticket.branch))
-
-
-def build_ticket_response(ticket: QueueTicket, snapshot: QueueSnapshot) -> TicketResponse:
-    branch = ticket.branch
+def build_ticket_response(
+    ticket: ColumnRow, branch: ColumnRow, snapshot: QueueSnapshot
+) -> TicketResponse:
     status = get_effective_status(ticket.status, ticket.expires_at, snapshot.now)
     is_queued = status in QUEUED_STATUSES
     ahead_count = snapshot.count_tickets_ahead(ticket.branch_day, ticket.number) if is_queued else 0
     eta_min = snapshot.calculate_eta_min(ahead_count)
     window = snapshot.call_windows.get(ticket.id)
-    reminder = ticket.reminders[-1] if status is TicketStatus.CALLED and ticket.reminders else None
-    clip = build_clip_response(reminder.voice_clip) if reminder and reminder.voice_clip else None
+    is_called = status is TicketStatus.CALLED
+    clip = build_optional_clip(ticket) if is_called else None
 
     def localize_time(instant: datetime | None) -> datetime | None:
         return convert_to_local_time(instant, branch.time_zone) if instant else None
@@ -76,19 +46,32 @@ def build_ticket_response(ticket: QueueTicket, snapshot: QueueSnapshot) -> Ticke
         ),
         serving_numbers=[other.number for other in snapshot.list_tickets(TicketStatus.SERVING)],
         salon_id=branch.salon_id,
-        salon_name=branch.salon.name,
+        salon_name=branch.salon_name,
         branch_id=branch.id,
         branch_name=branch.name,
         branch_address=f"{branch.address}, {branch.city}",
-        service=ServiceResponse.model_validate(ticket.service),
-        preferred_staff_name=get_stylist_name(ticket.preferred_staff),
-        called_staff_name=get_stylist_name(ticket.called_staff),
-        reminder_id=reminder.id if reminder else None,
+        service=_build_service(ticket, branch.salon_id),
+        preferred_staff_name=ticket.preferred_staff_name,
+        called_staff_name=ticket.called_staff_name,
+        reminder_id=ticket.reminder_id if is_called else None,
         audio_url=clip.url if clip else None,
         audio_duration_ms=clip.duration_ms if clip else None,
         removal_reason=ticket.removal_reason,
         is_expired=(ticket.closed_at or snapshot.now) >= ticket.expires_at,
         joined_at=convert_to_local_time(ticket.joined_at, branch.time_zone),
         called_at=localize_time(ticket.called_at),
-        held_until=localize_time(ticket.held_until),
+        held_until=localize_time(calculate_hold_end(ticket.called_at)),
+    )
+
+
+def _build_service(ticket: ColumnRow, salon_id: str) -> ServiceResponse:
+    return ServiceResponse(
+        id=ticket.service_id,
+        salon_id=salon_id,
+        category=ticket.category,
+        name=ticket.service_name,
+        price_cents=ticket.price_cents,
+        member_price_cents=ticket.member_price_cents,
+        duration_min=ticket.duration_min,
+        active=ticket.is_service_active,
     )

@@ -58,4 +58,4 @@ def publish_change(work: UnitOfWork, ticket: QueueTicket) -> None:
 def finish_change(work: UnitOfWork, ticket: QueueTicket) -> TicketResponse:
     """Publish the change to `ticket` and return its new state."""
     publish_change(work, ticket)
-    return load_ticket_response(work, ticket)
+    return load_ticket_response(work, ticket.id)

@@ -5,17 +5,22 @@ from plait.errors.base import NotFoundError
 from plait.models.queue import QueueTicket
 from plait.schemas.tickets import TicketResponse
 from plait.services import access, ticket_transitions
-from plait.services.ticket_responses import load_ticket, load_ticket_response
+from plait.services.ticket_responses import load_ticket_response
 from plait.services.unit_of_work import UnitOfWork, read_only, transactional
+
+
+def require_ticket_access(work: UnitOfWork, user_id: str, ticket_id: str) -> QueueTicket:
+    """Allow the ticket's holder and the staff of its branch."""
+    ticket = work.get_row(QueueTicket, ticket_id)
+    if ticket.user_id != user_id:
+        access.require_branch_staff(work, user_id, ticket.branch_id)
+    return ticket
 
 
 @read_only
 def get_ticket(work: UnitOfWork, *, user_id: str, ticket_id: str) -> TicketResponse:
-    """Return the ticket to its holder or to the staff of its branch."""
-    ticket = load_ticket(work, ticket_id)
-    if ticket.user_id != user_id:
-        access.require_branch_staff(work, user_id, ticket.branch_id)
-    return load_ticket_response(work, ticket)
+    require_ticket_access(work, user_id, ticket_id)
+    return load_ticket_response(work, ticket_id)
 
 
 @transactional

@@ -11,27 +11,26 @@ def test_live_queue_has_the_requested_tickets_of_its_own_branch_only(
     queue.create_ticket()
 
     def load_tickets(branch):
-        ticket_ids = {closed_ticket["id"]}
-        live_queue = queue_state.load_live_queue(
-            context, branch_id=branch.id, ticket_ids=ticket_ids
-        )
-        return [ticket.model_dump(mode="json") for ticket in live_queue.tickets.values()]
+        topic_ids = {closed_ticket["id"]}
+        states = queue_state.load_live_states(context, branch_id=branch.id, topic_ids=topic_ids)
+        return [ticket.model_dump(mode="json") for ticket in states.values()]
 
     assert load_tickets(salon.branch) == [closed_ticket]
     assert load_tickets(factory.create_branch(salon)) == []
 
 
 def test_live_queue_statement_count_does_not_grow_with_tickets(context, queue, factory, salon):
-    ticket_ids = set()
+    topic_ids = {salon.branch.id}
 
     def load_queue():
-        queue_state.load_live_queue(context, branch_id=salon.branch.id, ticket_ids=ticket_ids)
+        queue_state.load_live_states(context, branch_id=salon.branch.id, topic_ids=topic_ids)
 
     statement_counts = set()
     for _ in range(3):
         stylist = factory.create_staff(salon)
-        ticket_ids.add(queue.create_called_ticket(stylist=stylist)["id"])
-        ticket_ids.add(queue.create_ticket(preferredStaffId=stylist.staff_id)["id"])
+        topic_ids.add(queue.create_called_ticket(stylist=stylist)["id"])
+        topic_ids.add(queue.create_ticket(preferredStaffId=stylist.staff_id)["id"])
+        load_queue()
         statement_counts.add(count_statements(context, load_queue))
 
     assert len(statement_counts) == 1
