@@ -31,6 +31,16 @@ def test_listener_gets_a_reload_signal_and_then_the_events_of_another_worker():
 
 
 @requires_redis
+def test_new_worker_makes_the_other_workers_reload():
+    channels = Queue()
+    with RedisEventBroker(REDIS_URL).register_listener(channels.put):
+        channels.get(timeout=30)
+
+        with RedisEventBroker(REDIS_URL).register_listener(lambda channel: None):
+            assert channels.get(timeout=30) == ALL_CHANNELS
+
+
+@requires_redis
 def test_workers_share_one_rate_limit():
     limiters = [WindowRateLimiter(REDIS_URL), WindowRateLimiter(REDIS_URL)]
 
