@@ -1,12 +1,13 @@
-import { fillField, findText, openTab, pressButton, selectOption } from '../support/actions';
+import { fillField, openTab, pressButton, pressRow, selectOption } from '../support/actions';
 import {
   createBill,
   createBranch,
   createCustomer,
   createSalon,
   createStylist,
+  LONG_DISPLAY_NAME,
 } from '../support/api';
-import { captureScreen } from '../support/captureScreen';
+import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { createGuest } from '../support/members';
 import {
@@ -26,8 +27,7 @@ test('creating a bill and taking its payment', async ({ openApp }) => {
   await createBill(salon, await createCustomer({ displayName: 'Hugo Petit' }));
   const page = await openApp(salon.owner);
   await openTab(page, 'Checkout');
-  await findText(page, 'Unpaid').waitFor();
-  await captureScreen(page, 'checkout/tab');
+  await captureAfterText(page, 'Unpaid', 'checkout/tab');
 
   await pressButton(page, /No\. 1/);
   await selectOption(page, '15% off');
@@ -42,15 +42,13 @@ test('creating a bill and taking its payment', async ({ openApp }) => {
 
   await selectOption(page, 'Camille');
   await pressButton(page, 'Send bill');
-  await findText(page, 'Sent to their phone').waitFor();
-  await captureScreen(page, 'checkout/bill-open');
+  await captureAfterText(page, 'Sent to their phone', 'checkout/bill-open');
 
   await pressButton(page, /at the counter/);
   await captureScreen(page, 'checkout/counter-payment');
 
   await pressButton(page, 'Record payment');
-  await findText(page, 'Paid').waitFor();
-  await captureScreen(page, 'checkout/bill-paid');
+  await captureAfterText(page, 'Paid', 'checkout/bill-paid');
 });
 
 test('issuing and refunding a service card', async ({ openApp }) => {
@@ -62,40 +60,52 @@ test('issuing and refunding a service card', async ({ openApp }) => {
   await pressButton(page, /^Issue/);
   await fillField(page, 'Card price', '1,200');
   await pressButton(page, 'Issue card');
-  await findText(page, /could mean two amounts/).waitFor();
-  await captureScreen(page, 'checkout/issue-card-invalid');
+  await captureAfterText(page, /could mean two amounts/, 'checkout/issue-card-invalid');
 
   await fillField(page, 'Card price', '');
   await pressButton(page, 'Choose a service');
   await pressButton(page, /Cut and blow-dry/);
   await page.getByRole('switch').click();
-  await findText(page, /Take €600.00/).waitFor();
-  await captureScreen(page, 'checkout/issue-card');
+  await captureAfterText(page, /Take €600.00/, 'checkout/issue-card');
 
   await pressButton(page, /Take €600.00/);
   await pressButton(page, 'Refund');
   await pressButton(page, 'Refund €600.00');
-  await findText(page, 'Please fill this in.').waitFor();
-  await captureScreen(page, 'checkout/refund-invalid');
+  await captureAfterText(page, 'Please fill this in.', 'checkout/refund-invalid');
+
+  await fillField(page, 'Reason', 'Moving to another city');
+  await pressButton(page, 'Refund €600.00');
+  await captureAfterText(page, 'Refunded', 'checkout/bill-refunded');
 });
 
 test('a walk-in with a service card', async ({ openApp }) => {
   const salon = await createSalon();
-  const { userId } = await createGuest(salon, {
-    displayName: 'Marie-Odile de La Rochefoucauld-Montmorency',
-  });
+  const { userId } = await createGuest(salon, { displayName: LONG_DISPLAY_NAME });
   await issueCard(salon, userId);
+  await createCareService(salon);
   const page = await openApp(salon.owner);
   await openTab(page, 'Checkout');
-  await pressButton(page, /Marie-Odile/);
-  await findText(page, 'Add a service').waitFor();
-  await captureScreen(page, 'checkout/new-bill-empty');
+  await pressRow(page, LONG_DISPLAY_NAME);
+  await captureAfterText(page, 'Add a service', 'checkout/new-bill-empty');
 
-  await pressButton(page, 'Add a service');
-  await pressButton(page, /Cut and blow-dry/);
+  for (const serviceName of ['Cut and blow-dry', 'Repair treatment']) {
+    await pressButton(page, 'Add a service');
+    await pressRow(page, serviceName);
+  }
+  await captureAfterText(page, '€130.00', 'checkout/new-bill-walk-in');
   await pressButton(page, 'Continue to payment');
-  await findText(page, 'Redeem').waitFor();
-  await captureScreen(page, 'checkout/bill-walk-in');
+  await captureAfterText(page, 'Redeem', 'checkout/bill-walk-in');
+
+  await pressButton(page, 'Redeem');
+  await captureScreen(page, 'checkout/redeem');
+  await pressButton(page, 'Use 1 visit');
+  await captureAfterText(page, 'The rest of this bill', 'checkout/bill-split');
+
+  await pressButton(page, 'Continue to the rest');
+  await pressButton(page, 'Cancel bill');
+  await captureScreen(page, 'checkout/cancel');
+  await pressButton(page, 'Cancel bill');
+  await captureAfterText(page, 'Nothing was charged', 'checkout/bill-cancelled');
 });
 
 test('transactions and unpaid bills', async ({ openApp }) => {
@@ -110,15 +120,23 @@ test('transactions and unpaid bills', async ({ openApp }) => {
   }
   const page = await openApp(salon.owner);
   await pressButton(page, /2 unpaid bills/);
-  await findText(page, 'Sami Haddad').waitFor();
-  await captureScreen(page, 'checkout/unpaid-bills');
+  await captureAfterText(page, 'Sami Haddad', 'checkout/unpaid-bills');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Transactions');
-  await findText(page, 'Sami Haddad').waitFor();
-  await captureScreen(page, 'checkout/transactions');
+  await captureAfterText(page, 'Sami Haddad', 'checkout/transactions');
 
   await selectOption(page, 'Coupon');
-  await findText(page, 'Nothing matches').waitFor();
-  await captureScreen(page, 'checkout/transactions-no-results');
+  await captureAfterText(page, 'Nothing matches', 'checkout/transactions-no-results');
+});
+
+test('a salon with no bills', async ({ openApp }) => {
+  const page = await openApp((await createSalon()).owner);
+  await pressButton(page, 'Transactions');
+  await captureAfterText(page, 'No transactions yet', 'checkout/transactions-empty');
+
+  await pressButton(page, 'Go to Checkout');
+  await captureAfterText(page, 'No members yet', 'checkout/tab-empty');
+  await page.context().setOffline(true);
+  await captureAfterText(page, /Last updated/, 'checkout/tab-offline');
 });

@@ -58,3 +58,27 @@ test('empty console and greeting', async ({ openApp }) => {
   await pressButton(page, 'Save greeting');
   await captureAfterText(page, 'Your greeting', 'console/greeting-saved');
 });
+
+test('loading, failure and an overdue call', async ({ openApp }) => {
+  const { salon, maya } = await createBusySalon();
+  const queuePath = `/branches/${salon.branch.id}/queue`;
+  const queue = await callApi(maya, `GET ${queuePath}`);
+  for (const entry of queue.entries) entry.heldUntil &&= entry.statusChangedAt;
+  const page = await openApp(salon.owner);
+  // The socket would deliver the real queue.
+  await page.routeWebSocket('**/ws', () => {});
+  await page.reload();
+
+  const failure = Promise.withResolvers();
+  await page.route(`**${queuePath}`, (route) => failure.promise.then(() => route.abort()));
+  await openTab(page, 'Queue');
+  await captureScreen(page, 'console/loading');
+  failure.resolve();
+  await captureAfterText(page, 'Retry', 'console/failed');
+
+  await page.route(`**${queuePath}`, (route) => route.fulfill({ json: queue }));
+  await page.reload();
+  await openTab(page, 'Queue');
+  await pressButton(page, 'No-show');
+  await captureScreen(page, 'console/no-show');
+});

@@ -13,6 +13,7 @@ test('taking a top-up', { tag: '@counter' }, async ({ openApp }) => {
   const topup = await callApi(customer, 'POST /wallet/topup', { amountCents: 10_000 });
   const page = await openApp(salon.owner);
 
+  await page.context().grantPermissions(['camera']);
   await openCounterTopup(page);
   await submitTopupCode(page, largeTopup.code);
   await captureAfterText(page, /credit limit/, 'counter/refused');

@@ -1,6 +1,6 @@
 import { findText, pressButton, pressRow, selectOption } from '../support/actions';
 import { createSalon } from '../support/api';
-import { captureScreen } from '../support/captureScreen';
+import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { chooseImportFile, openMembersTab } from '../support/members';
 
@@ -16,6 +16,10 @@ const CLIENT_LIST = [
 ];
 const STATUS_ROUTE = /\/imports\/[0-9a-f-]{36}$/;
 
+function stubImportStatus(page, json) {
+  return page.route(STATUS_ROUTE, (route) => route.fulfill({ json }));
+}
+
 test('member import', async ({ openApp }) => {
   test.slow();
   const page = await openMembersTab(openApp, (await createSalon()).owner);
@@ -24,12 +28,10 @@ test('member import', async ({ openApp }) => {
   await captureScreen(page, 'imports/start');
 
   await chooseImportFile(page, ['Name,Note', 'Odile,"Mornings']);
-  await findText(page, 'Choose another file').waitFor();
-  await captureScreen(page, 'imports/unusable-file');
+  await captureAfterText(page, 'Choose another file', 'imports/unusable-file');
 
   await chooseImportFile(page, CLIENT_LIST, 'Choose another file');
-  await findText(page, 'Never imported').waitFor();
-  await captureScreen(page, 'imports/columns');
+  await captureAfterText(page, 'Never imported', 'imports/columns');
   await pressRow(page, 'Email');
   await captureScreen(page, 'imports/column-choice');
   await selectOption(page, 'Ignored');
@@ -44,15 +46,21 @@ test('member import', async ({ openApp }) => {
   await captureScreen(page, 'imports/preview-rows');
 
   // A file this small finishes before its progress can be captured.
-  await page.route(STATUS_ROUTE, async (route) => {
-    const json = { status: 'reading', readRowCount: 12_000, rowCount: 20_000 };
-    await route.fulfill({ response: await route.fetch(), json });
-  });
+  await stubImportStatus(page, { status: 'reading', readRowCount: 12_000, rowCount: 20_000 });
   await pressButton(page, 'Confirm import');
-  await findText(page, '12,000 of 20,000 rows checked').waitFor();
-  await captureScreen(page, 'imports/progress');
+  await captureAfterText(page, '12,000 of 20,000 rows checked', 'imports/progress');
 
   await page.unrouteAll({ behavior: 'wait' });
-  await findText(page, 'Import finished').waitFor();
-  await captureScreen(page, 'imports/result');
+  await captureAfterText(page, 'Import finished', 'imports/result');
+});
+
+test('failed import', async ({ openApp }) => {
+  const page = await openMembersTab(openApp, (await createSalon()).owner);
+  await stubImportStatus(page, { status: 'failed' });
+
+  await pressButton(page, 'Import');
+  await chooseImportFile(page, ['Name,Note', 'Odile,Mornings']);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Confirm import');
+  await captureAfterText(page, 'Back to the preview', 'imports/failed');
 });

@@ -1,4 +1,4 @@
-import { fillField, findText, pressButton, pressRow, selectOption } from '../support/actions';
+import { fillField, pressButton, pressRow, selectOption } from '../support/actions';
 import {
   callApi,
   createBill,
@@ -6,7 +6,7 @@ import {
   createSalon,
   LONG_DISPLAY_NAME,
 } from '../support/api';
-import { captureScreen } from '../support/captureScreen';
+import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { createGuest, issueMemberCode, openMembersTab } from '../support/members';
 import { issueCard } from '../support/orders';
@@ -38,12 +38,10 @@ test('member list and page', async ({ openApp }) => {
   const { salon } = await createSalonWithMembers();
   const page = await openMembersTab(openApp, salon.owner);
 
-  await findText(page, 'Clara Roux').waitFor();
-  await captureScreen(page, 'members/list');
+  await captureAfterText(page, 'Clara Roux', 'members/list');
 
   await pressRow(page, 'Inès Morel');
-  await findText(page, 'Balayage in October.').waitFor();
-  await captureScreen(page, 'members/account');
+  await captureAfterText(page, 'Balayage in October.', 'members/account');
 
   await pressButton(page, 'Edit');
   await page.context().setOffline(true);
@@ -55,17 +53,14 @@ test('guest page, merge and move', async ({ openApp }) => {
   const page = await openMembersTab(openApp, salon.owner);
 
   await pressRow(page, LONG_DISPLAY_NAME);
-  await findText(page, 'History at this salon').waitFor();
-  await captureScreen(page, 'members/guest-long-name');
+  await captureAfterText(page, 'History at this salon', 'members/guest-long-name');
   await pressButton(page, 'Back');
 
   await pressRow(page, 'Odile Blanc');
-  await findText(page, 'Service cards').waitFor();
-  await captureScreen(page, 'members/guest');
+  await captureAfterText(page, 'Service cards', 'members/guest');
 
   await pressRow(page, 'Merge guests');
-  await findText(page, 'Clara Roux').waitFor();
-  await captureScreen(page, 'members/merge');
+  await captureAfterText(page, 'Clara Roux', 'members/merge');
   await pressRow(page, LONG_DISPLAY_NAME);
   await captureScreen(page, 'members/merge-confirm');
   await pressButton(page, 'Cancel');
@@ -74,18 +69,18 @@ test('guest page, merge and move', async ({ openApp }) => {
   await pressRow(page, 'Move to an account');
   await fillField(page, 'Member code', await issueMemberCode(customer));
   await pressButton(page, 'Continue');
-  await findText(page, 'Move guest').waitFor();
-  await captureScreen(page, 'members/link-confirm');
+  await captureAfterText(page, 'Move guest', 'members/link-confirm');
 });
 
 test('empty and invalid states', async ({ openApp }) => {
   const page = await openMembersTab(openApp, (await createSalon()).owner);
 
-  await findText(page, 'No members yet').waitFor();
-  await captureScreen(page, 'members/list-empty');
+  await captureAfterText(page, 'No members yet', 'members/list-empty');
   await selectOption(page, 'Possible duplicates');
-  await findText(page, 'No possible duplicates').waitFor();
-  await captureScreen(page, 'members/no-duplicates');
+  await captureAfterText(page, 'No possible duplicates', 'members/no-duplicates');
+  await fillField(page, 'Name or last 4 digits', 'Zoé');
+  await captureAfterText(page, /Nobody matches/, 'members/no-results');
+  await fillField(page, 'Name or last 4 digits', '');
 
   await pressButton(page, 'Scan a member code');
   await fillField(page, 'Member code', 'ABCD 2345');
@@ -97,8 +92,7 @@ test('empty and invalid states', async ({ openApp }) => {
   await pressButton(page, 'Add a guest');
   await fillField(page, 'Phone (optional)', '06 12');
   await pressButton(page, 'Save');
-  await findText(page, 'Please fill this in.').waitFor();
-  await captureScreen(page, 'members/add-guest-invalid');
+  await captureAfterText(page, 'Please fill this in.', 'members/add-guest-invalid');
 });
 
 test('member code', async ({ openApp }) => {

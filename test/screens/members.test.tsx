@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createErrorReply, TIMEOUT_REPLY } from '../fakes/FakeHttpServer';
+import { paidOrder } from '../support/orders';
 import { advanceTime, fillField, pressButton, renderApp } from '../support/renderApp';
 import { stylistUser } from '../support/users';
 
@@ -80,6 +81,31 @@ it('offers a stylist a new bill but no card sale', async () => {
 
   expect(await screen.findByRole('button', { name: 'New bill' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Issue a service card' })).toBeNull();
+});
+
+it('lists a bill of another branch without a link to it', async () => {
+  const otherBranchOrder = {
+    ...paidOrder,
+    id: 'order-2',
+    branchId: 'branch-2',
+    branchName: 'Bastille',
+  };
+  await renderApp({
+    user: stylistUser,
+    route: ['MemberDetail', { userId: 'user-1' }],
+    replies: {
+      'GET /salons/salon-1/members/user-1': member,
+      'GET /salons/salon-1/branches': [
+        { id: 'branch-1', name: 'Marais', active: true, photos: [] },
+      ],
+      'GET /salons/salon-1/orders': { items: [paidOrder, otherBranchOrder], nextCursor: null },
+    },
+  });
+
+  await screen.findByRole('button', { name: /Cut.*Marais/s });
+
+  expect(screen.getByText(/Bastille/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Bastille/ })).toBeNull();
 });
 
 it('shows why a guest could not be moved', async () => {

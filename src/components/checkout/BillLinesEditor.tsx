@@ -1,23 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BillLineCard } from './BillLineCard';
 import { ServicePickerSheet } from './ServicePickerSheet';
-import { StylistPicker } from './StylistPicker';
-import type { ServiceResponse } from '../../api/generated';
+import type { MemberResponse } from '../../api/generated';
 import { useSalonServices } from '../../hooks/services';
 import type { DraftLine } from '../../hooks/useBillDraft';
-import { formatDuration } from '../../utils/dates';
-import { CATEGORY_ICONS } from '../domain/categoryIcons';
-import { PricePair } from '../domain/PricePair';
 import { QueryFallback } from '../states/QueryStatus';
-import { Button, Card, Column, IconButton, IconCircle, Row, SkeletonRows, Text } from '../ui';
+import { Button, SkeletonRows, StatusMessage } from '../ui';
 
 const MAX_LINE_COUNT = 20;
 
 interface BillLinesEditorProps {
   branchId: string;
   defaultStaffId: string;
-  prepaidServiceIds: string[];
+  member: MemberResponse;
   lines: DraftLine[];
   onChange: (lines: DraftLine[]) => void;
 }
@@ -25,7 +22,7 @@ interface BillLinesEditorProps {
 export function BillLinesEditor({
   branchId,
   defaultStaffId,
-  prepaidServiceIds,
+  member,
   lines,
   onChange,
 }: BillLinesEditorProps) {
@@ -36,16 +33,22 @@ export function BillLinesEditor({
   if (!services)
     return <QueryFallback query={servicesQuery} skeleton={<SkeletonRows rowCount={1} />} />;
 
+  const addAction = {
+    icon: 'add',
+    label: t('checkout.newBill.addService'),
+    onPress: () => setIsPickerOpen(true),
+  } as const;
   return (
     <>
       {lines.map((line, index) => {
         const service = services.find(({ id }) => id === line.serviceId);
         return (
           service && (
-            <LineCard
+            <BillLineCard
               key={index}
               branchId={branchId}
               service={service}
+              isGuest={member.isGuest}
               staffId={line.staffId}
               onChangeStylist={(staffId) =>
                 onChange(lines.map((other) => (other === line ? { ...line, staffId } : other)))
@@ -55,59 +58,27 @@ export function BillLinesEditor({
           )
         );
       })}
-      {lines.length === 0 && <Text color="textMuted">{t('checkout.newBill.noLines')}</Text>}
-      {lines.length < MAX_LINE_COUNT && (
-        <Button
-          variant="secondary"
-          icon="add"
-          label={t('checkout.newBill.addService')}
-          onPress={() => setIsPickerOpen(true)}
+      {lines.length === 0 && (
+        <StatusMessage
+          icon="cut-outline"
+          title={t('checkout.newBill.emptyTitle')}
+          message={t('checkout.newBill.emptyMessage')}
+          action={addAction}
         />
+      )}
+      {lines.length > 0 && lines.length < MAX_LINE_COUNT && (
+        <Button variant="secondary" {...addAction} />
       )}
       {isPickerOpen && (
         <ServicePickerSheet
-          prepaidServiceIds={prepaidServiceIds}
+          prepaidServiceIds={member.serviceCards
+            .filter((card) => card.status === 'active')
+            .map((card) => card.serviceId)}
+          isStandardOnly={member.isGuest}
           onSelect={(serviceId) => onChange([...lines, { serviceId, staffId: defaultStaffId }])}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>
-  );
-}
-
-interface LineCardProps {
-  branchId: string;
-  service: ServiceResponse;
-  staffId: string;
-  onChangeStylist: (staffId: string) => void;
-  onRemove: () => void;
-}
-
-function LineCard({ branchId, service, staffId, onChangeStylist, onRemove }: LineCardProps) {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <Row>
-        <IconCircle icon={CATEGORY_ICONS[service.category]} />
-        <Column grow>
-          <Text variant="cardTitle">{service.name}</Text>
-          <Text variant="secondary">{formatDuration(service.durationMin)}</Text>
-        </Column>
-        <PricePair {...service} />
-      </Row>
-      <Row justify="space-between">
-        <StylistPicker
-          branchId={branchId}
-          serviceName={service.name}
-          staffId={staffId}
-          onChange={onChangeStylist}
-        />
-        <IconButton
-          icon="trash-outline"
-          label={t('checkout.newBill.removeService', { serviceName: service.name })}
-          onPress={onRemove}
-        />
-      </Row>
-    </Card>
   );
 }

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { OrderQuoteResponse, PaymentOption } from '../../api/generated';
 import { formatMoney } from '../../utils/currency';
+import { OptionGroup } from '../domain/OptionGroup';
 import { PaymentOptionRow } from '../pay/PaymentOptionRow';
-import { Column, GroupHeading, OptionRow, Row, Text } from '../ui';
+import { Column, OptionRow, Row, Text } from '../ui';
 
 interface QuoteTotalsProps {
   quote: OrderQuoteResponse;
@@ -45,8 +46,7 @@ export function QuoteOptions({ options, selectedId, onSelect }: QuoteOptionsProp
   const { t } = useTranslation();
   if (options.length === 0) return null;
   return (
-    <>
-      <GroupHeading title={t('checkout.newBill.source')} />
+    <OptionGroup title={t('checkout.newBill.source')}>
       <OptionRow
         icon="phone-portrait-outline"
         title={t('checkout.newBill.noSource')}
@@ -62,6 +62,6 @@ export function QuoteOptions({ options, selectedId, onSelect }: QuoteOptionsProp
           onPress={() => onSelect(option.id)}
         />
       ))}
-    </>
+    </OptionGroup>
   );
 }

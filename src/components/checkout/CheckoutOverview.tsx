@@ -6,6 +6,7 @@ import { useEmployment } from '../../contexts/EmploymentContext';
 import { useCheckoutOverview } from '../../hooks/useCheckoutOverview';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { joinDetails } from '../../utils/text';
+import { ToolbarButton } from '../domain/ToolbarButton';
 import { StaleDataBanner } from '../states/QueryStatus';
 import {
   Badge,
@@ -29,19 +30,13 @@ export function CheckoutOverview({ branchId }: { branchId: string }) {
   return (
     <>
       <Row wrap gap="sm">
-        <Button
-          grow
-          isCompact
-          variant="secondary"
+        <ToolbarButton
           icon="scan-outline"
           label={t('checkout.scanMember')}
           onPress={() => navigation.navigate('ScanMember', { destination: 'NewBill' })}
         />
         {isCashier && (
-          <Button
-            grow
-            isCompact
-            variant="secondary"
+          <ToolbarButton
             icon="cash-outline"
             label={t('checkout.counterTopUp')}
             onPress={() => navigation.navigate('CounterTopUp')}

@@ -4,6 +4,7 @@ import { RefundButton } from './RefundButton';
 import type { OrderResponse } from '../../api/generated';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { useBranches } from '../../hooks/branches';
+import { useOrder } from '../../hooks/orders';
 import { useIsCashierFor } from '../../hooks/useIsCashierFor';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -14,7 +15,6 @@ const CLOCK_INTERVAL_MS = 60_000;
 
 export function ClosedBillActions({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const refundAccess = useRefundAccess(order);
   return (
     <>
@@ -25,9 +25,33 @@ export function ClosedBillActions({ order }: { order: OrderResponse }) {
       )}
       <Row wrap gap="sm">
         {refundAccess === 'allowed' && <RefundButton order={order} />}
-        <Button grow label={t('common.done')} onPress={navigation.goBack} />
+        {order.remainderOrderId ? (
+          <RemainderButton orderId={order.remainderOrderId} />
+        ) : (
+          <DoneButton />
+        )}
       </Row>
     </>
+  );
+}
+
+function DoneButton() {
+  const { t } = useTranslation();
+  return <Button grow label={t('common.done')} onPress={useRootNavigation().goBack} />;
+}
+
+/** Replaces Done while the lines that a service card did not cover are unpaid. */
+function RemainderButton({ orderId }: { orderId: string }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const remainder = useOrder(orderId).data;
+  if (remainder && remainder.status !== 'open') return <DoneButton />;
+  return (
+    <Button
+      grow
+      label={t('checkout.bill.openRemainder')}
+      onPress={() => navigation.replace('BillDetail', { orderId })}
+    />
   );
 }
 

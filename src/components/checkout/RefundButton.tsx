@@ -2,24 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderResponse } from '../../api/generated';
-import { useEmployment } from '../../contexts/EmploymentContext';
 import { useRefundOrder } from '../../hooks/payments';
-import { useUserId } from '../../hooks/profile';
 import { i18n } from '../../i18n';
 import { shortTextSchema } from '../../utils/fieldSchemas';
 import { ConfirmWithTextSheet } from '../forms/ConfirmWithTextSheet';
 import { formatOrderAmount } from '../orders/orderLabels';
 import { Button } from '../ui';
 
-/** Renders nothing for staff whose role cannot refund the paid `order`. */
 export function RefundButton({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
-  const { isOwner, isCashier } = useEmployment();
-  const isOwnOrder = useUserId() === order.userId;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const canRefund = isOwner || (isCashier && !isOwnOrder);
-  if (!canRefund) return null;
   return (
     <>
       <Button

@@ -11,12 +11,14 @@ import { ListRow, RowGroup, Sheet, StatusMessage } from '../ui';
 interface ServicePickerSheetProps {
   /** Services that are offered even when deactivated, because the customer holds a card for them. */
   prepaidServiceIds?: string[];
+  isStandardOnly?: boolean;
   onSelect: (serviceId: string) => void;
   onClose: () => void;
 }
 
 export function ServicePickerSheet({
   prepaidServiceIds = [],
+  isStandardOnly,
   onSelect,
   onClose,
 }: ServicePickerSheetProps) {
@@ -28,6 +30,7 @@ export function ServicePickerSheet({
         {(services) => (
           <ServiceList
             services={services.filter(({ id, active }) => active || prepaidServiceIds.includes(id))}
+            isStandardOnly={isStandardOnly}
             onSelect={(serviceId) => {
               onSelect(serviceId);
               onClose();
@@ -41,8 +44,9 @@ export function ServicePickerSheet({
 
 function ServiceList({
   services,
+  isStandardOnly,
   onSelect,
-}: { services: ServiceResponse[] } & Pick<ServicePickerSheetProps, 'onSelect'>) {
+}: { services: ServiceResponse[] } & Pick<ServicePickerSheetProps, 'isStandardOnly' | 'onSelect'>) {
   const { t } = useTranslation();
   if (services.length === 0) {
     return (
@@ -61,7 +65,7 @@ function ServiceList({
           icon={CATEGORY_ICONS[service.category]}
           title={service.name}
           subtitle={formatDuration(service.durationMin)}
-          trailing={<PricePair {...service} />}
+          trailing={<PricePair {...service} isStandardOnly={isStandardOnly} />}
           onPress={() => onSelect(service.id)}
         />
       ))}

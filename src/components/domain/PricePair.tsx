@@ -7,13 +7,16 @@ import { Column, Text } from '../ui';
 interface PricePairProps {
   memberPriceCents: number;
   priceCents: number;
+  /** For a payment at the counter, to which the member price does not apply. */
+  isStandardOnly?: boolean;
 }
 
 /** The member price above the standard price, which is struck through when it is higher. */
-export function PricePair({ memberPriceCents, priceCents }: PricePairProps) {
+export function PricePair({ memberPriceCents, priceCents, isStandardOnly }: PricePairProps) {
   const { t } = useTranslation();
   const memberPrice = formatMoney(memberPriceCents);
   const standardPrice = formatMoney(priceCents);
+  if (isStandardOnly) return <Text variant="cardTitle">{standardPrice}</Text>;
   return (
     <Column
       accessible

@@ -32,5 +32,5 @@ export function SummaryRow({ label, value, variant = 'detail' }: SummaryRowProps
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  value: { maxWidth: '65%' },
+  value: { maxWidth: '55%' },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Column, Icon, ListRow, OptionRow, Row, Sheet } from '../ui';
 
@@ -37,11 +38,13 @@ export function ChoiceRow<Value extends string>({
         title={title}
         subtitle={subtitle}
         trailing={
-          <Row gap="xs">
-            <Badge
-              tone={selectedLabel ? 'accent' : 'neutral'}
-              label={selectedLabel ?? emptyLabel}
-            />
+          <Row gap="xs" style={styles.choice}>
+            <Column style={styles.badge}>
+              <Badge
+                tone={selectedLabel ? 'accent' : 'neutral'}
+                label={selectedLabel ?? emptyLabel}
+              />
+            </Column>
             <Icon name="chevron-down" color="textMuted" />
           </Row>
         }
@@ -64,3 +67,8 @@ export function ChoiceRow<Value extends string>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  choice: { maxWidth: '100%' },
+  badge: { flexShrink: 1 },
+});

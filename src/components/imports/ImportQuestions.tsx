@@ -4,7 +4,8 @@ import { ChoiceRow } from './ChoiceRow';
 import type { ImportDraft } from './importDraft';
 import { useSalonServices } from '../../hooks/services';
 import { formatDate } from '../../utils/dates';
-import { Column, GroupHeading, OptionRow, RowGroup } from '../ui';
+import { OptionGroup } from '../domain/OptionGroup';
+import { GroupHeading, OptionRow, RowGroup } from '../ui';
 
 export function DateOrderQuestion({ draft }: { draft: ImportDraft }) {
   const { t } = useTranslation();
@@ -17,20 +18,17 @@ export function DateOrderQuestion({ draft }: { draft: ImportDraft }) {
     { dateOrder: 'month_first', date: ambiguousDate.monthFirst },
   ] as const;
   return (
-    <>
-      <GroupHeading title={question} />
-      <Column role="radiogroup" aria-label={question} gap="sm">
-        {readings.map(({ dateOrder, date }) => (
-          <OptionRow
-            key={dateOrder}
-            title={formatDate(date, 'd MMMM yyyy')}
-            subtitle={t(`imports.dates.${dateOrder}`)}
-            isSelected={draft.options.dateOrder === dateOrder}
-            onPress={() => draft.updateOptions({ dateOrder })}
-          />
-        ))}
-      </Column>
-    </>
+    <OptionGroup title={question}>
+      {readings.map(({ dateOrder, date }) => (
+        <OptionRow
+          key={dateOrder}
+          title={formatDate(date, 'd MMMM yyyy')}
+          subtitle={t(`imports.dates.${dateOrder}`)}
+          isSelected={draft.options.dateOrder === dateOrder}
+          onPress={() => draft.updateOptions({ dateOrder })}
+        />
+      ))}
+    </OptionGroup>
   );
 }
 

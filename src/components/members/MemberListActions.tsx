@@ -3,35 +3,32 @@ import { useTranslation } from 'react-i18next';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { useExportRequests } from '../../hooks/exports';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { ToolbarButton } from '../domain/ToolbarButton';
 import { ExportButton } from '../reports/ExportButton';
-import { Button, Row } from '../ui';
+import { Row } from '../ui';
 
 export function MemberListActions() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { isOwner } = useEmployment();
   const exportRequests = useExportRequests();
-  const buttonProps = { variant: 'secondary', isCompact: true, grow: true } as const;
 
   return (
     <Row wrap gap="sm">
-      <Button
-        {...buttonProps}
+      <ToolbarButton
         icon="scan-outline"
         label={t('members.list.scan')}
         aria-label={t('members.scan.title')}
         onPress={() => navigation.navigate('ScanMember', { destination: 'MemberDetail' })}
       />
-      <Button
-        {...buttonProps}
+      <ToolbarButton
         icon="add"
         label={t('members.guest')}
         aria-label={t('members.form.addTitle')}
         onPress={() => navigation.navigate('AddGuest')}
       />
       {isOwner && (
-        <Button
-          {...buttonProps}
+        <ToolbarButton
           icon="download-outline"
           label={t('members.list.import')}
           onPress={() => navigation.navigate('ImportMembers')}

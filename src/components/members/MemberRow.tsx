@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { formatMemberDetails } from './memberText';
 import type { MemberSummaryResponse } from '../../api/generated';
-import { Badge, InitialsCircle, ListRow } from '../ui';
+import { joinDetails } from '../../utils/text';
+import { InitialsCircle, ListRow } from '../ui';
 
 interface MemberRowProps {
   member: MemberSummaryResponse;
@@ -11,16 +12,18 @@ interface MemberRowProps {
 
 export function MemberRow({ member, onPress }: MemberRowProps) {
   const { t } = useTranslation();
+  const { displayName, isGuest, isPossibleDuplicate } = member;
+  const defaultTone = isGuest ? 'neutral' : 'accent';
   return (
     <ListRow
       leading={
-        <InitialsCircle name={member.displayName} tone={member.isGuest ? 'neutral' : 'accent'} />
+        <InitialsCircle name={displayName} tone={isPossibleDuplicate ? 'warning' : defaultTone} />
       }
-      title={member.displayName}
-      subtitle={formatMemberDetails(member)}
-      trailing={
-        member.isPossibleDuplicate && <Badge tone="warning" label={t('members.duplicateBadge')} />
-      }
+      title={displayName}
+      subtitle={joinDetails(
+        formatMemberDetails(member),
+        isPossibleDuplicate && t('members.possibleDuplicate'),
+      )}
       onPress={onPress}
     />
   );

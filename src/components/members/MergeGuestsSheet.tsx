@@ -6,9 +6,9 @@ import type { MemberSummaryResponse } from '../../api/generated';
 import { useMergeGuests } from '../../hooks/members';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { showSuccessToast } from '../../services/toasts';
+import { OptionGroup } from '../domain/OptionGroup';
 import { PersonOption } from '../domain/PersonOption';
 import { ConfirmSheet } from '../forms/ConfirmSheet';
-import { Column, GroupHeading } from '../ui';
 
 interface MergeGuestsSheetProps {
   guest: MemberSummaryResponse;
@@ -42,8 +42,7 @@ export function MergeGuestsSheet({ guest, otherGuest, onClose }: MergeGuestsShee
       }
       onClose={onClose}
     >
-      <GroupHeading title={t('members.merge.keep')} />
-      <Column role="radiogroup" aria-label={t('members.merge.keep')} gap="sm">
+      <OptionGroup title={t('members.merge.keep')}>
         {[guest, otherGuest].map((option) => (
           <PersonOption
             key={option.userId}
@@ -53,7 +52,7 @@ export function MergeGuestsSheet({ guest, otherGuest, onClose }: MergeGuestsShee
             onPress={() => setKeptId(option.userId)}
           />
         ))}
-      </Column>
+      </OptionGroup>
     </ConfirmSheet>
   );
 }

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { hasStandardPrice } from './orderLabels';
 import type { OrderLineResponse, OrderResponse } from '../../api/generated';
-import { formatMoney } from '../../utils/currency';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { PricePair } from '../domain/PricePair';
-import { ListRow, RowGroup, Text } from '../ui';
+import { ListRow, RowGroup } from '../ui';
 
 interface BillCardProps {
   order: OrderResponse;
@@ -31,7 +30,6 @@ export function BillCard({ order, header, children }: BillCardProps) {
 function BillLine({ order, line }: { order: OrderResponse; line: OrderLineResponse }) {
   const { t } = useTranslation();
   const { cardUses, cardExpiresAt } = order;
-  const standardPrice = <Text variant="cardTitle">{formatMoney(line.priceCents)}</Text>;
 
   if (cardUses) {
     const validity = cardExpiresAt
@@ -41,7 +39,7 @@ function BillLine({ order, line }: { order: OrderResponse; line: OrderLineRespon
       <ListRow
         title={t('orders.cardVisits', { count: cardUses })}
         subtitle={joinDetails(line.serviceName, validity)}
-        trailing={standardPrice}
+        trailing={<PricePair {...line} isStandardOnly />}
       />
     );
   }
@@ -49,7 +47,7 @@ function BillLine({ order, line }: { order: OrderResponse; line: OrderLineRespon
     <ListRow
       title={line.serviceName}
       subtitle={t('orders.withStylist', { name: line.staffName })}
-      trailing={hasStandardPrice(order) ? standardPrice : <PricePair {...line} />}
+      trailing={<PricePair {...line} isStandardOnly={hasStandardPrice(order)} />}
     />
   );
 }

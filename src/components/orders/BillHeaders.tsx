@@ -33,7 +33,7 @@ export function CustomerBillHeader({
     <ListRow
       leading={<InitialsCircle name={customerName} tone="primary" />}
       title={customerName}
-      subtitle={joinDetails(t(isGuest ? 'checkout.walkIn' : 'checkout.member'), branchName)}
+      subtitle={joinDetails(t(isGuest ? 'members.guest' : 'members.accountHolder'), branchName)}
       onPress={onPress}
     />
   );

@@ -13,6 +13,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { useVoiceRecording, type VoiceRecording } from '../../hooks/useVoiceRecording';
 import { showSuccessToast } from '../../services/toasts';
 import { joinDetails } from '../../utils/text';
+import { OptionGroup } from '../domain/OptionGroup';
 import { PersonOption } from '../domain/PersonOption';
 import { SubmitButton } from '../forms/SubmitButton';
 import { Banner, Column, GroupHeading, Sheet } from '../ui';
@@ -75,8 +76,7 @@ export function CallSheet({ entry, queue, onClose }: CallSheetProps) {
         />
       }
     >
-      <Column role="radiogroup" aria-label={t('queueConsole.call.stylistHeading')} gap="sm">
-        <GroupHeading title={t('queueConsole.call.stylistHeading')} />
+      <OptionGroup title={t('queueConsole.call.stylistHeading')}>
         {queue.stylists.map((option) => (
           <PersonOption
             key={option.id}
@@ -86,7 +86,7 @@ export function CallSheet({ entry, queue, onClose }: CallSheetProps) {
             onPress={() => setStylistId(option.id)}
           />
         ))}
-      </Column>
+      </OptionGroup>
       {entry.isGuest ? (
         <Banner message={t('queueConsole.call.guestNote')} />
       ) : (

@@ -80,7 +80,7 @@ export function Sheet({
           >
             {children}
           </ScrollView>
-          {footer && <View style={styles.section}>{footer}</View>}
+          {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </SheetModal>
@@ -99,4 +99,5 @@ const useStyles = createThemedStyles((colors) => ({
   titles: { paddingTop: spacing.sm },
   centeredTitles: { marginLeft: sizes.touchTarget + spacing.xs },
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.sm },
 }));

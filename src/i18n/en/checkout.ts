@@ -1,8 +1,6 @@
 export const checkout = {
   scanMember: 'Scan member',
   counterTopUp: 'Take a top-up',
-  walkIn: 'Walk-in',
-  member: 'Member',
   members: 'Members',
   tickets: {
     heading: 'Ready to bill · {{count}}',
@@ -31,7 +29,8 @@ export const checkout = {
   newBill: {
     title: 'New bill',
     services: 'Services',
-    noLines: 'Add each service that they had today.',
+    emptyTitle: 'Nothing on this bill yet',
+    emptyMessage: 'Add each service that they had today.',
     addService: 'Add a service',
     removeService: 'Remove {{serviceName}}',
     changeStylist: 'Changes the stylist for {{serviceName}}',
@@ -50,6 +49,7 @@ export const checkout = {
   },
   bill: {
     title: 'Bill',
+    openRemainder: 'Continue to the rest',
     refundBlocked:
       'This refund is past the salon’s credit limit, so it’s waiting for the Plait operator.',
   },
@@ -94,5 +94,6 @@ export const checkout = {
     openCheckout: 'Go to Checkout',
     noResultsTitle: 'Nothing matches',
     noResultsMessage: 'Try other dates or another payment source.',
+    clearFilters: 'Clear filters',
   },
 } as const;

@@ -3,7 +3,7 @@ export const members = {
   accountHolder: 'Member',
   phoneSuffix: 'ends\u00A0{{suffix}}',
   visitedOn: 'visited {{date}}',
-  duplicateBadge: 'Duplicate?',
+  possibleDuplicate: 'possible duplicate',
   search: {
     label: 'Name or last 4 digits',
     noResults: 'Nobody matches “{{search}}”',

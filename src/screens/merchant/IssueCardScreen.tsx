@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { SaleScreen } from '../../components/checkout/SaleScreen';
 import { type SaleParties, SaleScreenLoader } from '../../components/checkout/SaleScreenLoader';
+import { OptionGroup } from '../../components/domain/OptionGroup';
+import { FormAmountField } from '../../components/forms/FormAmountField';
 import { FormSubmitButton } from '../../components/forms/FormSubmitButton';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SOURCE_ICONS } from '../../components/orders/sourceIcons';
 import { ExpiryField } from '../../components/serviceCards/ExpiryField';
 import { ServiceField } from '../../components/serviceCards/ServiceField';
-import { GroupHeading, OptionRow } from '../../components/ui';
+import { OptionRow } from '../../components/ui';
 import { CARD_PAYMENT_SOURCES, useIssueCardForm } from '../../hooks/useIssueCardForm';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatAmountInput, formatMoney } from '../../utils/currency';
@@ -56,13 +58,12 @@ function IssueCardForm({ branch, member }: SaleParties) {
         keyboardType="number-pad"
         selectTextOnFocus
       />
-      <FormTextField
+      <FormAmountField
         control={form.control}
         name="priceCents"
         label={t('serviceCards.issue.price')}
         hint={t('serviceCards.issue.priceHint')}
         placeholder={defaultPriceCents === undefined ? '' : formatAmountInput(defaultPriceCents)}
-        keyboardType="decimal-pad"
       />
       <Controller
         control={form.control}
@@ -72,8 +73,7 @@ function IssueCardForm({ branch, member }: SaleParties) {
         )}
       />
       {!member.isGuest && (
-        <>
-          <GroupHeading title={t('serviceCards.issue.payment')} />
+        <OptionGroup title={t('serviceCards.issue.payment')}>
           {CARD_PAYMENT_SOURCES.map((source) => (
             <OptionRow
               key={source}
@@ -84,7 +84,7 @@ function IssueCardForm({ branch, member }: SaleParties) {
               onPress={() => form.setValue('paidBy', source)}
             />
           ))}
-        </>
+        </OptionGroup>
       )}
     </SaleScreen>
   );

@@ -68,9 +68,7 @@ function NewBillForm({
         <BillLinesEditor
           branchId={branch.id}
           defaultStaffId={request.staffId}
-          prepaidServiceIds={member.serviceCards
-            .filter((card) => card.status === 'active')
-            .map((card) => card.serviceId)}
+          member={member}
           lines={request.lines}
           onChange={draft.setLines}
         />

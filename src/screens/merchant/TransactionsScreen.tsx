@@ -20,8 +20,16 @@ export function TransactionsScreen() {
   const [branchId, setBranchId] = useBranchFilter();
   const [dateRange, setDateRange] = useState<DateRange>({});
   const [paidBy, setPaidBy] = useState<PaymentSource>();
+  // As a key, it resets the preset that `DateRangeFilter` holds in its own state.
+  const [resetCount, setResetCount] = useState(0);
   const filters = { branchId, paidBy, ...dateRange };
   const ordersQuery = useSalonOrders(filters);
+
+  function clearFilters() {
+    setDateRange({});
+    setPaidBy(undefined);
+    setResetCount(resetCount + 1);
+  }
 
   return (
     <Screen
@@ -44,7 +52,12 @@ export function TransactionsScreen() {
         header={
           <>
             <BranchChips allowsAllBranches value={branchId} onChange={setBranchId} />
-            <DateRangeFilter allowsAllTime value={dateRange} onChange={setDateRange} />
+            <DateRangeFilter
+              key={resetCount}
+              allowsAllTime
+              value={dateRange}
+              onChange={setDateRange}
+            />
             <ChipGroup
               label={t('checkout.transactions.source')}
               options={[undefined, ...Object.values(PaymentSource)].map((value) => ({
@@ -60,22 +73,34 @@ export function TransactionsScreen() {
         }
         getKey={(order) => order.id}
         renderItem={(order) => <SalonOrderRow order={order} />}
-        emptyState={<NoTransactions isFiltered={Boolean(paidBy ?? dateRange.fromDate)} />}
+        emptyState={
+          (paidBy ?? dateRange.fromDate) ? (
+            <NoResults onClearFilters={clearFilters} />
+          ) : (
+            <NoTransactions />
+          )
+        }
       />
     </Screen>
   );
 }
 
-function NoTransactions({ isFiltered }: { isFiltered: boolean }) {
+function NoResults({ onClearFilters }: { onClearFilters: () => void }) {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  return isFiltered ? (
+  return (
     <StatusMessage
       icon="funnel-outline"
       title={t('checkout.transactions.noResultsTitle')}
       message={t('checkout.transactions.noResultsMessage')}
+      action={{ label: t('checkout.transactions.clearFilters'), onPress: onClearFilters }}
     />
-  ) : (
+  );
+}
+
+function NoTransactions() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
     <StatusMessage
       icon="swap-horizontal-outline"
       title={t('checkout.transactions.emptyTitle')}
