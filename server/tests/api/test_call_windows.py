@@ -123,3 +123,14 @@ def test_one_push_is_sent_10_minutes_before_the_window_opens(
         clock.advance_time(minutes=1)
 
     assert push_counts == [0, 1, 1]
+
+
+def test_console_shows_the_duration_that_the_window_uses(queue, clock):
+    for _ in range(2):
+        ticket = queue.create_serving_ticket()
+        clock.advance_time(minutes=65)
+        queue.send_action(ticket, "complete")
+
+    queue.create_serving_ticket()
+
+    assert queue.get_console()["entries"][0]["durationMin"] == 55
