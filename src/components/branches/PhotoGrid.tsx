@@ -27,7 +27,7 @@ export function PhotoGrid({ branch }: { branch: BranchResponse }) {
   );
 
   return (
-    <Row wrap gap="none" justify="space-between" style={styles.grid}>
+    <Row wrap justify="space-between">
       {branch.photos.map((photo, index) => (
         <Touchable
           key={photo.key}
@@ -37,7 +37,7 @@ export function PhotoGrid({ branch }: { branch: BranchResponse }) {
               : t('branches.photos.label', { number: index + 1 })
           }
           onPress={() => setSelectedPhoto(photo)}
-          style={{ width: index === 0 ? '100%' : '48%' }}
+          style={{ width: index === 0 ? '100%' : '47.5%' }}
         >
           {renderPhoto(photo, index === 0 ? COVER_HEIGHT : THUMBNAIL_HEIGHT)}
           {index === 0 && (
@@ -61,6 +61,5 @@ export function PhotoGrid({ branch }: { branch: BranchResponse }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md },
   coverBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
 });
