@@ -1,13 +1,19 @@
 """MySQL connection pools and schema migration."""
 
 from dataclasses import dataclass
+from datetime import date, datetime
 from typing import Any
 
 from alembic import command
 from alembic.config import Config
+from pymysql.constants import FIELD_TYPE
+from pymysql.converters import conversions
 from sqlalchemy import URL, Engine, create_engine
 
 LOCK_TIMEOUT_SECONDS = 3
+
+# PyMySQL's own parsers for these types are written in Python and are many times slower.
+_DATE_DECODERS = {FIELD_TYPE.DATE: date.fromisoformat, FIELD_TYPE.DATETIME: datetime.fromisoformat}
 
 _ENGINE_OPTIONS: dict[str, Any] = {
     "pool_size": 16,
@@ -19,6 +25,7 @@ _ENGINE_OPTIONS: dict[str, Any] = {
     "connect_args": {
         "charset": "utf8mb4",
         "connect_timeout": 3,
+        "conv": {**conversions, **_DATE_DECODERS},
         "init_command": f"SET SESSION innodb_lock_wait_timeout = {LOCK_TIMEOUT_SECONDS}",
     },
 }

@@ -1,5 +1,6 @@
 """The production entry: `create_app` with the real integrations."""
 
+import gc
 import logging
 import os
 
@@ -20,6 +21,9 @@ from plait.integrations.rate_limiter import WindowRateLimiter
 from plait.integrations.redis_broker import RedisEventBroker
 from plait.integrations.smtp_mailer import SmtpMailer
 from plait.integrations.system_clock import SystemClock
+
+# At the default of 700, the collector keeps rescanning the objects of the requests in progress.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_production_context(settings: ProductionSettings) -> AppContext:
@@ -42,4 +46,8 @@ def create_production_context(settings: ProductionSettings) -> AppContext:
 def create_production_app() -> FastAPI:
     configure_logging(logging.INFO)
     structlog.get_logger().info("worker_starting", pid=os.getpid())
-    return create_app(create_production_context(ProductionSettings()))
+    app = create_app(create_production_context(ProductionSettings()))
+    # Exempts the objects created at startup from every later garbage collection.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app

@@ -3,8 +3,10 @@
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
+from functools import cache
 
-from jose import JWTError, jwt
+from jose import JWTError, jwk, jwt
+from jose.backends.base import Key
 
 from plait.context import AppContext
 from plait.errors.base import UnauthenticatedError
@@ -35,7 +37,7 @@ def encode_token(
         "aud": audience,
         "exp": int(expires_at.timestamp()),
     }
-    return jwt.encode(payload, context.settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, _build_key(context.settings.secret_key.get_secret_value()), ALGORITHM)
 
 
 def decode_token(context: AppContext, token: str, audience: TokenAudience) -> TokenClaims:
@@ -43,7 +45,7 @@ def decode_token(context: AppContext, token: str, audience: TokenAudience) -> To
     try:
         payload = jwt.decode(
             token,
-            context.settings.secret_key.get_secret_value(),
+            _build_key(context.settings.secret_key.get_secret_value()),
             algorithms=[ALGORITHM],
             audience=audience,
             # python-jose would compare `exp` with the system clock instead of `context.clock`.
@@ -54,3 +56,8 @@ def decode_token(context: AppContext, token: str, audience: TokenAudience) -> To
     if payload.get("exp", 0) <= context.clock.get_current_time().timestamp():
         raise UnauthenticatedError
     return TokenClaims(payload["sub"], payload["sid"], payload["gen"])
+
+
+@cache
+def _build_key(secret: str) -> Key:
+    return jwk.construct(secret, ALGORITHM)
