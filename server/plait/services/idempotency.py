@@ -6,6 +6,8 @@ from functools import wraps
 from typing import Concatenate, ParamSpec, TypeVar, get_type_hints
 
 from pydantic import BaseModel
+from sqlalchemy import bindparam, insert, select, update
+from sqlalchemy.exc import IntegrityError
 
 from plait.context import AppContext
 from plait.errors.base import IdempotencyKeyReusedError
@@ -14,6 +16,15 @@ from plait.services.unit_of_work import UnitOfWork, read_only, run_transaction
 
 Params = ParamSpec("Params")
 ResponseT = TypeVar("ResponseT", bound=BaseModel)
+
+_HAS_KEY = (IdempotencyRecord.user_id == bindparam("key_user_id")) & (
+    IdempotencyRecord.key == bindparam("key_value")
+)
+_INSERT_RECORD = insert(IdempotencyRecord)
+_UPDATE_RECORD = update(IdempotencyRecord).where(_HAS_KEY)
+_SELECT_RECORD = select(IdempotencyRecord.fingerprint, IdempotencyRecord.response_json).where(
+    _HAS_KEY
+)
 
 
 @dataclass(frozen=True)
@@ -39,12 +50,10 @@ def idempotent(
         context: AppContext, key: IdempotencyKey, /, *args: Params.args, **kwargs: Params.kwargs
     ) -> ResponseT:
         def run_or_replay(work: UnitOfWork) -> ResponseT:
-            if stored_record := _find_record(work, key):
-                return response_type.model_validate_json(stored_record.response_json)
-            # Inserting first makes a concurrent duplicate wait on the primary key, then replay.
-            record = _insert_record(work, key)
+            if stored_json := _claim_key(work, key):
+                return response_type.model_validate_json(stored_json)
             response = function(work, *args, **kwargs)
-            record.response_json = response.model_dump_json()
+            _store_response(work, key, response.model_dump_json())
             return response
 
         return run_transaction(context, run_or_replay)
@@ -55,19 +64,40 @@ def idempotent(
 @read_only
 def has_stored_response(work: UnitOfWork, key: IdempotencyKey) -> bool:
     """Return whether a request with `key` has committed, so that a repeat would only replay it."""
-    return _find_record(work, key) is not None
+    return _find_response(work, key) is not None
 
 
-def _find_record(work: UnitOfWork, key: IdempotencyKey) -> IdempotencyRecord | None:
-    record = work.session.get(IdempotencyRecord, (key.user_id, key.value))
+def _claim_key(work: UnitOfWork, key: IdempotencyKey) -> str | None:
+    """Insert the record of `key`, or return the response JSON of the request that inserted it.
+
+    A concurrent duplicate waits on the primary key until that request commits or rolls back.
+    """
+    record = {
+        "user_id": key.user_id,
+        "key": key.value,
+        "fingerprint": key.fingerprint,
+        "created_at": work.now,
+    }
+    try:
+        work.session.connection().execute(_INSERT_RECORD, record)
+    except IntegrityError:
+        if stored_json := _find_response(work, key):
+            return stored_json
+        raise
+    return None
+
+
+def _store_response(work: UnitOfWork, key: IdempotencyKey, response_json: str) -> None:
+    parameters = _build_key_parameters(key) | {"response_json": response_json}
+    work.session.connection().execute(_UPDATE_RECORD, parameters)
+
+
+def _find_response(work: UnitOfWork, key: IdempotencyKey) -> str | None:
+    record = work.session.connection().execute(_SELECT_RECORD, _build_key_parameters(key)).first()
     if record and record.fingerprint != key.fingerprint:
         raise IdempotencyKeyReusedError
-    return record
+    return record.response_json if record else None
 
 
-def _insert_record(work: UnitOfWork, key: IdempotencyKey) -> IdempotencyRecord:
-    return work.insert_row(
-        IdempotencyRecord(
-            user_id=key.user_id, key=key.value, fingerprint=key.fingerprint, created_at=work.now
-        )
-    )
+def _build_key_parameters(key: IdempotencyKey) -> dict[str, str]:
+    return {"key_user_id": key.user_id, "key_value": key.value}

@@ -37,7 +37,9 @@ def encode_token(
         "aud": audience,
         "exp": int(expires_at.timestamp()),
     }
-    return jwt.encode(payload, _build_key(context.settings.secret_key.get_secret_value()), ALGORITHM)
+    return jwt.encode(
+        payload, _build_key(context.settings.secret_key.get_secret_value()), ALGORITHM
+    )
 
 
 def decode_token(context: AppContext, token: str, audience: TokenAudience) -> TokenClaims:
