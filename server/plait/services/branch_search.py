@@ -12,9 +12,9 @@ from plait.enums import ServiceCategory
 from plait.models.salons import Branch, Salon, Service
 from plait.rules.geography import METERS_PER_LAT_DEGREE, build_search_area
 from plait.schemas.discovery import NearbyQuery
-from plait.services.branch_statuses import PUBLIC_BRANCH_COLUMNS, BranchRow
+from plait.services.branch_statuses import PUBLIC_BRANCH_COLUMNS
 from plait.services.pagination import decode_cursor, encode_cursor
-from plait.services.unit_of_work import UnitOfWork
+from plait.services.unit_of_work import ColumnRow, UnitOfWork
 
 INITIAL_RADIUS_METERS = 1_000
 MAX_RADIUS_METERS = 50_000
@@ -29,7 +29,7 @@ _NAME_POSITION = TypeAdapter(tuple[str, str, str])
 
 
 class BranchPage(NamedTuple):
-    rows: Sequence[BranchRow]
+    rows: Sequence[ColumnRow]
     next_cursor: str | None = None
 
 

@@ -1,17 +1,12 @@
 from collections.abc import Sequence
 from datetime import timedelta
-from typing import Any
-
-from sqlalchemy import Row
 
 from plait.models.salons import Branch
 from plait.rules.branch_time import get_local_date
 from plait.rules.opening_hours import get_opening_status
 from plait.schemas.discovery import BranchStatusResponse
 from plait.services.queue_state import load_queue_summaries
-from plait.services.unit_of_work import UnitOfWork
-
-BranchRow = Row[*tuple[Any, ...]]
+from plait.services.unit_of_work import ColumnRow, UnitOfWork
 
 PUBLIC_BRANCH_COLUMNS = (
     Branch.id,
@@ -28,7 +23,7 @@ PUBLIC_BRANCH_COLUMNS = (
 
 
 def load_branch_statuses(
-    work: UnitOfWork, branches: Sequence[BranchRow]
+    work: UnitOfWork, branches: Sequence[ColumnRow]
 ) -> dict[str, BranchStatusResponse]:
     """Return the opening and queue status by branch id, for rows of `PUBLIC_BRANCH_COLUMNS`."""
     now = work.now

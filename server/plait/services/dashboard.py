@@ -104,7 +104,8 @@ def _load_figures(work: UnitOfWork, time_zone: str, branch_ids: list[str]) -> _T
     chart_parameters = parameters | {"from_date": today - timedelta(days=CHART_DAY_COUNT - 1)}
 
     [totals] = work.fetch_rows(_SELECT_TOTALS, parameters)
-    revenue_by_day = Counter(dict(work.fetch_rows(SELECT_DAILY_REVENUE, chart_parameters)))
+    daily_revenue = work.fetch_rows(SELECT_DAILY_REVENUE, chart_parameters)
+    revenue_by_day: Counter[date] = Counter(dict(daily_revenue))
     call_times = work.fetch_rows(_SELECT_CALL_TIMES, parameters)
     waits = [called_at - joined_at for joined_at, called_at in call_times if called_at]
     return _TimeZoneFigures(today, revenue_by_day, waits, **totals._asdict())

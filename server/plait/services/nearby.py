@@ -11,8 +11,8 @@ from plait.schemas.base import Page
 from plait.schemas.discovery import CityResponse, NearbyQuery, NearbySalonResponse, NearbySort
 from plait.schemas.photos import build_cover_url
 from plait.services import branch_search
-from plait.services.branch_statuses import BranchRow, load_branch_statuses
-from plait.services.unit_of_work import UnitOfWork, read_only
+from plait.services.branch_statuses import load_branch_statuses
+from plait.services.unit_of_work import ColumnRow, UnitOfWork, read_only
 
 NearbyPage = Page[NearbySalonResponse]
 
@@ -66,7 +66,7 @@ def _is_joinable(item: NearbySalonResponse) -> bool:
 
 
 def _load_items(
-    work: UnitOfWork, branches: Sequence[BranchRow], *, has_distance: bool = False
+    work: UnitOfWork, branches: Sequence[ColumnRow], *, has_distance: bool = False
 ) -> list[NearbySalonResponse]:
     statuses = load_branch_statuses(work, branches)
     return [

@@ -18,8 +18,8 @@ from plait.schemas.discovery import (
 )
 from plait.schemas.photos import build_photo_url
 from plait.schemas.services import ServiceResponse
-from plait.services.branch_statuses import PUBLIC_BRANCH_COLUMNS, BranchRow, load_branch_statuses
-from plait.services.unit_of_work import UnitOfWork, read_only
+from plait.services.branch_statuses import PUBLIC_BRANCH_COLUMNS, load_branch_statuses
+from plait.services.unit_of_work import ColumnRow, UnitOfWork, read_only
 
 _SELECT_SALON_WITH_BRANCHES = (
     select(*PUBLIC_BRANCH_COLUMNS, Branch.address, Branch.city, Branch.phone)
@@ -69,7 +69,7 @@ def get_salon_detail(
 
 
 def _load_selected_branch(
-    work: UnitOfWork, branches: Sequence[BranchRow], branch_id: str | None
+    work: UnitOfWork, branches: Sequence[ColumnRow], branch_id: str | None
 ) -> PublicBranchResponse | None:
     branch = next((row for row in branches if branch_id in (None, row.id)), None)
     if branch is None:

@@ -30,22 +30,22 @@ _FIRST_LINE_CATEGORY = (
     .limit(1)
 )
 # Selects columns, because loading four entities for each row would dominate the request's time.
+_ENTRY_COLUMNS = Bundle[Any](
+    "entry",
+    Transaction.id,
+    Transaction.type,
+    Transaction.status,
+    Transaction.amount_cents,
+    Transaction.balance_after_cents,
+    Transaction.posted_at,
+    Transaction.order_id,
+    Salon.name.label("salon_name"),
+    _FIRST_LINE_CATEGORY.label("category"),
+    Order.card_uses,
+)
+_ENTRY_FIELD_NAMES = _ENTRY_COLUMNS.c.keys()
 _SELECT_ENTRIES = (
-    select(
-        Bundle[Any](
-            "entry",
-            Transaction.id,
-            Transaction.type,
-            Transaction.status,
-            Transaction.amount_cents,
-            Transaction.balance_after_cents,
-            Transaction.posted_at,
-            Transaction.order_id,
-            Salon.name.label("salon_name"),
-            _FIRST_LINE_CATEGORY.label("category"),
-            Order.card_uses,
-        )
-    )
+    select(_ENTRY_COLUMNS)
     .select_from(Transaction)
     .outerjoin(Transaction.branch)
     .outerjoin(Branch.salon)
@@ -76,7 +76,7 @@ def list_entries(
 
 
 def _build_entry(row: Row[Any], now: datetime) -> WalletEntryResponse:
-    entry = WalletEntryResponse.model_validate(row._asdict())
+    entry = WalletEntryResponse.model_validate(dict(zip(_ENTRY_FIELD_NAMES, row, strict=True)))
     if entry.status is TransactionStatus.PENDING and entry.type is TransactionType.TOPUP:
         entry.status = get_topup_status(entry.status, entry.posted_at, now)
     return entry
