@@ -57,7 +57,7 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, borderRadius: radii.input },
   content: { rowGap: 0 },
-  message: { flexBasis: '65%', flexGrow: 1, paddingVertical: spacing.md },
+  message: { flexBasis: '60%', flexGrow: 1, paddingVertical: spacing.md },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
