@@ -1,5 +1,5 @@
 import { fillField, findText, openTab, pressButton, selectOption } from './support/actions';
-import { createBill, createCustomer, createSalon, createStylist } from './support/api';
+import { callApi, createBill, createCustomer, createSalon, createStylist } from './support/api';
 import { expect, test } from './support/fixtures';
 import { createGuest, issueMemberCode } from './support/members';
 import {
@@ -131,4 +131,21 @@ test('a paid bill leaves the Checkout tab within 3 seconds', async ({ openApp })
   await payBill(customer, bill);
 
   await expect(findText(page, 'Unpaid bills')).toBeHidden({ timeout: 3_000 });
+});
+
+test('a cancelled bill is replaced by a new one for the same visit', async ({ openApp }) => {
+  const salon = await createSalon();
+  const customer = await createCustomer();
+  const { ticketId } = await createBill(salon, customer);
+  const page = await openApp(salon.owner);
+  await openTab(page, 'Checkout');
+  await pressButton(page, /Inès Morel.*Unpaid/);
+  await pressButton(page, 'Cancel bill');
+  await pressButton(page.getByRole('dialog'), 'Cancel bill');
+
+  await pressButton(page, 'New bill');
+  await pressButton(page, 'Send bill');
+
+  await findText(page, 'Sent to their phone').waitFor();
+  expect(await callApi(customer, 'GET /me/summary')).toMatchObject({ openOrders: [{ ticketId }] });
 });

@@ -1,24 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useLiveQuery } from './useLiveQuery';
-import { useObservable } from './useObservable';
 import type { QueueEntryResponse, WalkInRequest } from '../api/generated';
 import { useServices } from '../contexts/ServicesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache';
 import type { LocalFile } from '../types/files';
 
-const FALLBACK_POLL_INTERVAL_MS = 10_000;
-
-/** Polls while the socket is down, so that the console is either current or shows an error. */
 export function useQueue(branchId: string) {
-  const { api, realtime } = useServices();
-  const isLive = useObservable(realtime.isLive);
+  const { api } = useServices();
   return useLiveQuery(
     { type: 'queue', id: branchId },
     {
       ...PERSISTED_QUERY_OPTIONS,
       queryFn: async () => (await api.getQueue(branchId)).data,
-      refetchInterval: !isLive && FALLBACK_POLL_INTERVAL_MS,
     },
   );
 }

@@ -6,6 +6,7 @@ import { buildQueue, buildQueueEntry } from '../support/queue';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 import { ownerUser, stylistUser } from '../support/users';
 
+const MEMBER_ROUTE = 'GET /salons/salon-1/members/user-1';
 const UNBILLED_TICKETS_ROUTE = 'GET /branches/branch-1/unbilled-tickets';
 
 const branch = {
@@ -19,21 +20,21 @@ const cashierUser = { ...stylistUser, employment: { ...stylistUser.employment, i
 const cut = { ...openOrder.lines[0], id: 'service-1', name: 'Cut', durationMin: 45, active: true };
 const visit = { userId: 'user-1', serviceId: cut.id, staffId: 'staff-2' };
 const unbilledTicket = { ...visit, id: 'ticket-1', number: 1, customerName: 'Inès Morel' };
+const newBillReplies = {
+  'GET /salons/salon-1/branches': [branch],
+  'GET /salons/salon-1/services': [cut],
+  'GET /salons/salon-1/staff': [{ id: 'staff-2', displayName: 'Maya', active: true }],
+  [MEMBER_ROUTE]: { displayName: 'Inès Morel', serviceCards: [] },
+  'POST /order-quotes': { totalCents: 6000, standardTotalCents: 8000, options: [] },
+  [UNBILLED_TICKETS_ROUTE]: [unbilledTicket],
+  'GET /orders/order-1': openOrder,
+};
 
 function renderPrefilledBill(createOrderReply, params = { ...visit, ticketId: 'ticket-1' }) {
   return renderApp({
     user: stylistUser,
     route: ['NewBill', params],
-    replies: {
-      'GET /salons/salon-1/branches': [branch],
-      'GET /salons/salon-1/services': [cut],
-      'GET /salons/salon-1/staff': [{ id: 'staff-2', displayName: 'Maya', active: true }],
-      'GET /salons/salon-1/members/user-1': { displayName: 'Inès Morel', serviceCards: [] },
-      'POST /order-quotes': { totalCents: 6000, standardTotalCents: 8000, options: [] },
-      [UNBILLED_TICKETS_ROUTE]: [unbilledTicket],
-      'POST /orders': createOrderReply,
-      'GET /orders/order-1': openOrder,
-    },
+    replies: { ...newBillReplies, 'POST /orders': createOrderReply },
   });
 }
 
@@ -101,6 +102,39 @@ it('links to the bill that a colleague already sent for the ticket', async () =>
   await pressButton('Open that bill');
 
   expect(await screen.findByText('Sent to their phone')).toBeVisible();
+});
+
+it('shows a guest no member price', async () => {
+  await renderApp({
+    user: stylistUser,
+    route: ['NewBill', { userId: 'user-1' }],
+    replies: {
+      ...newBillReplies,
+      [MEMBER_ROUTE]: { displayName: 'Odile', isGuest: true, serviceCards: [] },
+    },
+  });
+
+  await screen.findByText('Cut');
+
+  expect(screen.queryByText('€60.00')).toBeNull();
+});
+
+it('searches a long list of services', async () => {
+  const colours = Array.from({ length: 10 }, (_, index) => ({
+    ...cut,
+    id: `colour-${index}`,
+    name: `Colour ${index}`,
+  }));
+  await renderApp({
+    user: stylistUser,
+    route: ['NewBill', { userId: 'user-1' }],
+    replies: { ...newBillReplies, 'GET /salons/salon-1/services': [cut, ...colours] },
+  });
+  await pressButton('Add a service');
+
+  await fillField('Search services', 'our 7');
+
+  expect(screen.getByText(/^Colour/)).toHaveTextContent('Colour 7');
 });
 
 it('asks before discarding edited lines', async () => {

@@ -2,16 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { RefundButton } from './RefundButton';
 import type { OrderResponse } from '../../api/generated';
-import { useEmployment } from '../../contexts/EmploymentContext';
-import { useBranches } from '../../hooks/branches';
 import { useOrder } from '../../hooks/orders';
-import { useIsCashierFor } from '../../hooks/useIsCashierFor';
+import { useRefundAccess } from '../../hooks/useRefundAccess';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useServerTime } from '../../hooks/useServerTime';
-import { getBranchDay } from '../../utils/dateRanges';
+import { useSelectedBranch } from '../../hooks/useSelectedBranch';
 import { Button, Row, Text } from '../ui';
-
-const CLOCK_INTERVAL_MS = 60_000;
 
 export function ClosedBillActions({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
@@ -25,6 +20,7 @@ export function ClosedBillActions({ order }: { order: OrderResponse }) {
       )}
       <Row wrap gap="sm">
         {refundAccess === 'allowed' && <RefundButton order={order} />}
+        {order.status === 'cancelled' && <NewBillButton order={order} />}
         {order.remainderOrderId ? (
           <RemainderButton orderId={order.remainderOrderId} />
         ) : (
@@ -40,6 +36,22 @@ function DoneButton() {
   return <Button grow label={t('common.done')} onPress={useRootNavigation().goBack} />;
 }
 
+/** A new bill is created at the selected branch, so `order` must belong to it. */
+function NewBillButton({ order: { kind, branchId, userId } }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { branch } = useSelectedBranch();
+  if (kind !== 'services' || branchId !== branch?.id) return null;
+  return (
+    <Button
+      grow
+      variant="secondary"
+      label={t('checkout.newBill.title')}
+      onPress={() => navigation.replace('NewBill', { userId })}
+    />
+  );
+}
+
 /** Replaces Done while the lines that a service card did not cover are unpaid. */
 function RemainderButton({ orderId }: { orderId: string }) {
   const { t } = useTranslation();
@@ -53,15 +65,4 @@ function RemainderButton({ orderId }: { orderId: string }) {
       onPress={() => navigation.replace('BillDetail', { orderId })}
     />
   );
-}
-
-function useRefundAccess({ status, paidAt, userId, branchId }: OrderResponse) {
-  const { isOwner } = useEmployment();
-  const isCashier = useIsCashierFor(userId);
-  const now = useServerTime(CLOCK_INTERVAL_MS);
-  const timeZone = useBranches().data?.find(({ id }) => id === branchId)?.timeZone;
-  if (!isCashier || status !== 'paid' || !paidAt) return 'none';
-
-  const isPaidToday = getBranchDay(Date.parse(paidAt), timeZone) >= getBranchDay(now, timeZone);
-  return isOwner || isPaidToday ? 'allowed' : 'ownerOnly';
 }

@@ -1,12 +1,14 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ServiceResponse } from '../../api/generated';
 import { useSalonServices } from '../../hooks/services';
-import { formatDuration } from '../../utils/dates';
-import { CATEGORY_ICONS } from '../domain/categoryIcons';
-import { PricePair } from '../domain/PricePair';
+import { matchesSearch } from '../../utils/text';
+import { ServiceRow } from '../services/ServiceRow';
 import { QueryContent } from '../states/QueryContent';
-import { ListRow, RowGroup, Sheet, StatusMessage } from '../ui';
+import { RowGroup, SearchField, Sheet, StatusMessage } from '../ui';
+
+const MIN_COUNT_FOR_SEARCH = 10;
 
 interface ServicePickerSheetProps {
   /** Services that are offered even when deactivated, because the customer holds a card for them. */
@@ -48,6 +50,9 @@ function ServiceList({
   onSelect,
 }: { services: ServiceResponse[] } & Pick<ServicePickerSheetProps, 'isStandardOnly' | 'onSelect'>) {
   const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const matches = services.filter(({ name }) => matchesSearch(name, searchText));
+
   if (services.length === 0) {
     return (
       <StatusMessage
@@ -58,17 +63,23 @@ function ServiceList({
     );
   }
   return (
-    <RowGroup>
-      {services.map((service) => (
-        <ListRow
-          key={service.id}
-          icon={CATEGORY_ICONS[service.category]}
-          title={service.name}
-          subtitle={formatDuration(service.durationMin)}
-          trailing={<PricePair {...service} isStandardOnly={isStandardOnly} />}
-          onPress={() => onSelect(service.id)}
-        />
-      ))}
-    </RowGroup>
+    <>
+      {services.length >= MIN_COUNT_FOR_SEARCH && (
+        <SearchField label={t('services.search')} value={searchText} onChange={setSearchText} />
+      )}
+      <RowGroup>
+        {matches.length === 0 && (
+          <StatusMessage icon="search-outline" title={t('services.noResults.title')} />
+        )}
+        {matches.map((service) => (
+          <ServiceRow
+            key={service.id}
+            service={service}
+            isStandardOnly={isStandardOnly}
+            onPress={() => onSelect(service.id)}
+          />
+        ))}
+      </RowGroup>
+    </>
   );
 }

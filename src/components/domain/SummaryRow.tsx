@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Column, Row, Text } from '../ui';
+import { Row, Text } from '../ui';
 
 const VARIANT_TEXT_PROPS = {
   detail: { label: { color: 'textMuted' }, value: {} },
@@ -19,10 +19,8 @@ interface SummaryRowProps {
 export function SummaryRow({ label, value, variant = 'detail' }: SummaryRowProps) {
   const textProps = VARIANT_TEXT_PROPS[variant];
   return (
-    <Row accessible style={styles.row}>
-      <Column grow>
-        <Text {...textProps.label}>{label}</Text>
-      </Column>
+    <Row accessible wrap={variant === 'detail'} style={styles.row}>
+      <Text {...textProps.label}>{label}</Text>
       <Text align="right" style={styles.value} {...textProps.value}>
         {value}
       </Text>
@@ -31,6 +29,6 @@ export function SummaryRow({ label, value, variant = 'detail' }: SummaryRowProps
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md },
-  value: { maxWidth: '55%' },
+  row: { paddingVertical: spacing.md, rowGap: 0 },
+  value: { flexShrink: 0, maxWidth: '100%', marginLeft: 'auto' },
 });

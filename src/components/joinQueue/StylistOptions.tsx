@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { JoinPreviewResponse, QuotedWindowResponse } from '../../api/generated';
 import { joinDetails } from '../../utils/text';
 import { formatCallWindow } from '../../utils/tickets';
-import { StylistOption } from '../queue/StylistOption';
-import { Column, GroupHeading, OptionRow } from '../ui';
+import { OptionGroup } from '../domain/OptionGroup';
+import { PersonOption } from '../domain/PersonOption';
+import { OptionRow } from '../ui';
 
 interface StylistOptionsProps {
   preview: JoinPreviewResponse;
@@ -19,8 +20,7 @@ export function StylistOptions({ preview, selectedId, onSelect }: StylistOptions
     t('ticket.likelyCalled', { window: formatCallWindow(window) });
 
   return (
-    <Column role="radiogroup" aria-label={t('ticket.join.stylistHeading')} gap="sm">
-      <GroupHeading title={t('ticket.join.stylistHeading')} />
+    <OptionGroup title={t('ticket.join.stylistHeading')}>
       <OptionRow
         icon="people-outline"
         title={t('ticket.anyStylist')}
@@ -29,7 +29,7 @@ export function StylistOptions({ preview, selectedId, onSelect }: StylistOptions
         onPress={() => onSelect(undefined)}
       />
       {preview.stylists.map(({ id, displayName, isOnShift, callWindow }) => (
-        <StylistOption
+        <PersonOption
           key={id}
           name={displayName}
           detail={joinDetails(!isOnShift && t('ticket.join.offShift'), describeWindow(callWindow))}
@@ -37,6 +37,6 @@ export function StylistOptions({ preview, selectedId, onSelect }: StylistOptions
           onPress={() => onSelect(id)}
         />
       ))}
-    </Column>
+    </OptionGroup>
   );
 }

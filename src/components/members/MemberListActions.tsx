@@ -22,8 +22,8 @@ export function MemberListActions() {
         onPress={() => navigation.navigate('ScanMember', { destination: 'MemberDetail' })}
       />
       <ToolbarButton
-        icon="add"
-        label={t('members.guest')}
+        icon="person-add-outline"
+        label={t('members.list.add')}
         aria-label={t('members.form.addTitle')}
         onPress={() => navigation.navigate('AddGuest')}
       />

@@ -5,6 +5,7 @@ import { MemberRow } from './MemberRow';
 import type { MemberSummaryResponse } from '../../api/generated';
 import { type MemberFilters, useMemberSearch } from '../../hooks/members';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { PagedList } from '../states/PagedList';
 import { SearchField, StatusMessage } from '../ui';
 
@@ -15,7 +16,7 @@ interface MemberSearchListProps {
   filters?: MemberFilters;
   /** Stays visible during a search, which `filters` also narrows. */
   filterControl?: ReactNode;
-  /** Replaces "No members yet". */
+  /** Replaces "No members yet" and the offer to add a guest. */
   emptyState?: ReactElement;
 }
 
@@ -28,15 +29,21 @@ export function MemberSearchList({
   emptyState,
 }: MemberSearchListProps) {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const membersQuery = useMemberSearch(search, filters);
 
+  const addGuestAction = {
+    label: t('members.form.addTitle'),
+    onPress: () => navigation.navigate('AddGuest'),
+  };
   const noResults = (
     <StatusMessage
       icon="search-outline"
       title={t('members.search.noResults', { search })}
       message={t('members.search.noResultsHint')}
+      action={emptyState ? undefined : addGuestAction}
     />
   );
   const noMembers = emptyState ?? (
@@ -44,6 +51,7 @@ export function MemberSearchList({
       icon="people-outline"
       title={t('members.search.empty')}
       message={t('members.search.emptyHint')}
+      action={addGuestAction}
     />
   );
 

@@ -50,7 +50,7 @@ export function CompleteButton({ entry }: EntryButtonProps) {
 
 export function NoShowButton({ entry, onPress }: EntryButtonProps & { onPress: () => void }) {
   const { t } = useTranslation();
-  const remainingSeconds = useSecondsUntil(entry.heldUntil ?? entry.statusChangedAt);
+  const remainingSeconds = useSecondsUntil(entry.heldUntil);
   return (
     <EntryActionButton
       variant="dangerSecondary"

@@ -107,6 +107,7 @@ export function ServiceField({ control }: FieldsProps) {
       {(services) =>
         services.length > 0 ? (
           <ServiceOptions
+            isStandardOnly
             title={t('queueConsole.walkIn.serviceHeading')}
             services={services}
             selectedId={value}

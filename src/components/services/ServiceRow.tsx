@@ -4,20 +4,20 @@ import { CATEGORY_ICONS } from '../domain/categoryIcons';
 import { PricePair } from '../domain/PricePair';
 import { ListRow } from '../ui';
 
-export function ServiceRow({
-  service,
-  onPress,
-}: {
+interface ServiceRowProps {
   service: ServiceResponse;
+  isStandardOnly?: boolean;
   onPress: () => void;
-}) {
+}
+
+export function ServiceRow({ service, isStandardOnly, onPress }: ServiceRowProps) {
   return (
     <ListRow
       icon={CATEGORY_ICONS[service.category]}
       iconTone={service.active ? 'accent' : 'neutral'}
       title={service.name}
       subtitle={formatDuration(service.durationMin)}
-      trailing={<PricePair {...service} />}
+      trailing={<PricePair {...service} isStandardOnly={isStandardOnly} />}
       onPress={onPress}
     />
   );

@@ -5,7 +5,7 @@ import type { VoiceClipResponse } from '../../api/generated';
 import { useServices } from '../../contexts/ServicesContext';
 import { MAX_RECORDING_MS, type VoiceRecording } from '../../hooks/useVoiceRecording';
 import { formatClipDuration } from '../../utils/tickets';
-import { Banner, Button, ListRow, RowGroup } from '../ui';
+import { Banner, Button, IconButton, ListRow, RowGroup } from '../ui';
 
 interface RecorderCardProps {
   recorder: VoiceRecording;
@@ -53,9 +53,8 @@ function RecordingRow({ elapsedMs, stopRecording }: VoiceRecording) {
         maximum: formatClipDuration(MAX_RECORDING_MS),
       })}
       trailing={
-        <Button
-          isCompact
-          variant="dangerSecondary"
+        <IconButton
+          variant="tinted"
           icon="stop"
           label={t('queueConsole.recorder.stop')}
           onPress={stopRecording}

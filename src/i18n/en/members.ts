@@ -13,6 +13,7 @@ export const members = {
   },
   list: {
     scan: 'Scan',
+    add: 'Add',
     import: 'Import',
     filter: 'Members to show',
     duplicates: 'Possible duplicates',
