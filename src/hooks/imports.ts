@@ -72,7 +72,7 @@ export function useStartImport(file: PickedDocument) {
   });
 }
 
-export function isImportRunning({ status }: ImportResponse): boolean {
+function isImportRunning({ status }: ImportResponse): boolean {
   return status === 'reading' || status === 'saving';
 }
 

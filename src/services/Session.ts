@@ -11,7 +11,7 @@ export interface Credentials extends TokenPairResponse {
   userId: string;
 }
 
-export type SignOutReason = 'requested' | 'expired';
+type SignOutReason = 'requested' | 'expired';
 
 interface SessionOptions {
   secureStore: KeyValueStore;

@@ -20,7 +20,7 @@ export function formatAmountInput(cents: number): string {
   return (cents / 100).toFixed(2);
 }
 
-export type ParsedAmount = { cents: number } | { error: 'ambiguous' | 'invalid' };
+type ParsedAmount = { cents: number } | { error: 'ambiguous' | 'invalid' };
 
 /** Parses "80", "80.5" or "80,50". In "1,200" the separator could be decimal or grouping. */
 export function parseAmount(text: string): ParsedAmount {

@@ -1,5 +1,5 @@
-export const SHORT_CODE_LENGTH = 8;
-export const DEEP_LINK_PREFIX = 'plait://';
+const SHORT_CODE_LENGTH = 8;
+const DEEP_LINK_PREFIX = 'plait://';
 
 export type ShortCodeKind = 'join' | 'member' | 'topup';
 

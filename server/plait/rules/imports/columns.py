@@ -71,7 +71,7 @@ def apply_chosen_fields(
 def group_column_indexes(
     headers: Sequence[str], fields: Sequence[ImportField | None]
 ) -> dict[ImportField, list[int]]:
-    """Return the columns of each field that has any, best match first."""
+    """Return the matching columns by field, best match first."""
     indexes_by_field = defaultdict(list)
     for index in _rank_columns(headers):
         if field := fields[index]:
