@@ -51,9 +51,6 @@ class QueueTicket(Base):
     branch: Mapped[Branch] = relationship()
     user: Mapped[User] = relationship()
     service: Mapped[Service] = relationship()
-    preferred_staff: Mapped[Staff | None] = relationship(
-        foreign_keys="QueueTicket.preferred_staff_id"
-    )
     called_staff: Mapped[Staff | None] = relationship(foreign_keys="QueueTicket.called_staff_id")
     caller_staff: Mapped[Staff | None] = relationship(foreign_keys="QueueTicket.caller_staff_id")
     reminders: Mapped[list[VoiceReminder]] = relationship(order_by=VoiceReminder.id)

@@ -45,7 +45,7 @@ class Hub:
         # Separate from the HTTP thread limiter and from each other, so that neither a burst of
         # requests nor a burst of reconnects delays a live update.
         self._authorization_limiter = CapacityLimiter(2)
-        self._load_limiter = CapacityLimiter(4)
+        self._load_limiter = CapacityLimiter(2)
         self._channels: dict[str, _Channel] = {}
         self._tasks: dict[str, asyncio.Task[None]] = {}
         self._access_listeners: dict[str, set[Callable[[], None]]] = defaultdict(set)

@@ -1,6 +1,5 @@
 """Voice recordings: validation, storage, saved greetings and who may listen."""
 
-from collections.abc import Collection
 from datetime import timedelta
 from functools import partial
 from io import BytesIO
@@ -36,8 +35,8 @@ def upload_clip(work: UnitOfWork, *, user_id: str, file: BinaryIO) -> VoiceClipR
 
 @read_only
 def get_greeting(work: UnitOfWork, *, user_id: str) -> GreetingResponse:
-    staff = _require_staff(work, user_id)
-    return GreetingResponse(clip=load_greetings(work, [staff.id]).get(staff.id))
+    clip = _find_greeting(work, _require_staff(work, user_id).id)
+    return GreetingResponse(clip=build_clip_response(clip) if clip else None)
 
 
 @transactional
@@ -45,7 +44,7 @@ def replace_greeting(work: UnitOfWork, *, user_id: str, file: BinaryIO | None) -
     """Replace the caller's greeting with `file`, or only delete it when `file` is None."""
     users.lock_account(work, user_id)
     staff = _require_staff(work, user_id)
-    delete_clips(work, _is_greeting_of([staff.id]))
+    delete_clips(work, _is_greeting_of(staff.id))
     for branch_id in staff.branch_ids:
         work.publish_after_commit(channels.get_branch_channel(branch_id))
     return GreetingResponse(clip=_store_clip(work, staff, file, is_greeting=True) if file else None)
@@ -74,17 +73,12 @@ def delete_clips(work: UnitOfWork, condition: ColumnElement[bool]) -> None:
         work.run_after_commit(partial(work.context.file_store.delete_file, clip.file_key))
 
 
-def load_greetings(work: UnitOfWork, staff_ids: Collection[str]) -> dict[str, VoiceClipResponse]:
-    clips = work.session.scalars(select(VoiceClip).where(_is_greeting_of(staff_ids)))
-    return {clip.staff_id: build_clip_response(clip) for clip in clips}
-
-
 def choose_reminder_clip(
     work: UnitOfWork, caller: Staff, stylist: Staff, clip_id: str | None
 ) -> VoiceClip | None:
     """Return the clip `clip_id`, which `caller` must have recorded, or the stylist's greeting."""
     if clip_id is None:
-        return work.session.scalar(select(VoiceClip).where(_is_greeting_of([stylist.id])))
+        return _find_greeting(work, stylist.id)
     clip = work.get_row(VoiceClip, clip_id)
     if clip.staff_id != caller.id:
         raise NotFoundError
@@ -97,8 +91,12 @@ def build_clip_response(clip: VoiceClip) -> VoiceClipResponse:
     return VoiceClipResponse(id=clip.id, url=url, duration_ms=clip.duration_ms)
 
 
-def _is_greeting_of(staff_ids: Collection[str]) -> ColumnElement[bool]:
-    return VoiceClip.staff_id.in_(staff_ids) & VoiceClip.is_greeting
+def _find_greeting(work: UnitOfWork, staff_id: str) -> VoiceClip | None:
+    return work.session.scalar(select(VoiceClip).where(_is_greeting_of(staff_id)))
+
+
+def _is_greeting_of(staff_id: str) -> ColumnElement[bool]:
+    return (VoiceClip.staff_id == staff_id) & VoiceClip.is_greeting
 
 
 def _require_staff(work: UnitOfWork, user_id: str) -> Staff:

@@ -58,3 +58,14 @@ def test_active_ticket_leaves_the_summary_when_it_expires(api, queue, customer, 
     clock.advance_time(days=1)
 
     assert api.get(customer, "/me/summary").json()["activeTicket"] is None
+
+
+def test_completed_visit_replaces_the_cached_durations(queue, clock):
+    serving_ticket = queue.create_serving_ticket()
+    queue.create_ticket()
+    assert queue.get_console()["entries"][-1]["durationMin"] == 45
+
+    clock.advance_time(minutes=60)
+    queue.send_action(serving_ticket, "complete")
+
+    assert queue.get_console()["entries"][-1]["durationMin"] == 50
