@@ -6,8 +6,8 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache';
 import { useIsOnline } from './useIsOnline';
+import { PERSISTED_QUERY_OPTIONS } from '../services/queryCache';
 
 interface Page<Item> {
   items: Item[];
