@@ -41,6 +41,13 @@ def _select_count(*conditions: ColumnElement[bool]) -> Expression:
 
 _IS_PAID = Order.status == OrderStatus.PAID
 _IS_FROM_WALLET = Order.paid_by.in_(WALLET_SOURCES)
+# Grouped once. When few orders name a card, MySQL would otherwise scan all orders for each card.
+_REDEMPTIONS = (
+    select(Order.service_card_id, func.count().label("use_count"))
+    .where(Order.paid_by == PaymentSource.SERVICE_CARD, _IS_PAID)
+    .group_by(Order.service_card_id)
+    .subquery()
+)
 
 _CHECKS = (
     _Check(
@@ -75,11 +82,7 @@ _CHECKS = (
         "Redeemed uses of service card",
         ServiceCard.id,
         ServiceCard.uses_total - ServiceCard.uses_left,
-        _select_count(
-            Order.service_card_id == ServiceCard.id,
-            Order.paid_by == PaymentSource.SERVICE_CARD,
-            _IS_PAID,
-        ),
+        _select_sum(_REDEMPTIONS.c.use_count, _REDEMPTIONS.c.service_card_id == ServiceCard.id),
     ),
     _Check(
         "Issued count of coupon",
