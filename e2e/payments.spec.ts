@@ -60,8 +60,8 @@ test('acceptance check 10: the last use is redeemed and the next is refused', as
   await confirmPayment(page, 'Use 1 visit');
   await expect(findText(page, '0 visits')).toBeVisible();
 
-  await pressButton(page, 'Done');
   const nextOrder = await createBill(salon, customer);
+  await page.reload();
   await pressButton(page, /to pay/);
   await expect(page.getByRole('radio', { name: 'has no visits left' })).toBeDisabled();
   await expect(

@@ -59,8 +59,9 @@ test('the Coupons tab', async ({ openApp }) => {
   await openTab(page, 'Coupons');
   await captureAfterText(page, 'No coupons to use', 'coupons/own-empty');
 
-  await openTab(page, 'Orders');
   await issueCoupons(await createSalon(), customer);
+  await page.reload();
+  await openTab(page, 'Member');
   await openTab(page, 'Coupons');
   await findText(page, 'Used or expired').click();
   await captureScreen(page, 'coupons/own');
