@@ -13,13 +13,40 @@ const LAYERS = [
   ['utils', 'theme', 'i18n', 'config', 'types'],
 ];
 
+// Within these two layers, a package may import only from the packages after it.
+const COMPONENT_PACKAGES = [
+  'operator',
+  'account',
+  'discovery',
+  'queue',
+  'members',
+  'reports',
+  'orders',
+  'coupons',
+  'wallet',
+  'salon',
+  'domain',
+  'charts',
+  'forms',
+  'states',
+  'ui',
+];
+const HOOK_PACKAGES = ['navigation', 'queries', 'device', 'common'];
+
 const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
+
+function buildPackageZones(layer, packages) {
+  const paths = toSourcePaths(packages.map((name) => `${layer}/${name}`));
+  return paths.slice(1).map((target, index) => ({ target, from: paths.slice(0, index + 1) }));
+}
 
 const restrictedZones = [
   ...LAYERS.map((layer, index) => ({
     target: toSourcePaths(layer),
     from: toSourcePaths(['App.tsx', 'lib', ...LAYERS.slice(0, index).flat()]),
   })),
+  ...buildPackageZones('components', COMPONENT_PACKAGES),
+  ...buildPackageZones('hooks', HOOK_PACKAGES),
   { target: './src/App.tsx', from: './src/lib' },
   { target: './src/components/ui', from: toSourcePaths(['hooks', 'contexts', 'services', 'api']) },
   { target: ['./src', './index.ts'], from: ['./dev', './test', './e2e'] },

@@ -24,9 +24,9 @@ import { secureStore } from './src/lib/secureStore';
 import { speech } from './src/lib/speech';
 import { voiceRecorder } from './src/lib/voiceRecorder';
 import { YandexMapView } from './src/lib/YandexMapView';
-import type { AppDependencies } from './src/types/dependencies';
+import type { PlatformAdapters } from './src/types/adapters';
 
-const dependencies: AppDependencies = {
+const adapters: PlatformAdapters = {
   apiUrl: appConfig.apiUrl,
   // Expo's global fetch rejects the file descriptors that uploads put in FormData.
   httpAdapter: 'xhr',
@@ -54,4 +54,4 @@ const dependencies: AppDependencies = {
 };
 
 void SplashScreen.preventAutoHideAsync();
-registerRootComponent(() => createElement(App, { dependencies }));
+registerRootComponent(() => createElement(App, { adapters }));

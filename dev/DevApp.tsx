@@ -2,15 +2,15 @@ import './demo.css';
 
 import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
 
+import { devAdapters, e2eApiUrl } from './adapters';
 import { DemoPanel } from './DemoPanel';
-import { devDependencies, e2eApiUrl } from './dependencies';
 import { fetchDemo } from './devApi';
 import { App } from '../src/App';
 
 const devQueryClient = new QueryClient();
 
 export function DevApp() {
-  if (e2eApiUrl) return <App dependencies={devDependencies} />;
+  if (e2eApiUrl) return <App adapters={devAdapters} />;
   return (
     <QueryClientProvider client={devQueryClient}>
       <DemoApp />
@@ -27,10 +27,10 @@ function DemoApp() {
     retryDelay: 1_000,
   });
   if (!demo)
-    return <p className="demo-waiting">Waiting for the dev server at {devDependencies.apiUrl}…</p>;
+    return <p className="demo-waiting">Waiting for the dev server at {devAdapters.apiUrl}…</p>;
   return (
     <>
-      <App dependencies={devDependencies} />
+      <App adapters={devAdapters} />
       <DemoPanel demo={demo} />
     </>
   );

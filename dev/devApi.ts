@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import { devDependencies } from './dependencies';
+import { devAdapters } from './adapters';
 import type { SignInResponse } from '../src/api/generated';
 import { type Credentials, CREDENTIALS_KEY } from '../src/services/Session';
 
@@ -15,7 +15,7 @@ interface Email {
   subject: string;
 }
 
-const client = axios.create({ baseURL: `${devDependencies.apiUrl}/dev` });
+const client = axios.create({ baseURL: `${devAdapters.apiUrl}/dev` });
 
 export async function fetchDemo(): Promise<Demo> {
   return (await client.get<Demo>('/demo')).data;
@@ -29,6 +29,6 @@ export async function fetchEmails(): Promise<Email[]> {
 export async function signInAs(email: string): Promise<void> {
   const { user, ...tokens } = (await client.post<SignInResponse>('/login', { email })).data;
   const credentials: Credentials = { ...tokens, userId: user.id };
-  await devDependencies.secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+  await devAdapters.secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
   location.reload();
 }

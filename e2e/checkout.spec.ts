@@ -1,5 +1,5 @@
 import { fillField, findText, openTab, pressButton, selectOption } from './support/actions';
-import { callApi, createBill, createCustomer, createSalon, createStylist } from './support/api';
+import { callApi, createOrder, createCustomer, createSalon, createStylist } from './support/api';
 import { expect, test } from './support/fixtures';
 import { createGuest, issueMemberCode } from './support/members';
 import {
@@ -9,7 +9,7 @@ import {
   createCareService,
   issueCard,
   openPayScreen,
-  payBill,
+  payOrder,
 } from './support/orders';
 
 test('staff send a bill with a coupon and watch it turn Paid', async ({ openApp }) => {
@@ -41,7 +41,7 @@ test('staff send a bill with a coupon and watch it turn Paid', async ({ openApp 
 test('staff see at once that a customer declined', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer();
-  await createBill(salon, customer);
+  await createOrder(salon, customer);
   const staffPage = await openApp(salon.owner);
   await openTab(staffPage, 'Checkout');
   await pressButton(staffPage, /Inès Morel.*Unpaid/);
@@ -123,12 +123,12 @@ test('a scanned member’s bill starts from their completed ticket', async ({ op
 test('a paid bill leaves the Checkout tab within 3 seconds', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer({ balanceCents: 10000 });
-  const bill = await createBill(salon, customer);
+  const order = await createOrder(salon, customer);
   const page = await openApp(salon.owner);
   await openTab(page, 'Checkout');
   await findText(page, 'Unpaid bills').waitFor();
 
-  await payBill(customer, bill);
+  await payOrder(customer, order);
 
   await expect(findText(page, 'Unpaid bills')).toBeHidden({ timeout: 3_000 });
 });
@@ -136,7 +136,7 @@ test('a paid bill leaves the Checkout tab within 3 seconds', async ({ openApp })
 test('a cancelled bill is replaced by a new one for the same visit', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer();
-  const { ticketId } = await createBill(salon, customer);
+  const { ticketId } = await createOrder(salon, customer);
   const page = await openApp(salon.owner);
   await openTab(page, 'Checkout');
   await pressButton(page, /Inès Morel.*Unpaid/);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fillField, findText, pressButton, pressRow } from './support/actions';
 import { callApi, createCustomer, createOperator, createSalon, PIN } from './support/api';
 import { expect, test } from './support/fixtures';
-import { createBlockedRefund, createPaidBill, openOperatorScreen } from './support/reports';
+import { createBlockedRefund, createPaidOrder, openOperatorScreen } from './support/reports';
 
 async function openOperatorList(openApp, operator, title) {
   const page = await openApp(operator);
@@ -21,7 +21,7 @@ async function openSalonAsOperator(openApp, salon) {
 
 test('the operator settles a salon with the suggested transfer', async ({ openApp }) => {
   const salon = await createSalon({ name: randomUUID() });
-  await createPaidBill(salon, await createCustomer({ balanceCents: 10_000 }));
+  await createPaidOrder(salon, await createCustomer({ balanceCents: 10_000 }));
   const page = await openSalonAsOperator(openApp, salon);
 
   await pressRow(page, 'Record a transfer');

@@ -1,12 +1,12 @@
 import { enterPin, findText, pressButton, selectOption } from './support/actions';
-import { callApi, createBill, createCustomer, createSalon } from './support/api';
+import { callApi, createOrder, createCustomer, createSalon } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
   confirmPayment,
   createCareService,
   issueCard,
   openPayScreen,
-  payBill,
+  payOrder,
 } from './support/orders';
 
 const WRONG_PIN = '135791';
@@ -19,7 +19,7 @@ test('acceptance check 8: five wrong passwords lock balance pay for 30 minutes',
   openApp,
 }) => {
   const customer = await createCustomer({ balanceCents: 10000 });
-  const order = await createBill(await createSalon(), customer);
+  const order = await createOrder(await createSalon(), customer);
   const page = await openPayScreen(openApp, customer);
 
   await pressButton(page, 'Pay €60.00');
@@ -32,18 +32,18 @@ test('acceptance check 8: five wrong passwords lock balance pay for 30 minutes',
   await expect(findText(page, /Locked for (30:0|29:5)\d/)).toBeVisible();
   await pressButton(page, 'Close');
   await expect(page.getByRole('button', { name: 'Pay €60.00' })).toBeDisabled();
-  await expect(payBill(customer, order)).rejects.toThrow('pin_locked');
+  await expect(payOrder(customer, order)).rejects.toThrow('pin_locked');
   expect(await getBalanceCents(customer)).toBe(10000);
 });
 
 test('acceptance check 9: a bill of 60 fails and leaves a balance of 30', async ({ openApp }) => {
   const customer = await createCustomer({ balanceCents: 3000 });
-  const order = await createBill(await createSalon(), customer);
+  const order = await createOrder(await createSalon(), customer);
 
   const page = await openPayScreen(openApp, customer);
 
   await expect(findText(page, /Insufficient balance\. Add €30\.00/)).toBeVisible();
-  await expect(payBill(customer, order)).rejects.toThrow('insufficient_balance');
+  await expect(payOrder(customer, order)).rejects.toThrow('insufficient_balance');
   expect(await getBalanceCents(customer)).toBe(3000);
 });
 
@@ -52,7 +52,7 @@ test('acceptance check 10: the last use is redeemed and the next is refused', as
 }) => {
   const salon = await createSalon();
   const customer = await createCustomer();
-  await createBill(salon, customer);
+  await createOrder(salon, customer);
   const { serviceCardId } = await issueCard(salon, customer.id, { usesTotal: 1 });
   const page = await openPayScreen(openApp, customer);
 
@@ -60,18 +60,18 @@ test('acceptance check 10: the last use is redeemed and the next is refused', as
   await confirmPayment(page, 'Use 1 visit');
   await expect(findText(page, '0 visits')).toBeVisible();
 
-  const nextOrder = await createBill(salon, customer);
+  const nextOrder = await createOrder(salon, customer);
   await page.reload();
   await pressButton(page, /to pay/);
   await expect(page.getByRole('radio', { name: 'has no visits left' })).toBeDisabled();
   await expect(
-    payBill(customer, nextOrder, { paidBy: 'service_card', serviceCardId }),
+    payOrder(customer, nextOrder, { paidBy: 'service_card', serviceCardId }),
   ).rejects.toThrow('service_card_used_up');
 });
 
 test('a top-up from Pay returns to the bill, which can then be paid', async ({ openApp }) => {
   const customer = await createCustomer({ balanceCents: 3000 });
-  await createBill(await createSalon(), customer);
+  await createOrder(await createSalon(), customer);
   const page = await openPayScreen(openApp, customer);
 
   await findText(page, /Insufficient balance/).waitFor();
@@ -86,7 +86,7 @@ test('a top-up from Pay returns to the bill, which can then be paid', async ({ o
 test('the rest of a bill opens after a service card pays its line', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer({ balanceCents: 10000 });
-  await createBill(salon, customer, [salon.service, await createCareService(salon)]);
+  await createOrder(salon, customer, [salon.service, await createCareService(salon)]);
   await issueCard(salon, customer.id);
   const page = await openPayScreen(openApp, customer);
 

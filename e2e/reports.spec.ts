@@ -1,7 +1,7 @@
 import { findText, pressButton, pressRow } from './support/actions';
 import { callApi, createAccount, createBranch, createCustomer, createSalon } from './support/api';
 import { expect, test } from './support/fixtures';
-import { createPaidBill, downloadExport } from './support/reports';
+import { createPaidOrder, downloadExport } from './support/reports';
 import { fillServiceForm } from './support/salons';
 
 async function openNewSalon(openApp) {
@@ -10,9 +10,9 @@ async function openNewSalon(openApp) {
   return openApp(owner);
 }
 
-async function createSalonWithPaidBill() {
+async function createSalonWithPaidOrder() {
   const salon = await createSalon();
-  await createPaidBill(salon, await createCustomer({ balanceCents: 10_000 }));
+  await createPaidOrder(salon, await createCustomer({ balanceCents: 10_000 }));
   return salon;
 }
 
@@ -37,20 +37,20 @@ test('adding a service completes its checklist step', async ({ openApp }) => {
 });
 
 test('tapping a chart bar shows and announces that day’s revenue', async ({ openApp }) => {
-  const page = await openApp((await createSalonWithPaidBill()).owner);
+  const page = await openApp((await createSalonWithPaidOrder()).owner);
   const chart = page.getByRole('slider', { name: 'Revenue by day' });
   await expect(chart).toHaveAttribute('aria-valuetext', /€60\.00$/);
 
-  await chart.click({ position: { x: 2, y: 50 } });
+  await chart.click({ settlementBalance: { x: 2, y: 50 } });
 
   await expect(chart).toHaveAttribute('aria-valuenow', '0');
   await expect(page.getByText(/· €0\.00$/)).toBeVisible();
 });
 
 test('All branches adds up the revenue of every branch', async ({ openApp }) => {
-  const salon = await createSalonWithPaidBill();
+  const salon = await createSalonWithPaidOrder();
   const branch = await createBranch(salon, { name: 'Opéra' });
-  await createPaidBill({ ...salon, branch }, await createCustomer({ balanceCents: 10_000 }));
+  await createPaidOrder({ ...salon, branch }, await createCustomer({ balanceCents: 10_000 }));
   const page = await openApp(salon.owner);
   await expect(findText(page, 'Today’s revenue€60.00')).toBeVisible();
 
@@ -61,7 +61,7 @@ test('All branches adds up the revenue of every branch', async ({ openApp }) => 
 });
 
 test('the exported statement keeps its byte order mark and accents', async ({ openApp }) => {
-  const page = await openApp((await createSalonWithPaidBill()).owner);
+  const page = await openApp((await createSalonWithPaidOrder()).owner);
   await pressButton(page, 'Reports');
   await pressRow(page, 'Statement');
 

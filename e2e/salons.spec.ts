@@ -10,7 +10,7 @@ import {
 } from './support/actions';
 import {
   callApi,
-  createBill,
+  createOrder,
   createBranch,
   createCustomer,
   createSalon,
@@ -89,7 +89,7 @@ test('saving again after a lost response creates one service', async ({ openApp 
 
 test('a service with a bill is deactivated and can be reactivated', async ({ openApp }) => {
   const salon = await createSalon();
-  await createBill(salon, await createCustomer());
+  await createOrder(salon, await createCustomer());
   const page = await openApp(salon.owner);
   await pressButton(page, 'Services');
 

@@ -3,12 +3,12 @@ import { callApi, createCustomer, createSalon } from './support/api';
 import { expect, test } from './support/fixtures';
 import { createGuest } from './support/members';
 import { issueCard } from './support/orders';
-import { createPaidBill, downloadExport } from './support/reports';
+import { createPaidOrder, downloadExport } from './support/reports';
 
 test('the owner refunds a transaction with a reason', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer({ balanceCents: 10000 });
-  await createPaidBill(salon, customer);
+  await createPaidOrder(salon, customer);
   const page = await openApp(salon.owner);
 
   await pressButton(page, 'Transactions');
@@ -23,7 +23,7 @@ test('the owner refunds a transaction with a reason', async ({ openApp }) => {
 
 test('the transactions export applies the source filter', async ({ openApp }) => {
   const salon = await createSalon();
-  await createPaidBill(salon, await createCustomer({ balanceCents: 10000 }));
+  await createPaidOrder(salon, await createCustomer({ balanceCents: 10000 }));
   await issueCard(salon, (await createGuest(salon, { displayName: 'Odile' })).userId);
   const page = await openApp(salon.owner);
   await pressButton(page, 'Transactions');
@@ -37,7 +37,7 @@ test('the transactions export applies the source filter', async ({ openApp }) =>
 
 test('Clear filters restores every transaction', async ({ openApp }) => {
   const salon = await createSalon();
-  await createPaidBill(salon, await createCustomer({ balanceCents: 10000 }));
+  await createPaidOrder(salon, await createCustomer({ balanceCents: 10000 }));
   const page = await openApp(salon.owner);
   await pressButton(page, 'Transactions');
   await selectOption(page, 'Yesterday');

@@ -11,20 +11,20 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Screen, StatusMessage, ToastHost } from './components/ui';
-import { ServicesContext } from './contexts/ServicesContext';
-import { useRestoreState } from './hooks/useRestoreState';
+import { DependenciesContext } from './contexts/DependenciesContext';
+import { useRestoreState } from './hooks/queries/useRestoreState';
 import { AppNavigation } from './navigation/AppNavigation';
-import { createServices, subscribeToDeviceState } from './services/createServices';
+import { createDependencies, subscribeToDeviceState } from './services/createDependencies';
 import { fontAssets } from './theme';
-import type { AppDependencies } from './types/dependencies';
+import type { PlatformAdapters } from './types/adapters';
 
-export function App({ dependencies }: { dependencies: AppDependencies }) {
-  const [services] = useState(() => createServices(dependencies));
-  useEffect(() => subscribeToDeviceState(services), [services]);
+export function App({ adapters }: { adapters: PlatformAdapters }) {
+  const [dependencies] = useState(() => createDependencies(adapters));
+  useEffect(() => subscribeToDeviceState(dependencies), [dependencies]);
 
   return (
-    <ServicesContext value={services}>
-      <QueryClientProvider client={services.queryClient}>
+    <DependenciesContext value={dependencies}>
+      <QueryClientProvider client={dependencies.queryClient}>
         <SafeAreaProvider>
           <KeyboardProvider>
             <StatusBar style="auto" />
@@ -33,7 +33,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }) {
           </KeyboardProvider>
         </SafeAreaProvider>
       </QueryClientProvider>
-    </ServicesContext>
+    </DependenciesContext>
   );
 }
 

@@ -1,6 +1,6 @@
 import { Icon, Row, Text } from '../../src/components/ui';
 import { createThemedStyles, radii, sizes, spacing } from '../../src/theme';
-import type { DateTimeInputProps } from '../../src/types/dateTimeInput';
+import type { DateTimeInputProps } from '../../src/types/device';
 import { formatDate } from '../../src/utils/dates';
 
 /** Looks like the Android control. A transparent input above it opens the browser's picker. */

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Text, Touchable } from '../../src/components/ui';
 import { createThemedStyles, radii, sizes, spacing, useColors } from '../../src/theme';
-import type { Coordinates } from '../../src/types/location';
+import type { Coordinates } from '../../src/types/device';
 import type { MapBounds, MapMarker, MapViewProps } from '../../src/types/map';
 import { getLongitudeScale } from '../../src/utils/geography';
 

@@ -1,5 +1,4 @@
-import type { CrashReporter } from '../../src/types/crashReporter';
-import type { Haptics, KeyValueStore, NetworkMonitor } from '../../src/types/device';
+import type { CrashReporter, Haptics, KeyValueStore, NetworkMonitor } from '../../src/types/device';
 
 /** `sessionStorage` is separate for each tab, so two tabs can hold two accounts. */
 export const tabStorage: KeyValueStore = {

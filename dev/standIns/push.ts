@@ -1,4 +1,4 @@
-import type { PushNotifications } from '../../src/types/push';
+import type { PushNotifications } from '../../src/types/device';
 
 const token = `ExponentPushToken[${crypto.randomUUID()}]`;
 

@@ -1,5 +1,5 @@
 import { fillField, findText, openTab, pressButton, selectOption } from '../support/actions';
-import { callApi, createBill, createCustomer, createSalon, joinQueue, PIN } from '../support/api';
+import { callApi, createOrder, createCustomer, createSalon, joinQueue, PIN } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
@@ -36,7 +36,7 @@ test('Me and the profile form', async ({ openApp }) => {
 
 test('hair profile', async ({ openApp }) => {
   const customer = await createCustomer();
-  await createBill(await createSalon(), customer);
+  await createOrder(await createSalon(), customer);
   await joinQueue(
     await createSalon({ name: 'Le Grand Salon des Tresses de Montmartre' }),
     customer,
@@ -64,8 +64,8 @@ test('hair profile', async ({ openApp }) => {
 test('account deletion', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer({ balanceCents: 200_000 });
-  const bill = await createBill(salon, customer);
-  await callApi(customer, `POST /orders/${bill.id}/pay`, { paidBy: 'balance', pin: PIN });
+  const order = await createOrder(salon, customer);
+  await callApi(customer, `POST /orders/${order.id}/pay`, { paidBy: 'balance', pin: PIN });
   await callApi(salon.owner, 'POST /service-cards', {
     branchId: salon.branch.id,
     userId: customer.id,

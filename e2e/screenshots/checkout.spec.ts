@@ -1,6 +1,6 @@
 import { fillField, openTab, pressButton, pressRow, selectOption } from '../support/actions';
 import {
-  createBill,
+  createOrder,
   createBranch,
   createCustomer,
   createSalon,
@@ -15,7 +15,7 @@ import {
   completeVisit,
   createCareService,
   issueCard,
-  payBill,
+  payOrder,
 } from '../support/orders';
 
 test('creating a bill and taking its payment', async ({ openApp }) => {
@@ -24,7 +24,7 @@ test('creating a bill and taking its payment', async ({ openApp }) => {
   await createCareService(salon);
   await completeVisit(salon, customer, await createStylist(salon));
   await claimNewCoupon(salon, customer);
-  await createBill(salon, await createCustomer({ displayName: 'Hugo Petit' }));
+  await createOrder(salon, await createCustomer({ displayName: 'Hugo Petit' }));
   const page = await openApp(salon.owner);
   await openTab(page, 'Checkout');
   await captureAfterText(page, 'Unpaid', 'checkout/tab');
@@ -114,9 +114,9 @@ test('transactions and unpaid bills', async ({ openApp }) => {
   await createBranch(salon, { name: 'Bastille' });
   for (const displayName of ['Sami Haddad', 'Anne-Charlotte de Saint-Exupéry']) {
     const customer = await createCustomer({ displayName, balanceCents: 20000 });
-    await payBill(customer, await createBill(salon, customer, services));
+    await payOrder(customer, await createOrder(salon, customer, services));
     await issueCard(salon, customer.id, { usesTotal: 30 });
-    await createBill(salon, customer);
+    await createOrder(salon, customer);
   }
   const page = await openApp(salon.owner);
   await pressButton(page, /2 unpaid bills/);

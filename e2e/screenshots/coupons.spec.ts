@@ -1,5 +1,5 @@
 import { fillField, findText, openTab, pressButton } from '../support/actions';
-import { callApi, createBill, createCustomer, createSalon, joinQueue, PIN } from '../support/api';
+import { callApi, createOrder, createCustomer, createSalon, joinQueue, PIN } from '../support/api';
 import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { createCoupon, getIsoDate } from '../support/discovery';
 import { test } from '../support/fixtures';
@@ -19,8 +19,8 @@ async function issueCoupons(salon, customer) {
   const userCoupons = await Promise.all(
     coupons.map(({ id }) => callApi(customer, `POST /coupons/${id}/claim`)),
   );
-  const bill = await createBill(salon, customer);
-  await callApi(customer, `POST /orders/${bill.id}/pay`, {
+  const order = await createOrder(salon, customer);
+  await callApi(customer, `POST /orders/${order.id}/pay`, {
     paidBy: 'coupon_balance',
     pin: PIN,
     userCouponId: userCoupons.at(-1).id,
@@ -38,7 +38,7 @@ test('Marketing', async ({ openApp }) => {
   await captureScreen(page, 'coupons/form-invalid');
 
   await issueCoupons(salon, await createCustomer({ balanceCents: 10000 }));
-  await createBill(salon, await createCustomer());
+  await createOrder(salon, await createCustomer());
   await joinQueue(salon, await createCustomer());
   await page.reload();
   await pressButton(page, 'Marketing');

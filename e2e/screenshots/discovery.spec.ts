@@ -1,7 +1,7 @@
 import { fillField, findText, openTab, pressButton, selectOption } from '../support/actions';
 import {
   callApi,
-  createBill,
+  createOrder,
   createBranch,
   createCustomer,
   createSalon,
@@ -140,7 +140,7 @@ test('long names, large amounts and no salon in range', async ({ openApp }) => {
     displayName: 'Marie-Charlotte de La Rochefoucauld',
     balanceCents: 200000,
   });
-  await createBill(salon, customer);
+  await createOrder(salon, customer);
 
   const page = await openApp(customer, { geolocation: { latitude: 64.14, longitude: -21.94 } });
   await captureAfterText(page, /^Salons in/, 'discovery/home-long');

@@ -1,7 +1,7 @@
 import { fillField, pressButton, pressRow, selectOption } from '../support/actions';
 import {
   callApi,
-  createBill,
+  createOrder,
   createCustomer,
   createSalon,
   LONG_DISPLAY_NAME,
@@ -20,7 +20,7 @@ async function createSalonWithMembers() {
     scalp: 'dry',
     notes: 'Balayage in October.',
   });
-  await createBill(salon, customer);
+  await createOrder(salon, customer);
   await issueCard(salon, customer.id);
   const guest = await createGuest(salon, {
     displayName: 'Odile Blanc',

@@ -2,7 +2,7 @@ import { fillField, findText, pressButton, pressRow } from '../support/actions';
 import { callApi, createCustomer, createOperator, createSalon, PIN } from '../support/api';
 import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { createBlockedRefund, createPaidBill, openOperatorScreen } from '../support/reports';
+import { createBlockedRefund, createPaidOrder, openOperatorScreen } from '../support/reports';
 
 const LONG_SALON_NAME = 'Maison de Coiffure du Faubourg Saint-Antoine';
 const USED_REFERENCE = 'SEPA-2027-0042';
@@ -11,7 +11,7 @@ async function createCity(operator) {
   const customer = await createCustomer({ balanceCents: 50_000 });
   const salon = await createSalon({ name: 'Maison Ocre' });
   await callApi(operator, `PATCH /operator/salons/${salon.id}`, { creditLimitCents: 50_000 });
-  await createPaidBill(salon, customer);
+  await createPaidOrder(salon, customer);
 
   const suspendedSalon = await createSalon({ name: LONG_SALON_NAME });
   const transfer = { direction: 'from_salon', amountCents: 1_248_050, reference: USED_REFERENCE };

@@ -1,7 +1,7 @@
 import { enterPin, findText, openTab, pressButton, selectOption } from '../support/actions';
 import {
   callApi,
-  createBill,
+  createOrder,
   createCustomer,
   createSalon,
   createService,
@@ -16,14 +16,14 @@ import {
   createCareService,
   issueCard,
   openPayScreen,
-  payBill,
+  payOrder,
 } from '../support/orders';
 import { uploadCover } from '../support/salons';
 
 test('paying a bill', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer({ balanceCents: 34000 });
-  await createBill(salon, customer, [salon.service, await createCareService(salon)]);
+  await createOrder(salon, customer, [salon.service, await createCareService(salon)]);
   await uploadCover(salon, salon.branch, 1);
   await claimNewCoupon(salon, customer);
   await issueCard(salon, customer.id, { usesTotal: 4 });
@@ -55,7 +55,7 @@ test('a large bill with long names and too little balance', async ({ openApp }) 
     memberPriceCents: 1234550,
   });
   const customer = await createCustomer({ balanceCents: 3000 });
-  await createBill(salon, customer, [service]);
+  await createOrder(salon, customer, [service]);
   await claimNewCoupon(salon, customer, { minSpendCents: 2000000 });
   const page = await openPayScreen(openApp, customer);
   await findText(page, /Insufficient balance/).waitFor();
@@ -71,7 +71,7 @@ test('a large bill with long names and too little balance', async ({ openApp }) 
 
 test('a payment that fails or is offline', async ({ openApp }) => {
   const customer = await createCustomer({ balanceCents: 10000 });
-  await createBill(await createSalon(), customer);
+  await createOrder(await createSalon(), customer);
   const page = await openPayScreen(openApp, customer);
 
   await page.route('**/pay', (route) => route.abort());
@@ -125,11 +125,11 @@ async function createOrderHistory(customer) {
     [salon, { usesTotal: 10, expiresAt: getIsoDate(260) }],
     [otherSalon, { usesTotal: 6, expiresAt: getIsoDate(5) }],
   ]) {
-    const order = await createBill(cardSalon, customer);
+    const order = await createOrder(cardSalon, customer);
     const { serviceCardId } = await issueCard(cardSalon, customer.id, terms);
-    await payBill(customer, order, { paidBy: 'service_card', serviceCardId });
+    await payOrder(customer, order, { paidBy: 'service_card', serviceCardId });
   }
-  const paidOrder = await payBill(customer, await createBill(salon, customer));
+  const paidOrder = await payOrder(customer, await createOrder(salon, customer));
   await callApi(salon.owner, `POST /orders/${paidOrder.id}/refund`, { reason: 'Uneven fringe' });
-  await createBill(salon, customer, [salon.service, await createCareService(salon)]);
+  await createOrder(salon, customer, [salon.service, await createCareService(salon)]);
 }

@@ -2,7 +2,7 @@ import { findText, pressButton, pressRow, selectOption } from '../support/action
 import {
   callApi,
   createAccount,
-  createBill,
+  createOrder,
   createBranch,
   createCustomer,
   createOperator,
@@ -13,7 +13,7 @@ import {
 } from '../support/api';
 import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { createPaidBill } from '../support/reports';
+import { createPaidOrder } from '../support/reports';
 import { uploadCover } from '../support/salons';
 
 const WEEKLY_REVENUE_CENTS = [138_000, 172_450, 41_000, 84_000, 96_500, 108_000, 117_000];
@@ -93,18 +93,18 @@ async function createTradingSalon() {
 
   const ines = await createCounterCustomer(salon, cashier, 'Inès Morel');
   const anne = await createCounterCustomer(salon, owner, 'Anne-Charlotte de la Rochefoucauld');
-  await createPaidBill(salon, anne, [cut, colour]);
-  const refundedBill = await createPaidBill(salon, ines);
-  await callApi(owner, `POST /orders/${refundedBill.id}/refund`, { reason: 'Uneven fringe' });
-  const counterBill = await createBill({ ...salon, owner: cashier }, ines);
-  await callApi(cashier, `POST /orders/${counterBill.id}/counter-payment`);
+  await createPaidOrder(salon, anne, [cut, colour]);
+  const refundedOrder = await createPaidOrder(salon, ines);
+  await callApi(owner, `POST /orders/${refundedOrder.id}/refund`, { reason: 'Uneven fringe' });
+  const counterOrder = await createOrder({ ...salon, owner: cashier }, ines);
+  await callApi(cashier, `POST /orders/${counterOrder.id}/counter-payment`);
   for (const { id: serviceId } of [cut, colour]) {
     const card = { branchId: branch.id, userId: ines.id, serviceId, usesTotal: 3 };
     await callApi(cashier, 'POST /service-cards', { ...card, paidBy: 'counter' });
   }
   const transfer = { direction: 'from_salon', amountCents: 20_000, reference: 'SEPA-0108' };
   await callApi(operator, `POST /operator/salons/${salon.id}/transfers`, transfer);
-  await createBill(salon, anne);
+  await createOrder(salon, anne);
   await joinQueue(salon, ines);
   return salon;
 }

@@ -17,14 +17,14 @@ import {
 } from '../support/api';
 import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { createPaidBill } from '../support/reports';
+import { createPaidOrder } from '../support/reports';
 import { openWallet } from '../support/wallet';
 
 const WRONG_PIN = '135791';
 
 async function payVisit(customer, salonName, serviceFields) {
   const salon = await createSalon({ name: salonName });
-  const order = await createPaidBill(salon, customer, [await createService(salon, serviceFields)]);
+  const order = await createPaidOrder(salon, customer, [await createService(salon, serviceFields)]);
   return { salon, order };
 }
 

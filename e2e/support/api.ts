@@ -112,8 +112,8 @@ export function joinQueue(salon, customer) {
   });
 }
 
-/** Completes a visit, which makes `customer` a member, and sends its bill. */
-export async function createBill(salon, customer, services = [salon.service]) {
+/** Completes a visit, which makes `customer` a member, and sends its order. */
+export async function createOrder(salon, customer, services = [salon.service]) {
   const { owner } = salon;
   const ticket = await joinQueue(salon, customer);
   await callApi(owner, `POST /queue/${ticket.id}/call`, { colleagueStaffId: owner.staffId });

@@ -12,7 +12,7 @@ export function createCareService(salon) {
   });
 }
 
-/** Takes `customer` through the queue, which makes them a member, and creates no bill. */
+/** Takes `customer` through the queue, which makes them a member, and creates no order. */
 export async function completeVisit(salon, customer, stylist = salon.owner) {
   const ticket = await joinQueue(salon, customer);
   await callTicket(salon, ticket, stylist);
@@ -43,7 +43,7 @@ export async function claimNewCoupon(salon, customer, fields = {}) {
   return callApi(customer, `POST /coupons/${coupon.id}/claim`);
 }
 
-export function payBill(customer, order, fields = {}) {
+export function payOrder(customer, order, fields = {}) {
   return callApi(customer, `POST /orders/${order.id}/pay`, {
     paidBy: 'balance',
     pin: PIN,
@@ -51,7 +51,7 @@ export function payBill(customer, order, fields = {}) {
   });
 }
 
-/** Opens the app as `customer`, then their one unpaid bill from Home. */
+/** Opens the app as `customer`, then their one unpaid order from Home. */
 export async function openPayScreen(openApp, customer) {
   const page = await openApp(customer);
   await pressButton(page, /to pay/);

@@ -1,24 +1,24 @@
 import { readFile } from 'node:fs/promises';
 
 import { openTab, pressButton, pressRow } from './actions';
-import { callApi, createBill } from './api';
+import { callApi, createOrder } from './api';
 import { expect } from './fixtures';
-import { payBill } from './orders';
+import { payOrder } from './orders';
 
-export async function createPaidBill(salon, customer, services = [salon.service]) {
-  return payBill(customer, await createBill(salon, customer, services));
+export async function createPaidOrder(salon, customer, services = [salon.service]) {
+  return payOrder(customer, await createOrder(salon, customer, services));
 }
 
-/** Pays a new salon for a bill, so that its credit limit of 0 refuses the refund. */
+/** Pays a new salon for an order, so that its credit limit of 0 refuses the refund. */
 export async function createBlockedRefund(operator, salon, customer) {
-  const bill = await createPaidBill(salon, customer);
+  const order = await createPaidOrder(salon, customer);
   await callApi(operator, `POST /operator/salons/${salon.id}/transfers`, {
     direction: 'to_salon',
-    amountCents: bill.totalCents,
-    reference: `SEPA-${bill.id.slice(-8)}`,
+    amountCents: order.totalCents,
+    reference: `SEPA-${order.id.slice(-8)}`,
   });
   await expect(
-    callApi(salon.owner, `POST /orders/${bill.id}/refund`, { reason: 'Charged twice by mistake' }),
+    callApi(salon.owner, `POST /orders/${order.id}/refund`, { reason: 'Charged twice by mistake' }),
   ).rejects.toThrow('refund_requires_operator');
 }
 

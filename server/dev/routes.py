@@ -14,7 +14,7 @@ from plait.routes.dependencies import get_context
 from plait.schemas.auth import SignInCodeRequest, SignInResponse
 from plait.schemas.base import ApiModel
 from plait.schemas.fields import EmailAddress
-from plait.services import auth, users
+from plait.services.accounts import auth, users
 
 RECENT_MESSAGE_COUNT = 20
 

@@ -14,8 +14,8 @@ from plait.config import DatabaseSettings, ProductionSettings
 from plait.database import connect_database, migrate_database
 from plait.errors.base import NotFoundError
 from plait.main import create_production_context
-from plait.services import users
-from plait.services.ledger_verification import find_ledger_mismatches
+from plait.services.accounts import users
+from plait.services.ledger.verification import find_ledger_mismatches
 
 
 def run_server(arguments: argparse.Namespace) -> None:

@@ -99,8 +99,9 @@ class SettlementKind(StrEnum):
     COUNTER_TOPUP = auto()
     GATEWAY_TOPUP = auto()
     TRANSFER = auto()
-    REFUND_REQUEST = auto()
-    REFUND_PAYOUT = auto()
+    # Entries are append-only, so these two keep their stored values.
+    WITHDRAWAL_REQUEST = "refund_request"
+    WITHDRAWAL_COMPLETION = "refund_payout"
 
 
 class AuditAction(StrEnum):
@@ -125,4 +126,4 @@ class AuditAction(StrEnum):
     SALON_RESTORED = auto()
     CREDIT_LIMIT_CHANGED = auto()
     TRANSFER_RECORDED = auto()
-    REFUND_REQUEST_PAID = auto()
+    WITHDRAWAL_COMPLETED = "refund_request_paid"

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { Button, Row } from '../components/ui';
 import { spacing, useColors } from '../theme';
-import type { DateTimeInputProps } from '../types/dateTimeInput';
+import type { DateTimeInputProps } from '../types/device';
 import { formatDate } from '../utils/dates';
 
 // A time is edited on this date, which has no daylight saving transition.

@@ -2,7 +2,7 @@ import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { StyleSheet } from 'react-native';
 
 import { resolvePermission } from './permissions';
-import type { Camera, QrCameraViewProps } from '../types/camera';
+import type { Camera, QrCameraViewProps } from '../types/device';
 
 function QrCameraView({ onScan, onMountError }: QrCameraViewProps) {
   return (

@@ -1,4 +1,4 @@
-import type { CrashReporter } from '../types/crashReporter';
+import type { CrashReporter } from '../types/device';
 import { ignoreError } from '../utils/promises';
 
 type CrashlyticsModule = typeof import('@react-native-firebase/crashlytics');

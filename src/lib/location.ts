@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 
 import { resolvePermission } from './permissions';
-import type { LocationProvider } from '../types/location';
+import type { LocationProvider } from '../types/device';
 import { applyTimeout } from '../utils/promises';
 
 // `getCurrentPositionAsync` has no timeout of its own and can hang.

@@ -3,8 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { i18n } from '../i18n';
-import type { PermissionStatus } from '../types/device';
-import type { PushNotifications } from '../types/push';
+import type { PermissionStatus, PushNotifications } from '../types/device';
 import { applyTimeout, ignoreError } from '../utils/promises';
 
 // The server sends this value as `channelId`.

@@ -5,8 +5,8 @@ import { QueryFallback } from '../components/states/QueryStatus';
 import { SignedOutMessage } from '../components/states/SignedOutMessage';
 import { Screen, StackHeader, StatusMessage, TabHeader } from '../components/ui';
 import { EmploymentContext } from '../contexts/EmploymentContext';
-import { useProfile, useUserId } from '../hooks/profile';
-import { useRootNavigation } from '../hooks/useRootNavigation';
+import { useRootNavigation } from '../hooks/navigation/useRootNavigation';
+import { useProfile, useUserId } from '../hooks/queries/profile';
 import type { ScreenAccess } from '../types/navigation';
 
 /** Renders a screen only for the users that its `access` admits. */

@@ -1,22 +1,21 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import type { UserResponse } from '../api/generated';
-import { useServices } from '../contexts/ServicesContext';
-import { useProfile, useUserId } from '../hooks/profile';
-import { useObservable } from '../hooks/useObservable';
-import { getStartRoutes } from '../hooks/useSignInNavigation';
-import type { RouteStack } from '../services/SavedRoutes';
-import { useColors } from '../theme';
+import { useJoinLinks, useNotificationTaps } from './externalNavigation';
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
-import { useJoinLinks } from './useJoinLinks';
-import { useNotificationTaps } from './useNotificationTaps';
+import type { UserResponse } from '../api/generated';
 import { ErrorBoundary } from '../components/states/ErrorBoundary';
-import { usePushRegistration } from '../hooks/push';
+import { useDependencies } from '../contexts/DependenciesContext';
+import { useObservable } from '../hooks/common/useObservable';
+import { getStartRoutes } from '../hooks/navigation/useSignInNavigation';
+import { useProfile, useUserId } from '../hooks/queries/profile';
+import { usePushRegistration } from '../hooks/queries/push';
+import type { RouteStack } from '../services/SavedRoutes';
+import { useColors } from '../theme';
 
 export function AppNavigation() {
-  const { session, savedRoutes, queryClient, crashReporter } = useServices();
+  const { session, savedRoutes, queryClient, crashReporter } = useDependencies();
   const { background } = useColors();
   const profile = useProfile();
   const userId = useUserId();

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { Row, Text, Touchable } from '../components/ui';
 import { createThemedStyles, fontFamilies, sizes, spacing } from '../theme';
-import type { MemberCenterRoutes } from '../types/routes/wallet';
+import type { MemberCenterRoutes } from '../types/navigation';
 
 /** Underlined tabs. The bar scrolls when large text makes them wider than the screen. */
 export function MemberCenterTabBar({ state, navigation }: BottomTabBarProps) {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { MemberCenterTabBar } from './MemberCenterTabBar';
 import { SignedOutMessage } from '../components/states/SignedOutMessage';
 import { Screen, TabHeader } from '../components/ui';
-import { useUserId } from '../hooks/profile';
+import { useUserId } from '../hooks/queries/profile';
 import { BalanceScreen } from '../screens/customer/BalanceScreen';
 import { CouponsScreen } from '../screens/customer/CouponsScreen';
 import { OrdersScreen } from '../screens/customer/OrdersScreen';
 import { ServiceCardsScreen } from '../screens/customer/ServiceCardsScreen';
-import type { MemberCenterRoutes } from '../types/routes/wallet';
+import type { MemberCenterRoutes } from '../types/navigation';
 
 const Tabs = createBottomTabNavigator<MemberCenterRoutes>();
 

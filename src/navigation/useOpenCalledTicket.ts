@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { useSummary } from '../hooks/summary';
-import { useRootNavigation } from '../hooks/useRootNavigation';
-import { usePlayedReminderId } from '../hooks/useVoiceReminder';
+import { usePlayedReminderId } from '../components/queue/voice/useVoiceReminder';
+import { useRootNavigation } from '../hooks/navigation/useRootNavigation';
+import { useSummary } from '../hooks/queries/summary';
 
 /** Opens the Ticket screen, which plays the voice reminder, once for each call. */
 export function useOpenCalledTicket(): void {

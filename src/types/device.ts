@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type Unsubscribe = () => void;
 
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
@@ -24,4 +26,60 @@ export interface Haptics {
 export interface KeepAwake {
   /** Prevents the screen from sleeping until the returned function is called. */
   acquireLock(): () => void;
+}
+
+export interface QrCameraViewProps {
+  /** Called repeatedly for as long as a code is visible. */
+  onScan: (text: string) => void;
+  onMountError: () => void;
+}
+
+export interface Camera {
+  /** Neither permission method rejects: a failure resolves as 'denied'. */
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  QrCameraView: ComponentType<QrCameraViewProps>;
+}
+
+export interface CrashReporter {
+  setUserId: (userId: string | null) => void;
+  /** Reports the message and stack of `error`, and none of its other properties. */
+  recordError: (error: Error) => void;
+}
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  /** 'yyyy-MM-dd' for a date, 'HH:mm' for a time. */
+  value: string;
+  accessibilityLabel: string;
+  onChange: (value: string) => void;
+}
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export type LocationResult =
+  | { status: 'available'; coordinates: Coordinates }
+  | { status: 'denied' }
+  | { status: 'unavailable' };
+
+export interface LocationProvider {
+  getPermission(): Promise<PermissionStatus>;
+  /** Requests permission if necessary. Never rejects: a failure or timeout is 'unavailable'. */
+  getPosition(): Promise<LocationResult>;
+}
+
+/** No method rejects, because the app must work without notifications. */
+export interface PushNotifications {
+  /** Resolves as 'undetermined' for as long as the system can still show its prompt. */
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Resolves with the Expo push token, or null after a failure or timeout. */
+  getToken(): Promise<string | null>;
+  /** Stops delivery to this device until the next `getToken`, and dismisses its notifications. */
+  revokeToken(): Promise<void>;
+  /** Calls `listener` once per tapped notification, including the one that launched the app. */
+  addTapListener(listener: (data: unknown) => void): Unsubscribe;
 }

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Coordinates } from './location';
+import type { Coordinates } from './device';
 
 export interface MapMarker extends Coordinates {
   id: string;

@@ -2,16 +2,14 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { AccountRoutes } from './routes/account';
-import type { CouponRoutes } from './routes/coupons';
-import type { DiscoveryRoutes, NearbyParams } from './routes/discovery';
-import type { MemberRoutes } from './routes/members';
-import type { OperatorRoutes } from './routes/operator';
-import type { OrderRoutes } from './routes/orders';
-import type { PublicQueueRoutes, QueueRoutes } from './routes/queue';
-import type { ReportRoutes } from './routes/reports';
-import type { SalonRoutes } from './routes/salons';
-import type { MemberCenterRoutes, WalletRoutes } from './routes/wallet';
+type NearbyParams = { category?: 'wash_cut_blowdry' | 'coloring' | 'perm' | 'care' };
+
+export type MemberCenterRoutes = {
+  Balance: undefined;
+  Orders: undefined;
+  ServiceCards: undefined;
+  Coupons: undefined;
+};
 
 export type CustomerTabRoutes = {
   Home: undefined;
@@ -28,22 +26,90 @@ export type MerchantTabRoutes = {
   MerchantMe: undefined;
 };
 
+export type CustomerRoutes = {
+  DeleteAccount: undefined;
+  EditHairProfile: undefined;
+  EditProfile: undefined;
+  HairProfile: undefined;
+  JoinQueue: {
+    queueCode: string;
+    /** The phone's time, set when the code has just been scanned or typed. */
+    scannedAt?: number;
+    // The choices are parameters so that the saved route keeps them through sign-in.
+    serviceId?: string;
+    preferredStaffId?: string;
+  };
+  MemberCode: undefined;
+  Pay: { orderId: string };
+  Receipt: { orderId: string; isNewPayment?: boolean };
+  WithdrawalStatus: { transactionId: string };
+  RequestWithdrawal: undefined;
+  ResetPin: undefined;
+  SalonDetail: { salonId: string; branchId?: string };
+  Scan: undefined;
+  SetPin: undefined;
+  Ticket: { ticketId: string };
+  Topup: { minimumCents?: number };
+  /** `isNew` is set when the user comes from the top-up form instead of the history. */
+  TopupStatus: { topupId: string; isNew?: boolean };
+  Wallet: undefined;
+};
+
+export type MerchantRoutes = {
+  AddGuest: undefined;
+  AuditLog: undefined;
+  OrderDetail: { orderId: string };
+  BranchCode: { branchId: string };
+  BranchForm: { branchId?: string };
+  BranchPhotos: { branchId: string };
+  Branches: undefined;
+  CounterTopup: undefined;
+  CouponForm: { couponId?: string };
+  DayClose: undefined;
+  EditMember: { userId: string };
+  Greeting: undefined;
+  ImportMembers: undefined;
+  InviteStaff: undefined;
+  IssueCard: { userId: string };
+  LinkGuest: { guestId: string; guestName: string };
+  Marketing: undefined;
+  MemberDetail: { userId: string };
+  MergeGuest: { guestId: string };
+  NewOrder: { userId: string; ticketId?: string; serviceId?: string; staffId?: string };
+  QueueReport: undefined;
+  Reports: undefined;
+  RevenueReport: undefined;
+  SalonName: undefined;
+  SalonSetup: { mode: 'join' | 'create' };
+  ScanMember: { destination: 'MemberDetail' | 'NewOrder' };
+  ServiceForm: { serviceId?: string };
+  Services: undefined;
+  Staff: undefined;
+  StaffForm: { staffId: string };
+  SettlementStatement: undefined;
+  Transactions: undefined;
+  UnpaidOrders: undefined;
+  UnusedVisits: undefined;
+  WalkIn: { branchId: string };
+};
+
+export type OperatorRoutes = {
+  BlockedRefunds: undefined;
+  Operator: undefined;
+  OperatorSalon: { salonId: string };
+  OperatorSalons: undefined;
+  PendingWithdrawals: undefined;
+  RecordTransfer: { salonId: string };
+};
+
 export type RootRoutes = {
   CustomerTabs: NavigatorScreenParams<CustomerTabRoutes> | undefined;
   MerchantTabs: NavigatorScreenParams<MerchantTabRoutes> | undefined;
   SignIn: undefined;
   Onboarding: undefined;
-} & AccountRoutes &
-  CouponRoutes &
-  DiscoveryRoutes &
-  MemberRoutes &
-  OperatorRoutes &
-  OrderRoutes &
-  PublicQueueRoutes &
-  QueueRoutes &
-  ReportRoutes &
-  SalonRoutes &
-  WalletRoutes;
+} & CustomerRoutes &
+  MerchantRoutes &
+  OperatorRoutes;
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
   RootRoutes,
@@ -53,8 +119,9 @@ export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenPr
 /** Who may open a screen: anyone, a signed-in user, or active staff of a salon. */
 export type ScreenAccess = 'public' | 'account' | 'staff';
 
-export type ScreenGroup = {
-  [Name in keyof RootRoutes]?: {
+/** Every name is required, so a route without a screen is a compile error. */
+export type ScreenTable<Names extends keyof RootRoutes> = {
+  [Name in Names]: {
     component: ComponentType<RootScreenProps<Name>>;
     access: ScreenAccess;
   };

@@ -1,5 +1,5 @@
 import { i18n } from '../i18n';
-import type { Coordinates } from '../types/location';
+import type { Coordinates } from '../types/device';
 import type { MapBounds } from '../types/map';
 
 const METERS_PER_LAT_DEGREE = 111_195;

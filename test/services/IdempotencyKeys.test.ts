@@ -13,7 +13,7 @@ async function countKeys(errors) {
   const sentKeys = new Set();
   for (const error of errors) {
     await new IdempotencyKeys(storage, randomUUID)
-      .sendOnce(['topUp', 20000], async ({ headers }) => {
+      .sendOnce(['topup', 20000], async ({ headers }) => {
         sentKeys.add(headers['Idempotency-Key']);
         if (error) throw error;
       })

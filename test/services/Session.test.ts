@@ -1,7 +1,7 @@
-import { createServices } from '../../src/services/createServices';
+import { createDependencies } from '../../src/services/createDependencies';
 import { createFakeStore } from '../fakes/device';
 import { createErrorReply, TIMEOUT_REPLY } from '../fakes/FakeHttpServer';
-import { createFakeDependencies } from '../support/dependencies';
+import { createFakeAdapters } from '../support/adapters';
 import { customerUser } from '../support/users';
 
 const UNAUTHENTICATED = createErrorReply(401, 'unauthenticated');
@@ -13,9 +13,9 @@ async function startWithExpiredToken(refreshReply, overrides = {}) {
       headers.Authorization === 'Bearer access-2' ? customerUser : UNAUTHENTICATED,
     'POST /auth/refresh': refreshReply,
   };
-  const services = createServices(createFakeDependencies({ replies, ...overrides }));
-  await services.session.restoreCredentials();
-  return services;
+  const dependencies = createDependencies(createFakeAdapters({ replies, ...overrides }));
+  await dependencies.session.restoreCredentials();
+  return dependencies;
 }
 
 it('repeats a rejected request with the refreshed token', async () => {

@@ -1,6 +1,6 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createFakeDependencies } from './dependencies';
+import { createFakeAdapters } from './adapters';
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 
@@ -9,21 +9,21 @@ beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T11:00:00Z') }));
 
 /** Starts the whole app on fakes, opens `route` (`[name, params]`), and returns the fakes. */
 export async function renderApp({ route, ...options } = {}) {
-  const dependencies = createFakeDependencies(options);
-  await startApp(dependencies);
+  const adapters = createFakeAdapters(options);
+  await startApp(adapters);
   if (route) await navigateTo(...route);
-  return dependencies;
+  return adapters;
 }
 
 /** Starts the app again on the same storage, after pending writes have finished. */
-export async function restartApp(dependencies) {
+export async function restartApp(adapters) {
   await advanceTime(2_000);
   await screen.unmount();
-  await startApp(dependencies);
+  await startApp(adapters);
 }
 
-async function startApp(dependencies) {
-  await render(<App dependencies={dependencies} />);
+async function startApp(adapters) {
+  await render(<App adapters={adapters} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
 

@@ -13,7 +13,7 @@ from plait.errors.base import RefusalError
 from plait.models.orders import Order
 from plait.models.users import User
 from plait.rules.branch_time import get_branch_day, get_branch_day_start
-from plait.services.unit_of_work import UnitOfWork, read_only
+from plait.services.common.unit_of_work import UnitOfWork, read_only
 
 HISTORY_DAY_COUNT = 30
 TIME_ZONE = "Europe/Paris"
@@ -91,7 +91,7 @@ def _create_visit(
     context.clock.set_time(joined_at + timedelta(hours=1))
     order = driver.complete_and_bill_ticket(ticket_id, staff_id)
     if random.random() < BALANCE_PAYMENT_SHARE:
-        driver.top_up_and_pay(order)
+        driver.create_topup_and_pay(order)
     else:
         driver.pay_at_counter(order)
 

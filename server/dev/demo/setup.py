@@ -15,20 +15,11 @@ from plait.schemas.pins import SetPinRequest
 from plait.schemas.services import CreateServiceRequest
 from plait.schemas.staff import InvitationRequest
 from plait.schemas.users import UpdateProfileRequest
-from plait.services import (
-    auth,
-    branches,
-    catalog,
-    coupons,
-    invitations,
-    operator_actions,
-    photos,
-    pins,
-    salons,
-    topups,
-    user_coupons,
-    users,
-)
+from plait.services.accounts import auth, users
+from plait.services.coupons import coupons, user_coupons
+from plait.services.salons import branches, catalog, invitations, photos, salons
+from plait.services.settlement import operator_actions
+from plait.services.wallet import pins, topups
 
 COVER_PATHS = sorted((Path(__file__).parent.parent / "covers").glob("*.jpg"))
 COUPON_SALON_COUNT = 3
@@ -52,7 +43,7 @@ def create_accounts_and_salons(context: AppContext) -> None:
         salon_id = _create_salon(context, owner_id, name, index)
         terms = UpdateSalonTermsRequest(credit_limit_cents=200_000)
         operator_actions.update_salon_terms(
-            context, user_id=operator_id, salon_id=salon_id, request=terms
+            context, actor_id=operator_id, salon_id=salon_id, request=terms
         )
         if index < COUPON_SALON_COUNT:
             coupon_id = _create_coupon(context, owner_id, salon_id, percent=15 + 5 * index)
@@ -106,7 +97,7 @@ def _create_salon(context: AppContext, owner_id: str, name: str, salon_index: in
             duration_min=service.duration_min,
         )
         key = create_idempotency_key(owner_id)
-        catalog.create_service(context, key, user_id=owner_id, salon_id=salon_id, request=request)
+        catalog.create_service(context, key, actor_id=owner_id, salon_id=salon_id, request=request)
     if name == definitions.MAIN_SALON_NAME:
         _create_staff(context, owner_id, salon_id, branch_ids)
     return salon_id
@@ -133,11 +124,11 @@ def _create_branch(
     )
     key = create_idempotency_key(owner_id)
     branch_id = branches.create_branch(
-        context, key, user_id=owner_id, salon_id=salon_id, request=request
+        context, key, actor_id=owner_id, salon_id=salon_id, request=request
     ).id
     for photo_index in (cover_index, cover_index + 3):
         with COVER_PATHS[photo_index % len(COVER_PATHS)].open("rb") as file:
-            photos.add_photo(context, user_id=owner_id, branch_id=branch_id, file=file)
+            photos.add_photo(context, actor_id=owner_id, branch_id=branch_id, file=file)
     return branch_id
 
 
@@ -151,7 +142,7 @@ def _create_staff(context: AppContext, owner_id: str, salon_id: str, branch_ids:
             branch_ids=branch_ids,
         )
         invitation = invitations.invite_staff(
-            context, user_id=owner_id, salon_id=salon_id, request=request
+            context, actor_id=owner_id, salon_id=salon_id, request=request
         )
         user_id = _create_account(context, account.display_name, account.email)
         invitations.accept_invitation(context, user_id=user_id, invitation_id=invitation.id)
@@ -169,5 +160,5 @@ def _create_coupon(context: AppContext, owner_id: str, salon_id: str, percent: i
     )
     key = create_idempotency_key(owner_id)
     return coupons.create_coupon(
-        context, key, user_id=owner_id, salon_id=salon_id, request=request
+        context, key, actor_id=owner_id, salon_id=salon_id, request=request
     ).id

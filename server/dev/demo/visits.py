@@ -16,17 +16,13 @@ from plait.schemas.payments import PayOrderRequest
 from plait.schemas.queue import CallTicketRequest, QueueResponse, WalkInRequest
 from plait.schemas.service_cards import IssueCardRequest
 from plait.schemas.tickets import JoinQueueRequest
-from plait.services import (
-    bills,
-    card_sales,
-    payments,
-    queue_actions,
-    queue_joins,
-    queue_state,
-    topups,
-)
-from plait.services.idempotency import IdempotencyKey
-from plait.services.unit_of_work import UnitOfWork, read_only
+from plait.services.common.idempotency import IdempotencyKey
+from plait.services.common.unit_of_work import UnitOfWork, read_only
+from plait.services.orders import card_sales, orders, payments
+from plait.services.queue import actions as queue_actions
+from plait.services.queue import joins as queue_joins
+from plait.services.queue import state as queue_state
+from plait.services.wallet import topups
 
 
 def create_idempotency_key(user_id: str) -> IdempotencyKey:
@@ -45,7 +41,7 @@ class BranchDriver:
     service_ids: list[str]
 
     def get_queue(self) -> QueueResponse:
-        return queue_state.get_queue(self.context, user_id=self.owner_id, branch_id=self.branch_id)
+        return queue_state.get_queue(self.context, actor_id=self.owner_id, branch_id=self.branch_id)
 
     def join_queue(self, user_id: str, service_id: str) -> str:
         request = JoinQueueRequest(queue_code=self.queue_code, service_id=service_id)
@@ -58,7 +54,7 @@ class BranchDriver:
         return queue_joins.add_walk_in(
             self.context,
             self._create_key(),
-            user_id=self.owner_id,
+            actor_id=self.owner_id,
             branch_id=self.branch_id,
             request=request,
         ).id
@@ -66,14 +62,14 @@ class BranchDriver:
     def call_ticket(self, ticket_id: str, staff_id: str) -> None:
         request = CallTicketRequest(colleague_staff_id=staff_id)
         queue_actions.call_ticket(
-            self.context, user_id=self.owner_id, ticket_id=ticket_id, request=request
+            self.context, actor_id=self.owner_id, ticket_id=ticket_id, request=request
         )
 
     def serve_ticket(self, ticket_id: str) -> None:
-        queue_actions.serve_ticket(self.context, user_id=self.owner_id, ticket_id=ticket_id)
+        queue_actions.serve_ticket(self.context, actor_id=self.owner_id, ticket_id=ticket_id)
 
     def complete_and_bill_ticket(self, ticket_id: str, staff_id: str) -> OrderResponse:
-        queue_actions.complete_ticket(self.context, user_id=self.owner_id, ticket_id=ticket_id)
+        queue_actions.complete_ticket(self.context, actor_id=self.owner_id, ticket_id=ticket_id)
         ticket = _get_ticket(self.context, ticket_id)
         request = CreateOrderRequest(
             branch_id=self.branch_id,
@@ -82,16 +78,16 @@ class BranchDriver:
             ticket_id=ticket_id,
             lines=[OrderLineRequest(service_id=ticket.service_id)],
         )
-        return bills.create_bill(
-            self.context, self._create_key(), user_id=self.owner_id, request=request
+        return orders.create_order(
+            self.context, self._create_key(), actor_id=self.owner_id, request=request
         )
 
     def pay_at_counter(self, order: OrderResponse) -> None:
         payments.record_counter_payment(
-            self.context, self._create_key(), user_id=self.owner_id, order_id=order.id
+            self.context, self._create_key(), actor_id=self.owner_id, order_id=order.id
         )
 
-    def top_up_and_pay(self, order: OrderResponse) -> None:
+    def create_topup_and_pay(self, order: OrderResponse) -> None:
         user_id = order.user_id
         topup_cents = round(order.total_cents, -3)
         topups.create_topup(
@@ -115,7 +111,7 @@ class BranchDriver:
             paid_by=PaymentSource.COUNTER,
         )
         card_sales.issue_card(
-            self.context, self._create_key(), user_id=self.owner_id, request=request
+            self.context, self._create_key(), actor_id=self.owner_id, request=request
         )
 
     def _create_key(self) -> IdempotencyKey:

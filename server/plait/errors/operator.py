@@ -7,6 +7,6 @@ class DuplicateReferenceError(RefusalError):
     field_name = "reference"
 
 
-class RefundRequestPaidError(RefusalError):
+class WithdrawalCompletedError(RefusalError):
     code = "refund_request_paid"
     message = "This refund has already been paid out."

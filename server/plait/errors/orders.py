@@ -12,7 +12,7 @@ class OrderCancelledError(RefusalError):
 
 
 class TicketAlreadyBilledError(RefusalError):
-    """Details: the `order_id` of the ticket's open or paid bill."""
+    """Details: the `order_id` of the ticket's open or paid order."""
 
     code = "ticket_already_billed"
     message = "This visit already has a bill."

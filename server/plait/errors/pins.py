@@ -31,7 +31,7 @@ class PinResetPaymentLimitError(RefusalError):
     message = "For 24 hours after a password reset, your balance can pay up to {limit} in total."
 
 
-class PinResetRefundBlockedError(RefusalError):
+class PinResetWithdrawalBlockedError(RefusalError):
     """Details: `limited_until` (ISO 8601)."""
 
     code = "refund_request_blocked"

@@ -7,16 +7,12 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from plait.context import AppContext
-from plait.services import (
-    ledger_verification,
-    nearly_up_pushes,
-    notifications,
-    retention,
-    ticket_expiry,
-    topups,
-    voice_clips,
-)
-from plait.services.job_claims import claim_job_run
+from plait.services.common import notifications
+from plait.services.common.job_claims import claim_job_run
+from plait.services.deletion import retention
+from plait.services.ledger import verification as ledger_verification
+from plait.services.queue import pre_call_notifications, ticket_expiry, voice_clips
+from plait.services.wallet import topups
 
 POLL_INTERVAL_SECONDS = 30
 
@@ -25,7 +21,7 @@ Job = Callable[[AppContext], object]
 JOB_INTERVALS: dict[Job, timedelta] = {
     ticket_expiry.close_expired_tickets: timedelta(minutes=5),
     topups.expire_pending_topups: timedelta(minutes=1),
-    nearly_up_pushes.send_nearly_up_pushes: timedelta(minutes=1),
+    pre_call_notifications.send_pre_call_notifications: timedelta(minutes=1),
     notifications.check_push_receipts: timedelta(minutes=15),
     voice_clips.delete_expired_clips: timedelta(hours=1),
     retention.prune_expired_rows: timedelta(hours=1),

@@ -21,7 +21,7 @@ from plait.errors.base import (
     ServiceUnavailableError,
 )
 from plait.schemas.errors import ErrorCode, ErrorResponse
-from plait.services.database_errors import is_transient_error
+from plait.services.common.database_errors import is_transient_error
 
 logger = structlog.get_logger()
 

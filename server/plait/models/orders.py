@@ -45,7 +45,7 @@ class ServiceCard(Base):
 
 
 class OrderLine(Base):
-    """A service as it was named and priced when the bill was created."""
+    """A service as it was named and priced when the order was created."""
 
     __tablename__ = "order_lines"
 
@@ -62,7 +62,7 @@ class OrderLine(Base):
 
 
 class Order(Base):
-    """A bill for services, or the sale of one service card."""
+    """An order for services, or the sale of one service card."""
 
     __tablename__ = "orders"
     __table_args__ = build_table_args(

@@ -31,7 +31,7 @@ class QueueTicket(Base):
     status: Mapped[TicketStatus]
     # The stylist who takes the customer, and the staff member who pressed Call.
     called_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
-    caller_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
+    called_by_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
     removal_reason: Mapped[ShortText | None]
     joined_at: Mapped[datetime]
     called_at: Mapped[datetime | None]
@@ -41,7 +41,7 @@ class QueueTicket(Base):
     expires_at: Mapped[datetime]
     quoted_window_start: Mapped[datetime | None]
     quoted_window_end: Mapped[datetime | None]
-    is_nearly_up_sent: Mapped[bool] = mapped_column(default=False)
+    is_pre_call_notification_sent: Mapped[bool] = mapped_column(default=False)
     # The unique index limits a user to one waiting or called ticket.
     queued_user_id: Mapped[Id | None] = mapped_column(
         Computed("CASE WHEN status IN ('waiting', 'called') THEN user_id END", persisted=False),
@@ -52,7 +52,9 @@ class QueueTicket(Base):
     user: Mapped[User] = relationship()
     service: Mapped[Service] = relationship()
     called_staff: Mapped[Staff | None] = relationship(foreign_keys="QueueTicket.called_staff_id")
-    caller_staff: Mapped[Staff | None] = relationship(foreign_keys="QueueTicket.caller_staff_id")
+    called_by_staff: Mapped[Staff | None] = relationship(
+        foreign_keys="QueueTicket.called_by_staff_id"
+    )
     reminders: Mapped[list[VoiceReminder]] = relationship(order_by=VoiceReminder.id)
 
     @property

@@ -9,7 +9,7 @@ from plait.models.salons import Salon
 
 
 class SalonAccount(Base):
-    """A salon's running position with the operator.
+    """A salon's running settlement balance with the operator.
 
     It is separate from `salons` because every insert that references a salon takes a shared lock
     on that row, which would conflict with the exclusive lock of each payment.
@@ -29,7 +29,7 @@ class SalonAccount(Base):
 
 
 class SettlementEntry(Base):
-    """An append-only change to the four figures of the ledger invariant."""
+    """An append-only change to the four terms of the ledger invariant."""
 
     __tablename__ = "settlement_entries"
     __table_args__ = build_table_args(
@@ -39,7 +39,7 @@ class SettlementEntry(Base):
         Index(None, "operator_cash_cents"),
         UniqueConstraint("transaction_id", "kind"),
         CheckConstraint(
-            "wallet_cents + salon_cents + pending_refund_cents = operator_cash_cents",
+            "wallet_cents + salon_cents + pending_withdrawal_cents = operator_cash_cents",
             name="invariant",
         ),
     )
@@ -50,8 +50,8 @@ class SettlementEntry(Base):
     transaction_id: Mapped[Id | None] = mapped_column(ForeignKey("transactions.id"))
     wallet_cents: Mapped[int] = mapped_column(BigInteger, default=0)
     salon_cents: Mapped[int] = mapped_column(BigInteger, default=0)
-    pending_refund_cents: Mapped[int] = mapped_column(BigInteger, default=0)
+    pending_withdrawal_cents: Mapped[int] = mapped_column(BigInteger, default=0)
     operator_cash_cents: Mapped[int] = mapped_column(BigInteger, default=0)
-    # The bank reference of a transfer or payout made outside the app.
+    # The bank reference of a transfer or withdrawal made outside the app.
     reference: Mapped[Name | None] = mapped_column(unique=True)
     created_at: Mapped[datetime]

@@ -65,10 +65,10 @@ class Transaction(Base):
     branch: Mapped[Branch | None] = relationship()
 
 
-class RefundRequest(Base):
-    """The contact details of a pending balance refund. The payout deletes the row."""
+class Withdrawal(Base):
+    """The contact details of a pending withdrawal. Its completion deletes the row."""
 
-    __tablename__ = "refund_requests"
+    __tablename__ = "withdrawals"
 
     transaction_id: Mapped[Id] = mapped_column(ForeignKey("transactions.id"), primary_key=True)
     contact_email: Mapped[EmailAddress]

@@ -10,9 +10,9 @@ from fastapi import WebSocket, WebSocketDisconnect
 from plait.errors.base import AppError, ForbiddenError, NotFoundError, RateLimitedError
 from plait.realtime.hub import Hub
 from plait.schemas.realtime import SubscriptionMessage, TopicType
-from plait.services import auth
-from plait.services.channels import get_access_channel
-from plait.services.live_topics import Topic, authorize_topic
+from plait.services.accounts import auth
+from plait.services.common.channels import get_access_channel
+from plait.services.live.topics import Topic, authorize_topic
 
 HEARTBEAT_INTERVAL_SECONDS = 20
 HEARTBEAT_MESSAGE = json.dumps({"type": "heartbeat"})

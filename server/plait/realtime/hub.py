@@ -16,8 +16,8 @@ from anyio import CapacityLimiter, to_thread
 from plait.context import AppContext
 from plait.errors.base import ServiceUnavailableError
 from plait.interfaces import ALL_CHANNELS
-from plait.services.database_errors import is_transient_error
-from plait.services.live_topics import Topic, load_states
+from plait.services.common.database_errors import is_transient_error
+from plait.services.live.topics import Topic, load_states
 
 # Reloading without an event repairs a lost one and keeps time-dependent fields current.
 RELOAD_INTERVAL_SECONDS = 60

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from plait.routes.dependencies import HASHING_SLOT, AppContextDep, CurrentUser
 from plait.schemas.account import DeleteAccountRequest, DeletionPreviewResponse
-from plait.services import account_deletion
+from plait.services.deletion import account_deletion
 
 router = APIRouter()
 

@@ -9,7 +9,7 @@ from plait.schemas.auth import (
     SignInResponse,
     TokenPairResponse,
 )
-from plait.services import auth, email_codes
+from plait.services.accounts import auth, email_codes
 
 router = APIRouter()
 

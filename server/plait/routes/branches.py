@@ -3,14 +3,14 @@ from fastapi import APIRouter
 from plait.routes.dependencies import AppContextDep, CurrentUser, OptionalIdempotencyKeyDep
 from plait.schemas.branches import BranchRequest, BranchResponse, TimeZoneResponse
 from plait.schemas.salons import RemovalResponse
-from plait.services import branches
+from plait.services.salons import branches
 
 router = APIRouter()
 
 
 @router.get("/salons/{salon_id}/branches")
 def list_branches(salon_id: str, user: CurrentUser, context: AppContextDep) -> list[BranchResponse]:
-    return branches.list_branches(context, user_id=user.id, salon_id=salon_id)
+    return branches.list_branches(context, actor_id=user.id, salon_id=salon_id)
 
 
 @router.post("/salons/{salon_id}/branches", status_code=201)
@@ -21,29 +21,31 @@ def create_branch(
     key: OptionalIdempotencyKeyDep,
     context: AppContextDep,
 ) -> BranchResponse:
-    return branches.create_branch(context, key, user_id=user.id, salon_id=salon_id, request=request)
+    return branches.create_branch(
+        context, key, actor_id=user.id, salon_id=salon_id, request=request
+    )
 
 
 @router.put("/branches/{branch_id}")
 def update_branch(
     branch_id: str, request: BranchRequest, user: CurrentUser, context: AppContextDep
 ) -> BranchResponse:
-    return branches.update_branch(context, user_id=user.id, branch_id=branch_id, request=request)
+    return branches.update_branch(context, actor_id=user.id, branch_id=branch_id, request=request)
 
 
 @router.delete("/branches/{branch_id}")
 def remove_branch(branch_id: str, user: CurrentUser, context: AppContextDep) -> RemovalResponse:
-    return branches.remove_branch(context, user_id=user.id, branch_id=branch_id)
+    return branches.remove_branch(context, actor_id=user.id, branch_id=branch_id)
 
 
 @router.post("/branches/{branch_id}/reactivate")
 def reactivate_branch(branch_id: str, user: CurrentUser, context: AppContextDep) -> BranchResponse:
-    return branches.reactivate_branch(context, user_id=user.id, branch_id=branch_id)
+    return branches.reactivate_branch(context, actor_id=user.id, branch_id=branch_id)
 
 
 @router.post("/branches/{branch_id}/queue-code")
 def replace_queue_code(branch_id: str, user: CurrentUser, context: AppContextDep) -> BranchResponse:
-    return branches.replace_queue_code(context, user_id=user.id, branch_id=branch_id)
+    return branches.replace_queue_code(context, actor_id=user.id, branch_id=branch_id)
 
 
 @router.get("/time-zones")

@@ -12,7 +12,7 @@ from plait.schemas.coupons import (
     UserCouponResponse,
 )
 from plait.schemas.salons import RemovalResponse
-from plait.services import campaigns, coupons, user_coupons
+from plait.services.coupons import campaigns, coupons, user_coupons
 
 router = APIRouter()
 
@@ -25,38 +25,38 @@ def create_coupon(
     key: OptionalIdempotencyKeyDep,
     context: AppContextDep,
 ) -> CouponResponse:
-    return coupons.create_coupon(context, key, user_id=user.id, salon_id=salon_id, request=request)
+    return coupons.create_coupon(context, key, actor_id=user.id, salon_id=salon_id, request=request)
 
 
 @router.get("/salons/{salon_id}/coupons")
 def list_coupons(
     salon_id: str, query: Annotated[PageQuery, Query()], user: CurrentUser, context: AppContextDep
 ) -> Page[CouponResponse]:
-    return coupons.list_coupons(context, user_id=user.id, salon_id=salon_id, query=query)
+    return coupons.list_coupons(context, actor_id=user.id, salon_id=salon_id, query=query)
 
 
 @router.put("/coupons/{coupon_id}")
 def update_coupon(
     coupon_id: str, request: CouponRequest, user: CurrentUser, context: AppContextDep
 ) -> CouponResponse:
-    return coupons.update_coupon(context, user_id=user.id, coupon_id=coupon_id, request=request)
+    return coupons.update_coupon(context, actor_id=user.id, coupon_id=coupon_id, request=request)
 
 
 @router.delete("/coupons/{coupon_id}")
 def remove_coupon(coupon_id: str, user: CurrentUser, context: AppContextDep) -> RemovalResponse:
-    return coupons.remove_coupon(context, user_id=user.id, coupon_id=coupon_id)
+    return coupons.remove_coupon(context, actor_id=user.id, coupon_id=coupon_id)
 
 
 @router.post("/coupons/{coupon_id}/reactivate", status_code=204)
 def reactivate_coupon(coupon_id: str, user: CurrentUser, context: AppContextDep) -> None:
-    coupons.reactivate_coupon(context, user_id=user.id, coupon_id=coupon_id)
+    coupons.reactivate_coupon(context, actor_id=user.id, coupon_id=coupon_id)
 
 
 @router.get("/coupons/{coupon_id}/audiences")
 def preview_campaigns(
     coupon_id: str, user: CurrentUser, context: AppContextDep
 ) -> list[CampaignResponse]:
-    return campaigns.preview_campaigns(context, user_id=user.id, coupon_id=coupon_id)
+    return campaigns.preview_campaigns(context, actor_id=user.id, coupon_id=coupon_id)
 
 
 @router.post("/coupons/{coupon_id}/campaigns")
@@ -64,7 +64,7 @@ def send_campaign(
     coupon_id: str, request: CampaignRequest, user: CurrentUser, context: AppContextDep
 ) -> CampaignResponse:
     return campaigns.send_campaign(
-        context, user_id=user.id, coupon_id=coupon_id, audience=request.audience
+        context, actor_id=user.id, coupon_id=coupon_id, audience=request.audience
     )
 
 

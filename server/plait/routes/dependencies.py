@@ -12,10 +12,10 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from plait.context import AppContext
 from plait.errors.base import InvalidInputError, UnauthenticatedError
-from plait.services import auth
-from plait.services.auth import AuthenticatedUser
-from plait.services.idempotency import IdempotencyKey
-from plait.services.pin_verification import MAX_PARALLEL_HASHES
+from plait.services.accounts import auth
+from plait.services.accounts.auth import AuthenticatedUser
+from plait.services.common.idempotency import IdempotencyKey
+from plait.services.wallet.pin_verification import MAX_PARALLEL_HASHES
 
 IDEMPOTENCY_HEADER = Header(alias="Idempotency-Key", min_length=1, max_length=128)
 

@@ -10,7 +10,7 @@ from plait.schemas.discovery import (
     NearbySalonResponse,
     SalonDetailResponse,
 )
-from plait.services import nearby, salon_details
+from plait.services.discovery import nearby, salon_details
 
 router = APIRouter()
 

@@ -5,8 +5,9 @@ from fastapi import APIRouter, Query, Response
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.schemas.fields import CalendarDate
 from plait.schemas.orders import OrderFilters
-from plait.schemas.settlement import StatementPeriod
-from plait.services import member_export, report_exports, transaction_export
+from plait.schemas.settlement import SettlementPeriod
+from plait.services.reports import exports as report_exports
+from plait.services.reports import member_export, transaction_export
 
 
 class CsvResponse(Response):
@@ -22,7 +23,7 @@ router = APIRouter(
 
 @router.get("/salons/{salon_id}/exports/members")
 def export_members(salon_id: str, user: CurrentUser, context: AppContextDep) -> CsvResponse:
-    return CsvResponse(member_export.export_members(context, user_id=user.id, salon_id=salon_id))
+    return CsvResponse(member_export.export_members(context, actor_id=user.id, salon_id=salon_id))
 
 
 @router.get("/salons/{salon_id}/exports/transactions")
@@ -34,20 +35,22 @@ def export_transactions(
 ) -> CsvResponse:
     return CsvResponse(
         transaction_export.export_transactions(
-            context, user_id=user.id, salon_id=salon_id, filters=filters
+            context, actor_id=user.id, salon_id=salon_id, filters=filters
         )
     )
 
 
 @router.get("/salons/{salon_id}/exports/statement")
-def export_statement(
+def export_settlement_statement(
     salon_id: str,
-    period: Annotated[StatementPeriod, Query()],
+    period: Annotated[SettlementPeriod, Query()],
     user: CurrentUser,
     context: AppContextDep,
 ) -> CsvResponse:
     return CsvResponse(
-        report_exports.export_statement(context, user_id=user.id, salon_id=salon_id, period=period)
+        report_exports.export_settlement_statement(
+            context, actor_id=user.id, salon_id=salon_id, period=period
+        )
     )
 
 
@@ -56,5 +59,5 @@ def export_day_close(
     branch_id: str, user: CurrentUser, context: AppContextDep, day: CalendarDate | None = None
 ) -> CsvResponse:
     return CsvResponse(
-        report_exports.export_day_close(context, user_id=user.id, branch_id=branch_id, day=day)
+        report_exports.export_day_close(context, actor_id=user.id, branch_id=branch_id, day=day)
     )

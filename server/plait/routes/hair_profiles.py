@@ -7,7 +7,7 @@ from plait.schemas.hair_profiles import (
     HairProfileSharingRequest,
     OwnHairProfileResponse,
 )
-from plait.services import hair_profiles
+from plait.services.members import hair_profiles
 
 router = APIRouter()
 
@@ -43,5 +43,5 @@ def get_member_hair_profile(
     salon_id: str, member_id: str, user: CurrentUser, context: AppContextDep
 ) -> HairProfileResponse | None:
     return hair_profiles.get_member_profile(
-        context, user_id=user.id, salon_id=salon_id, member_id=member_id
+        context, actor_id=user.id, salon_id=salon_id, member_id=member_id
     )

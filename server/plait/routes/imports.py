@@ -7,8 +7,9 @@ from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.routes.exports import CsvResponse
 from plait.rules.imports.limits import MAX_FILE_BYTES
 from plait.schemas.imports import ImportOptions, ImportPreviewResponse, ImportResponse
-from plait.services import import_previews, imports
-from plait.services.import_files import ImportUpload
+from plait.services.imports import imports
+from plait.services.imports import previews as import_previews
+from plait.services.imports.files import ImportUpload
 
 router = APIRouter()
 
@@ -26,7 +27,7 @@ ImportUploadDep = Annotated[ImportUpload, Depends(read_upload)]
 
 @router.get("/salons/{salon_id}/imports/template", response_class=Response)
 def get_import_template(salon_id: str, user: CurrentUser, context: AppContextDep) -> CsvResponse:
-    return CsvResponse(imports.get_template(context, user_id=user.id, salon_id=salon_id))
+    return CsvResponse(imports.get_template(context, actor_id=user.id, salon_id=salon_id))
 
 
 @router.post("/salons/{salon_id}/imports/preview")
@@ -34,7 +35,7 @@ def preview_import(
     salon_id: str, user: CurrentUser, upload: ImportUploadDep, context: AppContextDep
 ) -> ImportPreviewResponse:
     return import_previews.preview_import(
-        context, user_id=user.id, salon_id=salon_id, upload=upload
+        context, actor_id=user.id, salon_id=salon_id, upload=upload
     )
 
 
@@ -42,11 +43,11 @@ def preview_import(
 def start_import(
     salon_id: str, user: CurrentUser, upload: ImportUploadDep, context: AppContextDep
 ) -> ImportResponse:
-    return imports.start_import(context, user_id=user.id, salon_id=salon_id, upload=upload)
+    return imports.start_import(context, actor_id=user.id, salon_id=salon_id, upload=upload)
 
 
 @router.get("/salons/{salon_id}/imports/{import_id}")
 def get_import(
     salon_id: str, import_id: str, user: CurrentUser, context: AppContextDep
 ) -> ImportResponse:
-    return imports.get_import(context, user_id=user.id, salon_id=salon_id, import_id=import_id)
+    return imports.get_import(context, actor_id=user.id, salon_id=salon_id, import_id=import_id)

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.schemas.staff import InvitationRequest, InvitationResponse, StaffResponse
-from plait.services import invitations
+from plait.services.salons import invitations
 
 router = APIRouter()
 
@@ -11,26 +11,26 @@ router = APIRouter()
 def list_sent_invitations(
     salon_id: str, user: CurrentUser, context: AppContextDep
 ) -> list[InvitationResponse]:
-    return invitations.list_sent_invitations(context, user_id=user.id, salon_id=salon_id)
+    return invitations.list_sent_invitations(context, actor_id=user.id, salon_id=salon_id)
 
 
 @router.post("/salons/{salon_id}/invitations", status_code=201)
 def invite_staff(
     salon_id: str, request: InvitationRequest, user: CurrentUser, context: AppContextDep
 ) -> InvitationResponse:
-    return invitations.invite_staff(context, user_id=user.id, salon_id=salon_id, request=request)
+    return invitations.invite_staff(context, actor_id=user.id, salon_id=salon_id, request=request)
 
 
 @router.post("/invitations/{invitation_id}/resend")
 def resend_invitation(
     invitation_id: str, user: CurrentUser, context: AppContextDep
 ) -> InvitationResponse:
-    return invitations.resend_invitation(context, user_id=user.id, invitation_id=invitation_id)
+    return invitations.resend_invitation(context, actor_id=user.id, invitation_id=invitation_id)
 
 
 @router.delete("/invitations/{invitation_id}", status_code=204)
 def revoke_invitation(invitation_id: str, user: CurrentUser, context: AppContextDep) -> None:
-    invitations.revoke_invitation(context, user_id=user.id, invitation_id=invitation_id)
+    invitations.revoke_invitation(context, actor_id=user.id, invitation_id=invitation_id)
 
 
 @router.get("/me/invitations")

@@ -14,7 +14,9 @@ from plait.schemas.members import (
     MemberSummaryResponse,
     MergeGuestRequest,
 )
-from plait.services import guest_transfers, member_codes, member_search, members
+from plait.services.members import codes as member_codes
+from plait.services.members import guest_transfers, members
+from plait.services.members import search as member_search
 
 router = APIRouter()
 
@@ -28,7 +30,7 @@ def issue_member_code(user: CurrentUser, context: AppContextDep) -> MemberCodeRe
 def search_members(
     salon_id: str, query: Annotated[MemberQuery, Query()], user: CurrentUser, context: AppContextDep
 ) -> Page[MemberSummaryResponse]:
-    return member_search.search_members(context, user_id=user.id, salon_id=salon_id, query=query)
+    return member_search.search_members(context, actor_id=user.id, salon_id=salon_id, query=query)
 
 
 @router.post("/salons/{salon_id}/members")
@@ -36,7 +38,7 @@ def add_member(
     salon_id: str, request: MemberCodeRequest, user: CurrentUser, context: AppContextDep
 ) -> MemberResponse:
     return member_codes.add_member(
-        context, user_id=user.id, salon_id=salon_id, short_code=request.short_code
+        context, actor_id=user.id, salon_id=salon_id, short_code=request.short_code
     )
 
 
@@ -44,7 +46,7 @@ def add_member(
 def get_member(
     salon_id: str, member_id: str, user: CurrentUser, context: AppContextDep
 ) -> MemberResponse:
-    return members.get_member(context, user_id=user.id, salon_id=salon_id, member_id=member_id)
+    return members.get_member(context, actor_id=user.id, salon_id=salon_id, member_id=member_id)
 
 
 @router.put("/salons/{salon_id}/members/{member_id}/note")
@@ -56,7 +58,7 @@ def update_member_note(
     context: AppContextDep,
 ) -> MemberResponse:
     return members.update_note(
-        context, user_id=user.id, salon_id=salon_id, member_id=member_id, note=request.note
+        context, actor_id=user.id, salon_id=salon_id, member_id=member_id, note=request.note
     )
 
 
@@ -64,7 +66,7 @@ def update_member_note(
 def create_guest(
     salon_id: str, request: GuestRequest, user: CurrentUser, context: AppContextDep
 ) -> MemberResponse:
-    return members.create_guest(context, user_id=user.id, salon_id=salon_id, request=request)
+    return members.create_guest(context, actor_id=user.id, salon_id=salon_id, request=request)
 
 
 @router.put("/salons/{salon_id}/guests/{guest_id}")
@@ -72,7 +74,7 @@ def update_guest(
     salon_id: str, guest_id: str, request: GuestRequest, user: CurrentUser, context: AppContextDep
 ) -> MemberResponse:
     return members.update_guest(
-        context, user_id=user.id, salon_id=salon_id, guest_id=guest_id, request=request
+        context, actor_id=user.id, salon_id=salon_id, guest_id=guest_id, request=request
     )
 
 
@@ -87,7 +89,7 @@ def merge_guests(
     return guest_transfers.merge_guests(
         context,
         key,
-        user_id=key.user_id,
+        actor_id=key.user_id,
         salon_id=salon_id,
         guest_id=guest_id,
         duplicate_id=request.duplicate_id,
@@ -105,7 +107,7 @@ def link_guest(
     return guest_transfers.link_guest(
         context,
         key,
-        user_id=key.user_id,
+        actor_id=key.user_id,
         salon_id=salon_id,
         guest_id=guest_id,
         short_code=request.short_code,

@@ -6,52 +6,56 @@ from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKey
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.operator import (
     BlockedRefundResponse,
+    CompletedWithdrawalResponse,
+    CompleteWithdrawalRequest,
     OperatorOverviewResponse,
-    PayoutRequest,
-    PayoutResponse,
-    PendingPayoutResponse,
+    PendingWithdrawalResponse,
     SalonSearchQuery,
     TransferRequest,
     UpdateSalonTermsRequest,
 )
-from plait.schemas.settlement import SalonPositionResponse, StatementLineResponse
-from plait.services import operator_actions, operator_overview, salon_positions, statements
+from plait.schemas.settlement import SettlementBalanceResponse, SettlementLineResponse
+from plait.services.settlement import balances as settlement_balances
+from plait.services.settlement import operator_actions, operator_overview
+from plait.services.settlement import statements as settlement_statements
 
 router = APIRouter(prefix="/operator")
 
 
 @router.get("/overview")
 def get_operator_overview(user: CurrentUser, context: AppContextDep) -> OperatorOverviewResponse:
-    return operator_overview.get_overview(context, user_id=user.id)
+    return operator_overview.get_overview(context, actor_id=user.id)
 
 
 @router.get("/salons")
 def list_operator_salons(
     query: Annotated[SalonSearchQuery, Query()], user: CurrentUser, context: AppContextDep
-) -> Page[SalonPositionResponse]:
-    return salon_positions.list_positions(context, user_id=user.id, query=query)
+) -> Page[SettlementBalanceResponse]:
+    return settlement_balances.list_settlement_balances(context, actor_id=user.id, query=query)
 
 
 @router.get("/salons/{salon_id}")
 def get_operator_salon(
     salon_id: str, user: CurrentUser, context: AppContextDep
-) -> SalonPositionResponse:
-    return salon_positions.get_position(context, user_id=user.id, salon_id=salon_id)
+) -> SettlementBalanceResponse:
+    return settlement_balances.get_settlement_balance(context, actor_id=user.id, salon_id=salon_id)
 
 
 @router.get("/salons/{salon_id}/statement/lines")
-def list_operator_statement_lines(
+def list_operator_settlement_lines(
     salon_id: str, query: Annotated[PageQuery, Query()], user: CurrentUser, context: AppContextDep
-) -> Page[StatementLineResponse]:
-    return statements.list_lines(context, user_id=user.id, salon_id=salon_id, query=query)
+) -> Page[SettlementLineResponse]:
+    return settlement_statements.list_lines(
+        context, actor_id=user.id, salon_id=salon_id, query=query
+    )
 
 
 @router.patch("/salons/{salon_id}")
 def update_salon_terms(
     salon_id: str, request: UpdateSalonTermsRequest, user: CurrentUser, context: AppContextDep
-) -> SalonPositionResponse:
+) -> SettlementBalanceResponse:
     return operator_actions.update_salon_terms(
-        context, user_id=user.id, salon_id=salon_id, request=request
+        context, actor_id=user.id, salon_id=salon_id, request=request
     )
 
 
@@ -62,9 +66,9 @@ def record_transfer(
     user: CurrentUser,
     key: IdempotencyKeyDep,
     context: AppContextDep,
-) -> SalonPositionResponse:
+) -> SettlementBalanceResponse:
     return operator_actions.record_transfer(
-        context, key, user_id=user.id, salon_id=salon_id, request=request
+        context, key, actor_id=user.id, salon_id=salon_id, request=request
     )
 
 
@@ -72,24 +76,24 @@ def record_transfer(
 def list_blocked_refunds(
     query: Annotated[PageQuery, Query()], user: CurrentUser, context: AppContextDep
 ) -> Page[BlockedRefundResponse]:
-    return operator_overview.list_blocked_refunds(context, user_id=user.id, query=query)
+    return operator_overview.list_blocked_refunds(context, actor_id=user.id, query=query)
 
 
 @router.get("/refund-requests")
-def list_pending_payouts(
+def list_pending_withdrawals(
     query: Annotated[PageQuery, Query()], user: CurrentUser, context: AppContextDep
-) -> Page[PendingPayoutResponse]:
-    return operator_overview.list_pending_payouts(context, user_id=user.id, query=query)
+) -> Page[PendingWithdrawalResponse]:
+    return operator_overview.list_pending_withdrawals(context, actor_id=user.id, query=query)
 
 
 @router.post("/refund-requests/{transaction_id}/payout")
-def record_payout(
+def complete_withdrawal(
     transaction_id: str,
-    request: PayoutRequest,
+    request: CompleteWithdrawalRequest,
     user: CurrentUser,
     key: IdempotencyKeyDep,
     context: AppContextDep,
-) -> PayoutResponse:
-    return operator_actions.record_payout(
-        context, key, user_id=user.id, transaction_id=transaction_id, reference=request.reference
+) -> CompletedWithdrawalResponse:
+    return operator_actions.complete_withdrawal(
+        context, key, actor_id=user.id, transaction_id=transaction_id, reference=request.reference
     )

@@ -17,7 +17,8 @@ from plait.schemas.payments import (
     RedeemCardRequest,
     RefundOrderRequest,
 )
-from plait.services import bills, checkout, order_queries, payment_options, payments, refunds
+from plait.services.orders import checkout, orders, payment_options, payments, refunds
+from plait.services.orders import queries as order_queries
 
 router = APIRouter()
 
@@ -36,43 +37,45 @@ def list_salon_orders(
     user: CurrentUser,
     context: AppContextDep,
 ) -> Page[OrderResponse]:
-    return order_queries.list_salon_orders(context, user_id=user.id, salon_id=salon_id, query=query)
+    return order_queries.list_salon_orders(
+        context, actor_id=user.id, salon_id=salon_id, query=query
+    )
 
 
 @router.get("/branches/{branch_id}/unbilled-tickets")
 def list_unbilled_tickets(
     branch_id: str, user: CurrentUser, context: AppContextDep
 ) -> list[UnbilledTicketResponse]:
-    return checkout.list_unbilled_tickets(context, user_id=user.id, branch_id=branch_id)
+    return checkout.list_unbilled_tickets(context, actor_id=user.id, branch_id=branch_id)
 
 
 @router.post("/order-quotes")
 def quote_order(
     request: QuoteOrderRequest, user: CurrentUser, context: AppContextDep
 ) -> OrderQuoteResponse:
-    return checkout.quote_bill(context, user_id=user.id, request=request)
+    return checkout.quote_order(context, actor_id=user.id, request=request)
 
 
 @router.post("/orders", status_code=201)
 def create_order(
     request: CreateOrderRequest, key: IdempotencyKeyDep, user: CurrentUser, context: AppContextDep
 ) -> OrderResponse:
-    return bills.create_bill(context, key, user_id=user.id, request=request)
+    return orders.create_order(context, key, actor_id=user.id, request=request)
 
 
 @router.get("/orders/{order_id}")
 def get_order(order_id: str, user: CurrentUser, context: AppContextDep) -> OrderResponse:
-    return order_queries.get_order(context, user_id=user.id, order_id=order_id)
+    return order_queries.get_order(context, actor_id=user.id, order_id=order_id)
 
 
 @router.post("/orders/{order_id}/cancel")
 def cancel_order(order_id: str, user: CurrentUser, context: AppContextDep) -> OrderResponse:
-    return bills.cancel_bill(context, user_id=user.id, order_id=order_id)
+    return orders.cancel_order(context, actor_id=user.id, order_id=order_id)
 
 
 @router.post("/orders/{order_id}/decline")
 def decline_order(order_id: str, user: CurrentUser, context: AppContextDep) -> OrderResponse:
-    return bills.decline_bill(context, user_id=user.id, order_id=order_id)
+    return orders.decline_order(context, user_id=user.id, order_id=order_id)
 
 
 @router.get("/orders/{order_id}/payment-options")
@@ -97,7 +100,7 @@ def pay_order(
 def record_counter_payment(
     order_id: str, key: IdempotencyKeyDep, user: CurrentUser, context: AppContextDep
 ) -> OrderResponse:
-    return payments.record_counter_payment(context, key, user_id=user.id, order_id=order_id)
+    return payments.record_counter_payment(context, key, actor_id=user.id, order_id=order_id)
 
 
 @router.post("/orders/{order_id}/redeem")
@@ -109,7 +112,7 @@ def redeem_guest_card(
     context: AppContextDep,
 ) -> OrderResponse:
     return payments.redeem_guest_card(
-        context, key, user_id=user.id, order_id=order_id, service_card_id=request.service_card_id
+        context, key, actor_id=user.id, order_id=order_id, service_card_id=request.service_card_id
     )
 
 
@@ -122,5 +125,5 @@ def refund_order(
     context: AppContextDep,
 ) -> OrderResponse:
     return refunds.refund_order(
-        context, key, user_id=user.id, order_id=order_id, reason=request.reason
+        context, key, actor_id=user.id, order_id=order_id, reason=request.reason
     )

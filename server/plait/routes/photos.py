@@ -3,7 +3,7 @@ from fastapi.responses import FileResponse
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.schemas.branches import BranchResponse
-from plait.services import photos
+from plait.services.salons import photos
 
 router = APIRouter()
 
@@ -15,21 +15,21 @@ PHOTO_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
 def add_branch_photo(
     branch_id: str, file: UploadFile, user: CurrentUser, context: AppContextDep
 ) -> BranchResponse:
-    return photos.add_photo(context, user_id=user.id, branch_id=branch_id, file=file.file)
+    return photos.add_photo(context, actor_id=user.id, branch_id=branch_id, file=file.file)
 
 
 @router.post("/branches/{branch_id}/photos/{photo_key}/cover")
 def set_branch_cover(
     branch_id: str, photo_key: str, user: CurrentUser, context: AppContextDep
 ) -> BranchResponse:
-    return photos.set_cover(context, user_id=user.id, branch_id=branch_id, photo_key=photo_key)
+    return photos.set_cover(context, actor_id=user.id, branch_id=branch_id, photo_key=photo_key)
 
 
 @router.delete("/branches/{branch_id}/photos/{photo_key}")
 def remove_branch_photo(
     branch_id: str, photo_key: str, user: CurrentUser, context: AppContextDep
 ) -> BranchResponse:
-    return photos.remove_photo(context, user_id=user.id, branch_id=branch_id, photo_key=photo_key)
+    return photos.remove_photo(context, actor_id=user.id, branch_id=branch_id, photo_key=photo_key)
 
 
 @router.get(

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from plait.routes.dependencies import HASHING_SLOT, AppContextDep, CurrentUser, IpAddress
 from plait.schemas.pins import PinConfirmationRequest, ResetPinRequest, SetPinRequest
-from plait.services import pin_verification, pins
+from plait.services.wallet import pin_verification, pins
 
 router = APIRouter()
 

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.schemas.users import UpdateProfileRequest, UserResponse
-from plait.services import users
+from plait.services.accounts import users
 
 router = APIRouter()
 

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.schemas.push_tokens import PushTokenRequest
-from plait.services import notifications
+from plait.services.common import notifications
 
 router = APIRouter()
 

@@ -10,14 +10,16 @@ from plait.schemas.queue import (
     WalkInRequest,
 )
 from plait.schemas.tickets import TicketResponse
-from plait.services import queue_actions, queue_joins, queue_state
+from plait.services.queue import actions as queue_actions
+from plait.services.queue import joins as queue_joins
+from plait.services.queue import state as queue_state
 
 router = APIRouter()
 
 
 @router.get("/branches/{branch_id}/queue")
 def get_queue(branch_id: str, user: CurrentUser, context: AppContextDep) -> QueueResponse:
-    return queue_state.get_queue(context, user_id=user.id, branch_id=branch_id)
+    return queue_state.get_queue(context, actor_id=user.id, branch_id=branch_id)
 
 
 @router.post("/branches/{branch_id}/walk-ins", status_code=201)
@@ -29,7 +31,7 @@ def add_walk_in(
     context: AppContextDep,
 ) -> TicketResponse:
     return queue_joins.add_walk_in(
-        context, key, user_id=user.id, branch_id=branch_id, request=request
+        context, key, actor_id=user.id, branch_id=branch_id, request=request
     )
 
 
@@ -38,7 +40,7 @@ def set_queue_pause(
     branch_id: str, request: PauseQueueRequest, user: CurrentUser, context: AppContextDep
 ) -> None:
     queue_actions.set_queue_pause(
-        context, user_id=user.id, branch_id=branch_id, paused=request.paused
+        context, actor_id=user.id, branch_id=branch_id, paused=request.paused
     )
 
 
@@ -48,7 +50,7 @@ def set_shift(
 ) -> None:
     queue_actions.set_shift(
         context,
-        user_id=user.id,
+        actor_id=user.id,
         branch_id=branch_id,
         staff_id=staff_id,
         is_on_shift=request.is_on_shift,
@@ -59,7 +61,9 @@ def set_shift(
 def call_ticket(
     ticket_id: str, request: CallTicketRequest, user: CurrentUser, context: AppContextDep
 ) -> TicketResponse:
-    return queue_actions.call_ticket(context, user_id=user.id, ticket_id=ticket_id, request=request)
+    return queue_actions.call_ticket(
+        context, actor_id=user.id, ticket_id=ticket_id, request=request
+    )
 
 
 @router.post("/queue/{ticket_id}/call-again")
@@ -67,23 +71,23 @@ def call_ticket_again(
     ticket_id: str, request: CallTicketRequest, user: CurrentUser, context: AppContextDep
 ) -> TicketResponse:
     return queue_actions.call_ticket_again(
-        context, user_id=user.id, ticket_id=ticket_id, request=request
+        context, actor_id=user.id, ticket_id=ticket_id, request=request
     )
 
 
 @router.post("/queue/{ticket_id}/serve")
 def serve_ticket(ticket_id: str, user: CurrentUser, context: AppContextDep) -> TicketResponse:
-    return queue_actions.serve_ticket(context, user_id=user.id, ticket_id=ticket_id)
+    return queue_actions.serve_ticket(context, actor_id=user.id, ticket_id=ticket_id)
 
 
 @router.post("/queue/{ticket_id}/complete")
 def complete_ticket(ticket_id: str, user: CurrentUser, context: AppContextDep) -> TicketResponse:
-    return queue_actions.complete_ticket(context, user_id=user.id, ticket_id=ticket_id)
+    return queue_actions.complete_ticket(context, actor_id=user.id, ticket_id=ticket_id)
 
 
 @router.post("/queue/{ticket_id}/no-show")
 def mark_no_show(ticket_id: str, user: CurrentUser, context: AppContextDep) -> TicketResponse:
-    return queue_actions.mark_no_show(context, user_id=user.id, ticket_id=ticket_id)
+    return queue_actions.mark_no_show(context, actor_id=user.id, ticket_id=ticket_id)
 
 
 @router.post("/queue/{ticket_id}/remove")
@@ -91,5 +95,5 @@ def remove_ticket(
     ticket_id: str, request: RemoveTicketRequest, user: CurrentUser, context: AppContextDep
 ) -> TicketResponse:
     return queue_actions.remove_ticket(
-        context, user_id=user.id, ticket_id=ticket_id, reason=request.reason
+        context, actor_id=user.id, ticket_id=ticket_id, reason=request.reason
     )

@@ -8,7 +8,7 @@ from plait.errors.base import RateLimitedError, ServiceUnavailableError, Unauthe
 from plait.realtime.connection import Connection, receive_text
 from plait.realtime.hub import Hub
 from plait.schemas.realtime import AuthMessage
-from plait.services import auth
+from plait.services.accounts import auth
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 UNAUTHENTICATED_CLOSE_CODE = 4401

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.schemas.salons import SalonRequest, SalonResponse
-from plait.services import salons
+from plait.services.salons import salons
 
 router = APIRouter()
 
@@ -16,4 +16,4 @@ def create_salon(request: SalonRequest, user: CurrentUser, context: AppContextDe
 def rename_salon(
     salon_id: str, request: SalonRequest, user: CurrentUser, context: AppContextDep
 ) -> SalonResponse:
-    return salons.rename_salon(context, user_id=user.id, salon_id=salon_id, name=request.name)
+    return salons.rename_salon(context, actor_id=user.id, salon_id=salon_id, name=request.name)

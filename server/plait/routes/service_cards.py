@@ -10,7 +10,7 @@ from plait.schemas.service_cards import (
     IssueCardRequest,
     ServiceCardResponse,
 )
-from plait.services import card_sales, service_cards
+from plait.services.orders import card_sales, service_cards
 
 router = APIRouter()
 
@@ -28,7 +28,7 @@ def get_default_card_price(
     context: AppContextDep,
 ) -> CardPriceResponse:
     return card_sales.get_default_card_price(
-        context, user_id=user.id, service_id=service_id, uses_total=query.uses_total
+        context, actor_id=user.id, service_id=service_id, uses_total=query.uses_total
     )
 
 
@@ -36,4 +36,4 @@ def get_default_card_price(
 def issue_service_card(
     request: IssueCardRequest, key: IdempotencyKeyDep, user: CurrentUser, context: AppContextDep
 ) -> OrderResponse:
-    return card_sales.issue_card(context, key, user_id=user.id, request=request)
+    return card_sales.issue_card(context, key, actor_id=user.id, request=request)

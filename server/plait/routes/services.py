@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from plait.routes.dependencies import AppContextDep, CurrentUser, OptionalIdempotencyKeyDep
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.services import CreateServiceRequest, ServiceResponse, UpdateServiceRequest
-from plait.services import catalog
+from plait.services.salons import catalog
 
 router = APIRouter()
 
@@ -12,7 +12,7 @@ router = APIRouter()
 def list_services(
     salon_id: str, user: CurrentUser, context: AppContextDep
 ) -> list[ServiceResponse]:
-    return catalog.list_services(context, user_id=user.id, salon_id=salon_id)
+    return catalog.list_services(context, actor_id=user.id, salon_id=salon_id)
 
 
 @router.post("/salons/{salon_id}/services", status_code=201)
@@ -23,16 +23,18 @@ def create_service(
     key: OptionalIdempotencyKeyDep,
     context: AppContextDep,
 ) -> ServiceResponse:
-    return catalog.create_service(context, key, user_id=user.id, salon_id=salon_id, request=request)
+    return catalog.create_service(
+        context, key, actor_id=user.id, salon_id=salon_id, request=request
+    )
 
 
 @router.patch("/services/{service_id}")
 def update_service(
     service_id: str, request: UpdateServiceRequest, user: CurrentUser, context: AppContextDep
 ) -> ServiceResponse:
-    return catalog.update_service(context, user_id=user.id, service_id=service_id, request=request)
+    return catalog.update_service(context, actor_id=user.id, service_id=service_id, request=request)
 
 
 @router.delete("/services/{service_id}")
 def remove_service(service_id: str, user: CurrentUser, context: AppContextDep) -> RemovalResponse:
-    return catalog.remove_service(context, user_id=user.id, service_id=service_id)
+    return catalog.remove_service(context, actor_id=user.id, service_id=service_id)

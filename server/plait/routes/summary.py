@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.schemas.summary import SummaryResponse
-from plait.services import summary
+from plait.services.live import summary
 
 router = APIRouter()
 

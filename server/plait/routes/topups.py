@@ -7,7 +7,7 @@ from plait.schemas.topups import (
     CreateTopupRequest,
     TopupResponse,
 )
-from plait.services import counter_topups, topups
+from plait.services.wallet import counter_topups, topups
 
 router = APIRouter()
 
@@ -34,7 +34,7 @@ def preview_counter_topup(
     branch_id: str, request: CounterTopupRequest, user: CurrentUser, context: AppContextDep
 ) -> CounterTopupResponse:
     return counter_topups.preview_topup(
-        context, user_id=user.id, branch_id=branch_id, code=request.code
+        context, actor_id=user.id, branch_id=branch_id, code=request.code
     )
 
 
@@ -47,5 +47,5 @@ def confirm_counter_topup(
     context: AppContextDep,
 ) -> CounterTopupResponse:
     return counter_topups.confirm_topup(
-        context, key, user_id=user.id, branch_id=branch_id, code=request.code
+        context, key, actor_id=user.id, branch_id=branch_id, code=request.code
     )

@@ -3,7 +3,7 @@ from fastapi.responses import FileResponse
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.schemas.voice_clips import GreetingResponse, VoiceClipResponse
-from plait.services import voice_clips
+from plait.services.queue import voice_clips
 
 router = APIRouter()
 

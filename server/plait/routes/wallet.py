@@ -11,7 +11,8 @@ from plait.schemas.wallet import (
     WalletOverviewResponse,
     WalletTransactionResponse,
 )
-from plait.services import refund_requests, wallet_history
+from plait.services.wallet import history as wallet_history
+from plait.services.wallet import withdrawals
 
 router = APIRouter()
 
@@ -29,17 +30,17 @@ def list_wallet_entries(
 
 
 @router.post("/wallet/refund-requests", dependencies=[HASHING_SLOT])
-def request_balance_refund(
+def request_withdrawal(
     request: PinConfirmationRequest,
     key: IdempotencyKeyDep,
     user: CurrentUser,
     context: AppContextDep,
 ) -> WalletTransactionResponse:
-    return refund_requests.request_refund(context, key, user_id=user.id, pin=request.pin)
+    return withdrawals.request_withdrawal(context, key, user_id=user.id, pin=request.pin)
 
 
 @router.get("/wallet/refund-requests/{transaction_id}")
-def get_balance_refund(
+def get_withdrawal(
     transaction_id: str, user: CurrentUser, context: AppContextDep
 ) -> WalletTransactionResponse:
-    return refund_requests.get_refund(context, user_id=user.id, transaction_id=transaction_id)
+    return withdrawals.get_withdrawal(context, user_id=user.id, transaction_id=transaction_id)

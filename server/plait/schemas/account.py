@@ -33,6 +33,6 @@ class DeletionPreviewResponse(ApiModel):
 
 
 class DeleteAccountRequest(ApiModel):
-    """`pin` authorizes a refund request, and is required unless the balance is zero."""
+    """`pin` authorizes a withdrawal, and is required unless the balance is zero."""
 
     pin: SixDigits | None = None

@@ -9,7 +9,7 @@ MAX_ORDER_LINES = 20
 
 
 class OrderLineRequest(ApiModel):
-    """`staffId` defaults to the bill's."""
+    """`staffId` defaults to the order's."""
 
     service_id: EntityId
     staff_id: EntityId | None = None

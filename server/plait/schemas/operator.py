@@ -14,7 +14,7 @@ class TransferDirection(StrEnum):
 
 
 class LedgerTotalsResponse(ApiModel):
-    """The four figures of the invariant: the first three add up to `operatorCashCents`."""
+    """The four terms of the invariant: the first three add up to `operatorCashCents`."""
 
     wallet_cents: int
     salon_cents: int
@@ -40,17 +40,17 @@ class TransferRequest(ApiModel):
     reference: Name
 
 
-class PayoutRequest(ApiModel):
+class CompleteWithdrawalRequest(ApiModel):
     reference: Name
 
 
-class PayoutResponse(ApiModel):
+class CompletedWithdrawalResponse(ApiModel):
     transaction_id: str
     amount_cents: int
     reference: str
 
 
-class PendingPayoutResponse(ApiModel):
+class PendingWithdrawalResponse(ApiModel):
     transaction_id: str
     contact_email: str
     amount_cents: int

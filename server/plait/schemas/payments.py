@@ -56,10 +56,10 @@ class PaymentOptionCard(ApiModel):
 
 
 class PaymentOption(ApiModel):
-    """One way to pay a bill. `id` is that of the user coupon or service card, or "balance".
+    """One way to pay an order. `id` is that of the user coupon or service card, or "balance".
 
     `deductionCents` is what the coupon or card takes off the member subtotal, and `totalCents` is
-    the rest. With a service card, the rest moves to a new bill instead of being charged.
+    the rest. With a service card, the rest moves to a new order instead of being charged.
     """
 
     id: str

@@ -16,8 +16,8 @@ class ReportQuery(ApiModel):
     branch_id: EntityId | None = None
 
 
-class RevenueShare(ApiModel):
-    """The revenue of one service or stylist. `soldCount` is their bill lines less refunded ones."""
+class RevenueMetrics(ApiModel):
+    """The revenue of one service or stylist. `soldCount` is their paid less refunded lines."""
 
     id: str
     name: str
@@ -32,8 +32,8 @@ class RevenueReportResponse(ApiModel):
     refunded_cents: int
     visit_count: int
     card_sale_cents: int
-    services: list[RevenueShare]
-    stylists: list[RevenueShare]
+    services: list[RevenueMetrics]
+    stylists: list[RevenueMetrics]
 
 
 class CashTotals(ApiModel):
@@ -88,7 +88,7 @@ class HourlyTicketCount(ApiModel):
 
 
 class QueueReportResponse(ApiModel):
-    """A figure is null when no ticket contributes to it.
+    """A metric is null when no ticket contributes to it.
 
     `hours` counts joins by local hour, from the first to the last hour of the branch day with any.
     """

@@ -26,7 +26,7 @@ class ServiceCardResponse(ApiModel):
 
 
 class IssueCardRequest(ApiModel):
-    """`paidBy` "counter" records the payment at once; "balance" sends a bill to the phone.
+    """`paidBy` "counter" records the payment at once; "balance" sends an order to the phone.
 
     `priceCents` defaults to `usesTotal` times the service's member price.
     """

@@ -6,7 +6,7 @@ from plait.schemas.base import ApiModel, PageQuery
 from plait.schemas.fields import CalendarDate
 
 
-class SalonPositionResponse(ApiModel):
+class SettlementBalanceResponse(ApiModel):
     """`owedCents` is positive when the operator owes the salon and negative for the reverse."""
 
     id: str
@@ -17,18 +17,18 @@ class SalonPositionResponse(ApiModel):
     available_credit_cents: int
 
 
-class StatementPeriod(ApiModel):
+class SettlementPeriod(ApiModel):
     """Inclusive branch days. An omitted bound leaves that end open."""
 
     from_date: CalendarDate | None = None
     to_date: CalendarDate | None = None
 
 
-class StatementLinesQuery(PageQuery, StatementPeriod):
+class SettlementLinesQuery(PageQuery, SettlementPeriod):
     pass
 
 
-class StatementResponse(ApiModel):
+class SettlementStatementResponse(ApiModel):
     """`openingCents` and the four signed totals add up to `closingCents`."""
 
     opening_cents: int
@@ -39,7 +39,7 @@ class StatementResponse(ApiModel):
     closing_cents: int
 
 
-class StatementLineResponse(ApiModel):
+class SettlementLineResponse(ApiModel):
     """`amountCents` is the change to the salon's `owedCents`."""
 
     id: str

@@ -34,7 +34,7 @@ class WalletHistoryQuery(PageQuery):
 
 
 class WalletEntryResponse(ApiModel):
-    """A line of the history. A refund without `orderId` is a refund request."""
+    """A line of the history. A refund without `orderId` is a withdrawal."""
 
     id: str
     type: TransactionType

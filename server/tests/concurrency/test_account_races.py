@@ -7,8 +7,8 @@ from sqlalchemy import select
 from plait.models.push import PushToken
 from plait.models.users import User
 from plait.models.voice import VoiceClip
-from plait.models.wallets import RefundRequest, Wallet
-from plait.services import auth
+from plait.models.wallets import Wallet, Withdrawal
+from plait.services.accounts import auth
 from tests.support.accounts import delete_account, register_push_token
 from tests.support.audio import AAC_CLIP
 from tests.support.concurrency import count_outcomes, run_concurrently
@@ -17,13 +17,13 @@ from tests.support.orders import pay_order, refund_order
 from tests.support.statements import ANY_STATEMENT, run_before_statement
 
 
-def test_parallel_deletions_create_one_refund_request(api, factory):
+def test_parallel_deletions_create_one_withdrawal(api, factory):
     customer = factory.create_customer(balance_cents=5000)
 
     responses = run_concurrently(lambda _: delete_account(api, customer, PIN), range(4))
 
     assert count_outcomes(responses)["success"] == 1
-    assert len(factory.list_rows(RefundRequest)) == 1
+    assert len(factory.list_rows(Withdrawal)) == 1
 
 
 @pytest.mark.parametrize("repetition", range(5))

@@ -9,7 +9,7 @@ from plait.models.orders import Order, ServiceCard
 from plait.models.settlement import SalonAccount
 from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.factory import WRONG_PIN
-from tests.support.orders import complete_visit, pay_at_counter, pay_order, refund_order, send_bill
+from tests.support.orders import complete_visit, pay_at_counter, pay_order, refund_order, send_order
 from tests.support.reports import TODAY, get_salon_report, sell_at_counter
 from tests.support.statements import listen_to_engine
 
@@ -57,7 +57,7 @@ def test_20_parallel_wrong_pins_share_five_attempts(api, database, customer, ord
     assert outcomes == {"wrong_pin": 4, "pin_locked": 16}
 
 
-def test_bill_paid_from_two_devices_is_charged_once(api, factory, customer, order):
+def test_order_paid_from_two_devices_is_charged_once(api, factory, customer, order):
     devices = [customer, factory.create_auth_session(customer)]
 
     responses = run_concurrently(lambda device: pay_order(api, device, order.id), devices)
@@ -85,7 +85,7 @@ def test_only_one_of_counter_payment_cancel_and_decline_succeeds(api, salon, cus
     assert sorted(response.status_code for response in responses) == [200, 409, 409]
 
 
-def test_coupon_sent_for_two_bills_pays_one(api, factory, salon, customer, order):
+def test_coupon_sent_for_two_orders_pays_one(api, factory, salon, customer, order):
     coupon = factory.create_user_coupon(salon, customer)
     orders = [order, factory.create_order(salon, customer)]
 
@@ -95,7 +95,7 @@ def test_coupon_sent_for_two_bills_pays_one(api, factory, salon, customer, order
     assert factory.get_row(Coupon, coupon.coupon_id).used_count == 1
 
 
-def test_last_card_use_sent_for_two_bills_pays_one(api, factory, salon, customer, order):
+def test_last_card_use_sent_for_two_orders_pays_one(api, factory, salon, customer, order):
     card = factory.create_service_card(salon, customer, uses_left=1)
     orders = [order, factory.create_order(salon, customer)]
 
@@ -115,11 +115,11 @@ def test_two_refunds_of_one_order_credit_it_once(api, factory, salon, customer, 
     assert factory.get_balance(customer) == 30000
 
 
-def test_ticket_billed_in_parallel_gets_one_bill(api, factory, salon, customer):
+def test_ticket_billed_in_parallel_gets_one_order(api, factory, salon, customer):
     ticket_id = complete_visit(api, salon, customer)
 
     responses = run_concurrently(
-        lambda _: send_bill(api, salon, customer, ticketId=ticket_id), range(4)
+        lambda _: send_order(api, salon, customer, ticketId=ticket_id), range(4)
     )
 
     assert count_outcomes(responses) == {"success": 1, "ticket_already_billed": 3}

@@ -4,7 +4,7 @@ import pytest
 
 from plait.models.orders import Order
 from tests.support.concurrency import count_outcomes, run_concurrently
-from tests.support.orders import issue_card, send_bill
+from tests.support.orders import issue_card, send_order
 from tests.support.reports import sell_at_counter
 from tests.support.salons import invite_staff, remove_branch, upload_photo
 from tests.support.statements import run_before_statement
@@ -47,9 +47,9 @@ def test_parallel_uploads_stop_at_6_photos(api, salon):
 
 
 @pytest.mark.parametrize(
-    "create_order", [send_bill, partial(issue_card, paidBy="balance")], ids=["bill", "card sale"]
+    "create_order", [send_order, partial(issue_card, paidBy="balance")], ids=["bill", "card sale"]
 )
-def test_branch_deactivated_during_checkout_gets_no_open_bill(
+def test_branch_deactivated_during_checkout_gets_no_open_order(
     api, database, factory, salon, customer, create_order
 ):
     sell_at_counter(api, factory, salon, customer=customer)

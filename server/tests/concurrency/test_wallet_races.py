@@ -1,5 +1,5 @@
 from tests.support.concurrency import count_outcomes, run_concurrently
-from tests.support.wallet import create_topup, request_refund
+from tests.support.wallet import create_topup, request_withdrawal
 
 
 def test_parallel_retries_of_a_topup_charge_once(api, context, factory, customer):
@@ -18,10 +18,10 @@ def test_parallel_topups_cannot_exceed_the_balance_limit(api, factory):
     assert factory.get_balance(customer) == 1_000_000
 
 
-def test_parallel_refund_requests_take_the_balance_once(api, factory):
+def test_parallel_withdrawals_take_the_balance_once(api, factory):
     customer = factory.create_customer(balance_cents=10_000)
 
-    responses = run_concurrently(lambda _: request_refund(api, customer), range(4))
+    responses = run_concurrently(lambda _: request_withdrawal(api, customer), range(4))
 
     assert count_outcomes(responses) == {"success": 1, "zero_balance": 3}
 

@@ -41,7 +41,7 @@ POLICIES = (
         delete_hair_profile list_received_invitations issue_member_code list_time_zones
         create_salon claim_coupon list_own_coupons list_my_orders list_my_service_cards
         set_pin verify_pin send_pin_reset_code reset_pin get_summary join_queue create_topup
-        get_wallet_overview list_wallet_entries request_balance_refund
+        get_wallet_overview list_wallet_entries request_withdrawal
         """,
     ),
     # Any active staff member, for their own recordings.
@@ -56,7 +56,7 @@ POLICIES = (
         (),
         """
         set_hair_profile_sharing accept_invitation cancel_ticket decline_order
-        list_payment_options pay_order get_topup cancel_topup get_balance_refund
+        list_payment_options pay_order get_topup cancel_topup get_withdrawal
         """,
     ),
     # That customer, or the branch's staff.
@@ -97,9 +97,9 @@ POLICIES = (
         list_sent_invitations invite_staff resend_invitation revoke_invitation
         create_coupon list_coupons update_coupon remove_coupon reactivate_coupon
         preview_campaigns send_campaign get_branch_dashboard get_salon_dashboard
-        get_setup_progress get_salon_position get_statement list_statement_lines get_day_close
-        get_revenue_report get_queue_report get_unused_visits list_audit_entries
-        export_members export_transactions export_statement export_day_close
+        get_setup_progress get_settlement_balance get_settlement_statement list_settlement_lines
+        get_day_close get_revenue_report get_queue_report get_unused_visits list_audit_entries
+        export_members export_transactions export_settlement_statement export_day_close
         get_import_template preview_import start_import get_import
         """,
     ),
@@ -108,8 +108,8 @@ POLICIES = (
         (),
         """
         get_operator_overview list_operator_salons get_operator_salon update_salon_terms
-        list_operator_statement_lines record_transfer list_blocked_refunds
-        list_pending_payouts record_payout
+        list_operator_settlement_lines record_transfer list_blocked_refunds
+        list_pending_withdrawals complete_withdrawal
         """,
     ),
 )

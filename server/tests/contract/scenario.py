@@ -4,7 +4,8 @@ from pydantic.alias_generators import to_camel
 
 from plait.models.salons import Branch
 from plait.models.wallets import Transaction
-from plait.services import auth, ledger
+from plait.services.accounts import auth
+from plait.services.ledger import ledger
 from tests.contract.operations import OPERATIONS
 from tests.support.audio import AAC_CLIP
 from tests.support.factory import PIN
@@ -74,7 +75,7 @@ class Scenario:
     def _insert_records(self):
         factory, salon, customer = self._factory, self.salon, self.customer
         refund = factory.run_transaction(
-            lambda work: ledger.record_refund_request(work, customer.id)
+            lambda work: ledger.record_withdrawal_request(work, customer.id)
         )
         factory.credit_wallet(customer, 100_000)
         self._add_values(

@@ -54,8 +54,8 @@ FIELDS_BY_ROUTE = {
 OPERATIONS_BY_ROUTE = {f"{item.method} {item.path}": item for item in OPERATIONS.values()}
 IDEMPOTENT_OPERATION_IDS = """
     join_queue add_walk_in create_order issue_service_card pay_order record_counter_payment
-    redeem_guest_card refund_order create_topup confirm_counter_topup request_balance_refund
-    record_transfer record_payout merge_guests link_guest
+    redeem_guest_card refund_order create_topup confirm_counter_topup request_withdrawal
+    record_transfer complete_withdrawal merge_guests link_guest
 """
 
 
@@ -86,7 +86,7 @@ def test_response_has_its_fields(route):
     assert set(FIELDS_BY_ROUTE[route][1].split()) <= set(schema.get("required", []))
 
 
-def test_each_write_that_moves_money_or_creates_a_bill_or_ticket_requires_a_key():
+def test_each_write_that_moves_money_or_creates_an_order_or_ticket_requires_a_key():
     operation_ids = {
         operation.id
         for operation in OPERATIONS.values()

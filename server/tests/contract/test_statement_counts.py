@@ -6,7 +6,7 @@ from tests.support.orders import pay_order
 from tests.support.queue import QueueDriver
 from tests.support.salons import invite_staff
 from tests.support.statements import count_statements
-from tests.support.wallet import request_refund
+from tests.support.wallet import request_withdrawal
 
 
 def add_rows(api, factory, scenario):
@@ -26,7 +26,7 @@ def add_rows(api, factory, scenario):
             factory.create_service_card(salon, customer, service_id=service.id)
             order = factory.create_order(salon, customer, services=[service], branch_id=branch.id)
             pay_order(api, customer, order.id).raise_for_status()
-        request_refund(api, member).raise_for_status()
+        request_withdrawal(api, member).raise_for_status()
 
 
 def count_read_statements(context, scenario):

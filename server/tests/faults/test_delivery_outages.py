@@ -14,7 +14,7 @@ from plait.integrations import smtp_mailer
 from plait.integrations.expo_push import ExpoPushSender
 from plait.main import create_production_context
 from tests.support.accounts import register_push_token
-from tests.support.orders import pay_order, send_bill
+from tests.support.orders import pay_order, send_order
 
 # More than the threads of any executor.
 PENDING_DELIVERY_COUNT = 10
@@ -96,8 +96,8 @@ def test_queue_actions_succeed(queue, called_ticket):
     assert [response.json()["status"] for response in responses] == ["serving", "done"]
 
 
-def test_bill_is_sent_and_paid(api, salon, customer):
-    order_id = send_bill(api, salon, customer).json()["id"]
+def test_order_is_sent_and_paid(api, salon, customer):
+    order_id = send_order(api, salon, customer).json()["id"]
 
     assert pay_order(api, customer, order_id).json()["status"] == "paid"
 

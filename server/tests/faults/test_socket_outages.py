@@ -11,7 +11,7 @@ from plait.interfaces import ALL_CHANNELS
 from plait.models.auth import AuthSession
 from plait.models.salons import Branch
 from plait.realtime import hub
-from plait.services.channels import get_branch_channel
+from plait.services.common.channels import get_branch_channel
 from tests.support.api_client import ApiClient
 from tests.support.sockets import open_socket
 

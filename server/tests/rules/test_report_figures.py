@@ -1,7 +1,7 @@
 import pytest
 from hypothesis import given, strategies
 
-from plait.rules.report_figures import allocate_cents, calculate_percent
+from plait.rules.report_metrics import allocate_cents, calculate_percent
 
 WEIGHTS = strategies.lists(strategies.integers(0, 10_000_000), min_size=1, max_size=20).filter(sum)
 

@@ -12,7 +12,7 @@ CARD_PRICE_CENTS = 10001
 
 @dataclass
 class Purchase:
-    """A bill for one cut or, with `is_card_sale`, a card of CARD_USES cuts."""
+    """An order for one cut or, with `is_card_sale`, a card of CARD_USES cuts."""
 
     salon_id: str
     user_id: str
@@ -34,7 +34,7 @@ class LedgerModel:
     def __init__(self):
         self.balances = Counter()
         self.owed = Counter()
-        self.pending_refund_cents = 0
+        self.pending_withdrawal_cents = 0
         self.operator_cash_cents = 0
         self.used_coupons = set()
         self.open_card_uses = {}

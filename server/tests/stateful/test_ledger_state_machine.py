@@ -24,7 +24,7 @@ from hypothesis.stateful import (
 from plait.enums import TransactionStatus
 from plait.models.orders import ServiceCard
 from plait.models.settlement import SalonAccount
-from plait.services.ledger_verification import find_ledger_mismatches
+from plait.services.ledger.verification import find_ledger_mismatches
 from tests.stateful.ledger_model import (
     CARD_PRICE_CENTS,
     CARD_USES,
@@ -34,7 +34,7 @@ from tests.stateful.ledger_model import (
 )
 from tests.support.databases import delete_all_rows
 from tests.support.factory import PIN
-from tests.support.orders import build_bill_request
+from tests.support.orders import build_order_request
 
 SETTINGS = settings(
     max_examples=int(os.environ.get("STATE_MACHINE_EXAMPLES", "8")),
@@ -66,7 +66,7 @@ class LedgerMachine(RuleBasedStateMachine):
         self.api, self.factory, self.context = api, factory, factory.context
         self.outcome_counts = outcome_counts
         self.model = LedgerModel()
-        self.topups, self.purchases, self.refund_requests, self.committed_requests = [], [], [], []
+        self.topups, self.purchases, self.withdrawals, self.committed_requests = [], [], [], []
 
         delete_all_rows(self.context.database)
         self.context.clock.set_time("2027-01-29T12:00+01:00")
@@ -117,7 +117,7 @@ class LedgerMachine(RuleBasedStateMachine):
 
     @rule(index=indexes, source=st.sampled_from(["balance", "coupon_balance", "counter"]))
     def pay_for_cut(self, index, source):
-        self.bill_and_pay(Purchase(*select_item(self.coupon_ids, index), source))
+        self.create_paid_order(Purchase(*select_item(self.coupon_ids, index), source))
 
     @precondition(lambda self: any(purchase.is_card_sale for purchase in self.purchases))
     @rule(index=indexes)
@@ -125,14 +125,14 @@ class LedgerMachine(RuleBasedStateMachine):
         sale = select_item(
             [purchase for purchase in self.purchases if purchase.is_card_sale], index
         )
-        self.bill_and_pay(
+        self.create_paid_order(
             Purchase(sale.salon_id, sale.user_id, "service_card", card_id=sale.card_id)
         )
 
-    def bill_and_pay(self, purchase):
+    def create_paid_order(self, purchase):
         salon = self.salons[purchase.salon_id]
-        bill = build_bill_request(salon, self.customers[purchase.user_id])
-        purchase.order_id = self.send_request(salon.owner, "/orders", bill)["id"]
+        order = build_order_request(salon, self.customers[purchase.user_id])
+        purchase.order_id = self.send_request(salon.owner, "/orders", order)["id"]
 
         is_allowed = self.model.pay_purchase(
             purchase, is_coupon_valid=self.factory.now < COUPON_EXPIRY
@@ -203,7 +203,7 @@ class LedgerMachine(RuleBasedStateMachine):
         self.model.operator_cash_cents -= self.model.owed.pop(salon_id)
 
     @rule()
-    def request_refund(self):
+    def request_withdrawal(self):
         # Only the second customer withdraws, so that the first usually has money to spend.
         customer = select_item(self.customers.values(), 1)
         balance_cents = self.model.balances.pop(customer.id, 0)
@@ -211,17 +211,17 @@ class LedgerMachine(RuleBasedStateMachine):
             customer, "/wallet/refund-requests", {"pin": PIN}, is_allowed=balance_cents > 0
         )
         if balance_cents:
-            self.model.pending_refund_cents += balance_cents
-            self.refund_requests.append((refund["id"], balance_cents))
+            self.model.pending_withdrawal_cents += balance_cents
+            self.withdrawals.append((refund["id"], balance_cents))
 
-    @precondition(lambda self: self.refund_requests)
+    @precondition(lambda self: self.withdrawals)
     @rule()
     def pay_out_refund(self):
-        refund_id, amount_cents = self.refund_requests.pop()
+        refund_id, amount_cents = self.withdrawals.pop()
         self.send_request(
             self.operator, f"/operator/refund-requests/{refund_id}/payout", {"reference": refund_id}
         )
-        self.model.pending_refund_cents -= amount_cents
+        self.model.pending_withdrawal_cents -= amount_cents
         self.model.operator_cash_cents -= amount_cents
 
     @rule(index=indexes)
@@ -247,7 +247,7 @@ class LedgerMachine(RuleBasedStateMachine):
     @invariant()
     def check_ledger_invariant(self):
         totals = self.api.get(self.operator, "/operator/overview").json()["totals"]
-        assert totals["pendingRefundCents"] == self.model.pending_refund_cents
+        assert totals["pendingRefundCents"] == self.model.pending_withdrawal_cents
         assert totals["operatorCashCents"] == self.model.operator_cash_cents
         assert find_ledger_mismatches(self.context.database) == []
 

@@ -1,8 +1,8 @@
 from functools import partialmethod
 from uuid import uuid4
 
-from plait.services.auth import ACCESS_TOKEN_LIFETIME
-from plait.services.tokens import TokenAudience, TokenClaims, encode_token
+from plait.services.accounts.auth import ACCESS_TOKEN_LIFETIME
+from plait.services.accounts.tokens import TokenAudience, TokenClaims, encode_token
 
 
 class ApiClient:

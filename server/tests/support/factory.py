@@ -16,9 +16,10 @@ from plait.models.staff import Staff, StaffAssignment
 from plait.models.users import User
 from plait.models.wallets import Transaction, Wallet
 from plait.rules.short_codes import generate_short_code
-from plait.services import ledger, memberships
-from plait.services.pin_verification import hash_pin
-from plait.services.unit_of_work import run_transaction
+from plait.services.common import memberships
+from plait.services.common.unit_of_work import run_transaction
+from plait.services.ledger import ledger
+from plait.services.wallet.pin_verification import hash_pin
 
 PIN = "246810"
 WRONG_PIN = "135791"
@@ -162,7 +163,7 @@ class Factory:
         )
 
     def create_order(self, salon, customer, *, services=None, **columns):
-        """Return an open bill for `services`, which defaults to the salon's cut."""
+        """Return an open order for `services`, which defaults to the salon's cut."""
         self.create_member(salon, customer)
         lines = [
             OrderLine(

@@ -10,7 +10,7 @@ def record_transfer(api, operator, salon, direction, amount_cents, reference="TR
     return api.post(operator, f"/operator/salons/{salon.id}/transfers", body, **options)
 
 
-def record_payout(api, operator, transaction_id, reference="PO-1", **options):
+def complete_withdrawal(api, operator, transaction_id, reference="PO-1", **options):
     path = f"/operator/refund-requests/{transaction_id}/payout"
     return api.post(operator, path, {"reference": reference}, **options)
 

@@ -6,7 +6,7 @@ TODAY = "2027-01-11"
 
 
 def sell_from_balance(api, factory, salon, *, coupon_columns=None, **order_options):
-    """Return the id of a bill that a new customer paid from their balance."""
+    """Return the id of an order that a new customer paid from their balance."""
     customer = factory.create_customer(balance_cents=100_000)
     order = factory.create_order(salon, customer, **order_options)
     coupon = coupon_columns and factory.create_user_coupon(salon, customer, **coupon_columns)
@@ -27,7 +27,7 @@ def sell_card(api, factory, salon, **options):
 
 
 def redeem_card(api, factory, salon, **order_options):
-    """Return the order of a bill whose cut a new customer paid with a service card."""
+    """Return the order of an order whose cut a new customer paid with a service card."""
     customer = factory.create_customer()
     card = factory.create_service_card(salon, customer)
     order = factory.create_order(salon, customer, **order_options)

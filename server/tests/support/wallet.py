@@ -60,7 +60,7 @@ def reset_pin(api, context, customer, pin=NEW_PIN):
     return submit_reset_code(api, customer, request_reset_code(api, context, customer), pin)
 
 
-def request_refund(api, customer, pin=PIN, **options):
+def request_withdrawal(api, customer, pin=PIN, **options):
     return api.post(customer, "/wallet/refund-requests", {"pin": pin}, **options)
 
 
@@ -68,7 +68,7 @@ def use_counter_gateway(context):
     return replace(context, payment_gateway=CounterGateway())
 
 
-def top_up_at_counter(api, salon, customer, amount_cents, *, cashier=None):
+def complete_counter_topup(api, salon, customer, amount_cents, *, cashier=None):
     """Requires a context from `use_counter_gateway`."""
     return confirm_topup(
         api, salon, create_topup(api, customer, amount_cents).json(), cashier=cashier

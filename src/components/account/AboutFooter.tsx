@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
-import { PrivacyPolicyLink } from './PrivacyPolicyLink';
 import { appConfig } from '../../config/appConfig';
+import { showErrorToast } from '../../services/toasts';
 import { sizes } from '../../theme';
-import { BrandMark, Row, Text } from '../ui';
+import { BrandMark, Button, Row, Text } from '../ui';
 
 export function AboutFooter() {
   const { t } = useTranslation();
@@ -16,5 +17,19 @@ export function AboutFooter() {
       </Row>
       <PrivacyPolicyLink />
     </Row>
+  );
+}
+
+export function PrivacyPolicyLink() {
+  const { t } = useTranslation();
+  const { privacyPolicyUrl } = appConfig;
+  if (!privacyPolicyUrl) return null;
+  return (
+    <Button
+      role="link"
+      variant="link"
+      label={t('account.privacyPolicy')}
+      onPress={() => Linking.openURL(privacyPolicyUrl).catch(showErrorToast)}
+    />
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSignOut, useSignOutOtherDevices } from '../../hooks/auth';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useSignOut, useSignOutOtherDevices } from '../../hooks/queries/auth';
 import { showSuccessToast } from '../../services/toasts';
 import { ConfirmSheet } from '../forms/ConfirmSheet';
 import { Button, Column, GroupHeading, ListRow, RowGroup, Sheet, Text } from '../ui';
@@ -79,6 +79,19 @@ function OtherDevicesSheet({ onClose }: { onClose: () => void }) {
       errorMessage={signOutOthers.error?.message}
       onConfirm={() => signOutOthers.mutate(undefined, { onSuccess: handleSuccess })}
       onClose={onClose}
+    />
+  );
+}
+
+export function OperatorRow() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <ListRow
+      icon="business-outline"
+      title={t('account.work.operator')}
+      subtitle={t('account.work.operatorDetail')}
+      onPress={() => navigation.navigate('Operator')}
     />
   );
 }

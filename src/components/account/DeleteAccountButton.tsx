@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DeletionPreviewResponse } from '../../api/generated';
-import { useDeleteAccount } from '../../hooks/accountDeletion';
+import { useDeleteAccount } from '../../hooks/queries/accountDeletion';
 import { formatMoney } from '../../utils/currency';
 import { ConfirmSheet } from '../forms/ConfirmSheet';
 import { SubmitButton } from '../forms/SubmitButton';
-import { PinSheet } from '../pin/PinSheet';
+import { PinSheet } from '../wallet/pin/PinSheet';
 
 /** Confirms the deletion: with the payment password when there is a balance to refund. */
 export function DeleteAccountButton({ preview }: { preview: DeletionPreviewResponse }) {

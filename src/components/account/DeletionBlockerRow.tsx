@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { DeletionBlocker, DeletionBlockerReason } from '../../api/generated';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { ListRow, type ListRowProps } from '../ui';
 
 /** A step that must precede account deletion. It opens the screen where that step is done. */

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../contexts/ServicesContext';
-import { useUpdateProfile } from '../../hooks/profile';
-import { useEnablePush, usePushPermission } from '../../hooks/push';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useUpdateProfile } from '../../hooks/queries/profile';
+import { useEnablePush, usePushPermission } from '../../hooks/queries/push';
 import { showErrorToast } from '../../services/toasts';
 import { ListRow, SwitchRow } from '../ui';
 
 /** Shows the combined state of the account's setting `isEnabled` and this phone's permission. */
 export function NotificationRow({ isEnabled }: { isEnabled: boolean }) {
   const { t } = useTranslation();
-  const { openSettings } = useServices();
+  const { openSettings } = useDependencies();
   const permission = usePushPermission();
   const enablePush = useEnablePush();
   const { mutate: updateProfile, isPending, variables } = useUpdateProfile();

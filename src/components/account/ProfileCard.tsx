@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { UserResponse } from '../../api/generated';
-import { useProfile } from '../../hooks/profile';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useProfile } from '../../hooks/queries/profile';
 import { radii, sizes } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { QueryContent } from '../states/QueryContent';

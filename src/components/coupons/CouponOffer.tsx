@@ -3,8 +3,8 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { CouponCard } from './CouponCard';
 import type { CouponOfferResponse } from '../../api/generated';
-import { useClaimCoupon, useOwnCoupons } from '../../hooks/coupons';
-import { useSignInNavigation } from '../../hooks/useSignInNavigation';
+import { useSignInNavigation } from '../../hooks/navigation/useSignInNavigation';
+import { useClaimCoupon, useOwnCoupons } from '../../hooks/queries/coupons';
 import { showSuccessToast } from '../../services/toasts';
 import { durations } from '../../theme';
 import { Badge, Button } from '../ui';

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { type DimensionValue, StyleSheet } from 'react-native';
 
-import { useServices } from '../../contexts/ServicesContext';
+import { useDependencies } from '../../contexts/DependenciesContext';
 import { durations, radii, sizes } from '../../theme';
 import { getInitials } from '../../utils/text';
 import { Gradient, Text } from '../ui';
@@ -23,7 +23,7 @@ export function SalonPhoto({
   width = height,
   borderRadius = radii.input,
 }: SalonPhotoProps) {
-  const { apiUrl } = useServices();
+  const { apiUrl } = useDependencies();
   return (
     <Gradient aria-hidden style={[styles.tile, { width, height, borderRadius }]}>
       <Text

@@ -2,7 +2,7 @@ import { z, type ZodType } from 'zod';
 
 import { type Confirmation, ConfirmSheet } from './ConfirmSheet';
 import { FormTextField } from './FormTextField';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { showSuccessToast } from '../../services/toasts';
 import type { TextFieldProps } from '../ui';
 

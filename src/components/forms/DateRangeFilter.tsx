@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DateRangeFields } from './DateRangeFields';
-import { useBranchDay } from '../../hooks/useBranchDay';
+import { DateRangeFields } from './DateFields';
+import { useBranchDay } from '../../hooks/queries/selectedBranch';
 import { buildPresetRanges, type DateRange, type DateRangePreset } from '../../utils/dateRanges';
 import { ChipGroup, Column } from '../ui';
 

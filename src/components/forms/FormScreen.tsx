@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FormSubmission } from '../../hooks/useValidatedForm';
+import type { FormSubmission } from '../../hooks/common/useValidatedForm';
 import { Screen, StackHeader } from '../ui';
-import { FormSubmitButton } from './FormSubmitButton';
+import { FormSubmitButton } from './SubmitButton';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface FormScreenProps {

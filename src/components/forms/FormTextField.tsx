@@ -5,7 +5,8 @@ import {
   useController,
 } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from '../ui';
+import { appConfig } from '../../config/appConfig';
+import { Text, TextField, type TextFieldProps } from '../ui';
 
 export interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   control: Control<Input, unknown, Output>;
@@ -29,6 +30,20 @@ export function FormTextField<Input extends FieldValues, Output>({
       onChangeText={onChange}
       onBlur={onBlur}
       error={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}
+
+/** A decimal field followed by its `unit`, which defaults to the currency code. */
+export function FormAmountField<Input extends FieldValues, Output>({
+  unit = appConfig.currencyCode,
+  ...fieldProps
+}: FormTextFieldProps<Input, Output> & { unit?: string }) {
+  return (
+    <FormTextField
+      keyboardType="decimal-pad"
+      trailing={<Text variant="secondary">{unit}</Text>}
       {...fieldProps}
     />
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MemberResponse } from '../../api/generated';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { ListRow, RowGroup } from '../ui';
 
 export function GuestActions({ guest }: { guest: MemberResponse }) {

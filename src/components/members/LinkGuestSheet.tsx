@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScannedMember } from './MemberCodeScanner';
-import { useLinkGuest } from '../../hooks/members';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useLinkGuest } from '../../hooks/queries/members';
 import { showSuccessToast } from '../../services/toasts';
 import { ConfirmSheet } from '../forms/ConfirmSheet';
 

@@ -2,11 +2,21 @@ import { useTranslation } from 'react-i18next';
 
 import { formatMemberPhone } from './memberText';
 import type { MemberResponse } from '../../api/generated';
-import { useIsCashierFor } from '../../hooks/useIsCashierFor';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useIsCashierFor } from '../../hooks/queries/profile';
 import { sizes } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { Badge, Button, Column, GradientCard, InitialsCircle, Row, Text } from '../ui';
+import {
+  Badge,
+  Button,
+  Column,
+  GradientCard,
+  InitialsCircle,
+  ListRow,
+  Row,
+  RowGroup,
+  Text,
+} from '../ui';
 
 export function MemberCard({ member }: { member: MemberResponse }) {
   const { t } = useTranslation();
@@ -47,8 +57,8 @@ export function MemberCard({ member }: { member: MemberResponse }) {
           isCompact
           variant="onGradient"
           icon="receipt-outline"
-          label={t('members.detail.newBill')}
-          onPress={() => navigation.navigate('NewBill', { userId })}
+          label={t('members.detail.newOrder')}
+          onPress={() => navigation.navigate('NewOrder', { userId })}
         />
         {isCashier && (
           <Button
@@ -61,5 +71,15 @@ export function MemberCard({ member }: { member: MemberResponse }) {
         )}
       </Row>
     </GradientCard>
+  );
+}
+
+export function MemberNote({ member }: { member: MemberResponse }) {
+  const { t } = useTranslation();
+  if (!member.note) return null;
+  return (
+    <RowGroup>
+      <ListRow icon="document-text-outline" title={t('members.form.note')} subtitle={member.note} />
+    </RowGroup>
   );
 }

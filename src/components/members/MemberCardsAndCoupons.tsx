@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { MemberResponse, ServiceCardResponse, UserCouponResponse } from '../../api/generated';
 import { UserCouponItem } from '../coupons/UserCouponItem';
 import { CollapsibleSection } from '../domain/CollapsibleSection';
-import { ServiceCardItem } from '../serviceCards/ServiceCardItem';
+import { ServiceCardItem } from '../orders/serviceCards/ServiceCardItem';
 import { GroupHeading } from '../ui';
 
 export function MemberCardsAndCoupons({

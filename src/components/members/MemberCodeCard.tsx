@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { MemberCodeResponse } from '../../api/generated';
-import { useSecondsUntil } from '../../hooks/useServerTime';
+import { useSecondsUntil } from '../../hooks/common/useServerTime';
 import { durations } from '../../theme';
 import { formatCountdown } from '../../utils/dates';
 import { ShortCodeDisplay } from '../domain/ShortCodeDisplay';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MemberResponse } from '../../api/generated';
-import { useAddMember } from '../../hooks/members';
-import { CodeScanner } from '../scanner/CodeScanner';
+import { useAddMember } from '../../hooks/queries/members';
+import { CodeScanner } from '../domain/CodeScanner';
 
 export interface ScannedMember {
   member: MemberResponse;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { MemberResponse } from '../../api/generated';
-import { useSaveGuest, useUpdateMemberNote } from '../../hooks/members';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useSaveGuest, useUpdateMemberNote } from '../../hooks/queries/members';
 import { i18n } from '../../i18n';
 import { showSuccessToast } from '../../services/toasts';
 import { createTextSchema, nameSchema, optionalPhoneSchema } from '../../utils/fieldSchemas';

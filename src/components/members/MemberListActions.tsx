@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { useExportRequests } from '../../hooks/exports';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useExportRequests } from '../../hooks/queries/exports';
 import { ToolbarButton } from '../domain/ToolbarButton';
 import { ExportButton } from '../reports/ExportButton';
 import { Row } from '../ui';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { MemberResponse } from '../../api/generated';
-import { useMember } from '../../hooks/members';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
+import { useMember } from '../../hooks/queries/members';
 import { QueryFallback } from '../states/QueryStatus';
 import { Screen, StackHeader } from '../ui';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberRow } from './MemberRow';
 import type { MemberSummaryResponse } from '../../api/generated';
-import { type MemberFilters, useMemberSearch } from '../../hooks/members';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useDebouncedValue } from '../../hooks/common/useDebouncedValue';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { type MemberFilters, useMemberSearch } from '../../hooks/queries/members';
 import { PagedList } from '../states/PagedList';
 import { SearchField, StatusMessage } from '../ui';
 

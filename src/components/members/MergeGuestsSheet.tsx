@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { formatMemberDetails } from './memberText';
 import type { MemberSummaryResponse } from '../../api/generated';
-import { useMergeGuests } from '../../hooks/members';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useMergeGuests } from '../../hooks/queries/members';
 import { showSuccessToast } from '../../services/toasts';
-import { OptionGroup } from '../domain/OptionGroup';
-import { PersonOption } from '../domain/PersonOption';
+import { OptionGroup, PersonOption } from '../domain/Options';
 import { ConfirmSheet } from '../forms/ConfirmSheet';
 
 interface MergeGuestsSheetProps {

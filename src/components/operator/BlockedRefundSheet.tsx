@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BlockedRefundResponse } from '../../api/generated';
-import { useRefundOrder } from '../../hooks/payments';
+import { useRefundOrder } from '../../hooks/queries/payments';
 import { showSuccessToast } from '../../services/toasts';
 import { formatMoney } from '../../utils/currency';
 import { ConfirmSheet } from '../forms/ConfirmSheet';

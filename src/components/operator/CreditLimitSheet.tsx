@@ -1,29 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { SalonPositionResponse } from '../../api/generated';
-import { useUpdateSalonTerms } from '../../hooks/operator';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { SettlementBalanceResponse } from '../../api/generated';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useUpdateSalonTerms } from '../../hooks/queries/operator';
 import { showSuccessToast } from '../../services/toasts';
 import { formatAmountInput } from '../../utils/currency';
 import { amountCentsSchema } from '../../utils/fieldSchemas';
-import { FormAmountField } from '../forms/FormAmountField';
-import { FormSubmitButton } from '../forms/FormSubmitButton';
+import { FormAmountField } from '../forms/FormTextField';
+import { FormSubmitButton } from '../forms/SubmitButton';
 import { Sheet } from '../ui';
 
 const creditLimitSchema = z.object({ creditLimitCents: amountCentsSchema });
 
 interface CreditLimitSheetProps {
-  position: SalonPositionResponse;
+  settlementBalance: SettlementBalanceResponse;
   onClose: () => void;
 }
 
-export function CreditLimitSheet({ position, onClose }: CreditLimitSheetProps) {
+export function CreditLimitSheet({ settlementBalance, onClose }: CreditLimitSheetProps) {
   const { t } = useTranslation();
-  const updateTerms = useUpdateSalonTerms(position.id);
+  const updateTerms = useUpdateSalonTerms(settlementBalance.id);
   const form = useValidatedForm({
     schema: creditLimitSchema,
-    defaultValues: { creditLimitCents: formatAmountInput(position.creditLimitCents) },
+    defaultValues: { creditLimitCents: formatAmountInput(settlementBalance.creditLimitCents) },
     onSubmit: async (request) => {
       await updateTerms.mutateAsync(request);
       onClose();
@@ -34,14 +34,14 @@ export function CreditLimitSheet({ position, onClose }: CreditLimitSheetProps) {
   return (
     <Sheet
       title={t('operator.creditLimit.title')}
-      subtitle={position.name}
+      subtitle={settlementBalance.name}
       footer={<FormSubmitButton form={form} label={t('common.save')} />}
       onClose={onClose}
     >
       <FormAmountField
         control={form.control}
         name="creditLimitCents"
-        label={t('reports.position.creditLimit')}
+        label={t('reports.settlementBalance.creditLimit')}
         hint={t('operator.creditLimit.hint')}
         selectTextOnFocus
       />

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { LedgerTotalsResponse } from '../../api/generated';
 import { formatMoney } from '../../utils/currency';
+import { MetricCard } from '../domain/MetricCard';
 import { BreakdownCard } from '../reports/BreakdownCard';
-import { FigureCard } from '../reports/FigureCard';
 import { Banner } from '../ui';
 
 /** Both sides of the ledger invariant. */
@@ -12,17 +12,17 @@ export function LedgerTotalsCards({ totals }: { totals: LedgerTotalsResponse }) 
   const { walletCents, salonCents, pendingRefundCents, operatorCashCents, isBalanced } = totals;
   return (
     <>
-      <FigureCard
+      <MetricCard
         label={t('operator.totals.cash')}
         value={formatMoney(operatorCashCents)}
         badge={isBalanced ? t('operator.totals.balanced') : undefined}
       />
       {!isBalanced && <Banner tone="danger" message={t('operator.totals.unbalanced')} />}
       <BreakdownCard
-        parts={[
+        metrics={[
           { label: t('operator.totals.wallets'), cents: walletCents },
           { label: t('operator.totals.salons'), cents: salonCents },
-          { label: t('operator.totals.pendingRefunds'), cents: pendingRefundCents },
+          { label: t('operator.totals.pendingWithdrawals'), cents: pendingRefundCents },
         ]}
         total={{
           label: t('operator.totals.owed'),

@@ -1,22 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SalonPositionResponse } from '../../api/generated';
-import { useUpdateSalonTerms } from '../../hooks/operator';
+import type { SettlementBalanceResponse } from '../../api/generated';
+import { useUpdateSalonTerms } from '../../hooks/queries/operator';
 import { showSuccessToast } from '../../services/toasts';
 import { ConfirmSheet } from '../forms/ConfirmSheet';
 
 interface ParticipationSheetProps {
-  position: SalonPositionResponse;
+  settlementBalance: SettlementBalanceResponse;
   onClose: () => void;
 }
 
 /** Suspends a participating salon, or restores a suspended one. */
-export function ParticipationSheet({ position, onClose }: ParticipationSheetProps) {
+export function ParticipationSheet({ settlementBalance, onClose }: ParticipationSheetProps) {
   const { t } = useTranslation();
-  const updateTerms = useUpdateSalonTerms(position.id);
+  const updateTerms = useUpdateSalonTerms(settlementBalance.id);
   // Fixed on opening, so that a retry after a lost response does not reverse the action.
-  const [action] = useState<'suspend' | 'restore'>(position.participating ? 'suspend' : 'restore');
+  const [action] = useState<'suspend' | 'restore'>(
+    settlementBalance.participating ? 'suspend' : 'restore',
+  );
 
   const onSuccess = () => {
     onClose();
@@ -25,7 +27,7 @@ export function ParticipationSheet({ position, onClose }: ParticipationSheetProp
 
   return (
     <ConfirmSheet
-      title={t(`operator.${action}.title`, { salonName: position.name })}
+      title={t(`operator.${action}.title`, { salonName: settlementBalance.name })}
       message={t(`operator.${action}.message`)}
       confirmLabel={t(`operator.${action}.action`)}
       variant={action === 'suspend' ? 'danger' : 'primary'}

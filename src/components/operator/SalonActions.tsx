@@ -3,15 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { CreditLimitSheet } from './CreditLimitSheet';
 import { ParticipationSheet } from './ParticipationSheet';
-import type { SalonPositionResponse } from '../../api/generated';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { SettlementBalanceResponse } from '../../api/generated';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { ListRow, RowGroup } from '../ui';
 
-export function SalonActions({ position }: { position: SalonPositionResponse }) {
+export function SalonActions({
+  settlementBalance,
+}: {
+  settlementBalance: SettlementBalanceResponse;
+}) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const [openSheet, setOpenSheet] = useState<'creditLimit' | 'participation' | null>(null);
-  const { id: salonId, participating } = position;
+  const { id: salonId, participating } = settlementBalance;
   const closeSheet = () => setOpenSheet(null);
 
   return (
@@ -34,9 +38,11 @@ export function SalonActions({ position }: { position: SalonPositionResponse }) 
           onPress={() => setOpenSheet('participation')}
         />
       </RowGroup>
-      {openSheet === 'creditLimit' && <CreditLimitSheet position={position} onClose={closeSheet} />}
+      {openSheet === 'creditLimit' && (
+        <CreditLimitSheet settlementBalance={settlementBalance} onClose={closeSheet} />
+      )}
       {openSheet === 'participation' && (
-        <ParticipationSheet position={position} onClose={closeSheet} />
+        <ParticipationSheet settlementBalance={settlementBalance} onClose={closeSheet} />
       )}
     </>
   );

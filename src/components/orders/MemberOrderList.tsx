@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { formatOrderContents } from './orderLabels';
 import { OrderRow } from './OrderRow';
-import { useBranches } from '../../hooks/branches';
-import { useSalonOrders } from '../../hooks/orders';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useBranches } from '../../hooks/queries/branches';
+import { useSalonOrders } from '../../hooks/queries/orders';
 import { PagedList } from '../states/PagedList';
 import { StatusMessage } from '../ui';
 
@@ -29,7 +29,7 @@ export function MemberOrderList({ userId, header }: { userId: string; header: Re
           detail={order.branchName}
           onPress={
             assignedBranchIds.has(order.branchId)
-              ? () => navigation.navigate('BillDetail', { orderId: order.id })
+              ? () => navigation.navigate('OrderDetail', { orderId: order.id })
               : undefined
           }
         />

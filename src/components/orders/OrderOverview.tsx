@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BillCard } from './BillCard';
+import { OrderCard } from './OrderCard';
 import { getDisplayedTotalCents } from './orderLabels';
 import type { OrderResponse } from '../../api/generated';
 import { formatMoney } from '../../utils/currency';
@@ -20,7 +20,7 @@ export function OrderOverview({ order, header }: { order: OrderResponse; header:
 
   return (
     <>
-      <BillCard order={order} header={header}>
+      <OrderCard order={order} header={header}>
         {couponTitle && (
           <SummaryRow
             variant="deduction"
@@ -40,7 +40,7 @@ export function OrderOverview({ order, header }: { order: OrderResponse; header:
           label={t('orders.total')}
           value={formatMoney(getDisplayedTotalCents(order))}
         />
-      </BillCard>
+      </OrderCard>
       <RowGroup>
         <SummaryRow
           label={t(paidAt ? 'orders.details.paid' : 'orders.details.created')}

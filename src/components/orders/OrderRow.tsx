@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatOrderAmount, formatOrderStatus } from './orderLabels';
+import { formatOrderAmount, formatOrderContents, formatOrderStatus } from './orderLabels';
 import type { OrderResponse } from '../../api/generated';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { tones } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { CATEGORY_ICONS } from '../domain/categoryIcons';
@@ -54,4 +55,16 @@ function getOrderIcon({ status, kind, lines: [firstLine] }: OrderResponse): Icon
   if (status === 'refunded') return 'return-up-back-outline';
   if (kind === 'card_sale') return 'albums-outline';
   return status === 'paid' && firstLine ? CATEGORY_ICONS[firstLine.category] : 'receipt-outline';
+}
+
+export function SalonOrderRow({ order }: { order: OrderResponse }) {
+  const navigation = useRootNavigation();
+  return (
+    <OrderRow
+      order={order}
+      title={order.customerName}
+      detail={formatOrderContents(order)}
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+    />
+  );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatOrderAmount, formatOrderStatus } from './orderLabels';
 import type { OrderResponse } from '../../api/generated';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { useSuccessFeedback } from '../../hooks/device/useSuccessFeedback';
 import { i18n } from '../../i18n';
 import { formatMoney } from '../../utils/currency';
 import { ResultCard } from '../domain/ResultCard';

@@ -1,6 +1,7 @@
-import type { OrderResponse } from '../../api/generated';
+import type { OrderResponse, PaymentSource } from '../../api/generated';
 import { i18n } from '../../i18n';
 import { formatMoney } from '../../utils/currency';
+import type { IconName } from '../ui';
 
 /** Returns whether the standard price applies. A guest has no other way to pay with money. */
 export function hasStandardPrice(order: OrderResponse): boolean {
@@ -33,3 +34,10 @@ export function formatOrderContents({ cardUses, lines }: OrderResponse): string 
     ? i18n.t('orders.moreServices', { serviceName, count: lines.length - 1 })
     : serviceName;
 }
+
+export const SOURCE_ICONS: Record<PaymentSource, IconName> = {
+  balance: 'wallet-outline',
+  coupon_balance: 'pricetag-outline',
+  service_card: 'albums-outline',
+  counter: 'cash-outline',
+};

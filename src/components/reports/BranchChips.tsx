@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useBranches } from '../../hooks/branches';
+import { useBranches } from '../../hooks/queries/branches';
 import { ChipGroup } from '../ui';
 
 interface BranchChipsProps {

@@ -11,17 +11,17 @@ interface LabelledAmount {
 
 interface BreakdownCardProps {
   heading?: ReactNode;
-  parts: LabelledAmount[];
+  metrics: LabelledAmount[];
   total: LabelledAmount;
 }
 
 /** Signed amounts above the total that they add up to. */
-export function BreakdownCard({ heading, parts, total }: BreakdownCardProps) {
+export function BreakdownCard({ heading, metrics, total }: BreakdownCardProps) {
   return (
     <RowGroup>
       {heading}
-      {parts.map((part) => (
-        <SummaryRow key={part.label} label={part.label} value={formatMoney(part.cents)} />
+      {metrics.map((metric) => (
+        <SummaryRow key={metric.label} label={metric.label} value={formatMoney(metric.cents)} />
       ))}
       <SummaryRow variant="total" label={total.label} value={formatMoney(total.cents)} />
     </RowGroup>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { BreakdownCard } from './BreakdownCard';
-import { FigureCard } from './FigureCard';
 import type { CashierTotals, DayCloseResponse } from '../../api/generated';
 import { formatMoney } from '../../utils/currency';
 import { formatDate } from '../../utils/dates';
+import { MetricCard } from '../domain/MetricCard';
 import { GroupHeading, InitialsCircle, ListRow, StatusMessage, Text } from '../ui';
 
 export function DayCloseReport({ dayClose }: { dayClose: DayCloseResponse }) {
@@ -22,7 +22,7 @@ export function DayCloseReport({ dayClose }: { dayClose: DayCloseResponse }) {
   }
   return (
     <>
-      <FigureCard
+      <MetricCard
         label={t('reports.dayClose.cash')}
         value={formatMoney(dayClose.totalCents)}
         badge={formatDate(dayClose.day, 'EEE d MMM')}
@@ -49,7 +49,7 @@ function CashBreakdown({
   cashierName?: string;
 }) {
   const { t } = useTranslation();
-  const parts = [
+  const metrics = [
     { label: t('reports.dayClose.payments'), cents: totals.paymentCents },
     { label: t('reports.cardSales'), cents: totals.cardSaleCents },
     { label: t('reports.dayClose.topups'), cents: totals.topupCents },
@@ -62,7 +62,7 @@ function CashBreakdown({
           <ListRow leading={<InitialsCircle name={cashierName} />} title={cashierName} />
         )
       }
-      parts={parts.filter((part) => part.cents !== 0)}
+      metrics={metrics.filter((metric) => metric.cents !== 0)}
       total={{ label: t('reports.total'), cents: totals.totalCents }}
     />
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { shiftDate } from '../../utils/dateRanges';
-import { DateTimeField } from '../forms/DateTimeField';
+import { DateTimeField } from '../forms/DateFields';
 import { Column, IconButton, Row } from '../ui';
 
 interface DayPickerProps {

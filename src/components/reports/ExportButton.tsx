@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { type CsvExport, useShareCsv } from '../../hooks/exports';
+import { type CsvExport, useShareCsv } from '../../hooks/queries/exports';
 import { sizes, useColors } from '../../theme';
 import { IconButton } from '../ui';
 

@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { BranchChips } from './BranchChips';
-import { ReportSkeleton } from './ReportSkeleton';
-import type { ReportFilters } from '../../hooks/useReportFilters';
+import type { ReportFilters } from './useReportFilters';
+import { ReportSkeleton } from '../domain/MetricCard';
 import { DateRangeFilter } from '../forms/DateRangeFilter';
 import { QueryContent } from '../states/QueryContent';
 import { Screen, StackHeader } from '../ui';

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useServices } from '../../contexts/ServicesContext';
-import { useObservable } from '../../hooks/useObservable';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useObservable } from '../../hooks/common/useObservable';
 import { spacing } from '../../theme';
 import { Badge, IconCircle } from '../ui';
 
 /** The socket's state; nothing during the first connection. `isCompact` shows an outage as an icon. */
 export function LiveBadge({ isCompact }: { isCompact?: boolean }) {
   const { t } = useTranslation();
-  const { realtime } = useServices();
+  const { realtime } = useDependencies();
   const isLive = useObservable(realtime.isLive);
   const wasInterrupted = useObservable(realtime.wasInterrupted);
 

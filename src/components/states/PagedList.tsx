@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import type { PagedQuery } from '../../hooks/usePagedQuery';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import type { PagedQuery } from '../../hooks/common/usePagedQuery';
+import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
 import { spacing } from '../../theme';
 import { Column, RowGroupItem, SkeletonRows, useRefreshControl } from '../ui';
 import { QueryFallback, StaleDataBanner } from './QueryStatus';

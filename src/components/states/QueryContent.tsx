@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { QueryFallback, StaleDataBanner } from './QueryStatus';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
 
 interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { convertToApiError } from '../../api/ApiError';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { formatDateTime, formatTime } from '../../utils/dates';
 import { Banner, Column, SkeletonRows, StatusMessage } from '../ui';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSignInNavigation } from '../../hooks/useSignInNavigation';
+import { useSignInNavigation } from '../../hooks/navigation/useSignInNavigation';
 import { StatusMessage, type StatusMessageProps } from '../ui';
 
 /** States what signing in gives on this screen, and returns here afterwards. */

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { ErrorText } from './ErrorText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { ErrorText, Text } from './Text';
 import { Touchable } from './Touchable';
 import { radii, sizes, spacing, tones, useColors } from '../../theme';
 

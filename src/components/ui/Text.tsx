@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import {
+  AccessibilityInfo,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -39,5 +41,18 @@ export function Text({
       ]}
       {...props}
     />
+  );
+}
+
+/** An error that screen readers announce when it appears. iOS has no live regions. */
+export function ErrorText({ message }: { message: string }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Text role="alert" variant="secondary" color="danger">
+      {message}
+    </Text>
   );
 }

@@ -1,9 +1,8 @@
 import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { ErrorText } from './ErrorText';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { ErrorText, Text } from './Text';
 import { createThemedStyles, radii, sizes, spacing, typography, useColors } from '../../theme';
 
 interface FieldProps {

@@ -5,7 +5,6 @@ export * from './Button';
 export * from './Card';
 export * from './ChipGroup';
 export * from './Circle';
-export * from './ErrorText';
 export * from './GradientCard';
 export * from './Headers';
 export * from './Headings';

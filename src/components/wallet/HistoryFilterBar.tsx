@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '../../contexts/ServicesContext';
-import { type HistoryFilters, useWalletOverview } from '../../hooks/wallet';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { type HistoryFilters, useWalletOverview } from '../../hooks/queries/wallet';
 import { spacing } from '../../theme';
 import { formatMonth, listMonths } from '../../utils/months';
-import { OptionPicker } from '../domain/OptionPicker';
+import { OptionPicker } from '../domain/Options';
 import { ChipGroup, SectionHeading } from '../ui';
 
 const TRANSACTION_TYPES = ['topup', 'payment', 'refund', 'card_purchase'] as const;
@@ -17,7 +17,7 @@ interface HistoryFilterBarProps {
 
 export function HistoryFilterBar({ filters, onChange }: HistoryFilterBarProps) {
   const { t } = useTranslation();
-  const now = useServices().serverClock.getCurrentTime();
+  const now = useDependencies().serverClock.getCurrentTime();
   const firstEntryAt = useWalletOverview().data?.firstEntryAt;
   const months = listMonths(now, firstEntryAt ? Date.parse(firstEntryAt) : now);
 

@@ -2,13 +2,13 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { WalletEntryResponse } from '../../api/generated';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import type { ColorName, Tone } from '../../theme';
 import { formatMoney, formatSignedMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { CATEGORY_ICONS } from '../domain/categoryIcons';
-import { Badge, type IconName, ListRow, Row, Text } from '../ui';
+import { Badge, type IconName, ListRow, Row, StatusMessage, Text } from '../ui';
 
 const STATUS_TONES = { pending: 'warning', failed: 'neutral' } as const;
 
@@ -20,8 +20,8 @@ export function WalletEntryRow({ entry }: { entry: WalletEntryResponse }) {
 
   function openReceipt() {
     if (orderId) navigation.navigate('Receipt', { orderId });
-    else if (type === 'topup') navigation.navigate('TopUpStatus', { topupId: id });
-    else navigation.navigate('RefundStatus', { transactionId: id });
+    else if (type === 'topup') navigation.navigate('TopupStatus', { topupId: id });
+    else navigation.navigate('WithdrawalStatus', { transactionId: id });
   }
 
   return (
@@ -85,4 +85,15 @@ function getIconTone({ status, amountCents }: WalletEntryResponse): Tone {
 function getAmountColor({ amountCents, balanceAfterCents }: WalletEntryResponse): ColorName {
   if (balanceAfterCents === null) return 'textMuted';
   return amountCents > 0 ? 'success' : 'text';
+}
+
+export function NoEntriesMessage() {
+  const { t } = useTranslation();
+  return (
+    <StatusMessage
+      icon="swap-vertical-outline"
+      title={t('wallet.history.emptyTitle')}
+      message={t('wallet.history.emptyMessage')}
+    />
+  );
 }

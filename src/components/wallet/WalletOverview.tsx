@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { BalanceCard } from './BalanceCard';
+import { PendingTopupCard } from './PendingTopupCard';
 import type { SummaryResponse } from '../../api/generated';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useWalletOverview } from '../../hooks/wallet';
+import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useRefetchOnSummaryChange } from '../../hooks/queries/summary';
+import { useWalletOverview } from '../../hooks/queries/wallet';
 import { formatMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
 import { PIN_RESET_LIMIT_CENTS } from '../../utils/pins';
-import { PendingTopupCard } from '../topups/PendingTopupCard';
 import { Banner, Button } from '../ui';
 
 /** The balance card, followed by whatever is pending or limited. */
@@ -36,14 +36,14 @@ export function WalletOverview({ summary }: { summary: SummaryResponse }) {
             variant="onGradient"
             icon="add"
             label={t('topups.title')}
-            onPress={() => navigation.navigate('TopUp', {})}
+            onPress={() => navigation.navigate('Topup', {})}
           />
         }
       />
       {summary.pendingTopup && (
         <PendingTopupCard
           topup={summary.pendingTopup}
-          onPress={({ id }) => navigation.navigate('TopUpStatus', { topupId: id })}
+          onPress={({ id }) => navigation.navigate('TopupStatus', { topupId: id })}
         />
       )}
       {pendingRefundCents > 0 && (

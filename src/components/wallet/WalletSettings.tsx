@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { SummaryResponse } from '../../api/generated';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useSecondsUntil } from '../../hooks/useServerTime';
+import { useSecondsUntil } from '../../hooks/common/useServerTime';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { formatTime } from '../../utils/dates';
 import { ListRow, RowGroup } from '../ui';
 
@@ -30,7 +30,7 @@ export function WalletSettings({ summary }: { summary: SummaryResponse }) {
           icon="arrow-up"
           title={t('wallet.refund.title')}
           subtitle={t('wallet.refund.subtitle')}
-          onPress={() => navigation.navigate('RequestRefund')}
+          onPress={() => navigation.navigate('RequestWithdrawal')}
         />
       )}
     </RowGroup>

@@ -1,6 +1,6 @@
 export const checkout = {
   scanMember: 'Scan member',
-  counterTopUp: 'Take a top-up',
+  counterTopup: 'Take a top-up',
   members: 'Members',
   tickets: {
     heading: 'Ready to bill · {{count}}',
@@ -26,7 +26,7 @@ export const checkout = {
     emptyTitle: 'No services yet',
     emptyMessage: 'The owner adds them under Services on the dashboard.',
   },
-  newBill: {
+  newOrder: {
     title: 'New bill',
     services: 'Services',
     emptyTitle: 'Nothing on this bill yet',
@@ -47,7 +47,7 @@ export const checkout = {
     sendGuest: 'Continue to payment',
     openExisting: 'Open that bill',
   },
-  bill: {
+  order: {
     title: 'Bill',
     openRemainder: 'Continue to the rest',
     refundBlocked:

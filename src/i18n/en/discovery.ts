@@ -55,7 +55,7 @@ export const discovery = {
     call: 'Call the salon',
     callFailed: 'The call didn’t start. You can reach the salon on this number.',
     photos: 'Photos of {{name}}',
-    photoPosition: '{{position}} / {{total}}',
+    photoCounter: '{{position}} / {{total}}',
     today: 'Today {{hours}}',
     allHours: 'All hours',
     openingHours: 'Opening hours',

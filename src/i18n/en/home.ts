@@ -10,7 +10,7 @@ export const home = {
     signedOutTitle: 'One card, many salons',
     signedOutMessage: 'Top up once and pay member prices across the city.',
     scan: 'Scan to queue',
-    topUp: 'Top up',
+    topup: 'Top up',
   },
   salons: { nearby: 'Salons near you', inCity: 'Salons in {{city}}', seeAll: 'See all' },
 } as const;

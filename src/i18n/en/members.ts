@@ -28,7 +28,7 @@ export const members = {
     guestSince: 'Guest since {{month}}',
     memberSince: 'Member since {{month}}',
     lastVisit: 'Last visit {{date}}',
-    newBill: 'New bill',
+    newOrder: 'New bill',
     issueCard: 'Issue a service card',
     sharesPhone_one: 'Possible duplicate: {{name}} has the same phone number.',
     sharesPhone_other: 'Possible duplicates: {{name}} and others have the same phone number.',

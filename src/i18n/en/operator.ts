@@ -10,7 +10,7 @@ export const operator = {
       'Your cash doesn’t match what you owe. Have the ledger verified on the server before you record more transfers.',
     wallets: 'Customers’ balances',
     salons: 'Net owed to salons',
-    pendingRefunds: 'Pending refund requests',
+    pendingWithdrawals: 'Pending refund requests',
     owed: 'Total you owe',
   },
   salons: {
@@ -71,7 +71,7 @@ export const operator = {
     emptyTitle: 'No blocked refunds',
     emptyMessage: 'When a credit limit stops a salon’s refund, it waits for you here.',
   },
-  payouts: {
+  withdrawals: {
     title: 'Refund requests',
     summary: 'Balances to pay out',
     action: 'Record payout',

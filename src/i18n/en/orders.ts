@@ -25,9 +25,9 @@ export const orders = {
   moreServices: '{{serviceName}} + {{count}} more',
   withStylist: 'with {{name}}',
   total: 'Total',
-  keepBill: 'Keep the bill',
+  keepOrder: 'Keep the bill',
   savings: 'You save {{amount}} on the standard price',
-  openBill: { title: '{{amount}} to pay', action: 'Pay' },
+  openOrder: { title: '{{amount}} to pay', action: 'Pay' },
   empty: {
     title: 'No orders yet',
     message: 'Your bills and receipts will be kept here after your first visit.',

@@ -19,7 +19,7 @@ export const pay = {
   pinSubtitle: '{{amount}} to {{salonName}}',
   pinSubtitleCard: '1 visit from your card at {{salonName}}',
   insufficientBalance: 'Insufficient balance. Add {{amount}} or more to pay this bill.',
-  topUp: 'Top up',
+  topup: 'Top up',
   pinRequired: 'Choose a 6-digit password first. It confirms each payment.',
   setPin: 'Set payment password',
   unconfirmed:

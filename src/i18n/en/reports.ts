@@ -19,7 +19,7 @@ export const reports = {
     tryLonger: 'Choose a longer period to see more.',
   },
   export: { button: 'Export as a spreadsheet', preparing: 'Preparing the spreadsheet' },
-  position: {
+  settlementBalance: {
     creditLimit: 'Credit limit',
     available: 'Left for top-ups',
     owner: {
@@ -38,7 +38,7 @@ export const reports = {
       noCredit: 'This salon has no credit left for top-ups.',
     },
   },
-  statement: {
+  settlementStatement: {
     title: 'Statement',
     summary: 'Every line behind that amount',
     opening: 'Opening balance',

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormSubmitButton } from '../../components/forms/FormSubmitButton';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { FormSubmitButton } from '../../components/forms/SubmitButton';
 import { Column, GroupHeading, OptionRow, Screen, TabHeader, Text } from '../../components/ui';
-import { useUpdateProfile } from '../../hooks/profile';
-import { useSignInNavigation } from '../../hooks/useSignInNavigation';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useSignInNavigation } from '../../hooks/navigation/useSignInNavigation';
+import { useUpdateProfile } from '../../hooks/queries/profile';
 import { nameSchema } from '../../utils/fieldSchemas';
 
 const ROLE_OPTIONS = [

@@ -2,16 +2,16 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { PrivacyPolicyLink } from '../../components/account/PrivacyPolicyLink';
-import { EmailCodeField } from '../../components/auth/EmailCodeField';
-import { IntroductionCard } from '../../components/auth/IntroductionCard';
-import { FormSubmitButton } from '../../components/forms/FormSubmitButton';
+import { PrivacyPolicyLink } from '../../components/account/AboutFooter';
+import { IntroductionCard } from '../../components/account/IntroductionCard';
+import { EmailCodeField } from '../../components/forms/EmailCodeField';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { FormSubmitButton } from '../../components/forms/SubmitButton';
 import { Screen, StackHeader } from '../../components/ui';
-import { useServices } from '../../contexts/ServicesContext';
-import { useSendSignInCode, useSignIn } from '../../hooks/auth';
-import { useSignInNavigation } from '../../hooks/useSignInNavigation';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useSignInNavigation } from '../../hooks/navigation/useSignInNavigation';
+import { useSendSignInCode, useSignIn } from '../../hooks/queries/auth';
 import type { RootScreenProps } from '../../types/navigation';
 import { emailCodeSchema, emailSchema } from '../../utils/fieldSchemas';
 
@@ -20,7 +20,7 @@ const codeStepSchema = z.object({ email: emailSchema, code: emailCodeSchema });
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const { session, savedRoutes } = useServices();
+  const { session, savedRoutes } = useDependencies();
   const { finishSignIn } = useSignInNavigation();
   const sendCode = useSendSignInCode();
   const signIn = useSignIn();

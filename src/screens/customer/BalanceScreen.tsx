@@ -12,12 +12,11 @@ import {
   SkeletonRows,
 } from '../../components/ui';
 import { BalanceCardSkeleton } from '../../components/wallet/BalanceCard';
-import { NoEntriesMessage } from '../../components/wallet/NoEntriesMessage';
-import { WalletEntryRow } from '../../components/wallet/WalletEntryRow';
+import { NoEntriesMessage, WalletEntryRow } from '../../components/wallet/WalletEntryRow';
 import { WalletOverview } from '../../components/wallet/WalletOverview';
-import { useSummary } from '../../hooks/summary';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useWalletEntries } from '../../hooks/wallet';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useSummary } from '../../hooks/queries/summary';
+import { useWalletEntries } from '../../hooks/queries/wallet';
 
 const RECENT_ENTRY_COUNT = 4;
 

@@ -5,8 +5,8 @@ import { UserCouponItem } from '../../components/coupons/UserCouponItem';
 import { CollapsibleSection } from '../../components/domain/CollapsibleSection';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Screen, StatusMessage } from '../../components/ui';
-import { useOwnCoupons } from '../../hooks/coupons';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useOwnCoupons } from '../../hooks/queries/coupons';
 
 export function CouponsScreen() {
   const couponsQuery = useOwnCoupons();

@@ -4,7 +4,7 @@ import type { DeletionPreviewResponse } from '../../api/generated';
 import { DeleteAccountButton } from '../../components/account/DeleteAccountButton';
 import { DeletionBlockerRow } from '../../components/account/DeletionBlockerRow';
 import { UserCouponItem } from '../../components/coupons/UserCouponItem';
-import { ServiceCardItem } from '../../components/serviceCards/ServiceCardItem';
+import { ServiceCardItem } from '../../components/orders/serviceCards/ServiceCardItem';
 import { QueryContent } from '../../components/states/QueryContent';
 import {
   Column,
@@ -16,8 +16,8 @@ import {
   StackHeader,
   Text,
 } from '../../components/ui';
-import { useDeletionPreview } from '../../hooks/accountDeletion';
-import { useProfile } from '../../hooks/profile';
+import { useDeletionPreview } from '../../hooks/queries/accountDeletion';
+import { useProfile } from '../../hooks/queries/profile';
 import { formatMoney } from '../../utils/currency';
 
 export function DeleteAccountScreen() {

@@ -6,8 +6,8 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { QueryFallback } from '../../components/states/QueryStatus';
 import { ListRow, RowGroup, Screen, StackHeader } from '../../components/ui';
-import { useProfile, useUpdateProfile } from '../../hooks/profile';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useProfile, useUpdateProfile } from '../../hooks/queries/profile';
 import { showSuccessToast } from '../../services/toasts';
 import { nameSchema, optionalPhoneSchema } from '../../utils/fieldSchemas';
 

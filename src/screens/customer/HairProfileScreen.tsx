@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { HairProfileResponse } from '../../api/generated';
-import { DeleteHairProfileButton } from '../../components/hairProfile/DeleteHairProfileButton';
-import { HairProfileSalons } from '../../components/hairProfile/HairProfileSalons';
+import { DeleteHairProfileButton } from '../../components/members/hairProfile/DeleteHairProfileButton';
+import { HairProfileSalons } from '../../components/members/hairProfile/HairProfileSalons';
 import { QueryContent } from '../../components/states/QueryContent';
 import {
   Button,
@@ -14,7 +14,7 @@ import {
   StatusMessage,
   Text,
 } from '../../components/ui';
-import { useHairProfile } from '../../hooks/hairProfiles';
+import { useHairProfile } from '../../hooks/queries/hairProfiles';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function HairProfileScreen({ navigation }: RootScreenProps<'HairProfile'>) {

@@ -1,21 +1,21 @@
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { CategoryShortcuts } from '../../components/home/CategoryShortcuts';
-import { HomeHeader } from '../../components/home/HomeHeader';
-import { MembershipCard } from '../../components/home/MembershipCard';
-import { SalonCarousel } from '../../components/home/SalonCarousel';
-import { OpenBillCard } from '../../components/orders/OpenBillCard';
+import { CategoryShortcuts } from '../../components/discovery/home/CategoryShortcuts';
+import { HomeHeader } from '../../components/discovery/home/HomeHeader';
+import { MembershipCard } from '../../components/discovery/home/MembershipCard';
+import { SalonCarousel } from '../../components/discovery/home/SalonCarousel';
+import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
+import { ActiveTicketCard } from '../../components/queue/ticket/ActiveTicketCard';
 import { QueryContent } from '../../components/states/QueryContent';
-import { ActiveTicketCard } from '../../components/ticket/ActiveTicketCard';
-import { PendingTopupCard } from '../../components/topups/PendingTopupCard';
 import { Screen } from '../../components/ui';
-import { useServices } from '../../contexts/ServicesContext';
-import { useSummary } from '../../hooks/summary';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { PendingTopupCard } from '../../components/wallet/PendingTopupCard';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useSummary } from '../../hooks/queries/summary';
 import { durations } from '../../theme';
 
 export function HomeScreen() {
-  const { queryClient } = useServices();
+  const { queryClient } = useDependencies();
   return (
     <Screen header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
       <MembershipCard />
@@ -26,7 +26,7 @@ export function HomeScreen() {
   );
 }
 
-/** Open bills, the live ticket and a pending top-up, or why they are missing or out of date. */
+/** Open orders, the live ticket and a pending top-up, or why they are missing or out of date. */
 function CurrentActivity() {
   const navigation = useRootNavigation();
   const summaryQuery = useSummary();
@@ -37,14 +37,14 @@ function CurrentActivity() {
         <>
           {openOrders.map((order) => (
             <Animated.View key={order.id} entering={FadeInDown.duration(durations.medium)}>
-              <OpenBillCard order={order} />
+              <OpenOrderCard order={order} />
             </Animated.View>
           ))}
           {activeTicket && <ActiveTicketCard ticket={activeTicket} />}
           {pendingTopup && (
             <PendingTopupCard
               topup={pendingTopup}
-              onPress={({ id }) => navigation.navigate('TopUpStatus', { topupId: id })}
+              onPress={({ id }) => navigation.navigate('TopupStatus', { topupId: id })}
             />
           )}
         </>

@@ -5,16 +5,16 @@ import {
   isJoinable,
   type JoinParams,
   resolveChoices,
-} from '../../components/joinQueue/joinChoices';
-import { JoinFooter } from '../../components/joinQueue/JoinFooter';
-import { JoinSummaryCard } from '../../components/joinQueue/JoinSummaryCard';
-import { QueueUnavailableMessage } from '../../components/joinQueue/QueueUnavailableMessage';
-import { ServiceOptions } from '../../components/joinQueue/ServiceOptions';
-import { StylistOptions } from '../../components/joinQueue/StylistOptions';
+} from '../../components/queue/join/joinChoices';
+import { JoinFooter } from '../../components/queue/join/JoinFooter';
+import { JoinSummaryCard } from '../../components/queue/join/JoinSummaryCard';
+import { QueueUnavailableMessage } from '../../components/queue/join/QueueUnavailableMessage';
+import { ServiceOptions } from '../../components/queue/join/ServiceOptions';
+import { StylistOptions } from '../../components/queue/join/StylistOptions';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Banner, Screen, Skeleton, SkeletonRows, StackHeader } from '../../components/ui';
-import { useJoinPreview } from '../../hooks/tickets';
-import { useRecordScan } from '../../hooks/useScannedCode';
+import { useRecordScan } from '../../hooks/common/useScannedCode';
+import { useJoinPreview } from '../../hooks/queries/tickets';
 import type { RootScreenProps } from '../../types/navigation';
 
 const SUMMARY_SKELETON_HEIGHT = 160;

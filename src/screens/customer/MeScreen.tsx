@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { UserResponse } from '../../api/generated';
 import { AboutFooter } from '../../components/account/AboutFooter';
-import { AccountSection } from '../../components/account/AccountSection';
+import { AccountSection, OperatorRow } from '../../components/account/AccountSection';
 import { NotificationRow } from '../../components/account/NotificationRow';
-import { OperatorRow } from '../../components/account/OperatorRow';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { SignedOutMessage } from '../../components/states/SignedOutMessage';
 import { GroupHeading, ListRow, RowGroup, Screen, TabHeader } from '../../components/ui';
-import { useProfile, useUserId } from '../../hooks/profile';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useProfile, useUserId } from '../../hooks/queries/profile';
 
 export function MeScreen() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MemberCodeCard } from '../../components/members/MemberCodeCard';
 import { QueryContent } from '../../components/states/QueryContent';
 import { ListRow, RowGroup, Screen, Skeleton, StackHeader } from '../../components/ui';
-import { useMemberCode } from '../../hooks/useMemberCode';
+import { useMemberCode } from '../../hooks/queries/members';
 import { radii } from '../../theme';
 
 const SKELETON_HEIGHT = 410;

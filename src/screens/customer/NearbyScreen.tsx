@@ -3,18 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NearbySort } from '../../api/generated';
-import { CategoryChips } from '../../components/nearby/CategoryChips';
-import { CityPicker } from '../../components/nearby/CityPicker';
-import { LocationBanner } from '../../components/nearby/LocationBanner';
-import { NearbyMap } from '../../components/nearby/NearbyMap';
-import { NoSalonsMessage } from '../../components/nearby/NoSalonsMessage';
-import { SalonRow, SalonRowSkeletons } from '../../components/nearby/SalonRow';
-import { SortPicker } from '../../components/nearby/SortPicker';
+import { CategoryChips } from '../../components/discovery/nearby/CategoryChips';
+import { CityPicker } from '../../components/discovery/nearby/CityPicker';
+import { LocationBanner } from '../../components/discovery/nearby/LocationBanner';
+import { NearbyMap } from '../../components/discovery/nearby/NearbyMap';
+import { NoSalonsMessage } from '../../components/discovery/nearby/NoSalonsMessage';
+import { SalonRow, SalonRowSkeletons } from '../../components/discovery/nearby/SalonRow';
+import { SortPicker } from '../../components/discovery/nearby/SortPicker';
+import { useSearchArea } from '../../components/discovery/nearby/useSearchArea';
 import { PagedList } from '../../components/states/PagedList';
 import { Screen, SearchField, StatusMessage, TabHeader } from '../../components/ui';
-import { useNearbySalons } from '../../hooks/discovery';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useSearchArea } from '../../hooks/useSearchArea';
+import { useDebouncedValue } from '../../hooks/common/useDebouncedValue';
+import { useNearbySalons } from '../../hooks/queries/discovery';
 import type { CustomerTabRoutes } from '../../types/navigation';
 
 export function NearbyScreen({

@@ -4,9 +4,9 @@ import { formatOrderContents } from '../../components/orders/orderLabels';
 import { OrderRow } from '../../components/orders/OrderRow';
 import { PagedList } from '../../components/states/PagedList';
 import { Screen, StatusMessage } from '../../components/ui';
-import { useMyOrders } from '../../hooks/orders';
-import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useMyOrders } from '../../hooks/queries/orders';
+import { useRefetchOnSummaryChange } from '../../hooks/queries/summary';
 
 export function OrdersScreen() {
   const { t } = useTranslation();

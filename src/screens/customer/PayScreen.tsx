@@ -3,30 +3,30 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderResponse } from '../../api/generated';
-import { OrderSkeleton } from '../../components/orders/OrderSkeleton';
-import { BillPreview } from '../../components/pay/BillPreview';
-import { DeclineButton } from '../../components/pay/DeclineButton';
-import { PayAction } from '../../components/pay/PayAction';
-import { PaymentOptionRow } from '../../components/pay/PaymentOptionRow';
-import { findSelectedOption } from '../../components/pay/paymentOptions';
+import { OrderSkeleton } from '../../components/orders/OrderCard';
+import { DeclineButton } from '../../components/orders/pay/DeclineButton';
+import { OrderPreview } from '../../components/orders/pay/OrderPreview';
+import { PayAction } from '../../components/orders/pay/PayAction';
+import { PaymentOptionRow } from '../../components/orders/pay/PaymentOptionRow';
+import { findSelectedOption } from '../../components/orders/pay/paymentOptions';
 import { QueryContent } from '../../components/states/QueryContent';
 import { QueryFallback } from '../../components/states/QueryStatus';
 import { Banner, GroupHeading, Screen, SkeletonRows, StackHeader, Text } from '../../components/ui';
-import { useServices } from '../../contexts/ServicesContext';
-import { useOrder } from '../../hooks/orders';
-import { usePaymentOptions } from '../../hooks/payments';
-import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useOrder } from '../../hooks/queries/orders';
+import { usePaymentOptions } from '../../hooks/queries/payments';
+import { useRefetchOnSummaryChange } from '../../hooks/queries/summary';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatMoney } from '../../utils/currency';
 
 export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const { haptics } = useDependencies();
   const isFocused = useIsFocused();
   const orderQuery = useOrder(route.params.orderId);
   const order = orderQuery.data;
 
-  // Staff or another device can also close the bill, so this follows the order's live state.
+  // Staff or another device can also close the order, so this follows the order's live state.
   useEffect(() => {
     if (!isFocused || !order || order.status === 'open') return;
     if (order.remainderOrderId) {
@@ -37,7 +37,7 @@ export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
     }
   }, [isFocused, order, navigation, haptics]);
 
-  if (order?.status === 'open') return <OpenBill key={order.id} order={order} />;
+  if (order?.status === 'open') return <OpenOrder key={order.id} order={order} />;
   return (
     <Screen header={<StackHeader title={t('pay.title')} />}>
       <QueryFallback query={orderQuery} skeleton={<OrderSkeleton />} />
@@ -45,7 +45,7 @@ export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
   );
 }
 
-function OpenBill({ order }: { order: OrderResponse }) {
+function OpenOrder({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
   const optionsQuery = usePaymentOptions(order.id);
   useRefetchOnSummaryChange(optionsQuery);
@@ -59,7 +59,7 @@ function OpenBill({ order }: { order: OrderResponse }) {
       onRefresh={optionsQuery.refetch}
     >
       {order.parentOrderId && <Banner tone="success" message={t('pay.remainder')} />}
-      <BillPreview order={order} option={selectedOption} />
+      <OrderPreview order={order} option={selectedOption} />
       <GroupHeading title={t('pay.payWith')} />
       <QueryContent query={optionsQuery} skeleton={<SkeletonRows rowCount={2} />}>
         {({ options, balanceCents }) =>

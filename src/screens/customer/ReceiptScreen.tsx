@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { SalonBillHeader } from '../../components/orders/BillHeaders';
-import { OpenBillCard } from '../../components/orders/OpenBillCard';
+import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
+import { OrderSkeleton } from '../../components/orders/OrderCard';
+import { SalonOrderHeader } from '../../components/orders/OrderHeaders';
 import { OrderOverview } from '../../components/orders/OrderOverview';
-import { OrderSkeleton } from '../../components/orders/OrderSkeleton';
 import { OrderStatusCard } from '../../components/orders/OrderStatusCard';
-import { SplitBillLinks } from '../../components/orders/SplitBillLinks';
+import { SplitOrderLinks } from '../../components/orders/SplitOrderLinks';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Button, Screen, StackHeader } from '../../components/ui';
-import { useOrder } from '../../hooks/orders';
+import { useOrder } from '../../hooks/queries/orders';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function ReceiptScreen({ route, navigation }: RootScreenProps<'Receipt'>) {
@@ -26,12 +26,12 @@ export function ReceiptScreen({ route, navigation }: RootScreenProps<'Receipt'>)
         {(order) => (
           <>
             {order.status === 'open' ? (
-              <OpenBillCard order={order} />
+              <OpenOrderCard order={order} />
             ) : (
               <OrderStatusCard order={order} isNewPayment={isNewPayment} />
             )}
-            <SplitBillLinks order={order} routeName="Receipt" />
-            <OrderOverview order={order} header={<SalonBillHeader order={order} />} />
+            <SplitOrderLinks order={order} routeName="Receipt" />
+            <OrderOverview order={order} header={<SalonOrderHeader order={order} />} />
           </>
         )}
       </QueryContent>

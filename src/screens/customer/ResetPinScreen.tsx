@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NewPinPad } from '../../components/pin/NewPinPad';
-import { ResetCodeStep } from '../../components/pin/ResetCodeStep';
 import { Screen, StackHeader } from '../../components/ui';
-import { useResetPin, useSendPinResetCode } from '../../hooks/pins';
+import { NewPinPad } from '../../components/wallet/pin/NewPinPad';
+import { ResetCodeStep } from '../../components/wallet/pin/ResetCodeStep';
+import { useResetPin, useSendPinResetCode } from '../../hooks/queries/pins';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
 

@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { CouponOffer } from '../../components/coupons/CouponOffer';
-import { BranchSummary } from '../../components/salonDetail/BranchSummary';
-import { CallButton } from '../../components/salonDetail/CallButton';
-import { GalleryLayout, GallerySkeleton } from '../../components/salonDetail/GalleryLayout';
-import { JoinQueueBar } from '../../components/salonDetail/JoinQueueBar';
-import { OtherBranches } from '../../components/salonDetail/OtherBranches';
-import { ServiceMenu } from '../../components/salonDetail/ServiceMenu';
+import { BranchSummary } from '../../components/discovery/salonDetail/BranchSummary';
+import { CallButton } from '../../components/discovery/salonDetail/CallButton';
+import {
+  GalleryLayout,
+  GallerySkeleton,
+} from '../../components/discovery/salonDetail/GalleryLayout';
+import { JoinQueueBar } from '../../components/discovery/salonDetail/JoinQueueBar';
+import { OtherBranches } from '../../components/discovery/salonDetail/OtherBranches';
+import { ServiceMenu } from '../../components/discovery/salonDetail/ServiceMenu';
 import { QueryFallback, StaleDataBanner } from '../../components/states/QueryStatus';
 import { Banner, Screen, SectionHeading, StackHeader } from '../../components/ui';
-import { useSalonDetail } from '../../hooks/discovery';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
+import { useSalonDetail } from '../../hooks/queries/discovery';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function SalonDetailScreen({ route }: RootScreenProps<'SalonDetail'>) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { CodeScanner } from '../../components/scanner/CodeScanner';
+import { CodeScanner } from '../../components/domain/CodeScanner';
 import { Screen, StackHeader } from '../../components/ui';
-import { useLoadJoinPreview } from '../../hooks/tickets';
+import { useLoadJoinPreview } from '../../hooks/queries/tickets';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {

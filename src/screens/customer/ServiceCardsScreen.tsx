@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { ServiceCardResponse } from '../../api/generated';
 import { CollapsibleSection } from '../../components/domain/CollapsibleSection';
-import { ServiceCardItem } from '../../components/serviceCards/ServiceCardItem';
+import { ServiceCardItem } from '../../components/orders/serviceCards/ServiceCardItem';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Screen, StatusMessage } from '../../components/ui';
-import { useMyServiceCards } from '../../hooks/serviceCards';
-import { useRefetchOnSummaryChange } from '../../hooks/useRefetchOnSummaryChange';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useMyServiceCards } from '../../hooks/queries/serviceCards';
+import { useRefetchOnSummaryChange } from '../../hooks/queries/summary';
 
 export function ServiceCardsScreen() {
   const cardsQuery = useMyServiceCards();

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CurrentPinPad } from '../../components/pin/CurrentPinPad';
-import { NewPinPad } from '../../components/pin/NewPinPad';
-import { PinHeading } from '../../components/pin/PinHeading';
 import { QueryFallback } from '../../components/states/QueryStatus';
 import { Screen, StackHeader } from '../../components/ui';
-import { useSetPin, useVerifyPin } from '../../hooks/pins';
-import { useSummary } from '../../hooks/summary';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { CurrentPinPad } from '../../components/wallet/pin/CurrentPinPad';
+import { NewPinPad } from '../../components/wallet/pin/NewPinPad';
+import { PinHeading } from '../../components/wallet/pin/PinHeading';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useSetPin, useVerifyPin } from '../../hooks/queries/pins';
+import { useSummary } from '../../hooks/queries/summary';
 import { showSuccessToast } from '../../services/toasts';
 
 /** Sets the first PIN, or changes the existing one. */

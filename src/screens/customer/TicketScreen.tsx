@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import type { TicketResponse } from '../../api/generated';
+import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
+import { CallWindowRow } from '../../components/queue/ticket/CallWindowRow';
+import { KeepAwakeBanner } from '../../components/queue/ticket/KeepAwakeBanner';
+import { LeaveQueueButton } from '../../components/queue/ticket/LeaveQueueButton';
+import { TicketCard } from '../../components/queue/ticket/TicketCard';
+import { TicketDetails } from '../../components/queue/ticket/TicketDetails';
+import { TicketProgress } from '../../components/queue/ticket/TicketProgress';
+import { VoiceReminderRow } from '../../components/queue/ticket/VoiceReminderRow';
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
-import { CallWindowRow } from '../../components/ticket/CallWindowRow';
-import { KeepAwakeBanner } from '../../components/ticket/KeepAwakeBanner';
-import { LeaveQueueButton } from '../../components/ticket/LeaveQueueButton';
-import { TicketBills } from '../../components/ticket/TicketBills';
-import { TicketCard } from '../../components/ticket/TicketCard';
-import { TicketDetails } from '../../components/ticket/TicketDetails';
-import { TicketProgress } from '../../components/ticket/TicketProgress';
-import { VoiceReminderRow } from '../../components/ticket/VoiceReminderRow';
 import { Button, Screen, Skeleton, SkeletonRows, StackHeader } from '../../components/ui';
-import { useTicket } from '../../hooks/tickets';
-import { useIsPushBlocked } from '../../hooks/useIsPushBlocked';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useIsPushBlocked } from '../../hooks/queries/push';
+import { useSummary } from '../../hooks/queries/summary';
+import { useTicket } from '../../hooks/queries/tickets';
 import type { RootScreenProps } from '../../types/navigation';
 
 const CARD_SKELETON_HEIGHT = 280;
@@ -54,7 +55,7 @@ function TicketContent({ ticket }: { ticket: TicketResponse }) {
   return (
     <>
       <TicketCard ticket={ticket} />
-      <TicketBills branchId={ticket.branchId} />
+      <TicketOrders branchId={ticket.branchId} />
       <TicketProgress status={status}>{isQueued && <StatusRow ticket={ticket} />}</TicketProgress>
       {isQueued && isPushBlocked && <KeepAwakeBanner />}
       <TicketDetails ticket={ticket} />
@@ -72,4 +73,12 @@ function TicketContent({ ticket }: { ticket: TicketResponse }) {
 
 function hasEndedEarly(ticket: TicketResponse | undefined): boolean {
   return ticket?.status === 'cancelled' || ticket?.status === 'no_show';
+}
+
+/** Matches open orders by branch, because staff may create an order without its ticket. */
+function TicketOrders({ branchId }: { branchId: string }) {
+  const openOrders = useSummary().data?.openOrders ?? [];
+  return openOrders
+    .filter((order) => order.branchId === branchId)
+    .map((order) => <OpenOrderCard key={order.id} order={order} />);
 }

@@ -6,12 +6,11 @@ import { QueryFallback, StaleDataBanner } from '../../components/states/QuerySta
 import { Screen, StackHeader, StatusMessage } from '../../components/ui';
 import { BalanceCardSkeleton } from '../../components/wallet/BalanceCard';
 import { HistoryFilterBar } from '../../components/wallet/HistoryFilterBar';
-import { NoEntriesMessage } from '../../components/wallet/NoEntriesMessage';
-import { WalletEntryRow } from '../../components/wallet/WalletEntryRow';
+import { NoEntriesMessage, WalletEntryRow } from '../../components/wallet/WalletEntryRow';
 import { WalletOverview } from '../../components/wallet/WalletOverview';
 import { WalletSettings } from '../../components/wallet/WalletSettings';
-import { useSummary } from '../../hooks/summary';
-import { type HistoryFilters, useWalletEntries } from '../../hooks/wallet';
+import { useSummary } from '../../hooks/queries/summary';
+import { type HistoryFilters, useWalletEntries } from '../../hooks/queries/wallet';
 
 export function WalletScreen() {
   const { t } = useTranslation();

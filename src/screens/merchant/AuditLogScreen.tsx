@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AuditEntryRow } from '../../components/reports/AuditEntryRow';
 import { PagedList } from '../../components/states/PagedList';
 import { Screen, StackHeader, StatusMessage } from '../../components/ui';
-import { useAuditLog } from '../../hooks/reports';
+import { useAuditLog } from '../../hooks/queries/reports';
 
 export function AuditLogScreen() {
   const { t } = useTranslation();

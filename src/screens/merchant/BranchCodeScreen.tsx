@@ -4,12 +4,12 @@ import type Svg from 'react-native-svg';
 
 import { ShortCodeDisplay } from '../../components/domain/ShortCodeDisplay';
 import { ConfirmedActionButton } from '../../components/forms/ConfirmedActionButton';
-import { RecordLoader } from '../../components/merchant/RecordLoader';
+import { usePrintPoster } from '../../components/salon/branches/usePrintPoster';
+import { RecordLoader } from '../../components/salon/RecordLoader';
 import { StaleDataBanner } from '../../components/states/QueryStatus';
 import { Button, Column, GradientCard, Screen, StackHeader, Text } from '../../components/ui';
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { useBranches, useReplaceQueueCode } from '../../hooks/branches';
-import { usePrintPoster } from '../../hooks/usePrintPoster';
+import { useBranches, useReplaceQueueCode } from '../../hooks/queries/branches';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
 

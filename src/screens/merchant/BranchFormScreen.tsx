@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { BranchForm } from '../../components/branches/BranchForm';
+import { BranchForm } from '../../components/salon/branches/BranchForm';
 import {
   buildNewBranchValues,
   convertToBranchValues,
-} from '../../components/branches/branchSchema';
-import { RecordLoader } from '../../components/merchant/RecordLoader';
-import { useBranches } from '../../hooks/branches';
+} from '../../components/salon/branches/branchSchema';
+import { RecordLoader } from '../../components/salon/RecordLoader';
+import { useBranches } from '../../hooks/queries/branches';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function BranchFormScreen({ route }: RootScreenProps<'BranchForm'>) {

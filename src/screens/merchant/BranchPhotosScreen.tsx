@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BranchResponse } from '../../api/generated';
-import { PhotoGrid } from '../../components/branches/PhotoGrid';
 import { SubmitButton } from '../../components/forms/SubmitButton';
-import { RecordLoader } from '../../components/merchant/RecordLoader';
+import { PhotoGrid } from '../../components/salon/branches/PhotoGrid';
+import { RecordLoader } from '../../components/salon/RecordLoader';
 import { Screen, StackHeader, StatusMessage, Text } from '../../components/ui';
-import { useBranches } from '../../hooks/branches';
-import { useAddBranchPhoto } from '../../hooks/branchPhotos';
+import { useAddBranchPhoto, useBranches } from '../../hooks/queries/branches';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
 

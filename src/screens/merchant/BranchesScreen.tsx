@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { BranchCard } from '../../components/branches/BranchCard';
-import { NoBranchMessage } from '../../components/merchant/NoBranchMessage';
-import { RecordList } from '../../components/merchant/RecordList';
+import { BranchCard } from '../../components/salon/branches/BranchCard';
+import { NoBranchMessage } from '../../components/salon/NoBranchMessage';
+import { RecordList } from '../../components/salon/RecordList';
 import {
   Button,
   IconButton,
@@ -12,7 +12,7 @@ import {
   StackHeader,
 } from '../../components/ui';
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { useBranches } from '../../hooks/branches';
+import { useBranches } from '../../hooks/queries/branches';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function BranchesScreen({ navigation }: RootScreenProps<'Branches'>) {

@@ -1,10 +1,10 @@
-import { CheckoutOverview } from '../../components/checkout/CheckoutOverview';
 import { MemberSearchList } from '../../components/members/MemberSearchList';
-import { MerchantHeader } from '../../components/merchant/MerchantHeader';
-import { SelectedBranchContent } from '../../components/merchant/SelectedBranchContent';
+import { CheckoutOverview } from '../../components/orders/checkout/CheckoutOverview';
+import { MerchantHeader } from '../../components/salon/MerchantHeader';
+import { SelectedBranchContent } from '../../components/salon/SelectedBranchContent';
 import { Screen } from '../../components/ui';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useSelectedBranch } from '../../hooks/useSelectedBranch';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useSelectedBranch } from '../../hooks/queries/selectedBranch';
 
 export function CheckoutScreen() {
   const navigation = useRootNavigation();
@@ -15,7 +15,7 @@ export function CheckoutScreen() {
         {(branch) => (
           <MemberSearchList
             header={<CheckoutOverview branchId={branch.id} />}
-            onSelect={(userId) => navigation.navigate('NewBill', { userId })}
+            onSelect={(userId) => navigation.navigate('NewOrder', { userId })}
           />
         )}
       </SelectedBranchContent>

@@ -1,13 +1,13 @@
-import { UnpaidBillsRow } from '../../components/checkout/UnpaidBillsRow';
-import { RevenueChartCard } from '../../components/dashboard/RevenueChartCard';
-import { SectionLinks } from '../../components/dashboard/SectionLinks';
-import { SetupChecklistCard } from '../../components/dashboard/SetupChecklistCard';
-import { TodayCard } from '../../components/dashboard/TodayCard';
-import { MerchantHeader } from '../../components/merchant/MerchantHeader';
-import { ReportSkeleton } from '../../components/reports/ReportSkeleton';
+import { ReportSkeleton } from '../../components/domain/MetricCard';
+import { UnpaidOrdersRow } from '../../components/orders/checkout/UnpaidOrdersRow';
+import { RevenueChartCard } from '../../components/reports/dashboard/RevenueChartCard';
+import { SectionLinks } from '../../components/reports/dashboard/SectionLinks';
+import { SetupChecklistCard } from '../../components/reports/dashboard/SetupChecklistCard';
+import { TodayCard } from '../../components/reports/dashboard/TodayCard';
+import { MerchantHeader } from '../../components/salon/MerchantHeader';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Screen } from '../../components/ui';
-import { useDashboard } from '../../hooks/dashboard';
+import { useDashboard } from '../../hooks/queries/dashboard';
 
 export function DashboardScreen() {
   const dashboardQuery = useDashboard();
@@ -26,7 +26,7 @@ export function DashboardScreen() {
       </QueryContent>
       <SectionLinks />
       {oldestUnpaidAt ? (
-        <UnpaidBillsRow count={unpaidBillCount} oldestCreatedAt={oldestUnpaidAt} />
+        <UnpaidOrdersRow count={unpaidBillCount} oldestCreatedAt={oldestUnpaidAt} />
       ) : null}
     </Screen>
   );

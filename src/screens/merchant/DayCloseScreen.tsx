@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SelectedBranchContent } from '../../components/merchant/SelectedBranchContent';
+import { ReportSkeleton } from '../../components/domain/MetricCard';
 import { BranchChips } from '../../components/reports/BranchChips';
 import { DayCloseReport } from '../../components/reports/DayCloseReport';
 import { DayPicker } from '../../components/reports/DayPicker';
 import { ExportButton } from '../../components/reports/ExportButton';
-import { ReportSkeleton } from '../../components/reports/ReportSkeleton';
+import { SelectedBranchContent } from '../../components/salon/SelectedBranchContent';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Screen, StackHeader } from '../../components/ui';
-import { useExportRequests } from '../../hooks/exports';
-import { useDayClose } from '../../hooks/reports';
-import { useBranchDay } from '../../hooks/useBranchDay';
-import { useSelectedBranch } from '../../hooks/useSelectedBranch';
+import { useExportRequests } from '../../hooks/queries/exports';
+import { useDayClose } from '../../hooks/queries/reports';
+import { useBranchDay, useSelectedBranch } from '../../hooks/queries/selectedBranch';
 
 export function DayCloseScreen() {
   const { t } = useTranslation();

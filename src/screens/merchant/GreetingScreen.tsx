@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmedActionButton } from '../../components/forms/ConfirmedActionButton';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
+import { RecorderCard } from '../../components/queue/voice/RecorderCard';
+import { useVoiceRecording } from '../../components/queue/voice/useVoiceRecording';
 import { QueryContent } from '../../components/states/QueryContent';
 import {
   Banner,
@@ -14,10 +16,8 @@ import {
   StackHeader,
   Text,
 } from '../../components/ui';
-import { RecorderCard } from '../../components/voice/RecorderCard';
-import { useDeleteGreeting, useGreeting, useSaveGreeting } from '../../hooks/greeting';
-import { useProfile } from '../../hooks/profile';
-import { useVoiceRecording } from '../../hooks/useVoiceRecording';
+import { useDeleteGreeting, useGreeting, useSaveGreeting } from '../../hooks/queries/greeting';
+import { useProfile } from '../../hooks/queries/profile';
 import { showSuccessToast } from '../../services/toasts';
 import type { LocalFile } from '../../types/files';
 

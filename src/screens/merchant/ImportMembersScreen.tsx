@@ -1,6 +1,6 @@
-import { FileStep } from '../../components/imports/FileStep';
-import { ImportSteps } from '../../components/imports/ImportSteps';
-import { useImportFile } from '../../hooks/imports';
+import { FileStep } from '../../components/members/imports/FileStep';
+import { ImportSteps } from '../../components/members/imports/ImportSteps';
+import { useImportFile } from '../../hooks/queries/imports';
 
 export function ImportMembersScreen() {
   const { file, pickFile, isPicking } = useImportFile();

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { NoBranchMessage } from '../../components/merchant/NoBranchMessage';
-import { StaffAccessFields, staffSchema } from '../../components/staff/StaffAccessFields';
+import { NoBranchMessage } from '../../components/salon/NoBranchMessage';
+import { StaffAccessFields, staffSchema } from '../../components/salon/staff/StaffAccessFields';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Screen, StackHeader } from '../../components/ui';
-import { useInviteStaff } from '../../hooks/invitations';
-import { useSelectedBranch } from '../../hooks/useSelectedBranch';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useSelectedBranch } from '../../hooks/queries/selectedBranch';
+import { useInviteStaff } from '../../hooks/queries/staff';
 import { showSuccessToast } from '../../services/toasts';
 import { emailSchema } from '../../utils/fieldSchemas';
 

@@ -1,17 +1,22 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SaleScreen } from '../../components/checkout/SaleScreen';
-import { type SaleParties, SaleScreenLoader } from '../../components/checkout/SaleScreenLoader';
-import { OptionGroup } from '../../components/domain/OptionGroup';
-import { FormAmountField } from '../../components/forms/FormAmountField';
-import { FormSubmitButton } from '../../components/forms/FormSubmitButton';
-import { FormTextField } from '../../components/forms/FormTextField';
-import { SOURCE_ICONS } from '../../components/orders/sourceIcons';
-import { ExpiryField } from '../../components/serviceCards/ExpiryField';
-import { ServiceField } from '../../components/serviceCards/ServiceField';
+import { OptionGroup } from '../../components/domain/Options';
+import { FormAmountField, FormTextField } from '../../components/forms/FormTextField';
+import { FormSubmitButton } from '../../components/forms/SubmitButton';
+import { SaleScreen } from '../../components/orders/checkout/SaleScreen';
+import {
+  type SaleParties,
+  SaleScreenLoader,
+} from '../../components/orders/checkout/SaleScreenLoader';
+import { SOURCE_ICONS } from '../../components/orders/orderLabels';
+import { ExpiryField } from '../../components/orders/serviceCards/ExpiryField';
+import { ServiceField } from '../../components/orders/serviceCards/ServiceField';
+import {
+  CARD_PAYMENT_SOURCES,
+  useIssueCardForm,
+} from '../../components/orders/serviceCards/useIssueCardForm';
 import { OptionRow } from '../../components/ui';
-import { CARD_PAYMENT_SOURCES, useIssueCardForm } from '../../hooks/useIssueCardForm';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatAmountInput, formatMoney } from '../../utils/currency';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { CouponSummaryCard } from '../../components/marketing/CouponSummaryCard';
+import { CouponSummaryCard } from '../../components/coupons/CouponSummaryCard';
 import { PagedList } from '../../components/states/PagedList';
 import { Button, Screen, StackHeader, StatusMessage } from '../../components/ui';
-import { useSalonCoupons } from '../../hooks/coupons';
+import { useSalonCoupons } from '../../hooks/queries/coupons';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function MarketingScreen({ navigation }: RootScreenProps<'Marketing'>) {

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import type { MemberResponse } from '../../api/generated';
+import { GuestActions } from '../../components/members/GuestActions';
+import { MemberHairProfile } from '../../components/members/hairProfile/MemberHairProfile';
+import { MemberCard, MemberNote } from '../../components/members/MemberCard';
+import { MemberCardsAndCoupons } from '../../components/members/MemberCardsAndCoupons';
 import { MemberLoader } from '../../components/members/MemberLoader';
-import { MemberOverview } from '../../components/members/MemberOverview';
 import { MemberOrderList } from '../../components/orders/MemberOrderList';
 import { GroupHeading, IconButton, Screen, StackHeader } from '../../components/ui';
 import type { RootScreenProps } from '../../types/navigation';
@@ -43,5 +47,17 @@ export function MemberDetailScreen({ navigation, route }: RootScreenProps<'Membe
         </Screen>
       )}
     </MemberLoader>
+  );
+}
+
+function MemberOverview({ member }: { member: MemberResponse }) {
+  return (
+    <>
+      <MemberCard member={member} />
+      <MemberNote member={member} />
+      {!member.isGuest && <MemberHairProfile userId={member.userId} />}
+      <MemberCardsAndCoupons member={member} />
+      {member.isGuest && <GuestActions guest={member} />}
+    </>
   );
 }

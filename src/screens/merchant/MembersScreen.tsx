@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberListActions } from '../../components/members/MemberListActions';
 import { MemberSearchList } from '../../components/members/MemberSearchList';
-import { MerchantHeader } from '../../components/merchant/MerchantHeader';
+import { MerchantHeader } from '../../components/salon/MerchantHeader';
 import { ChipGroup, Screen, StatusMessage } from '../../components/ui';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 
 export function MembersScreen() {
   const { t } = useTranslation();

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { AboutFooter } from '../../components/account/AboutFooter';
-import { AccountSection } from '../../components/account/AccountSection';
-import { OperatorRow } from '../../components/account/OperatorRow';
+import { AccountSection, OperatorRow } from '../../components/account/AccountSection';
 import { ProfileCard } from '../../components/account/ProfileCard';
-import { MerchantHeader } from '../../components/merchant/MerchantHeader';
+import { MerchantHeader } from '../../components/salon/MerchantHeader';
 import { GroupHeading, ListRow, RowGroup, Screen } from '../../components/ui';
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { useProfile } from '../../hooks/profile';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useProfile } from '../../hooks/queries/profile';
 
 export function MerchantMeScreen() {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import type { QueueResponse } from '../../api/generated';
-import { MerchantHeader } from '../../components/merchant/MerchantHeader';
-import { SelectedBranchContent } from '../../components/merchant/SelectedBranchContent';
-import { QueueEntryList } from '../../components/queue/QueueEntryList';
-import { QueueToolbar } from '../../components/queue/QueueToolbar';
+import { QueueEntryList } from '../../components/queue/console/QueueEntryList';
+import { QueueToolbar } from '../../components/queue/console/QueueToolbar';
+import { useArrivalAlert } from '../../components/queue/console/useArrivalAlert';
+import { MerchantHeader } from '../../components/salon/MerchantHeader';
+import { SelectedBranchContent } from '../../components/salon/SelectedBranchContent';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Banner, Screen, StatusMessage } from '../../components/ui';
-import { useQueue, useReloadQueue } from '../../hooks/queue';
-import { useArrivalAlert } from '../../hooks/useArrivalAlert';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useQueue, useReloadQueue } from '../../hooks/queries/queue';
 
 export function QueueConsoleScreen() {
   const reloadQueue = useReloadQueue();

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import type { QueueReportResponse } from '../../api/generated';
+import { MetricCard } from '../../components/domain/MetricCard';
 import { BusiestHoursCard } from '../../components/reports/BusiestHoursCard';
-import { FigureCard } from '../../components/reports/FigureCard';
 import { FilteredReportScreen } from '../../components/reports/FilteredReportScreen';
+import { useReportFilters } from '../../components/reports/useReportFilters';
 import { ListRow, RowGroup, StatusMessage, Text } from '../../components/ui';
-import { useQueueReport } from '../../hooks/reports';
-import { useReportFilters } from '../../hooks/useReportFilters';
+import { useQueueReport } from '../../hooks/queries/reports';
 import { formatDateRange } from '../../utils/dateRanges';
 import {
   formatCount,
   formatOptionalDuration,
   formatOptionalPercent,
-} from '../../utils/reportFigures';
+} from '../../utils/reportMetrics';
 
 export function QueueReportScreen() {
   const { t } = useTranslation();
@@ -29,14 +29,14 @@ export function QueueReportScreen() {
             message={t('reports.period.tryLonger')}
           />
         ) : (
-          <QueueFigures report={report} periodLabel={formatDateRange(filters.params)} />
+          <QueueMetrics report={report} periodLabel={formatDateRange(filters.params)} />
         )
       }
     </FilteredReportScreen>
   );
 }
 
-function QueueFigures({
+function QueueMetrics({
   report,
   periodLabel,
 }: {
@@ -46,7 +46,7 @@ function QueueFigures({
   const { t } = useTranslation();
   return (
     <>
-      <FigureCard
+      <MetricCard
         label={t('dashboard.averageWait')}
         value={formatOptionalDuration(report.averageWaitMin)}
         badge={periodLabel}

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { PositionCard } from '../../components/reports/PositionCard';
-import { FigureCardSkeleton } from '../../components/reports/ReportSkeleton';
+import { MetricCardSkeleton } from '../../components/domain/MetricCard';
+import { SettlementBalanceCard } from '../../components/reports/SettlementBalanceCard';
 import { QueryContent } from '../../components/states/QueryContent';
 import { ListRow, RowGroup, Screen, StackHeader } from '../../components/ui';
-import { useSalonPosition } from '../../hooks/reports';
+import { useSettlementBalance } from '../../hooks/queries/reports';
 import type { RootScreenProps } from '../../types/navigation';
 
 const REPORTS = [
-  { name: 'statement', route: 'Statement', icon: 'document-text-outline' },
+  { name: 'settlementStatement', route: 'SettlementStatement', icon: 'document-text-outline' },
   { name: 'dayClose', route: 'DayClose', icon: 'cash-outline' },
   { name: 'revenue', route: 'RevenueReport', icon: 'trending-up-outline' },
   { name: 'unusedVisits', route: 'UnusedVisits', icon: 'albums-outline' },
@@ -18,12 +18,17 @@ const REPORTS = [
 
 export function ReportsScreen({ navigation }: RootScreenProps<'Reports'>) {
   const { t } = useTranslation();
-  const positionQuery = useSalonPosition();
+  const settlementBalanceQuery = useSettlementBalance();
 
   return (
-    <Screen header={<StackHeader title={t('reports.title')} />} onRefresh={positionQuery.refetch}>
-      <QueryContent query={positionQuery} skeleton={<FigureCardSkeleton />}>
-        {(position) => <PositionCard position={position} viewer="owner" />}
+    <Screen
+      header={<StackHeader title={t('reports.title')} />}
+      onRefresh={settlementBalanceQuery.refetch}
+    >
+      <QueryContent query={settlementBalanceQuery} skeleton={<MetricCardSkeleton />}>
+        {(settlementBalance) => (
+          <SettlementBalanceCard settlementBalance={settlementBalance} viewer="owner" />
+        )}
       </QueryContent>
       <RowGroup>
         {REPORTS.map(({ name, route, icon }) => (

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RevenueReportResponse } from '../../api/generated';
-import { FigureCard } from '../../components/reports/FigureCard';
+import { MetricCard } from '../../components/domain/MetricCard';
 import { FilteredReportScreen } from '../../components/reports/FilteredReportScreen';
-import { RevenueShareList } from '../../components/reports/RevenueShareList';
+import { RevenueMetricsList } from '../../components/reports/RevenueMetricsList';
+import { useReportFilters } from '../../components/reports/useReportFilters';
 import { StatusMessage, Text } from '../../components/ui';
-import { useRevenueReport } from '../../hooks/reports';
-import { useReportFilters } from '../../hooks/useReportFilters';
+import { useRevenueReport } from '../../hooks/queries/reports';
 import { formatMoney } from '../../utils/currency';
 import { formatDateRange } from '../../utils/dateRanges';
-import { formatCount } from '../../utils/reportFigures';
+import { formatCount } from '../../utils/reportMetrics';
 
 export function RevenueReportScreen() {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function RevenueReportScreen() {
     <FilteredReportScreen title={t('reports.revenue.title')} filters={filters} query={reportQuery}>
       {(report) => (
         <>
-          <FigureCard
+          <MetricCard
             label={t('reports.revenue.title')}
             value={formatMoney(report.revenueCents)}
             badge={formatDateRange(filters.params)}
@@ -29,14 +29,14 @@ export function RevenueReportScreen() {
               { label: t('reports.revenue.refunded'), value: formatMoney(report.refundedCents) },
             ]}
           />
-          <RevenueShares report={report} />
+          <RevenueBreakdown report={report} />
         </>
       )}
     </FilteredReportScreen>
   );
 }
 
-function RevenueShares({ report }: { report: RevenueReportResponse }) {
+function RevenueBreakdown({ report }: { report: RevenueReportResponse }) {
   const { t } = useTranslation();
   const { services, stylists, cardSaleCents } = report;
 
@@ -51,14 +51,14 @@ function RevenueShares({ report }: { report: RevenueReportResponse }) {
   }
   return (
     <>
-      <RevenueShareList
+      <RevenueMetricsList
         title={t('reports.revenue.byService')}
-        shares={services}
+        rows={services}
         cardSaleCents={cardSaleCents}
       />
-      <RevenueShareList
+      <RevenueMetricsList
         title={t('reports.revenue.byStylist')}
-        shares={stylists}
+        rows={stylists}
         cardSaleCents={cardSaleCents}
       />
       <Text variant="secondary">{t('reports.revenue.note')}</Text>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '../../components/forms/FormScreen';
-import { SalonNameField, salonSchema } from '../../components/salonSetup/SalonNameField';
+import { SalonNameField, salonSchema } from '../../components/salon/SalonNameField';
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { useRenameSalon } from '../../hooks/salonSetup';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useRenameSalon } from '../../hooks/queries/salons';
 import { showSuccessToast } from '../../services/toasts';
 
 export function SalonNameScreen() {

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSubmitButton } from '../../components/forms/FormSubmitButton';
+import { FormSubmitButton } from '../../components/forms/SubmitButton';
 import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
-import { ReceivedInvitations } from '../../components/salonSetup/ReceivedInvitations';
-import { SalonNameField, salonSchema } from '../../components/salonSetup/SalonNameField';
+import { ReceivedInvitations } from '../../components/salon/ReceivedInvitations';
+import { SalonNameField, salonSchema } from '../../components/salon/SalonNameField';
 import {
   ChipGroup,
   GradientCard,
@@ -13,9 +13,9 @@ import {
   StackHeader,
   Text,
 } from '../../components/ui';
-import { useProfile } from '../../hooks/profile';
-import { useCreateSalon } from '../../hooks/salonSetup';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useProfile } from '../../hooks/queries/profile';
+import { useCreateSalon } from '../../hooks/queries/salons';
 import type { RootScreenProps } from '../../types/navigation';
 
 const MODES = ['join', 'create'] as const;

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ServiceCategory, type ServiceResponse } from '../../api/generated';
-import { RecordList } from '../../components/merchant/RecordList';
-import { ServiceRow } from '../../components/services/ServiceRow';
+import { RecordList } from '../../components/salon/RecordList';
+import { ServiceRow } from '../../components/salon/ServiceRow';
 import { Button, Screen, SearchField, StackHeader, StatusMessage } from '../../components/ui';
-import { useSalonServices } from '../../hooks/services';
+import { useSalonServices } from '../../hooks/queries/services';
 import type { RootScreenProps } from '../../types/navigation';
 import { matchesSearch } from '../../utils/text';
 

@@ -4,12 +4,12 @@ import type { z } from 'zod';
 
 import type { StaffResponse, UpdateStaffRequest } from '../../api/generated';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { RecordFormScreen } from '../../components/merchant/RecordFormScreen';
-import { RecordLoader } from '../../components/merchant/RecordLoader';
-import { StaffAccessFields, staffSchema } from '../../components/staff/StaffAccessFields';
+import { RecordFormScreen } from '../../components/salon/RecordFormScreen';
+import { RecordLoader } from '../../components/salon/RecordLoader';
+import { StaffAccessFields, staffSchema } from '../../components/salon/staff/StaffAccessFields';
 import { Banner, InitialsCircle, ListRow, RowGroup } from '../../components/ui';
-import { useSalonStaff, useUpdateStaff } from '../../hooks/staff';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useSalonStaff, useUpdateStaff } from '../../hooks/queries/staff';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
 

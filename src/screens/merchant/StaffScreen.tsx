@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { RecordList } from '../../components/merchant/RecordList';
-import { InvitationRow } from '../../components/staff/InvitationRow';
-import { StaffRow } from '../../components/staff/StaffRow';
+import { RecordList } from '../../components/salon/RecordList';
+import { InvitationRow } from '../../components/salon/staff/InvitationRow';
+import { StaffRow } from '../../components/salon/staff/StaffRow';
 import { StaleDataBanner } from '../../components/states/QueryStatus';
 import { Button, Screen, StackHeader } from '../../components/ui';
-import { useBranches } from '../../hooks/branches';
-import { useSentInvitations } from '../../hooks/invitations';
-import { useSalonStaff } from '../../hooks/staff';
+import { useBranches } from '../../hooks/queries/branches';
+import { useSalonStaff, useSentInvitations } from '../../hooks/queries/staff';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function StaffScreen({ navigation }: RootScreenProps<'Staff'>) {

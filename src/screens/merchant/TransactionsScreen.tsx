@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentSource } from '../../api/generated';
-import { SalonOrderRow } from '../../components/checkout/SalonOrderRow';
 import { DateRangeFilter } from '../../components/forms/DateRangeFilter';
+import { SalonOrderRow } from '../../components/orders/OrderRow';
 import { BranchChips } from '../../components/reports/BranchChips';
 import { ExportButton } from '../../components/reports/ExportButton';
 import { PagedList } from '../../components/states/PagedList';
 import { ChipGroup, Screen, StackHeader, StatusMessage } from '../../components/ui';
-import { useExportRequests } from '../../hooks/exports';
-import { useSalonOrders } from '../../hooks/orders';
-import { useBranchFilter } from '../../hooks/useBranchFilter';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useExportRequests } from '../../hooks/queries/exports';
+import { useSalonOrders } from '../../hooks/queries/orders';
+import { useBranchFilter } from '../../hooks/queries/selectedBranch';
 import type { DateRange } from '../../utils/dateRanges';
 
 export function TransactionsScreen() {

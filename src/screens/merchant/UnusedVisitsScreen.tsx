@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { UnusedVisits, UnusedVisitsResponse } from '../../api/generated';
 import { CATEGORY_ICONS } from '../../components/domain/categoryIcons';
-import { FigureCard } from '../../components/reports/FigureCard';
-import { ReportSkeleton } from '../../components/reports/ReportSkeleton';
+import { MetricCard, ReportSkeleton } from '../../components/domain/MetricCard';
 import { QueryContent } from '../../components/states/QueryContent';
 import {
   GroupHeading,
@@ -14,10 +13,10 @@ import {
   StatusMessage,
   Text,
 } from '../../components/ui';
-import { useUnusedVisits } from '../../hooks/reports';
+import { useUnusedVisits } from '../../hooks/queries/reports';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatMoney } from '../../utils/currency';
-import { formatCount } from '../../utils/reportFigures';
+import { formatCount } from '../../utils/reportMetrics';
 
 export function UnusedVisitsScreen({ navigation }: RootScreenProps<'UnusedVisits'>) {
   const { t } = useTranslation();
@@ -53,7 +52,7 @@ function UnusedVisitsReport({ report }: { report: UnusedVisitsResponse }) {
   const { t } = useTranslation();
   return (
     <>
-      <FigureCard
+      <MetricCard
         label={t('reports.unusedVisits.total')}
         value={formatCount(report.visitCount)}
         details={[

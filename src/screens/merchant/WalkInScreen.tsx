@@ -6,9 +6,9 @@ import {
   ServiceField,
   StylistField,
   walkInSchema,
-} from '../../components/queue/WalkInFields';
-import { useAddWalkIn } from '../../hooks/queue';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+} from '../../components/queue/console/WalkInFields';
+import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useAddWalkIn } from '../../hooks/queries/queue';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
 

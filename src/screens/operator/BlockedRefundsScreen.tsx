@@ -6,7 +6,7 @@ import { BlockedRefundSheet } from '../../components/operator/BlockedRefundSheet
 import { PendingRefundCard } from '../../components/operator/PendingRefundCard';
 import { PagedList } from '../../components/states/PagedList';
 import { Screen, StackHeader, StatusMessage } from '../../components/ui';
-import { useBlockedRefunds } from '../../hooks/operator';
+import { useBlockedRefunds } from '../../hooks/queries/operator';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 

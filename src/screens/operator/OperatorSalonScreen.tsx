@@ -1,30 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import { SalonActions } from '../../components/operator/SalonActions';
-import { PositionCard } from '../../components/reports/PositionCard';
-import { StatementLineList } from '../../components/reports/StatementLineList';
+import { SettlementBalanceCard } from '../../components/reports/SettlementBalanceCard';
+import { SettlementLineList } from '../../components/reports/SettlementLineList';
 import { GroupHeading, Screen, StackHeader } from '../../components/ui';
-import { useOperatorSalon, useOperatorStatementLines } from '../../hooks/operator';
+import { useOperatorSalon, useOperatorSettlementLines } from '../../hooks/queries/operator';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function OperatorSalonScreen({ route }: RootScreenProps<'OperatorSalon'>) {
   const { t } = useTranslation();
-  const positionQuery = useOperatorSalon(route.params.salonId);
-  const linesQuery = useOperatorStatementLines(route.params.salonId);
+  const settlementBalanceQuery = useOperatorSalon(route.params.salonId);
+  const linesQuery = useOperatorSettlementLines(route.params.salonId);
 
   return (
     <Screen
       isScrollable={false}
-      header={<StackHeader title={positionQuery.data?.name ?? t('operator.salon')} />}
+      header={<StackHeader title={settlementBalanceQuery.data?.name ?? t('operator.salon')} />}
     >
-      <StatementLineList
+      <SettlementLineList
         linesQuery={linesQuery}
-        summaryQuery={positionQuery}
-        renderSummary={(position) => (
+        summaryQuery={settlementBalanceQuery}
+        renderSummary={(settlementBalance) => (
           <>
-            <PositionCard position={position} viewer="operator" />
-            <SalonActions position={position} />
-            <GroupHeading title={t('reports.statement.title')} />
+            <SettlementBalanceCard settlementBalance={settlementBalance} viewer="operator" />
+            <SalonActions settlementBalance={settlementBalance} />
+            <GroupHeading title={t('reports.settlementStatement.title')} />
           </>
         )}
       />

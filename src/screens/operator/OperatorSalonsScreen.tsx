@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SalonPositionRow } from '../../components/operator/SalonPositionRow';
+import { SettlementBalanceRow } from '../../components/operator/SettlementBalanceRow';
 import { PagedList } from '../../components/states/PagedList';
 import { Screen, SearchField, StackHeader, StatusMessage } from '../../components/ui';
-import { useOperatorSalons } from '../../hooks/operator';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedValue } from '../../hooks/common/useDebouncedValue';
+import { useOperatorSalons } from '../../hooks/queries/operator';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function OperatorSalonsScreen({ navigation }: RootScreenProps<'OperatorSalons'>) {
@@ -27,11 +27,11 @@ export function OperatorSalonsScreen({ navigation }: RootScreenProps<'OperatorSa
             onChange={setSearchText}
           />
         }
-        getKey={(position) => position.id}
-        renderItem={(position) => (
-          <SalonPositionRow
-            position={position}
-            onPress={() => navigation.navigate('OperatorSalon', { salonId: position.id })}
+        getKey={(settlementBalance) => settlementBalance.id}
+        renderItem={(settlementBalance) => (
+          <SettlementBalanceRow
+            settlementBalance={settlementBalance}
+            onPress={() => navigation.navigate('OperatorSalon', { salonId: settlementBalance.id })}
           />
         )}
         emptyState={

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { ReportSkeleton } from '../../components/domain/MetricCard';
 import { LedgerTotalsCards } from '../../components/operator/LedgerTotalsCards';
-import { ReportSkeleton } from '../../components/reports/ReportSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
 import {
   Badge,
@@ -11,7 +11,7 @@ import {
   Screen,
   StackHeader,
 } from '../../components/ui';
-import { useOperatorOverview } from '../../hooks/operator';
+import { useOperatorOverview } from '../../hooks/queries/operator';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function OperatorScreen({ navigation }: RootScreenProps<'Operator'>) {
@@ -40,10 +40,10 @@ export function OperatorScreen({ navigation }: RootScreenProps<'Operator'>) {
               />
               <PendingItemsRow
                 icon="wallet-outline"
-                title={t('operator.payouts.title')}
-                subtitle={t('operator.payouts.summary')}
+                title={t('operator.withdrawals.title')}
+                subtitle={t('operator.withdrawals.summary')}
                 count={overview.refundRequestCount}
-                onPress={() => navigation.navigate('PendingPayouts')}
+                onPress={() => navigation.navigate('PendingWithdrawals')}
               />
             </RowGroup>
           </>

@@ -1,0 +1,1 @@
+"""Transactions, permissions and the other mechanisms that every package uses."""

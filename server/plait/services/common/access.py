@@ -1,0 +1,66 @@
+"""Permission checks.
+
+A caller with no right to know that a record exists gets `NotFoundError`. A caller who may see it
+but lacks the role gets a `ForbiddenError`.
+"""
+
+from sqlalchemy import bindparam, select
+
+from plait.errors.auth import CashierRequiredError, OwnAccountError, OwnerRequiredError
+from plait.errors.base import ForbiddenError, NotFoundError
+from plait.models.staff import Staff, StaffAssignment
+from plait.models.users import User
+from plait.services.common.unit_of_work import UnitOfWork
+
+# Built once, because every staff request executes one of them.
+_SELECT_ACTIVE_STAFF = select(Staff).where(Staff.active_user_id == bindparam("user_id"))
+_SELECT_BRANCH_STAFF = _SELECT_ACTIVE_STAFF.join(StaffAssignment).where(
+    StaffAssignment.branch_id == bindparam("branch_id")
+)
+
+
+def find_active_staff(work: UnitOfWork, user_id: str) -> Staff | None:
+    return work.session.scalar(_SELECT_ACTIVE_STAFF, {"user_id": user_id})
+
+
+def require_salon_staff(work: UnitOfWork, actor_id: str, salon_id: str) -> Staff:
+    staff = find_active_staff(work, actor_id)
+    if staff is None or staff.salon_id != salon_id:
+        raise NotFoundError
+    return staff
+
+
+def require_branch_staff(work: UnitOfWork, actor_id: str, branch_id: str) -> Staff:
+    staff = work.session.scalar(_SELECT_BRANCH_STAFF, {"user_id": actor_id, "branch_id": branch_id})
+    if staff is None:
+        raise NotFoundError
+    return staff
+
+
+def require_salon_owner(work: UnitOfWork, actor_id: str, salon_id: str) -> Staff:
+    return _require_owner(require_salon_staff(work, actor_id, salon_id))
+
+
+def require_branch_owner(work: UnitOfWork, actor_id: str, branch_id: str) -> Staff:
+    return _require_owner(require_branch_staff(work, actor_id, branch_id))
+
+
+def _require_owner(staff: Staff) -> Staff:
+    if not staff.is_owner:
+        raise OwnerRequiredError
+    return staff
+
+
+def require_cashier(staff: Staff, customer_id: str) -> None:
+    """Require the owner, or a cashier who is not the customer `customer_id`."""
+    if staff.is_owner:
+        return
+    if not staff.is_cashier:
+        raise CashierRequiredError
+    if staff.user_id == customer_id:
+        raise OwnAccountError
+
+
+def require_operator(work: UnitOfWork, actor_id: str) -> None:
+    if not work.get_row(User, actor_id).is_operator:
+        raise ForbiddenError

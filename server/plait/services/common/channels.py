@@ -1,0 +1,21 @@
+"""Names of the `EventBroker` channels. An event carries no data: subscribers reload the state."""
+
+
+def get_branch_channel(branch_id: str) -> str:
+    """Changes to a branch's queue: its tickets, shifts, pause switch or settings."""
+    return f"branch:{branch_id}"
+
+
+def get_summary_channel(user_id: str) -> str:
+    """Changes to a user's balance, open orders, pending top-up or active ticket."""
+    return f"summary:{user_id}"
+
+
+def get_order_channel(order_id: str) -> str:
+    """Changes to an order's status."""
+    return f"order:{order_id}"
+
+
+def get_access_channel(user_id: str) -> str:
+    """Revocation of one of a user's sign-ins or staff permissions."""
+    return f"access:{user_id}"

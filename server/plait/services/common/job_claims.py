@@ -1,0 +1,16 @@
+from datetime import timedelta
+
+from plait.models.jobs import JobSchedule
+from plait.services.common.unit_of_work import UnitOfWork, transactional
+
+
+@transactional
+def claim_job_run(work: UnitOfWork, *, job_name: str, interval: timedelta) -> bool:
+    """Return True to one caller per `interval`, across workers and restarts."""
+    schedule = work.lock_optional_row(JobSchedule, job_name) or work.insert_row(
+        JobSchedule(name=job_name, next_run_at=work.now)
+    )
+    if work.now < schedule.next_run_at:
+        return False
+    schedule.next_run_at = work.now + interval
+    return True

@@ -1,0 +1,1 @@
+"""Coupons, their holders and campaigns."""

@@ -1,0 +1,98 @@
+"""An owner's management of the salon's coupons."""
+
+from datetime import date
+
+from sqlalchemy import select
+
+from plait.errors.coupons import CouponTermsFrozenError, IssueLimitTooLowError
+from plait.models.coupons import Coupon
+from plait.rules.coupon_issuance import get_coupon_status
+from plait.schemas.base import Page, PageQuery
+from plait.schemas.coupons import CouponOfferResponse, CouponRequest, CouponResponse
+from plait.schemas.salons import RemovalResponse
+from plait.services.common import access
+from plait.services.common.idempotency import idempotent
+from plait.services.common.pagination import fetch_page
+from plait.services.common.salon_dates import load_salon_date
+from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
+
+TERM_FIELDS = ("kind", "value", "min_spend_cents", "valid_from", "valid_to")
+
+
+@idempotent
+def create_coupon(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, request: CouponRequest
+) -> CouponResponse:
+    access.require_salon_owner(work, actor_id, salon_id)
+    coupon = work.insert_row(Coupon(salon_id=salon_id, created_at=work.now, **dict(request)))
+    return _build_coupon_response(coupon, load_salon_date(work, salon_id))
+
+
+@read_only
+def list_coupons(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, query: PageQuery
+) -> Page[CouponResponse]:
+    access.require_salon_owner(work, actor_id, salon_id)
+    local_date = load_salon_date(work, salon_id)
+    return fetch_page(
+        work,
+        select(Coupon).where(Coupon.salon_id == salon_id),
+        query,
+        sort_column=Coupon.created_at,
+        id_column=Coupon.id,
+        build_item=lambda coupon: _build_coupon_response(coupon, local_date),
+    )
+
+
+@transactional
+def update_coupon(
+    work: UnitOfWork, *, actor_id: str, coupon_id: str, request: CouponRequest
+) -> CouponResponse:
+    """Replace the coupon's fields. `TERM_FIELDS` cannot change after the first issue."""
+    coupon = lock_owned_coupon(work, actor_id, coupon_id)
+    has_new_terms = any(getattr(request, name) != getattr(coupon, name) for name in TERM_FIELDS)
+    if has_new_terms and coupon.issued_count:
+        raise CouponTermsFrozenError
+    if request.issue_limit is not None and request.issue_limit < coupon.issued_count:
+        raise IssueLimitTooLowError(issued_count=coupon.issued_count)
+
+    for name, value in request:
+        setattr(coupon, name, value)
+    return _build_coupon_response(coupon, load_salon_date(work, coupon.salon_id))
+
+
+@transactional
+def remove_coupon(work: UnitOfWork, *, actor_id: str, coupon_id: str) -> RemovalResponse:
+    """Delete the coupon or, once it has been issued, deactivate it. Holders can still use it."""
+    coupon = lock_owned_coupon(work, actor_id, coupon_id)
+    if coupon.issued_count:
+        coupon.active = False
+    else:
+        work.session.delete(coupon)
+    return RemovalResponse(is_deleted=not coupon.issued_count)
+
+
+@transactional
+def reactivate_coupon(work: UnitOfWork, *, actor_id: str, coupon_id: str) -> None:
+    lock_owned_coupon(work, actor_id, coupon_id).active = True
+
+
+def get_owned_coupon(work: UnitOfWork, actor_id: str, coupon_id: str) -> Coupon:
+    coupon = work.get_row(Coupon, coupon_id)
+    access.require_salon_owner(work, actor_id, coupon.salon_id)
+    return coupon
+
+
+def lock_owned_coupon(work: UnitOfWork, actor_id: str, coupon_id: str) -> Coupon:
+    return work.lock_row(Coupon, get_owned_coupon(work, actor_id, coupon_id).id)
+
+
+def _build_coupon_response(coupon: Coupon, local_date: date) -> CouponResponse:
+    return CouponResponse(
+        **dict(CouponOfferResponse.model_validate(coupon)),
+        issue_limit=coupon.issue_limit,
+        issued_count=coupon.issued_count,
+        used_count=coupon.used_count,
+        active=coupon.active,
+        status=get_coupon_status(coupon, local_date),
+    )

@@ -1,0 +1,1 @@
+"""Account deletion and the removal of expired rows."""

@@ -1,0 +1,83 @@
+"""Removes a deleted user's personal data. Financial rows stay, under an anonymous user row."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, delete, select, update
+
+from plait.enums import AuditAction
+from plait.models.audit import AuditEntry
+from plait.models.auth import AuthSession, EmailCode, EmailCodeEvent
+from plait.models.idempotency import IdempotencyRecord
+from plait.models.members import Member, MemberCode
+from plait.models.queue import QueueTicket
+from plait.models.salons import Salon
+from plait.models.settlement import SalonAccount
+from plait.models.staff import Staff, StaffInvitation
+from plait.models.users import HairProfile, User
+from plait.models.voice import VoiceClip
+from plait.models.wallets import Transaction
+from plait.services.common import notifications, stored_responses
+from plait.services.common.channels import get_access_channel
+from plait.services.common.unit_of_work import UnitOfWork
+from plait.services.deletion.retention import IDEMPOTENCY_RECORD_RETENTION
+from plait.services.queue import voice_clips
+from plait.services.salons.staff import deactivate_staff
+
+ANONYMOUS_DISPLAY_NAME = "Deleted account"
+
+
+def close_salon(work: UnitOfWork, salon_id: str) -> None:
+    """Withdraw a salon that no longer has an owner, so that its staff can join another."""
+    work.get_row(Salon, salon_id).participating = False
+    # Otherwise a refund that is waiting for this lock could leave a debt that nobody can settle.
+    work.lock_row(SalonAccount, salon_id).credit_limit_cents = 0
+    work.session.execute(delete(StaffInvitation).where(StaffInvitation.salon_id == salon_id))
+    _deactivate_matching_staff(work, Staff.salon_id == salon_id)
+
+
+def erase_personal_data(work: UnitOfWork, user: User) -> None:
+    staff_ids = work.session.scalars(select(Staff.id).where(Staff.user_id == user.id)).all()
+    _deactivate_matching_staff(work, Staff.user_id == user.id)
+    voice_clips.delete_clips(work, VoiceClip.staff_id.in_(staff_ids))
+    topup_ids = _list_recent_counter_topup_ids(work, user.id)
+    stored_responses.delete_mentions(work, [user.id, *staff_ids, *topup_ids])
+    _erase_guest_names(work, user.id)
+    work.session.execute(update(QueueTicket).filter_by(user_id=user.id).values(removal_reason=None))
+    notifications.delete_pending_receipts(work, user.id)
+    # Deleting an `AuthSession` cascades to its push token.
+    for user_model in (AuthSession, HairProfile, IdempotencyRecord, Member, MemberCode):
+        work.session.execute(delete(user_model).filter_by(user_id=user.id))
+    for email_model in (EmailCode, EmailCodeEvent, StaffInvitation):
+        work.session.execute(delete(email_model).filter_by(email=user.email))
+
+    user.display_name = ANONYMOUS_DISPLAY_NAME
+    user.email = None
+    user.phone = None
+    user.is_operator = False
+    user.deleted_at = work.now
+    work.publish_after_commit(get_access_channel(user.id))
+
+
+def _deactivate_matching_staff(work: UnitOfWork, condition: ColumnElement[bool]) -> None:
+    for staff in work.session.scalars(select(Staff).where(condition, Staff.active)).all():
+        deactivate_staff(work, staff)
+
+
+def _erase_guest_names(work: UnitOfWork, user_id: str) -> None:
+    """Erase the names that the user had as a guest from the audit log."""
+    is_transfer = AuditEntry.action.in_([AuditAction.GUESTS_MERGED, AuditAction.GUEST_LINKED])
+    work.session.execute(
+        update(AuditEntry)
+        .where(AuditEntry.subject_user_id == user_id, is_transfer)
+        .values(detail=ANONYMOUS_DISPLAY_NAME)
+    )
+
+
+def _list_recent_counter_topup_ids(work: UnitOfWork, user_id: str) -> Sequence[str]:
+    """A cashier's stored response has the customer's name, but not their id."""
+    statement = select(Transaction.id).where(
+        Transaction.user_id == user_id,
+        Transaction.cashier_staff_id.is_not(None),
+        Transaction.posted_at > work.now - IDEMPOTENCY_RECORD_RETENTION,
+    )
+    return work.session.scalars(statement).all()

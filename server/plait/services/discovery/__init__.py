@@ -1,0 +1,1 @@
+"""The public salon lists and pages."""

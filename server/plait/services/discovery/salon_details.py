@@ -1,0 +1,105 @@
+"""The public page of a salon. Its statements are built once, because every visitor runs them."""
+
+from collections.abc import Sequence
+from datetime import date
+
+from sqlalchemy import bindparam, exists, select
+
+from plait.errors.base import NotFoundError
+from plait.models.coupons import Coupon
+from plait.models.salons import Branch, Salon, Service
+from plait.rules.coupon_issuance import ISSUABLE_STATUSES, get_coupon_status
+from plait.schemas.coupons import CouponOfferResponse
+from plait.schemas.discovery import (
+    BranchLocationResponse,
+    PublicBranchResponse,
+    PublicSalonResponse,
+    SalonDetailResponse,
+)
+from plait.schemas.photos import build_photo_url
+from plait.schemas.services import ServiceResponse
+from plait.services.common.unit_of_work import ColumnRow, UnitOfWork, read_only
+from plait.services.discovery.branch_statuses import PUBLIC_BRANCH_COLUMNS, load_branch_statuses
+
+_SELECT_SALON_WITH_BRANCHES = (
+    select(*PUBLIC_BRANCH_COLUMNS, Branch.address, Branch.city, Branch.phone)
+    .add_columns(Salon.name.label("salon_name"), Salon.participating)
+    .add_columns(exists().where(Coupon.salon_id == Salon.id, Coupon.active).label("has_coupons"))
+    .outerjoin_from(Salon, Branch, (Branch.salon_id == Salon.id) & Branch.active)
+    .where(Salon.id == bindparam("salon_id"))
+    .order_by(Branch.id)
+)
+_SELECT_SERVICES = (
+    select(Service.__table__)
+    .where(Service.salon_id == bindparam("salon_id"), Service.active)
+    .order_by(Service.category, Service.id)
+)
+_SELECT_UNEXPIRED_COUPONS = (
+    select(Coupon.__table__)
+    .where(Coupon.salon_id == bindparam("salon_id"), Coupon.valid_to >= bindparam("local_date"))
+    .order_by(Coupon.valid_to, Coupon.id)
+)
+
+
+@read_only
+def get_salon_detail(
+    work: UnitOfWork, *, salon_id: str, branch_id: str | None
+) -> SalonDetailResponse:
+    """Return the salon at `branch_id`, which defaults to its oldest active branch."""
+    rows = work.fetch_rows(_SELECT_SALON_WITH_BRANCHES, {"salon_id": salon_id})
+    if not rows:
+        raise NotFoundError
+    salon = PublicSalonResponse(
+        id=salon_id, name=rows[0].salon_name, participating=rows[0].participating
+    )
+    branches = [row for row in rows if row.id is not None]
+    branch = _load_selected_branch(work, branches, branch_id)
+    services = work.fetch_rows(_SELECT_SERVICES, {"salon_id": salon_id})
+    return SalonDetailResponse(
+        salon=salon,
+        branch=branch,
+        other_branches=[
+            BranchLocationResponse.model_validate(row)
+            for row in branches
+            if branch and row.id != branch.id
+        ],
+        services=[ServiceResponse(**row._asdict()) for row in services],
+        coupons=_load_offers(work, salon, branch) if rows[0].has_coupons else [],
+    )
+
+
+def _load_selected_branch(
+    work: UnitOfWork, branches: Sequence[ColumnRow], branch_id: str | None
+) -> PublicBranchResponse | None:
+    branch = next((row for row in branches if branch_id in (None, row.id)), None)
+    if branch is None:
+        if branch_id is not None:
+            raise NotFoundError
+        return None
+
+    status = load_branch_statuses(work, [branch])[branch.id]
+    closed_dates = map(date.fromisoformat, branch.closed_dates)
+    return PublicBranchResponse(
+        **dict(BranchLocationResponse.model_validate(branch)),
+        phone=branch.phone,
+        photo_urls=[build_photo_url(key) for key in branch.photo_keys],
+        hours=branch.hours,
+        upcoming_closed_dates=sorted(day for day in closed_dates if day >= status.local_date),
+        status=status,
+    )
+
+
+def _load_offers(
+    work: UnitOfWork, salon: PublicSalonResponse, branch: PublicBranchResponse | None
+) -> list[CouponOfferResponse]:
+    if branch is None or not salon.participating:
+        return []
+    local_date = branch.status.local_date
+    coupons = work.fetch_rows(
+        _SELECT_UNEXPIRED_COUPONS, {"salon_id": salon.id, "local_date": local_date}
+    )
+    return [
+        CouponOfferResponse.model_validate(coupon)
+        for coupon in coupons
+        if get_coupon_status(coupon, local_date) in ISSUABLE_STATUSES
+    ]

@@ -1,0 +1,97 @@
+"""Confirmation of an import, and its status."""
+
+import hashlib
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from plait.context import AppContext
+from plait.errors.base import NotFoundError
+from plait.errors.imports import DateOrderRequiredError, ImportRunningError, NameColumnRequiredError
+from plait.models.members import MemberImport
+from plait.rules.csv_encoding import encode_csv
+from plait.rules.imports.enums import ImportStatus
+from plait.rules.imports.rows import NAME_FIELDS
+from plait.schemas.imports import ImportResponse
+from plait.services.common import access
+from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
+from plait.services.imports import files, jobs
+from plait.services.imports.files import ImportFile, ImportUpload
+
+# An import that reports no progress for this long has lost its worker, and counts as failed.
+PROGRESS_TIMEOUT = timedelta(minutes=3)
+MAX_FILE_NAME_LENGTH = 200
+TEMPLATE_HEADERS = ("Name", "Mobile Number", "Note", "Service", "Visits Left", "Expiry Date")
+
+
+@read_only
+def get_template(work: UnitOfWork, *, actor_id: str, salon_id: str) -> bytes:
+    """The template has no sample row, which an owner could import by mistake."""
+    access.require_salon_owner(work, actor_id, salon_id)
+    return encode_csv(TEMPLATE_HEADERS, [])
+
+
+def start_import(
+    context: AppContext, *, actor_id: str, salon_id: str, upload: ImportUpload
+) -> ImportResponse:
+    """Check the file, then import it in the background. A repeat returns the running import."""
+    file = files.open_file(context, actor_id=actor_id, salon_id=salon_id, upload=upload)
+    if not any(field in NAME_FIELDS for field in file.fields):
+        raise NameColumnRequiredError
+    ambiguous_text = file.parser.expiry_column.ambiguous_text
+    if ambiguous_text and upload.options.date_order is None:
+        raise DateOrderRequiredError(example=ambiguous_text)
+    return _create_import(context, actor_id, salon_id, upload, file)
+
+
+@transactional
+def _create_import(
+    work: UnitOfWork, actor_id: str, salon_id: str, upload: ImportUpload, file: ImportFile
+) -> ImportResponse:
+    digest = hashlib.sha256(upload.options.model_dump_json().encode() + upload.content).hexdigest()
+    if running_import := _find_running_import(work, salon_id):
+        if running_import.request_digest != digest:
+            raise ImportRunningError
+        return ImportResponse.model_validate(running_import)
+
+    member_import = work.insert_row(
+        MemberImport(
+            salon_id=salon_id,
+            running_salon_id=salon_id,
+            actor_id=actor_id,
+            file_name=upload.file_name[:MAX_FILE_NAME_LENGTH],
+            request_digest=digest,
+            row_count=len(file.table.rows),
+            updated_at=work.now,
+        )
+    )
+    context = work.context
+    work.run_after_commit(
+        lambda: context.background_executor.submit(jobs.run_import, context, member_import.id, file)
+    )
+    return ImportResponse.model_validate(member_import)
+
+
+def _find_running_import(work: UnitOfWork, salon_id: str) -> MemberImport | None:
+    statement = select(MemberImport).where(MemberImport.running_salon_id == salon_id)
+    member_import = work.session.scalar(statement)
+    if member_import and _has_timed_out(work, member_import):
+        jobs.fail_import(work, member_import.id)
+        return None
+    return member_import
+
+
+@read_only
+def get_import(work: UnitOfWork, *, actor_id: str, salon_id: str, import_id: str) -> ImportResponse:
+    access.require_salon_owner(work, actor_id, salon_id)
+    member_import = work.get_row(MemberImport, import_id)
+    if member_import.salon_id != salon_id:
+        raise NotFoundError
+    response = ImportResponse.model_validate(member_import)
+    if _has_timed_out(work, member_import):
+        response.status = ImportStatus.FAILED
+    return response
+
+
+def _has_timed_out(work: UnitOfWork, member_import: MemberImport) -> bool:
+    return member_import.is_running and work.now >= member_import.updated_at + PROGRESS_TIMEOUT

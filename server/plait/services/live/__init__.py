@@ -1,0 +1,1 @@
+"""The states that sockets subscribe to."""

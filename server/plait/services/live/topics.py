@@ -1,0 +1,63 @@
+"""The permission check and the current state of each topic that a socket can subscribe to."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+
+from plait.context import AppContext
+from plait.errors.base import NotFoundError
+from plait.schemas.base import ApiModel
+from plait.schemas.realtime import TopicType
+from plait.services.common import access, channels
+from plait.services.common.unit_of_work import read_only
+from plait.services.live import summary
+from plait.services.orders import queries as order_queries
+from plait.services.queue import state as queue_state
+from plait.services.queue import tickets
+
+
+@dataclass(frozen=True)
+class Topic:
+    type: TopicType
+    id: str
+    channel: str
+    # The id of the record that `channel` names: the branch for a ticket, otherwise `id`.
+    source_id: str
+
+
+_require_branch_staff = read_only(access.require_branch_staff)
+_require_ticket_access = read_only(tickets.require_ticket_access)
+
+
+def authorize_topic(
+    context: AppContext, actor_id: str, topic_type: TopicType, topic_id: str
+) -> Topic:
+    """Apply the permission check of the topic's REST route."""
+    source_id = topic_id
+    match topic_type:
+        case TopicType.TICKET:
+            source_id = _require_ticket_access(context, actor_id, topic_id).branch_id
+            channel = channels.get_branch_channel(source_id)
+        case TopicType.QUEUE:
+            _require_branch_staff(context, actor_id, topic_id)
+            channel = channels.get_branch_channel(topic_id)
+        case TopicType.ORDER:
+            order_queries.get_order(context, actor_id=actor_id, order_id=topic_id)
+            channel = channels.get_order_channel(topic_id)
+        case TopicType.SUMMARY:
+            if topic_id != actor_id:
+                raise NotFoundError
+            channel = channels.get_summary_channel(topic_id)
+    return Topic(topic_type, topic_id, channel, source_id)
+
+
+def load_states(context: AppContext, topics: Sequence[Topic]) -> Mapping[str, ApiModel]:
+    """Return the states of `topics`, which share one channel, by topic id."""
+    source_id = topics[0].source_id
+    match topics[0].type:
+        case TopicType.TICKET | TopicType.QUEUE:
+            topic_ids = {topic.id for topic in topics}
+            return queue_state.load_live_states(context, branch_id=source_id, topic_ids=topic_ids)
+        case TopicType.ORDER:
+            return {source_id: order_queries.load_order(context, order_id=source_id)}
+        case TopicType.SUMMARY:
+            return {source_id: summary.get_summary(context, user_id=source_id)}

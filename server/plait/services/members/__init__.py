@@ -1,0 +1,1 @@
+"""A salon's members and guests, and hair profiles."""

@@ -1,0 +1,109 @@
+"""Moves a guest's cards and history to another guest or to a customer's account."""
+
+from sqlalchemy import select, update
+
+from plait.enums import AuditAction
+from plait.errors.auth import OwnAccountError
+from plait.errors.members import BothQueuedError, NotesTooLongError, SameGuestError
+from plait.models.audit import AuditEntry
+from plait.models.members import ImportedRecord, Member
+from plait.models.orders import Order, ServiceCard
+from plait.models.queue import QueueTicket
+from plait.rules.member_details import MAX_NOTE_LENGTH, join_notes
+from plait.rules.tickets import QUEUED_STATUSES
+from plait.schemas.members import MemberResponse
+from plait.services.common import access, audit, channels, memberships, stored_responses
+from plait.services.common.idempotency import idempotent
+from plait.services.common.unit_of_work import UnitOfWork
+from plait.services.members import codes, members
+from plait.services.queue import ticket_expiry
+
+_USER_ID_COLUMNS = (
+    QueueTicket.user_id,
+    Order.user_id,
+    ServiceCard.user_id,
+    ImportedRecord.user_id,
+    AuditEntry.subject_user_id,
+)
+
+
+@idempotent
+def merge_guests(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, guest_id: str, duplicate_id: str
+) -> MemberResponse:
+    access.require_salon_staff(work, actor_id, salon_id)
+    guests = {
+        locked_id: memberships.lock_guest(work, salon_id, locked_id)
+        for locked_id in sorted({guest_id, duplicate_id})
+    }
+    if guest_id == duplicate_id:
+        raise SameGuestError
+    return _transfer_guest(
+        work, guests[duplicate_id], guests[guest_id], AuditAction.GUESTS_MERGED, actor_id
+    )
+
+
+@idempotent
+def link_guest(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, guest_id: str, short_code: str
+) -> MemberResponse:
+    staff = access.require_salon_staff(work, actor_id, salon_id)
+    guest = memberships.lock_guest(work, salon_id, guest_id)
+    account = codes.enroll_code_holder(work, salon_id, short_code)
+    # Otherwise staff could take any guest's prepaid cards for themselves.
+    if account.user_id == actor_id and not staff.is_owner:
+        raise OwnAccountError
+    return _transfer_guest(work, guest, account, AuditAction.GUEST_LINKED, actor_id)
+
+
+def _transfer_guest(
+    work: UnitOfWork, source: Member, target: Member, action: AuditAction, actor_id: str
+) -> MemberResponse:
+    _check_queued_tickets(work, [source.user_id, target.user_id])
+    _merge_details(source, target)
+    members.publish_guest_change(work, source.user_id)
+    work.publish_after_commit(channels.get_summary_channel(target.user_id))
+    _move_records(work, source, target.user_id)
+    audit.record_action(
+        work,
+        action,
+        salon_id=source.salon_id,
+        actor_id=actor_id,
+        subject_user_id=target.user_id,
+        detail=source.display_name,
+    )
+    # The foreign keys refuse this if any record still refers to the guest.
+    work.session.delete(source.user)
+    work.session.delete(source)
+    return members.build_member_response(work, target)
+
+
+def _move_records(work: UnitOfWork, source: Member, target_id: str) -> None:
+    for column in _USER_ID_COLUMNS:
+        statement = update(column.class_).where(column == source.user_id)
+        work.session.execute(statement.values({column: target_id}))
+    stored_responses.replace_guest_id(work, source.salon_id, source.user_id, target_id)
+
+
+def _check_queued_tickets(work: UnitOfWork, user_ids: list[str]) -> None:
+    """Refuse a transfer that would give one person two waiting or called tickets."""
+    ticket_ids = select(QueueTicket.id).where(
+        QueueTicket.user_id.in_(user_ids), QueueTicket.status.in_(QUEUED_STATUSES)
+    )
+    for ticket_id in work.session.scalars(ticket_ids).all():
+        ticket_expiry.close_ticket_if_expired(work, ticket_id)
+    if len(work.session.scalars(ticket_ids).all()) > 1:
+        raise BothQueuedError
+
+
+def _merge_details(source: Member, target: Member) -> None:
+    note = join_notes(target.note, source.note)
+    if len(note) > MAX_NOTE_LENGTH:
+        raise NotesTooLongError(max_length=MAX_NOTE_LENGTH)
+    target.note = note
+    target.joined_at = min(source.joined_at, target.joined_at)
+    visit_times = filter(None, (source.last_visit_at, target.last_visit_at))
+    target.last_visit_at = max(visit_times, default=None)
+    if target.user.is_guest and target.guest_phone is None:
+        target.guest_phone = source.guest_phone
+        target.phone_suffix = source.phone_suffix

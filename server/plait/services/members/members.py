@@ -1,0 +1,76 @@
+"""A member's page, and the details that staff keep about a guest."""
+
+from sqlalchemy import select
+
+from plait.enums import OrderStatus
+from plait.models.members import Member
+from plait.models.orders import Order
+from plait.models.queue import QueueTicket
+from plait.schemas.members import GuestRequest, MemberResponse
+from plait.services.common import access, channels, memberships
+from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
+from plait.services.coupons import user_coupons
+from plait.services.members import search
+from plait.services.orders import service_cards
+
+
+@read_only
+def get_member(work: UnitOfWork, *, actor_id: str, salon_id: str, member_id: str) -> MemberResponse:
+    access.require_salon_staff(work, actor_id, salon_id)
+    return build_member_response(work, work.get_row(Member, (salon_id, member_id)))
+
+
+@transactional
+def create_guest(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, request: GuestRequest
+) -> MemberResponse:
+    access.require_salon_staff(work, actor_id, salon_id)
+    guest = memberships.create_guest(work, salon_id, request.display_name, request.phone)
+    guest.note = request.note
+    return build_member_response(work, guest)
+
+
+@transactional
+def update_guest(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, guest_id: str, request: GuestRequest
+) -> MemberResponse:
+    access.require_salon_staff(work, actor_id, salon_id)
+    guest = memberships.lock_guest(work, salon_id, guest_id)
+    memberships.set_guest_details(work, guest, request.display_name, request.phone)
+    guest.note = request.note
+    publish_guest_change(work, guest_id)
+    return build_member_response(work, guest)
+
+
+@transactional
+def update_note(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, member_id: str, note: str
+) -> MemberResponse:
+    access.require_salon_staff(work, actor_id, salon_id)
+    member = work.lock_row(Member, (salon_id, member_id))
+    member.note = note
+    return build_member_response(work, member)
+
+
+def publish_guest_change(work: UnitOfWork, guest_id: str) -> None:
+    """Publish the queues and open orders that show the guest."""
+    branch_ids = select(QueueTicket.branch_id).where(
+        QueueTicket.user_id == guest_id, QueueTicket.is_active_at(work.now)
+    )
+    order_ids = select(Order.id).where(Order.user_id == guest_id, Order.status == OrderStatus.OPEN)
+    for branch_id in work.session.scalars(branch_ids):
+        work.publish_after_commit(channels.get_branch_channel(branch_id))
+    for order_id in work.session.scalars(order_ids):
+        work.publish_after_commit(channels.get_order_channel(order_id))
+
+
+def build_member_response(work: UnitOfWork, member: Member) -> MemberResponse:
+    duplicates = search.list_possible_duplicates(work, member)
+    return MemberResponse(
+        **dict(search.build_summary(member, is_possible_duplicate=bool(duplicates))),
+        guest_phone=member.guest_phone,
+        note=member.note,
+        service_cards=service_cards.list_card_responses(work, member.user_id, member.salon_id),
+        coupons=user_coupons.list_coupon_responses(work, member.user_id, member.salon_id),
+        possible_duplicates=duplicates,
+    )

@@ -1,0 +1,132 @@
+"""Paying an open order: by the customer with their PIN, or recorded by staff."""
+
+from plait.context import AppContext
+from plait.enums import OrderKind, PaymentSource
+from plait.errors.orders import CustomerConfirmationRequiredError
+from plait.models.coupons import Coupon, UserCoupon
+from plait.models.orders import Order, OrderLine, ServiceCard
+from plait.models.staff import Staff
+from plait.models.wallets import Wallet
+from plait.schemas.orders import OrderResponse
+from plait.schemas.payments import PayOrderRequest
+from plait.services.common import access
+from plait.services.common.idempotency import IdempotencyKey, has_stored_response, idempotent
+from plait.services.common.unit_of_work import UnitOfWork, read_only
+from plait.services.ledger import ledger
+from plait.services.orders import lifecycle, payment_sources
+from plait.services.orders.responses import reload_order_response
+from plait.services.wallet.pin_reset_limits import check_payment_limit
+from plait.services.wallet.pin_verification import verify_pin
+
+
+def pay_order(
+    context: AppContext,
+    key: IdempotencyKey,
+    *,
+    user_id: str,
+    order_id: str,
+    request: PayOrderRequest,
+) -> OrderResponse:
+    # A replay moves no money, and must succeed even if the PIN has since been locked or changed.
+    if not has_stored_response(context, key):
+        _check_order_access(context, user_id=user_id, order_id=order_id)
+        verify_pin(context, user_id=user_id, pin=request.pin)
+    return _commit_payment(context, key, user_id=user_id, order_id=order_id, request=request)
+
+
+@idempotent
+def record_counter_payment(work: UnitOfWork, *, actor_id: str, order_id: str) -> OrderResponse:
+    order, staff = lifecycle.lock_open_order_as_staff(work, actor_id, order_id)
+    if order.kind is OrderKind.CARD_SALE:
+        access.require_cashier(staff, order.user_id)
+    pay_at_counter(work, order, staff)
+    return reload_order_response(work, order)
+
+
+@idempotent
+def redeem_guest_card(
+    work: UnitOfWork, *, actor_id: str, order_id: str, service_card_id: str
+) -> OrderResponse:
+    order, staff = lifecycle.lock_open_order_as_staff(work, actor_id, order_id)
+    if not order.user.is_guest:
+        raise CustomerConfirmationRequiredError
+    order.cashier_staff_id = staff.id
+    _pay_with_card(work, order, service_card_id)
+    return reload_order_response(work, order)
+
+
+def pay_at_counter(work: UnitOfWork, order: Order, staff: Staff) -> None:
+    order.cashier_staff_id = staff.id
+    lifecycle.mark_order_paid(work, order, PaymentSource.COUNTER, order.standard_total_cents)
+
+
+@read_only
+def _check_order_access(work: UnitOfWork, *, user_id: str, order_id: str) -> None:
+    lifecycle.require_order_customer(work.get_row(Order, order_id), user_id)
+
+
+@idempotent
+def _commit_payment(
+    work: UnitOfWork, *, user_id: str, order_id: str, request: PayOrderRequest
+) -> OrderResponse:
+    order = lifecycle.lock_open_order_as_customer(work, user_id, order_id)
+    wallet = work.lock_row(Wallet, user_id)
+    if request.service_card_id:
+        _pay_with_card(work, order, request.service_card_id)
+    else:
+        _pay_from_balance(work, order, wallet, request)
+    return reload_order_response(work, order)
+
+
+def _pay_from_balance(
+    work: UnitOfWork, order: Order, wallet: Wallet, request: PayOrderRequest
+) -> None:
+    if request.user_coupon_id:
+        _redeem_coupon(work, order, request.user_coupon_id)
+    amount_cents = order.total_cents - order.discount_cents
+    check_payment_limit(work, wallet, amount_cents)
+    ledger.record_payment(work, order, amount_cents)
+    lifecycle.mark_order_paid(work, order, request.paid_by, amount_cents)
+
+
+def _redeem_coupon(work: UnitOfWork, order: Order, user_coupon_id: str) -> None:
+    coupon_id = payment_sources.get_customer_coupon(work, order, user_coupon_id).coupon_id
+    coupon = work.lock_row(Coupon, coupon_id)
+    user_coupon = work.lock_row(UserCoupon, user_coupon_id)
+    local_date = lifecycle.get_current_date(work, order)
+
+    order.discount_cents = payment_sources.get_coupon_discount(order, user_coupon, local_date)
+    order.coupon_id = coupon.id
+    user_coupon.used_order_id = order.id
+    coupon.used_count += 1
+
+
+def _pay_with_card(work: UnitOfWork, order: Order, service_card_id: str) -> None:
+    card = work.lock_row(ServiceCard, service_card_id)
+    payment_sources.require_customer_card(order, card)
+    local_date = lifecycle.get_current_date(work, order)
+    covered_line = payment_sources.get_covered_line(order, card, local_date)
+
+    card.uses_left -= 1
+    order.service_card_id = card.id
+    if len(order.lines) > 1:
+        _split_order(work, order, covered_line)
+    lifecycle.mark_order_paid(work, order, PaymentSource.SERVICE_CARD, paid_cents=0)
+
+
+def _split_order(work: UnitOfWork, order: Order, covered_line: OrderLine) -> None:
+    """Move every line of `order` except `covered_line` to a new open order."""
+    remainder_order = Order(
+        salon_id=order.salon_id,
+        branch_id=order.branch_id,
+        user_id=order.user_id,
+        staff_id=order.staff_id,
+        ticket_id=order.ticket_id,
+        parent_order_id=order.id,
+        preselected_coupon_id=order.preselected_coupon_id,
+        lines=[line for line in order.lines if line is not covered_line],
+    )
+    remainder_order.update_totals()
+    order.lines = [covered_line]
+    order.update_totals()
+    lifecycle.insert_order(work, remainder_order)

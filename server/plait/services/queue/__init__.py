@@ -1,0 +1,1 @@
+"""Tickets, the queue of a branch and voice reminders."""

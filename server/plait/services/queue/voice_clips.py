@@ -1,0 +1,157 @@
+"""Voice recordings: validation, storage, saved greetings and who may listen."""
+
+from datetime import timedelta
+from functools import partial
+from io import BytesIO
+from pathlib import Path
+from typing import BinaryIO
+
+from sqlalchemy import ColumnElement, select
+from tinytag import TinyTag, TinyTagException
+
+from plait.errors.base import ForbiddenError, NotFoundError
+from plait.errors.queue import InvalidVoiceClipError, VoiceClipTooLongError
+from plait.models.queue import QueueTicket
+from plait.models.staff import Staff
+from plait.models.voice import VoiceClip, VoiceReminder
+from plait.schemas.voice_clips import GreetingResponse, VoiceClipResponse
+from plait.services.accounts import users
+from plait.services.common import access, channels
+from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
+
+MAX_CLIP_BYTES = 1_000_000
+# 15 seconds, plus the encoder padding and stop latency of a recording that ran to the limit.
+MAX_CLIP_DURATION_MS = 15_500
+# Longer than any ticket stays active.
+CALL_CLIP_LIFETIME = timedelta(days=2)
+# AAC-LC, HE-AAC and HE-AAC v2.
+AAC_MIME_TYPES = {f'audio/mp4; codecs="mp4a.40.{object_type}"' for object_type in (2, 5, 29)}
+
+
+@transactional
+def upload_clip(work: UnitOfWork, *, user_id: str, file: BinaryIO) -> VoiceClipResponse:
+    """Store a clip that the caller will send with a call."""
+    return _store_clip(work, _require_staff(work, user_id), file, is_greeting=False)
+
+
+@read_only
+def get_greeting(work: UnitOfWork, *, user_id: str) -> GreetingResponse:
+    clip = _find_greeting(work, _require_staff(work, user_id).id)
+    return GreetingResponse(clip=build_clip_response(clip) if clip else None)
+
+
+@transactional
+def replace_greeting(work: UnitOfWork, *, user_id: str, file: BinaryIO | None) -> GreetingResponse:
+    """Replace the caller's greeting with `file`, or only delete it when `file` is None."""
+    users.lock_account(work, user_id)
+    staff = _require_staff(work, user_id)
+    delete_clips(work, _is_greeting_of(staff.id))
+    for branch_id in staff.branch_ids:
+        work.publish_after_commit(channels.get_branch_channel(branch_id))
+    return GreetingResponse(clip=_store_clip(work, staff, file, is_greeting=True) if file else None)
+
+
+@read_only
+def get_clip_path(work: UnitOfWork, *, user_id: str, clip_id: str) -> Path:
+    clip = work.get_row(VoiceClip, clip_id)
+    path = work.context.file_store.get_path(clip.file_key)
+    if path is None or not _can_access_clip(work, user_id, clip):
+        raise NotFoundError
+    return path
+
+
+@transactional
+def delete_expired_clips(work: UnitOfWork) -> None:
+    """Scheduled job."""
+    is_expired = VoiceClip.created_at < work.now - CALL_CLIP_LIFETIME
+    delete_clips(work, ~VoiceClip.is_greeting & is_expired)
+
+
+def delete_clips(work: UnitOfWork, condition: ColumnElement[bool]) -> None:
+    """Delete the rows that match `condition`, and their files after commit."""
+    for clip in work.session.scalars(select(VoiceClip).where(condition)):
+        work.session.delete(clip)
+        work.run_after_commit(partial(work.context.file_store.delete_file, clip.file_key))
+
+
+def choose_reminder_clip(
+    work: UnitOfWork, caller: Staff, stylist: Staff, clip_id: str | None
+) -> VoiceClip | None:
+    """Return the clip `clip_id`, which `caller` must have recorded, or the stylist's greeting."""
+    if clip_id is None:
+        return _find_greeting(work, stylist.id)
+    clip = work.get_row(VoiceClip, clip_id)
+    if clip.staff_id != caller.id:
+        raise NotFoundError
+    return clip
+
+
+def build_clip_response(clip: VoiceClip) -> VoiceClipResponse:
+    # iOS chooses its decoder from the URL's extension.
+    url = f"/voice-clips/{clip.id}.m4a"
+    return VoiceClipResponse(id=clip.id, url=url, duration_ms=clip.duration_ms)
+
+
+def _find_greeting(work: UnitOfWork, staff_id: str) -> VoiceClip | None:
+    return work.session.scalar(select(VoiceClip).where(_is_greeting_of(staff_id)))
+
+
+def _is_greeting_of(staff_id: str) -> ColumnElement[bool]:
+    return (VoiceClip.staff_id == staff_id) & VoiceClip.is_greeting
+
+
+def _require_staff(work: UnitOfWork, user_id: str) -> Staff:
+    staff = access.find_active_staff(work, user_id)
+    if staff is None:
+        raise ForbiddenError
+    return staff
+
+
+def _can_access_clip(work: UnitOfWork, user_id: str, clip: VoiceClip) -> bool:
+    """Allow a clip's recipients and its author and, for a greeting, the author's colleagues."""
+    is_recipient = work.session.scalar(
+        select(VoiceReminder.id)
+        .join(QueueTicket)
+        .where(VoiceReminder.voice_clip_id == clip.id, QueueTicket.user_id == user_id)
+        .limit(1)
+    )
+    if is_recipient:
+        return True
+    staff = access.find_active_staff(work, user_id)
+    author = work.get_row(Staff, clip.staff_id)
+    if staff is None or staff.salon_id != author.salon_id:
+        return False
+    return clip.is_greeting or staff is author
+
+
+def _store_clip(
+    work: UnitOfWork, staff: Staff, file: BinaryIO, *, is_greeting: bool
+) -> VoiceClipResponse:
+    # A retried transaction reads the upload again.
+    file.seek(0)
+    content = file.read(MAX_CLIP_BYTES + 1)
+    duration_ms = _measure_duration_ms(content)
+    clip = VoiceClip(
+        staff_id=staff.id,
+        file_key=work.context.file_store.save_file(content, "m4a"),
+        duration_ms=duration_ms,
+        is_greeting=is_greeting,
+        created_at=work.now,
+    )
+    return build_clip_response(work.insert_row(clip))
+
+
+def _measure_duration_ms(content: bytes) -> int:
+    """Return the duration of `content`, or raise unless it is AAC in MP4 within the limits."""
+    if len(content) > MAX_CLIP_BYTES:
+        raise VoiceClipTooLongError
+    try:
+        audio = TinyTag.get(file_obj=BytesIO(content), tags=False)
+    except TinyTagException as error:
+        raise InvalidVoiceClipError from error
+    if audio.mime_type not in AAC_MIME_TYPES or not audio.duration:
+        raise InvalidVoiceClipError
+    duration_ms = round(audio.duration * 1000)
+    if duration_ms > MAX_CLIP_DURATION_MS:
+        raise VoiceClipTooLongError
+    return duration_ms

@@ -1,0 +1,1 @@
+"""A salon's dashboard, reports and exports."""

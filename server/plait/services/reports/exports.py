@@ -1,0 +1,96 @@
+"""The settlement statement and the day close as CSV."""
+
+from datetime import date
+
+from plait.enums import SettlementKind
+from plait.models.salons import Branch
+from plait.rules.branch_time import convert_to_local_time
+from plait.rules.csv_encoding import Cell, convert_to_units, encode_csv
+from plait.schemas.reports import CashTotals
+from plait.schemas.settlement import SettlementPeriod
+from plait.services.common import access
+from plait.services.common.salon_dates import get_salon_time_zone
+from plait.services.common.unit_of_work import UnitOfWork, read_only
+from plait.services.reports import day_close
+from plait.services.settlement import statements as settlement_statements
+
+_SETTLEMENT_STATEMENT_HEADER = (
+    "Date",
+    "Type",
+    "Amount",
+    "Owed to salon",
+    "Details",
+    "Branch",
+    "Bill ID",
+)
+_DAY_CLOSE_HEADER = (
+    "Business day",
+    "Branch",
+    "Cashier",
+    "Counter payments",
+    "Service card sales",
+    "Top-ups",
+    "Counter refunds",
+    "Total",
+)
+_KIND_LABELS = {
+    SettlementKind.PAYMENT: "Payment",
+    SettlementKind.REFUND: "Refund",
+    SettlementKind.COUNTER_TOPUP: "Top-up",
+    SettlementKind.TRANSFER: "Transfer",
+}
+
+
+@read_only
+def export_settlement_statement(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, period: SettlementPeriod
+) -> bytes:
+    """Return the opening settlement balance, then each line with the balance after it."""
+    access.require_salon_owner(work, actor_id, salon_id)
+    time_zone = get_salon_time_zone(work, salon_id)
+    owed_cents = settlement_statements.get_opening_cents(work, salon_id, period, time_zone)
+    lines = settlement_statements.load_lines(
+        work, settlement_statements.build_period_filter(salon_id, period, time_zone)
+    )
+
+    opening_amount = convert_to_units(owed_cents)
+    rows: list[list[Cell]] = [
+        [period.from_date, "Opening balance", opening_amount, opening_amount, None, None, None]
+    ]
+    for line in reversed(lines):
+        owed_cents += line.amount_cents
+        rows.append(
+            [
+                convert_to_local_time(line.created_at, time_zone),
+                _KIND_LABELS[line.kind],
+                convert_to_units(line.amount_cents),
+                convert_to_units(owed_cents),
+                f"Reference {line.reference}" if line.reference else line.customer_name,
+                line.branch_name,
+                line.order_id,
+            ]
+        )
+    return encode_csv(_SETTLEMENT_STATEMENT_HEADER, rows)
+
+
+@read_only
+def export_day_close(work: UnitOfWork, *, actor_id: str, branch_id: str, day: date | None) -> bytes:
+    access.require_branch_owner(work, actor_id, branch_id)
+    branch = work.get_row(Branch, branch_id)
+    report = day_close.load_day_close(work, branch, day)
+
+    def build_row(label: str, totals: CashTotals) -> list[Cell]:
+        amounts = (
+            totals.payment_cents,
+            totals.card_sale_cents,
+            totals.topup_cents,
+            totals.refund_cents,
+            totals.total_cents,
+        )
+        return [report.day, branch.name, label, *map(convert_to_units, amounts)]
+
+    rows = [
+        build_row("Operator" if cashier.name is None else cashier.name, cashier)
+        for cashier in report.cashiers
+    ]
+    return encode_csv(_DAY_CLOSE_HEADER, [*rows, build_row("All cashiers", report)])

@@ -1,0 +1,1 @@
+"""Salons with their branches, services and staff."""

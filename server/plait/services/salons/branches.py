@@ -1,0 +1,133 @@
+"""A salon's branches, as its staff read them and its owner manages them."""
+
+from functools import partial
+
+from sqlalchemy import exists, select
+
+from plait.context import AppContext
+from plait.enums import OrderStatus
+from plait.errors.salons import BranchInUseError
+from plait.models.orders import Order
+from plait.models.queue import QueueTicket
+from plait.models.salons import Branch
+from plait.models.staff import Staff, StaffAssignment
+from plait.rules.branch_time import convert_to_local_time
+from plait.rules.opening_hours import OpeningInterval
+from plait.rules.short_codes import generate_short_code
+from plait.rules.time_zones import load_countries_by_zone
+from plait.schemas.branches import BranchRequest, BranchResponse, TimeZoneResponse
+from plait.schemas.salons import RemovalResponse
+from plait.schemas.staff import MAX_BRANCHES_PER_SALON
+from plait.services.common import access
+from plait.services.common.channels import get_access_channel, get_branch_channel
+from plait.services.common.idempotency import idempotent
+from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
+from plait.services.salons import records
+
+
+@read_only
+def list_branches(work: UnitOfWork, *, actor_id: str, salon_id: str) -> list[BranchResponse]:
+    """Return the active and the deactivated branches to which the caller is assigned."""
+    staff = access.require_salon_staff(work, actor_id, salon_id)
+    branches = work.session.scalars(
+        select(Branch)
+        .join(StaffAssignment)
+        .where(StaffAssignment.staff_id == staff.id)
+        .order_by(Branch.id)
+    )
+    return [BranchResponse.model_validate(branch) for branch in branches]
+
+
+@idempotent
+def create_branch(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, request: BranchRequest
+) -> BranchResponse:
+    owner = access.require_salon_owner(work, actor_id, salon_id)
+    records.check_record_limit(work, Branch, salon_id, MAX_BRANCHES_PER_SALON)
+
+    branch = Branch(salon_id=salon_id, queue_code=generate_short_code(), created_at=work.now)
+    _apply_request(branch, request)
+    work.insert_row(branch)
+    work.insert_row(StaffAssignment(staff_id=owner.id, branch_id=branch.id))
+    return BranchResponse.model_validate(branch)
+
+
+@transactional
+def update_branch(
+    work: UnitOfWork, *, actor_id: str, branch_id: str, request: BranchRequest
+) -> BranchResponse:
+    branch = lock_branch_as_owner(work, actor_id, branch_id)
+    _apply_request(branch, request)
+    return BranchResponse.model_validate(branch)
+
+
+@transactional
+def replace_queue_code(work: UnitOfWork, *, actor_id: str, branch_id: str) -> BranchResponse:
+    branch = lock_branch_as_owner(work, actor_id, branch_id)
+    branch.queue_code = generate_short_code()
+    return BranchResponse.model_validate(branch)
+
+
+@transactional
+def remove_branch(work: UnitOfWork, *, actor_id: str, branch_id: str) -> RemovalResponse:
+    branch = lock_branch_as_owner(work, actor_id, branch_id)
+    # The console lists active branches only, so these tickets and orders would be unreachable.
+    if _has_open_tickets_or_orders(work, branch_id):
+        raise BranchInUseError
+
+    for staff_user_id in work.session.scalars(
+        select(Staff.user_id).join(StaffAssignment).where(StaffAssignment.branch_id == branch_id)
+    ):
+        work.publish_after_commit(get_access_channel(staff_user_id))
+    removal = records.delete_or_deactivate(work, branch)
+    if removal.is_deleted:
+        for photo_key in branch.photo_keys:
+            work.run_after_commit(partial(work.context.file_store.delete_file, photo_key))
+    return removal
+
+
+@transactional
+def reactivate_branch(work: UnitOfWork, *, actor_id: str, branch_id: str) -> BranchResponse:
+    branch = lock_branch_as_owner(work, actor_id, branch_id)
+    branch.active = True
+    return BranchResponse.model_validate(branch)
+
+
+def list_time_zones(context: AppContext) -> list[TimeZoneResponse]:
+    now = context.clock.get_current_time()
+    return [
+        TimeZoneResponse(name=name, country=country, local_time=convert_to_local_time(now, name))
+        for name, country in sorted(load_countries_by_zone().items())
+    ]
+
+
+def lock_branch_as_owner(work: UnitOfWork, actor_id: str, branch_id: str) -> Branch:
+    """Require the owner, lock the branch, and publish its channel after commit."""
+    access.require_branch_owner(work, actor_id, branch_id)
+    work.publish_after_commit(get_branch_channel(branch_id))
+    return work.lock_row(Branch, branch_id)
+
+
+def _apply_request(branch: Branch, request: BranchRequest) -> None:
+    branch.name = request.name
+    branch.address = request.address
+    branch.city = request.city
+    branch.lat = request.lat
+    branch.lng = request.lng
+    branch.time_zone = request.time_zone
+    branch.phone = request.phone
+    branch.avg_service_min = request.avg_service_min
+    branch.closed_dates = sorted({closed_date.isoformat() for closed_date in request.closed_dates})
+    intervals = {(item.weekday, item.opens_at, item.closes_at) for item in request.hours}
+    branch.hours = [
+        OpeningInterval(weekday=weekday, opens_at=opens_at, closes_at=closes_at)
+        for weekday, opens_at, closes_at in sorted(intervals)
+    ]
+
+
+def _has_open_tickets_or_orders(work: UnitOfWork, branch_id: str) -> bool:
+    has_ticket = exists().where(
+        QueueTicket.branch_id == branch_id, QueueTicket.is_active_at(work.now)
+    )
+    has_order = exists().where(Order.branch_id == branch_id, Order.status == OrderStatus.OPEN)
+    return bool(work.session.scalar(select(has_ticket | has_order)))

@@ -1,0 +1,1 @@
+"""Settlement balances and statements, and the operator's actions."""

@@ -1,0 +1,86 @@
+"""The ledger's totals and the refunds that wait for the operator."""
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import joinedload
+
+from plait.enums import OrderStatus
+from plait.models.orders import Order
+from plait.models.wallets import Withdrawal
+from plait.schemas.base import Page, PageQuery
+from plait.schemas.operator import (
+    BlockedRefundResponse,
+    OperatorOverviewResponse,
+    PendingWithdrawalResponse,
+)
+from plait.services.common import access
+from plait.services.common.pagination import fetch_page
+from plait.services.common.unit_of_work import UnitOfWork, read_only
+from plait.services.ledger.totals import get_ledger_totals
+
+_IS_REFUND_BLOCKED = Order.refund_blocked_at.is_not(None) & (Order.status == OrderStatus.PAID)
+
+
+@read_only
+def get_overview(work: UnitOfWork, *, actor_id: str) -> OperatorOverviewResponse:
+    access.require_operator(work, actor_id)
+    counts = select(
+        select(func.count()).where(_IS_REFUND_BLOCKED).label("blocked_refund_count"),
+        select(func.count()).select_from(Withdrawal).label("refund_request_count"),
+    )
+    return OperatorOverviewResponse(
+        totals=get_ledger_totals(work.session), **work.session.execute(counts).mappings().one()
+    )
+
+
+@read_only
+def list_blocked_refunds(
+    work: UnitOfWork, *, actor_id: str, query: PageQuery
+) -> Page[BlockedRefundResponse]:
+    access.require_operator(work, actor_id)
+    return fetch_page(
+        work,
+        select(Order)
+        .where(_IS_REFUND_BLOCKED)
+        .options(joinedload(Order.salon), joinedload(Order.user), joinedload(Order.service_card)),
+        query,
+        sort_column=Order.refund_blocked_at,
+        id_column=Order.id,
+        build_item=_build_blocked_refund,
+    )
+
+
+@read_only
+def list_pending_withdrawals(
+    work: UnitOfWork, *, actor_id: str, query: PageQuery
+) -> Page[PendingWithdrawalResponse]:
+    access.require_operator(work, actor_id)
+    return fetch_page(
+        work,
+        select(Withdrawal).options(joinedload(Withdrawal.transaction)),
+        query,
+        sort_column=Withdrawal.created_at,
+        id_column=Withdrawal.transaction_id,
+        build_item=_build_pending_withdrawal,
+    )
+
+
+def _build_blocked_refund(order: Order) -> BlockedRefundResponse:
+    assert order.refund_blocked_at is not None
+    assert order.refund_reason is not None
+    return BlockedRefundResponse(
+        order_id=order.id,
+        salon_name=order.salon.name,
+        customer_name=order.user.display_name,
+        amount_cents=order.get_refundable_cents(),
+        reason=order.refund_reason,
+        blocked_at=order.refund_blocked_at,
+    )
+
+
+def _build_pending_withdrawal(withdrawal: Withdrawal) -> PendingWithdrawalResponse:
+    return PendingWithdrawalResponse(
+        transaction_id=withdrawal.transaction_id,
+        contact_email=withdrawal.contact_email,
+        amount_cents=-withdrawal.transaction.amount_cents,
+        created_at=withdrawal.created_at,
+    )

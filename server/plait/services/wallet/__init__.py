@@ -1,0 +1,1 @@
+"""Top-ups, withdrawals, the PIN and the wallet history."""

@@ -1,0 +1,95 @@
+"""The cashier's side of a top-up."""
+
+from sqlalchemy import select
+
+from plait.enums import AuditAction, TransactionStatus
+from plait.errors.auth import CashierRequiredError, OwnAccountError
+from plait.errors.salons import BranchDeactivatedError
+from plait.errors.wallet import (
+    TopupAlreadyConfirmedError,
+    TopupCodeNotFoundError,
+    TopupExpiredError,
+)
+from plait.models.salons import Branch
+from plait.models.settlement import SalonAccount
+from plait.models.staff import Staff
+from plait.models.users import User
+from plait.models.wallets import Transaction, Wallet
+from plait.rules.branch_time import get_branch_day
+from plait.rules.topups import get_topup_status
+from plait.schemas.topups import CounterTopupResponse
+from plait.services.common import access, audit
+from plait.services.common.idempotency import idempotent
+from plait.services.common.unit_of_work import UnitOfWork, read_only
+from plait.services.ledger import ledger
+
+
+@read_only
+def preview_topup(
+    work: UnitOfWork, *, actor_id: str, branch_id: str, code: str
+) -> CounterTopupResponse:
+    """Raise every refusal that `confirm_topup` would, before the cashier takes the money."""
+    cashier, topup = _authorize_cashier(work, actor_id, branch_id, code)
+    _check_pending(work, topup)
+    account = work.get_row(SalonAccount, cashier.salon_id)
+    wallet = work.get_row(Wallet, topup.user_id)
+    ledger.check_counter_topup(work, wallet, account, topup.amount_cents)
+    return _build_response(work, topup)
+
+
+@idempotent
+def confirm_topup(
+    work: UnitOfWork, *, actor_id: str, branch_id: str, code: str
+) -> CounterTopupResponse:
+    cashier, topup = _authorize_cashier(work, actor_id, branch_id, code)
+    time_zone = work.get_row(Branch, branch_id).time_zone
+    work.lock_row(Wallet, topup.user_id)
+    topup = work.lock_row(Transaction, topup.id)
+    _check_pending(work, topup)
+
+    topup.branch_id = branch_id
+    topup.branch_day = get_branch_day(work.now, time_zone)
+    topup.cashier_staff_id = cashier.id
+    ledger.record_counter_topup(work, topup, cashier.salon_id)
+    audit.record_action(
+        work,
+        AuditAction.TOPUP_CONFIRMED,
+        salon_id=cashier.salon_id,
+        actor_id=actor_id,
+        subject_user_id=topup.user_id,
+        amount_cents=topup.amount_cents,
+    )
+    return _build_response(work, topup)
+
+
+def _authorize_cashier(
+    work: UnitOfWork, actor_id: str, branch_id: str, code: str
+) -> tuple[Staff, Transaction]:
+    """Unlike `access.require_cashier`, this also refuses the owner's own account."""
+    cashier = access.require_branch_staff(work, actor_id, branch_id)
+    if not (cashier.is_cashier or cashier.is_owner):
+        raise CashierRequiredError
+    topup = work.session.scalar(select(Transaction).where(Transaction.topup_code == code))
+    if topup is None:
+        raise TopupCodeNotFoundError
+    if topup.user_id == actor_id:
+        raise OwnAccountError
+    if not work.get_row(Branch, branch_id).active:
+        raise BranchDeactivatedError
+    return cashier, topup
+
+
+def _check_pending(work: UnitOfWork, topup: Transaction) -> None:
+    status = get_topup_status(topup.status, topup.posted_at, work.now)
+    if status is TransactionStatus.SUCCEEDED:
+        raise TopupAlreadyConfirmedError
+    if status is TransactionStatus.FAILED:
+        raise TopupExpiredError
+
+
+def _build_response(work: UnitOfWork, topup: Transaction) -> CounterTopupResponse:
+    return CounterTopupResponse(
+        id=topup.id,
+        customer_name=work.get_row(User, topup.user_id).display_name,
+        amount_cents=topup.amount_cents,
+    )

@@ -1,0 +1,153 @@
+"""The customer's side of a top-up: creation through the gateway, cancellation and expiry."""
+
+import structlog
+from sqlalchemy import ColumnElement, and_, bindparam, func, select
+
+from plait.context import AppContext
+from plait.enums import TransactionStatus, TransactionType
+from plait.errors.wallet import TopupAlreadyConfirmedError
+from plait.models.base import generate_id
+from plait.models.wallets import Transaction
+from plait.rules.short_codes import generate_short_code
+from plait.rules.topups import TOPUP_LIFETIME, get_topup_status
+from plait.schemas.topups import TopupResponse
+from plait.services.common.channels import get_summary_channel
+from plait.services.common.idempotency import IdempotencyKey, idempotent
+from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
+from plait.services.ledger import ledger
+from plait.services.wallet import wallets
+
+logger = structlog.get_logger()
+
+_IS_PENDING_TOPUP = and_(
+    Transaction.type == TransactionType.TOPUP, Transaction.status == TransactionStatus.PENDING
+)
+# Matches a user's unexpired pending top-ups. `build_open_topup_parameters` supplies the values.
+IS_OPEN_TOPUP = and_(
+    _IS_PENDING_TOPUP,
+    Transaction.user_id == bindparam("user_id"),
+    Transaction.posted_at > bindparam("expiry_cutoff"),
+)
+_SELECT_OPEN_TOPUP_CENTS = select(func.sum(Transaction.amount_cents)).where(IS_OPEN_TOPUP)
+
+
+def create_topup(
+    context: AppContext, key: IdempotencyKey, *, user_id: str, amount_cents: int
+) -> TopupResponse:
+    """Commit a pending top-up, charge it outside any transaction, then record the outcome."""
+    topup_id = generate_id()
+    topup = _insert_pending_topup(context, key, topup_id, user_id, amount_cents)
+    is_replay = topup.id != topup_id
+    if is_replay:
+        return get_topup(context, user_id=user_id, topup_id=topup.id)
+
+    try:
+        charge_status = context.payment_gateway.start_charge(topup_id, amount_cents)
+    except Exception:
+        # The gateway may have taken the money, so the top-up is not failed and gets no code.
+        logger.exception("topup_outcome_unknown", transaction_id=topup_id)
+        return topup
+    return _record_charge_status(context, topup_id, charge_status)
+
+
+@idempotent
+def _insert_pending_topup(
+    work: UnitOfWork, topup_id: str, user_id: str, amount_cents: int
+) -> TopupResponse:
+    wallet = wallets.lock_open_wallet(work, user_id)
+    # Open top-ups count towards the limit, so that parallel charges cannot exceed it together.
+    open_cents = work.session.scalar(
+        _SELECT_OPEN_TOPUP_CENTS, build_open_topup_parameters(work, user_id)
+    )
+    ledger.check_balance_limit(work, wallet, amount_cents + int(open_cents or 0))
+
+    now = work.now
+    topup = Transaction(
+        id=topup_id,
+        user_id=user_id,
+        type=TransactionType.TOPUP,
+        status=TransactionStatus.PENDING,
+        amount_cents=amount_cents,
+        created_at=now,
+        posted_at=now,
+    )
+    work.session.add(topup)
+    return build_topup_response(work, topup)
+
+
+@transactional
+def _record_charge_status(
+    work: UnitOfWork, topup_id: str, charge_status: TransactionStatus
+) -> TopupResponse:
+    # No row lock: until the top-up has a code, no other request can credit it.
+    topup = work.get_row(Transaction, topup_id)
+    if charge_status is TransactionStatus.SUCCEEDED:
+        ledger.record_gateway_topup(work, topup)
+    elif charge_status is TransactionStatus.FAILED:
+        _fail_topup(work, topup)
+    else:
+        topup.topup_code = generate_short_code()
+        work.publish_after_commit(get_summary_channel(topup.user_id))
+    return build_topup_response(work, topup)
+
+
+@read_only
+def get_topup(work: UnitOfWork, *, user_id: str, topup_id: str) -> TopupResponse:
+    topup = work.get_row(Transaction, topup_id)
+    wallets.require_own_transaction(topup, user_id, TransactionType.TOPUP)
+    return build_topup_response(work, topup)
+
+
+@transactional
+def cancel_topup(work: UnitOfWork, *, user_id: str, topup_id: str) -> TopupResponse:
+    topup = work.lock_row(Transaction, topup_id)
+    wallets.require_own_transaction(topup, user_id, TransactionType.TOPUP)
+    if topup.status is TransactionStatus.SUCCEEDED:
+        raise TopupAlreadyConfirmedError
+    _fail_topup(work, topup)
+    return build_topup_response(work, topup)
+
+
+def fail_pending_topups(work: UnitOfWork, user_id: str) -> None:
+    _fail_matching_topups(work, Transaction.user_id == user_id)
+
+
+@transactional
+def expire_pending_topups(work: UnitOfWork) -> None:
+    _fail_matching_topups(work, Transaction.posted_at <= work.now - TOPUP_LIFETIME)
+
+
+def build_open_topup_parameters(work: UnitOfWork, user_id: str) -> dict[str, object]:
+    return {"user_id": user_id, "expiry_cutoff": work.now - TOPUP_LIFETIME}
+
+
+def build_topup_response(work: UnitOfWork, topup: Transaction) -> TopupResponse:
+    status = get_topup_status(topup.status, topup.posted_at, work.now)
+    return TopupResponse(
+        id=topup.id,
+        user_id=topup.user_id,
+        branch_id=topup.branch_id,
+        order_id=topup.order_id,
+        type=topup.type,
+        status=status,
+        amount_cents=topup.amount_cents,
+        balance_after_cents=topup.balance_after_cents,
+        created_at=topup.created_at,
+        posted_at=topup.posted_at,
+        code=topup.topup_code if status is TransactionStatus.PENDING else None,
+        expires_at=topup.created_at + TOPUP_LIFETIME,
+        salon_name=topup.branch.salon.name if topup.branch else None,
+    )
+
+
+def _fail_matching_topups(work: UnitOfWork, condition: ColumnElement[bool]) -> None:
+    topup_ids = work.session.scalars(select(Transaction.id).where(_IS_PENDING_TOPUP, condition))
+    for topup_id in topup_ids.all():
+        topup = work.lock_row(Transaction, topup_id)
+        if topup.status is TransactionStatus.PENDING:
+            _fail_topup(work, topup)
+
+
+def _fail_topup(work: UnitOfWork, topup: Transaction) -> None:
+    topup.status = TransactionStatus.FAILED
+    work.publish_after_commit(get_summary_channel(topup.user_id))

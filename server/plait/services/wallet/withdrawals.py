@@ -1,0 +1,49 @@
+"""A customer's request to have the whole balance paid out by the operator."""
+
+from plait.context import AppContext
+from plait.enums import TransactionType
+from plait.errors.wallet import ZeroBalanceError
+from plait.models.wallets import Transaction, Withdrawal
+from plait.schemas.wallet import WalletTransactionResponse
+from plait.services.common.idempotency import IdempotencyKey, has_stored_response, idempotent
+from plait.services.common.unit_of_work import UnitOfWork, read_only
+from plait.services.ledger import ledger
+from plait.services.wallet import pin_reset_limits, wallets
+from plait.services.wallet.pin_verification import verify_pin
+
+
+def request_withdrawal(
+    context: AppContext, key: IdempotencyKey, *, user_id: str, pin: str
+) -> WalletTransactionResponse:
+    if not has_stored_response(context, key):
+        verify_pin(context, user_id=user_id, pin=pin)
+    return _commit_withdrawal(context, key, user_id)
+
+
+@read_only
+def get_withdrawal(
+    work: UnitOfWork, *, user_id: str, transaction_id: str
+) -> WalletTransactionResponse:
+    transaction = work.get_row(Transaction, transaction_id)
+    wallets.require_own_transaction(transaction, user_id, TransactionType.REFUND)
+    return WalletTransactionResponse.model_validate(transaction)
+
+
+def create_withdrawal(work: UnitOfWork, user_id: str) -> Transaction:
+    """Move the balance into a pending withdrawal. The caller has verified the PIN."""
+    wallet = wallets.lock_open_wallet(work, user_id)
+    if wallet.balance_cents == 0:
+        raise ZeroBalanceError
+    pin_reset_limits.check_withdrawal_allowed(wallet, work.now)
+
+    transaction = ledger.record_withdrawal_request(work, user_id)
+    contact_email = wallets.get_holder_email(work, user_id)
+    work.insert_row(
+        Withdrawal(transaction_id=transaction.id, contact_email=contact_email, created_at=work.now)
+    )
+    return transaction
+
+
+@idempotent
+def _commit_withdrawal(work: UnitOfWork, user_id: str) -> WalletTransactionResponse:
+    return WalletTransactionResponse.model_validate(create_withdrawal(work, user_id))

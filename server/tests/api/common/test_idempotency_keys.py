@@ -1,0 +1,29 @@
+from tests.support.factory import WRONG_PIN
+from tests.support.orders import pay_order
+from tests.support.wallet import create_topup
+
+
+def test_key_reused_with_another_body_is_refused(api, customer):
+    create_topup(api, customer, 1000, idempotency_key="key")
+
+    response = create_topup(api, customer, 2000, idempotency_key="key")
+
+    assert response.json()["code"] == "idempotency_key_reused"
+
+
+def test_key_reused_for_another_order_is_refused(api, factory, salon, customer, order):
+    factory.credit_wallet(customer, 12_000)
+    pay_order(api, customer, order.id, idempotency_key="key")
+
+    response = pay_order(
+        api, customer, factory.create_order(salon, customer).id, idempotency_key="key"
+    )
+
+    assert response.json()["code"] == "idempotency_key_reused"
+
+
+def test_fingerprint_excludes_the_pin(api, factory, customer, order):
+    factory.credit_wallet(customer, 6000)
+    pay_order(api, customer, order.id, idempotency_key="key")
+
+    assert pay_order(api, customer, order.id, pin=WRONG_PIN, idempotency_key="key").is_success

@@ -1,0 +1,66 @@
+import pytest
+
+from plait.models.wallets import Withdrawal
+from tests.support.factory import WRONG_PIN
+from tests.support.operator import complete_withdrawal
+from tests.support.wallet import list_entries, lock_pin, request_withdrawal
+
+
+@pytest.fixture
+def customer(factory):
+    return factory.create_customer(balance_cents=12_345)
+
+
+def test_request_moves_the_whole_balance_to_a_pending_refund(api, factory, customer):
+    request_withdrawal(api, customer)
+
+    [entry] = list_entries(api, customer, type="refund")
+    assert (entry["status"], entry["amountCents"]) == ("pending", -12_345)
+    assert factory.get_balance(customer) == 0
+    assert api.get(customer, "/wallet/overview").json()["pendingRefundCents"] == 12_345
+
+
+def test_request_keeps_a_contact_address(api, factory, customer):
+    refund = request_withdrawal(api, customer).json()
+
+    assert factory.get_row(Withdrawal, refund["id"]).contact_email == customer.email
+
+
+def test_request_needs_the_pin(api, factory, customer):
+    assert request_withdrawal(api, customer, WRONG_PIN).json()["code"] == "wrong_pin"
+    assert factory.get_balance(customer) == 12_345
+
+
+def test_zero_balance_is_refused(api, factory):
+    assert request_withdrawal(api, factory.create_customer()).json()["code"] == "zero_balance"
+
+
+def test_retry_replays_the_request_even_after_a_lock(api, customer):
+    refund = request_withdrawal(api, customer, idempotency_key="key").json()
+    lock_pin(api, customer)
+
+    assert request_withdrawal(api, customer, idempotency_key="key").json() == refund
+
+
+def test_pending_refund_does_not_expire(api, clock, customer):
+    request_withdrawal(api, customer)
+
+    clock.advance_time(days=30)
+
+    assert list_entries(api, customer)[0]["status"] == "pending"
+
+
+def test_withdrawal_completion_completes_the_refund(api, customer, operator):
+    refund_id = request_withdrawal(api, customer).json()["id"]
+
+    complete_withdrawal(api, operator, refund_id)
+
+    assert api.get(customer, f"/wallet/refund-requests/{refund_id}").json()["status"] == "succeeded"
+
+
+def test_refund_of_another_customer_is_not_found(api, factory, customer):
+    refund_id = request_withdrawal(api, customer).json()["id"]
+
+    response = api.get(factory.create_customer(), f"/wallet/refund-requests/{refund_id}")
+
+    assert response.status_code == 404

@@ -1,0 +1,71 @@
+from datetime import timedelta
+
+from plait.services.queue import state as queue_state
+from tests.support.statements import count_statements
+
+
+def test_live_queue_has_the_requested_tickets_of_its_own_branch_only(
+    context, queue, factory, salon
+):
+    closed_ticket = queue.send_action(queue.create_called_ticket(), "complete").json()
+    queue.create_ticket()
+
+    def load_tickets(branch):
+        topic_ids = {closed_ticket["id"]}
+        states = queue_state.load_live_states(context, branch_id=branch.id, topic_ids=topic_ids)
+        return [ticket.model_dump(mode="json") for ticket in states.values()]
+
+    assert load_tickets(salon.branch) == [closed_ticket]
+    assert load_tickets(factory.create_branch(salon)) == []
+
+
+def test_live_queue_statement_count_does_not_grow_with_tickets(context, queue, factory, salon):
+    topic_ids = {salon.branch.id}
+
+    def load_queue():
+        queue_state.load_live_states(context, branch_id=salon.branch.id, topic_ids=topic_ids)
+
+    statement_counts = set()
+    for _ in range(3):
+        stylist = factory.create_staff(salon)
+        topic_ids.add(queue.create_called_ticket(stylist=stylist)["id"])
+        topic_ids.add(queue.create_ticket(preferredStaffId=stylist.staff_id)["id"])
+        load_queue()
+        statement_counts.add(count_statements(context, load_queue))
+
+    assert len(statement_counts) == 1
+
+
+def test_summary_describes_a_ticket_created_now(queue, factory, salon):
+    branches = [salon.branch, factory.create_branch(salon)]
+    queue.create_serving_ticket()
+    queue.create_ticket()
+
+    summaries = factory.run_transaction(
+        lambda work: queue_state.load_queue_summaries(work, branches)
+    )
+
+    assert list(summaries.values()) == [
+        queue_state.QueueSummary(1, 30, factory.now + timedelta(minutes=90)),
+        queue_state.QueueSummary(0, 0, factory.now),
+    ]
+
+
+def test_active_ticket_leaves_the_summary_when_it_expires(api, queue, customer, clock):
+    ticket = queue.create_ticket(customer)
+    assert api.get(customer, "/me/summary").json()["activeTicket"] == ticket
+
+    clock.advance_time(days=1)
+
+    assert api.get(customer, "/me/summary").json()["activeTicket"] is None
+
+
+def test_completed_visit_replaces_the_cached_durations(queue, clock):
+    serving_ticket = queue.create_serving_ticket()
+    queue.create_ticket()
+    assert queue.get_console()["entries"][-1]["durationMin"] == 45
+
+    clock.advance_time(minutes=60)
+    queue.send_action(serving_ticket, "complete")
+
+    assert queue.get_console()["entries"][-1]["durationMin"] == 50

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { NearbySalonResponse } from '../../../api/generated';
+import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
+import { spacing } from '../../../theme';
+import { formatMoney } from '../../../utils/currency';
+import { joinDetails } from '../../../utils/text';
+import { SalonPhoto } from '../../domain/SalonPhoto';
+import { Badge, Card, Column, Row, Skeleton, Text } from '../../ui';
+import { formatLocation, getQueueBadge } from '../nearby/branchStatus';
+
+const TILE_WIDTH = 204;
+const TILE_HEIGHT = 180;
+const PHOTO_HEIGHT = 112;
+
+interface SalonTileProps {
+  salon: NearbySalonResponse;
+  /** False for a salon restored from storage, whose queue is out of date. */
+  showsQueue: boolean;
+}
+
+export function SalonTile({ salon, showsQueue }: SalonTileProps) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { salonId, branchId, name, coverUrl, lowestMemberPriceCents: priceCents } = salon;
+  const price = priceCents !== null && t('discovery.fromPrice', { price: formatMoney(priceCents) });
+
+  return (
+    <Card
+      style={styles.tile}
+      onPress={() => navigation.navigate('SalonDetail', { salonId, branchId })}
+    >
+      <SalonPhoto salonName={name} photoUrl={coverUrl} height={PHOTO_HEIGHT} width="100%" />
+      <Column style={styles.caption}>
+        <Text variant="cardTitle" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="secondary">{joinDetails(formatLocation(salon), price)}</Text>
+      </Column>
+      {showsQueue && (
+        <View style={styles.badge}>
+          <Badge {...getQueueBadge(salon.status)} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export function SalonTileSkeletons() {
+  return (
+    <Row style={styles.skeletons}>
+      <Skeleton width={TILE_WIDTH} height={TILE_HEIGHT} />
+      <Skeleton width={TILE_WIDTH} height={TILE_HEIGHT} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: TILE_WIDTH,
+    minHeight: TILE_HEIGHT,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  caption: { paddingHorizontal: spacing.xs },
+  badge: { position: 'absolute', top: spacing.lg, left: spacing.lg, right: spacing.lg },
+  skeletons: { marginRight: -spacing.gutter, overflow: 'hidden' },
+});

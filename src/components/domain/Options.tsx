@@ -1,0 +1,91 @@
+import { type PropsWithChildren, useState } from 'react';
+
+import {
+  Button,
+  type ButtonProps,
+  Column,
+  GroupHeading,
+  InitialsCircle,
+  type ListRowProps,
+  OptionRow,
+  Sheet,
+} from '../ui';
+
+interface OptionPickerProps<Value> extends Pick<ButtonProps, 'icon' | 'variant' | 'style'> {
+  title: string;
+  options: (ListRowProps & { value: Value })[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A button that shows the selected option and opens a sheet with all of them. */
+export function OptionPicker<Value extends string | undefined>({
+  title,
+  options,
+  value,
+  onChange,
+  ...buttonProps
+}: OptionPickerProps<Value>) {
+  const [isOpen, setIsOpen] = useState(false);
+  const label = options.find((option) => option.value === value)?.title ?? title;
+
+  function selectValue(selectedValue: Value) {
+    setIsOpen(false);
+    onChange(selectedValue);
+  }
+
+  return (
+    <>
+      <Button
+        isCompact
+        label={label}
+        aria-label={`${title}: ${label}`}
+        onPress={() => setIsOpen(true)}
+        {...buttonProps}
+      />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          <Column role="radiogroup" aria-label={title} gap="sm">
+            {options.map(({ value: optionValue, ...rowProps }) => (
+              <OptionRow
+                key={String(optionValue)}
+                isSelected={optionValue === value}
+                onPress={() => selectValue(optionValue)}
+                {...rowProps}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** A heading above `OptionRow`s of which one can be selected. */
+export function OptionGroup({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <Column role="radiogroup" aria-label={title} gap="sm">
+      <GroupHeading title={title} />
+      {children}
+    </Column>
+  );
+}
+
+interface PersonOptionProps {
+  name: string;
+  detail: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function PersonOption({ name, detail, isSelected, onPress }: PersonOptionProps) {
+  return (
+    <OptionRow
+      leading={<InitialsCircle name={name} tone={isSelected ? 'primary' : 'accent'} />}
+      title={name}
+      subtitle={detail}
+      isSelected={isSelected}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { useShareImportTemplate } from '../../../hooks/queries/imports';
+import { SubmitButton } from '../../forms/SubmitButton';
+import {
+  Badge,
+  Button,
+  GradientCard,
+  ListRow,
+  RowGroup,
+  Screen,
+  StackHeader,
+  Text,
+} from '../../ui';
+
+const EXPLANATIONS = [
+  { name: 'guests', icon: 'people-outline' },
+  { name: 'cards', icon: 'albums-outline' },
+  { name: 'preview', icon: 'eye-outline' },
+] as const;
+
+interface FileStepProps {
+  isPicking: boolean;
+  onPickFile: () => void;
+}
+
+export function FileStep({ isPicking, onPickFile }: FileStepProps) {
+  const { t } = useTranslation();
+  const { shareTemplate, isPending } = useShareImportTemplate();
+  return (
+    <Screen
+      header={<StackHeader title={t('imports.title')} />}
+      footer={
+        <SubmitButton
+          icon="document-attach-outline"
+          label={t('imports.start.choose')}
+          isLoading={isPicking}
+          onPress={onPickFile}
+        />
+      }
+    >
+      <GradientCard>
+        <Text role="heading" variant="title" color="onPrimary">
+          {t('imports.start.heading')}
+        </Text>
+        <Text color="onGradientMuted">{t('imports.start.introduction')}</Text>
+        <Badge tone="onGradient" label={t('imports.start.limits')} />
+      </GradientCard>
+      <RowGroup>
+        {EXPLANATIONS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`imports.start.${name}`)}
+            subtitle={t(`imports.start.${name}Detail`)}
+          />
+        ))}
+      </RowGroup>
+      <Button
+        variant="secondary"
+        icon="grid-outline"
+        label={t('imports.start.template')}
+        isLoading={isPending}
+        onPress={shareTemplate}
+      />
+    </Screen>
+  );
+}

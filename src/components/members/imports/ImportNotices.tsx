@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ImportPreviewResponse } from '../../../api/generated';
+import { Banner } from '../../ui';
+
+export function ImportNotices({
+  preview: { columns, possibleDuplicateCount },
+}: {
+  preview: ImportPreviewResponse;
+}) {
+  const { t } = useTranslation();
+  const balanceColumn = columns.find((column) => column.isCashBalance);
+  const ignoredHeaders = columns
+    .filter(({ header, field, isCashBalance }) => header && !field && !isCashBalance)
+    .map((column) => column.header);
+
+  return (
+    <>
+      {balanceColumn && (
+        <Banner
+          tone="warning"
+          icon="wallet-outline"
+          message={t('imports.preview.cashBalance', { header: balanceColumn.header })}
+        />
+      )}
+      {ignoredHeaders.length > 0 && (
+        <Banner
+          icon="eye-off-outline"
+          message={t('imports.preview.ignored', { headers: ignoredHeaders.join(', ') })}
+        />
+      )}
+      {possibleDuplicateCount > 0 && (
+        <Banner
+          icon="git-merge-outline"
+          message={t('imports.preview.duplicates', { count: possibleDuplicateCount })}
+        />
+      )}
+    </>
+  );
+}

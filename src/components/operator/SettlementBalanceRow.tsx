@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { SettlementBalanceResponse } from '../../api/generated';
+import { formatMoney } from '../../utils/currency';
+import { getSettlementSide } from '../../utils/reportMetrics';
+import { IconCircle, InitialsCircle, ListRow, Text } from '../ui';
+
+interface SettlementBalanceRowProps {
+  settlementBalance: SettlementBalanceResponse;
+  onPress?: () => void;
+}
+
+export function SettlementBalanceRow({ settlementBalance, onPress }: SettlementBalanceRowProps) {
+  const { t } = useTranslation();
+  const { name, participating, owedCents, creditLimitCents } = settlementBalance;
+  return (
+    <ListRow
+      leading={
+        participating ? (
+          <InitialsCircle name={name} />
+        ) : (
+          <IconCircle icon="pause-outline" tone="warning" />
+        )
+      }
+      title={name}
+      subtitle={
+        participating
+          ? t('operator.salons.limit', { amount: formatMoney(creditLimitCents) })
+          : t('operator.salons.suspended')
+      }
+      trailing={
+        <>
+          <Text variant="cardTitle">{formatMoney(Math.abs(owedCents))}</Text>
+          <Text variant="secondary">
+            {t(`operator.salons.side.${getSettlementSide(owedCents)}`)}
+          </Text>
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}

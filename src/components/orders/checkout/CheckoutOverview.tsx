@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCheckoutOverview } from './useCheckoutOverview';
+import type { PageOrderResponse, UnbilledTicketResponse } from '../../../api/generated';
+import { useEmployment } from '../../../contexts/EmploymentContext';
+import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
+import { joinDetails } from '../../../utils/text';
+import { ToolbarButton } from '../../domain/ToolbarButton';
+import { StaleDataBanner } from '../../states/QueryStatus';
+import {
+  Badge,
+  Button,
+  GroupHeading,
+  InitialsCircle,
+  ListRow,
+  Row,
+  RowGroup,
+  SkeletonRows,
+} from '../../ui';
+import { SalonOrderRow } from '../OrderRow';
+
+/** The desk's shortcuts and pending work, shown above the member list. */
+export function CheckoutOverview({ branchId }: { branchId: string }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { isCashier } = useEmployment();
+  const overviewQuery = useCheckoutOverview(branchId);
+  const overview = overviewQuery.data;
+
+  return (
+    <>
+      <Row wrap gap="sm">
+        <ToolbarButton
+          icon="scan-outline"
+          label={t('checkout.scanMember')}
+          onPress={() => navigation.navigate('ScanMember', { destination: 'NewOrder' })}
+        />
+        {isCashier && (
+          <ToolbarButton
+            icon="cash-outline"
+            label={t('checkout.counterTopup')}
+            onPress={() => navigation.navigate('CounterTopup')}
+          />
+        )}
+      </Row>
+      {overviewQuery.isLoading && <SkeletonRows rowCount={1} />}
+      {overviewQuery.error && <StaleDataBanner query={overviewQuery} />}
+      {overview && <UnbilledTickets tickets={overview.tickets} />}
+      {overview && <UnpaidOrdersPreview page={overview.unpaidOrders} />}
+      <GroupHeading title={t('checkout.members')} />
+    </>
+  );
+}
+
+function UnbilledTickets({ tickets }: { tickets: UnbilledTicketResponse[] }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  if (tickets.length === 0) return null;
+
+  return (
+    <>
+      <GroupHeading title={t('checkout.tickets.heading', { count: tickets.length })} />
+      <RowGroup>
+        {tickets.map(({ id: ticketId, userId, serviceId, staffId, ...ticket }) => (
+          <ListRow
+            key={ticketId}
+            leading={<InitialsCircle name={ticket.customerName} />}
+            title={ticket.customerName}
+            subtitle={joinDetails(
+              t('checkout.tickets.number', { number: ticket.number }),
+              ticket.serviceName,
+              t('orders.withStylist', { name: ticket.staffName }),
+            )}
+            trailing={
+              ticket.status === 'serving' && <Badge label={t('checkout.tickets.serving')} />
+            }
+            onPress={() =>
+              navigation.navigate('NewOrder', { userId, ticketId, serviceId, staffId })
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function UnpaidOrdersPreview({ page }: { page: PageOrderResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  if (page.items.length === 0) return null;
+
+  return (
+    <>
+      <GroupHeading title={t('checkout.unpaid.title')} />
+      <RowGroup>
+        {page.items.map((order) => (
+          <SalonOrderRow key={order.id} order={order} />
+        ))}
+        {page.nextCursor && (
+          <Button
+            variant="link"
+            label={t('checkout.unpaid.seeAll')}
+            onPress={() => navigation.navigate('UnpaidOrders')}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import type { InvitationResponse } from '../../api/generated';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useProfile } from '../../hooks/queries/profile';
+import { useAcceptInvitation, useReceivedInvitations } from '../../hooks/queries/staff';
+import { formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { QueryContent } from '../states/QueryContent';
+import { Badge, Button, Column, GradientCard, SkeletonRows, StatusMessage, Text } from '../ui';
+
+export function ReceivedInvitations() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const email = useProfile().data?.email ?? '';
+  const query = useReceivedInvitations();
+
+  return (
+    <QueryContent query={query} skeleton={<SkeletonRows rowCount={1} />}>
+      {(invitations) =>
+        invitations.length > 0 ? (
+          invitations.map((item) => <InvitationCard key={item.id} invitation={item} />)
+        ) : (
+          <StatusMessage
+            icon="mail-outline"
+            title={t('salonSetup.join.emptyTitle')}
+            message={t('salonSetup.join.emptyMessage', { email })}
+            action={{ label: t('auth.continueAsCustomer'), onPress: navigation.goBack }}
+          >
+            <Button
+              variant="link"
+              icon="refresh-outline"
+              label={t('salonSetup.join.checkAgain')}
+              isLoading={query.isFetching}
+              onPress={query.refetch}
+            />
+          </StatusMessage>
+        )
+      }
+    </QueryContent>
+  );
+}
+
+function InvitationCard({ invitation }: { invitation: InvitationResponse }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const acceptance = useAcceptInvitation(invitation.id);
+  const { salonName, title, isCashier, expiresAt } = invitation;
+
+  return (
+    <GradientCard>
+      <Column>
+        <Text color="onGradientMuted">{t('salonSetup.join.invited')}</Text>
+        <Text role="heading" variant="title" color="onPrimary">
+          {salonName}
+        </Text>
+      </Column>
+      <Badge tone="onGradient" label={joinDetails(title, isCashier && t('staff.cashier'))} />
+      <Text variant="secondary" color="onGradientMuted">
+        {t('staff.invitations.validUntil', { time: formatDateTime(expiresAt) })}
+      </Text>
+      <Button
+        variant="onGradient"
+        label={t('salonSetup.join.accept')}
+        aria-label={t('salonSetup.join.acceptLabel', { salonName })}
+        disabled={!isOnline}
+        isLoading={acceptance.isPending}
+        onPress={acceptance.mutate}
+      />
+    </GradientCard>
+  );
+}

@@ -1,0 +1,74 @@
+import { getCalendars } from 'expo-localization';
+import { z } from 'zod';
+
+import type { BranchResponse } from '../../../api/generated';
+import { i18n } from '../../../i18n';
+import { removePastDates } from '../../../utils/closedDates';
+import {
+  createIntegerSchema,
+  nameSchema,
+  optionalPhoneSchema,
+  shortTextSchema,
+} from '../../../utils/fieldSchemas';
+import { WEEKDAYS } from '../../../utils/openingHours';
+
+export const DEFAULT_TIMES = { opensAt: '09:00', closesAt: '19:00' };
+
+function createCoordinateSchema(limit: number) {
+  const message = i18n.t('branches.location.invalidCoordinate', { limit });
+  return z
+    .string()
+    .trim()
+    .min(1, i18n.t('common.validation.required'))
+    .regex(/^[-+−]?\d+([.,]\d+)?$/, message)
+    .transform((text) => Number(text.replace(',', '.').replace('−', '-')))
+    .pipe(z.number(message).min(-limit, message).max(limit, message));
+}
+
+export const branchSchema = z.object({
+  name: nameSchema,
+  phone: optionalPhoneSchema,
+  address: shortTextSchema,
+  city: nameSchema,
+  lat: createCoordinateSchema(90),
+  lng: createCoordinateSchema(180),
+  timeZone: z.string(),
+  hours: z.array(z.object({ weekday: z.number(), opensAt: z.string(), closesAt: z.string() })),
+  closedDates: z.array(z.string()),
+  avgServiceMin: createIntegerSchema(1, 720),
+});
+
+export type BranchValues = z.input<typeof branchSchema>;
+
+/** A new branch takes its city, time zone and hours from `template`, another of the salon's. */
+export function buildNewBranchValues(template: BranchResponse | undefined): BranchValues {
+  return {
+    name: '',
+    phone: '',
+    address: '',
+    city: template?.city ?? '',
+    lat: '',
+    lng: '',
+    timeZone: template?.timeZone ?? getCalendars()[0].timeZone ?? 'UTC',
+    hours:
+      template?.hours ?? WEEKDAYS.slice(0, 6).map((weekday) => ({ weekday, ...DEFAULT_TIMES })),
+    closedDates: [],
+    avgServiceMin: '30',
+  };
+}
+
+export function convertToBranchValues(branch: BranchResponse): BranchValues {
+  return {
+    ...branch,
+    phone: branch.phone ?? '',
+    lat: formatCoordinate(branch.lat),
+    lng: formatCoordinate(branch.lng),
+    closedDates: removePastDates(branch.closedDates),
+    avgServiceMin: String(branch.avgServiceMin),
+  };
+}
+
+/** Rounds `degrees` to 6 decimals, about 10 cm. */
+export function formatCoordinate(degrees: number): string {
+  return String(Number(degrees.toFixed(6)));
+}

@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import type { Dependencies } from '../services/createDependencies';
+
+export const DependenciesContext = createContext<Dependencies | null>(null);
+
+export function useDependencies(): Dependencies {
+  const services = use(DependenciesContext);
+  if (!services) throw new Error('useDependencies requires a DependenciesContext provider');
+  return services;
+}

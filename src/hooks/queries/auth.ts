@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { getProfileQueryOptions } from './profile';
+import type { SignInRequest } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { applyTimeout, ignoreError } from '../../utils/promises';
+
+const SIGN_OUT_TIMEOUT_MS = 3_000;
+
+export function useSendSignInCode() {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: (email: string) => api.sendSignInCode({ email }),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useSignIn() {
+  const { api, session, queryClient } = useDependencies();
+  return useMutation({
+    mutationFn: async (request: SignInRequest) => {
+      const { user, ...tokens } = (await api.signIn(request)).data;
+      queryClient.setQueryData(getProfileQueryOptions(api).queryKey, user);
+      await session.saveCredentials({ ...tokens, userId: user.id });
+      return user;
+    },
+    meta: { showsOwnError: true },
+  });
+}
+
+/** Signs out on this device even when the server cannot be reached. */
+export function useSignOut() {
+  const { api, session } = useDependencies();
+  return useMutation({
+    mutationFn: async () => {
+      await applyTimeout(api.signOut(), SIGN_OUT_TIMEOUT_MS).catch(ignoreError);
+      await session.clearCredentials('requested');
+    },
+  });
+}
+
+export function useSignOutOtherDevices() {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: () => api.signOutOtherDevices(),
+    meta: { showsOwnError: true },
+  });
+}

@@ -1,0 +1,73 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { type SalonRecordOptions, useSalonRecords } from './salonRecords';
+import type { BranchRequest } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useEmployment } from '../../contexts/EmploymentContext';
+
+/** Loads the branches at which the user works. For the owner, that is all of them. */
+export function useBranches(options?: SalonRecordOptions) {
+  return useSalonRecords('branches', useDependencies().api.listBranches, options);
+}
+
+/** Updates the branch `branchId`, or creates one when it is undefined. */
+export function useSaveBranch(branchId: string | undefined) {
+  const { api, idempotencyKeys } = useDependencies();
+  const { salonId } = useEmployment();
+  return useMutation({
+    mutationFn: (request: BranchRequest) =>
+      branchId
+        ? api.updateBranch(branchId, request)
+        : idempotencyKeys.sendOnce(['createBranch', salonId, request], (options) =>
+            api.createBranch(salonId, request, options),
+          ),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useReplaceQueueCode(branchId: string) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: () => api.replaceQueueCode(branchId),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useTimeZones() {
+  const { api } = useDependencies();
+  return useQuery({
+    queryKey: ['timeZones'],
+    queryFn: async () => (await api.listTimeZones()).data,
+  });
+}
+
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+/** Opens the photo picker and uploads the choice. Resolves with null when the user cancels. */
+export function useAddBranchPhoto(branchId: string) {
+  const { api, photoPicker } = useDependencies();
+  return useMutation({
+    mutationFn: async () => {
+      const photo = await photoPicker.pickPhoto();
+      if (!photo) return null;
+      return api.addBranchPhoto(
+        branchId,
+        { file: photo.uploadPart },
+        { timeout: UPLOAD_TIMEOUT_MS },
+      );
+    },
+  });
+}
+
+export function useSetBranchCover(branchId: string, photoKey: string) {
+  const { api } = useDependencies();
+  return useMutation({ mutationFn: () => api.setBranchCover(branchId, photoKey) });
+}
+
+export function useRemoveBranchPhoto(branchId: string, photoKey: string) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: () => api.removeBranchPhoto(branchId, photoKey),
+    meta: { showsOwnError: true },
+  });
+}

@@ -1,0 +1,66 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { useUserId } from './profile';
+import type { CampaignAudience, CouponRequest } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useEmployment } from '../../contexts/EmploymentContext';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import { usePagedQuery } from '../common/usePagedQuery';
+
+export function useOwnCoupons() {
+  const { api } = useDependencies();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['ownCoupons'],
+    queryFn: async () => (await api.listOwnCoupons()).data,
+    enabled: useUserId() !== null,
+  });
+}
+
+export function useClaimCoupon(couponId: string) {
+  const { api } = useDependencies();
+  return useMutation({ mutationFn: async () => (await api.claimCoupon(couponId)).data });
+}
+
+export function useSalonCoupons() {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return usePagedQuery({
+    queryKey: ['salonCoupons', salonId],
+    fetchPage: (cursor) => api.listCoupons(salonId, { cursor }),
+  });
+}
+
+/** Updates the coupon `couponId`, or creates one when it is undefined. */
+export function useSaveCoupon(couponId: string | undefined) {
+  const { api, idempotencyKeys } = useDependencies();
+  const { salonId } = useEmployment();
+  return useMutation({
+    mutationFn: (request: CouponRequest) =>
+      couponId
+        ? api.updateCoupon(couponId, request)
+        : idempotencyKeys.sendOnce(['createCoupon', salonId, request], (options) =>
+            api.createCoupon(salonId, request, options),
+          ),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useCampaignPreviews(couponId: string) {
+  const { api } = useDependencies();
+  return useQuery({
+    queryKey: ['campaignPreviews', couponId],
+    queryFn: async () => (await api.previewCampaigns(couponId)).data,
+    // The owner confirms these counts, so they are never shown from an earlier visit.
+    gcTime: 0,
+  });
+}
+
+export function useSendCampaign(couponId: string) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: async (audience: CampaignAudience) =>
+      (await api.sendCampaign(couponId, { audience })).data,
+    meta: { showsOwnError: true },
+  });
+}

@@ -1,0 +1,71 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import type { ListNearbySalonsParams, NearbySalonResponse } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import type { Coordinates } from '../../types/device';
+import { usePagedQuery } from '../common/usePagedQuery';
+import { useStoredValue } from '../common/useStoredValue';
+
+const HOME_SALON_COUNT = 6;
+
+export type SearchArea = Coordinates | { city: string };
+type NearbyFilters = Pick<ListNearbySalonsParams, 'category' | 'search' | 'sort'>;
+
+export function useCities() {
+  const { api } = useDependencies();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['cities'],
+    queryFn: async () => (await api.listCities()).data,
+    staleTime: 60_000,
+  });
+}
+
+export function useNearbySalons(area: SearchArea | undefined, filters: NearbyFilters) {
+  const { api } = useDependencies();
+  return usePagedQuery({
+    queryKey: ['nearbySalons', area, filters],
+    fetchPage: (cursor) => api.listNearbySalons({ ...area, ...filters, cursor }),
+    enabled: area !== undefined,
+    keepsPreviousData: true,
+  });
+}
+
+/** True once the server has reported that no salon is within its range of `coordinates`. */
+export function useIsOutOfRange(coordinates: Coordinates | null): boolean {
+  const { api } = useDependencies();
+  const { data } = useQuery({
+    queryKey: ['nearestSalon', coordinates],
+    queryFn: coordinates
+      ? async () => (await api.listNearbySalons({ ...coordinates, limit: 1 })).data
+      : skipToken,
+  });
+  return data?.items.length === 0;
+}
+
+/** Loads the first salons of `area`. The last result shows while the position is being read. */
+export function useHomeSalons(area: SearchArea | undefined) {
+  const { api } = useDependencies();
+  const [lastSalons, setLastSalons] = useStoredValue<NearbySalonResponse[]>('homeSalons');
+  return useQuery({
+    queryKey: ['homeSalons', area],
+    queryFn: async () => {
+      const { items } = (await api.listNearbySalons({ ...area, limit: HOME_SALON_COUNT })).data;
+      setLastSalons(items);
+      return items;
+    },
+    enabled: area !== undefined,
+    placeholderData: lastSalons,
+  });
+}
+
+export function useSalonDetail(salonId: string, branchId: string | undefined) {
+  const { api } = useDependencies();
+  return useQuery({
+    queryKey: ['salonDetail', salonId, branchId],
+    queryFn: async () => (await api.getSalonDetail(salonId, { branchId })).data,
+    // Keeps the queue count current. Sockets need a signed-in user, and this page is public.
+    refetchInterval: 30_000,
+  });
+}

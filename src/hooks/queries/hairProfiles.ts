@@ -1,0 +1,46 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import type { HairProfileRequest } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useEmployment } from '../../contexts/EmploymentContext';
+
+const HAIR_PROFILE_QUERY_KEY = ['hairProfile'];
+
+export function useHairProfile() {
+  const { api } = useDependencies();
+  return useQuery({
+    queryKey: HAIR_PROFILE_QUERY_KEY,
+    queryFn: async () => (await api.getHairProfile()).data,
+  });
+}
+
+export function useMemberHairProfile(userId: string) {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return useQuery({
+    queryKey: ['memberHairProfile', salonId, userId],
+    queryFn: async () => (await api.getMemberHairProfile(salonId, userId)).data,
+  });
+}
+
+export function useSaveHairProfile() {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: (request: HairProfileRequest) => api.saveHairProfile(request),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useDeleteHairProfile() {
+  const { api } = useDependencies();
+  return useMutation({ mutationFn: () => api.deleteHairProfile(), meta: { showsOwnError: true } });
+}
+
+export function useSetHairProfileSharing(salonId: string) {
+  const { api, queryClient } = useDependencies();
+  return useMutation({
+    mutationFn: (isShared: boolean) => api.setHairProfileSharing(salonId, { isShared }),
+    // Stays pending until the reload ends, so that the switch does not flicker to its old value.
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: HAIR_PROFILE_QUERY_KEY }),
+  });
+}

@@ -1,0 +1,89 @@
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useShareCsv } from './exports';
+import { ApiError } from '../../api/ApiError';
+import type { ImportOptions, ImportResponse } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useEmployment } from '../../contexts/EmploymentContext';
+import { i18n } from '../../i18n';
+import type { PickedDocument } from '../../types/files';
+
+const MAX_FILE_BYTES = 10 * 1024 * 1024;
+const POLL_INTERVAL_MS = 500;
+// The usual timeout is too short to send 10 MB over a mobile connection.
+const UPLOAD_OPTIONS = { timeout: 120_000 };
+
+function buildUpload(file: PickedDocument, options: ImportOptions) {
+  return { file: file.uploadPart, options: JSON.stringify(options) };
+}
+
+/** A cancelled or refused choice keeps the previous `file`. */
+export function useImportFile() {
+  const [file, setFile] = useState<PickedDocument | null>(null);
+  const { documentPicker } = useDependencies();
+  const { mutate: pickFile, isPending: isPicking } = useMutation({
+    mutationFn: async () => {
+      const pickedFile = await documentPicker.pickDocument();
+      if (!pickedFile) return;
+      if ((pickedFile.sizeBytes ?? 0) > MAX_FILE_BYTES) {
+        throw new ApiError('import_file_too_large', i18n.t('imports.start.tooLarge'));
+      }
+      setFile(pickedFile);
+    },
+  });
+  return { file, pickFile, isPicking };
+}
+
+export function useShareImportTemplate() {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  const { mutate, isPending } = useShareCsv();
+  const shareTemplate = () =>
+    mutate({
+      fileName: 'plait-members-template.csv',
+      requestCsv: (options) => api.getImportTemplate(salonId, options),
+    });
+  return { shareTemplate, isPending };
+}
+
+export function useImportPreview(file: PickedDocument, options: ImportOptions) {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return useQuery({
+    queryKey: ['importPreview', salonId, file, options],
+    queryFn: async ({ signal }) =>
+      (await api.previewImport(salonId, buildUpload(file, options), { ...UPLOAD_OPTIONS, signal }))
+        .data,
+    placeholderData: keepPreviousData,
+    // Each request uploads the file, so only a change of options sends another.
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+export function useStartImport(file: PickedDocument) {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return useMutation({
+    mutationFn: async (options: ImportOptions) =>
+      (await api.startImport(salonId, buildUpload(file, options), UPLOAD_OPTIONS)).data,
+    meta: { showsOwnError: true },
+  });
+}
+
+function isImportRunning({ status }: ImportResponse): boolean {
+  return status === 'reading' || status === 'saving';
+}
+
+/** Polls `startedImport` until it has ended. */
+export function useImportProgress(startedImport: ImportResponse) {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return useQuery({
+    queryKey: ['import', salonId, startedImport.id],
+    queryFn: async () => (await api.getImport(salonId, startedImport.id)).data,
+    initialData: startedImport,
+    refetchInterval: ({ state: { data } }) => data && isImportRunning(data) && POLL_INTERVAL_MS,
+  });
+}

@@ -1,0 +1,104 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import type {
+  GuestRequest,
+  MemberNoteRequest,
+  MemberResponse,
+  SearchMembersParams,
+} from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useEmployment } from '../../contexts/EmploymentContext';
+import { usePagedQuery } from '../common/usePagedQuery';
+
+export type MemberFilters = Omit<SearchMembersParams, 'search' | 'cursor' | 'limit'>;
+
+function getMemberQueryKey(salonId: string, userId: string) {
+  return ['member', salonId, userId];
+}
+
+export function useMemberSearch(search: string, filters?: MemberFilters) {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return usePagedQuery({
+    queryKey: ['members', salonId, search, filters],
+    fetchPage: (cursor) => api.searchMembers(salonId, { search, cursor, ...filters }),
+    keepsPreviousData: true,
+  });
+}
+
+export function useMember(userId: string) {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return useQuery({
+    queryKey: getMemberQueryKey(salonId, userId),
+    queryFn: async () => (await api.getMember(salonId, userId)).data,
+  });
+}
+
+/** Caches the member in the response, so that their page opens without a request. */
+function useMemberMutation<Input>(
+  sendRequest: (salonId: string, input: Input) => Promise<{ data: MemberResponse }>,
+) {
+  const { queryClient } = useDependencies();
+  const { salonId } = useEmployment();
+  return useMutation({
+    mutationFn: async (input: Input) => (await sendRequest(salonId, input)).data,
+    onSuccess: (member) =>
+      queryClient.setQueryData(getMemberQueryKey(salonId, member.userId), member),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useAddMember() {
+  const { api } = useDependencies();
+  return useMemberMutation((salonId, shortCode: string) => api.addMember(salonId, { shortCode }));
+}
+
+export function useUpdateMemberNote(userId: string) {
+  const { api } = useDependencies();
+  return useMemberMutation((salonId, request: MemberNoteRequest) =>
+    api.updateMemberNote(salonId, userId, request),
+  );
+}
+
+/** Creates a guest when `guestId` is undefined. */
+export function useSaveGuest(guestId: string | undefined) {
+  const { api } = useDependencies();
+  return useMemberMutation((salonId, request: GuestRequest) =>
+    guestId ? api.updateGuest(salonId, guestId, request) : api.createGuest(salonId, request),
+  );
+}
+
+export function useMergeGuests() {
+  const { api, idempotencyKeys } = useDependencies();
+  return useMemberMutation(
+    (salonId, { guestId, duplicateId }: { guestId: string; duplicateId: string }) =>
+      idempotencyKeys.sendOnce(['mergeGuests', guestId, duplicateId], (options) =>
+        api.mergeGuests(salonId, guestId, { duplicateId }, options),
+      ),
+  );
+}
+
+export function useLinkGuest(guestId: string) {
+  const { api, idempotencyKeys } = useDependencies();
+  return useMemberMutation((salonId, shortCode: string) =>
+    idempotencyKeys.sendOnce(['linkGuest', guestId, shortCode], (options) =>
+      api.linkGuest(salonId, guestId, { shortCode }, options),
+    ),
+  );
+}
+
+const MIN_RENEWAL_DELAY_MS = 2_000;
+
+/** Loads the signed-in user's member code, and each successor as it falls due. */
+export function useMemberCode() {
+  const { api, serverClock } = useDependencies();
+  return useQuery({
+    queryKey: ['memberCode'],
+    queryFn: async () => (await api.issueMemberCode()).data,
+    refetchInterval: ({ state: { data } }) =>
+      data &&
+      Math.max(MIN_RENEWAL_DELAY_MS, Date.parse(data.renewsAt) - serverClock.getCurrentTime()),
+    gcTime: 0,
+  });
+}

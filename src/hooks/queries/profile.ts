@@ -1,0 +1,43 @@
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+
+import type { UpdateProfileRequest, UserResponse } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useEmployment } from '../../contexts/EmploymentContext';
+import type { Api } from '../../services/createDependencies';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import { useObservable } from '../common/useObservable';
+
+export function getProfileQueryOptions(api: Api) {
+  return queryOptions({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['profile'],
+    queryFn: async (): Promise<UserResponse> => (await api.getProfile()).data,
+    staleTime: 30_000,
+  });
+}
+
+/** Returns the signed-in user's id, or null when signed out. */
+export function useUserId(): string | null {
+  return useObservable(useDependencies().session.userId);
+}
+
+export function useProfile() {
+  const { api } = useDependencies();
+  return useQuery({ ...getProfileQueryOptions(api), enabled: useUserId() !== null });
+}
+
+export function useUpdateProfile() {
+  const { api, queryClient } = useDependencies();
+  return useMutation({
+    mutationFn: async (request: UpdateProfileRequest) => (await api.updateProfile(request)).data,
+    onSuccess: (user) => queryClient.setQueryData(getProfileQueryOptions(api).queryKey, user),
+    meta: { showsOwnError: true },
+  });
+}
+
+/** True for the owner, and for a cashier unless `customerId` is their own account. */
+export function useIsCashierFor(customerId: string): boolean {
+  const { isOwner, isCashier } = useEmployment();
+  const isOwnAccount = useUserId() === customerId;
+  return isOwner || (isCashier && !isOwnAccount);
+}

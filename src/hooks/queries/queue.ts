@@ -1,0 +1,89 @@
+import { useMutation } from '@tanstack/react-query';
+
+import type { QueueEntryResponse, WalkInRequest } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import type { LocalFile } from '../../types/files';
+import { useLiveQuery } from '../common/useLiveQuery';
+
+export function useQueue(branchId: string) {
+  const { api } = useDependencies();
+  return useLiveQuery(
+    { type: 'queue', id: branchId },
+    {
+      ...PERSISTED_QUERY_OPTIONS,
+      queryFn: async () => (await api.getQueue(branchId)).data,
+    },
+  );
+}
+
+/** As a mutation's `onSuccess`, keeps it pending until the console shows the new state. */
+export function useReloadQueue(): () => Promise<void> {
+  const { queryClient } = useDependencies();
+  return () => queryClient.invalidateQueries({ queryKey: ['queue'] });
+}
+
+/** Calls a waiting `entry`, or calls a called one again. */
+export function useCallTicket(entry: QueueEntryResponse) {
+  const { api } = useDependencies();
+  const sendCall = entry.status === 'called' ? api.callTicketAgain : api.callTicket;
+  return useMutation({
+    mutationFn: async ({ stylistId, file }: { stylistId: string; file?: LocalFile }) => {
+      const upload = file && (await api.uploadVoiceClip({ file: file.uploadPart }));
+      await sendCall(entry.id, { colleagueStaffId: stylistId, voiceClipId: upload?.data.id });
+    },
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useServeTicket(ticketId: string) {
+  const { api } = useDependencies();
+  return useMutation({ mutationFn: () => api.serveTicket(ticketId) });
+}
+
+/** `onSuccess` also runs when a socket event has already unmounted the caller. */
+export function useCompleteTicket(ticketId: string, onSuccess: () => void) {
+  const { api } = useDependencies();
+  return useMutation({ mutationFn: () => api.completeTicket(ticketId), onSuccess });
+}
+
+export function useMarkNoShow(ticketId: string) {
+  const { api } = useDependencies();
+  return useMutation({ mutationFn: () => api.markNoShow(ticketId), meta: { showsOwnError: true } });
+}
+
+export function useRemoveTicket(ticketId: string) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: (reason: string) => api.removeTicket(ticketId, { reason }),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useAddWalkIn(branchId: string) {
+  const { api, idempotencyKeys } = useDependencies();
+  return useMutation({
+    mutationFn: (request: WalkInRequest) =>
+      idempotencyKeys.sendOnce(
+        ['addWalkIn', branchId, request],
+        async (options) => (await api.addWalkIn(branchId, request, options)).data,
+      ),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useSetQueuePause(branchId: string) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: (paused: boolean) => api.setQueuePause(branchId, { paused }),
+    onSuccess: useReloadQueue(),
+  });
+}
+
+export function useSetShift(branchId: string, staffId: string) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: (isOnShift: boolean) => api.setShift(branchId, staffId, { isOnShift }),
+    onSuccess: useReloadQueue(),
+  });
+}

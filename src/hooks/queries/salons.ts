@@ -1,0 +1,26 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useProfile } from './profile';
+import type { SalonRequest } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useEmployment } from '../../contexts/EmploymentContext';
+
+/** Stays pending until the profile has the new employment. */
+export function useCreateSalon() {
+  const { api } = useDependencies();
+  const profile = useProfile();
+  return useMutation({
+    mutationFn: (request: SalonRequest) => api.createSalon(request),
+    onSuccess: () => profile.refetch(),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useRenameSalon() {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return useMutation({
+    mutationFn: (request: SalonRequest) => api.renameSalon(salonId, request),
+    meta: { showsOwnError: true },
+  });
+}

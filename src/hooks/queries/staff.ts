@@ -1,0 +1,68 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { useProfile } from './profile';
+import { type SalonRecordOptions, useSalonRecords } from './salonRecords';
+import type { InvitationRequest, UpdateStaffRequest } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useEmployment } from '../../contexts/EmploymentContext';
+
+export function useSalonStaff(options?: SalonRecordOptions) {
+  return useSalonRecords('salonStaff', useDependencies().api.listStaff, options);
+}
+
+export function useUpdateStaff(staffId: string) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: (request: UpdateStaffRequest) => api.updateStaff(staffId, request),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useSentInvitations() {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return useQuery({
+    queryKey: ['sentInvitations', salonId],
+    queryFn: async () => (await api.listSentInvitations(salonId)).data,
+  });
+}
+
+export function useInviteStaff() {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return useMutation({
+    mutationFn: (request: InvitationRequest) => api.inviteStaff(salonId, request),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useResendInvitation(invitationId: string) {
+  const { api } = useDependencies();
+  return useMutation({ mutationFn: () => api.resendInvitation(invitationId) });
+}
+
+export function useRevokeInvitation(invitationId: string) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: () => api.revokeInvitation(invitationId),
+    meta: { showsOwnError: true },
+  });
+}
+
+export function useReceivedInvitations() {
+  const { api } = useDependencies();
+  return useQuery({
+    queryKey: ['receivedInvitations'],
+    queryFn: async () => (await api.listReceivedInvitations()).data,
+  });
+}
+
+/** Stays pending until the profile has the new employment. */
+export function useAcceptInvitation(invitationId: string) {
+  const { api } = useDependencies();
+  const profile = useProfile();
+  return useMutation({
+    mutationFn: () => api.acceptInvitation(invitationId),
+    onSuccess: () => profile.refetch(),
+  });
+}

@@ -1,0 +1,56 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { useRefetchOnSummaryChange } from './summary';
+import type { TransactionType } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import { getMonthBounds } from '../../utils/months';
+import { usePagedQuery } from '../common/usePagedQuery';
+
+export interface HistoryFilters {
+  type?: TransactionType;
+  /** Such as "2027-01", in the phone's time zone. */
+  month?: string;
+}
+
+export function useWalletOverview() {
+  const { api } = useDependencies();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['wallet', 'overview'],
+    queryFn: async () => (await api.getWalletOverview()).data,
+  });
+}
+
+export function useWalletEntries({ type, month }: HistoryFilters = {}) {
+  const { api } = useDependencies();
+  const bounds = month ? getMonthBounds(month) : undefined;
+  const query = usePagedQuery({
+    queryKey: ['wallet', 'entries', { type, month }],
+    fetchPage: (cursor) =>
+      api.listWalletEntries({ cursor, type, postedFrom: bounds?.start, postedBefore: bounds?.end }),
+    isPersisted: !type && !month,
+  });
+  useRefetchOnSummaryChange(query);
+  return query;
+}
+
+export function useWithdrawal(transactionId: string) {
+  const { api } = useDependencies();
+  return useQuery({
+    queryKey: ['wallet', 'refund', transactionId],
+    queryFn: async () => (await api.getWithdrawal(transactionId)).data,
+  });
+}
+
+export function useRequestWithdrawal() {
+  const { api, idempotencyKeys } = useDependencies();
+  return useMutation({
+    mutationFn: (pin: string) =>
+      idempotencyKeys.sendOnce(
+        ['requestWithdrawal'],
+        async (options) => (await api.requestWithdrawal({ pin }, options)).data,
+      ),
+    meta: { showsOwnError: true },
+  });
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { Banner, GroupHeading, ListRow, RowGroup, Screen, StackHeader } from '../../components/ui';
+import { BalanceCard } from '../../components/wallet/BalanceCard';
+import { PinGuard } from '../../components/wallet/pin/PinGuard';
+import { PinSheet } from '../../components/wallet/pin/PinSheet';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useProfile } from '../../hooks/queries/profile';
+import { useRequestWithdrawal, useWalletOverview } from '../../hooks/queries/wallet';
+import { formatMoney } from '../../utils/currency';
+import { formatDateTime } from '../../utils/dates';
+
+export function RequestWithdrawalScreen() {
+  const { t } = useTranslation();
+  return (
+    <PinGuard title={t('wallet.refund.title')}>
+      {({ balanceCents }) => <WithdrawalForm balanceCents={balanceCents} />}
+    </PinGuard>
+  );
+}
+
+function WithdrawalForm({ balanceCents }: { balanceCents: number }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const limitedUntil = useWalletOverview().data?.limitedUntil;
+  const requestWithdrawal = useRequestWithdrawal();
+  const [isPinSheetOpen, setIsPinSheetOpen] = useState(false);
+  const amount = formatMoney(balanceCents);
+
+  function submitRequest(pin: string) {
+    return requestWithdrawal.mutateAsync(pin, {
+      onSuccess: ({ id }) => {
+        setIsPinSheetOpen(false);
+        navigation.replace('WithdrawalStatus', { transactionId: id });
+      },
+    });
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={t('wallet.refund.title')} />}
+      footer={
+        <SubmitButton
+          icon="lock-closed"
+          label={t('wallet.refund.submit', { amount })}
+          disabled={Boolean(limitedUntil) || balanceCents === 0}
+          onPress={() => setIsPinSheetOpen(true)}
+        />
+      }
+    >
+      {limitedUntil && (
+        <Banner
+          tone="warning"
+          message={t('wallet.refund.blocked', { time: formatDateTime(limitedUntil) })}
+        />
+      )}
+      <BalanceCard balanceCents={balanceCents} caption={t('wallet.refund.wholeBalance')} />
+      <RefundConsequences />
+      {isPinSheetOpen && (
+        <PinSheet
+          subtitle={t('wallet.refund.pinSubtitle', { amount })}
+          onSubmit={submitRequest}
+          onClose={() => setIsPinSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function RefundConsequences() {
+  const { t } = useTranslation();
+  const email = useProfile().data?.email ?? '';
+  return (
+    <>
+      <GroupHeading title={t('wallet.refund.consequences')} />
+      <RowGroup>
+        <ListRow
+          icon="wallet-outline"
+          title={t('wallet.refund.emptiedTitle')}
+          subtitle={t('wallet.refund.emptiedDetail')}
+        />
+        <ListRow
+          icon="mail-outline"
+          title={t('wallet.refund.contactTitle')}
+          subtitle={t('wallet.refund.contactDetail', { email })}
+        />
+        <ListRow
+          icon="albums-outline"
+          title={t('wallet.refund.keptTitle')}
+          subtitle={t('wallet.refund.keptDetail')}
+        />
+      </RowGroup>
+    </>
+  );
+}

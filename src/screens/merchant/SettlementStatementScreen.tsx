@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SettlementStatementResponse } from '../../api/generated';
+import { MetricCard } from '../../components/domain/MetricCard';
+import { DateRangeFilter } from '../../components/forms/DateRangeFilter';
+import { BreakdownCard } from '../../components/reports/BreakdownCard';
+import { ExportButton } from '../../components/reports/ExportButton';
+import { SettlementLineList } from '../../components/reports/SettlementLineList';
+import { GroupHeading, Screen, StackHeader } from '../../components/ui';
+import { useExportRequests } from '../../hooks/queries/exports';
+import { useSettlementStatement, useSettlementLines } from '../../hooks/queries/reports';
+import { useBranchDay } from '../../hooks/queries/selectedBranch';
+import type { RootScreenProps } from '../../types/navigation';
+import { formatMoney } from '../../utils/currency';
+import type { DateRange } from '../../utils/dateRanges';
+import { formatDate } from '../../utils/dates';
+import { getSettlementSide } from '../../utils/reportMetrics';
+
+export function SettlementStatementScreen({ navigation }: RootScreenProps<'SettlementStatement'>) {
+  const { t } = useTranslation();
+  const today = useBranchDay();
+  const [range, setRange] = useState<DateRange>({});
+  const settlementStatementQuery = useSettlementStatement(range);
+  const linesQuery = useSettlementLines(range);
+  const requestCsv = useExportRequests().settlementStatement(range);
+  const closingDay = range.toDate ?? today;
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <StackHeader
+          title={t('reports.settlementStatement.title')}
+          trailing={
+            <ExportButton fileName={`statement-${closingDay}.csv`} requestCsv={requestCsv} />
+          }
+        />
+      }
+    >
+      <SettlementLineList
+        linesQuery={linesQuery}
+        summaryQuery={settlementStatementQuery}
+        filter={<DateRangeFilter allowsAllTime value={range} onChange={setRange} />}
+        renderSummary={(settlementStatement) => (
+          <SettlementStatementSummary
+            settlementStatement={settlementStatement}
+            closingDay={closingDay}
+          />
+        )}
+        onOpenOrder={(orderId) => navigation.navigate('OrderDetail', { orderId })}
+      />
+    </Screen>
+  );
+}
+
+function SettlementStatementSummary({
+  settlementStatement,
+  closingDay,
+}: {
+  settlementStatement: SettlementStatementResponse;
+  closingDay: string;
+}) {
+  const { t } = useTranslation();
+  const { closingCents } = settlementStatement;
+  return (
+    <>
+      <MetricCard
+        label={t(`reports.settlementBalance.owner.${getSettlementSide(closingCents)}`)}
+        value={formatMoney(Math.abs(closingCents))}
+        badge={formatDate(closingDay)}
+      />
+      <BreakdownCard
+        metrics={[
+          {
+            label: t('reports.settlementStatement.opening'),
+            cents: settlementStatement.openingCents,
+          },
+          {
+            label: t('reports.settlementStatement.payments'),
+            cents: settlementStatement.paymentCents,
+          },
+          {
+            label: t('reports.settlementStatement.refunds'),
+            cents: settlementStatement.refundCents,
+          },
+          { label: t('reports.settlementStatement.topups'), cents: settlementStatement.topupCents },
+          {
+            label: t('reports.settlementStatement.transfers'),
+            cents: settlementStatement.transferCents,
+          },
+        ]}
+        total={{ label: t('reports.settlementStatement.closing'), cents: closingCents }}
+      />
+      <GroupHeading title={t('reports.settlementStatement.lines')} />
+    </>
+  );
+}

@@ -1,6 +1,0 @@
-export type AccountRoutes = {
-  EditProfile: undefined;
-  HairProfile: undefined;
-  EditHairProfile: undefined;
-  DeleteAccount: undefined;
-};

@@ -1,5 +1,0 @@
-export type CouponRoutes = {
-  Marketing: undefined;
-  CouponDetail: { couponId: string };
-  CouponForm: { couponId?: string };
-};

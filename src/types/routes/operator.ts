@@ -1,8 +1,0 @@
-export type OperatorRoutes = {
-  Operator: undefined;
-  OperatorSalons: undefined;
-  OperatorSalon: { salonId: string };
-  RecordTransfer: { salonId: string };
-  BlockedRefunds: undefined;
-  PendingPayouts: undefined;
-};

@@ -1,0 +1,197 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { createErrorReply, TIMEOUT_REPLY } from '../../fakes/FakeHttpServer';
+import { openOrder, paidOrder } from '../../support/orders';
+import {
+  advanceTime,
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../support/renderApp';
+import { customerSummary, enterPin } from '../../support/wallet';
+
+const PAY_ROUTE = 'POST /orders/order-1/pay';
+const OPTIONS_ROUTE = 'GET /orders/order-1/payment-options';
+const ORDER_ROUTE = 'GET /orders/order-1';
+
+const balanceOption = {
+  id: 'balance',
+  paidBy: 'balance',
+  deductionCents: 0,
+  totalCents: 6000,
+  savingsCents: 2000,
+  coupon: null,
+  card: null,
+  isPreselected: false,
+  refusal: null,
+  shortfallCents: 0,
+};
+
+const serviceCard = {
+  id: 'card-1',
+  salonName: 'Atelier Lune',
+  serviceName: 'Cut',
+  category: 'wash_cut_blowdry',
+  usesTotal: 10,
+  usesLeft: 4,
+  expiresAt: '2027-01-16',
+  status: 'active',
+};
+
+function renderPay(replies = {}) {
+  return renderApp({
+    route: ['Pay', { orderId: 'order-1' }],
+    replies: {
+      'GET /me/summary': customerSummary,
+      [ORDER_ROUTE]: openOrder,
+      [OPTIONS_ROUTE]: { balanceCents: 10000, options: [balanceOption] },
+      ...replies,
+    },
+  });
+}
+
+async function confirmPayment(buttonName = 'Pay €60.00') {
+  await pressButton(buttonName);
+  await enterPin('246810');
+}
+
+/** Makes the server commit the next payment and answer it with `reply`. */
+function acceptPayment(server, reply) {
+  server.replies[PAY_ROUTE] = () => {
+    server.replies[ORDER_ROUTE] = paidOrder;
+    return reply;
+  };
+}
+
+async function reopenMemberTabOffline(tabName, replies) {
+  const route = ['CustomerTabs', { screen: 'MemberCenter', params: { screen: tabName } }];
+  const app = await renderApp({
+    route,
+    replies: { 'GET /me/summary': customerSummary, ...replies },
+  });
+  await screen.findByText('Atelier Lune');
+  await act(() => app.network.setOnline(false));
+  await restartApp(app);
+  await navigateTo(...structuredClone(route));
+}
+
+it('confirms a payment with one haptic and an announcement', async () => {
+  const { server, haptics } = await renderPay();
+  acceptPayment(server, paidOrder);
+
+  await confirmPayment();
+
+  expect(await screen.findByText('Receipt')).toBeVisible();
+  expect(haptics.playFeedback.mock.calls).toEqual([['success']]);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Paid: €60.00');
+});
+
+it('shows the receipt when a payment that timed out was committed', async () => {
+  const { server } = await renderPay();
+  acceptPayment(server, TIMEOUT_REPLY);
+
+  await confirmPayment();
+
+  expect(await screen.findByText('Receipt')).toBeVisible();
+  expect(server.getRequests(PAY_ROUTE)).toHaveLength(1);
+});
+
+it('offers Retry after a timeout only once the order has reloaded', async () => {
+  const { server } = await renderPay({ [PAY_ROUTE]: TIMEOUT_REPLY });
+  await screen.findByText('Pay €60.00');
+  let resolveReload;
+  const reload = new Promise((resolve) => (resolveReload = resolve));
+  server.replies[ORDER_ROUTE] = () => reload;
+
+  await confirmPayment();
+  await advanceTime(1_000);
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+
+  await act(async () => resolveReload(openOrder));
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+it('retries an unconfirmed payment with the same idempotency key', async () => {
+  const { server } = await renderPay({ [PAY_ROUTE]: TIMEOUT_REPLY });
+
+  await confirmPayment();
+  await confirmPayment('Retry');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  const keys = server.getRequests(PAY_ROUTE).map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+it('shows the server’s refusal of a payment', async () => {
+  await renderPay({ [PAY_ROUTE]: createErrorReply(409, 'salon_suspended', 'Not accepted now.') });
+
+  await confirmPayment();
+
+  expect(await screen.findByText('Not accepted now.')).toBeVisible();
+});
+
+it('asks for a payment password first when none is set', async () => {
+  await renderPay({ 'GET /me/summary': { ...customerSummary, hasPin: false } });
+
+  await pressButton('Set payment password');
+
+  expect(getCurrentRoute().name).toBe('SetPin');
+});
+
+it('offers Pay as soon as a cashier confirms the missing top-up', async () => {
+  const refusal = { code: 'insufficient_balance' };
+  const options = [{ ...balanceOption, refusal, shortfallCents: 3000 }];
+  const { server, socketServer } = await renderPay({
+    [OPTIONS_ROUTE]: { balanceCents: 3000, options },
+  });
+  await screen.findByText(/Insufficient balance/);
+  server.replies[OPTIONS_ROUTE] = { balanceCents: 13000, options: [balanceOption] };
+
+  await act(() =>
+    socketServer.sendState('summary', 'user-1', { ...customerSummary, balanceCents: 13000 }),
+  );
+
+  expect(await screen.findByRole('button', { name: 'Pay €60.00' })).toBeEnabled();
+});
+
+it('enables Pay when the lock’s countdown ends', async () => {
+  await renderPay({
+    'GET /me/summary': { ...customerSummary, pinLockedUntil: '2027-01-11T11:00:20Z' },
+  });
+  expect(await screen.findByRole('button', { name: 'Pay €60.00' })).toBeDisabled();
+
+  await advanceTime(21_000);
+
+  expect(screen.getByRole('button', { name: 'Pay €60.00' })).toBeEnabled();
+});
+
+it('closes the password sheet when staff cancel the bill', async () => {
+  const { server, socketServer } = await renderPay();
+  await pressButton('Pay €60.00');
+  server.replies[ORDER_ROUTE] = { ...openOrder, status: 'cancelled' };
+
+  await act(() => socketServer.sendState('order', 'order-1', server.replies[ORDER_ROUTE]));
+
+  expect(await screen.findByText('Nothing was charged')).toBeVisible();
+  expect(screen.queryByText('Enter your payment password')).toBeNull();
+});
+
+it('opens a receipt offline after a restart', async () => {
+  await reopenMemberTabOffline('Orders', {
+    'GET /me/orders': { items: [paidOrder], nextCursor: null },
+  });
+
+  await pressButton(/Atelier Lune/);
+
+  expect(await screen.findByText('with Maya')).toBeVisible();
+  expect(screen.getByText(/Last updated/)).toBeVisible();
+});
+
+it('shows service cards offline after a restart', async () => {
+  await reopenMemberTabOffline('ServiceCards', { 'GET /me/service-cards': [serviceCard] });
+
+  expect(await screen.findByText('Expires in 5 days')).toBeVisible();
+});

@@ -1,0 +1,237 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createErrorReply, TIMEOUT_REPLY } from '../../fakes/FakeHttpServer';
+import { createFakePush } from '../../fakes/push';
+import { calledTicket, joinPreview, waitingTicket } from '../../support/queue';
+import {
+  advanceTime,
+  fillField,
+  getCurrentRoute,
+  navigateTo,
+  pressButton,
+  pressElement,
+  renderApp,
+  restartApp,
+} from '../../support/renderApp';
+import { customerUser } from '../../support/users';
+import { customerSummary } from '../../support/wallet';
+
+const TICKET_ROUTE = ['Ticket', { ticketId: 'ticket-1' }];
+const SPOKEN_CALL = 'Number 12, Maya is ready for you.';
+const ticketWithClip = { ...calledTicket, audioUrl: '/voice-clips/1.m4a', audioDurationMs: 6_000 };
+
+async function renderTicket(ticket = waitingTicket, options = {}) {
+  const replies = { 'GET /tickets/ticket-1': ticket };
+  const app = await renderApp({ route: TICKET_ROUTE, replies, ...options });
+  await screen.findByTestId('ticket-number');
+  return app;
+}
+
+async function sendTicket({ server, socketServer }, ticket) {
+  server.replies['GET /tickets/ticket-1'] = ticket;
+  await act(() => socketServer.sendState('ticket', ticket.id, ticket));
+  await advanceTime(100);
+}
+
+function renderJoinConfirmation(replies = {}) {
+  return renderApp({
+    route: ['JoinQueue', { queueCode: 'ABCD2345' }],
+    replies: {
+      'GET /join/ABCD2345': joinPreview,
+      'GET /tickets/ticket-1': waitingTicket,
+      ...replies,
+    },
+  });
+}
+
+describe('join confirmation', () => {
+  it('does not open after the user has left Scan', async () => {
+    let resolvePreview;
+    const preview = new Promise((resolve) => (resolvePreview = resolve));
+    await renderApp({ route: ['Scan'], replies: { 'GET /join/ABCD2345': () => preview } });
+    await fillField('Salon code', 'ABCD2345');
+    await pressButton('Continue');
+
+    await pressButton('Back');
+    await act(async () => resolvePreview(joinPreview));
+
+    expect(getCurrentRoute().name).toBe('Home');
+  });
+
+  it('warns when the chosen stylist’s window ends after closing', async () => {
+    await renderJoinConfirmation();
+
+    await pressElement('radio', /Maya/);
+
+    expect(await screen.findByText(/The salon closes at 13:00/)).toBeOnTheScreen();
+  });
+
+  it('asks for notifications once the ticket is created', async () => {
+    const { push } = await renderJoinConfirmation({ 'POST /tickets': waitingTicket });
+
+    await pressButton('Join queue');
+
+    await screen.findByTestId('ticket-number');
+    expect(push.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('retries a timed-out join with the same key', async () => {
+    const { server } = await renderJoinConfirmation({ 'POST /tickets': TIMEOUT_REPLY });
+    await pressButton('Join queue');
+    await screen.findByText(/took too long/);
+
+    server.replies['POST /tickets'] = waitingTicket;
+    await pressButton('Join queue');
+
+    await screen.findByTestId('ticket-number');
+    const [first, second] = server.getRequests('POST /tickets');
+    expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
+  });
+});
+
+describe('ticket', () => {
+  it('explains a window that differs from the estimated wait', async () => {
+    await renderTicket({ ...waitingTicket, ahead: 0, callWindowReason: 'all_stylists_busy' });
+
+    expect(screen.getByText('Likely called 12:15–12:30')).toBeOnTheScreen();
+    expect(screen.getByText('You’re next. Every stylist is with a customer.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ status: 'waiting' }, 'Now serving 7, 8 and 9'],
+    [{ status: 'no_show' }, 'You missed your turn'],
+    [{ status: 'cancelled', isExpired: true }, 'This ticket closed at the end of the day.'],
+  ])('describes %j', async (fields, expectedText) => {
+    await renderTicket({ ...waitingTicket, ...fields });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows Reconnecting only after the socket has closed', async () => {
+    const { socketServer } = await renderTicket();
+    expect(screen.queryByText('Reconnecting')).toBeNull();
+
+    await act(() => socketServer.closeConnection());
+
+    expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
+  });
+
+  it('shows the call within 10 seconds when the socket delivers nothing', async () => {
+    const { server } = await renderTicket();
+    server.replies['GET /tickets/ticket-1'] = calledTicket;
+
+    await advanceTime(10_100);
+
+    expect(screen.getByText('It’s your turn')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake until service starts when notifications are denied', async () => {
+    const app = await renderTicket(waitingTicket, {
+      push: createFakePush({ permission: 'denied' }),
+    });
+    await screen.findByText(/keep this screen open/);
+    const releaseLock = app.keepAwake.acquireLock.mock.results[0].value;
+    expect(releaseLock).not.toHaveBeenCalled();
+
+    await sendTicket(app, { ...calledTicket, status: 'serving' });
+
+    expect(releaseLock).toHaveBeenCalled();
+  });
+});
+
+describe('voice reminder', () => {
+  it('speaks the called stylist’s name and vibrates when there is no clip', async () => {
+    const app = await renderTicket();
+
+    await sendTicket(app, calledTicket);
+
+    expect(app.speech.speakText.mock.calls).toEqual([[SPOKEN_CALL]]);
+    expect(app.haptics.playVibration).toHaveBeenCalled();
+  });
+
+  it('shows the text and speaks when the clip fails to play', async () => {
+    const app = await renderTicket();
+    app.audioPlayer.playAudio.mockRejectedValue(new Error('Response code: 404'));
+
+    await sendTicket(app, ticketWithClip);
+
+    expect(screen.getByText('Maya is ready for you')).toBeOnTheScreen();
+    expect(app.speech.speakText).toHaveBeenCalledWith(SPOKEN_CALL);
+  });
+
+  it('refreshes an expired access token before playing the clip', async () => {
+    const app = await renderTicket();
+    Object.assign(app.server.replies, {
+      'GET /me': ({ headers }) =>
+        headers.Authorization === 'Bearer access-2'
+          ? customerUser
+          : createErrorReply(401, 'unauthenticated'),
+      'POST /auth/refresh': { accessToken: 'access-2', refreshToken: 'refresh-2' },
+    });
+
+    await sendTicket(app, ticketWithClip);
+
+    expect(app.audioPlayer.playAudio).toHaveBeenCalledWith({
+      uri: 'https://api.example.com/voice-clips/1.m4a',
+      headers: { Authorization: 'Bearer access-2' },
+    });
+    expect(app.speech.speakText).not.toHaveBeenCalled();
+  });
+
+  it('does not play again after a reconnect or a restart', async () => {
+    const app = await renderTicket(calledTicket);
+
+    await act(() => app.socketServer.closeConnection());
+    await advanceTime(2_000);
+    await sendTicket(app, calledTicket);
+    await restartApp(app);
+    await navigateTo(...TICKET_ROUTE);
+    await screen.findByText('It’s your turn');
+
+    expect(app.speech.speakText).toHaveBeenCalledTimes(1);
+  });
+
+  it('plays again for a new call', async () => {
+    const app = await renderTicket(calledTicket);
+
+    await sendTicket(app, { ...calledTicket, reminderId: 'reminder-2' });
+
+    expect(app.speech.speakText).toHaveBeenCalledTimes(2);
+  });
+
+  it('plays again on request', async () => {
+    const { speech } = await renderTicket(calledTicket);
+
+    await pressButton('Play again');
+
+    expect(speech.speakText).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('a call on another screen', () => {
+  async function receiveCallOnMeTab() {
+    const summary = { ...customerSummary, activeTicket: calledTicket };
+    const app = await renderApp({
+      route: ['CustomerTabs', { screen: 'Me' }],
+      replies: { 'GET /me/summary': customerSummary, 'GET /tickets/ticket-1': calledTicket },
+    });
+    await advanceTime(100);
+    app.server.replies['GET /me/summary'] = summary;
+    await act(() => app.socketServer.sendState('summary', customerUser.id, summary));
+    await screen.findByText('It’s your turn');
+    return app;
+  }
+
+  it('opens the ticket and plays the reminder', async () => {
+    const { speech } = await receiveCallOnMeTab();
+
+    expect(speech.speakText.mock.calls).toEqual([[SPOKEN_CALL]]);
+  });
+
+  it('does not open the ticket again after a restart', async () => {
+    await restartApp(await receiveCallOnMeTab());
+    await advanceTime(1_000);
+
+    expect(getCurrentRoute().name).toBe('Home');
+  });
+});
