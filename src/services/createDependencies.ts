@@ -1,7 +1,6 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { IdempotencyKeys } from './IdempotencyKeys';
 import { createQueryClient } from './queryCache';
 import { RealtimeClient } from './RealtimeClient';
 import { SavedRoutes } from './SavedRoutes';
@@ -9,6 +8,7 @@ import { ServerClock } from './ServerClock';
 import { Session } from './Session';
 import { getPlait } from '../api/generated';
 import { createHttpClient } from '../api/httpClient';
+import { setDefaultClient } from '../api/sendRequest';
 import type { PlatformAdapters } from '../types/adapters';
 import type { Unsubscribe } from '../types/device';
 
@@ -19,7 +19,6 @@ export interface Dependencies extends PlatformAdapters {
   session: Session;
   realtime: RealtimeClient;
   queryClient: QueryClient;
-  idempotencyKeys: IdempotencyKeys;
   savedRoutes: SavedRoutes;
   serverClock: ServerClock;
 }
@@ -32,12 +31,13 @@ export function createDependencies(adapters: PlatformAdapters): Dependencies {
     isOnline: () => onlineManager.isOnline(),
   };
 
-  const unauthenticatedApi = getPlait(createHttpClient(httpOptions));
+  const api = getPlait();
+  const unauthenticatedClient = createHttpClient(httpOptions);
   const session = new Session({
     secureStore,
     storage,
-    requestTokens: async (refreshToken) =>
-      (await unauthenticatedApi.refreshTokens({ refreshToken })).data,
+    requestTokens: (refreshToken) =>
+      api.refreshTokens({ refreshToken }, { client: unauthenticatedClient }),
   });
 
   const serverClock = new ServerClock();
@@ -46,17 +46,17 @@ export function createDependencies(adapters: PlatformAdapters): Dependencies {
     serverClock.updateOffset(response.headers.date);
     return response;
   });
+  setDefaultClient(httpClient);
 
   return {
     ...adapters,
-    api: getPlait(httpClient),
+    api,
     session,
     realtime: new RealtimeClient(
       () => createSocket(`${apiUrl.replace(/^http/, 'ws')}/ws`),
       session,
     ),
     queryClient: createQueryClient(),
-    idempotencyKeys: new IdempotencyKeys(storage, generateUuid),
     savedRoutes: new SavedRoutes(storage),
     serverClock,
   };

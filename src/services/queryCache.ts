@@ -15,8 +15,8 @@ declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
     queryMeta: { isPersisted?: boolean };
-    /** Without `showsOwnError`, a failed mutation shows its message in a toast. */
-    mutationMeta: { showsOwnError?: boolean };
+    /** Without `showsErrorToast`, the caller shows the error of a failed mutation. */
+    mutationMeta: { showsErrorToast?: boolean };
   }
 }
 
@@ -33,7 +33,7 @@ export function createQueryClient(): QueryClient {
     },
     mutationCache: new MutationCache({
       onError: (error, _variables, _context, mutation) => {
-        if (!mutation.meta?.showsOwnError) showErrorToast(error);
+        if (mutation.meta?.showsErrorToast) showErrorToast(error);
       },
       // Every write reloads the mounted queries, so no screen lists the keys that it affects.
       onSettled: () => void queryClient.invalidateQueries(),

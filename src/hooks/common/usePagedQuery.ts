@@ -16,7 +16,7 @@ interface Page<Item> {
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
-  fetchPage: (cursor: string | undefined) => Promise<{ data: Page<Item> }>;
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
   isPersisted?: boolean;
   /** Shows the previous `queryKey`'s items while the new ones load. */
@@ -39,7 +39,7 @@ export function usePagedQuery<Item>({
     queryKey,
     enabled,
     placeholderData: keepsPreviousData && isOnline ? keepPreviousData : undefined,
-    queryFn: async ({ pageParam }) => (await fetchPage(pageParam)).data,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: flattenPages<Item>,

@@ -13,7 +13,7 @@ import { convertToApiError } from '../../api/ApiError';
 interface ValidatedFormOptions<Input extends FieldValues, Output> {
   schema: ZodType<Output, Input>;
   defaultValues: DefaultValues<Input>;
-  /** Usually a mutation's `mutateAsync`, with `meta.showsOwnError` set. */
+  /** Usually a mutation's `mutateAsync`. */
   onSubmit: (values: Output) => Promise<unknown>;
 }
 

@@ -50,5 +50,5 @@ function filterJitter(previous: LocationResult | undefined, next: LocationResult
 /** Reads the phone's position on demand, requesting the permission if necessary. */
 export function useRequestPosition() {
   const { location } = useDependencies();
-  return useMutation({ mutationFn: () => location.getPosition() });
+  return useMutation({ mutationFn: () => location.getPosition(), meta: { showsErrorToast: true } });
 }

@@ -9,7 +9,7 @@ export function useDeletionPreview() {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['deletionPreview'],
-    queryFn: async () => (await api.previewAccountDeletion()).data,
+    queryFn: () => api.previewAccountDeletion(),
     // A cached preview could omit a card that the deletion would forfeit.
     gcTime: 0,
   });
@@ -23,6 +23,5 @@ export function useDeleteAccount() {
       await session.clearCredentials('requested');
       showSuccessToast(i18n.t(pin ? 'account.deletion.doneWithRefund' : 'account.deletion.done'));
     },
-    meta: { showsOwnError: true },
   });
 }

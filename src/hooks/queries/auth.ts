@@ -9,22 +9,18 @@ const SIGN_OUT_TIMEOUT_MS = 3_000;
 
 export function useSendSignInCode() {
   const { api } = useDependencies();
-  return useMutation({
-    mutationFn: (email: string) => api.sendSignInCode({ email }),
-    meta: { showsOwnError: true },
-  });
+  return useMutation({ mutationFn: (email: string) => api.sendSignInCode({ email }) });
 }
 
 export function useSignIn() {
   const { api, session, queryClient } = useDependencies();
   return useMutation({
     mutationFn: async (request: SignInRequest) => {
-      const { user, ...tokens } = (await api.signIn(request)).data;
+      const { user, ...tokens } = await api.signIn(request);
       queryClient.setQueryData(getProfileQueryOptions(api).queryKey, user);
       await session.saveCredentials({ ...tokens, userId: user.id });
       return user;
     },
-    meta: { showsOwnError: true },
   });
 }
 
@@ -36,13 +32,11 @@ export function useSignOut() {
       await applyTimeout(api.signOut(), SIGN_OUT_TIMEOUT_MS).catch(ignoreError);
       await session.clearCredentials('requested');
     },
+    meta: { showsErrorToast: true },
   });
 }
 
 export function useSignOutOtherDevices() {
   const { api } = useDependencies();
-  return useMutation({
-    mutationFn: () => api.signOutOtherDevices(),
-    meta: { showsOwnError: true },
-  });
+  return useMutation({ mutationFn: () => api.signOutOtherDevices() });
 }

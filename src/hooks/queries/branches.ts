@@ -4,6 +4,7 @@ import { type SalonRecordOptions, useSalonRecords } from './salonRecords';
 import type { BranchRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 
 /** Loads the branches at which the user works. For the owner, that is all of them. */
 export function useBranches(options?: SalonRecordOptions) {
@@ -12,32 +13,27 @@ export function useBranches(options?: SalonRecordOptions) {
 
 /** Updates the branch `branchId`, or creates one when it is undefined. */
 export function useSaveBranch(branchId: string | undefined) {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   const { salonId } = useEmployment();
   return useMutation({
     mutationFn: (request: BranchRequest) =>
       branchId
         ? api.updateBranch(branchId, request)
-        : idempotencyKeys.sendOnce(['createBranch', salonId, request], (options) =>
-            api.createBranch(salonId, request, options),
-          ),
-    meta: { showsOwnError: true },
+        : sendOnce((options) => api.createBranch(salonId, request, options)),
   });
 }
 
 export function useReplaceQueueCode(branchId: string) {
   const { api } = useDependencies();
-  return useMutation({
-    mutationFn: () => api.replaceQueueCode(branchId),
-    meta: { showsOwnError: true },
-  });
+  return useMutation({ mutationFn: () => api.replaceQueueCode(branchId) });
 }
 
 export function useTimeZones() {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['timeZones'],
-    queryFn: async () => (await api.listTimeZones()).data,
+    queryFn: () => api.listTimeZones(),
   });
 }
 
@@ -56,18 +52,19 @@ export function useAddBranchPhoto(branchId: string) {
         { timeout: UPLOAD_TIMEOUT_MS },
       );
     },
+    meta: { showsErrorToast: true },
   });
 }
 
 export function useSetBranchCover(branchId: string, photoKey: string) {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: () => api.setBranchCover(branchId, photoKey) });
+  return useMutation({
+    mutationFn: () => api.setBranchCover(branchId, photoKey),
+    meta: { showsErrorToast: true },
+  });
 }
 
 export function useRemoveBranchPhoto(branchId: string, photoKey: string) {
   const { api } = useDependencies();
-  return useMutation({
-    mutationFn: () => api.removeBranchPhoto(branchId, photoKey),
-    meta: { showsOwnError: true },
-  });
+  return useMutation({ mutationFn: () => api.removeBranchPhoto(branchId, photoKey) });
 }

@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useOrderMutation } from './orders';
 import type { CreateOrderRequest, QuoteOrderRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 
 /** Returns the member's ticket that has no order yet, or null. */
 export function useUnbilledTicket(
@@ -14,7 +15,7 @@ export function useUnbilledTicket(
   return useQuery({
     queryKey: ['unbilledTicket', branchId, userId],
     queryFn: async () => {
-      const { data: tickets } = await api.listUnbilledTickets(branchId);
+      const tickets = await api.listUnbilledTickets(branchId);
       return tickets.find((ticket) => ticket.userId === userId) ?? null;
     },
     enabled,
@@ -28,18 +29,17 @@ export function useOrderQuote(request: QuoteOrderRequest) {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['orderQuote', request],
-    queryFn: async () => (await api.quoteOrder(request)).data,
+    queryFn: () => api.quoteOrder(request),
     enabled: request.lines.length > 0,
     placeholderData: keepPreviousData,
   });
 }
 
 export function useCreateOrder() {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useOrderMutation((request: CreateOrderRequest) =>
-    idempotencyKeys.sendOnce(['createOrder', request], (options) =>
-      api.createOrder(request, options),
-    ),
+    sendOnce((options) => api.createOrder(request, options)),
   );
 }
 

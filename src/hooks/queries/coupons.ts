@@ -5,6 +5,7 @@ import type { CampaignAudience, CouponRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { usePagedQuery } from '../common/usePagedQuery';
 
 export function useOwnCoupons() {
@@ -12,14 +13,17 @@ export function useOwnCoupons() {
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['ownCoupons'],
-    queryFn: async () => (await api.listOwnCoupons()).data,
+    queryFn: () => api.listOwnCoupons(),
     enabled: useUserId() !== null,
   });
 }
 
 export function useClaimCoupon(couponId: string) {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: async () => (await api.claimCoupon(couponId)).data });
+  return useMutation({
+    mutationFn: () => api.claimCoupon(couponId),
+    meta: { showsErrorToast: true },
+  });
 }
 
 export function useSalonCoupons() {
@@ -33,16 +37,14 @@ export function useSalonCoupons() {
 
 /** Updates the coupon `couponId`, or creates one when it is undefined. */
 export function useSaveCoupon(couponId: string | undefined) {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   const { salonId } = useEmployment();
   return useMutation({
     mutationFn: (request: CouponRequest) =>
       couponId
         ? api.updateCoupon(couponId, request)
-        : idempotencyKeys.sendOnce(['createCoupon', salonId, request], (options) =>
-            api.createCoupon(salonId, request, options),
-          ),
-    meta: { showsOwnError: true },
+        : sendOnce((options) => api.createCoupon(salonId, request, options)),
   });
 }
 
@@ -50,7 +52,7 @@ export function useCampaignPreviews(couponId: string) {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['campaignPreviews', couponId],
-    queryFn: async () => (await api.previewCampaigns(couponId)).data,
+    queryFn: () => api.previewCampaigns(couponId),
     // The owner confirms these counts, so they are never shown from an earlier visit.
     gcTime: 0,
   });
@@ -59,8 +61,6 @@ export function useCampaignPreviews(couponId: string) {
 export function useSendCampaign(couponId: string) {
   const { api } = useDependencies();
   return useMutation({
-    mutationFn: async (audience: CampaignAudience) =>
-      (await api.sendCampaign(couponId, { audience })).data,
-    meta: { showsOwnError: true },
+    mutationFn: (audience: CampaignAudience) => api.sendCampaign(couponId, { audience }),
   });
 }

@@ -17,8 +17,7 @@ export function useDashboard() {
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['dashboard', salonId, branchId],
-    queryFn: async () =>
-      (await (branchId ? api.getBranchDashboard(branchId) : api.getSalonDashboard(salonId))).data,
+    queryFn: () => (branchId ? api.getBranchDashboard(branchId) : api.getSalonDashboard(salonId)),
     enabled: !branchesQuery.isPending,
     refetchInterval: useIsFocused() && REFETCH_INTERVAL_MS,
   });
@@ -30,6 +29,6 @@ export function useSetupProgress() {
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['setupProgress', salonId],
-    queryFn: async () => (await api.getSetupProgress(salonId)).data,
+    queryFn: () => api.getSetupProgress(salonId),
   });
 }

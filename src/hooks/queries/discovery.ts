@@ -17,7 +17,7 @@ export function useCities() {
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['cities'],
-    queryFn: async () => (await api.listCities()).data,
+    queryFn: () => api.listCities(),
     staleTime: 60_000,
   });
 }
@@ -37,9 +37,7 @@ export function useIsOutOfRange(coordinates: Coordinates | null): boolean {
   const { api } = useDependencies();
   const { data } = useQuery({
     queryKey: ['nearestSalon', coordinates],
-    queryFn: coordinates
-      ? async () => (await api.listNearbySalons({ ...coordinates, limit: 1 })).data
-      : skipToken,
+    queryFn: coordinates ? () => api.listNearbySalons({ ...coordinates, limit: 1 }) : skipToken,
   });
   return data?.items.length === 0;
 }
@@ -51,7 +49,7 @@ export function useHomeSalons(area: SearchArea | undefined) {
   return useQuery({
     queryKey: ['homeSalons', area],
     queryFn: async () => {
-      const { items } = (await api.listNearbySalons({ ...area, limit: HOME_SALON_COUNT })).data;
+      const { items } = await api.listNearbySalons({ ...area, limit: HOME_SALON_COUNT });
       setLastSalons(items);
       return items;
     },
@@ -64,7 +62,7 @@ export function useSalonDetail(salonId: string, branchId: string | undefined) {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['salonDetail', salonId, branchId],
-    queryFn: async () => (await api.getSalonDetail(salonId, { branchId })).data,
+    queryFn: () => api.getSalonDetail(salonId, { branchId }),
     // Keeps the queue count current. Sockets need a signed-in user, and this page is public.
     refetchInterval: 30_000,
   });

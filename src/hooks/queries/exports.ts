@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import type { AxiosRequestConfig, AxiosResponse } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 
 import type { ExportTransactionsParams } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import type { DateRange } from '../../utils/dateRanges';
 
-export type CsvRequest = (options: AxiosRequestConfig) => Promise<AxiosResponse>;
+export type CsvRequest = (options: AxiosRequestConfig) => Promise<unknown>;
 
 export interface CsvExport {
   /** Includes the ".csv" extension. */
@@ -46,8 +46,9 @@ export function useShareCsv() {
   const { fileSharer } = useDependencies();
   return useMutation({
     mutationFn: async ({ fileName, requestCsv }: CsvExport) => {
-      const response = await requestCsv(CSV_REQUEST_OPTIONS);
-      await fileSharer.shareCsv(fileName, new Uint8Array(response.data));
+      const body = (await requestCsv(CSV_REQUEST_OPTIONS)) as ArrayBuffer;
+      await fileSharer.shareCsv(fileName, new Uint8Array(body));
     },
+    meta: { showsErrorToast: true },
   });
 }

@@ -9,7 +9,7 @@ export function useGreeting() {
   const { api } = useDependencies();
   return useQuery({
     queryKey: GREETING_QUERY_KEY,
-    queryFn: async () => (await api.getGreeting()).data,
+    queryFn: () => api.getGreeting(),
   });
 }
 
@@ -17,12 +17,11 @@ export function useSaveGreeting() {
   const { api, queryClient } = useDependencies();
   return useMutation({
     mutationFn: (file: LocalFile) => api.saveGreeting({ file: file.uploadPart }),
-    onSuccess: ({ data }) => queryClient.setQueryData(GREETING_QUERY_KEY, data),
-    meta: { showsOwnError: true },
+    onSuccess: (greeting) => queryClient.setQueryData(GREETING_QUERY_KEY, greeting),
   });
 }
 
 export function useDeleteGreeting() {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: () => api.deleteGreeting(), meta: { showsOwnError: true } });
+  return useMutation({ mutationFn: () => api.deleteGreeting() });
 }

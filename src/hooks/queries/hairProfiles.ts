@@ -10,7 +10,7 @@ export function useHairProfile() {
   const { api } = useDependencies();
   return useQuery({
     queryKey: HAIR_PROFILE_QUERY_KEY,
-    queryFn: async () => (await api.getHairProfile()).data,
+    queryFn: () => api.getHairProfile(),
   });
 }
 
@@ -19,21 +19,18 @@ export function useMemberHairProfile(userId: string) {
   const { salonId } = useEmployment();
   return useQuery({
     queryKey: ['memberHairProfile', salonId, userId],
-    queryFn: async () => (await api.getMemberHairProfile(salonId, userId)).data,
+    queryFn: () => api.getMemberHairProfile(salonId, userId),
   });
 }
 
 export function useSaveHairProfile() {
   const { api } = useDependencies();
-  return useMutation({
-    mutationFn: (request: HairProfileRequest) => api.saveHairProfile(request),
-    meta: { showsOwnError: true },
-  });
+  return useMutation({ mutationFn: (request: HairProfileRequest) => api.saveHairProfile(request) });
 }
 
 export function useDeleteHairProfile() {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: () => api.deleteHairProfile(), meta: { showsOwnError: true } });
+  return useMutation({ mutationFn: () => api.deleteHairProfile() });
 }
 
 export function useSetHairProfileSharing(salonId: string) {
@@ -42,5 +39,6 @@ export function useSetHairProfileSharing(salonId: string) {
     mutationFn: (isShared: boolean) => api.setHairProfileSharing(salonId, { isShared }),
     // Stays pending until the reload ends, so that the switch does not flicker to its old value.
     onSuccess: () => queryClient.invalidateQueries({ queryKey: HAIR_PROFILE_QUERY_KEY }),
+    meta: { showsErrorToast: true },
   });
 }

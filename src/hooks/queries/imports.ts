@@ -31,6 +31,7 @@ export function useImportFile() {
       }
       setFile(pickedFile);
     },
+    meta: { showsErrorToast: true },
   });
   return { file, pickFile, isPicking };
 }
@@ -52,9 +53,8 @@ export function useImportPreview(file: PickedDocument, options: ImportOptions) {
   const { salonId } = useEmployment();
   return useQuery({
     queryKey: ['importPreview', salonId, file, options],
-    queryFn: async ({ signal }) =>
-      (await api.previewImport(salonId, buildUpload(file, options), { ...UPLOAD_OPTIONS, signal }))
-        .data,
+    queryFn: ({ signal }) =>
+      api.previewImport(salonId, buildUpload(file, options), { ...UPLOAD_OPTIONS, signal }),
     placeholderData: keepPreviousData,
     // Each request uploads the file, so only a change of options sends another.
     staleTime: 'static',
@@ -66,9 +66,8 @@ export function useStartImport(file: PickedDocument) {
   const { api } = useDependencies();
   const { salonId } = useEmployment();
   return useMutation({
-    mutationFn: async (options: ImportOptions) =>
-      (await api.startImport(salonId, buildUpload(file, options), UPLOAD_OPTIONS)).data,
-    meta: { showsOwnError: true },
+    mutationFn: (options: ImportOptions) =>
+      api.startImport(salonId, buildUpload(file, options), UPLOAD_OPTIONS),
   });
 }
 
@@ -82,7 +81,7 @@ export function useImportProgress(startedImport: ImportResponse) {
   const { salonId } = useEmployment();
   return useQuery({
     queryKey: ['import', salonId, startedImport.id],
-    queryFn: async () => (await api.getImport(salonId, startedImport.id)).data,
+    queryFn: () => api.getImport(salonId, startedImport.id),
     initialData: startedImport,
     refetchInterval: ({ state: { data } }) => data && isImportRunning(data) && POLL_INTERVAL_MS,
   });

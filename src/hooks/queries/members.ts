@@ -8,6 +8,7 @@ import type {
 } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { usePagedQuery } from '../common/usePagedQuery';
 
 export type MemberFilters = Omit<SearchMembersParams, 'search' | 'cursor' | 'limit'>;
@@ -31,21 +32,20 @@ export function useMember(userId: string) {
   const { salonId } = useEmployment();
   return useQuery({
     queryKey: getMemberQueryKey(salonId, userId),
-    queryFn: async () => (await api.getMember(salonId, userId)).data,
+    queryFn: () => api.getMember(salonId, userId),
   });
 }
 
 /** Caches the member in the response, so that their page opens without a request. */
 function useMemberMutation<Input>(
-  sendRequest: (salonId: string, input: Input) => Promise<{ data: MemberResponse }>,
+  sendRequest: (salonId: string, input: Input) => Promise<MemberResponse>,
 ) {
   const { queryClient } = useDependencies();
   const { salonId } = useEmployment();
   return useMutation({
-    mutationFn: async (input: Input) => (await sendRequest(salonId, input)).data,
+    mutationFn: (input: Input) => sendRequest(salonId, input),
     onSuccess: (member) =>
       queryClient.setQueryData(getMemberQueryKey(salonId, member.userId), member),
-    meta: { showsOwnError: true },
   });
 }
 
@@ -70,21 +70,19 @@ export function useSaveGuest(guestId: string | undefined) {
 }
 
 export function useMergeGuests() {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useMemberMutation(
     (salonId, { guestId, duplicateId }: { guestId: string; duplicateId: string }) =>
-      idempotencyKeys.sendOnce(['mergeGuests', guestId, duplicateId], (options) =>
-        api.mergeGuests(salonId, guestId, { duplicateId }, options),
-      ),
+      sendOnce((options) => api.mergeGuests(salonId, guestId, { duplicateId }, options)),
   );
 }
 
 export function useLinkGuest(guestId: string) {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useMemberMutation((salonId, shortCode: string) =>
-    idempotencyKeys.sendOnce(['linkGuest', guestId, shortCode], (options) =>
-      api.linkGuest(salonId, guestId, { shortCode }, options),
-    ),
+    sendOnce((options) => api.linkGuest(salonId, guestId, { shortCode }, options)),
   );
 }
 
@@ -95,7 +93,7 @@ export function useMemberCode() {
   const { api, serverClock } = useDependencies();
   return useQuery({
     queryKey: ['memberCode'],
-    queryFn: async () => (await api.issueMemberCode()).data,
+    queryFn: () => api.issueMemberCode(),
     refetchInterval: ({ state: { data } }) =>
       data &&
       Math.max(MIN_RENEWAL_DELAY_MS, Date.parse(data.renewsAt) - serverClock.getCurrentTime()),

@@ -6,13 +6,14 @@ import type {
   UpdateSalonTermsRequest,
 } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { usePagedQuery } from '../common/usePagedQuery';
 
 export function useOperatorOverview() {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['operator', 'overview'],
-    queryFn: async () => (await api.getOperatorOverview()).data,
+    queryFn: () => api.getOperatorOverview(),
   });
 }
 
@@ -29,7 +30,7 @@ export function useOperatorSalon(salonId: string) {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['operator', 'salon', salonId],
-    queryFn: async () => (await api.getOperatorSalon(salonId)).data,
+    queryFn: () => api.getOperatorSalon(salonId),
   });
 }
 
@@ -61,28 +62,23 @@ export function useUpdateSalonTerms(salonId: string) {
   const { api } = useDependencies();
   return useMutation({
     mutationFn: (request: UpdateSalonTermsRequest) => api.updateSalonTerms(salonId, request),
-    meta: { showsOwnError: true },
   });
 }
 
 export function useRecordTransfer(salonId: string) {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
     mutationFn: (request: TransferRequest) =>
-      idempotencyKeys.sendOnce(['recordTransfer', salonId, request], (options) =>
-        api.recordTransfer(salonId, request, options),
-      ),
-    meta: { showsOwnError: true },
+      sendOnce((options) => api.recordTransfer(salonId, request, options)),
   });
 }
 
 export function useCompleteWithdrawal(transactionId: string) {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
     mutationFn: (request: CompleteWithdrawalRequest) =>
-      idempotencyKeys.sendOnce(['completeWithdrawal', transactionId, request], (options) =>
-        api.completeWithdrawal(transactionId, request, options),
-      ),
-    meta: { showsOwnError: true },
+      sendOnce((options) => api.completeWithdrawal(transactionId, request, options)),
   });
 }

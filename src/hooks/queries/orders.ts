@@ -33,7 +33,7 @@ export function useOrder(orderId: string) {
   return useLiveQuery<OrderResponse>(
     { type: 'order', id: orderId },
     {
-      queryFn: async () => (await api.getOrder(orderId)).data,
+      queryFn: () => api.getOrder(orderId),
       initialData: () =>
         listState?.data?.pages.flatMap((page) => page.items).find(({ id }) => id === orderId),
       initialDataUpdatedAt: listState?.dataUpdatedAt,
@@ -43,13 +43,12 @@ export function useOrder(orderId: string) {
 
 /** A write whose response is the order's new state. The caller shows its error. */
 export function useOrderMutation<Variables = void>(
-  sendRequest: (variables: Variables) => Promise<{ data: OrderResponse }>,
+  sendRequest: (variables: Variables) => Promise<OrderResponse>,
 ) {
   const { queryClient } = useDependencies();
   return useMutation({
-    mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
+    mutationFn: (variables: Variables) => sendRequest(variables),
     onSuccess: (order) =>
       queryClient.setQueryData(getLiveQueryKey({ type: 'order', id: order.id }), order),
-    meta: { showsOwnError: true },
   });
 }

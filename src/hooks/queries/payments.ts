@@ -4,6 +4,7 @@ import { useOrderMutation } from './orders';
 import { convertToApiError } from '../../api/ApiError';
 import type { PaymentOption } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 
 /** Returns the request fields that identify the coupon or card of `option`. */
 export function getSourceIds(option: PaymentOption | undefined) {
@@ -17,23 +18,24 @@ export function usePaymentOptions(orderId: string) {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['paymentOptions', orderId],
-    queryFn: async () => (await api.listPaymentOptions(orderId)).data,
+    queryFn: () => api.listPaymentOptions(orderId),
   });
 }
 
 export function usePayOrder(orderId: string) {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useOrderMutation(async ({ option, pin }: { option: PaymentOption; pin: string }) => {
     try {
-      return await idempotencyKeys.sendOnce(['payOrder', orderId, option.id], (options) =>
+      return await sendOnce((options) =>
         api.payOrder(orderId, { paidBy: option.paidBy, pin, ...getSourceIds(option) }, options),
       );
     } catch (error) {
       if (convertToApiError(error).isRejection) throw error;
       // The payment may have been committed before its response was lost.
-      const response = await api.getOrder(orderId);
-      if (response.data.status === 'open') throw error;
-      return response;
+      const order = await api.getOrder(orderId);
+      if (order.status === 'open') throw error;
+      return order;
     }
   });
 }
@@ -44,28 +46,23 @@ export function useDeclineOrder(orderId: string) {
 }
 
 export function useRecordCounterPayment(orderId: string) {
-  const { api, idempotencyKeys } = useDependencies();
-  return useOrderMutation(() =>
-    idempotencyKeys.sendOnce(['recordCounterPayment', orderId], (options) =>
-      api.recordCounterPayment(orderId, options),
-    ),
-  );
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
+  return useOrderMutation(() => sendOnce((options) => api.recordCounterPayment(orderId, options)));
 }
 
 export function useRedeemGuestCard(orderId: string, serviceCardId: string) {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useOrderMutation(() =>
-    idempotencyKeys.sendOnce(['redeemGuestCard', orderId, serviceCardId], (options) =>
-      api.redeemGuestCard(orderId, { serviceCardId }, options),
-    ),
+    sendOnce((options) => api.redeemGuestCard(orderId, { serviceCardId }, options)),
   );
 }
 
 export function useRefundOrder(orderId: string) {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useOrderMutation((reason: string) =>
-    idempotencyKeys.sendOnce(['refundOrder', orderId, reason], (options) =>
-      api.refundOrder(orderId, { reason }, options),
-    ),
+    sendOnce((options) => api.refundOrder(orderId, { reason }, options)),
   );
 }

@@ -11,7 +11,7 @@ export function getProfileQueryOptions(api: Api) {
   return queryOptions({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['profile'],
-    queryFn: async (): Promise<UserResponse> => (await api.getProfile()).data,
+    queryFn: async (): Promise<UserResponse> => await api.getProfile(),
     staleTime: 30_000,
   });
 }
@@ -29,9 +29,8 @@ export function useProfile() {
 export function useUpdateProfile() {
   const { api, queryClient } = useDependencies();
   return useMutation({
-    mutationFn: async (request: UpdateProfileRequest) => (await api.updateProfile(request)).data,
+    mutationFn: (request: UpdateProfileRequest) => api.updateProfile(request),
     onSuccess: (user) => queryClient.setQueryData(getProfileQueryOptions(api).queryKey, user),
-    meta: { showsOwnError: true },
   });
 }
 

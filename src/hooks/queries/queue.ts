@@ -4,6 +4,7 @@ import type { QueueEntryResponse, WalkInRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 import type { LocalFile } from '../../types/files';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { useLiveQuery } from '../common/useLiveQuery';
 
 export function useQueue(branchId: string) {
@@ -12,7 +13,7 @@ export function useQueue(branchId: string) {
     { type: 'queue', id: branchId },
     {
       ...PERSISTED_QUERY_OPTIONS,
-      queryFn: async () => (await api.getQueue(branchId)).data,
+      queryFn: () => api.getQueue(branchId),
     },
   );
 }
@@ -30,45 +31,45 @@ export function useCallTicket(entry: QueueEntryResponse) {
   return useMutation({
     mutationFn: async ({ stylistId, file }: { stylistId: string; file?: LocalFile }) => {
       const upload = file && (await api.uploadVoiceClip({ file: file.uploadPart }));
-      await sendCall(entry.id, { colleagueStaffId: stylistId, voiceClipId: upload?.data.id });
+      await sendCall(entry.id, { colleagueStaffId: stylistId, voiceClipId: upload?.id });
     },
-    meta: { showsOwnError: true },
   });
 }
 
 export function useServeTicket(ticketId: string) {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: () => api.serveTicket(ticketId) });
+  return useMutation({
+    mutationFn: () => api.serveTicket(ticketId),
+    meta: { showsErrorToast: true },
+  });
 }
 
 /** `onSuccess` also runs when a socket event has already unmounted the caller. */
 export function useCompleteTicket(ticketId: string, onSuccess: () => void) {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: () => api.completeTicket(ticketId), onSuccess });
+  return useMutation({
+    mutationFn: () => api.completeTicket(ticketId),
+    onSuccess,
+    meta: { showsErrorToast: true },
+  });
 }
 
 export function useMarkNoShow(ticketId: string) {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: () => api.markNoShow(ticketId), meta: { showsOwnError: true } });
+  return useMutation({ mutationFn: () => api.markNoShow(ticketId) });
 }
 
 export function useRemoveTicket(ticketId: string) {
   const { api } = useDependencies();
-  return useMutation({
-    mutationFn: (reason: string) => api.removeTicket(ticketId, { reason }),
-    meta: { showsOwnError: true },
-  });
+  return useMutation({ mutationFn: (reason: string) => api.removeTicket(ticketId, { reason }) });
 }
 
 export function useAddWalkIn(branchId: string) {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
     mutationFn: (request: WalkInRequest) =>
-      idempotencyKeys.sendOnce(
-        ['addWalkIn', branchId, request],
-        async (options) => (await api.addWalkIn(branchId, request, options)).data,
-      ),
-    meta: { showsOwnError: true },
+      sendOnce((options) => api.addWalkIn(branchId, request, options)),
   });
 }
 
@@ -77,6 +78,7 @@ export function useSetQueuePause(branchId: string) {
   return useMutation({
     mutationFn: (paused: boolean) => api.setQueuePause(branchId, { paused }),
     onSuccess: useReloadQueue(),
+    meta: { showsErrorToast: true },
   });
 }
 
@@ -85,5 +87,6 @@ export function useSetShift(branchId: string, staffId: string) {
   return useMutation({
     mutationFn: (isOnShift: boolean) => api.setShift(branchId, staffId, { isOnShift }),
     onSuccess: useReloadQueue(),
+    meta: { showsErrorToast: true },
   });
 }

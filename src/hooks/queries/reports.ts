@@ -21,7 +21,7 @@ export function useDayClose(branchId: string | undefined, day: string) {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['dayClose', branchId, day],
-    queryFn: branchId ? async () => (await api.getDayClose(branchId, { day })).data : skipToken,
+    queryFn: branchId ? () => api.getDayClose(branchId, { day }) : skipToken,
   });
 }
 
@@ -57,12 +57,12 @@ export function useAuditLog() {
 
 function useReport<Report>(
   key: readonly unknown[],
-  fetchReport: (api: Api, salonId: string) => Promise<{ data: Report }>,
+  fetchReport: (api: Api, salonId: string) => Promise<Report>,
 ) {
   const { api } = useDependencies();
   const { salonId } = useEmployment();
   return useQuery({
     queryKey: ['report', salonId, ...key],
-    queryFn: async () => (await fetchReport(api, salonId)).data,
+    queryFn: () => fetchReport(api, salonId),
   });
 }

@@ -18,14 +18,14 @@ export interface SalonRecordOptions {
 /** Loads the branches, services or staff of the user's salon. The list is available offline. */
 export function useSalonRecords<Item extends SalonRecord>(
   queryName: string,
-  fetchRecords: (salonId: string) => Promise<{ data: Item[] }>,
+  fetchRecords: (salonId: string) => Promise<Item[]>,
   { includesInactive }: SalonRecordOptions = {},
 ): UseQueryResult<Item[]> {
   const { salonId } = useEmployment();
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: [queryName, salonId],
-    queryFn: async () => (await fetchRecords(salonId)).data,
+    queryFn: () => fetchRecords(salonId),
     select: includesInactive ? undefined : filterActiveRecords<Item>,
   });
 }
@@ -48,14 +48,13 @@ export function useRemoveRecord(kind: RecordKind, recordId: string) {
   return useMutation({
     mutationFn: async (): Promise<RemovalResponse> => {
       try {
-        return (await removeRecord(recordId)).data;
+        return await removeRecord(recordId);
       } catch (error) {
         // An earlier attempt deleted the record, but its response was lost.
         if (convertToApiError(error).code === 'not_found') return { isDeleted: true };
         throw error;
       }
     },
-    meta: { showsOwnError: true },
   });
 }
 
@@ -67,5 +66,8 @@ export function useReactivateRecord(kind: RecordKind, recordId: string) {
     services: (id: string) => api.updateService(id, { active: true }),
     staff: api.reactivateStaff,
   }[kind];
-  return useMutation({ mutationFn: () => reactivateRecord(recordId) });
+  return useMutation({
+    mutationFn: () => reactivateRecord(recordId),
+    meta: { showsErrorToast: true },
+  });
 }

@@ -12,15 +12,11 @@ export function useCreateSalon() {
   return useMutation({
     mutationFn: (request: SalonRequest) => api.createSalon(request),
     onSuccess: () => profile.refetch(),
-    meta: { showsOwnError: true },
   });
 }
 
 export function useRenameSalon() {
   const { api } = useDependencies();
   const { salonId } = useEmployment();
-  return useMutation({
-    mutationFn: (request: SalonRequest) => api.renameSalon(salonId, request),
-    meta: { showsOwnError: true },
-  });
+  return useMutation({ mutationFn: (request: SalonRequest) => api.renameSalon(salonId, request) });
 }

@@ -4,13 +4,14 @@ import { useOrderMutation } from './orders';
 import type { IssueCardRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 
 export function useMyServiceCards() {
   const { api } = useDependencies();
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['myServiceCards'],
-    queryFn: async () => (await api.listMyServiceCards()).data,
+    queryFn: () => api.listMyServiceCards(),
   });
 }
 
@@ -21,16 +22,15 @@ export function useDefaultCardPrice(serviceId: string, usesTotal: number | undef
     queryKey: ['defaultCardPrice', serviceId, usesTotal],
     queryFn:
       serviceId && usesTotal
-        ? async () => (await api.getDefaultCardPrice(serviceId, { usesTotal })).data.priceCents
+        ? async () => (await api.getDefaultCardPrice(serviceId, { usesTotal })).priceCents
         : skipToken,
   });
 }
 
 export function useIssueCard() {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useOrderMutation((request: IssueCardRequest) =>
-    idempotencyKeys.sendOnce(['issueServiceCard', request], (options) =>
-      api.issueServiceCard(request, options),
-    ),
+    sendOnce((options) => api.issueServiceCard(request, options)),
   );
 }

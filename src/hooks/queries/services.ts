@@ -4,6 +4,7 @@ import { type SalonRecordOptions, useSalonRecords } from './salonRecords';
 import type { CreateServiceRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 
 export function useSalonServices(options?: SalonRecordOptions) {
   return useSalonRecords('salonServices', useDependencies().api.listServices, options);
@@ -11,15 +12,13 @@ export function useSalonServices(options?: SalonRecordOptions) {
 
 /** Updates the service `serviceId`, or creates one when it is undefined. */
 export function useSaveService(serviceId: string | undefined) {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   const { salonId } = useEmployment();
   return useMutation({
     mutationFn: (request: CreateServiceRequest) =>
       serviceId
         ? api.updateService(serviceId, request)
-        : idempotencyKeys.sendOnce(['createService', salonId, request], (options) =>
-            api.createService(salonId, request, options),
-          ),
-    meta: { showsOwnError: true },
+        : sendOnce((options) => api.createService(salonId, request, options)),
   });
 }

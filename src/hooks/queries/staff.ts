@@ -14,7 +14,6 @@ export function useUpdateStaff(staffId: string) {
   const { api } = useDependencies();
   return useMutation({
     mutationFn: (request: UpdateStaffRequest) => api.updateStaff(staffId, request),
-    meta: { showsOwnError: true },
   });
 }
 
@@ -23,7 +22,7 @@ export function useSentInvitations() {
   const { salonId } = useEmployment();
   return useQuery({
     queryKey: ['sentInvitations', salonId],
-    queryFn: async () => (await api.listSentInvitations(salonId)).data,
+    queryFn: () => api.listSentInvitations(salonId),
   });
 }
 
@@ -32,28 +31,27 @@ export function useInviteStaff() {
   const { salonId } = useEmployment();
   return useMutation({
     mutationFn: (request: InvitationRequest) => api.inviteStaff(salonId, request),
-    meta: { showsOwnError: true },
   });
 }
 
 export function useResendInvitation(invitationId: string) {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: () => api.resendInvitation(invitationId) });
+  return useMutation({
+    mutationFn: () => api.resendInvitation(invitationId),
+    meta: { showsErrorToast: true },
+  });
 }
 
 export function useRevokeInvitation(invitationId: string) {
   const { api } = useDependencies();
-  return useMutation({
-    mutationFn: () => api.revokeInvitation(invitationId),
-    meta: { showsOwnError: true },
-  });
+  return useMutation({ mutationFn: () => api.revokeInvitation(invitationId) });
 }
 
 export function useReceivedInvitations() {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['receivedInvitations'],
-    queryFn: async () => (await api.listReceivedInvitations()).data,
+    queryFn: () => api.listReceivedInvitations(),
   });
 }
 
@@ -64,5 +62,6 @@ export function useAcceptInvitation(invitationId: string) {
   return useMutation({
     mutationFn: () => api.acceptInvitation(invitationId),
     onSuccess: () => profile.refetch(),
+    meta: { showsErrorToast: true },
   });
 }

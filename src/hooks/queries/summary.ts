@@ -14,7 +14,7 @@ export function useSummary() {
     { type: 'summary', id: userId ?? '' },
     {
       ...PERSISTED_QUERY_OPTIONS,
-      queryFn: async () => (await api.getSummary()).data,
+      queryFn: () => api.getSummary(),
       enabled: userId !== null,
     },
   );

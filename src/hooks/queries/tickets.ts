@@ -5,6 +5,7 @@ import { useSummary } from './summary';
 import type { JoinQueueRequest, TicketResponse } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import type { Api } from '../../services/createDependencies';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { getLiveQueryKey, useLiveQuery } from '../common/useLiveQuery';
 
 // The preview is public, so it has no socket.
@@ -13,7 +14,7 @@ const PREVIEW_REFRESH_INTERVAL_MS = 30_000;
 function getJoinPreviewOptions(api: Api, queueCode: string) {
   return queryOptions({
     queryKey: ['joinPreview', queueCode],
-    queryFn: async () => (await api.getJoinPreview(queueCode)).data,
+    queryFn: () => api.getJoinPreview(queueCode),
   });
 }
 
@@ -33,19 +34,16 @@ export function useLoadJoinPreview(): (queueCode: string) => Promise<unknown> {
 }
 
 export function useJoinQueue() {
-  const { api, idempotencyKeys, queryClient } = useDependencies();
+  const { api, queryClient } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   const enablePush = useEnablePush();
   return useMutation({
     mutationFn: (request: JoinQueueRequest) =>
-      idempotencyKeys.sendOnce(
-        ['joinQueue', request],
-        async (options) => (await api.joinQueue(request, options)).data,
-      ),
+      sendOnce((options) => api.joinQueue(request, options)),
     onSuccess: (ticket) => {
       queryClient.setQueryData(getLiveQueryKey({ type: 'ticket', id: ticket.id }), ticket);
       enablePush();
     },
-    meta: { showsOwnError: true },
   });
 }
 
@@ -56,7 +54,7 @@ export function useTicket(ticketId: string) {
   return useLiveQuery<TicketResponse>(
     { type: 'ticket', id: ticketId },
     {
-      queryFn: async () => (await api.getTicket(ticketId)).data,
+      queryFn: () => api.getTicket(ticketId),
       // The summary is persisted, so the ticket also opens offline after a restart.
       initialData: activeTicket?.id === ticketId ? activeTicket : undefined,
       initialDataUpdatedAt: summary.dataUpdatedAt,
@@ -66,8 +64,5 @@ export function useTicket(ticketId: string) {
 
 export function useCancelTicket(ticketId: string) {
   const { api } = useDependencies();
-  return useMutation({
-    mutationFn: () => api.cancelTicket(ticketId),
-    meta: { showsOwnError: true },
-  });
+  return useMutation({ mutationFn: () => api.cancelTicket(ticketId) });
 }

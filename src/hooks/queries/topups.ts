@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useRefetchOnSummaryChange } from './summary';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 
 function getTopupQueryKey(topupId: string) {
   return ['topup', topupId];
@@ -13,50 +14,43 @@ export function useTopup(topupId: string) {
   const query = useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: getTopupQueryKey(topupId),
-    queryFn: async () => (await api.getTopup(topupId)).data,
+    queryFn: () => api.getTopup(topupId),
   });
   useRefetchOnSummaryChange(query);
   return query;
 }
 
 export function useCreateTopup() {
-  const { api, idempotencyKeys, queryClient } = useDependencies();
+  const { api, queryClient } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
     mutationFn: (amountCents: number) =>
-      idempotencyKeys.sendOnce(
-        ['createTopup', amountCents],
-        async (options) => (await api.createTopup({ amountCents }, options)).data,
-      ),
+      sendOnce((options) => api.createTopup({ amountCents }, options)),
     onSuccess: (topup) => queryClient.setQueryData(getTopupQueryKey(topup.id), topup),
-    meta: { showsOwnError: true },
   });
 }
 
 export function useCancelTopup(topupId: string) {
   const { api, queryClient } = useDependencies();
   return useMutation({
-    mutationFn: async () => (await api.cancelTopup(topupId)).data,
+    mutationFn: () => api.cancelTopup(topupId),
     onSuccess: (topup) => queryClient.setQueryData(getTopupQueryKey(topupId), topup),
-    meta: { showsOwnError: true },
   });
 }
 
 export function usePreviewCounterTopup() {
   const { api } = useDependencies();
   return useMutation({
-    mutationFn: async ({ branchId, code }: { branchId: string; code: string }) =>
-      (await api.previewCounterTopup(branchId, { code })).data,
-    meta: { showsOwnError: true },
+    mutationFn: ({ branchId, code }: { branchId: string; code: string }) =>
+      api.previewCounterTopup(branchId, { code }),
   });
 }
 
 export function useConfirmCounterTopup(branchId: string) {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
     mutationFn: (code: string) =>
-      idempotencyKeys.sendOnce(['confirmCounterTopup', branchId, code], (options) =>
-        api.confirmCounterTopup(branchId, { code }, options),
-      ),
-    meta: { showsOwnError: true },
+      sendOnce((options) => api.confirmCounterTopup(branchId, { code }, options)),
   });
 }

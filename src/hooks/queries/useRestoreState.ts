@@ -12,7 +12,6 @@ export function useRestoreState(): UseMutationResult<void, Error, void> {
   const dependencies = useDependencies();
   const restoration = useMutation<void, Error>({
     mutationFn: () => restoreState(dependencies),
-    meta: { showsOwnError: true },
   });
   const { mutate } = restoration;
   useEffect(() => mutate(), [mutate]);

@@ -5,6 +5,7 @@ import type { TransactionType } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 import { getMonthBounds } from '../../utils/months';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { usePagedQuery } from '../common/usePagedQuery';
 
 export interface HistoryFilters {
@@ -18,7 +19,7 @@ export function useWalletOverview() {
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['wallet', 'overview'],
-    queryFn: async () => (await api.getWalletOverview()).data,
+    queryFn: () => api.getWalletOverview(),
   });
 }
 
@@ -39,18 +40,14 @@ export function useWithdrawal(transactionId: string) {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['wallet', 'refund', transactionId],
-    queryFn: async () => (await api.getWithdrawal(transactionId)).data,
+    queryFn: () => api.getWithdrawal(transactionId),
   });
 }
 
 export function useRequestWithdrawal() {
-  const { api, idempotencyKeys } = useDependencies();
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
-    mutationFn: (pin: string) =>
-      idempotencyKeys.sendOnce(
-        ['requestWithdrawal'],
-        async (options) => (await api.requestWithdrawal({ pin }, options)).data,
-      ),
-    meta: { showsOwnError: true },
+    mutationFn: (pin: string) => sendOnce((options) => api.requestWithdrawal({ pin }, options)),
   });
 }

@@ -8,7 +8,6 @@ import {
   pressButton,
   pressElement,
   renderApp,
-  restartApp,
 } from '../../support/renderApp';
 import { stylistUser } from '../../support/users';
 import { customerSummary, enterPin, succeededTopup, walletReplies } from '../../support/wallet';
@@ -40,12 +39,10 @@ function openFirstPinSetup() {
 }
 
 describe('top-up', () => {
-  it('reuses its idempotency key after a timeout and a restart', async () => {
+  it('reuses its idempotency key after a timeout', async () => {
     const app = await submitTopup(TIMEOUT_REPLY);
     await screen.findByText(/took too long/);
 
-    await restartApp(app);
-    await navigateTo('Topup', {});
     await pressButton('Top up €100.00');
 
     const [firstRequest, retry] = app.server.getRequests('POST /wallet/topup');

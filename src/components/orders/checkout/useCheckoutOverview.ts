@@ -26,7 +26,7 @@ export function useCheckoutOverview(branchId: string) {
           limit: UNPAID_ORDER_PREVIEW_COUNT,
         }),
       ]);
-      return { tickets: tickets.data, unpaidOrders: unpaidOrders.data };
+      return { tickets, unpaidOrders };
     },
     refetchInterval: isFocused && POLL_INTERVAL_MS,
   });

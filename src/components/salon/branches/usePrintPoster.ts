@@ -25,5 +25,6 @@ export function usePrintPoster() {
         buildPosterHtml({ salonName, branchName, queueCode, qrCodePngBase64 }),
       );
     },
+    meta: { showsErrorToast: true },
   });
 }
