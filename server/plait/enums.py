@@ -69,6 +69,11 @@ class PaymentSource(StrEnum):
 WALLET_SOURCES = (PaymentSource.BALANCE, PaymentSource.COUPON_BALANCE)
 
 
+class CounterMethod(StrEnum):
+    CASH = auto()
+    BANK_CARD = auto()
+
+
 class CouponKind(StrEnum):
     AMOUNT_OFF = auto()
     PERCENT_OFF = auto()

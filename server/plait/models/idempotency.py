@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ForeignKey, Text
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plait.models.base import (
@@ -17,5 +17,6 @@ class IdempotencyRecord(Base):
     user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"), primary_key=True)
     key: Mapped[str] = mapped_column(create_binary_string(128), primary_key=True)
     fingerprint: Mapped[Sha256Digest]
-    response_json: Mapped[str] = mapped_column(Text, default="")
+    # The id of the row that the request created or changed. A guest transfer updates it.
+    result_id: Mapped[Id | None] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(index=True)

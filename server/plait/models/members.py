@@ -38,6 +38,9 @@ class Member(Base):
     guest_phone: Mapped[PhoneNumber | None]
     note: Mapped[LongText] = mapped_column(default="")
     shares_hair_profile: Mapped[bool] = mapped_column(default=True)
+    # Set by "I wasn't here": the salon may not bill, queue or message this customer until they
+    # next join its queue or show their member code.
+    is_salon_blocked: Mapped[bool] = mapped_column(default=False, server_default="0")
     joined_at: Mapped[datetime]
     last_visit_at: Mapped[datetime | None]
 

@@ -1,6 +1,15 @@
 from datetime import date, datetime
+from typing import Self
 
-from sqlalchemy import BindParameter, ColumnElement, Computed, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import (
+    JSON,
+    BindParameter,
+    ColumnElement,
+    Computed,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plait.enums import TicketStatus
@@ -9,7 +18,42 @@ from plait.models.salons import Branch, Service
 from plait.models.staff import Staff
 from plait.models.users import User
 from plait.models.voice import VoiceReminder
+from plait.rules.pricing import PricePair
 from plait.rules.tickets import ACTIVE_STATUSES, calculate_hold_end
+
+
+class TicketService(Base):
+    """A service on a ticket, with the prices that it had when it was added."""
+
+    __tablename__ = "ticket_services"
+
+    ticket_id: Mapped[Id] = mapped_column(ForeignKey("queue_tickets.id"), primary_key=True)
+    service_id: Mapped[Id] = mapped_column(ForeignKey("services.id"), primary_key=True)
+    sort_index: Mapped[int]
+    price_cents: Mapped[int]
+    member_price_cents: Mapped[int]
+    # The service's `StaffPrice` rows, as a `PricePair` by staff id.
+    staff_prices: Mapped[dict[str, tuple[int, int]]] = mapped_column(JSON)
+
+    service: Mapped[Service] = relationship()
+
+    @classmethod
+    def build_from(cls, service: Service, sort_index: int = 0) -> Self:
+        return cls(
+            service=service,
+            sort_index=sort_index,
+            price_cents=service.price_cents,
+            member_price_cents=service.member_price_cents,
+            staff_prices={
+                row.staff_id: service.get_prices(row.staff_id) for row in service.staff_prices
+            },
+        )
+
+    def get_prices(self, staff_id: str | None) -> PricePair:
+        """Return the lower of the stored and current prices, so no price rise reaches a ticket."""
+        list_prices = (self.price_cents, self.member_price_cents)
+        stored_prices = self.staff_prices.get(staff_id or "", list_prices)
+        return PricePair(*map(min, stored_prices, self.service.get_prices(staff_id)))
 
 
 class QueueTicket(Base):
@@ -24,6 +68,7 @@ class QueueTicket(Base):
     id: Mapped[PrimaryId]
     branch_id: Mapped[Id] = mapped_column(ForeignKey("branches.id"))
     user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
+    # The first of `services`.
     service_id: Mapped[Id] = mapped_column(ForeignKey("services.id"))
     preferred_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
     branch_day: Mapped[date]
@@ -33,6 +78,11 @@ class QueueTicket(Base):
     called_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
     called_by_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
     removal_reason: Mapped[ShortText | None]
+    # For a companion, the ticket of the account holder who added them.
+    holder_ticket_id: Mapped[Id | None] = mapped_column(ForeignKey("queue_tickets.id"))
+    # The latest order that billed this ticket. Several tickets can share one.
+    order_id: Mapped[Id | None] = mapped_column(ForeignKey("orders.id", use_alter=True))
+    no_charge_reason: Mapped[ShortText | None]
     joined_at: Mapped[datetime]
     called_at: Mapped[datetime | None]
     served_at: Mapped[datetime | None]
@@ -51,6 +101,9 @@ class QueueTicket(Base):
     branch: Mapped[Branch] = relationship()
     user: Mapped[User] = relationship()
     service: Mapped[Service] = relationship()
+    services: Mapped[list[TicketService]] = relationship(
+        order_by=TicketService.sort_index, cascade="all, delete-orphan"
+    )
     called_staff: Mapped[Staff | None] = relationship(foreign_keys="QueueTicket.called_staff_id")
     called_by_staff: Mapped[Staff | None] = relationship(
         foreign_keys="QueueTicket.called_by_staff_id"

@@ -15,6 +15,7 @@ from plait.models.base import (
     build_table_args,
 )
 from plait.rules.opening_hours import OpeningInterval
+from plait.rules.pricing import PricePair
 
 
 class Salon(Base):
@@ -24,6 +25,9 @@ class Salon(Base):
     name: Mapped[Name] = mapped_column(index=True)
     owner_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
     participating: Mapped[bool] = mapped_column(default=True)
+    tax_number: Mapped[Name | None]
+    # The tax included in every price, in hundredths of a percent.
+    tax_rate_basis_points: Mapped[int | None]
     created_at: Mapped[datetime]
 
 
@@ -50,11 +54,31 @@ class Branch(Base):
     photo_keys: Mapped[list[str]] = mapped_column(JSON, default=list)
     queue_code: Mapped[ShortCode] = mapped_column(unique=True)
     avg_service_min: Mapped[int]
+    # Customers cannot join by themselves once this many tickets have status `waiting`.
+    max_waiting_count: Mapped[int] = mapped_column(default=50, server_default="50")
     paused: Mapped[bool] = mapped_column(default=False)
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
 
     salon: Mapped[Salon] = relationship()
+
+
+class StaffPrice(Base):
+    """Replaces a service's two prices for one stylist."""
+
+    __tablename__ = "staff_prices"
+    __table_args__ = build_table_args(
+        CheckConstraint("member_price_cents BETWEEN 0 AND price_cents", name="member_price_range")
+    )
+
+    service_id: Mapped[Id] = mapped_column(
+        ForeignKey("services.id", ondelete="CASCADE"), primary_key=True
+    )
+    staff_id: Mapped[Id] = mapped_column(
+        ForeignKey("staff.id", ondelete="CASCADE"), primary_key=True
+    )
+    price_cents: Mapped[int]
+    member_price_cents: Mapped[int]
 
 
 class Service(Base):
@@ -70,5 +94,15 @@ class Service(Base):
     name: Mapped[Name]
     price_cents: Mapped[int]
     member_price_cents: Mapped[int]
+    # True when the prices are minimums, which staff may raise at checkout.
+    is_from_price: Mapped[bool] = mapped_column(default=False, server_default="0")
     duration_min: Mapped[int]
     active: Mapped[bool] = mapped_column(default=True)
+
+    staff_prices: Mapped[list[StaffPrice]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True
+    )
+
+    def get_prices(self, staff_id: str | None) -> PricePair:
+        source = next((row for row in self.staff_prices if row.staff_id == staff_id), self)
+        return PricePair(source.price_cents, source.member_price_cents)

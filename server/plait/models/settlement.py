@@ -24,6 +24,7 @@ class SalonAccount(Base):
     # Positive when the operator owes the salon, negative when the salon owes the operator.
     owed_cents: Mapped[int] = mapped_column(BigInteger, default=0)
     credit_limit_cents: Mapped[int] = mapped_column(BigInteger, default=0)
+    last_receipt_number: Mapped[int] = mapped_column(default=0, server_default="0")
 
     salon: Mapped[Salon] = relationship()
 

@@ -8,6 +8,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from plait.enums import ServiceCategory
 from plait.models.base import (
     Base,
     EmailAddress,
@@ -41,6 +42,10 @@ class Staff(Base):
     title: Mapped[Name]
     is_owner: Mapped[bool] = mapped_column(default=False)
     is_cashier: Mapped[bool] = mapped_column(default=False)
+    # The categories of the services that this person does. Empty for the front desk.
+    categories: Mapped[list[ServiceCategory]] = mapped_column(
+        JSON, default=lambda: list(ServiceCategory)
+    )
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
     # The unique index limits a user to one active salon relationship.

@@ -3,7 +3,7 @@ from datetime import date, datetime
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from plait.enums import TransactionStatus, TransactionType
+from plait.enums import CounterMethod, TransactionStatus, TransactionType
 from plait.models.base import (
     Base,
     EmailAddress,
@@ -61,6 +61,8 @@ class Transaction(Base):
     topup_code: Mapped[ShortCode | None] = mapped_column(unique=True)
     cashier_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
     branch_day: Mapped[date | None]
+    # None when the method was not recorded.
+    counter_method: Mapped[CounterMethod | None]
 
     branch: Mapped[Branch | None] = relationship()
 

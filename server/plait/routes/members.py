@@ -2,7 +2,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.routes.dependencies import (
+    AppContextDep,
+    CurrentUser,
+    IdempotencyKeyDep,
+    OptionalIdempotencyKeyDep,
+)
 from plait.schemas.base import Page
 from plait.schemas.members import (
     GuestRequest,
@@ -64,9 +69,13 @@ def update_member_note(
 
 @router.post("/salons/{salon_id}/guests")
 def create_guest(
-    salon_id: str, request: GuestRequest, user: CurrentUser, context: AppContextDep
+    salon_id: str,
+    request: GuestRequest,
+    user: CurrentUser,
+    key: OptionalIdempotencyKeyDep,
+    context: AppContextDep,
 ) -> MemberResponse:
-    return members.create_guest(context, actor_id=user.id, salon_id=salon_id, request=request)
+    return members.create_guest(context, key, actor_id=user.id, salon_id=salon_id, request=request)
 
 
 @router.put("/salons/{salon_id}/guests/{guest_id}")

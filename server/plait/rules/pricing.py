@@ -1,6 +1,13 @@
 """Price arithmetic, in integer cents."""
 
+from typing import NamedTuple
+
 from plait.enums import CouponKind
+
+
+class PricePair(NamedTuple):
+    price_cents: int
+    member_price_cents: int
 
 
 def calculate_discount(subtotal_cents: int, kind: CouponKind, value: int) -> int:

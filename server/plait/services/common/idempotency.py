@@ -1,30 +1,27 @@
-"""Makes a retried write take effect once and return its first response."""
+"""Makes a retried write take effect once and return the record of that effect."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import wraps
-from typing import Concatenate, ParamSpec, TypeVar, get_type_hints
+from typing import Concatenate, ParamSpec, TypeVar
 
-from pydantic import BaseModel
 from sqlalchemy import bindparam, insert, select, update
 from sqlalchemy.exc import IntegrityError
 
 from plait.context import AppContext
 from plait.errors.base import IdempotencyKeyReusedError
 from plait.models.idempotency import IdempotencyRecord
-from plait.services.common.unit_of_work import UnitOfWork, read_only, run_transaction
+from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 
 Params = ParamSpec("Params")
-ResponseT = TypeVar("ResponseT", bound=BaseModel)
+ResponseT = TypeVar("ResponseT")
 
 _HAS_KEY = (IdempotencyRecord.user_id == bindparam("key_user_id")) & (
     IdempotencyRecord.key == bindparam("key_value")
 )
 _INSERT_RECORD = insert(IdempotencyRecord)
 _UPDATE_RECORD = update(IdempotencyRecord).where(_HAS_KEY)
-_SELECT_RECORD = select(IdempotencyRecord.fingerprint, IdempotencyRecord.response_json).where(
-    _HAS_KEY
-)
+_SELECT_RECORD = select(IdempotencyRecord.fingerprint, IdempotencyRecord.result_id).where(_HAS_KEY)
 
 
 @dataclass(frozen=True)
@@ -36,39 +33,44 @@ class IdempotencyKey:
 
 
 def idempotent(
-    function: Callable[Concatenate[UnitOfWork, Params], ResponseT],
-) -> Callable[Concatenate[AppContext, IdempotencyKey, Params], ResponseT]:
-    """Like `transactional`, and stores the response under the key in the same transaction.
+    load_response: Callable[[UnitOfWork, str, str], ResponseT],
+) -> Callable[
+    [Callable[Concatenate[UnitOfWork, Params], str]],
+    Callable[Concatenate[AppContext, IdempotencyKey, Params], ResponseT],
+]:
+    """Like `transactional`, for a function that returns the id of its result.
 
-    The decorated function is called with an `AppContext` and an `IdempotencyKey`. A refusal rolls
-    the record back, so the key stays usable.
+    The decorated function is called with an `AppContext` and an `IdempotencyKey`. The id is stored
+    under the key in the same transaction, so a refusal leaves the key usable. The first call and
+    each repeat return `load_response(work, actor_id, result_id)`, which checks the caller's access.
     """
-    response_type: type[ResponseT] = get_type_hints(function)["return"]
 
-    @wraps(function)
-    def run_function(
-        context: AppContext, key: IdempotencyKey, /, *args: Params.args, **kwargs: Params.kwargs
-    ) -> ResponseT:
-        def run_or_replay(work: UnitOfWork) -> ResponseT:
-            if stored_json := _claim_key(work, key):
-                return response_type.model_validate_json(stored_json)
-            response = function(work, *args, **kwargs)
-            _store_response(work, key, response.model_dump_json())
-            return response
+    def decorate_function(
+        function: Callable[Concatenate[UnitOfWork, Params], str],
+    ) -> Callable[Concatenate[AppContext, IdempotencyKey, Params], ResponseT]:
+        @wraps(function)
+        def run_function(
+            work: UnitOfWork, key: IdempotencyKey, /, *args: Params.args, **kwargs: Params.kwargs
+        ) -> ResponseT:
+            result_id = _claim_key(work, key)
+            if result_id is None:
+                result_id = function(work, *args, **kwargs)
+                _store_result_id(work, key, result_id)
+            return load_response(work, key.user_id, result_id)
 
-        return run_transaction(context, run_or_replay)
+        return transactional(run_function)
 
-    return run_function
+    return decorate_function
 
 
 @read_only
-def has_stored_response(work: UnitOfWork, key: IdempotencyKey) -> bool:
+def is_key_committed(work: UnitOfWork, key: IdempotencyKey) -> bool:
     """Return whether a request with `key` has committed, so that a repeat would only replay it."""
-    return _find_response(work, key) is not None
+    return _find_result_id(work, key) is not None
 
 
 def _claim_key(work: UnitOfWork, key: IdempotencyKey) -> str | None:
-    """Insert the record of `key`, or return the response JSON of the request that inserted it.
+    """Insert the record of `key`, or return the result id of the request that inserted it.
 
     A concurrent duplicate waits on the primary key until that request commits or rolls back.
     """
@@ -81,22 +83,22 @@ def _claim_key(work: UnitOfWork, key: IdempotencyKey) -> str | None:
     try:
         work.session.connection().execute(_INSERT_RECORD, record)
     except IntegrityError:
-        if stored_json := _find_response(work, key):
-            return stored_json
+        if result_id := _find_result_id(work, key):
+            return result_id
         raise
     return None
 
 
-def _store_response(work: UnitOfWork, key: IdempotencyKey, response_json: str) -> None:
-    parameters = _build_key_parameters(key) | {"response_json": response_json}
+def _store_result_id(work: UnitOfWork, key: IdempotencyKey, result_id: str) -> None:
+    parameters = _build_key_parameters(key) | {"result_id": result_id}
     work.session.connection().execute(_UPDATE_RECORD, parameters)
 
 
-def _find_response(work: UnitOfWork, key: IdempotencyKey) -> str | None:
+def _find_result_id(work: UnitOfWork, key: IdempotencyKey) -> str | None:
     record = work.session.connection().execute(_SELECT_RECORD, _build_key_parameters(key)).first()
     if record and record.fingerprint != key.fingerprint:
         raise IdempotencyKeyReusedError
-    return record.response_json if record else None
+    return record.result_id if record else None
 
 
 def _build_key_parameters(key: IdempotencyKey) -> dict[str, str]:

@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable
 from datetime import UTC, datetime
-from typing import Annotated, Any, TypeVar
+from typing import Annotated, Any, NamedTuple, TypeVar
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import Select
@@ -20,8 +20,15 @@ SortKeyT = TypeVar("SortKeyT")
 _CursorTime = Annotated[
     AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), le=datetime(9000, 1, 1, tzinfo=UTC))
 ]
-_TIME_SORT_KEY: TypeAdapter[Any] = TypeAdapter(tuple[_CursorTime, str])
-_TEXT_SORT_KEY: TypeAdapter[Any] = TypeAdapter(tuple[str, str])
+
+
+class SortOrder(NamedTuple):
+    cursor_adapter: TypeAdapter[Any]
+    is_descending: bool
+
+
+NEWEST_FIRST = SortOrder(TypeAdapter(tuple[_CursorTime, str]), is_descending=True)
+ALPHABETICAL = SortOrder(TypeAdapter(tuple[str, str]), is_descending=False)
 
 
 def encode_cursor(adapter: TypeAdapter[SortKeyT], sort_key: SortKeyT) -> str:
@@ -41,16 +48,12 @@ def fetch_page(
     query: PageQuery,
     *,
     sort_column: InstrumentedAttribute[Any],
+    sort_order: SortOrder,
     id_column: InstrumentedAttribute[str],
     build_item: Callable[[RowT], ItemT],
 ) -> Page[ItemT]:
-    """Return one page of the entities that `statement` selects.
-
-    A datetime `sort_column` sorts newest first and a text one alphabetically. `id_column` breaks
-    ties.
-    """
-    is_descending = sort_column.type.python_type is datetime
-    adapter = _TIME_SORT_KEY if is_descending else _TEXT_SORT_KEY
+    """Return one page of the entities that `statement` selects. `id_column` breaks ties."""
+    adapter, is_descending = sort_order
 
     if query.cursor:
         last_value, last_id = decode_cursor(adapter, query.cursor)

@@ -12,20 +12,23 @@ from plait.schemas.coupons import CouponOfferResponse, CouponRequest, CouponResp
 from plait.schemas.salons import RemovalResponse
 from plait.services.common import access
 from plait.services.common.idempotency import idempotent
-from plait.services.common.pagination import fetch_page
+from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.salon_dates import load_salon_date
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 
 TERM_FIELDS = ("kind", "value", "min_spend_cents", "valid_from", "valid_to")
 
 
-@idempotent
-def create_coupon(
-    work: UnitOfWork, *, actor_id: str, salon_id: str, request: CouponRequest
-) -> CouponResponse:
+def _load_coupon(work: UnitOfWork, actor_id: str, coupon_id: str) -> CouponResponse:
+    coupon = get_owned_coupon(work, actor_id, coupon_id)
+    return _build_coupon_response(coupon, load_salon_date(work, coupon.salon_id))
+
+
+@idempotent(_load_coupon)
+def create_coupon(work: UnitOfWork, *, actor_id: str, salon_id: str, request: CouponRequest) -> str:
     access.require_salon_owner(work, actor_id, salon_id)
     coupon = work.insert_row(Coupon(salon_id=salon_id, created_at=work.now, **dict(request)))
-    return _build_coupon_response(coupon, load_salon_date(work, salon_id))
+    return coupon.id
 
 
 @read_only
@@ -39,6 +42,7 @@ def list_coupons(
         select(Coupon).where(Coupon.salon_id == salon_id),
         query,
         sort_column=Coupon.created_at,
+        sort_order=NEWEST_FIRST,
         id_column=Coupon.id,
         build_item=lambda coupon: _build_coupon_response(coupon, local_date),
     )

@@ -1,7 +1,5 @@
 """Removes a deleted user's personal data. Financial rows stay, under an anonymous user row."""
 
-from collections.abc import Sequence
-
 from sqlalchemy import ColumnElement, delete, select, update
 
 from plait.enums import AuditAction
@@ -15,11 +13,9 @@ from plait.models.settlement import SalonAccount
 from plait.models.staff import Staff, StaffInvitation
 from plait.models.users import HairProfile, User
 from plait.models.voice import VoiceClip
-from plait.models.wallets import Transaction
-from plait.services.common import notifications, stored_responses
+from plait.services.common import notifications
 from plait.services.common.channels import get_access_channel
 from plait.services.common.unit_of_work import UnitOfWork
-from plait.services.deletion.retention import IDEMPOTENCY_RECORD_RETENTION
 from plait.services.queue import voice_clips
 from plait.services.salons.staff import deactivate_staff
 
@@ -39,8 +35,6 @@ def erase_personal_data(work: UnitOfWork, user: User) -> None:
     staff_ids = work.session.scalars(select(Staff.id).where(Staff.user_id == user.id)).all()
     _deactivate_matching_staff(work, Staff.user_id == user.id)
     voice_clips.delete_clips(work, VoiceClip.staff_id.in_(staff_ids))
-    topup_ids = _list_recent_counter_topup_ids(work, user.id)
-    stored_responses.delete_mentions(work, [user.id, *staff_ids, *topup_ids])
     _erase_guest_names(work, user.id)
     work.session.execute(update(QueueTicket).filter_by(user_id=user.id).values(removal_reason=None))
     notifications.delete_pending_receipts(work, user.id)
@@ -71,13 +65,3 @@ def _erase_guest_names(work: UnitOfWork, user_id: str) -> None:
         .where(AuditEntry.subject_user_id == user_id, is_transfer)
         .values(detail=ANONYMOUS_DISPLAY_NAME)
     )
-
-
-def _list_recent_counter_topup_ids(work: UnitOfWork, user_id: str) -> Sequence[str]:
-    """A cashier's stored response has the customer's name, but not their id."""
-    statement = select(Transaction.id).where(
-        Transaction.user_id == user_id,
-        Transaction.cashier_staff_id.is_not(None),
-        Transaction.posted_at > work.now - IDEMPOTENCY_RECORD_RETENTION,
-    )
-    return work.session.scalars(statement).all()

@@ -6,13 +6,13 @@ from plait.enums import AuditAction
 from plait.errors.auth import OwnAccountError
 from plait.errors.members import BothQueuedError, NotesTooLongError, SameGuestError
 from plait.models.audit import AuditEntry
+from plait.models.idempotency import IdempotencyRecord
 from plait.models.members import ImportedRecord, Member
 from plait.models.orders import Order, ServiceCard
 from plait.models.queue import QueueTicket
 from plait.rules.member_details import MAX_NOTE_LENGTH, join_notes
 from plait.rules.tickets import QUEUED_STATUSES
-from plait.schemas.members import MemberResponse
-from plait.services.common import access, audit, channels, memberships, stored_responses
+from plait.services.common import access, audit, channels, memberships
 from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork
 from plait.services.members import codes, members
@@ -24,13 +24,14 @@ _USER_ID_COLUMNS = (
     ServiceCard.user_id,
     ImportedRecord.user_id,
     AuditEntry.subject_user_id,
+    IdempotencyRecord.result_id,
 )
 
 
-@idempotent
+@idempotent(members.load_member)
 def merge_guests(
     work: UnitOfWork, *, actor_id: str, salon_id: str, guest_id: str, duplicate_id: str
-) -> MemberResponse:
+) -> str:
     access.require_salon_staff(work, actor_id, salon_id)
     guests = {
         locked_id: memberships.lock_guest(work, salon_id, locked_id)
@@ -43,10 +44,10 @@ def merge_guests(
     )
 
 
-@idempotent
+@idempotent(members.load_member)
 def link_guest(
     work: UnitOfWork, *, actor_id: str, salon_id: str, guest_id: str, short_code: str
-) -> MemberResponse:
+) -> str:
     staff = access.require_salon_staff(work, actor_id, salon_id)
     guest = memberships.lock_guest(work, salon_id, guest_id)
     account = codes.enroll_code_holder(work, salon_id, short_code)
@@ -58,7 +59,7 @@ def link_guest(
 
 def _transfer_guest(
     work: UnitOfWork, source: Member, target: Member, action: AuditAction, actor_id: str
-) -> MemberResponse:
+) -> str:
     _check_queued_tickets(work, [source.user_id, target.user_id])
     _merge_details(source, target)
     members.publish_guest_change(work, source.user_id)
@@ -75,14 +76,13 @@ def _transfer_guest(
     # The foreign keys refuse this if any record still refers to the guest.
     work.session.delete(source.user)
     work.session.delete(source)
-    return members.build_member_response(work, target)
+    return target.user_id
 
 
 def _move_records(work: UnitOfWork, source: Member, target_id: str) -> None:
     for column in _USER_ID_COLUMNS:
         statement = update(column.class_).where(column == source.user_id)
         work.session.execute(statement.values({column: target_id}))
-    stored_responses.replace_guest_id(work, source.salon_id, source.user_id, target_id)
 
 
 def _check_queued_tickets(work: UnitOfWork, user_ids: list[str]) -> None:

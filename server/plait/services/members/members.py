@@ -3,11 +3,13 @@
 from sqlalchemy import select
 
 from plait.enums import OrderStatus
+from plait.errors.base import NotFoundError
 from plait.models.members import Member
 from plait.models.orders import Order
 from plait.models.queue import QueueTicket
 from plait.schemas.members import GuestRequest, MemberResponse
 from plait.services.common import access, channels, memberships
+from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 from plait.services.coupons import user_coupons
 from plait.services.members import search
@@ -20,14 +22,20 @@ def get_member(work: UnitOfWork, *, actor_id: str, salon_id: str, member_id: str
     return build_member_response(work, work.get_row(Member, (salon_id, member_id)))
 
 
-@transactional
-def create_guest(
-    work: UnitOfWork, *, actor_id: str, salon_id: str, request: GuestRequest
-) -> MemberResponse:
+def load_member(work: UnitOfWork, actor_id: str, user_id: str) -> MemberResponse:
+    """Return the member `user_id` of the salon where `actor_id` works."""
+    staff = access.find_active_staff(work, actor_id)
+    if staff is None:
+        raise NotFoundError
+    return build_member_response(work, work.get_row(Member, (staff.salon_id, user_id)))
+
+
+@idempotent(load_member)
+def create_guest(work: UnitOfWork, *, actor_id: str, salon_id: str, request: GuestRequest) -> str:
     access.require_salon_staff(work, actor_id, salon_id)
     guest = memberships.create_guest(work, salon_id, request.display_name, request.phone)
     guest.note = request.note
-    return build_member_response(work, guest)
+    return guest.user_id
 
 
 @transactional

@@ -10,7 +10,7 @@ from plait.rules.member_details import split_name
 from plait.schemas.base import Page
 from plait.schemas.members import MemberQuery, MemberSummaryResponse
 from plait.services.common import access
-from plait.services.common.pagination import fetch_page
+from plait.services.common.pagination import ALPHABETICAL, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 
 MAX_LISTED_DUPLICATES = 10
@@ -36,6 +36,7 @@ def search_members(
         statement,
         query,
         sort_column=Member.display_name,
+        sort_order=ALPHABETICAL,
         id_column=Member.user_id,
         build_item=lambda member: member,
     )

@@ -8,14 +8,13 @@ from plait.models.salons import Branch, Service
 from plait.models.staff import Staff
 from plait.rules.pricing import calculate_default_card_price
 from plait.schemas.checkout import OrderLineRequest, QuoteOrderRequest
-from plait.schemas.orders import OrderResponse
 from plait.schemas.service_cards import CardPriceResponse, IssueCardRequest
 from plait.services.common import access
 from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.orders import lifecycle, payments
 from plait.services.orders.drafts import build_draft_order
-from plait.services.orders.responses import reload_order_response
+from plait.services.orders.queries import reload_order
 
 
 @read_only
@@ -28,8 +27,8 @@ def get_default_card_price(
     return CardPriceResponse(price_cents=price_cents)
 
 
-@idempotent
-def issue_card(work: UnitOfWork, *, actor_id: str, request: IssueCardRequest) -> OrderResponse:
+@idempotent(reload_order)
+def issue_card(work: UnitOfWork, *, actor_id: str, request: IssueCardRequest) -> str:
     staff = access.require_branch_staff(work, actor_id, request.branch_id)
     access.require_cashier(staff, request.user_id)
     order = _build_card_sale(work, staff, request)
@@ -44,7 +43,7 @@ def issue_card(work: UnitOfWork, *, actor_id: str, request: IssueCardRequest) ->
         raise SalonSuspendedError
     else:
         lifecycle.send_order_notification(work, order)
-    return reload_order_response(work, order)
+    return order.id
 
 
 def _build_card_sale(work: UnitOfWork, staff: Staff, request: IssueCardRequest) -> Order:

@@ -15,11 +15,12 @@ from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.orders import lifecycle, payment_sources
 from plait.services.orders.drafts import build_draft_order
+from plait.services.orders.queries import reload_order
 from plait.services.orders.responses import reload_order_response
 
 
-@idempotent
-def create_order(work: UnitOfWork, *, actor_id: str, request: CreateOrderRequest) -> OrderResponse:
+@idempotent(reload_order)
+def create_order(work: UnitOfWork, *, actor_id: str, request: CreateOrderRequest) -> str:
     access.require_branch_staff(work, actor_id, request.branch_id)
     branch = work.lock_row(Branch, request.branch_id)
     order = build_draft_order(work, branch, request, OrderKind.SERVICES)
@@ -30,7 +31,7 @@ def create_order(work: UnitOfWork, *, actor_id: str, request: CreateOrderRequest
     lifecycle.lock_customer(work, order)
     lifecycle.insert_order(work, order)
     lifecycle.send_order_notification(work, order)
-    return reload_order_response(work, order)
+    return order.id
 
 
 @transactional

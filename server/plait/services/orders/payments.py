@@ -10,11 +10,11 @@ from plait.models.wallets import Wallet
 from plait.schemas.orders import OrderResponse
 from plait.schemas.payments import PayOrderRequest
 from plait.services.common import access
-from plait.services.common.idempotency import IdempotencyKey, has_stored_response, idempotent
+from plait.services.common.idempotency import IdempotencyKey, idempotent, is_key_committed
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.ledger import ledger
 from plait.services.orders import lifecycle, payment_sources
-from plait.services.orders.responses import reload_order_response
+from plait.services.orders.queries import reload_order
 from plait.services.wallet.pin_reset_limits import check_payment_limit
 from plait.services.wallet.pin_verification import verify_pin
 
@@ -28,31 +28,31 @@ def pay_order(
     request: PayOrderRequest,
 ) -> OrderResponse:
     # A replay moves no money, and must succeed even if the PIN has since been locked or changed.
-    if not has_stored_response(context, key):
+    if not is_key_committed(context, key):
         _check_order_access(context, user_id=user_id, order_id=order_id)
         verify_pin(context, user_id=user_id, pin=request.pin)
     return _commit_payment(context, key, user_id=user_id, order_id=order_id, request=request)
 
 
-@idempotent
-def record_counter_payment(work: UnitOfWork, *, actor_id: str, order_id: str) -> OrderResponse:
+@idempotent(reload_order)
+def record_counter_payment(work: UnitOfWork, *, actor_id: str, order_id: str) -> str:
     order, staff = lifecycle.lock_open_order_as_staff(work, actor_id, order_id)
     if order.kind is OrderKind.CARD_SALE:
         access.require_cashier(staff, order.user_id)
     pay_at_counter(work, order, staff)
-    return reload_order_response(work, order)
+    return order.id
 
 
-@idempotent
+@idempotent(reload_order)
 def redeem_guest_card(
     work: UnitOfWork, *, actor_id: str, order_id: str, service_card_id: str
-) -> OrderResponse:
+) -> str:
     order, staff = lifecycle.lock_open_order_as_staff(work, actor_id, order_id)
     if not order.user.is_guest:
         raise CustomerConfirmationRequiredError
     order.cashier_staff_id = staff.id
     _pay_with_card(work, order, service_card_id)
-    return reload_order_response(work, order)
+    return order.id
 
 
 def pay_at_counter(work: UnitOfWork, order: Order, staff: Staff) -> None:
@@ -65,17 +65,17 @@ def _check_order_access(work: UnitOfWork, *, user_id: str, order_id: str) -> Non
     lifecycle.require_order_customer(work.get_row(Order, order_id), user_id)
 
 
-@idempotent
+@idempotent(reload_order)
 def _commit_payment(
     work: UnitOfWork, *, user_id: str, order_id: str, request: PayOrderRequest
-) -> OrderResponse:
+) -> str:
     order = lifecycle.lock_open_order_as_customer(work, user_id, order_id)
     wallet = work.lock_row(Wallet, user_id)
     if request.service_card_id:
         _pay_with_card(work, order, request.service_card_id)
     else:
         _pay_from_balance(work, order, wallet, request)
-    return reload_order_response(work, order)
+    return order.id
 
 
 def _pay_from_balance(

@@ -9,12 +9,17 @@ from plait.enums import OrderStatus
 from plait.errors.base import NotFoundError
 from plait.models.orders import Order
 from plait.models.staff import Staff
+from plait.models.users import User
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.orders import OrderFilters, OrderResponse, SalonOrdersQuery
 from plait.services.common import access
-from plait.services.common.pagination import fetch_page
+from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
-from plait.services.orders.responses import ORDER_STATEMENT, build_order_response
+from plait.services.orders.responses import (
+    ORDER_STATEMENT,
+    build_order_response,
+    reload_order_response,
+)
 
 # Built once, because every `/me/summary` request runs it.
 _OPEN_ORDERS_STATEMENT = ORDER_STATEMENT.where(
@@ -35,6 +40,14 @@ def get_order(work: UnitOfWork, *, actor_id: str, order_id: str) -> OrderRespons
 def load_order(work: UnitOfWork, *, order_id: str) -> OrderResponse:
     """Return the order without a permission check, for subscribers that passed `get_order`."""
     return _fetch_order(work, order_id)
+
+
+def reload_order(work: UnitOfWork, actor_id: str, order_id: str) -> OrderResponse:
+    """Return the order after a write by its customer, the staff of its branch or an operator."""
+    order = work.get_row(Order, order_id)
+    if order.user_id != actor_id and not work.get_row(User, actor_id).is_operator:
+        access.require_branch_staff(work, actor_id, order.branch_id)
+    return reload_order_response(work, order)
 
 
 def list_open_orders(work: UnitOfWork, user_id: str) -> list[OrderResponse]:
@@ -102,6 +115,7 @@ def _fetch_order_page(
         select(Order).options(load_only(sort_column)).where(*conditions, sort_column.is_not(None)),
         query,
         sort_column=sort_column,
+        sort_order=NEWEST_FIRST,
         id_column=Order.id,
         build_item=lambda order: order.id,
     )

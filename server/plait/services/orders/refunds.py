@@ -22,7 +22,7 @@ from plait.services.common.idempotency import IdempotencyKey, idempotent
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.ledger import ledger
 from plait.services.orders.lifecycle import publish_order
-from plait.services.orders.responses import reload_order_response
+from plait.services.orders.queries import reload_order
 from plait.services.wallet import wallets
 
 
@@ -37,8 +37,8 @@ def refund_order(
         raise
 
 
-@idempotent
-def _commit_refund(work: UnitOfWork, *, actor_id: str, order_id: str, reason: str) -> OrderResponse:
+@idempotent(reload_order)
+def _commit_refund(work: UnitOfWork, *, actor_id: str, order_id: str, reason: str) -> str:
     order = work.lock_row(Order, order_id)
     is_by_operator = _acts_as_operator(work, actor_id, order)
     staff = None if is_by_operator else _require_refunding_staff(work, actor_id, order)
@@ -50,7 +50,7 @@ def _commit_refund(work: UnitOfWork, *, actor_id: str, order_id: str, reason: st
     order.refunded_cents = _reverse_payment(work, order, is_by_operator=is_by_operator)
     order.refund_staff_id = staff.id if staff else None
     _mark_order_refunded(work, order, actor_id=actor_id, reason=reason)
-    return reload_order_response(work, order)
+    return order.id
 
 
 def _acts_as_operator(work: UnitOfWork, user_id: str, order: Order) -> bool:

@@ -15,18 +15,18 @@ from plait.errors.queue import (
 )
 from plait.errors.salons import BranchDeactivatedError
 from plait.models.members import Member
-from plait.models.queue import QueueTicket
+from plait.models.queue import QueueTicket, TicketService
 from plait.models.salons import Branch, Service
 from plait.models.users import User
 from plait.rules.branch_time import get_branch_day
 from plait.rules.opening_hours import get_opening_status
 from plait.rules.tickets import calculate_expiry_time
 from plait.schemas.queue import WalkInRequest
-from plait.schemas.tickets import JoinQueueRequest, TicketChoices, TicketResponse
+from plait.schemas.tickets import JoinQueueRequest, TicketChoices
 from plait.services.common import access, memberships
 from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork
-from plait.services.queue import stylists, ticket_expiry, ticket_transitions
+from plait.services.queue import stylists, ticket_expiry, ticket_transitions, tickets
 
 
 def get_branch_by_code(work: UnitOfWork, queue_code: str) -> Branch:
@@ -38,8 +38,8 @@ def get_branch_by_code(work: UnitOfWork, queue_code: str) -> Branch:
     return branch
 
 
-@idempotent
-def join_queue(work: UnitOfWork, *, user_id: str, request: JoinQueueRequest) -> TicketResponse:
+@idempotent(tickets.load_ticket)
+def join_queue(work: UnitOfWork, *, user_id: str, request: JoinQueueRequest) -> str:
     branch = work.lock_row(Branch, get_branch_by_code(work, request.queue_code).id)
     if ticket := _find_blocking_ticket(work, user_id):
         raise AlreadyQueuedError(ticket_id=ticket.id, salon_name=ticket.branch.salon.name)
@@ -52,10 +52,8 @@ def join_queue(work: UnitOfWork, *, user_id: str, request: JoinQueueRequest) -> 
     return _create_ticket(work, branch, user_id, request)
 
 
-@idempotent
-def add_walk_in(
-    work: UnitOfWork, *, actor_id: str, branch_id: str, request: WalkInRequest
-) -> TicketResponse:
+@idempotent(tickets.load_ticket)
+def add_walk_in(work: UnitOfWork, *, actor_id: str, branch_id: str, request: WalkInRequest) -> str:
     """Queue a guest. Closing and pausing stop only the joins that customers make themselves."""
     access.require_branch_staff(work, actor_id, branch_id)
     branch = work.lock_row(Branch, branch_id)
@@ -90,9 +88,7 @@ def _find_blocking_ticket(work: UnitOfWork, user_id: str) -> QueueTicket | None:
     return ticket
 
 
-def _create_ticket(
-    work: UnitOfWork, branch: Branch, user_id: str, choices: TicketChoices
-) -> TicketResponse:
+def _create_ticket(work: UnitOfWork, branch: Branch, user_id: str, choices: TicketChoices) -> str:
     """The caller holds the lock on `branch`, which serialises the numbering."""
     _validate_choices(work, branch, choices)
     now = work.now
@@ -108,6 +104,7 @@ def _create_ticket(
             user_id=user_id,
             service_id=choices.service_id,
             preferred_staff_id=choices.preferred_staff_id,
+            services=[TicketService.build_from(work.get_row(Service, choices.service_id))],
             branch_day=branch_day,
             number=(last_number or 0) + 1,
             status=TicketStatus.WAITING,
@@ -118,7 +115,7 @@ def _create_ticket(
     response = ticket_transitions.publish_and_load_ticket(work, ticket)
     ticket.quoted_window_start = response.call_window_start
     ticket.quoted_window_end = response.call_window_end
-    return response
+    return ticket.id
 
 
 def _validate_choices(work: UnitOfWork, branch: Branch, choices: TicketChoices) -> None:

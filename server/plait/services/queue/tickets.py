@@ -18,10 +18,14 @@ def require_ticket_access(work: UnitOfWork, actor_id: str, ticket_id: str) -> Qu
     return ticket
 
 
-@read_only
-def get_ticket(work: UnitOfWork, *, actor_id: str, ticket_id: str) -> TicketResponse:
+def load_ticket(work: UnitOfWork, actor_id: str, ticket_id: str) -> TicketResponse:
     require_ticket_access(work, actor_id, ticket_id)
     return load_ticket_response(work, ticket_id)
+
+
+@read_only
+def get_ticket(work: UnitOfWork, *, actor_id: str, ticket_id: str) -> TicketResponse:
+    return load_ticket(work, actor_id, ticket_id)
 
 
 @transactional

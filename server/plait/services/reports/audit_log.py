@@ -8,7 +8,7 @@ from plait.models.staff import Staff
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.reports import AuditEntryResponse
 from plait.services.common import access
-from plait.services.common.pagination import fetch_page
+from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 
 
@@ -25,6 +25,7 @@ def list_audit_entries(
         .options(joinedload(AuditEntry.actor), joinedload(AuditEntry.subject_user)),
         query,
         sort_column=AuditEntry.created_at,
+        sort_order=NEWEST_FIRST,
         id_column=AuditEntry.id,
         build_item=lambda entry: _build_entry_response(entry, staff_user_ids),
     )

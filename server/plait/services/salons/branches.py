@@ -38,10 +38,13 @@ def list_branches(work: UnitOfWork, *, actor_id: str, salon_id: str) -> list[Bra
     return [BranchResponse.model_validate(branch) for branch in branches]
 
 
-@idempotent
-def create_branch(
-    work: UnitOfWork, *, actor_id: str, salon_id: str, request: BranchRequest
-) -> BranchResponse:
+def _load_branch(work: UnitOfWork, actor_id: str, branch_id: str) -> BranchResponse:
+    access.require_branch_owner(work, actor_id, branch_id)
+    return BranchResponse.model_validate(work.get_row(Branch, branch_id))
+
+
+@idempotent(_load_branch)
+def create_branch(work: UnitOfWork, *, actor_id: str, salon_id: str, request: BranchRequest) -> str:
     owner = access.require_salon_owner(work, actor_id, salon_id)
     records.check_record_limit(work, Branch, salon_id, MAX_BRANCHES_PER_SALON)
 
@@ -49,7 +52,7 @@ def create_branch(
     _apply_request(branch, request)
     work.insert_row(branch)
     work.insert_row(StaffAssignment(staff_id=owner.id, branch_id=branch.id))
-    return BranchResponse.model_validate(branch)
+    return branch.id
 
 
 @transactional

@@ -25,10 +25,16 @@ def list_services(work: UnitOfWork, *, actor_id: str, salon_id: str) -> list[Ser
     return [ServiceResponse.model_validate(service) for service in services]
 
 
-@idempotent
+def _load_service(work: UnitOfWork, actor_id: str, service_id: str) -> ServiceResponse:
+    service = work.get_row(Service, service_id)
+    access.require_salon_owner(work, actor_id, service.salon_id)
+    return ServiceResponse.model_validate(service)
+
+
+@idempotent(_load_service)
 def create_service(
     work: UnitOfWork, *, actor_id: str, salon_id: str, request: CreateServiceRequest
-) -> ServiceResponse:
+) -> str:
     access.require_salon_owner(work, actor_id, salon_id)
     service = Service(salon_id=salon_id, **dict(request))
     _check_member_price(service)
@@ -36,7 +42,7 @@ def create_service(
 
     work.insert_row(service)
     _record_action(work, AuditAction.SERVICE_CREATED, actor_id, service, service.price_cents)
-    return ServiceResponse.model_validate(service)
+    return service.id
 
 
 @transactional

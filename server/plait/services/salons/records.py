@@ -43,7 +43,7 @@ def _has_history(work: UnitOfWork, record: SalonRecord) -> bool:
         for table in metadata.tables.values()
         if table is not StaffAssignment.__table__
         for foreign_key in table.foreign_keys
-        if foreign_key.column.table is record.__table__
+        if foreign_key.column.table is record.__table__ and foreign_key.ondelete != "CASCADE"
     ]
     return bool(work.session.scalar(select(or_(*references))))
 

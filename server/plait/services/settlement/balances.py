@@ -10,7 +10,7 @@ from plait.schemas.base import Page
 from plait.schemas.operator import SalonSearchQuery
 from plait.schemas.settlement import SettlementBalanceResponse
 from plait.services.common import access
-from plait.services.common.pagination import fetch_page
+from plait.services.common.pagination import ALPHABETICAL, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 
 
@@ -40,6 +40,7 @@ def list_settlement_balances(
         select(Salon).where(Salon.name.contains(query.search, autoescape=True)),
         query,
         sort_column=Salon.name,
+        sort_order=ALPHABETICAL,
         id_column=Salon.id,
         build_item=lambda salon: salon.id,
     )

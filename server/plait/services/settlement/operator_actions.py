@@ -2,7 +2,7 @@
 
 from sqlalchemy import select
 
-from plait.enums import AuditAction, TransactionType
+from plait.enums import AuditAction, SettlementKind, TransactionType
 from plait.errors.base import NotFoundError
 from plait.errors.operator import DuplicateReferenceError, WithdrawalCompletedError
 from plait.models.settlement import SalonAccount, SettlementEntry
@@ -35,12 +35,19 @@ def update_salon_terms(
     return build_settlement_balance_response(account)
 
 
-@idempotent
-def record_transfer(
-    work: UnitOfWork, *, actor_id: str, salon_id: str, request: TransferRequest
+def _load_settlement_balance(
+    work: UnitOfWork, actor_id: str, salon_id: str
 ) -> SettlementBalanceResponse:
     access.require_operator(work, actor_id)
-    account = work.lock_row(SalonAccount, salon_id)
+    return build_settlement_balance_response(work.get_row(SalonAccount, salon_id))
+
+
+@idempotent(_load_settlement_balance)
+def record_transfer(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, request: TransferRequest
+) -> str:
+    access.require_operator(work, actor_id)
+    work.lock_row(SalonAccount, salon_id)
     _check_reference_unused(work, request.reference)
 
     is_from_salon = request.direction is TransferDirection.FROM_SALON
@@ -54,13 +61,25 @@ def record_transfer(
         detail=request.reference,
         amount_cents=amount_cents,
     )
-    return build_settlement_balance_response(account)
+    return salon_id
 
 
-@idempotent
+def _load_completed_withdrawal(
+    work: UnitOfWork, actor_id: str, transaction_id: str
+) -> CompletedWithdrawalResponse:
+    access.require_operator(work, actor_id)
+    statement = select(
+        SettlementEntry.transaction_id,
+        (-SettlementEntry.operator_cash_cents).label("amount_cents"),
+        SettlementEntry.reference,
+    ).filter_by(transaction_id=transaction_id, kind=SettlementKind.WITHDRAWAL_COMPLETION)
+    return CompletedWithdrawalResponse.model_validate(work.session.execute(statement).one())
+
+
+@idempotent(_load_completed_withdrawal)
 def complete_withdrawal(
     work: UnitOfWork, *, actor_id: str, transaction_id: str, reference: str
-) -> CompletedWithdrawalResponse:
+) -> str:
     """Complete a withdrawal and erase its contact address."""
     access.require_operator(work, actor_id)
     transaction = work.lock_row(Transaction, transaction_id)
@@ -83,9 +102,7 @@ def complete_withdrawal(
         detail=reference,
         amount_cents=amount_cents,
     )
-    return CompletedWithdrawalResponse(
-        transaction_id=transaction.id, amount_cents=amount_cents, reference=reference
-    )
+    return transaction_id
 
 
 def _set_participating(

@@ -13,7 +13,7 @@ from plait.schemas.operator import (
     PendingWithdrawalResponse,
 )
 from plait.services.common import access
-from plait.services.common.pagination import fetch_page
+from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.ledger.totals import get_ledger_totals
 
@@ -44,6 +44,7 @@ def list_blocked_refunds(
         .options(joinedload(Order.salon), joinedload(Order.user), joinedload(Order.service_card)),
         query,
         sort_column=Order.refund_blocked_at,
+        sort_order=NEWEST_FIRST,
         id_column=Order.id,
         build_item=_build_blocked_refund,
     )
@@ -59,6 +60,7 @@ def list_pending_withdrawals(
         select(Withdrawal).options(joinedload(Withdrawal.transaction)),
         query,
         sort_column=Withdrawal.created_at,
+        sort_order=NEWEST_FIRST,
         id_column=Withdrawal.transaction_id,
         build_item=_build_pending_withdrawal,
     )

@@ -20,7 +20,7 @@ from plait.schemas.settlement import (
 )
 from plait.services.common import access
 from plait.services.common.aggregates import build_integer_sum
-from plait.services.common.pagination import fetch_page
+from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.salon_dates import get_salon_time_zone
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 
@@ -120,6 +120,7 @@ def _fetch_line_page(
         select(SettlementEntry).where(condition),
         query,
         sort_column=SettlementEntry.created_at,
+        sort_order=NEWEST_FIRST,
         id_column=SettlementEntry.id,
         build_item=lambda entry: entry.id,
     )

@@ -37,10 +37,14 @@ def preview_topup(
     return _build_response(work, topup)
 
 
-@idempotent
-def confirm_topup(
-    work: UnitOfWork, *, actor_id: str, branch_id: str, code: str
-) -> CounterTopupResponse:
+def _load_confirmed_topup(work: UnitOfWork, actor_id: str, topup_id: str) -> CounterTopupResponse:
+    topup = work.get_row(Transaction, topup_id)
+    access.require_branch_staff(work, actor_id, str(topup.branch_id))
+    return _build_response(work, topup)
+
+
+@idempotent(_load_confirmed_topup)
+def confirm_topup(work: UnitOfWork, *, actor_id: str, branch_id: str, code: str) -> str:
     cashier, topup = _authorize_cashier(work, actor_id, branch_id, code)
     time_zone = work.get_row(Branch, branch_id).time_zone
     work.lock_row(Wallet, topup.user_id)
@@ -59,7 +63,7 @@ def confirm_topup(
         subject_user_id=topup.user_id,
         amount_cents=topup.amount_cents,
     )
-    return _build_response(work, topup)
+    return topup.id
 
 
 def _authorize_cashier(

@@ -19,7 +19,7 @@ from plait.models.wallets import Transaction, Wallet
 from plait.rules.topups import get_topup_status
 from plait.schemas.base import Page
 from plait.schemas.wallet import WalletEntryResponse, WalletHistoryQuery, WalletOverviewResponse
-from plait.services.common.pagination import fetch_page
+from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.wallet import pin_reset_limits
 
@@ -70,6 +70,7 @@ def list_entries(
         statement,
         query,
         sort_column=Transaction.posted_at,
+        sort_order=NEWEST_FIRST,
         id_column=Transaction.id,
         build_item=lambda row: _build_entry(row, now),
     )

@@ -50,10 +50,14 @@ def create_topup(
     return _record_charge_status(context, topup_id, charge_status)
 
 
-@idempotent
-def _insert_pending_topup(
-    work: UnitOfWork, topup_id: str, user_id: str, amount_cents: int
-) -> TopupResponse:
+def _load_topup(work: UnitOfWork, user_id: str, topup_id: str) -> TopupResponse:
+    topup = work.get_row(Transaction, topup_id)
+    wallets.require_own_transaction(topup, user_id, TransactionType.TOPUP)
+    return build_topup_response(work, topup)
+
+
+@idempotent(_load_topup)
+def _insert_pending_topup(work: UnitOfWork, topup_id: str, user_id: str, amount_cents: int) -> str:
     wallet = wallets.lock_open_wallet(work, user_id)
     # Open top-ups count towards the limit, so that parallel charges cannot exceed it together.
     open_cents = work.session.scalar(
@@ -71,8 +75,8 @@ def _insert_pending_topup(
         created_at=now,
         posted_at=now,
     )
-    work.session.add(topup)
-    return build_topup_response(work, topup)
+    work.insert_row(topup)
+    return topup_id
 
 
 @transactional
@@ -93,9 +97,7 @@ def _record_charge_status(
 
 @read_only
 def get_topup(work: UnitOfWork, *, user_id: str, topup_id: str) -> TopupResponse:
-    topup = work.get_row(Transaction, topup_id)
-    wallets.require_own_transaction(topup, user_id, TransactionType.TOPUP)
-    return build_topup_response(work, topup)
+    return _load_topup(work, user_id, topup_id)
 
 
 @transactional

@@ -5,7 +5,7 @@ from plait.enums import TransactionType
 from plait.errors.wallet import ZeroBalanceError
 from plait.models.wallets import Transaction, Withdrawal
 from plait.schemas.wallet import WalletTransactionResponse
-from plait.services.common.idempotency import IdempotencyKey, has_stored_response, idempotent
+from plait.services.common.idempotency import IdempotencyKey, idempotent, is_key_committed
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.ledger import ledger
 from plait.services.wallet import pin_reset_limits, wallets
@@ -15,7 +15,7 @@ from plait.services.wallet.pin_verification import verify_pin
 def request_withdrawal(
     context: AppContext, key: IdempotencyKey, *, user_id: str, pin: str
 ) -> WalletTransactionResponse:
-    if not has_stored_response(context, key):
+    if not is_key_committed(context, key):
         verify_pin(context, user_id=user_id, pin=pin)
     return _commit_withdrawal(context, key, user_id)
 
@@ -24,9 +24,7 @@ def request_withdrawal(
 def get_withdrawal(
     work: UnitOfWork, *, user_id: str, transaction_id: str
 ) -> WalletTransactionResponse:
-    transaction = work.get_row(Transaction, transaction_id)
-    wallets.require_own_transaction(transaction, user_id, TransactionType.REFUND)
-    return WalletTransactionResponse.model_validate(transaction)
+    return _load_withdrawal(work, user_id, transaction_id)
 
 
 def create_withdrawal(work: UnitOfWork, user_id: str) -> Transaction:
@@ -44,6 +42,14 @@ def create_withdrawal(work: UnitOfWork, user_id: str) -> Transaction:
     return transaction
 
 
-@idempotent
-def _commit_withdrawal(work: UnitOfWork, user_id: str) -> WalletTransactionResponse:
-    return WalletTransactionResponse.model_validate(create_withdrawal(work, user_id))
+def _load_withdrawal(
+    work: UnitOfWork, user_id: str, transaction_id: str
+) -> WalletTransactionResponse:
+    transaction = work.get_row(Transaction, transaction_id)
+    wallets.require_own_transaction(transaction, user_id, TransactionType.REFUND)
+    return WalletTransactionResponse.model_validate(transaction)
+
+
+@idempotent(_load_withdrawal)
+def _commit_withdrawal(work: UnitOfWork, user_id: str) -> str:
+    return create_withdrawal(work, user_id).id

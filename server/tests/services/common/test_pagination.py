@@ -4,7 +4,9 @@ from sqlalchemy import select
 from plait.errors.base import InvalidCursorError
 from plait.models.users import User
 from plait.schemas.base import PageQuery
-from plait.services.common.pagination import fetch_page
+from plait.services.common.pagination import ALPHABETICAL, NEWEST_FIRST, fetch_page
+
+SORT_ORDERS = {"created_at": NEWEST_FIRST, "display_name": ALPHABETICAL}
 
 
 def fetch_names(factory, sort_column, cursor=None):
@@ -14,6 +16,7 @@ def fetch_names(factory, sort_column, cursor=None):
             select(User),
             PageQuery(cursor=cursor, limit=2),
             sort_column=sort_column,
+            sort_order=SORT_ORDERS[sort_column.key],
             id_column=User.id,
             build_item=lambda user: user.display_name,
         )
