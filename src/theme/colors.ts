@@ -33,6 +33,11 @@ export const lightColors = {
   warningFill: '#FEF3C7',
   danger: '#B91C1C',
   dangerFill: '#FEF2F2',
+  pink: '#9D174D',
+  pinkFill: '#FCE7F3',
+  blue: '#1E40AF',
+  blueFill: '#DBEAFE',
+  greenFill: '#D1FAE5',
   backdrop: 'rgba(29, 3, 95, 0.5)',
 };
 
@@ -58,6 +63,11 @@ export const darkColors: Colors = {
   warningFill: '#43300B',
   danger: '#FCA5A5',
   dangerFill: '#450A0A',
+  pink: '#F9A8D4',
+  pinkFill: '#500724',
+  blue: '#93C5FD',
+  blueFill: '#172E6B',
+  greenFill: '#0B3B32',
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };
 
@@ -76,7 +86,12 @@ export const tones = {
   success: { text: 'success', fill: 'successFill' },
   warning: { text: 'warning', fill: 'warningFill' },
   danger: { text: 'danger', fill: 'dangerFill' },
+  pink: { text: 'pink', fill: 'pinkFill' },
+  blue: { text: 'blue', fill: 'blueFill' },
+  green: { text: 'success', fill: 'greenFill' },
   onGradient: { text: 'onPrimary', fill: 'onGradientFill' },
 } as const satisfies Record<string, { text: ColorName; fill: ColorName }>;
 
 export type Tone = keyof typeof tones;
+
+export const avatarTones: readonly Tone[] = ['accent', 'pink', 'warning', 'blue', 'green'];

@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
-import { radii, sizes, type Tone, tones, useColors } from '../../theme';
+import { avatarTones, radii, sizes, type Tone, tones, useColors } from '../../theme';
 import { getInitials } from '../../utils/text';
 
 interface CircleProps {
@@ -38,6 +38,20 @@ export function InitialsCircle({
         {getInitials(name)}
       </Text>
     </Circle>
+  );
+}
+
+interface AvatarProps {
+  /** Chooses the colour: the staff id of a stylist, or the user id of a customer. */
+  personId: string;
+  name: string;
+  size?: number;
+}
+
+export function Avatar({ personId, name, size }: AvatarProps) {
+  const checksum = [...personId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return (
+    <InitialsCircle name={name} size={size} tone={avatarTones[checksum % avatarTones.length]} />
   );
 }
 

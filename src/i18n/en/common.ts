@@ -9,6 +9,8 @@ export const common = {
   loading: 'Loading',
   openSettings: 'Open Settings',
   retry: 'Retry',
+  otherReason: 'Other',
+  reason: 'Reason',
   save: 'Save',
   clearSearch: 'Clear search',
   live: 'Live',
