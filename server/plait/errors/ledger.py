@@ -29,3 +29,10 @@ class RefundCreditLimitError(RefusalError):
 class AccountDeletedError(RefusalError):
     code = "account_deleted"
     message = "This customer has deleted their account."
+
+
+class AmountChangedError(RefusalError):
+    """Details: the current `amount_cents`."""
+
+    code = "amount_changed"
+    message = "The amount has changed. Check the new amount and confirm again."

@@ -1,10 +1,10 @@
 from datetime import datetime
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, Enum, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plait.enums import AuditAction
-from plait.models.base import Base, Id, PrimaryId, ShortText, build_table_args
+from plait.models.base import Base, Id, PrimaryId, ShortText, build_table_args, list_enum_values
 from plait.models.users import User
 
 
@@ -16,7 +16,10 @@ class AuditEntry(Base):
 
     id: Mapped[PrimaryId]
     salon_id: Mapped[Id | None] = mapped_column(ForeignKey("salons.id"))
-    action: Mapped[AuditAction]
+    # A VARCHAR, so that a new action needs no migration.
+    action: Mapped[AuditAction] = mapped_column(
+        Enum(AuditAction, native_enum=False, length=40, values_callable=list_enum_values)
+    )
     # People are referenced by id, so that account deletion also erases their name here.
     actor_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
     subject_user_id: Mapped[Id | None] = mapped_column(ForeignKey("users.id"))

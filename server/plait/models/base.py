@@ -21,6 +21,10 @@ def create_binary_string(length: int) -> String:
     return String(length, collation="utf8mb4_bin")
 
 
+def list_enum_values(enum_type: type[enum.StrEnum]) -> list[str]:
+    return [member.value for member in enum_type]
+
+
 def build_table_args(*items: SchemaItem) -> tuple[Any, ...]:
     """Return `__table_args__` with `items` and a case- and accent-insensitive collation."""
     return (*items, {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_unicode_520_ci"})
@@ -67,6 +71,6 @@ class Base(DeclarativeBase):
         type_annotation_map={
             datetime: UtcDateTime,
             float: Double,
-            enum.StrEnum: Enum(enum.Enum, values_callable=lambda members: list(map(str, members))),
+            enum.StrEnum: Enum(enum.Enum, values_callable=list_enum_values),
         },
     )

@@ -50,5 +50,6 @@ def upgrade() -> None:
     ):
         op.add_column(table, sa.Column(name, column_type, nullable=False, server_default=default))
 
+    op.alter_column("audit_entries", "action", type_=sa.String(40), existing_nullable=False)
     op.add_column("idempotency_records", sa.Column("result_id", ID))
     op.create_index("ix_idempotency_records_result_id", "idempotency_records", ["result_id"])
