@@ -49,6 +49,7 @@ def send_code(work: UnitOfWork, *, email: str, purpose: EmailCodePurpose, ip_add
     email_code.code_hash = _hash_code(work, email, purpose, code)
     email_code.attempts_left = MAX_ATTEMPTS_PER_CODE
     email_code.expires_at = work.now + timedelta(minutes=CODE_LIFETIME_MINUTES)
+    work.retry_on_key_violation()
     work.session.add(email_code)
     _record_event(work, EmailCodeEventKind.ISSUED, email, ip_address)
     message = _build_email(email, purpose, code)

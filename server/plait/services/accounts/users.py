@@ -17,6 +17,7 @@ def get_or_create_account(work: UnitOfWork, email: str) -> User:
     # Locked, so that a concurrent deletion cannot miss the sign-in that the caller creates.
     user = work.session.scalar(select(User).where(User.email == email).with_for_update())
     if user is None:
+        work.retry_on_key_violation()
         user = work.insert_row(User(email=email, created_at=work.now))
         work.insert_row(Wallet(user_id=user.id))
     return user

@@ -5,6 +5,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 _TRANSIENT_ERROR_NUMBERS = (
+    ER.LOCK_DEADLOCK,
     ER.LOCK_WAIT_TIMEOUT,
     ER.CON_COUNT_ERROR,
     ER.SERVER_SHUTDOWN,

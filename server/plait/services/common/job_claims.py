@@ -7,6 +7,7 @@ from plait.services.common.unit_of_work import UnitOfWork, transactional
 @transactional
 def claim_job_run(work: UnitOfWork, *, job_name: str, interval: timedelta) -> bool:
     """Return True to one caller per `interval`, across workers and restarts."""
+    work.retry_on_key_violation()
     schedule = work.lock_optional_row(JobSchedule, job_name) or work.insert_row(
         JobSchedule(name=job_name, next_run_at=work.now)
     )

@@ -16,6 +16,7 @@ def get_or_create_member(work: UnitOfWork, salon_id: str, user: User) -> Member:
     """Call only for the user's own act: joining the salon's queue or showing a member code."""
     if user.deleted_at:
         raise AccountDeletedError
+    work.retry_on_key_violation()
     return work.session.get(Member, (salon_id, user.id)) or work.insert_row(
         Member(
             salon_id=salon_id,

@@ -25,6 +25,7 @@ def register_token(work: UnitOfWork, *, auth_session_id: str, token: str) -> Non
     """Bind `token` to one sign-in, replacing its previous user and the sign-in's previous token."""
     work.session.execute(delete(PushToken).where(PushToken.auth_session_id == auth_session_id))
     _delete_tokens(work, [token])
+    work.retry_on_key_violation()
     work.insert_row(PushToken(token=token, auth_session_id=auth_session_id, created_at=work.now))
 
 

@@ -17,18 +17,12 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
 from plait.context import AppContext
-from plait.errors.base import NotFoundError, ServiceUnavailableError
+from plait.errors.base import NotFoundError
 from plait.models.base import Base
 from plait.services.common.database_errors import get_error_number
 
 MAX_TRANSACTION_ATTEMPTS = 4
-# After a key violation, the next attempt sees what the concurrent transaction inserted or deleted.
-RETRYABLE_ERROR_NUMBERS = (
-    ER.LOCK_DEADLOCK,
-    ER.DUP_ENTRY,
-    ER.NO_REFERENCED_ROW_2,
-    ER.ROW_IS_REFERENCED_2,
-)
+KEY_VIOLATION_ERROR_NUMBERS = (ER.DUP_ENTRY, ER.NO_REFERENCED_ROW_2, ER.ROW_IS_REFERENCED_2)
 
 Params = ParamSpec("Params")
 ResultT = TypeVar("ResultT")
@@ -42,6 +36,7 @@ class UnitOfWork:
     context: AppContext
     session: Session
     commit_callbacks: list[Callable[[], object]] = field(default_factory=list)
+    retryable_error_numbers: tuple[int, ...] = (ER.LOCK_DEADLOCK,)
 
     @property
     def now(self) -> datetime:
@@ -83,6 +78,14 @@ class UnitOfWork:
         self.session.flush()
         return row
 
+    def retry_on_key_violation(self) -> None:
+        """Retry this transaction if a later statement violates a unique or foreign key.
+
+        Call it before a write whose precondition was checked without a lock. The next attempt's
+        check sees the row that the concurrent transaction inserted or deleted.
+        """
+        self.retryable_error_numbers = (ER.LOCK_DEADLOCK, *KEY_VIOLATION_ERROR_NUMBERS)
+
     def run_after_commit(self, callback: Callable[[], object]) -> None:
         """Register a non-blocking `callback`. A rollback discards it."""
         self.commit_callbacks.append(callback)
@@ -92,23 +95,18 @@ class UnitOfWork:
 
 
 def run_transaction(context: AppContext, operation: Callable[[UnitOfWork], ResultT]) -> ResultT:
-    """Run and commit `operation`, retrying it after a deadlock or a key violation."""
-    last_error = None
-    for _ in range(MAX_TRANSACTION_ATTEMPTS):
-        try:
-            return _commit_operation(context, operation)
-        except DBAPIError as error:
-            if get_error_number(error) not in RETRYABLE_ERROR_NUMBERS:
-                raise
-            last_error = error
-    raise ServiceUnavailableError from last_error
-
-
-def _commit_operation(context: AppContext, operation: Callable[[UnitOfWork], ResultT]) -> ResultT:
-    with Session(context.database.write_engine, expire_on_commit=False) as session:
-        work = UnitOfWork(context, session)
-        result = operation(work)
-        session.commit()
+    """Run and commit `operation`, retrying it after one of `retryable_error_numbers`."""
+    for attempt_number in range(1, MAX_TRANSACTION_ATTEMPTS + 1):
+        with Session(context.database.write_engine, expire_on_commit=False) as session:
+            work = UnitOfWork(context, session)
+            try:
+                result = operation(work)
+                session.commit()
+                break
+            except DBAPIError as error:
+                is_retryable = get_error_number(error) in work.retryable_error_numbers
+                if not is_retryable or attempt_number == MAX_TRANSACTION_ATTEMPTS:
+                    raise
     for callback in work.commit_callbacks:
         callback()
     return result

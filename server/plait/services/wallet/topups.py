@@ -90,6 +90,7 @@ def _record_charge_status(
     elif charge_status is TransactionStatus.FAILED:
         _fail_topup(work, topup)
     else:
+        work.retry_on_key_violation()
         topup.topup_code = generate_short_code()
         work.publish_after_commit(get_summary_channel(topup.user_id))
     return build_topup_response(work, topup)

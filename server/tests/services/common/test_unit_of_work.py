@@ -1,9 +1,11 @@
 from threading import Barrier
 
 import pytest
+from sqlalchemy.exc import IntegrityError
 
 from plait.errors.base import NotFoundError
 from plait.models.users import User
+from plait.services.common.unit_of_work import MAX_TRANSACTION_ATTEMPTS
 from tests.support.concurrency import run_concurrently
 
 
@@ -46,3 +48,23 @@ def test_deadlocked_transaction_is_retried(factory):
     )
 
     assert len(attempts) == 3
+
+
+@pytest.mark.parametrize(
+    ("is_retry_requested", "expected_attempt_count"), [(False, 1), (True, MAX_TRANSACTION_ATTEMPTS)]
+)
+def test_key_violation_is_retried_only_on_request_and_then_raised(
+    factory, customer, is_retry_requested, expected_attempt_count
+):
+    attempts = []
+
+    def insert_duplicate_user(work):
+        attempts.append(work)
+        if is_retry_requested:
+            work.retry_on_key_violation()
+        work.insert_row(User(email=customer.email, created_at=work.now))
+
+    with pytest.raises(IntegrityError):
+        factory.run_transaction(insert_duplicate_user)
+
+    assert len(attempts) == expected_attempt_count
