@@ -10,6 +10,7 @@ from plait.context import AppContext
 from plait.database import Database
 from plait.integrations.disk_file_store import DiskFileStore
 from plait.integrations.in_process_broker import InProcessEventBroker
+from plait.integrations.process_file_decoder import ProcessFileDecoder
 
 UPLOAD_DIRECTORY = Path(__file__).parent / ".uploads"
 SECRET_KEY = "development-secret-key-not-for-production"
@@ -38,6 +39,7 @@ def create_dev_context(database: Database) -> DevContext:
         push_sender=PushLog(),
         payment_gateway=FakePaymentGateway(),
         file_store=DiskFileStore(UPLOAD_DIRECTORY),
+        file_decoder=ProcessFileDecoder(),
         event_broker=InProcessEventBroker(),
         rate_limiter=UnlimitedRateLimiter(),
         push_executor=ThreadPoolExecutor(),

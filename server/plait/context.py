@@ -6,6 +6,7 @@ from plait.database import Database
 from plait.interfaces import (
     Clock,
     EventBroker,
+    FileDecoder,
     FileStore,
     Mailer,
     PaymentGateway,
@@ -25,6 +26,7 @@ class AppContext:
     push_sender: PushSender
     payment_gateway: PaymentGateway
     file_store: FileStore
+    file_decoder: FileDecoder
     event_broker: EventBroker
     rate_limiter: RateLimiter
     # Separate from `background_executor`, so that a hanging push service delays no other task.

@@ -5,7 +5,7 @@ from contextlib import AbstractContextManager
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
-from typing import Literal, Protocol
+from typing import Literal, Protocol, TypeVar
 
 from plait.enums import TransactionStatus
 
@@ -68,6 +68,22 @@ class FileStore(Protocol):
 
     def delete_file(self, key: str) -> None:
         """Delete the file at `key`, if it exists."""
+
+
+FileKind = Literal["spreadsheet", "photo", "voice_clip"]
+ResultT = TypeVar("ResultT")
+
+
+class FileDecoder(Protocol):
+    def decode_file(self, kind: FileKind, decode: Callable[[], ResultT]) -> ResultT:
+        """Return the result of `decode`, run in another process. Both must be picklable.
+
+        Blocks, so call it outside a transaction. Raises `FileTooComplexError` past the memory
+        limit or timeout of `kind`, and `ServiceUnavailableError` when its queue is full.
+        """
+
+    def start_processes(self) -> None:
+        """Start the processes now. Otherwise the first file of each kind starts its own."""
 
 
 EventListener = Callable[[str], None]

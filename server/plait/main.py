@@ -17,6 +17,7 @@ from plait.integrations.disk_file_store import DiskFileStore
 from plait.integrations.expo_push import ExpoPushSender
 from plait.integrations.in_process_broker import InProcessEventBroker
 from plait.integrations.json_logging import configure_logging
+from plait.integrations.process_file_decoder import ProcessFileDecoder
 from plait.integrations.rate_limiter import WindowRateLimiter
 from plait.integrations.redis_broker import RedisEventBroker
 from plait.integrations.smtp_mailer import SmtpMailer
@@ -36,6 +37,7 @@ def create_production_context(settings: ProductionSettings) -> AppContext:
         push_sender=ExpoPushSender(settings.expo_access_token),
         payment_gateway=CounterGateway(),
         file_store=DiskFileStore(settings.upload_directory),
+        file_decoder=ProcessFileDecoder(),
         event_broker=RedisEventBroker(redis_url) if redis_url else InProcessEventBroker(),
         rate_limiter=WindowRateLimiter(redis_url),
         push_executor=BoundedExecutor("push", thread_count=6),
@@ -46,7 +48,9 @@ def create_production_context(settings: ProductionSettings) -> AppContext:
 def create_production_app() -> FastAPI:
     configure_logging(logging.INFO)
     structlog.get_logger().info("worker_starting", pid=os.getpid())
-    app = create_app(create_production_context(ProductionSettings()))
+    context = create_production_context(ProductionSettings())
+    context.background_executor.submit(context.file_decoder.start_processes)
+    app = create_app(context)
     # Exempts the objects created at startup from every later garbage collection.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)

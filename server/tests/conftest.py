@@ -1,3 +1,4 @@
+from contextlib import closing
 from dataclasses import replace
 
 import pytest
@@ -7,6 +8,7 @@ from dev import databases
 from dev.context import create_dev_context
 from plait.app import create_app
 from plait.integrations.disk_file_store import DiskFileStore
+from plait.integrations.process_file_decoder import ProcessFileDecoder
 from tests.support.api_client import ApiClient
 from tests.support.databases import delete_all_rows
 from tests.support.factory import Factory
@@ -38,13 +40,20 @@ def clock():
     return FrozenClock()
 
 
+@pytest.fixture(scope="session")
+def file_decoder():
+    with closing(ProcessFileDecoder()) as decoder:
+        yield decoder
+
+
 @pytest.fixture
-def context(database, clock, tmp_path):
+def context(database, clock, file_decoder, tmp_path):
     """A test module replaces a dependency by overriding this fixture with `replace(context)`."""
     return replace(
         create_dev_context(database),
         clock=clock,
         file_store=DiskFileStore(tmp_path / "uploads"),
+        file_decoder=file_decoder,
         push_executor=InlineExecutor(),
         background_executor=InlineExecutor(),
     )

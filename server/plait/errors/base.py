@@ -1,6 +1,8 @@
 """Base classes for the errors that the API reports, and the errors common to every resource."""
 
-from typing import ClassVar
+from collections.abc import Callable
+from functools import partial
+from typing import ClassVar, Self
 
 
 class AppError(Exception):
@@ -19,6 +21,10 @@ class AppError(Exception):
     def __init__(self, **details: str | int) -> None:
         super().__init__(self.message.format(**details))
         self.details = details
+
+    def __reduce__(self) -> tuple[Callable[[], Self], tuple[()]]:
+        """Pickle `details`, so that a file decoder's process can raise the error."""
+        return partial(type(self), **self.details), ()
 
 
 class RefusalError(AppError):
@@ -69,6 +75,11 @@ class InvalidCursorError(InvalidInputError):
     code = "invalid_cursor"
     message = "This list is out of date. Please reload it."
     field_name = "cursor"
+
+
+class FileTooComplexError(InvalidInputError):
+    code = "file_too_complex"
+    message = "This file is too large or complex once opened. Try a smaller or simpler one."
 
 
 class IdempotencyKeyReusedError(RefusalError):

@@ -36,4 +36,4 @@ def save_greeting(file: UploadFile, user: CurrentUser, context: AppContextDep) -
 
 @router.delete("/me/greeting", status_code=204)
 def delete_greeting(user: CurrentUser, context: AppContextDep) -> None:
-    voice_clips.replace_greeting(context, user_id=user.id, file=None)
+    voice_clips.delete_greeting(context, user_id=user.id)

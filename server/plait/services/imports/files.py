@@ -1,6 +1,7 @@
 """The steps that a preview and a confirmed import share, so that both give the same result."""
 
 from dataclasses import dataclass
+from functools import partial
 
 from sqlalchemy import select
 
@@ -53,7 +54,9 @@ def open_file(
     """Check that `user_id` owns the salon, then read `upload` without holding a connection."""
     service_names_by_id = _load_service_names(context, actor_id, salon_id)
     options = upload.options
-    table = read_table(upload.content, has_header=options.has_header)
+    table = context.file_decoder.decode_file(
+        "spreadsheet", partial(read_table, upload.content, has_header=options.has_header)
+    )
     if options.fields is None:
         fields = columns.match_fields(table.headers)
     else:

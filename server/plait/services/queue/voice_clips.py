@@ -2,36 +2,34 @@
 
 from datetime import timedelta
 from functools import partial
-from io import BytesIO
 from pathlib import Path
-from typing import BinaryIO
+from typing import BinaryIO, NamedTuple
 
 from sqlalchemy import ColumnElement, select
-from tinytag import TinyTag, TinyTagException
 
+from plait.context import AppContext
 from plait.errors.base import ForbiddenError, NotFoundError
-from plait.errors.queue import InvalidVoiceClipError, VoiceClipTooLongError
 from plait.models.queue import QueueTicket
 from plait.models.staff import Staff
 from plait.models.voice import VoiceClip, VoiceReminder
+from plait.rules.voice_clips import MAX_CLIP_BYTES, measure_duration_ms
 from plait.schemas.voice_clips import GreetingResponse, VoiceClipResponse
 from plait.services.accounts import users
 from plait.services.common import access, channels
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 
-MAX_CLIP_BYTES = 1_000_000
-# 15 seconds, plus the encoder padding and stop latency of a recording that ran to the limit.
-MAX_CLIP_DURATION_MS = 15_500
 # Longer than any ticket stays active.
 CALL_CLIP_LIFETIME = timedelta(days=2)
-# AAC-LC, HE-AAC and HE-AAC v2.
-AAC_MIME_TYPES = {f'audio/mp4; codecs="mp4a.40.{object_type}"' for object_type in (2, 5, 29)}
 
 
-@transactional
-def upload_clip(work: UnitOfWork, *, user_id: str, file: BinaryIO) -> VoiceClipResponse:
+class UploadedClip(NamedTuple):
+    content: bytes
+    duration_ms: int
+
+
+def upload_clip(context: AppContext, *, user_id: str, file: BinaryIO) -> VoiceClipResponse:
     """Store a clip that the caller will send with a call."""
-    return _store_clip(work, _require_staff(work, user_id), file, is_greeting=False)
+    return _save_call_clip(context, user_id, _decode_upload(context, user_id, file))
 
 
 @read_only
@@ -40,15 +38,12 @@ def get_greeting(work: UnitOfWork, *, user_id: str) -> GreetingResponse:
     return GreetingResponse(clip=build_clip_response(clip) if clip else None)
 
 
-@transactional
-def replace_greeting(work: UnitOfWork, *, user_id: str, file: BinaryIO | None) -> GreetingResponse:
-    """Replace the caller's greeting with `file`, or only delete it when `file` is None."""
-    users.lock_account(work, user_id)
-    staff = _require_staff(work, user_id)
-    delete_clips(work, _is_greeting_of(staff.id))
-    for branch_id in staff.branch_ids:
-        work.publish_after_commit(channels.get_branch_channel(branch_id))
-    return GreetingResponse(clip=_store_clip(work, staff, file, is_greeting=True) if file else None)
+def replace_greeting(context: AppContext, *, user_id: str, file: BinaryIO) -> GreetingResponse:
+    return _save_greeting(context, user_id, _decode_upload(context, user_id, file))
+
+
+def delete_greeting(context: AppContext, *, user_id: str) -> None:
+    _save_greeting(context, user_id, None)
 
 
 @read_only
@@ -124,34 +119,43 @@ def _can_access_clip(work: UnitOfWork, user_id: str, clip: VoiceClip) -> bool:
     return clip.is_greeting or staff is author
 
 
-def _store_clip(
-    work: UnitOfWork, staff: Staff, file: BinaryIO, *, is_greeting: bool
-) -> VoiceClipResponse:
-    # A retried transaction reads the upload again.
-    file.seek(0)
+def _decode_upload(context: AppContext, user_id: str, file: BinaryIO) -> UploadedClip:
+    _check_uploader(context, user_id)
     content = file.read(MAX_CLIP_BYTES + 1)
-    duration_ms = _measure_duration_ms(content)
+    measure_duration = partial(measure_duration_ms, content)
+    return UploadedClip(content, context.file_decoder.decode_file("voice_clip", measure_duration))
+
+
+@read_only
+def _check_uploader(work: UnitOfWork, user_id: str) -> None:
+    _require_staff(work, user_id)
+
+
+@transactional
+def _save_call_clip(work: UnitOfWork, user_id: str, upload: UploadedClip) -> VoiceClipResponse:
+    return _store_clip(work, _require_staff(work, user_id), upload, is_greeting=False)
+
+
+@transactional
+def _save_greeting(work: UnitOfWork, user_id: str, upload: UploadedClip | None) -> GreetingResponse:
+    """Replace the greeting of `user_id` with `upload`, or only delete it when `upload` is None."""
+    users.lock_account(work, user_id)
+    staff = _require_staff(work, user_id)
+    delete_clips(work, _is_greeting_of(staff.id))
+    for branch_id in staff.branch_ids:
+        work.publish_after_commit(channels.get_branch_channel(branch_id))
+    clip = _store_clip(work, staff, upload, is_greeting=True) if upload else None
+    return GreetingResponse(clip=clip)
+
+
+def _store_clip(
+    work: UnitOfWork, staff: Staff, upload: UploadedClip, *, is_greeting: bool
+) -> VoiceClipResponse:
     clip = VoiceClip(
         staff_id=staff.id,
-        file_key=work.context.file_store.save_file(content, "m4a"),
-        duration_ms=duration_ms,
+        file_key=work.context.file_store.save_file(upload.content, "m4a"),
+        duration_ms=upload.duration_ms,
         is_greeting=is_greeting,
         created_at=work.now,
     )
     return build_clip_response(work.insert_row(clip))
-
-
-def _measure_duration_ms(content: bytes) -> int:
-    """Return the duration of `content`, or raise unless it is AAC in MP4 within the limits."""
-    if len(content) > MAX_CLIP_BYTES:
-        raise VoiceClipTooLongError
-    try:
-        audio = TinyTag.get(file_obj=BytesIO(content), tags=False)
-    except TinyTagException as error:
-        raise InvalidVoiceClipError from error
-    if audio.mime_type not in AAC_MIME_TYPES or not audio.duration:
-        raise InvalidVoiceClipError
-    duration_ms = round(audio.duration * 1000)
-    if duration_ms > MAX_CLIP_DURATION_MS:
-        raise VoiceClipTooLongError
-    return duration_ms

@@ -1,7 +1,6 @@
 """Conversion of an uploaded image into a small JPEG without metadata."""
 
 from io import BytesIO
-from threading import BoundedSemaphore
 
 from PIL import Image, ImageOps
 
@@ -14,9 +13,6 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_OUTPUT_SIZE = (1600, 1600)
 JPEG_QUALITY = 82
 
-# Bounds memory use: a decoded image takes up to 4 bytes a pixel.
-_decoder_limiter = BoundedSemaphore(2)
-
 
 def encode_photo(content: bytes) -> bytes:
     """Return `content` as an upright JPEG that fits `MAX_OUTPUT_SIZE`."""
@@ -27,11 +23,11 @@ def encode_photo(content: bytes) -> bytes:
         raise too_large_error
     try:
         # `Image.open` parses only the header, so the pixel count is checked before decoding.
-        with _decoder_limiter, Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
+        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_UPLOAD_MEGAPIXELS * 1_000_000:
                 raise Image.DecompressionBombError
             return _convert_to_jpeg(image)
-    except Image.DecompressionBombError as error:
+    except (Image.DecompressionBombError, MemoryError) as error:
         raise too_large_error from error
     except Exception as error:
         # Pillow has no base error: corrupt input raises OSError, IndexError, struct.error and more.

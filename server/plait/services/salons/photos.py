@@ -21,8 +21,9 @@ PHOTO_EXTENSION = "jpg"
 def add_photo(
     context: AppContext, *, actor_id: str, branch_id: str, file: BinaryIO
 ) -> BranchResponse:
-    read_only(access.require_branch_owner)(context, actor_id, branch_id)
-    content = encode_photo(file.read(MAX_UPLOAD_BYTES + 1))
+    _check_upload(context, actor_id, branch_id)
+    upload = file.read(MAX_UPLOAD_BYTES + 1)
+    content = context.file_decoder.decode_file("photo", partial(encode_photo, upload))
     photo_key = context.file_store.save_file(content, PHOTO_EXTENSION)
     try:
         return _append_photo_key(context, actor_id, branch_id, photo_key)
@@ -31,13 +32,23 @@ def add_photo(
         raise
 
 
+@read_only
+def _check_upload(work: UnitOfWork, actor_id: str, branch_id: str) -> None:
+    access.require_branch_owner(work, actor_id, branch_id)
+    _check_photo_count(work.get_row(Branch, branch_id))
+
+
+def _check_photo_count(branch: Branch) -> None:
+    if len(branch.photo_keys) >= MAX_PHOTOS_PER_BRANCH:
+        raise PhotoLimitReachedError(max_count=MAX_PHOTOS_PER_BRANCH)
+
+
 @transactional
 def _append_photo_key(
     work: UnitOfWork, actor_id: str, branch_id: str, photo_key: str
 ) -> BranchResponse:
     branch = branches.lock_branch_as_owner(work, actor_id, branch_id)
-    if len(branch.photo_keys) >= MAX_PHOTOS_PER_BRANCH:
-        raise PhotoLimitReachedError(max_count=MAX_PHOTOS_PER_BRANCH)
+    _check_photo_count(branch)
     branch.photo_keys = [*branch.photo_keys, photo_key]
     return BranchResponse.model_validate(branch)
 

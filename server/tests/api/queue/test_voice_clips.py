@@ -1,7 +1,8 @@
 import pytest
 
 from plait.models.voice import VoiceClip
-from plait.services.queue.voice_clips import MAX_CLIP_BYTES, delete_expired_clips
+from plait.rules.voice_clips import MAX_CLIP_BYTES
+from plait.services.queue.voice_clips import delete_expired_clips
 from tests.support.audio import AAC_CLIP, read_audio
 
 

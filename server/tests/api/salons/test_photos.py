@@ -102,6 +102,19 @@ def test_seventh_photo_is_refused_and_leaves_no_file(api, salon, tmp_path):
     assert len(list(tmp_path.rglob("*.jpg"))) == 6
 
 
+def test_photo_count_is_checked_before_the_file_is_decoded(api, salon):
+    for _ in range(6):
+        upload_photo(api, salon)
+
+    assert upload_photo(api, salon, b"<svg/>").json()["code"] == "photo_limit_reached"
+
+
+def test_webp_at_the_pixel_limit_is_decoded_within_the_memory_limit(api, salon):
+    content = encode_image((5000, 5000), "WEBP", lossless=True, method=0)
+
+    assert decode_image(download_uploaded_photo(api, salon, content)).size == (1600, 1600)
+
+
 def test_new_cover_moves_to_the_front(api, salon):
     upload_photo(api, salon)
     first, second = upload_photo(api, salon).json()["photos"]

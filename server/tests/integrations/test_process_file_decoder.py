@@ -1,0 +1,72 @@
+import os
+import signal
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
+from functools import partial
+
+import pytest
+
+from plait.errors.base import FileTooComplexError, ServiceUnavailableError
+from plait.errors.salons import PhotoTooLargeError
+from plait.integrations.process_file_decoder import MEBIBYTE, DecoderLimits, ProcessFileDecoder
+from plait.services.salons.photo_encoding import MAX_UPLOAD_BYTES, encode_photo
+
+LIMITS = {
+    "photo": DecoderLimits(256 * MEBIBYTE, timeout_seconds=60, max_task_count=1),
+    "spreadsheet": DecoderLimits(256 * MEBIBYTE, timeout_seconds=60),
+    "voice_clip": DecoderLimits(256 * MEBIBYTE, timeout_seconds=0.1),
+}
+
+
+@pytest.fixture(scope="module")
+def decoder():
+    with closing(ProcessFileDecoder(LIMITS)) as decoder:
+        yield decoder
+
+
+@pytest.fixture
+def running_photo_task(decoder, tmp_path):
+    """Keep the photo process reading a pipe. Opening the pipe blocks until that read starts."""
+    pipe_path = tmp_path / "pipe"
+    os.mkfifo(pipe_path)
+    with ThreadPoolExecutor(1) as executor:
+        executor.submit(decoder.decode_file, "photo", pipe_path.read_bytes)
+        with pipe_path.open("wb"):
+            yield
+
+
+def test_task_runs_in_a_process_of_lower_priority(decoder):
+    assert decoder.decode_file("photo", partial(os.nice, 0)) > os.nice(0)
+
+
+def test_app_error_keeps_its_details(decoder):
+    with pytest.raises(PhotoTooLargeError) as raised:
+        decoder.decode_file("photo", partial(encode_photo, bytes(MAX_UPLOAD_BYTES + 1)))
+
+    assert raised.value.details == {"max_megabytes": 8, "max_megapixels": 25}
+
+
+@pytest.mark.parametrize(
+    "task", [partial(bytearray, 256 * MEBIBYTE), os.abort], ids=["memory limit", "crash"]
+)
+def test_failed_task_does_not_affect_the_next(decoder, task):
+    with pytest.raises(FileTooComplexError):
+        decoder.decode_file("photo", task)
+
+    assert decoder.decode_file("photo", partial(len, b"abc")) == 3
+
+
+def test_task_is_stopped_at_its_timeout(decoder):
+    with pytest.raises(FileTooComplexError):
+        decoder.decode_file("voice_clip", signal.pause)
+
+
+@pytest.mark.usefixtures("running_photo_task")
+def test_full_queue_refuses_a_task(decoder):
+    with pytest.raises(ServiceUnavailableError):
+        decoder.decode_file("photo", os.getpid)
+
+
+@pytest.mark.usefixtures("running_photo_task")
+def test_full_queue_does_not_block_another_kind(decoder):
+    assert decoder.decode_file("spreadsheet", os.getpid) != os.getpid()
