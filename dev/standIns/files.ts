@@ -34,8 +34,8 @@ export const browserPhotoPicker: PhotoPicker = {
 export const browserDocumentPicker: DocumentPicker = { pickDocument: () => pickFile('') };
 
 export const browserFileSharer: FileSharer = {
-  async shareCsv(fileName, content) {
-    const href = URL.createObjectURL(new Blob([content], { type: 'text/csv' }));
+  async shareXlsx(fileName, content) {
+    const href = URL.createObjectURL(new Blob([content]));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
   },
 };

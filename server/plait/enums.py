@@ -117,6 +117,7 @@ class AuditAction(StrEnum):
     SERVICE_REMOVED = auto()
     PRICE_CHANGED = auto()
     MEMBER_PRICE_CHANGED = auto()
+    TAX_CHANGED = auto()
     STAFF_INVITED = auto()
     STAFF_JOINED = auto()
     STAFF_UPDATED = auto()

@@ -21,8 +21,10 @@ export interface DocumentPicker {
   pickDocument(): Promise<PickedDocument | null>;
 }
 
+export const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export interface FileSharer {
-  shareCsv(fileName: string, content: Uint8Array<ArrayBuffer>): Promise<void>;
+  shareXlsx(fileName: string, content: Uint8Array<ArrayBuffer>): Promise<void>;
 }
 
 export interface Printer {

@@ -6,7 +6,7 @@ import { fileSharer } from '../../src/lib/fileSharer';
 jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { cache: 'file:///cache' } }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const CONTENT = new Uint8Array([0xef, 0xbb, 0xbf, 0x41]);
+const CONTENT = new Uint8Array([0x50, 0x4b, 0x03, 0x04]);
 const writeFile = jest.fn();
 
 beforeEach(() => {
@@ -18,13 +18,15 @@ beforeEach(() => {
   }));
 });
 
-it('shares the unchanged bytes as a CSV file', async () => {
-  await fileSharer.shareCsv('members.csv', CONTENT);
+it('shares the unchanged bytes as an XLSX file', async () => {
+  await fileSharer.shareXlsx('members.xlsx', CONTENT);
 
   expect(writeFile).toHaveBeenCalledWith(CONTENT);
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/members.csv',
-    expect.objectContaining({ mimeType: 'text/csv' }),
+    'file:///cache/members.xlsx',
+    expect.objectContaining({
+      mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    }),
   );
 });
 
@@ -33,12 +35,14 @@ it('does not open the share sheet when the file cannot be written', async () => 
     throw new Error('ENOSPC');
   });
 
-  await expect(fileSharer.shareCsv('members.csv', CONTENT)).rejects.toThrow('ENOSPC');
+  await expect(fileSharer.shareXlsx('members.xlsx', CONTENT)).rejects.toThrow('ENOSPC');
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
 it('rejects when the share sheet fails to open', async () => {
   shareAsync.mockRejectedValue(new Error('Sharing in progress'));
 
-  await expect(fileSharer.shareCsv('members.csv', CONTENT)).rejects.toThrow('Sharing in progress');
+  await expect(fileSharer.shareXlsx('members.xlsx', CONTENT)).rejects.toThrow(
+    'Sharing in progress',
+  );
 });

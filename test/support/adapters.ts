@@ -42,7 +42,7 @@ export function createFakeAdapters({ user = customerUser, replies = {}, ...overr
     crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
     photoPicker: { pickPhoto: jest.fn(async () => null) },
     documentPicker: { pickDocument: jest.fn(async () => null) },
-    fileSharer: { shareCsv: jest.fn(async () => {}) },
+    fileSharer: { shareXlsx: jest.fn(async () => {}) },
     printer: { printHtml: jest.fn(async () => {}) },
     ...overrides,
   };

@@ -17,6 +17,24 @@ class MemberPriceAbovePriceError(InvalidInputError):
     field_name = "memberPriceCents"
 
 
+class StaffMemberPriceAbovePriceError(InvalidInputError):
+    """Details: the stylist's `staff_id`."""
+
+    code = "staff_member_price_above_price"
+    message = "A stylist’s member price can’t be higher than their standard price."
+
+
+class UnknownStaffPriceError(InvalidInputError):
+    code = "unknown_staff_price"
+    message = "One of these stylists is no longer on the team. Remove their prices and save again."
+
+
+class DuplicateServiceNameError(InvalidInputError):
+    code = "duplicate_service_name"
+    message = "You already have a service called “{name}”. Give one of them another name."
+    field_name = "name"
+
+
 class BranchInUseError(RefusalError):
     code = "branch_in_use"
     message = "This branch still has people in its queue or unpaid bills. Finish those first."

@@ -1,63 +1,63 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.spreadsheets import SPREADSHEET_ROUTE, build_spreadsheet_response
 from plait.schemas.fields import CalendarDate
 from plait.schemas.orders import OrderFilters
 from plait.schemas.settlement import SettlementPeriod
 from plait.services.reports import exports as report_exports
 from plait.services.reports import member_export, transaction_export
 
-
-class CsvResponse(Response):
-    media_type = "text/csv"
+router = APIRouter()
 
 
-# With `CsvResponse` as the default class, OpenAPI would also declare the JSON errors as CSV.
-router = APIRouter(
-    default_response_class=Response,
-    responses={200: {"content": {CsvResponse.media_type: {"schema": {"type": "string"}}}}},
-)
+@router.get("/salons/{salon_id}/exports/members", **SPREADSHEET_ROUTE)
+def export_members(
+    salon_id: str, request: Request, user: CurrentUser, context: AppContextDep
+) -> Response:
+    spreadsheet = member_export.export_members(context, actor_id=user.id, salon_id=salon_id)
+    return build_spreadsheet_response(request, spreadsheet)
 
 
-@router.get("/salons/{salon_id}/exports/members")
-def export_members(salon_id: str, user: CurrentUser, context: AppContextDep) -> CsvResponse:
-    return CsvResponse(member_export.export_members(context, actor_id=user.id, salon_id=salon_id))
-
-
-@router.get("/salons/{salon_id}/exports/transactions")
+@router.get("/salons/{salon_id}/exports/transactions", **SPREADSHEET_ROUTE)
 def export_transactions(
     salon_id: str,
     filters: Annotated[OrderFilters, Query()],
+    request: Request,
     user: CurrentUser,
     context: AppContextDep,
-) -> CsvResponse:
-    return CsvResponse(
-        transaction_export.export_transactions(
-            context, actor_id=user.id, salon_id=salon_id, filters=filters
-        )
+) -> Response:
+    spreadsheet = transaction_export.export_transactions(
+        context, actor_id=user.id, salon_id=salon_id, filters=filters
     )
+    return build_spreadsheet_response(request, spreadsheet)
 
 
-@router.get("/salons/{salon_id}/exports/statement")
+@router.get("/salons/{salon_id}/exports/statement", **SPREADSHEET_ROUTE)
 def export_settlement_statement(
     salon_id: str,
     period: Annotated[SettlementPeriod, Query()],
+    request: Request,
     user: CurrentUser,
     context: AppContextDep,
-) -> CsvResponse:
-    return CsvResponse(
-        report_exports.export_settlement_statement(
-            context, actor_id=user.id, salon_id=salon_id, period=period
-        )
+) -> Response:
+    spreadsheet = report_exports.export_settlement_statement(
+        context, actor_id=user.id, salon_id=salon_id, period=period
     )
+    return build_spreadsheet_response(request, spreadsheet)
 
 
-@router.get("/branches/{branch_id}/exports/day-close")
+@router.get("/branches/{branch_id}/exports/day-close", **SPREADSHEET_ROUTE)
 def export_day_close(
-    branch_id: str, user: CurrentUser, context: AppContextDep, day: CalendarDate | None = None
-) -> CsvResponse:
-    return CsvResponse(
-        report_exports.export_day_close(context, actor_id=user.id, branch_id=branch_id, day=day)
+    branch_id: str,
+    request: Request,
+    user: CurrentUser,
+    context: AppContextDep,
+    day: CalendarDate | None = None,
+) -> Response:
+    spreadsheet = report_exports.export_day_close(
+        context, actor_id=user.id, branch_id=branch_id, day=day
     )
+    return build_spreadsheet_response(request, spreadsheet)

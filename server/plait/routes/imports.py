@@ -1,10 +1,10 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Form, Response, UploadFile
+from fastapi import APIRouter, Depends, Form, Request, Response, UploadFile
 from pydantic import Json
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
-from plait.routes.exports import CsvResponse
+from plait.routes.spreadsheets import SPREADSHEET_ROUTE, build_spreadsheet_response
 from plait.rules.imports.limits import MAX_FILE_BYTES
 from plait.schemas.imports import ImportOptions, ImportPreviewResponse, ImportResponse
 from plait.services.imports import imports
@@ -25,9 +25,12 @@ def read_upload(
 ImportUploadDep = Annotated[ImportUpload, Depends(read_upload)]
 
 
-@router.get("/salons/{salon_id}/imports/template", response_class=Response)
-def get_import_template(salon_id: str, user: CurrentUser, context: AppContextDep) -> CsvResponse:
-    return CsvResponse(imports.get_template(context, actor_id=user.id, salon_id=salon_id))
+@router.get("/salons/{salon_id}/imports/template", **SPREADSHEET_ROUTE)
+def get_import_template(
+    salon_id: str, request: Request, user: CurrentUser, context: AppContextDep
+) -> Response:
+    spreadsheet = imports.get_template(context, actor_id=user.id, salon_id=salon_id)
+    return build_spreadsheet_response(request, spreadsheet)
 
 
 @router.post("/salons/{salon_id}/imports/preview")

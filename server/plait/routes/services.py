@@ -2,8 +2,14 @@ from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, OptionalIdempotencyKeyDep
 from plait.schemas.salons import RemovalResponse
-from plait.schemas.services import CreateServiceRequest, ServiceResponse, UpdateServiceRequest
-from plait.services.salons import catalog
+from plait.schemas.services import (
+    CreateServiceRequest,
+    ServiceResponse,
+    TaxSettingsRequest,
+    TaxSettingsResponse,
+    UpdateServiceRequest,
+)
+from plait.services.salons import catalog, tax_settings
 
 router = APIRouter()
 
@@ -38,3 +44,19 @@ def update_service(
 @router.delete("/services/{service_id}")
 def remove_service(service_id: str, user: CurrentUser, context: AppContextDep) -> RemovalResponse:
     return catalog.remove_service(context, actor_id=user.id, service_id=service_id)
+
+
+@router.get("/salons/{salon_id}/tax")
+def get_tax_settings(
+    salon_id: str, user: CurrentUser, context: AppContextDep
+) -> TaxSettingsResponse:
+    return tax_settings.get_tax_settings(context, actor_id=user.id, salon_id=salon_id)
+
+
+@router.patch("/salons/{salon_id}/tax")
+def update_tax_settings(
+    salon_id: str, request: TaxSettingsRequest, user: CurrentUser, context: AppContextDep
+) -> TaxSettingsResponse:
+    return tax_settings.update_tax_settings(
+        context, actor_id=user.id, salon_id=salon_id, request=request
+    )

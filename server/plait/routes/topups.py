@@ -2,9 +2,11 @@ from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
 from plait.schemas.topups import (
+    ConfirmCounterTopupRequest,
     CounterTopupRequest,
     CounterTopupResponse,
     CreateTopupRequest,
+    TopupAllowanceResponse,
     TopupResponse,
 )
 from plait.services.wallet import counter_topups, topups
@@ -29,6 +31,13 @@ def cancel_topup(topup_id: str, user: CurrentUser, context: AppContextDep) -> To
     return topups.cancel_topup(context, user_id=user.id, topup_id=topup_id)
 
 
+@router.get("/branches/{branch_id}/topups/allowance")
+def get_topup_allowance(
+    branch_id: str, user: CurrentUser, context: AppContextDep
+) -> TopupAllowanceResponse:
+    return counter_topups.get_allowance(context, actor_id=user.id, branch_id=branch_id)
+
+
 @router.post("/branches/{branch_id}/topups/preview")
 def preview_counter_topup(
     branch_id: str, request: CounterTopupRequest, user: CurrentUser, context: AppContextDep
@@ -41,11 +50,11 @@ def preview_counter_topup(
 @router.post("/branches/{branch_id}/topups/confirm")
 def confirm_counter_topup(
     branch_id: str,
-    request: CounterTopupRequest,
+    request: ConfirmCounterTopupRequest,
     key: IdempotencyKeyDep,
     user: CurrentUser,
     context: AppContextDep,
 ) -> CounterTopupResponse:
     return counter_topups.confirm_topup(
-        context, key, actor_id=user.id, branch_id=branch_id, code=request.code
+        context, key, actor_id=user.id, branch_id=branch_id, request=request
     )

@@ -69,6 +69,7 @@ class PublicSalonResponse(ApiModel):
     id: str
     name: str
     participating: bool
+    takes_topups: bool = Field(description="Whether its counter can take a top-up now.")
 
 
 class BranchLocationResponse(ApiModel):

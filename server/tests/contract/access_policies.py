@@ -87,6 +87,7 @@ POLICIES = (
     AccessPolicy(
         "cashier", (), "refund_order issue_service_card preview_counter_topup confirm_counter_topup"
     ),
+    AccessPolicy("cashier", (), "get_topup_allowance"),
     AccessPolicy(
         "owner",
         (),
@@ -94,6 +95,7 @@ POLICIES = (
         rename_salon create_branch update_branch remove_branch reactivate_branch
         replace_queue_code add_branch_photo set_branch_cover remove_branch_photo
         create_service update_service remove_service update_staff remove_staff reactivate_staff
+        get_tax_settings update_tax_settings
         list_sent_invitations invite_staff resend_invitation revoke_invitation
         create_coupon list_coupons update_coupon remove_coupon reactivate_coupon
         preview_campaigns send_campaign get_branch_dashboard get_salon_dashboard

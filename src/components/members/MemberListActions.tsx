@@ -34,7 +34,7 @@ export function MemberListActions() {
           onPress={() => navigation.navigate('ImportMembers')}
         />
       )}
-      <ExportButton fileName="members.csv" requestCsv={exportRequests.members()} />
+      <ExportButton request={exportRequests.members()} />
     </Row>
   );
 }

@@ -2,19 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { type CsvExport, useShareCsv } from '../../hooks/queries/exports';
+import { type ExportRequest, useShareExport } from '../../hooks/queries/exports';
 import { sizes, useColors } from '../../theme';
 import { IconButton } from '../ui';
 
-/** A header button that opens the share sheet with a CSV file. Only the owner sees it. */
-export function ExportButton(csvExport: CsvExport) {
+/** A header button that opens the share sheet with an XLSX file. Only the owner sees it. */
+export function ExportButton({ request }: { request: ExportRequest }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { isOwner } = useEmployment();
-  const shareCsv = useShareCsv();
+  const shareExport = useShareExport();
 
   if (!isOwner) return null;
-  if (shareCsv.isPending) {
+  if (shareExport.isPending) {
     return (
       <ActivityIndicator
         accessible
@@ -27,8 +27,9 @@ export function ExportButton(csvExport: CsvExport) {
   return (
     <IconButton
       icon="share-outline"
+      variant="tinted"
       label={t('reports.export.button')}
-      onPress={() => shareCsv.mutate(csvExport)}
+      onPress={() => shareExport.mutate(request)}
     />
   );
 }

@@ -4,21 +4,25 @@ import type { AxiosRequestConfig } from 'axios';
 import type { ExportTransactionsParams } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
+import { XLSX_MEDIA_TYPE } from '../../types/files';
 import type { DateRange } from '../../utils/dateRanges';
 
-export type CsvRequest = (options: AxiosRequestConfig) => Promise<unknown>;
+/** Calls the generated function of a spreadsheet route with `options`. */
+export type ExportRequest = (options: AxiosRequestConfig) => Promise<unknown>;
 
-export interface CsvExport {
-  /** Includes the ".csv" extension. */
-  fileName: string;
-  requestCsv: CsvRequest;
+interface ExportedFile {
+  name: string;
+  content: Uint8Array<ArrayBuffer>;
 }
 
-const CSV_REQUEST_OPTIONS: AxiosRequestConfig = {
-  // Decoding the body as text would drop the byte order mark that spreadsheets need.
+const XLSX_REQUEST_OPTIONS: AxiosRequestConfig = {
+  headers: { Accept: XLSX_MEDIA_TYPE },
   responseType: 'arraybuffer',
-  transformResponse: (body, _headers, status = 200) =>
-    status < 400 ? body : JSON.parse(new TextDecoder().decode(body)),
+  transformResponse: (body: ArrayBuffer, headers, status = 200) => {
+    if (status >= 400) return JSON.parse(new TextDecoder().decode(body));
+    const name = String(headers['content-disposition']).replace('attachment; filename=', '');
+    return { name, content: new Uint8Array(body) } satisfies ExportedFile;
+  },
   timeout: 60_000,
 };
 
@@ -26,28 +30,29 @@ export function useExportRequests() {
   const { api } = useDependencies();
   const { salonId } = useEmployment();
   return {
-    members: (): CsvRequest => (options) => api.exportMembers(salonId, options),
+    members: (): ExportRequest => (options) => api.exportMembers(salonId, options),
     transactions:
-      (filters: ExportTransactionsParams): CsvRequest =>
+      (filters: ExportTransactionsParams): ExportRequest =>
       (options) =>
         api.exportTransactions(salonId, filters, options),
     settlementStatement:
-      (range: DateRange): CsvRequest =>
+      (range: DateRange): ExportRequest =>
       (options) =>
         api.exportSettlementStatement(salonId, range, options),
     dayClose:
-      (branchId: string, day: string): CsvRequest =>
+      (branchId: string, day: string): ExportRequest =>
       (options) =>
         api.exportDayClose(branchId, { day }, options),
   };
 }
 
-export function useShareCsv() {
+/** Downloads an XLSX file and opens the share sheet with it, under the server's file name. */
+export function useShareExport() {
   const { fileSharer } = useDependencies();
   return useMutation({
-    mutationFn: async ({ fileName, requestCsv }: CsvExport) => {
-      const body = (await requestCsv(CSV_REQUEST_OPTIONS)) as ArrayBuffer;
-      await fileSharer.shareCsv(fileName, new Uint8Array(body));
+    mutationFn: async (requestExport: ExportRequest) => {
+      const { name, content } = (await requestExport(XLSX_REQUEST_OPTIONS)) as ExportedFile;
+      await fileSharer.shareXlsx(name, content);
     },
     meta: { showsErrorToast: true },
   });

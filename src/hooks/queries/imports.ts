@@ -1,7 +1,7 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useShareCsv } from './exports';
+import { useShareExport } from './exports';
 import { ApiError } from '../../api/ApiError';
 import type { ImportOptions, ImportResponse } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
@@ -39,12 +39,8 @@ export function useImportFile() {
 export function useShareImportTemplate() {
   const { api } = useDependencies();
   const { salonId } = useEmployment();
-  const { mutate, isPending } = useShareCsv();
-  const shareTemplate = () =>
-    mutate({
-      fileName: 'plait-members-template.csv',
-      requestCsv: (options) => api.getImportTemplate(salonId, options),
-    });
+  const { mutate, isPending } = useShareExport();
+  const shareTemplate = () => mutate((options) => api.getImportTemplate(salonId, options));
   return { shareTemplate, isPending };
 }
 

@@ -128,6 +128,7 @@ export const reports = {
         '{{actor}} changed the standard price of {{detail}} from {{previousAmount}} to {{amount}}.',
       member_price_changed:
         '{{actor}} changed the member price of {{detail}} from {{previousAmount}} to {{amount}}.',
+      tax_changed: '{{actor}} changed the tax shown on receipts.',
       staff_invited: '{{actor}} invited someone to join as {{detail}}.',
       staff_joined: '{{subject}} joined as {{detail}}.',
       staff_updated: '{{actor}} changed {{subject}}’s job title or branches.',

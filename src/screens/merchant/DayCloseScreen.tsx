@@ -23,10 +23,7 @@ export function DayCloseScreen() {
   const exportRequests = useExportRequests();
 
   const exportButton = branchId ? (
-    <ExportButton
-      fileName={`day-close-${day}.csv`}
-      requestCsv={exportRequests.dayClose(branchId, day)}
-    />
+    <ExportButton request={exportRequests.dayClose(branchId, day)} />
   ) : null;
 
   return (

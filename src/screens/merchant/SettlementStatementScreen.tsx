@@ -23,7 +23,7 @@ export function SettlementStatementScreen({ navigation }: RootScreenProps<'Settl
   const [range, setRange] = useState<DateRange>({});
   const settlementStatementQuery = useSettlementStatement(range);
   const linesQuery = useSettlementLines(range);
-  const requestCsv = useExportRequests().settlementStatement(range);
+  const exportRequest = useExportRequests().settlementStatement(range);
   const closingDay = range.toDate ?? today;
 
   return (
@@ -32,9 +32,7 @@ export function SettlementStatementScreen({ navigation }: RootScreenProps<'Settl
       header={
         <StackHeader
           title={t('reports.settlementStatement.title')}
-          trailing={
-            <ExportButton fileName={`statement-${closingDay}.csv`} requestCsv={requestCsv} />
-          }
+          trailing={<ExportButton request={exportRequest} />}
         />
       }
     >

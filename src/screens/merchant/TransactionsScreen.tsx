@@ -37,12 +37,7 @@ export function TransactionsScreen() {
       header={
         <StackHeader
           title={t('checkout.transactions.title')}
-          trailing={
-            <ExportButton
-              fileName="transactions.csv"
-              requestCsv={exportRequests.transactions(filters)}
-            />
-          }
+          trailing={<ExportButton request={exportRequests.transactions(filters)} />}
         />
       }
     >

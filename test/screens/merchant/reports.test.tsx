@@ -110,12 +110,14 @@ it('shows the server’s refusal of an export and shares nothing', async () => {
   await pressButton('Export as a spreadsheet');
 
   expect(await screen.findByText('Too many attempts.')).toBeOnTheScreen();
-  expect(fileSharer.shareCsv).not.toHaveBeenCalled();
+  expect(fileSharer.shareXlsx).not.toHaveBeenCalled();
 });
 
 it('offers no second export while the share sheet is open', async () => {
-  const { fileSharer } = await renderAsOwner({ [EXPORT_ROUTE]: new ArrayBuffer(3) }, ['SettlementStatement']);
-  fileSharer.shareCsv.mockReturnValue(new Promise(() => {}));
+  const { fileSharer } = await renderAsOwner({ [EXPORT_ROUTE]: new ArrayBuffer(3) }, [
+    'SettlementStatement',
+  ]);
+  fileSharer.shareXlsx.mockReturnValue(new Promise(() => {}));
 
   await pressButton('Export as a spreadsheet');
 

@@ -45,6 +45,13 @@ def require_branch_owner(work: UnitOfWork, actor_id: str, branch_id: str) -> Sta
     return _require_owner(require_branch_staff(work, actor_id, branch_id))
 
 
+def require_branch_cashier(work: UnitOfWork, actor_id: str, branch_id: str) -> Staff:
+    staff = require_branch_staff(work, actor_id, branch_id)
+    if not (staff.is_cashier or staff.is_owner):
+        raise CashierRequiredError
+    return staff
+
+
 def _require_owner(staff: Staff) -> Staff:
     if not staff.is_owner:
         raise OwnerRequiredError

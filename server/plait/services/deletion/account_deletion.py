@@ -12,8 +12,8 @@ from plait.models.salons import Branch, Salon
 from plait.models.settlement import SalonAccount
 from plait.models.users import User
 from plait.models.wallets import Wallet
-from plait.rules.csv_encoding import convert_to_units
 from plait.rules.service_cards import ServiceCardStatus
+from plait.rules.spreadsheets import convert_to_units
 from plait.schemas.account import DeletionBlocker, DeletionBlockerReason, DeletionPreviewResponse
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 from plait.services.coupons import user_coupons

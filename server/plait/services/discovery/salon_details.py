@@ -4,11 +4,15 @@ from collections.abc import Sequence
 from datetime import date
 
 from sqlalchemy import bindparam, exists, select
+from sqlalchemy.orm import joinedload
 
+from plait.enums import ServiceCategory
 from plait.errors.base import NotFoundError
 from plait.models.coupons import Coupon
-from plait.models.salons import Branch, Salon, Service
+from plait.models.salons import Branch, Salon
+from plait.models.settlement import SalonAccount
 from plait.rules.coupon_issuance import ISSUABLE_STATUSES, get_coupon_status
+from plait.rules.topups import MIN_TOPUP_CENTS
 from plait.schemas.coupons import CouponOfferResponse
 from plait.schemas.discovery import (
     BranchLocationResponse,
@@ -17,22 +21,17 @@ from plait.schemas.discovery import (
     SalonDetailResponse,
 )
 from plait.schemas.photos import build_photo_url
-from plait.schemas.services import ServiceResponse
 from plait.services.common.unit_of_work import ColumnRow, UnitOfWork, read_only
 from plait.services.discovery.branch_statuses import PUBLIC_BRANCH_COLUMNS, load_branch_statuses
+from plait.services.salons import catalog
+from plait.services.wallet.counter_topups import get_available_topup_cents
 
 _SELECT_SALON_WITH_BRANCHES = (
     select(*PUBLIC_BRANCH_COLUMNS, Branch.address, Branch.city, Branch.phone)
-    .add_columns(Salon.name.label("salon_name"), Salon.participating)
     .add_columns(exists().where(Coupon.salon_id == Salon.id, Coupon.active).label("has_coupons"))
     .outerjoin_from(Salon, Branch, (Branch.salon_id == Salon.id) & Branch.active)
     .where(Salon.id == bindparam("salon_id"))
     .order_by(Branch.id)
-)
-_SELECT_SERVICES = (
-    select(Service.__table__)
-    .where(Service.salon_id == bindparam("salon_id"), Service.active)
-    .order_by(Service.category, Service.id)
 )
 _SELECT_UNEXPIRED_COUPONS = (
     select(Coupon.__table__)
@@ -46,15 +45,19 @@ def get_salon_detail(
     work: UnitOfWork, *, salon_id: str, branch_id: str | None
 ) -> SalonDetailResponse:
     """Return the salon at `branch_id`, which defaults to its oldest active branch."""
-    rows = work.fetch_rows(_SELECT_SALON_WITH_BRANCHES, {"salon_id": salon_id})
-    if not rows:
+    account = work.session.get(SalonAccount, salon_id, options=[joinedload(SalonAccount.salon)])
+    if account is None:
         raise NotFoundError
     salon = PublicSalonResponse(
-        id=salon_id, name=rows[0].salon_name, participating=rows[0].participating
+        id=salon_id,
+        name=account.salon.name,
+        participating=account.salon.participating,
+        takes_topups=get_available_topup_cents(account) >= MIN_TOPUP_CENTS,
     )
+    rows = work.fetch_rows(_SELECT_SALON_WITH_BRANCHES, {"salon_id": salon_id})
     branches = [row for row in rows if row.id is not None]
     branch = _load_selected_branch(work, branches, branch_id)
-    services = work.fetch_rows(_SELECT_SERVICES, {"salon_id": salon_id})
+    services = catalog.load_price_list(work, salon_id, branch.id if branch else None)
     return SalonDetailResponse(
         salon=salon,
         branch=branch,
@@ -63,7 +66,9 @@ def get_salon_detail(
             for row in branches
             if branch and row.id != branch.id
         ],
-        services=[ServiceResponse(**row._asdict()) for row in services],
+        services=sorted(
+            services, key=lambda service: list(ServiceCategory).index(service.category)
+        ),
         coupons=_load_offers(work, salon, branch) if rows[0].has_coupons else [],
     )
 

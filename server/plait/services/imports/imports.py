@@ -9,9 +9,9 @@ from plait.context import AppContext
 from plait.errors.base import NotFoundError
 from plait.errors.imports import DateOrderRequiredError, ImportRunningError, NameColumnRequiredError
 from plait.models.members import MemberImport
-from plait.rules.csv_encoding import encode_csv
 from plait.rules.imports.enums import ImportStatus
 from plait.rules.imports.rows import NAME_FIELDS
+from plait.rules.spreadsheets import Spreadsheet
 from plait.schemas.imports import ImportResponse
 from plait.services.common import access
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
@@ -25,10 +25,10 @@ TEMPLATE_HEADERS = ("Name", "Mobile Number", "Note", "Service", "Visits Left", "
 
 
 @read_only
-def get_template(work: UnitOfWork, *, actor_id: str, salon_id: str) -> bytes:
+def get_template(work: UnitOfWork, *, actor_id: str, salon_id: str) -> Spreadsheet:
     """The template has no sample row, which an owner could import by mistake."""
     access.require_salon_owner(work, actor_id, salon_id)
-    return encode_csv(TEMPLATE_HEADERS, [])
+    return Spreadsheet(["Plait members template"], TEMPLATE_HEADERS, [])
 
 
 def start_import(

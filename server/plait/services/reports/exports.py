@@ -5,7 +5,7 @@ from datetime import date
 from plait.enums import SettlementKind
 from plait.models.salons import Branch
 from plait.rules.branch_time import convert_to_local_time
-from plait.rules.csv_encoding import Cell, convert_to_units, encode_csv
+from plait.rules.spreadsheets import Cell, Spreadsheet, convert_to_units
 from plait.schemas.reports import CashTotals
 from plait.schemas.settlement import SettlementPeriod
 from plait.services.common import access
@@ -44,9 +44,9 @@ _KIND_LABELS = {
 @read_only
 def export_settlement_statement(
     work: UnitOfWork, *, actor_id: str, salon_id: str, period: SettlementPeriod
-) -> bytes:
+) -> Spreadsheet:
     """Return the opening settlement balance, then each line with the balance after it."""
-    access.require_salon_owner(work, actor_id, salon_id)
+    owner = access.require_salon_owner(work, actor_id, salon_id)
     time_zone = get_salon_time_zone(work, salon_id)
     owed_cents = settlement_statements.get_opening_cents(work, salon_id, period, time_zone)
     lines = settlement_statements.load_lines(
@@ -70,11 +70,14 @@ def export_settlement_statement(
                 line.order_id,
             ]
         )
-    return encode_csv(_SETTLEMENT_STATEMENT_HEADER, rows)
+    name_parts = (owner.salon.name, "statement", period.from_date, period.to_date)
+    return Spreadsheet(name_parts, _SETTLEMENT_STATEMENT_HEADER, rows)
 
 
 @read_only
-def export_day_close(work: UnitOfWork, *, actor_id: str, branch_id: str, day: date | None) -> bytes:
+def export_day_close(
+    work: UnitOfWork, *, actor_id: str, branch_id: str, day: date | None
+) -> Spreadsheet:
     access.require_branch_owner(work, actor_id, branch_id)
     branch = work.get_row(Branch, branch_id)
     report = day_close.load_day_close(work, branch, day)
@@ -93,4 +96,5 @@ def export_day_close(work: UnitOfWork, *, actor_id: str, branch_id: str, day: da
         build_row("Operator" if cashier.name is None else cashier.name, cashier)
         for cashier in report.cashiers
     ]
-    return encode_csv(_DAY_CLOSE_HEADER, [*rows, build_row("All cashiers", report)])
+    name_parts = (branch.salon.name, branch.name, "day close", report.day)
+    return Spreadsheet(name_parts, _DAY_CLOSE_HEADER, [*rows, build_row("All cashiers", report)])

@@ -4,7 +4,7 @@ from plait.models.members import Member
 from plait.models.orders import ServiceCard
 from plait.models.users import User
 from plait.rules.branch_time import get_local_date
-from plait.rules.csv_encoding import encode_csv, mask_phone_suffix
+from plait.rules.spreadsheets import Spreadsheet, mask_phone_suffix
 from plait.services.common import access
 from plait.services.common.aggregates import build_integer_sum
 from plait.services.common.salon_dates import get_salon_time_zone
@@ -24,8 +24,8 @@ _HEADER = (
 
 
 @read_only
-def export_members(work: UnitOfWork, *, actor_id: str, salon_id: str) -> bytes:
-    access.require_salon_owner(work, actor_id, salon_id)
+def export_members(work: UnitOfWork, *, actor_id: str, salon_id: str) -> Spreadsheet:
+    owner = access.require_salon_owner(work, actor_id, salon_id)
     time_zone = get_salon_time_zone(work, salon_id)
     visit_counts = _load_card_visit_counts(work, salon_id)
     members = work.session.execute(
@@ -47,7 +47,9 @@ def export_members(work: UnitOfWork, *, actor_id: str, salon_id: str) -> bytes:
         )
         for member in members
     )
-    return encode_csv(_HEADER, rows)
+    return Spreadsheet(
+        (owner.salon.name, "members", get_local_date(work.now, time_zone)), _HEADER, list(rows)
+    )
 
 
 def _load_card_visit_counts(work: UnitOfWork, salon_id: str) -> dict[str, int]:

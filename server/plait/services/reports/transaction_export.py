@@ -8,7 +8,7 @@ from plait.models.salons import Branch
 from plait.models.staff import Staff
 from plait.models.users import User
 from plait.rules.branch_time import convert_to_local_time
-from plait.rules.csv_encoding import convert_to_units, encode_csv
+from plait.rules.spreadsheets import Spreadsheet, convert_to_units
 from plait.schemas.orders import OrderFilters
 from plait.services.common import access
 from plait.services.common.unit_of_work import UnitOfWork, read_only
@@ -62,7 +62,7 @@ _SELECT_ORDERS = (
 @read_only
 def export_transactions(
     work: UnitOfWork, *, actor_id: str, salon_id: str, filters: OrderFilters
-) -> bytes:
+) -> Spreadsheet:
     """Return one row for each paid or refunded order, oldest first."""
     owner = access.require_salon_owner(work, actor_id, salon_id)
     conditions = [*build_order_conditions(owner, filters), Order.paid_at.is_not(None)]
@@ -86,7 +86,7 @@ def export_transactions(
         )
         for order in orders
     )
-    return encode_csv(_HEADER, rows)
+    return Spreadsheet((owner.salon.name, "transactions"), _HEADER, list(rows))
 
 
 def _load_line_descriptions(

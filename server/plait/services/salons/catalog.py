@@ -1,12 +1,25 @@
-"""The services that a salon sells."""
+"""The services that a salon sells, and their prices."""
 
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from plait.enums import AuditAction
-from plait.errors.salons import MemberPriceAbovePriceError
-from plait.models.salons import Service
+from plait.errors.salons import (
+    DuplicateServiceNameError,
+    MemberPriceAbovePriceError,
+    StaffMemberPriceAbovePriceError,
+    UnknownStaffPriceError,
+)
+from plait.models.salons import Salon, Service, StaffPrice
+from plait.models.staff import Staff, StaffAssignment
+from plait.rules.pricing import PricePair
 from plait.schemas.salons import RemovalResponse
-from plait.schemas.services import CreateServiceRequest, ServiceResponse, UpdateServiceRequest
+from plait.schemas.services import (
+    CreateServiceRequest,
+    ServiceResponse,
+    StaffPriceChanges,
+    UpdateServiceRequest,
+)
 from plait.services.common import access, audit
 from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
@@ -20,9 +33,30 @@ def list_services(work: UnitOfWork, *, actor_id: str, salon_id: str) -> list[Ser
     """Return the active and the deactivated services."""
     access.require_salon_staff(work, actor_id, salon_id)
     services = work.session.scalars(
-        select(Service).where(Service.salon_id == salon_id).order_by(Service.name, Service.id)
+        select(Service)
+        .where(Service.salon_id == salon_id)
+        .options(joinedload(Service.staff_prices))
+        .order_by(Service.name, Service.id)
     )
-    return [ServiceResponse.model_validate(service) for service in services]
+    return [ServiceResponse.model_validate(service) for service in services.unique()]
+
+
+def load_price_list(
+    work: UnitOfWork, salon_id: str, branch_id: str | None
+) -> list[ServiceResponse]:
+    """Return the active services, oldest first, with the prices of the staff at `branch_id`."""
+    branch_staff_ids = (
+        select(Staff.id)
+        .join(StaffAssignment)
+        .where(StaffAssignment.branch_id == branch_id, Staff.active)
+    )
+    services = work.session.scalars(
+        select(Service)
+        .where(Service.salon_id == salon_id, Service.active)
+        .options(joinedload(Service.staff_prices.and_(StaffPrice.staff_id.in_(branch_staff_ids))))
+        .order_by(Service.id)
+    )
+    return [ServiceResponse.model_validate(service) for service in services.unique()]
 
 
 def _load_service(work: UnitOfWork, actor_id: str, service_id: str) -> ServiceResponse:
@@ -36,12 +70,15 @@ def create_service(
     work: UnitOfWork, *, actor_id: str, salon_id: str, request: CreateServiceRequest
 ) -> str:
     access.require_salon_owner(work, actor_id, salon_id)
-    service = Service(salon_id=salon_id, **dict(request))
+    service = Service(salon_id=salon_id, **_get_column_values(request))
     _check_member_price(service)
+    _check_unique_name(work, service)
     records.check_record_limit(work, Service, salon_id, MAX_SERVICES_PER_SALON)
 
     work.insert_row(service)
     _record_action(work, AuditAction.SERVICE_CREATED, actor_id, service, service.price_cents)
+    _update_staff_prices(work, actor_id, service, request.staff_prices)
+    records.publish_branch_changes(work, salon_id)
     return service.id
 
 
@@ -50,13 +87,18 @@ def update_service(
     work: UnitOfWork, *, actor_id: str, service_id: str, request: UpdateServiceRequest
 ) -> ServiceResponse:
     service = _lock_owned_service(work, actor_id, service_id)
-    previous = ServiceResponse.model_validate(service)
-    for field_name, value in request:
-        if value is not None:
-            setattr(service, field_name, value)
+    previous_name, was_active = service.name, service.active
+    previous_prices = service.get_prices(None)
+    for column_name, value in _get_column_values(request).items():
+        setattr(service, column_name, value)
     _check_member_price(service)
+    if (service.name, service.active) != (previous_name, was_active):
+        _check_unique_name(work, service)
 
-    _record_changes(work, actor_id, service, previous)
+    _record_price_changes(work, actor_id, service, previous_prices)
+    if was_active and not service.active:
+        _record_action(work, AuditAction.SERVICE_REMOVED, actor_id, service)
+    _update_staff_prices(work, actor_id, service, request.staff_prices)
     records.publish_branch_changes(work, service.salon_id)
     return ServiceResponse.model_validate(service)
 
@@ -66,6 +108,7 @@ def remove_service(work: UnitOfWork, *, actor_id: str, service_id: str) -> Remov
     service = _lock_owned_service(work, actor_id, service_id)
     if service.active:
         _record_action(work, AuditAction.SERVICE_REMOVED, actor_id, service)
+    records.publish_branch_changes(work, service.salon_id)
     return records.delete_or_deactivate(work, service)
 
 
@@ -74,23 +117,69 @@ def _lock_owned_service(work: UnitOfWork, actor_id: str, service_id: str) -> Ser
     return work.lock_row(Service, service_id)
 
 
+def _get_column_values(request: CreateServiceRequest | UpdateServiceRequest) -> dict[str, object]:
+    return request.model_dump(by_alias=False, exclude={"staff_prices"}, exclude_none=True)
+
+
 def _check_member_price(service: Service) -> None:
     if service.member_price_cents > service.price_cents:
         raise MemberPriceAbovePriceError
 
 
-def _record_changes(
-    work: UnitOfWork, actor_id: str, service: Service, previous: ServiceResponse
+def _check_unique_name(work: UnitOfWork, service: Service) -> None:
+    """A lock replaces a unique index, which the duplicates of schema 0005 would violate."""
+    if not service.active:
+        return
+    work.lock_row(Salon, service.salon_id)
+    other_names = work.session.scalars(
+        select(Service.name).where(
+            Service.salon_id == service.salon_id, Service.active, Service.id != service.id
+        )
+    )
+    if service.name.casefold() in map(str.casefold, other_names):
+        raise DuplicateServiceNameError(name=service.name)
+
+
+def _update_staff_prices(
+    work: UnitOfWork, actor_id: str, service: Service, changes: StaffPriceChanges
 ) -> None:
-    prices = [
-        (AuditAction.PRICE_CHANGED, service.price_cents, previous.price_cents),
-        (AuditAction.MEMBER_PRICE_CHANGED, service.member_price_cents, previous.member_price_cents),
-    ]
-    for action, amount_cents, previous_amount_cents in prices:
-        if amount_cents != previous_amount_cents:
-            _record_action(work, action, actor_id, service, amount_cents, previous_amount_cents)
-    if previous.active and not service.active:
-        _record_action(work, AuditAction.SERVICE_REMOVED, actor_id, service)
+    stylists = work.session.scalars(
+        select(Staff).where(Staff.salon_id == service.salon_id, Staff.id.in_(changes))
+    ).all()
+    if len(stylists) < len(changes):
+        raise UnknownStaffPriceError
+    for stylist in stylists:
+        previous_prices = service.get_prices(stylist.id)
+        service.staff_prices = [row for row in service.staff_prices if row.staff_id != stylist.id]
+        if prices := changes[stylist.id]:
+            if prices.member_price_cents > prices.price_cents:
+                raise StaffMemberPriceAbovePriceError(staff_id=stylist.id)
+            service.staff_prices.append(StaffPrice(staff_id=stylist.id, **dict(prices)))
+        _record_price_changes(work, actor_id, service, previous_prices, stylist)
+
+
+def _record_price_changes(
+    work: UnitOfWork,
+    actor_id: str,
+    service: Service,
+    previous_prices: PricePair,
+    stylist: Staff | None = None,
+) -> None:
+    """Audit each changed price of `stylist`, or of the service itself without one."""
+    actions = (AuditAction.PRICE_CHANGED, AuditAction.MEMBER_PRICE_CHANGED)
+    prices = service.get_prices(stylist.id if stylist else None)
+    for action, cents, previous_cents in zip(actions, prices, previous_prices, strict=True):
+        if cents != previous_cents:
+            audit.record_action(
+                work,
+                action,
+                salon_id=service.salon_id,
+                actor_id=actor_id,
+                subject_user_id=stylist.user_id if stylist else None,
+                detail=service.name,
+                amount_cents=cents,
+                previous_amount_cents=previous_cents,
+            )
 
 
 def _record_action(
@@ -99,7 +188,6 @@ def _record_action(
     actor_id: str,
     service: Service,
     amount_cents: int | None = None,
-    previous_amount_cents: int | None = None,
 ) -> None:
     audit.record_action(
         work,
@@ -108,5 +196,4 @@ def _record_action(
         actor_id=actor_id,
         detail=service.name,
         amount_cents=amount_cents,
-        previous_amount_cents=previous_amount_cents,
     )

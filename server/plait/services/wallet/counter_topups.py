@@ -3,7 +3,7 @@
 from sqlalchemy import select
 
 from plait.enums import AuditAction, TransactionStatus
-from plait.errors.auth import CashierRequiredError, OwnAccountError
+from plait.errors.auth import OwnAccountError
 from plait.errors.salons import BranchDeactivatedError
 from plait.errors.wallet import (
     TopupAlreadyConfirmedError,
@@ -16,12 +16,30 @@ from plait.models.staff import Staff
 from plait.models.users import User
 from plait.models.wallets import Transaction, Wallet
 from plait.rules.branch_time import get_branch_day
-from plait.rules.topups import get_topup_status
-from plait.schemas.topups import CounterTopupResponse
+from plait.rules.topups import calculate_available_credit, get_topup_status
+from plait.schemas.topups import (
+    ConfirmCounterTopupRequest,
+    CounterTopupResponse,
+    TopupAllowanceResponse,
+)
 from plait.services.common import access, audit
+from plait.services.common.amounts import check_expected_amount
 from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.ledger import ledger
+
+
+def get_available_topup_cents(account: SalonAccount) -> int:
+    if not account.salon.participating:
+        return 0
+    return calculate_available_credit(account.credit_limit_cents, account.owed_cents)
+
+
+@read_only
+def get_allowance(work: UnitOfWork, *, actor_id: str, branch_id: str) -> TopupAllowanceResponse:
+    cashier = access.require_branch_cashier(work, actor_id, branch_id)
+    account = work.get_row(SalonAccount, cashier.salon_id)
+    return TopupAllowanceResponse(available_cents=get_available_topup_cents(account))
 
 
 @read_only
@@ -44,13 +62,17 @@ def _load_confirmed_topup(work: UnitOfWork, actor_id: str, topup_id: str) -> Cou
 
 
 @idempotent(_load_confirmed_topup)
-def confirm_topup(work: UnitOfWork, *, actor_id: str, branch_id: str, code: str) -> str:
-    cashier, topup = _authorize_cashier(work, actor_id, branch_id, code)
+def confirm_topup(
+    work: UnitOfWork, *, actor_id: str, branch_id: str, request: ConfirmCounterTopupRequest
+) -> str:
+    cashier, topup = _authorize_cashier(work, actor_id, branch_id, request.code)
     time_zone = work.get_row(Branch, branch_id).time_zone
     work.lock_row(Wallet, topup.user_id)
     topup = work.lock_row(Transaction, topup.id)
     _check_pending(work, topup)
+    check_expected_amount(request.expected_amount_cents, topup.amount_cents)
 
+    topup.counter_method = request.method
     topup.branch_id = branch_id
     topup.branch_day = get_branch_day(work.now, time_zone)
     topup.cashier_staff_id = cashier.id
@@ -70,9 +92,7 @@ def _authorize_cashier(
     work: UnitOfWork, actor_id: str, branch_id: str, code: str
 ) -> tuple[Staff, Transaction]:
     """Unlike `access.require_cashier`, this also refuses the owner's own account."""
-    cashier = access.require_branch_staff(work, actor_id, branch_id)
-    if not (cashier.is_cashier or cashier.is_owner):
-        raise CashierRequiredError
+    cashier = access.require_branch_cashier(work, actor_id, branch_id)
     topup = work.session.scalar(select(Transaction).where(Transaction.topup_code == code))
     if topup is None:
         raise TopupCodeNotFoundError

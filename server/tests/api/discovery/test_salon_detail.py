@@ -1,5 +1,7 @@
 from datetime import date
 
+import pytest
+
 from plait.models.salons import Branch, Salon
 from tests.support.statements import count_statements
 
@@ -102,3 +104,14 @@ def test_statement_count_does_not_grow_with_the_salon(api, context, factory, sal
         queue.create_ticket()
 
     assert count_statements(context, lambda: get_detail(api, salon)) == initial_count
+
+
+@pytest.mark.parametrize(
+    ("credit_limit_cents", "expected"), [(0, False), (999, False), (1000, True)]
+)
+def test_takes_topups_requires_credit_for_the_smallest_topup(
+    api, factory, credit_limit_cents, expected
+):
+    salon = factory.create_salon(credit_limit_cents=credit_limit_cents)
+
+    assert get_detail(api, salon)["salon"]["takesTopups"] is expected

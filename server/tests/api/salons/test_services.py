@@ -115,6 +115,34 @@ def test_each_request_without_an_idempotency_key_creates_a_service(api, salon):
     path = f"/salons/{salon.id}/services"
     headers = {"Authorization": f"Bearer {api.create_access_token(salon.owner)}"}
 
-    responses = [api.client.post(path, json=SERVICE_REQUEST, headers=headers) for _ in range(2)]
+    responses = [
+        api.client.post(path, json=SERVICE_REQUEST | {"name": name}, headers=headers)
+        for name in ("Trim", "Fringe")
+    ]
 
     assert len({response.json()["id"] for response in responses}) == 2
+
+
+def test_second_service_with_the_same_name_is_refused_beside_its_field(api, salon):
+    error = create_service(api, salon, name=" CUT ").json()
+
+    assert (error["code"], list(error["fieldErrors"])) == ("duplicate_service_name", ["name"])
+
+
+def test_renaming_to_another_services_name_is_refused(api, factory, salon):
+    factory.create_service(salon, name="Trim")
+
+    assert update_service(api, salon, name="Trim").json()["code"] == "duplicate_service_name"
+
+
+def test_reactivation_is_refused_after_the_name_was_reused(api, factory, salon):
+    factory.update_row(Service, salon.service.id, active=False)
+    create_service(api, salon, name="Cut").raise_for_status()
+
+    assert update_service(api, salon, active=True).json()["code"] == "duplicate_service_name"
+
+
+def test_stored_duplicate_can_be_updated_under_its_name(api, factory, salon):
+    factory.create_service(salon, name="Cut")
+
+    assert update_service(api, salon, name="Cut", priceCents=9000).status_code == 200

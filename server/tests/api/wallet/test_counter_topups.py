@@ -122,3 +122,29 @@ def test_job_fails_only_expired_topups(api, clock, context, factory, customer, t
 
     failed_rows = factory.list_rows(Transaction, status=TransactionStatus.FAILED)
     assert [row.id for row in failed_rows] == [topup["id"]]
+
+
+def confirm_with_fields(api, salon, topup, **fields):
+    path = f"/branches/{salon.branch.id}/topups/confirm"
+    return api.post(salon.owner, path, {"code": topup["code"], **fields})
+
+
+def test_confirmation_records_the_counter_method(api, factory, salon, topup):
+    confirm_with_fields(api, salon, topup, method="bank_card", expectedAmountCents=20_000)
+
+    assert factory.get_row(Transaction, topup["id"]).counter_method == "bank_card"
+
+
+def test_confirmation_of_another_amount_is_refused_with_the_actual_one(api, salon, topup):
+    error = confirm_with_fields(api, salon, topup, expectedAmountCents=2000).json()
+
+    assert (error["code"], error["details"]["amountCents"]) == ("amount_changed", 20_000)
+
+
+def test_allowance_falls_by_each_confirmed_topup(api, factory, salon, customer):
+    confirm_topup(api, salon, create_topup(api, customer, 5000).json())
+    cashier = factory.create_staff(salon, is_cashier=True)
+
+    allowance = api.get(cashier, f"/branches/{salon.branch.id}/topups/allowance").json()
+
+    assert allowance == {"availableCents": 15_000}
