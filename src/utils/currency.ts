@@ -1,3 +1,4 @@
+import { normalizeNumericText } from './text';
 import { appConfig } from '../config/appConfig';
 
 const currencyFormat = new Intl.NumberFormat('en', {
@@ -24,7 +25,7 @@ type ParsedAmount = { cents: number } | { error: 'ambiguous' | 'invalid' };
 
 /** Parses "80", "80.5" or "80,50". In "1,200" the separator could be decimal or grouping. */
 export function parseAmount(text: string): ParsedAmount {
-  const match = /^(\d+)(?:[.,](\d{0,3}))?$/.exec(text.trim());
+  const match = /^(\d+)(?:[.,](\d{0,3}))?$/.exec(normalizeNumericText(text));
   if (!match) return { error: 'invalid' };
   const [, units, fraction = ''] = match;
   if (fraction.length === 3) return { error: 'ambiguous' };

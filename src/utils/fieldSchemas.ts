@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { i18n } from '../i18n';
 import { formatMoney, parseAmount } from './currency';
+import { normalizeNumericText, removeInvisibleCharacters } from './text';
 
 const MAX_PRICE_CENTS = 10_000_000;
 
@@ -10,22 +11,32 @@ export function createTextSchema(maxLength: number) {
   return z.string().trim().max(maxLength, i18n.t('common.validation.tooLong', { maxLength }));
 }
 
-export const nameSchema = createTextSchema(80).min(1, i18n.t('common.validation.required'));
+/** `requiredMessage` says what the field needs, as in "Enter the branch’s address." */
+export function createRequiredTextSchema(requiredMessage: string, maxLength = 80) {
+  return createTextSchema(maxLength).refine(
+    (text) => removeInvisibleCharacters(text).trim() !== '',
+    requiredMessage,
+  );
+}
 
-export const shortTextSchema = createTextSchema(200).min(1, i18n.t('common.validation.required'));
+export const nameSchema = createRequiredTextSchema(i18n.t('common.validation.required'));
+
+export const shortTextSchema = createRequiredTextSchema(i18n.t('common.validation.required'), 200);
+
+const numericTextSchema = z.string().overwrite(normalizeNumericText);
 
 export const emailSchema = z
   .string()
+  .overwrite(removeInvisibleCharacters)
   .trim()
   .toLowerCase()
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, i18n.t('common.validation.email'));
 
-export const emailCodeSchema = z
-  .string()
-  .trim()
+export const emailCodeSchema = numericTextSchema
+  .overwrite((code) => code.replace(/\s/g, ''))
   .regex(/^\d{6}$/, i18n.t('common.validation.sixDigits'));
 
-export const optionalPhoneSchema = createTextSchema(32)
+export const optionalPhoneSchema = numericTextSchema
   .regex(/^$|^[+(\s]*(\d[()./\s-]*){6,15}$/, i18n.t('common.validation.phone'))
   .transform((phone) => phone || null);
 
@@ -52,9 +63,7 @@ export const amountCentsSchema = z
 
 export function createIntegerSchema(minimum: number, maximum: number) {
   const message = i18n.t('common.validation.wholeNumber', { minimum, maximum });
-  return z
-    .string()
-    .trim()
+  return numericTextSchema
     .regex(/^\d+$/, message)
     .transform(Number)
     .pipe(z.number(message).min(minimum, message).max(maximum, message));

@@ -1,10 +1,12 @@
+import { normalizeNumericText } from './text';
+
 const SHORT_CODE_LENGTH = 8;
 const DEEP_LINK_PREFIX = 'plait://';
 
 export type ShortCodeKind = 'join' | 'member' | 'topup';
 
 export function normalizeShortCode(typedCode: string): string {
-  return typedCode.replace(/[\s-]/g, '').toUpperCase();
+  return normalizeNumericText(typedCode).replace(/[\s-]/g, '').toUpperCase();
 }
 
 /** Formats "ABCD2345" as "ABCD 2345". */

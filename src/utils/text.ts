@@ -10,14 +10,46 @@ export function getInitials(name: string, maxLength = 2): string {
   return words.map(([initial = '']) => initial.toUpperCase()).join('');
 }
 
-/** Returns whether `text` contains `searchText`, ignoring case, accents and surrounding spaces. */
+/** Returns whether `text` has each word of `searchText`, ignoring case, accents and punctuation. */
 export function matchesSearch(text: string, searchText: string): boolean {
-  return !searchText || normalizeText(text).includes(normalizeText(searchText.trim()));
+  const searchKey = foldText(text).replace(/['‘’]/g, '');
+  return foldText(searchText)
+    .split(/[\s'‘’,.&/()-]+/)
+    .every((word) => searchKey.includes(word));
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
+function foldText(text: string): string {
+  return removeInvisibleCharacters(text)
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replaceAll('œ', 'oe')
+    .replaceAll('æ', 'ae')
+    .replaceAll('ß', 'ss');
+}
+
+/** Removes zero-width and direction marks. It splits emoji sequences, so it is not for names. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(/[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '');
+}
+
+// Arabic-Indic, Persian, the nine main Indic scripts, Thai, Lao, Tibetan, Myanmar and Khmer.
+const ZERO_DIGIT_CODE_POINTS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
+  0x1040, 0x17e0,
+];
+
+/** Returns a typed or pasted number, code or phone with ASCII digits, separators and dashes. */
+export function normalizeNumericText(text: string): string {
+  return Array.from(removeInvisibleCharacters(text).normalize('NFKC'), convertToAsciiDigit)
+    .join('')
+    .replace(/\u066b/g, '.')
+    .replace(/[\u060c\u066c]/g, ',')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .trim();
+}
+
+function convertToAsciiDigit(character: string): string {
+  const offsets = ZERO_DIGIT_CODE_POINTS.map((zero) => character.charCodeAt(0) - zero);
+  return String(offsets.find((offset) => offset >= 0 && offset <= 9) ?? character);
 }

@@ -20,6 +20,7 @@ from plait.errors.base import (
     RequestTooLargeError,
     ServiceUnavailableError,
 )
+from plait.middleware.validation_messages import get_validation_message
 from plait.schemas.errors import ErrorCode, ErrorResponse
 from plait.services.common.database_errors import is_transient_error
 
@@ -80,5 +81,5 @@ def _collect_field_errors(error: RequestValidationError) -> dict[str, str]:
     for detail in error.errors():
         source, *path = detail["loc"]
         field_path = ".".join(map(str, path)) or source
-        field_errors[field_path] = detail["msg"].removeprefix("Value error, ")
+        field_errors[field_path] = get_validation_message(detail)
     return field_errors

@@ -1,14 +1,18 @@
 """The declarative base and the column types shared by every table."""
 
 import enum
+from collections.abc import Callable
 from datetime import UTC, datetime
 from typing import Annotated, Any
 
 from sqlalchemy import Dialect, Double, Enum, MetaData, String, TypeDecorator
 from sqlalchemy.dialects.mysql import DATETIME
-from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+from sqlalchemy.engine.default import DefaultExecutionContext
+from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column, registry
 from sqlalchemy.schema import SchemaItem
 from uuid_utils import uuid7
+
+from plait.rules.text import MAX_SEARCH_KEY_LENGTH
 
 
 def generate_id() -> str:
@@ -19,6 +23,16 @@ def generate_id() -> str:
 def create_binary_string(length: int) -> String:
     """Return a string type that compares case and accents exactly."""
     return String(length, collation="utf8mb4_bin")
+
+
+def create_key_column(text_column_name: str, build_key: Callable[[str], str]) -> MappedColumn[str]:
+    """Return a column that every INSERT, bulk ones included, derives from `text_column_name`."""
+
+    def build_default(context: DefaultExecutionContext) -> str:
+        assert context.current_parameters is not None
+        return build_key(context.current_parameters[text_column_name])
+
+    return mapped_column(create_binary_string(MAX_SEARCH_KEY_LENGTH), default=build_default)
 
 
 def list_enum_values(enum_type: type[enum.StrEnum]) -> list[str]:

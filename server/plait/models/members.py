@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from sqlalchemy import ForeignKey, Index, String
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from plait.models.base import (
     Base,
@@ -14,9 +14,11 @@ from plait.models.base import (
     ShortCode,
     ShortText,
     build_table_args,
+    create_key_column,
 )
 from plait.models.users import User
 from plait.rules.imports.enums import ImportStatus
+from plait.rules.text import build_search_key
 
 
 class Member(Base):
@@ -24,7 +26,7 @@ class Member(Base):
 
     __tablename__ = "members"
     __table_args__ = build_table_args(
-        Index(None, "salon_id", "display_name"),
+        Index(None, "salon_id", "display_name", "user_id", "search_key"),
         Index(None, "salon_id", "phone_suffix"),
         Index(None, "salon_id", "guest_phone"),
     )
@@ -33,6 +35,7 @@ class Member(Base):
     user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"), primary_key=True)
     # `display_name` and `phone_suffix` mirror the user's, so that a search reads one index.
     display_name: Mapped[Name]
+    search_key: Mapped[str] = create_key_column("display_name", build_search_key)
     phone_suffix: Mapped[str | None] = mapped_column(String(4))
     # A guest's number from `normalize_phone`. Never an account's: a match would reveal its digits.
     guest_phone: Mapped[PhoneNumber | None]
@@ -45,6 +48,11 @@ class Member(Base):
     last_visit_at: Mapped[datetime | None]
 
     user: Mapped[User] = relationship()
+
+    @validates("display_name")
+    def _update_search_key(self, attribute_name: str, display_name: str) -> str:
+        self.search_key = build_search_key(display_name)
+        return display_name
 
 
 class MemberCode(Base):

@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from sqlalchemy import JSON, CheckConstraint, ForeignKey, Index, String
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from plait.enums import ServiceCategory
 from plait.models.base import (
@@ -13,9 +13,11 @@ from plait.models.base import (
     ShortCode,
     ShortText,
     build_table_args,
+    create_key_column,
 )
 from plait.rules.opening_hours import OpeningInterval
 from plait.rules.pricing import PricePair
+from plait.rules.text import build_city_key, build_search_key
 
 
 class Salon(Base):
@@ -23,6 +25,7 @@ class Salon(Base):
 
     id: Mapped[PrimaryId]
     name: Mapped[Name] = mapped_column(index=True)
+    search_key: Mapped[str] = create_key_column("name", build_search_key)
     owner_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
     participating: Mapped[bool] = mapped_column(default=True)
     tax_number: Mapped[Name | None]
@@ -30,19 +33,27 @@ class Salon(Base):
     tax_rate_basis_points: Mapped[int | None]
     created_at: Mapped[datetime]
 
+    @validates("name")
+    def _update_search_key(self, attribute_name: str, name: str) -> str:
+        self.search_key = build_search_key(name)
+        return name
+
 
 class Branch(Base):
     __tablename__ = "branches"
     __table_args__ = build_table_args(
         Index(None, "lat", "lng"),
+        Index(None, "city_key", "active", "salon_id"),
         CheckConstraint("avg_service_min > 0", name="positive_service_time"),
     )
 
     id: Mapped[PrimaryId]
     salon_id: Mapped[Id] = mapped_column(ForeignKey("salons.id"))
     name: Mapped[Name]
+    search_key: Mapped[str] = create_key_column("name", build_search_key)
     address: Mapped[ShortText]
-    city: Mapped[Name] = mapped_column(index=True)
+    city: Mapped[Name]
+    city_key: Mapped[str] = create_key_column("city", build_city_key)
     lat: Mapped[float]
     lng: Mapped[float]
     time_zone: Mapped[str] = mapped_column(String(64))
@@ -61,6 +72,16 @@ class Branch(Base):
     created_at: Mapped[datetime]
 
     salon: Mapped[Salon] = relationship()
+
+    @validates("name")
+    def _update_search_key(self, attribute_name: str, name: str) -> str:
+        self.search_key = build_search_key(name)
+        return name
+
+    @validates("city")
+    def _update_city_key(self, attribute_name: str, city: str) -> str:
+        self.city_key = build_city_key(city)
+        return city
 
 
 class StaffPrice(Base):

@@ -74,5 +74,7 @@ class StaffInvitation(Base):
     branch_ids: Mapped[list[str]] = mapped_column(JSON)
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]
+    # True when the mail server did not accept the latest email.
+    has_delivery_failed: Mapped[bool] = mapped_column(default=False, server_default="0")
 
     salon: Mapped[Salon] = relationship()

@@ -2,15 +2,14 @@
 
 from datetime import date, datetime
 from enum import StrEnum, auto
-from typing import Annotated
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from plait.enums import ServiceCategory
 from plait.schemas.base import ApiModel, PageQuery
 from plait.schemas.branches import OpeningHoursInterval
 from plait.schemas.coupons import CouponOfferResponse
-from plait.schemas.fields import Name
+from plait.schemas.fields import Name, SearchText
 from plait.schemas.services import ServiceResponse
 
 
@@ -25,7 +24,7 @@ class NearbyQuery(PageQuery):
     lng: float | None = Field(default=None, ge=-180, le=180)
     city: Name | None = Field(default=None, description="Used when `lat` and `lng` are absent.")
     category: ServiceCategory | None = None
-    search: Annotated[str, StringConstraints(strip_whitespace=True, max_length=80)] = ""
+    search: SearchText = ""
     sort: NearbySort = Field(
         default=NearbySort.DISTANCE,
         description="Any order but `distance` returns the nearest `limit` branches as one page.",
@@ -59,7 +58,7 @@ class NearbySalonResponse(ApiModel):
 
 
 class CityResponse(ApiModel):
-    """`salonCount` counts each branch, as the list by city does."""
+    """`salonCount` counts a salon once, however many branches it has in the city."""
 
     name: str
     salon_count: int

@@ -1,15 +1,13 @@
 from datetime import datetime
 
-from pydantic import Field
-
 from plait.schemas.base import ApiModel, PageQuery
 from plait.schemas.coupons import UserCouponResponse
-from plait.schemas.fields import EntityId, LongText, Name, PhoneNumber, ShortCode
+from plait.schemas.fields import EntityId, LongText, Name, PhoneNumber, SearchText, ShortCode
 from plait.schemas.service_cards import ServiceCardResponse
 
 
 class MemberQuery(PageQuery):
-    search: str = Field(default="", max_length=80)
+    search: SearchText = ""
     guests_only: bool = False
     excluded_id: EntityId | None = None
     duplicates_only: bool = False

@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated
 
-from pydantic import Field, StrictBool, StringConstraints
+from pydantic import Field, StrictBool
 
 from plait.schemas.base import ApiModel, PageQuery
-from plait.schemas.fields import Name, PriceCents
+from plait.schemas.fields import Name, PriceCents, SearchText
 
 
 class TransferDirection(StrEnum):
@@ -24,7 +24,7 @@ class LedgerTotalsResponse(ApiModel):
 
 
 class SalonSearchQuery(PageQuery):
-    search: Annotated[str, StringConstraints(strip_whitespace=True, max_length=80)] = ""
+    search: SearchText = ""
 
 
 class UpdateSalonTermsRequest(ApiModel):

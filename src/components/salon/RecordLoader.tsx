@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SalonRecord } from '../../hooks/queries/salonRecords';
+import { FormLoader } from '../forms/FormLoader';
 import { QueryContent } from '../states/QueryContent';
 import { Screen, StackHeader, StatusMessage } from '../ui';
 
@@ -14,7 +15,7 @@ interface RecordLoaderProps<Item> {
   children: (record: Item) => ReactNode;
 }
 
-/** Finds one record in the list `query`, and renders a fallback screen until it has been found. */
+/** Reloads the list `query` and renders the form of one of its records. */
 export function RecordLoader<Item extends SalonRecord>({
   title,
   query,
@@ -27,8 +28,7 @@ export function RecordLoader<Item extends SalonRecord>({
   const [record, setRecord] = useState(listedRecord);
   if (listedRecord && listedRecord !== record) setRecord(listedRecord);
 
-  if (record) return children(record);
-  return (
+  const missingRecordScreen = (
     <Screen header={<StackHeader title={title} />}>
       <QueryContent query={query}>
         {() => (
@@ -40,5 +40,11 @@ export function RecordLoader<Item extends SalonRecord>({
         )}
       </QueryContent>
     </Screen>
+  );
+
+  return (
+    <FormLoader title={title} query={query}>
+      {() => (record ? children(record) : missingRecordScreen)}
+    </FormLoader>
   );
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -13,8 +14,8 @@ import { convertToApiError } from '../../api/ApiError';
 interface ValidatedFormOptions<Input extends FieldValues, Output> {
   schema: ZodType<Output, Input>;
   defaultValues: DefaultValues<Input>;
-  /** Usually a mutation's `mutateAsync`. */
-  onSubmit: (values: Output) => Promise<unknown>;
+  /** An edit sends `changes` only, so that it keeps what another device has saved meanwhile. */
+  onSubmit: (values: Output, changes: Partial<Output>) => Promise<unknown>;
 }
 
 export interface FormSubmission {
@@ -34,6 +35,12 @@ export function useValidatedForm<Input extends FieldValues, Output>({
 }: ValidatedFormOptions<Input, Output>): UseFormReturn<Input, unknown, Output> & FormSubmission {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting, isSubmitSuccessful, isDirty, errors } = form.formState;
+  const [initialInput] = useState<FieldValues>(defaultValues);
+
+  function submitValues(values: Output) {
+    const changes = omitUnchangedFields(values, form.getValues(), initialInput);
+    return onSubmit(values, changes).catch(showServerError);
+  }
 
   function showServerError(error: unknown) {
     const { fieldErrors, message } = convertToApiError(error);
@@ -47,12 +54,25 @@ export function useValidatedForm<Input extends FieldValues, Output>({
   return {
     ...form,
     submitForm: () => {
-      if (!isSubmitting)
-        void form.handleSubmit((values) => onSubmit(values).catch(showServerError))();
+      if (!isSubmitting) void form.handleSubmit(submitValues)();
     },
     isSubmitting,
     isSaved: isSubmitSuccessful,
     isDirty,
     errorMessage: errors.root?.message,
   };
+}
+
+/** Returns `values` without the fields whose `input` equals their `initialInput`. */
+function omitUnchangedFields<Output>(
+  values: Output,
+  input: FieldValues,
+  initialInput: FieldValues,
+): Partial<Output> {
+  const changes: Partial<Output> = { ...values };
+  for (const name of Object.keys(input)) {
+    const isUnchanged = JSON.stringify(input[name]) === JSON.stringify(initialInput[name]);
+    if (isUnchanged) delete changes[name as keyof Output];
+  }
+  return changes;
 }

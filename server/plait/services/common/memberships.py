@@ -9,6 +9,7 @@ from plait.errors.members import GuestRequiredError
 from plait.models.members import Member
 from plait.models.users import User
 from plait.rules.phones import get_phone_suffix, normalize_phone
+from plait.rules.text import build_search_key
 from plait.services.common.unit_of_work import UnitOfWork
 
 
@@ -64,9 +65,13 @@ def record_visit(work: UnitOfWork, salon_id: str, user_id: str, visited_at: date
 
 
 def update_search_columns(work: UnitOfWork, user: User) -> None:
-    """Copy the name and phone suffix of `user` to each of their `Member` rows."""
+    """Copy the name, its key and the phone suffix of `user` to each of their `Member` rows."""
     work.session.execute(
         update(Member)
         .where(Member.user_id == user.id)
-        .values(display_name=user.display_name, phone_suffix=get_phone_suffix(user.phone))
+        .values(
+            display_name=user.display_name,
+            search_key=build_search_key(user.display_name),
+            phone_suffix=get_phone_suffix(user.phone),
+        )
     )

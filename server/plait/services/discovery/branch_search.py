@@ -11,8 +11,10 @@ from sqlalchemy import Double, Select, bindparam, func, select, tuple_
 from plait.enums import ServiceCategory
 from plait.models.salons import Branch, Salon, Service
 from plait.rules.geography import METERS_PER_LAT_DEGREE, build_search_area
+from plait.rules.text import build_city_key
 from plait.schemas.discovery import NearbyQuery
 from plait.services.common.pagination import decode_cursor, encode_cursor
+from plait.services.common.text_search import build_search_condition
 from plait.services.common.unit_of_work import ColumnRow, UnitOfWork
 from plait.services.discovery.branch_statuses import PUBLIC_BRANCH_COLUMNS
 
@@ -62,7 +64,7 @@ def find_nearest_branches(
 def find_city_branches(work: UnitOfWork, city: str, query: NearbyQuery) -> BranchPage:
     sort_columns = (Salon.name, Branch.name, Branch.id)
     statement = _filter_by_name(_select_listed_branches(query.category), query.search)
-    statement = statement.where(Branch.city == city)
+    statement = statement.where(Branch.city_key == build_city_key(city))
     if query.cursor:
         sort_key = decode_cursor(_NAME_SORT_KEY, query.cursor)
         statement = statement.where(Salon.name >= sort_key[0], tuple_(*sort_columns) > sort_key)
@@ -82,11 +84,9 @@ def find_city_branches(work: UnitOfWork, city: str, query: NearbyQuery) -> Branc
 
 def _filter_by_name(statement: BranchStatement, search: str) -> BranchStatement:
     """Require each word of `search` in the salon's or the branch's name."""
-    for word in search.split():
-        statement = statement.where(
-            Salon.name.contains(word, autoescape=True) | Branch.name.contains(word, autoescape=True)
-        )
-    return statement
+    if not search:
+        return statement
+    return statement.where(build_search_condition(search, Salon.search_key, Branch.search_key))
 
 
 # Building these statements costs more than running them, so each is built once per category.

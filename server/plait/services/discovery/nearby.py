@@ -16,18 +16,26 @@ from plait.services.discovery.branch_statuses import load_branch_statuses
 
 NearbyPage = Page[NearbySalonResponse]
 
-_SELECT_CITIES = (
-    select(Branch.city.label("name"), func.count().label("salon_count"))
-    .join(Salon)
-    .where(branch_search.IS_LISTED)
-    .group_by(Branch.city)
-    .order_by(Branch.city)
-)
-
 
 @read_only
 def list_cities(work: UnitOfWork) -> list[CityResponse]:
-    return [CityResponse.model_validate(row) for row in work.session.execute(_SELECT_CITIES)]
+    """Return each city once, spelled as its oldest listed branch spells it."""
+    cities = (
+        select(
+            func.min(Branch.id).label("first_branch_id"),
+            func.count(Branch.salon_id.distinct()).label("salon_count"),
+        )
+        .join(Salon)
+        .where(branch_search.IS_LISTED)
+        .group_by(Branch.city_key)
+        .subquery()
+    )
+    rows = work.session.execute(
+        select(Branch.city, cities.c.salon_count)
+        .join(cities, cities.c.first_branch_id == Branch.id)
+        .order_by(Branch.city_key)
+    )
+    return [CityResponse(name=name, salon_count=salon_count) for name, salon_count in rows]
 
 
 @read_only

@@ -1,16 +1,17 @@
 """Finding a salon's members and their possible duplicates."""
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import joinedload
 
 from plait.models.members import Member
 from plait.models.users import User
 from plait.rules import phones
-from plait.rules.member_details import split_name
+from plait.rules.text import normalize_numeric_text
 from plait.schemas.base import Page
 from plait.schemas.members import MemberQuery, MemberSummaryResponse
 from plait.services.common import access
 from plait.services.common.pagination import ALPHABETICAL, fetch_page
+from plait.services.common.text_search import build_search_condition
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 
 MAX_LISTED_DUPLICATES = 10
@@ -21,9 +22,7 @@ def search_members(
     work: UnitOfWork, *, actor_id: str, salon_id: str, query: MemberQuery
 ) -> Page[MemberSummaryResponse]:
     access.require_salon_staff(work, actor_id, salon_id)
-    statement = _select_members(salon_id)
-    if search := query.search.strip():
-        statement = statement.where(_build_search_condition(search))
+    statement = _select_members(salon_id).where(_build_name_or_phone_condition(query.search))
     if query.guests_only:
         statement = statement.where(Member.user.has(User.is_guest))
     if query.excluded_id:
@@ -90,11 +89,11 @@ def _select_shared_phones(salon_id: str) -> Select[str | None]:
     )
 
 
-def _build_search_condition(search: str) -> ColumnElement[bool]:
-    suffix = phones.get_phone_suffix(search)
-    if suffix and phones.has_only_phone_characters(search):
+def _build_name_or_phone_condition(search: str) -> ColumnElement[bool]:
+    phone = normalize_numeric_text(search)
+    suffix = phones.get_phone_suffix(phone)
+    if suffix and phones.has_only_phone_characters(phone):
         if len(suffix) == phones.PHONE_SUFFIX_LENGTH:
             return Member.phone_suffix == suffix
         return Member.phone_suffix.contains(suffix)
-    words = split_name(search) or [search]
-    return and_(*(Member.display_name.contains(word, autoescape=True) for word in words))
+    return build_search_condition(search, Member.search_key)

@@ -11,6 +11,7 @@ from plait.schemas.operator import SalonSearchQuery
 from plait.schemas.settlement import SettlementBalanceResponse
 from plait.services.common import access
 from plait.services.common.pagination import ALPHABETICAL, fetch_page
+from plait.services.common.text_search import build_search_condition
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 
 
@@ -37,7 +38,7 @@ def list_settlement_balances(
     access.require_operator(work, actor_id)
     salon_ids = fetch_page(
         work,
-        select(Salon).where(Salon.name.contains(query.search, autoescape=True)),
+        select(Salon).where(build_search_condition(query.search, Salon.search_key)),
         query,
         sort_column=Salon.name,
         sort_order=ALPHABETICAL,

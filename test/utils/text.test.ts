@@ -1,0 +1,17 @@
+import { normalizeShortCode } from '../../src/utils/shortCodes';
+import { matchesSearch } from '../../src/utils/text';
+
+it.each([
+  ['Boucle d’Or', "boucle d'or", true],
+  ['Soin Cœur', 'coeur', true],
+  ["O'Neil", 'oneil', true],
+  ['Cut and blow-dry', 'blow dry, cut', true],
+  ['Perm', '', true],
+  ['Perm', 'perm cut', false],
+])('matches "%s" against "%s": %s', (text, searchText, expected) => {
+  expect(matchesSearch(text, searchText)).toBe(expected);
+});
+
+it('converts Arabic-Indic digits in a short code', () => {
+  expect(normalizeShortCode('abcd ٢٣٤٥')).toBe('ABCD2345');
+});
