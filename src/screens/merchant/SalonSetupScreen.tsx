@@ -24,10 +24,11 @@ export function SalonSetupScreen({ route, navigation }: RootScreenProps<'SalonSe
   const { t } = useTranslation();
   const { mode } = route.params;
   const isEmployed = Boolean(useProfile().data?.employment);
+  const createSalon = useCreateSalon();
   const form = useValidatedForm({
     schema: salonSchema,
     defaultValues: { name: '' },
-    onSubmit: useCreateSalon().mutateAsync,
+    onSubmit: (values) => createSalon.mutateAsync(values),
   });
 
   // Follows the profile, not the mutation, so a request whose response was lost also ends here.
