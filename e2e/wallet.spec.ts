@@ -101,7 +101,7 @@ test(
     const cashierPage = await openApp(cashier, { cameraFramePath: await writeCameraFrame(qrCode) });
     await openCounterTopup(cashierPage);
     await expect(findText(cashierPage, 'Inès Morel')).toBeVisible();
-    await pressButton(cashierPage, 'Confirm €100.00 received');
+    await pressButton(cashierPage, 'Confirm €100.00 in cash');
 
     await expect(findText(cashierPage, 'Top-up confirmed')).toBeVisible();
     await expect(findText(customerPage, 'Added to your card')).toBeVisible({ timeout: 3_000 });

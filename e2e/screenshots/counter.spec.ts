@@ -19,6 +19,6 @@ test('taking a top-up', { tag: '@counter' }, async ({ openApp }) => {
   await captureAfterText(page, /credit limit/, 'counter/refused');
   await submitTopupCode(page, topup.code);
   await captureAfterText(page, 'Take payment', 'counter/review');
-  await pressButton(page, 'Confirm €100.00 received');
+  await pressButton(page, 'Confirm €100.00 by bank card');
   await captureAfterText(page, 'Top-up confirmed', 'counter/confirmed');
 });

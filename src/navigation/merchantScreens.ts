@@ -29,6 +29,7 @@ import { ServicesScreen } from '../screens/merchant/ServicesScreen';
 import { SettlementStatementScreen } from '../screens/merchant/SettlementStatementScreen';
 import { StaffFormScreen } from '../screens/merchant/StaffFormScreen';
 import { StaffScreen } from '../screens/merchant/StaffScreen';
+import { TaxSettingsScreen } from '../screens/merchant/TaxSettingsScreen';
 import { TransactionsScreen } from '../screens/merchant/TransactionsScreen';
 import { UnpaidOrdersScreen } from '../screens/merchant/UnpaidOrdersScreen';
 import { UnusedVisitsScreen } from '../screens/merchant/UnusedVisitsScreen';
@@ -67,6 +68,7 @@ export const merchantScreens: ScreenTable<keyof MerchantRoutes> = {
   Staff: { component: StaffScreen, access: 'staff' },
   StaffForm: { component: StaffFormScreen, access: 'staff' },
   SettlementStatement: { component: SettlementStatementScreen, access: 'staff' },
+  TaxSettings: { component: TaxSettingsScreen, access: 'staff' },
   Transactions: { component: TransactionsScreen, access: 'staff' },
   UnpaidOrders: { component: UnpaidOrdersScreen, access: 'staff' },
   UnusedVisits: { component: UnusedVisitsScreen, access: 'staff' },

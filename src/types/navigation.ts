@@ -63,7 +63,7 @@ export type MerchantRoutes = {
   BranchForm: { branchId?: string };
   BranchPhotos: { branchId: string };
   Branches: undefined;
-  CounterTopup: undefined;
+  CounterTopup: { code: string } | undefined;
   CouponForm: { couponId?: string };
   DayClose: undefined;
   EditMember: { userId: string };
@@ -87,6 +87,7 @@ export type MerchantRoutes = {
   Staff: undefined;
   StaffForm: { staffId: string };
   SettlementStatement: undefined;
+  TaxSettings: undefined;
   Transactions: undefined;
   UnpaidOrders: undefined;
   UnusedVisits: undefined;

@@ -4,6 +4,8 @@ const cutService = {
   name: 'Cut and blow-dry',
   priceCents: 8000,
   memberPriceCents: 6000,
+  isFromPrice: false,
+  staffPrices: [],
   durationMin: 45,
 };
 

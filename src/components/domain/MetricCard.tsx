@@ -1,5 +1,18 @@
-import { createThemedStyles, radii, spacing } from '../../theme';
-import { Badge, Column, GradientCard, Row, Skeleton, Text } from '../ui';
+import { StyleSheet } from 'react-native';
+
+import { spacing, useColors } from '../../theme';
+import { Badge, Card, Column, GradientCard, Row, Skeleton, Text } from '../ui';
+
+const APPEARANCES = {
+  plain: { Container: Card, text: 'text', muted: 'textMuted', divider: 'tint', badge: 'accent' },
+  gradient: {
+    Container: GradientCard,
+    text: 'onPrimary',
+    muted: 'onGradientMuted',
+    divider: 'onGradientFill',
+    badge: 'onGradient',
+  },
+} as const;
 
 interface Metric {
   label: string;
@@ -10,54 +23,57 @@ interface MetricCardProps extends Metric {
   badge?: string;
   /** Smaller metrics below the main one. */
   details?: Metric[];
+  /** 'gradient' is reserved for today's revenue. */
+  variant?: keyof typeof APPEARANCES;
 }
 
-/** The gradient card that holds a screen's main metric. */
-export function MetricCard({ label, value, badge, details }: MetricCardProps) {
-  const styles = useStyles();
+/** The card that holds a screen's main metric. */
+export function MetricCard({ label, value, badge, details, variant = 'plain' }: MetricCardProps) {
+  const { Container, ...appearance } = APPEARANCES[variant];
+  const borderTopColor = useColors()[appearance.divider];
   return (
-    <GradientCard style={styles.card}>
+    <Container style={styles.card}>
       <Column>
         <Row wrap gap="xs" justify="space-between" style={styles.heading}>
-          <Text variant="secondary" color="onGradientMuted">
+          <Text variant="secondary" color={appearance.muted}>
             {label}
           </Text>
-          {badge ? <Badge tone="onGradient" label={badge} /> : null}
+          {badge ? <Badge tone={appearance.badge} label={badge} /> : null}
         </Row>
-        <Text variant="amount" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="amount" color={appearance.text} numberOfLines={1} adjustsFontSizeToFit>
           {value}
         </Text>
       </Column>
       {details && (
-        <Row wrap align="flex-start" style={styles.details}>
+        <Row wrap align="flex-start" style={[styles.details, { borderTopColor }]}>
           {details.map((detail) => (
             <Column key={detail.label} accessible style={styles.detail}>
-              <Text variant="section" color="onPrimary">
+              <Text variant="section" color={appearance.text}>
                 {detail.value}
               </Text>
-              <Text variant="secondary" color="onGradientMuted">
+              <Text variant="secondary" color={appearance.muted}>
                 {detail.label}
               </Text>
             </Column>
           ))}
         </Row>
       )}
-    </GradientCard>
+    </Container>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.lg },
   heading: { minHeight: spacing.xl },
-  details: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.onGradientFill },
+  details: { paddingTop: spacing.sm, borderTopWidth: 1 },
   detail: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
-}));
+});
 
 const METRIC_CARD_HEIGHT = 161;
 const DETAIL_CARD_HEIGHT = 200;
 
 export function MetricCardSkeleton() {
-  return <Skeleton height={METRIC_CARD_HEIGHT} borderRadius={radii.gradientCard} />;
+  return <Skeleton height={METRIC_CARD_HEIGHT} />;
 }
 
 export function ReportSkeleton() {

@@ -7,24 +7,42 @@ import { Column, Text } from '../ui';
 interface PricePairProps {
   memberPriceCents: number;
   priceCents: number;
+  /** Marks the prices as minimums. */
+  isFromPrice?: boolean;
   /** For a payment at the counter, to which the member price does not apply. */
   isStandardOnly?: boolean;
 }
 
 /** The member price above the standard price, which is struck through when it is higher. */
-export function PricePair({ memberPriceCents, priceCents, isStandardOnly }: PricePairProps) {
+export function PricePair({
+  memberPriceCents,
+  priceCents,
+  isFromPrice,
+  isStandardOnly,
+}: PricePairProps) {
   const { t } = useTranslation();
   const memberPrice = formatMoney(memberPriceCents);
   const standardPrice = formatMoney(priceCents);
-  if (isStandardOnly) return <Text variant="cardTitle">{standardPrice}</Text>;
+  const prefix = isFromPrice && <Text variant="secondary">{`${t('services.fromPrefix')} `}</Text>;
+  if (isStandardOnly)
+    return (
+      <Text variant="cardTitle">
+        {prefix}
+        {standardPrice}
+      </Text>
+    );
   return (
     <Column
       accessible
       role="group"
-      aria-label={t('common.prices', { memberPrice, standardPrice })}
+      aria-label={t(isFromPrice ? 'services.fromPrices' : 'common.prices', {
+        memberPrice,
+        standardPrice,
+      })}
       align="flex-end"
     >
       <Text variant="cardTitle" color="accent">
+        {prefix}
         {memberPrice}
       </Text>
       <Text variant="secondary" style={priceCents > memberPriceCents && styles.struckThrough}>

@@ -1,7 +1,7 @@
 import type { ServiceResponse } from '../../api/generated';
-import { formatDuration } from '../../utils/dates';
 import { CATEGORY_ICONS } from '../domain/categoryIcons';
 import { PricePair } from '../domain/PricePair';
+import { formatServiceDetails } from '../domain/servicePrices';
 import { ListRow } from '../ui';
 
 interface ServiceRowProps {
@@ -16,7 +16,7 @@ export function ServiceRow({ service, isStandardOnly, onPress }: ServiceRowProps
       icon={CATEGORY_ICONS[service.category]}
       iconTone={service.active ? 'accent' : 'neutral'}
       title={service.name}
-      subtitle={formatDuration(service.durationMin)}
+      subtitle={formatServiceDetails(service)}
       trailing={<PricePair {...service} isStandardOnly={isStandardOnly} />}
       onPress={onPress}
     />

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { TransactionReceipt } from './TransactionReceipt';
-import type { CounterTopupResponse } from '../../api/generated';
+import type { CounterMethod, CounterTopupResponse } from '../../api/generated';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useSuccessFeedback } from '../../hooks/device/useSuccessFeedback';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useConfirmCounterTopup } from '../../hooks/queries/topups';
@@ -23,19 +24,30 @@ interface CounterTopupConfirmationProps {
 export function CounterTopupConfirmation({ topup, onScanAgain }: CounterTopupConfirmationProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isOnline = useIsOnline();
   const confirmTopup = useConfirmCounterTopup(topup.branch.id);
   const status = confirmTopup.isSuccess ? 'succeeded' : 'pending';
   useSuccessFeedback(confirmTopup.isSuccess, t('topups.counter.succeeded.title'));
 
+  const sentMethod = confirmTopup.variables?.method;
+  const getButtonProps = (method: CounterMethod) => ({
+    label: t(`topups.counter.confirm.${method}`, { amount: formatMoney(topup.amountCents) }),
+    isLoading: confirmTopup.isPending && method === sentMethod,
+    disabled: !isOnline || (confirmTopup.isPending && method !== sentMethod),
+    onPress: () =>
+      confirmTopup.mutate({ code: topup.code, method, expectedAmountCents: topup.amountCents }),
+  });
   const mainAction = confirmTopup.isSuccess ? (
     <Button label={t('common.done')} onPress={navigation.goBack} />
   ) : (
-    <SubmitButton
-      label={t('topups.counter.confirm', { amount: formatMoney(topup.amountCents) })}
-      isLoading={confirmTopup.isPending}
-      errorMessage={confirmTopup.error?.message}
-      onPress={() => confirmTopup.mutate(topup.code)}
-    />
+    <>
+      <SubmitButton
+        icon="cash-outline"
+        errorMessage={confirmTopup.error?.message}
+        {...getButtonProps('cash')}
+      />
+      <Button icon="card-outline" {...getButtonProps('bank_card')} />
+    </>
   );
 
   return (
@@ -57,11 +69,16 @@ export function CounterTopupConfirmation({ topup, onScanAgain }: CounterTopupCon
         status={status}
         icon={confirmTopup.isSuccess ? undefined : 'cash-outline'}
         title={t(`topups.counter.${status}.title`)}
-        amountCents={topup.amountCents}
+        amountCents={(confirmTopup.data ?? topup).amountCents}
         message={t(`topups.counter.${status}.message`, { name: topup.customerName })}
         details={[
           { label: t('topups.counter.customer'), value: topup.customerName },
           { label: t('topups.counter.branch'), value: topup.branch.name },
+          {
+            label: t('topups.counter.paidBy'),
+            value:
+              confirmTopup.isSuccess && sentMethod ? t(`common.counterMethod.${sentMethod}`) : null,
+          },
         ]}
       />
     </Screen>

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useRefetchOnSummaryChange } from './summary';
+import type { ConfirmCounterTopupRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
@@ -38,6 +39,14 @@ export function useCancelTopup(topupId: string) {
   });
 }
 
+export function useTopupAllowance(branchId: string) {
+  const { api } = useDependencies();
+  return useQuery({
+    queryKey: ['topupAllowance', branchId],
+    queryFn: () => api.getTopupAllowance(branchId),
+  });
+}
+
 export function usePreviewCounterTopup() {
   const { api } = useDependencies();
   return useMutation({
@@ -50,7 +59,7 @@ export function useConfirmCounterTopup(branchId: string) {
   const { api } = useDependencies();
   const sendOnce = useIdempotentRequest();
   return useMutation({
-    mutationFn: (code: string) =>
-      sendOnce((options) => api.confirmCounterTopup(branchId, { code }, options)),
+    mutationFn: (request: ConfirmCounterTopupRequest) =>
+      sendOnce((options) => api.confirmCounterTopup(branchId, request, options)),
   });
 }

@@ -22,6 +22,7 @@ export const common = {
     hours: '{{hours}} h',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
   },
+  counterMethod: { cash: 'Cash', bank_card: 'Bank card', unrecorded: 'Not recorded' },
   category: { wash_cut_blowdry: 'Cut', coloring: 'Colour', perm: 'Perm', care: 'Care' },
   tabs: {
     Home: 'Home',

@@ -34,13 +34,17 @@ export const topups = {
     title: 'Top-up not completed',
     message: 'It was cancelled, declined or ran out of time. Your balance hasn’t changed.',
   },
+  atSalon: { available: 'Takes top-ups at the counter', unavailable: 'No top-ups at this counter' },
   counter: {
     title: 'Counter top-up',
     instruction: 'Scan the top-up code on the customer’s phone',
     code: 'Top-up code',
     customer: 'Customer',
     branch: 'Branch',
-    confirm: 'Confirm {{amount}} received',
+    paidBy: 'Paid by',
+    allowance: 'Top-ups you can still take: {{amount}}',
+    noAllowance: 'The salon can’t take any top-ups at the moment.',
+    confirm: { cash: 'Confirm {{amount}} in cash', bank_card: 'Confirm {{amount}} by bank card' },
     scanAgain: 'Scan another code',
     pending: {
       title: 'Take payment',

@@ -39,7 +39,7 @@ export function SalonDetailScreen({ route }: RootScreenProps<'SalonDetail'>) {
         onRefresh={detailQuery.refetch}
       >
         {branch ? (
-          <BranchSummary salonName={salon.name} branch={branch} />
+          <BranchSummary salonName={salon.name} takesTopups={salon.takesTopups} branch={branch} />
         ) : (
           <SectionHeading title={salon.name} />
         )}

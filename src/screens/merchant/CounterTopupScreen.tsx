@@ -1,48 +1,85 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CodeScanner } from '../../components/domain/CodeScanner';
 import { SelectedBranchContent } from '../../components/salon/SelectedBranchContent';
-import { Screen, StackHeader, StatusMessage } from '../../components/ui';
-import {
-  CounterTopupConfirmation,
-  type ScannedTopup,
-} from '../../components/wallet/CounterTopupConfirmation';
+import { Banner, Screen, SkeletonRows, StackHeader, StatusMessage } from '../../components/ui';
+import { CounterTopupConfirmation } from '../../components/wallet/CounterTopupConfirmation';
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { usePreviewCounterTopup } from '../../hooks/queries/topups';
+import { useSelectedBranch } from '../../hooks/queries/selectedBranch';
+import { usePreviewCounterTopup, useTopupAllowance } from '../../hooks/queries/topups';
+import type { RootScreenProps } from '../../types/navigation';
+import { formatMoney } from '../../utils/currency';
 
-export function CounterTopupScreen() {
+export function CounterTopupScreen({ route }: RootScreenProps<'CounterTopup'>) {
   const { t } = useTranslation();
   const { isCashier } = useEmployment();
-  const previewTopup = usePreviewCounterTopup();
-  const [topup, setTopup] = useState<ScannedTopup | null>(null);
+  const { branch } = useSelectedBranch();
+  const branchId = branch?.id;
+  const initialCode = route.params?.code;
+  // Separate mutations, because the scanner shows the errors of its own requests.
+  const initialPreview = usePreviewCounterTopup();
+  const scannedPreview = usePreviewCounterTopup();
+  const preview = initialPreview.isSuccess ? initialPreview : scannedPreview;
 
-  async function loadTopup(branch: ScannedTopup['branch'], code: string) {
-    const preview = await previewTopup.mutateAsync({ branchId: branch.id, code });
-    setTopup({ ...preview, branch, code });
+  const { mutate: loadInitialPreview } = initialPreview;
+  useEffect(() => {
+    if (branchId && initialCode) loadInitialPreview({ branchId, code: initialCode });
+  }, [branchId, initialCode, loadInitialPreview]);
+
+  if (branch && preview.isSuccess) {
+    const topup = { ...preview.data, code: preview.variables.code, branch };
+    return <CounterTopupConfirmation topup={topup} onScanAgain={preview.reset} />;
   }
 
-  if (topup) return <CounterTopupConfirmation topup={topup} onScanAgain={() => setTopup(null)} />;
-  return (
-    <Screen header={<StackHeader title={t('topups.counter.title')} />}>
-      {isCashier ? (
-        <SelectedBranchContent>
-          {(branch) => (
-            <CodeScanner
-              kind="topup"
-              instruction={t('topups.counter.instruction')}
-              fieldLabel={t('topups.counter.code')}
-              onSubmit={(code) => loadTopup(branch, code)}
-            />
-          )}
-        </SelectedBranchContent>
-      ) : (
+  const header = <StackHeader title={t('topups.counter.title')} />;
+  if (!isCashier) {
+    return (
+      <Screen header={header}>
         <StatusMessage
           icon="cash-outline"
           title={t('topups.counter.notCashierTitle')}
           message={t('topups.counter.notCashierMessage')}
         />
-      )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <SelectedBranchContent>
+        {({ id }) => (
+          <>
+            {initialPreview.error && (
+              <Banner tone="danger" message={initialPreview.error.message} />
+            )}
+            <AllowanceBanner branchId={id} />
+            {initialPreview.isPending ? (
+              <SkeletonRows rowCount={2} />
+            ) : (
+              <CodeScanner
+                kind="topup"
+                instruction={t('topups.counter.instruction')}
+                fieldLabel={t('topups.counter.code')}
+                onSubmit={(code) => {
+                  initialPreview.reset();
+                  return scannedPreview.mutateAsync({ branchId: id, code });
+                }}
+              />
+            )}
+          </>
+        )}
+      </SelectedBranchContent>
     </Screen>
   );
+}
+
+function AllowanceBanner({ branchId }: { branchId: string }) {
+  const { t } = useTranslation();
+  const allowance = useTopupAllowance(branchId).data;
+  if (!allowance) return null;
+  if (allowance.availableCents === 0) {
+    return <Banner tone="warning" message={t('topups.counter.noAllowance')} />;
+  }
+  const amount = formatMoney(allowance.availableCents);
+  return <Banner icon="speedometer-outline" message={t('topups.counter.allowance', { amount })} />;
 }

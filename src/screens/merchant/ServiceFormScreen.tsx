@@ -1,19 +1,19 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { ServiceCategory, type ServiceResponse } from '../../api/generated';
 import { FormAmountField, FormTextField } from '../../components/forms/FormTextField';
 import { RecordFormScreen } from '../../components/salon/RecordFormScreen';
 import { RecordLoader } from '../../components/salon/RecordLoader';
-import { ChipGroup, Field, GroupHeading } from '../../components/ui';
+import { serviceSchema } from '../../components/salon/services/serviceSchema';
+import { StaffPricesField } from '../../components/salon/services/StaffPricesField';
+import { ChipGroup, Field, GroupHeading, RowGroup, SwitchRow } from '../../components/ui';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
-import { useSalonServices, useSaveService } from '../../hooks/queries/services';
-import { i18n } from '../../i18n';
+import { useCreateService, useSalonServices, useUpdateService } from '../../hooks/queries/services';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatAmountInput } from '../../utils/currency';
-import { amountCentsSchema, createIntegerSchema, nameSchema } from '../../utils/fieldSchemas';
 
 export function ServiceFormScreen({ route }: RootScreenProps<'ServiceForm'>) {
   const { t } = useTranslation();
@@ -28,27 +28,16 @@ export function ServiceFormScreen({ route }: RootScreenProps<'ServiceForm'>) {
   );
 }
 
-const serviceSchema = z
-  .object({
-    name: nameSchema,
-    category: z.enum(ServiceCategory),
-    durationMin: createIntegerSchema(1, 720),
-    priceCents: amountCentsSchema,
-    memberPriceCents: amountCentsSchema,
-  })
-  .refine(({ priceCents, memberPriceCents }) => memberPriceCents <= priceCents, {
-    path: ['memberPriceCents'],
-    error: i18n.t('services.form.memberPriceTooHigh'),
-  });
-
 function ServiceForm({ service }: { service?: ServiceResponse }) {
   const { t } = useTranslation();
-  const saveService = useSaveService(service?.id);
+  const createService = useCreateService();
+  const updateService = useUpdateService();
   const form = useValidatedForm({
     schema: serviceSchema,
     defaultValues: buildDefaultValues(service),
-    onSubmit: async (values) => {
-      await saveService.mutateAsync(values);
+    onSubmit: async (values, changes) => {
+      if (service) await updateService.mutateAsync({ serviceId: service.id, changes });
+      else await createService.mutateAsync(values);
       showSuccessToast(t('services.saved'));
     },
   });
@@ -85,6 +74,31 @@ function ServiceForm({ service }: { service?: ServiceResponse }) {
         label={t('services.form.memberPrice')}
         hint={t('services.form.memberPriceHint')}
       />
+      <Controller
+        control={form.control}
+        name="isFromPrice"
+        render={({ field }) => (
+          <RowGroup>
+            <SwitchRow
+              title={t('services.form.fromPrice')}
+              subtitle={t('services.form.fromPriceHint')}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </RowGroup>
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="staffPrices"
+        render={({ field }) => (
+          <StaffPricesField
+            savedPrices={service?.staffPrices ?? []}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
     </RecordFormScreen>
   );
 }
@@ -113,5 +127,7 @@ function buildDefaultValues(service: ServiceResponse | undefined): z.input<typeo
     durationMin: String(service?.durationMin ?? 45),
     priceCents: service ? formatAmountInput(service.priceCents) : '',
     memberPriceCents: service ? formatAmountInput(service.memberPriceCents) : '',
+    isFromPrice: service?.isFromPrice ?? false,
+    staffPrices: {},
   };
 }

@@ -33,7 +33,18 @@ export function ServicesScreen({ navigation }: RootScreenProps<'Services'>) {
   return (
     <Screen
       isScrollable={false}
-      header={<StackHeader title={t('services.title')} />}
+      header={
+        <StackHeader
+          title={t('services.title')}
+          trailing={
+            <Button
+              variant="link"
+              label={t('services.tax.link')}
+              onPress={() => navigation.navigate('TaxSettings')}
+            />
+          }
+        />
+      }
       footer={services.length > 0 && !searchText && <Button icon="add" {...addAction} />}
     >
       <RecordList

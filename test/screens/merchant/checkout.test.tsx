@@ -17,7 +17,14 @@ const branch = {
   photos: [],
 };
 const cashierUser = { ...stylistUser, employment: { ...stylistUser.employment, isCashier: true } };
-const cut = { ...openOrder.lines[0], id: 'service-1', name: 'Cut', durationMin: 45, active: true };
+const cut = {
+  ...openOrder.lines[0],
+  id: 'service-1',
+  name: 'Cut',
+  durationMin: 45,
+  staffPrices: [],
+  active: true,
+};
 const visit = { userId: 'user-1', serviceId: cut.id, staffId: 'staff-2' };
 const unbilledTicket = { ...visit, id: 'ticket-1', number: 1, customerName: 'Inès Morel' };
 const newOrderReplies = {

@@ -13,6 +13,8 @@ const services = Array.from({ length: 1_000 }, (_, index) => ({
   category: 'wash_cut_blowdry',
   priceCents: 8000,
   memberPriceCents: 6000,
+  isFromPrice: false,
+  staffPrices: [],
   durationMin: 45,
   active: true,
 }));
@@ -84,4 +86,47 @@ it('finds a service regardless of case and accents', async () => {
   await fillField('Search services', 'degrade 999');
 
   expect(await screen.findByText('Dégradé 999')).toBeVisible();
+});
+
+it('sends only the changed field and the changed stylist', async () => {
+  const staffPrices = ['staff-1', 'staff-2'].map((staffId) => ({
+    staffId,
+    priceCents: 9000,
+    memberPriceCents: 7000,
+  }));
+  const { server } = await renderAsOwner(['ServiceForm', { serviceId: 'service-0' }], {
+    [LIST_ROUTE]: [{ ...services[0], staffPrices }],
+    'GET /salons/salon-1/staff': [
+      { id: 'staff-1', displayName: 'Camille', active: true },
+      { id: 'staff-2', displayName: 'Maya', active: true },
+    ],
+    'PATCH /services/service-0': services[0],
+  });
+
+  await fillField('Duration in minutes', '30');
+  await pressButton(/Maya/);
+  await pressButton('Use the service’s prices');
+  await pressButton('Save');
+
+  await screen.findByText('Service saved');
+  expect(server.getRequests('PATCH /services/service-0')[0].body).toEqual({
+    durationMin: 30,
+    staffPrices: { 'staff-2': null },
+  });
+});
+
+it('sends a changed tax rate in basis points, without the unchanged number', async () => {
+  const settings = { taxNumber: 'FR40303265045', taxRateBasisPoints: 2000 };
+  const { server } = await renderAsOwner(['TaxSettings'], {
+    'GET /salons/salon-1/tax': settings,
+    'PATCH /salons/salon-1/tax': settings,
+  });
+
+  await fillField('Tax included in your prices', '5,5');
+  await pressButton('Save');
+
+  await screen.findByText('Tax details saved');
+  expect(server.getRequests('PATCH /salons/salon-1/tax')[0].body).toEqual({
+    taxRateBasisPoints: 550,
+  });
 });

@@ -19,10 +19,11 @@ const MAX_SHOWN_DISTANCE_METERS = 100_000;
 
 interface BranchSummaryProps {
   salonName: string;
+  takesTopups: boolean;
   branch: PublicBranchResponse;
 }
 
-export function BranchSummary({ salonName, branch }: BranchSummaryProps) {
+export function BranchSummary({ salonName, takesTopups, branch }: BranchSummaryProps) {
   const { t } = useTranslation();
   const position = usePosition();
   const distanceMeters =
@@ -50,6 +51,12 @@ export function BranchSummary({ salonName, branch }: BranchSummaryProps) {
         </Text>
       </Row>
       <HoursRow branch={branch} />
+      <Row gap="sm" style={styles.topupRow}>
+        <Icon name="wallet-outline" color="textMuted" size={sizes.iconSmall} />
+        <Text variant="secondary">
+          {t(takesTopups ? 'topups.atSalon.available' : 'topups.atSalon.unavailable')}
+        </Text>
+      </Row>
     </Column>
   );
 }
@@ -98,5 +105,7 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.md,
     paddingVertical: spacing.md,
   },
+  // It overlaps the touch target of the row above.
+  topupRow: { pointerEvents: 'none' },
   link: { flexShrink: 0 },
 });

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ServiceCategory, ServiceResponse } from '../../../api/generated';
-import { formatDuration } from '../../../utils/dates';
 import { PricePair } from '../../domain/PricePair';
+import { formatServiceDetails, getServicePrices } from '../../domain/servicePrices';
 import { Banner, ListRow, RowGroup, SectionHeading, Text } from '../../ui';
 import { CategoryChips } from '../nearby/CategoryChips';
 
@@ -29,8 +29,8 @@ export function ServiceMenu({ services }: { services: ServiceResponse[] }) {
             <ListRow
               key={service.id}
               title={service.name}
-              subtitle={formatDuration(service.durationMin)}
-              trailing={<PricePair {...service} />}
+              subtitle={formatServiceDetails(service)}
+              trailing={<PricePair {...getServicePrices(service)} />}
             />
           ))}
       </RowGroup>
