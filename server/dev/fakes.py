@@ -57,6 +57,8 @@ class PushLog:
 class FakePaymentGateway:
     """Approves every charge without taking money."""
 
+    requires_counter = False
+
     def __init__(self) -> None:
         self.charged_cents_by_transaction_id: dict[str, int] = {}
 

@@ -52,6 +52,18 @@ class OrderKind(StrEnum):
     CARD_SALE = auto()
 
 
+class OrderLineKind(StrEnum):
+    SERVICE = auto()
+    PRODUCT = auto()
+    TIP = auto()
+
+
+class RefundStatus(StrEnum):
+    PENDING = auto()
+    COMPLETED = auto()
+    DECLINED = auto()
+
+
 class OrderStatus(StrEnum):
     OPEN = auto()
     PAID = auto()
@@ -111,6 +123,8 @@ class SettlementKind(StrEnum):
 
 class AuditAction(StrEnum):
     ORDER_REFUNDED = auto()
+    LINE_PRICE_CHANGED = auto()
+    VISIT_NOT_CHARGED = auto()
     TOPUP_CONFIRMED = auto()
     CARD_ISSUED = auto()
     SERVICE_CREATED = auto()

@@ -55,6 +55,9 @@ class PushSender(Protocol):
 
 
 class PaymentGateway(Protocol):
+    # True when a salon's cashier takes the money for a charge.
+    requires_counter: bool
+
     def start_charge(self, transaction_id: str, amount_cents: int) -> TransactionStatus:
         """Charge `amount_cents` at most once per `transaction_id` and return the status."""
 

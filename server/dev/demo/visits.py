@@ -12,7 +12,7 @@ from plait.models.queue import QueueTicket
 from plait.models.salons import Branch, Salon, Service
 from plait.schemas.checkout import CreateOrderRequest, OrderLineRequest
 from plait.schemas.orders import OrderResponse
-from plait.schemas.payments import PayOrderRequest
+from plait.schemas.payments import CounterPaymentRequest, PayOrderRequest
 from plait.schemas.queue import CallTicketRequest, QueueResponse, WalkInRequest
 from plait.schemas.service_cards import IssueCardRequest
 from plait.schemas.tickets import JoinQueueRequest
@@ -84,7 +84,11 @@ class BranchDriver:
 
     def pay_at_counter(self, order: OrderResponse) -> None:
         payments.record_counter_payment(
-            self.context, self._create_key(), actor_id=self.owner_id, order_id=order.id
+            self.context,
+            self._create_key(),
+            actor_id=self.owner_id,
+            order_id=order.id,
+            request=CounterPaymentRequest(),
         )
 
     def create_topup_and_pay(self, order: OrderResponse) -> None:

@@ -97,3 +97,63 @@ class OrderAlreadyRefundedError(RefusalError):
 class RefundRequiresOwnerError(ForbiddenError):
     code = "refund_requires_owner"
     message = "Only the owner can refund a bill that was paid on an earlier day."
+
+
+class LineAlreadyRefundedError(RefusalError):
+    code = "line_already_refunded"
+    message = "One of these items has already been refunded."
+
+
+class RefundPendingError(RefusalError):
+    code = "refund_pending"
+    message = "Another refund of this bill is still waiting. It has to be finished first."
+
+
+class CouponRequiresServiceError(RefusalError):
+    code = "coupon_requires_service"
+    message = "Coupons apply to services, not products."
+
+
+class PriceReasonRequiredError(InvalidInputError):
+    code = "price_reason_required"
+    message = "Say why the price of “{service_name}” is different."
+    field_name = "priceReason"
+
+
+class OwnPriceChangeError(ForbiddenError):
+    code = "own_price_change"
+    message = "You can’t change a price on your own bill. Ask a colleague."
+
+
+class TipTooLargeError(InvalidInputError):
+    """Details: `max_tip_cents`."""
+
+    code = "tip_too_large"
+    message = "A tip can’t be more than the bill."
+    field_name = "tipCents"
+
+
+class TipStylistError(InvalidInputError):
+    code = "tip_stylist_not_on_order"
+    message = "A tip goes to one of the stylists on this bill."
+    field_name = "tipStaffId"
+
+
+class TicketNotServedError(RefusalError):
+    code = "ticket_not_served"
+    message = "This customer hasn’t been served."
+
+
+class OpenOrderLimitError(RefusalError):
+    code = "open_order_limit"
+    message = "This customer already has {limit} unpaid bills here. Settle or cancel one first."
+
+
+class DailyOrderLimitError(RefusalError):
+    code = "daily_order_limit"
+    message = "This customer has already had {limit} bills here today."
+
+
+class OrdersBlockedError(RefusalError):
+    code = "orders_blocked"
+    message = "This customer said they weren’t here. Scan their member code to bill them."

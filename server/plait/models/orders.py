@@ -1,11 +1,20 @@
 from datetime import date, datetime
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from plait.enums import OrderKind, OrderStatus, PaymentSource, ServiceCategory
-from plait.models.base import Base, Id, Name, PrimaryId, ShortText, build_table_args
+from plait.enums import (
+    CounterMethod,
+    OrderKind,
+    OrderLineKind,
+    OrderStatus,
+    PaymentSource,
+    RefundStatus,
+    ServiceCategory,
+)
+from plait.models.base import Base, Id, LongText, Name, PrimaryId, ShortText, build_table_args
 from plait.models.coupons import Coupon
+from plait.models.queue import QueueTicket
 from plait.models.salons import Branch, Salon, Service
 from plait.models.staff import Staff
 from plait.models.users import User
@@ -45,24 +54,90 @@ class ServiceCard(Base):
 
 
 class OrderLine(Base):
-    """A service as it was named and priced when the order was created."""
+    """A service, product or tip, as it was named and priced when it was added to its order."""
 
     __tablename__ = "order_lines"
+    __table_args__ = build_table_args(
+        CheckConstraint("paid_cents BETWEEN 0 AND price_cents", name="paid_range"),
+    )
 
     id: Mapped[PrimaryId]
     order_id: Mapped[Id] = mapped_column(ForeignKey("orders.id"))
-    service_id: Mapped[Id] = mapped_column(ForeignKey("services.id"))
+    kind: Mapped[OrderLineKind] = mapped_column(server_default=OrderLineKind.SERVICE)
+    name: Mapped[Name]
+    # `service_id` and `category` are None unless `kind` is `service`.
+    service_id: Mapped[Id | None] = mapped_column(ForeignKey("services.id"))
+    category: Mapped[ServiceCategory | None]
     staff_id: Mapped[Id] = mapped_column(ForeignKey("staff.id"))
-    service_name: Mapped[Name]
-    category: Mapped[ServiceCategory]
+    # The visit that this line belongs to. Unlike `QueueTicket.order_id`, a cancellation keeps it.
+    ticket_id: Mapped[Id | None] = mapped_column(ForeignKey("queue_tickets.id"))
+    # The standard price from the price list. `price_cents` differs when staff changed it.
+    listed_price_cents: Mapped[int] = mapped_column(server_default="0")
     price_cents: Mapped[int]
     member_price_cents: Mapped[int]
+    price_reason: Mapped[ShortText | None]
+    # The money taken for this line, net of its part of the coupon's discount.
+    paid_cents: Mapped[int] = mapped_column(default=0, server_default="0")
+    # The payroll value of the service card use that paid this line.
+    prepaid_value_cents: Mapped[int] = mapped_column(default=0, server_default="0")
 
     staff: Mapped[Staff] = relationship()
+    ticket: Mapped[QueueTicket | None] = relationship()
+
+
+class RefundLine(Base):
+    """The part of a refund for one order line. The primary key allows one refund per line."""
+
+    __tablename__ = "refund_lines"
+
+    order_line_id: Mapped[Id] = mapped_column(ForeignKey("order_lines.id"), primary_key=True)
+    refund_id: Mapped[Id] = mapped_column(ForeignKey("refunds.id"))
+    amount_cents: Mapped[int]
+
+
+class Refund(Base):
+    """Money or a card use returned for lines of an order.
+
+    It is `pending` while it exceeds the salon's credit limit and waits for the operator. A
+    `declined` one has no lines. Only a `completed` one has `completed_at` and `branch_day`.
+    """
+
+    __tablename__ = "refunds"
+    __table_args__ = build_table_args(
+        Index(
+            "ix_refunds_revenue",
+            "branch_id",
+            "branch_day",
+            "completed_at",
+            "amount_cents",
+            "tip_cents",
+        ),
+        Index(None, "status", "requested_at"),
+    )
+
+    id: Mapped[PrimaryId]
+    order_id: Mapped[Id] = mapped_column(ForeignKey("orders.id"))
+    branch_id: Mapped[Id] = mapped_column(ForeignKey("branches.id"))
+    status: Mapped[RefundStatus]
+    # The sum of `lines`, and the part of it that returns a tip.
+    amount_cents: Mapped[int]
+    tip_cents: Mapped[int]
+    # None unless the order was paid at the counter and the method was recorded.
+    counter_method: Mapped[CounterMethod | None]
+    reason: Mapped[ShortText]
+    decline_reason: Mapped[ShortText | None]
+    # The staff member who completed the refund. None for the operator.
+    staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
+    requested_at: Mapped[datetime]
+    completed_at: Mapped[datetime | None]
+    branch_day: Mapped[date | None]
+
+    order: Mapped["Order"] = relationship(back_populates="refunds")
+    lines: Mapped[list[RefundLine]] = relationship(cascade="all, delete-orphan")
 
 
 class Order(Base):
-    """An order for services, or the sale of one service card."""
+    """An order for services and products, or the sale of one service card."""
 
     __tablename__ = "orders"
     __table_args__ = build_table_args(
@@ -70,9 +145,9 @@ class Order(Base):
         Index(None, "salon_id", "paid_at"),
         Index(None, "branch_id", "paid_at"),
         Index(None, "branch_id", "status", "created_at"),
-        Index(None, "branch_id", "paid_day", "paid_at", "total_cents"),
-        Index(None, "branch_id", "refunded_day", "refunded_at", "refunded_cents"),
-        CheckConstraint("refunded_cents BETWEEN 0 AND total_cents", name="refund_range"),
+        Index("ix_orders_revenue", "branch_id", "paid_day", "paid_at", "paid_cents", "tip_cents"),
+        Index(None, "branch_id", "cancelled_day"),
+        UniqueConstraint("salon_id", "receipt_number"),
     )
 
     id: Mapped[PrimaryId]
@@ -81,12 +156,13 @@ class Order(Base):
     branch_id: Mapped[Id] = mapped_column(ForeignKey("branches.id"))
     user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
     staff_id: Mapped[Id] = mapped_column(ForeignKey("staff.id"))
+    # The first ticket that the order was created with. Only responses read it.
     ticket_id: Mapped[Id | None] = mapped_column(ForeignKey("queue_tickets.id"))
     # The order whose service card redemption moved its remaining lines into this one.
     parent_order_id: Mapped[Id | None] = mapped_column(ForeignKey("orders.id"), unique=True)
     status: Mapped[OrderStatus] = mapped_column(default=OrderStatus.OPEN)
-    # The member subtotal while open. After payment, the money taken: 0 for a redemption.
-    total_cents: Mapped[int]
+    # The sums of the lines' two prices, without the tip.
+    member_total_cents: Mapped[int] = mapped_column(server_default="0")
     standard_total_cents: Mapped[int]
     discount_cents: Mapped[int] = mapped_column(default=0)
     # The coupon that gave `discount_cents`. Unlike `UserCoupon.used_order_id`, a refund keeps it.
@@ -102,22 +178,27 @@ class Order(Base):
     preselected_coupon_id: Mapped[Id | None] = mapped_column(ForeignKey("coupons.id"))
     # True when the customer, rather than staff, cancelled the order.
     is_declined: Mapped[bool] = mapped_column(default=False)
+    # `cancelled_day` and `paid_day` are branch days.
+    cancelled_day: Mapped[date | None]
 
     paid_by: Mapped[PaymentSource | None]
     paid_at: Mapped[datetime | None]
-    # `paid_day` and `refunded_day` are branch days.
     paid_day: Mapped[date | None]
     # The staff member who recorded a counter payment or redeemed a guest's card.
     cashier_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
+    # None unless `paid_by` is `counter` and the method was recorded.
+    counter_method: Mapped[CounterMethod | None]
+    # The sum of the lines' `paid_cents`, and the part of it that is a tip and not revenue.
+    paid_cents: Mapped[int] = mapped_column(default=0, server_default="0")
+    tip_cents: Mapped[int] = mapped_column(default=0, server_default="0")
+    # True when this paid order counts as a visit, because no ticket or other order does.
+    is_visit: Mapped[bool] = mapped_column(default=False, server_default="0")
 
-    refunded_cents: Mapped[int] = mapped_column(default=0)
-    refunded_at: Mapped[datetime | None]
-    refunded_day: Mapped[date | None]
-    # None for a refund that the operator made.
-    refund_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
-    refund_reason: Mapped[ShortText | None]
-    # Set while a refund that the salon's credit limit refused is left to the operator.
-    refund_blocked_at: Mapped[datetime | None] = mapped_column(index=True)
+    # The receipt's details, as they were at payment.
+    receipt_number: Mapped[int | None]
+    branch_address: Mapped[LongText | None]
+    tax_number: Mapped[Name | None]
+    tax_rate_basis_points: Mapped[int | None]
 
     salon: Mapped[Salon] = relationship()
     branch: Mapped[Branch] = relationship()
@@ -126,16 +207,44 @@ class Order(Base):
     coupon: Mapped[Coupon | None] = relationship(foreign_keys="Order.coupon_id")
     service_card: Mapped[ServiceCard | None] = relationship(foreign_keys="Order.service_card_id")
     remainder_order: Mapped["Order | None"] = relationship(viewonly=True)
+    tickets: Mapped[list[QueueTicket]] = relationship(foreign_keys=QueueTicket.order_id)
+    refunds: Mapped[list[Refund]] = relationship(
+        back_populates="order", order_by=(Refund.requested_at, Refund.id)
+    )
+
+    @property
+    def service_lines(self) -> list[OrderLine]:
+        return [line for line in self.lines if line.kind is OrderLineKind.SERVICE]
+
+    @property
+    def pending_refund(self) -> Refund | None:
+        """The refund that waits for the operator. An order has at most one."""
+        return next((row for row in self.refunds if row.status is RefundStatus.PENDING), None)
 
     def update_totals(self) -> None:
         """Set both totals of an open order from its lines."""
-        self.total_cents = sum(line.member_price_cents for line in self.lines)
+        self.member_total_cents = sum(line.member_price_cents for line in self.lines)
         self.standard_total_cents = sum(line.price_cents for line in self.lines)
 
-    def get_refundable_cents(self) -> int:
-        """Return the money that a refund would return now."""
+    def get_refundable_amounts(self) -> dict[str, int]:
+        """Return the cents by line id that a refund can return now.
+
+        While a refund is pending, only its lines can be refunded.
+        """
         if self.status is not OrderStatus.PAID:
-            return 0
+            return {}
         if self.kind is OrderKind.CARD_SALE and (card := self.service_card):
-            return calculate_card_refund(self.total_cents, card.uses_left, card.uses_total)
-        return self.total_cents
+            [line] = self.lines
+            return {
+                line.id: calculate_card_refund(line.paid_cents, card.uses_left, card.uses_total)
+            }
+        amounts = {line.id: line.paid_cents for line in self.lines}
+        if self.pending_refund:
+            return {
+                row.order_line_id: amounts[row.order_line_id] for row in self.pending_refund.lines
+            }
+        refunded_ids = {row.order_line_id for refund in self.refunds for row in refund.lines}
+        return {line_id: cents for line_id, cents in amounts.items() if line_id not in refunded_ids}
+
+    def get_refundable_cents(self) -> int:
+        return sum(self.get_refundable_amounts().values())

@@ -61,6 +61,7 @@ class QueueTicket(Base):
     __table_args__ = build_table_args(
         UniqueConstraint("branch_id", "branch_day", "number"),
         Index(None, "branch_id", "status", "branch_day"),
+        Index(None, "branch_id", "order_id", "no_charge_reason", "status"),
         Index(None, "user_id", "status"),
         Index(None, "status", "expires_at"),
     )
@@ -80,8 +81,9 @@ class QueueTicket(Base):
     removal_reason: Mapped[ShortText | None]
     # For a companion, the ticket of the account holder who added them.
     holder_ticket_id: Mapped[Id | None] = mapped_column(ForeignKey("queue_tickets.id"))
-    # The latest order that billed this ticket. Several tickets can share one.
+    # The open or paid order that bills this ticket. Several tickets can share one.
     order_id: Mapped[Id | None] = mapped_column(ForeignKey("orders.id", use_alter=True))
+    # Set when staff waive the visit, or refund the whole of its order.
     no_charge_reason: Mapped[ShortText | None]
     joined_at: Mapped[datetime]
     called_at: Mapped[datetime | None]
@@ -109,6 +111,21 @@ class QueueTicket(Base):
         foreign_keys="QueueTicket.called_by_staff_id"
     )
     reminders: Mapped[list[VoiceReminder]] = relationship(order_by=VoiceReminder.id)
+
+    @property
+    def is_billed(self) -> bool:
+        return self.order_id is not None
+
+    @classmethod
+    def needs_order(cls) -> ColumnElement[bool]:
+        """Return the SQL condition for neither billed nor waived, of a user who is not deleted."""
+        has_user = cls.user.has(User.deleted_at.is_(None))
+        return cls.order_id.is_(None) & cls.no_charge_reason.is_(None) & has_user
+
+    @classmethod
+    def is_ready_to_bill(cls) -> ColumnElement[bool]:
+        """Return the SQL condition for a `serving` or `done` ticket that needs an order."""
+        return cls.status.in_([TicketStatus.SERVING, TicketStatus.DONE]) & cls.needs_order()
 
     @property
     def held_until(self) -> datetime | None:

@@ -41,6 +41,7 @@ class Staff(Base):
     salon_id: Mapped[Id] = mapped_column(ForeignKey("salons.id"))
     title: Mapped[Name]
     is_owner: Mapped[bool] = mapped_column(default=False)
+    # Always true for the owner.
     is_cashier: Mapped[bool] = mapped_column(default=False)
     # The categories of the services that this person does. Empty for the front desk.
     categories: Mapped[list[ServiceCategory]] = mapped_column(

@@ -1,6 +1,6 @@
 from datetime import date, datetime
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plait.enums import CounterMethod, TransactionStatus, TransactionType
@@ -40,8 +40,7 @@ class Transaction(Base):
         Index(None, "user_id", "posted_at"),
         Index(None, "branch_id", "branch_day"),
         Index(None, "status", "type"),
-        # Limits an order to one payment and one refund.
-        UniqueConstraint("order_id", "type"),
+        Index(None, "order_id"),
     )
 
     id: Mapped[PrimaryId]
@@ -56,6 +55,10 @@ class Transaction(Base):
     created_at: Mapped[datetime]
     # The time of the balance change, which orders the history. Until then, `created_at`.
     posted_at: Mapped[datetime]
+    # The unique index limits an order to one payment. It can have several refunds.
+    paid_order_id: Mapped[Id | None] = mapped_column(
+        Computed("CASE WHEN type <> 'refund' THEN order_id END", persisted=False), unique=True
+    )
 
     # Counter top-ups only.
     topup_code: Mapped[ShortCode | None] = mapped_column(unique=True)

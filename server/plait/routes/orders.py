@@ -6,18 +6,36 @@ from plait.routes.dependencies import HASHING_SLOT, AppContextDep, CurrentUser, 
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.checkout import (
     CreateOrderRequest,
+    NoChargeRequest,
+    OrderDraftQuery,
+    OrderDraftResponse,
     OrderQuoteResponse,
     QuoteOrderRequest,
+    SoldProductResponse,
     UnbilledTicketResponse,
 )
-from plait.schemas.orders import OrderResponse, SalonOrdersQuery
+from plait.schemas.orders import (
+    DeclineOrderRequest,
+    OrderPermissionsResponse,
+    OrderResponse,
+    SalonOrdersQuery,
+)
 from plait.schemas.payments import (
+    CounterPaymentRequest,
     PaymentOptionsResponse,
     PayOrderRequest,
     RedeemCardRequest,
     RefundOrderRequest,
 )
-from plait.services.orders import checkout, orders, payment_options, payments, refunds
+from plait.services.orders import (
+    checkout,
+    orders,
+    payment_options,
+    payments,
+    permissions,
+    refunds,
+    tickets,
+)
 from plait.services.orders import queries as order_queries
 
 router = APIRouter()
@@ -46,7 +64,31 @@ def list_salon_orders(
 def list_unbilled_tickets(
     branch_id: str, user: CurrentUser, context: AppContextDep
 ) -> list[UnbilledTicketResponse]:
-    return checkout.list_unbilled_tickets(context, actor_id=user.id, branch_id=branch_id)
+    return tickets.list_unbilled_tickets(context, actor_id=user.id, branch_id=branch_id)
+
+
+@router.post("/queue/{ticket_id}/no-charge", status_code=204)
+def waive_ticket_charge(
+    ticket_id: str, request: NoChargeRequest, user: CurrentUser, context: AppContextDep
+) -> None:
+    tickets.waive_charge(context, actor_id=user.id, ticket_id=ticket_id, reason=request.reason)
+
+
+@router.get("/branches/{branch_id}/order-draft")
+def get_order_draft(
+    branch_id: str,
+    query: Annotated[OrderDraftQuery, Query()],
+    user: CurrentUser,
+    context: AppContextDep,
+) -> OrderDraftResponse:
+    return checkout.get_order_draft(context, actor_id=user.id, branch_id=branch_id, query=query)
+
+
+@router.get("/salons/{salon_id}/products")
+def list_sold_products(
+    salon_id: str, user: CurrentUser, context: AppContextDep
+) -> list[SoldProductResponse]:
+    return checkout.list_sold_products(context, actor_id=user.id, salon_id=salon_id)
 
 
 @router.post("/order-quotes")
@@ -74,8 +116,22 @@ def cancel_order(order_id: str, user: CurrentUser, context: AppContextDep) -> Or
 
 
 @router.post("/orders/{order_id}/decline")
-def decline_order(order_id: str, user: CurrentUser, context: AppContextDep) -> OrderResponse:
-    return orders.decline_order(context, user_id=user.id, order_id=order_id)
+def decline_order(
+    order_id: str,
+    user: CurrentUser,
+    context: AppContextDep,
+    request: DeclineOrderRequest | None = None,
+) -> OrderResponse:
+    return orders.decline_order(
+        context, user_id=user.id, order_id=order_id, request=request or DeclineOrderRequest()
+    )
+
+
+@router.get("/orders/{order_id}/permissions")
+def get_order_permissions(
+    order_id: str, user: CurrentUser, context: AppContextDep
+) -> OrderPermissionsResponse:
+    return permissions.get_order_permissions(context, actor_id=user.id, order_id=order_id)
 
 
 @router.get("/orders/{order_id}/payment-options")
@@ -98,9 +154,19 @@ def pay_order(
 
 @router.post("/orders/{order_id}/counter-payment")
 def record_counter_payment(
-    order_id: str, key: IdempotencyKeyDep, user: CurrentUser, context: AppContextDep
+    order_id: str,
+    key: IdempotencyKeyDep,
+    user: CurrentUser,
+    context: AppContextDep,
+    request: CounterPaymentRequest | None = None,
 ) -> OrderResponse:
-    return payments.record_counter_payment(context, key, actor_id=user.id, order_id=order_id)
+    return payments.record_counter_payment(
+        context,
+        key,
+        actor_id=user.id,
+        order_id=order_id,
+        request=request or CounterPaymentRequest(),
+    )
 
 
 @router.post("/orders/{order_id}/redeem")
@@ -124,6 +190,4 @@ def refund_order(
     user: CurrentUser,
     context: AppContextDep,
 ) -> OrderResponse:
-    return refunds.refund_order(
-        context, key, actor_id=user.id, order_id=order_id, reason=request.reason
-    )
+    return refunds.refund_order(context, key, actor_id=user.id, order_id=order_id, request=request)

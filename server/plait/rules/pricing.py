@@ -1,5 +1,6 @@
 """Price arithmetic, in integer cents."""
 
+from collections.abc import Sequence
 from typing import NamedTuple
 
 from plait.enums import CouponKind
@@ -10,11 +11,39 @@ class PricePair(NamedTuple):
     member_price_cents: int
 
 
+def _divide_half_up(dividend: int, divisor: int) -> int:
+    return (2 * dividend + divisor) // (2 * divisor)
+
+
+def calculate_member_price(listed: PricePair, price_cents: int) -> int:
+    """Return the member price for a standard price of `price_cents`, in the ratio of `listed`."""
+    if listed.price_cents == 0:
+        return price_cents
+    return _divide_half_up(price_cents * listed.member_price_cents, listed.price_cents)
+
+
+def calculate_included_tax(gross_cents: int, rate_basis_points: int) -> int:
+    """Return the tax that `gross_cents` includes, rounded half up."""
+    return _divide_half_up(gross_cents * rate_basis_points, 10_000 + rate_basis_points)
+
+
+def allocate_discount(discount_cents: int, prices: Sequence[int]) -> list[int]:
+    """Divide `discount_cents` in proportion to `prices`, by largest remainder, earliest first."""
+    if discount_cents == 0:
+        return [0] * len(prices)
+    divisions = [divmod(discount_cents * price, sum(prices)) for price in prices]
+    discounts = [quotient for quotient, _ in divisions]
+    indexes = sorted(range(len(prices)), key=lambda index: -divisions[index][1])
+    for index in indexes[: discount_cents - sum(discounts)]:
+        discounts[index] += 1
+    return discounts
+
+
 def calculate_discount(subtotal_cents: int, kind: CouponKind, value: int) -> int:
     """Return a coupon's discount: an amount up to the subtotal, or a percentage rounded half up."""
     if kind is CouponKind.AMOUNT_OFF:
         return min(value, subtotal_cents)
-    return (subtotal_cents * value + 50) // 100
+    return _divide_half_up(subtotal_cents * value, 100)
 
 
 def calculate_default_card_price(member_price_cents: int, uses_total: int) -> int:

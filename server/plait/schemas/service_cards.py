@@ -3,10 +3,11 @@ from typing import Literal
 
 from pydantic import Field
 
-from plait.enums import PaymentSource, ServiceCategory
+from plait.enums import CounterMethod, PaymentSource, ServiceCategory
 from plait.rules.service_cards import MAX_CARD_USES, ServiceCardStatus
 from plait.schemas.base import ApiModel
 from plait.schemas.fields import CalendarDate, EntityId, PriceCents
+from plait.schemas.payments import ExpectedAmountCents
 
 
 class ServiceCardResponse(ApiModel):
@@ -38,6 +39,8 @@ class IssueCardRequest(ApiModel):
     price_cents: PriceCents | None = None
     expires_at: CalendarDate | None = None
     paid_by: Literal[PaymentSource.COUNTER, PaymentSource.BALANCE]
+    method: CounterMethod | None = None
+    expected_amount_cents: ExpectedAmountCents | None = None
 
 
 class CardPriceQuery(ApiModel):

@@ -70,7 +70,7 @@ POLICIES = (
         """
         list_branches list_services list_staff search_members add_member get_member
         update_member_note create_guest update_guest merge_guests link_guest
-        get_member_hair_profile list_salon_orders get_default_card_price
+        get_member_hair_profile list_salon_orders get_default_card_price list_sold_products
         """,
     ),
     # The branch's staff.
@@ -81,6 +81,7 @@ POLICIES = (
         get_queue add_walk_in set_queue_pause set_shift call_ticket call_ticket_again
         serve_ticket complete_ticket mark_no_show remove_ticket list_unbilled_tickets
         quote_order create_order cancel_order record_counter_payment redeem_guest_card
+        get_order_draft get_order_permissions waive_ticket_charge
         """,
     ),
     # The branch's cashiers.

@@ -5,7 +5,7 @@ from datetime import date, timedelta
 
 from sqlalchemy import select, update
 
-from plait.enums import CouponKind, ServiceCategory, TransactionType
+from plait.enums import CouponKind, OrderLineKind, ServiceCategory, TransactionType
 from plait.models.auth import AuthSession
 from plait.models.base import generate_id
 from plait.models.coupons import Coupon, UserCoupon
@@ -169,7 +169,9 @@ class Factory:
             OrderLine(
                 service_id=service.id,
                 staff_id=salon.owner.staff_id,
-                service_name=service.name,
+                kind=OrderLineKind.SERVICE,
+                name=service.name,
+                listed_price_cents=service.price_cents,
                 category=service.category,
                 price_cents=service.price_cents,
                 member_price_cents=service.member_price_cents,
@@ -179,7 +181,7 @@ class Factory:
         defaults = {
             "branch_id": salon.branch.id,
             "staff_id": salon.owner.staff_id,
-            "total_cents": sum(line.member_price_cents for line in lines),
+            "member_total_cents": sum(line.member_price_cents for line in lines),
             "standard_total_cents": sum(line.price_cents for line in lines),
             "created_at": self.now,
         }

@@ -54,7 +54,9 @@ export function OrderRow({ order, title, detail, onPress }: OrderRowProps) {
 function getOrderIcon({ status, kind, lines: [firstLine] }: OrderResponse): IconName {
   if (status === 'refunded') return 'return-up-back-outline';
   if (kind === 'card_sale') return 'albums-outline';
-  return status === 'paid' && firstLine ? CATEGORY_ICONS[firstLine.category] : 'receipt-outline';
+  return status === 'paid' && firstLine?.category
+    ? CATEGORY_ICONS[firstLine.category]
+    : 'receipt-outline';
 }
 
 export function SalonOrderRow({ order }: { order: OrderResponse }) {

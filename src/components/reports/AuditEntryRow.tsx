@@ -9,6 +9,8 @@ import { Column, IconCircle, type IconName, Row, Text } from '../ui';
 
 const ACTION_ICONS: Record<AuditAction, IconName> = {
   order_refunded: 'return-up-back-outline',
+  line_price_changed: 'pricetag-outline',
+  visit_not_charged: 'gift-outline',
   topup_confirmed: 'cash-outline',
   card_issued: 'albums-outline',
   service_created: 'cut-outline',
@@ -36,17 +38,13 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
 export function AuditEntryRow({ entry }: { entry: AuditEntryResponse }) {
   const { t } = useTranslation();
   const amountCents = entry.amountCents ?? 0;
-  const isTransferToSalon = entry.action === 'transfer_recorded' && amountCents < 0;
-  const sentence = t(
-    `reports.audit.actions.${isTransferToSalon ? 'transferToSalon' : entry.action}`,
-    {
-      actor: entry.actorName ?? t('reports.operatorName'),
-      subject: entry.subjectName ?? '',
-      detail: entry.detail ?? '',
-      amount: formatMoney(Math.abs(amountCents)),
-      previousAmount: formatMoney(entry.previousAmountCents ?? 0),
-    },
-  );
+  const sentence = t(`reports.audit.actions.${getSentenceKey(entry)}`, {
+    actor: entry.actorName ?? t('reports.operatorName'),
+    subject: entry.subjectName ?? '',
+    detail: entry.detail ?? '',
+    amount: formatMoney(Math.abs(amountCents)),
+    previousAmount: formatMoney(entry.previousAmountCents ?? 0),
+  });
 
   return (
     <Row accessible align="flex-start" style={styles.row}>
@@ -57,6 +55,13 @@ export function AuditEntryRow({ entry }: { entry: AuditEntryResponse }) {
       </Column>
     </Row>
   );
+}
+
+function getSentenceKey({ action, amountCents, previousAmountCents }: AuditEntryResponse) {
+  const cents = amountCents ?? 0;
+  if (action === 'transfer_recorded' && cents < 0) return 'transferToSalon';
+  if (action === 'order_refunded' && cents < (previousAmountCents ?? 0)) return 'partialRefund';
+  return action;
 }
 
 const styles = StyleSheet.create({

@@ -48,7 +48,9 @@ export function useDeclineOrder(orderId: string) {
 export function useRecordCounterPayment(orderId: string) {
   const { api } = useDependencies();
   const sendOnce = useIdempotentRequest();
-  return useOrderMutation(() => sendOnce((options) => api.recordCounterPayment(orderId, options)));
+  return useOrderMutation(() =>
+    sendOnce((options) => api.recordCounterPayment(orderId, {}, options)),
+  );
 }
 
 export function useRedeemGuestCard(orderId: string, serviceCardId: string) {

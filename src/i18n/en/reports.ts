@@ -120,6 +120,12 @@ export const reports = {
     emptyMessage: 'Refunds, top-ups, issued cards, and price and staff changes are listed here.',
     actions: {
       order_refunded: '{{actor}} refunded {{subject}}’s bill of {{amount}}: “{{detail}}”',
+      partialRefund:
+        '{{actor}} refunded {{amount}} of {{previousAmount}} to {{subject}}: “{{detail}}”',
+      line_price_changed:
+        '{{actor}} billed {{subject}} {{amount}} instead of {{previousAmount}}: {{detail}}',
+      visit_not_charged:
+        '{{actor}} didn’t charge {{subject}} for a visit worth {{amount}}: “{{detail}}”',
       topup_confirmed: '{{actor}} took a top-up of {{amount}} from {{subject}}.',
       card_issued: '{{actor}} sold {{subject}} a service card for {{detail}} at {{amount}}.',
       service_created: '{{actor}} added {{detail}} at {{amount}}.',

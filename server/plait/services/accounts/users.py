@@ -88,5 +88,5 @@ def _build_employment_response(staff: Staff) -> EmploymentResponse:
         salon_name=staff.salon.name,
         title=staff.title,
         is_owner=staff.is_owner,
-        is_cashier=staff.is_cashier or staff.is_owner,
+        is_cashier=staff.is_cashier,
     )

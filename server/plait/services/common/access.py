@@ -60,11 +60,14 @@ def _require_owner(staff: Staff) -> Staff:
 
 def require_cashier(staff: Staff, customer_id: str) -> None:
     """Require the owner, or a cashier who is not the customer `customer_id`."""
-    if staff.is_owner:
-        return
     if not staff.is_cashier:
         raise CashierRequiredError
-    if staff.user_id == customer_id:
+    require_other_customer(staff, customer_id)
+
+
+def require_other_customer(staff: Staff, customer_id: str) -> None:
+    """Require the owner, or a staff member who is not the customer `customer_id`."""
+    if staff.user_id == customer_id and not staff.is_owner:
         raise OwnAccountError
 
 

@@ -69,7 +69,7 @@ def _commit_deletion(work: UnitOfWork, user_id: str, *, is_refund_authorized: bo
 
 def _close_wallet(work: UnitOfWork, wallet: Wallet) -> None:
     topups.fail_pending_topups(work, wallet.user_id)
-    refunds.withdraw_blocked_refunds(work, wallet.user_id)
+    refunds.complete_pending_refunds(work, wallet.user_id)
     if wallet.balance_cents:
         withdrawals.create_withdrawal(work, wallet.user_id)
     wallet.closed_at = work.now

@@ -10,9 +10,9 @@ from sqlalchemy.orm import Session
 
 from plait.context import AppContext
 from plait.database import Database
-from plait.enums import WALLET_SOURCES, OrderStatus, PaymentSource
+from plait.enums import WALLET_SOURCES, OrderLineKind, OrderStatus, PaymentSource, RefundStatus
 from plait.models.coupons import Coupon, UserCoupon
-from plait.models.orders import Order, ServiceCard
+from plait.models.orders import Order, OrderLine, Refund, RefundLine, ServiceCard
 from plait.models.settlement import SalonAccount, SettlementEntry
 from plait.models.wallets import Transaction, Wallet
 from plait.services.common.aggregates import build_integer_sum
@@ -41,6 +41,10 @@ def _select_count(*conditions: ColumnElement[bool]) -> Expression:
 
 _IS_PAID = Order.status == OrderStatus.PAID
 _IS_FROM_WALLET = Order.paid_by.in_(WALLET_SOURCES)
+_IS_TIP = OrderLine.kind == OrderLineKind.TIP
+_REFUNDED_CENTS = _select_sum(
+    Refund.amount_cents, Refund.order_id == Order.id, Refund.status == RefundStatus.COMPLETED
+)
 # Grouped once. When few orders name a card, MySQL would otherwise scan all orders for each card.
 _REDEMPTIONS = (
     select(Order.service_card_id, func.count().label("use_count"))
@@ -69,8 +73,43 @@ _CHECKS = (
     _Check(
         "Wallet payment of order",
         Order.id,
-        case((_IS_FROM_WALLET, Order.total_cents - Order.refunded_cents), else_=0),
+        case((_IS_FROM_WALLET, Order.paid_cents - _REFUNDED_CENTS), else_=0),
         _select_sum(-Transaction.amount_cents, Transaction.order_id == Order.id),
+    ),
+    _Check(
+        "Paid amount of order",
+        Order.id,
+        Order.paid_cents,
+        _select_sum(OrderLine.paid_cents, OrderLine.order_id == Order.id),
+    ),
+    _Check(
+        "Tip of order",
+        Order.id,
+        Order.tip_cents,
+        _select_sum(OrderLine.paid_cents, OrderLine.order_id == Order.id, _IS_TIP),
+    ),
+    _Check(
+        "Amount of refund",
+        Refund.id,
+        case((Refund.status == RefundStatus.DECLINED, 0), else_=Refund.amount_cents),
+        _select_sum(RefundLine.amount_cents, RefundLine.refund_id == Refund.id),
+    ),
+    _Check(
+        "Tip of refund",
+        Refund.id,
+        case((Refund.status == RefundStatus.DECLINED, 0), else_=Refund.tip_cents),
+        _select_sum(
+            RefundLine.amount_cents,
+            RefundLine.refund_id == Refund.id,
+            RefundLine.order_line_id == OrderLine.id,
+            _IS_TIP,
+        ),
+    ),
+    _Check(
+        "Receipt count of salon",
+        SalonAccount.salon_id,
+        SalonAccount.last_receipt_number,
+        _select_count(Order.salon_id == SalonAccount.salon_id, Order.receipt_number.is_not(None)),
     ),
     _Check(
         "Settlement balance of salon",

@@ -8,8 +8,10 @@ from plait.models.salons import Branch, Service
 from plait.models.staff import Staff
 from plait.rules.pricing import calculate_default_card_price
 from plait.schemas.checkout import OrderLineRequest, QuoteOrderRequest
+from plait.schemas.payments import CounterPayment
 from plait.schemas.service_cards import CardPriceResponse, IssueCardRequest
 from plait.services.common import access
+from plait.services.common.amounts import check_expected_amount
 from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.orders import lifecycle, payments
@@ -33,10 +35,12 @@ def issue_card(work: UnitOfWork, *, actor_id: str, request: IssueCardRequest) ->
     access.require_cashier(staff, request.user_id)
     order = _build_card_sale(work, staff, request)
 
-    lifecycle.lock_customer(work, order)
-    lifecycle.insert_order(work, order)
+    check_expected_amount(request.expected_amount_cents, order.standard_total_cents)
+    lifecycle.require_price_permission(order, actor_id)
+
+    lifecycle.open_order(work, order)
     if request.paid_by is PaymentSource.COUNTER:
-        payments.pay_at_counter(work, order, staff)
+        payments.pay_at_counter(work, order, staff, CounterPayment(method=request.method))
     elif order.user.is_guest:
         raise GuestHasNoWalletError
     elif not order.salon.participating:
@@ -54,16 +58,17 @@ def _build_card_sale(work: UnitOfWork, staff: Staff, request: IssueCardRequest) 
         lines=[OrderLineRequest(service_id=request.service_id)],
     )
     branch = work.lock_row(Branch, request.branch_id)
-    order = build_draft_order(work, branch, draft_request, OrderKind.CARD_SALE)
+    order = build_draft_order(work, branch, draft_request, OrderKind.CARD_SALE, tickets=[])
     if request.expires_at and request.expires_at < lifecycle.get_current_date(work, order):
         raise CardExpiryInPastError
     order.card_uses = request.uses_total
     order.card_expires_at = request.expires_at
 
     [line] = order.lines
-    price_cents = request.price_cents
-    if price_cents is None:
-        price_cents = calculate_default_card_price(line.member_price_cents, request.uses_total)
+    # The card is valid with every stylist, so the seller's own prices do not apply.
+    member_price_cents = work.get_row(Service, request.service_id).member_price_cents
+    line.listed_price_cents = calculate_default_card_price(member_price_cents, request.uses_total)
+    price_cents = line.listed_price_cents if request.price_cents is None else request.price_cents
     # A card costs the same at the counter as from the balance.
     line.price_cents = line.member_price_cents = price_cents
     order.update_totals()

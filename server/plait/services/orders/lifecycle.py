@@ -2,30 +2,68 @@
 
 from datetime import date
 
-from plait.enums import AuditAction, OrderStatus, PaymentSource
+from sqlalchemy import func, select
+
+from plait.enums import OrderStatus
+from plait.errors import orders as errors
 from plait.errors.base import NotFoundError
 from plait.errors.ledger import AccountDeletedError
-from plait.errors.orders import CardExpiredError, OrderAlreadyPaidError, OrderCancelledError
 from plait.models.members import Member
-from plait.models.orders import Order, ServiceCard
+from plait.models.orders import Order
 from plait.models.staff import Staff
 from plait.models.wallets import Wallet
-from plait.rules.branch_time import get_branch_day, get_local_date
-from plait.services.common import access, audit, memberships, notifications
-from plait.services.common.channels import get_order_channel, get_summary_channel
+from plait.rules.branch_time import get_branch_day, get_branch_day_start, get_local_date
+from plait.services.common import access, notifications
+from plait.services.common.channels import (
+    get_branch_channel,
+    get_order_channel,
+    get_summary_channel,
+)
 from plait.services.common.unit_of_work import UnitOfWork
 
+# For one salon and one account. They bound the notifications that a salon can send to a customer.
+MAX_OPEN_ORDERS = 5
+MAX_DAILY_ORDERS = 20
 
-def lock_customer(work: UnitOfWork, order: Order) -> None:
-    """Stop an account deletion or a guest merge from removing the customer of a new `order`."""
+
+def open_order(work: UnitOfWork, order: Order) -> None:
+    """Insert the draft `order`, if its salon may bill its customer."""
+    # These locks stop an account deletion or a guest merge from removing the customer.
     wallet = work.lock_optional_row(Wallet, order.user_id)
     if wallet and wallet.closed_at:
         raise AccountDeletedError
-    work.lock_row(Member, (order.salon_id, order.user_id))
+    if work.lock_row(Member, (order.salon_id, order.user_id)).is_salon_blocked:
+        raise errors.OrdersBlockedError
+    if wallet:
+        _check_order_limits(work, order)
+    insert_order(work, order)
+
+
+def _check_order_limits(work: UnitOfWork, order: Order) -> None:
+    day_start = get_branch_day_start(get_current_branch_day(work, order), order.branch.time_zone)
+    count = select(func.count()).where(
+        Order.user_id == order.user_id, Order.salon_id == order.salon_id
+    )
+    open_count = count.where(Order.status == OrderStatus.OPEN)
+    daily_count = count.where(Order.created_at >= day_start, Order.parent_order_id.is_(None))
+    if work.session.scalars(open_count).one() >= MAX_OPEN_ORDERS:
+        raise errors.OpenOrderLimitError(limit=MAX_OPEN_ORDERS)
+    if work.session.scalars(daily_count).one() >= MAX_DAILY_ORDERS:
+        raise errors.DailyOrderLimitError(limit=MAX_DAILY_ORDERS)
+
+
+def require_price_permission(order: Order, actor_id: str) -> None:
+    """Refuse a changed price on an order or a ticket of `actor_id`, even for the owner."""
+    for line in order.lines:
+        customer_ids = (order.user_id, line.ticket and line.ticket.user_id)
+        if line.price_cents != line.listed_price_cents and actor_id in customer_ids:
+            raise errors.OwnPriceChangeError
 
 
 def insert_order(work: UnitOfWork, order: Order) -> None:
     order.created_at = work.now
+    # A service or stylist of the order may have been deleted since it was read.
+    work.retry_on_key_violation()
     work.insert_row(order)
     publish_order(work, order)
 
@@ -43,6 +81,7 @@ def send_order_notification(work: UnitOfWork, order: Order) -> None:
 def publish_order(work: UnitOfWork, order: Order) -> None:
     work.publish_after_commit(get_order_channel(order.id))
     work.publish_after_commit(get_summary_channel(order.user_id))
+    work.publish_after_commit(get_branch_channel(order.branch_id))
 
 
 def require_order_customer(order: Order, user_id: str) -> None:
@@ -66,9 +105,9 @@ def lock_open_order_as_staff(work: UnitOfWork, actor_id: str, order_id: str) -> 
 
 def _check_order_is_open(order: Order) -> None:
     if order.status is OrderStatus.CANCELLED:
-        raise OrderCancelledError
+        raise errors.OrderCancelledError
     if order.status is not OrderStatus.OPEN:
-        raise OrderAlreadyPaidError
+        raise errors.OrderAlreadyPaidError
 
 
 def get_current_date(work: UnitOfWork, order: Order) -> date:
@@ -76,40 +115,5 @@ def get_current_date(work: UnitOfWork, order: Order) -> date:
     return get_local_date(work.now, order.branch.time_zone)
 
 
-def mark_order_paid(
-    work: UnitOfWork, order: Order, paid_by: PaymentSource, paid_cents: int
-) -> None:
-    order.status = OrderStatus.PAID
-    order.paid_by = paid_by
-    order.total_cents = paid_cents
-    order.paid_at = work.now
-    order.paid_day = get_branch_day(order.paid_at, order.branch.time_zone)
-    if order.card_uses:
-        _create_sold_card(work, order, order.card_uses)
-    else:
-        memberships.record_visit(work, order.salon_id, order.user_id, order.paid_at)
-    publish_order(work, order)
-
-
-def _create_sold_card(work: UnitOfWork, order: Order, uses_total: int) -> None:
-    if order.card_expires_at and order.card_expires_at < get_current_date(work, order):
-        raise CardExpiredError
-    [line] = order.lines
-    order.service_card = ServiceCard(
-        user_id=order.user_id,
-        salon_id=order.salon_id,
-        service_id=line.service_id,
-        uses_total=uses_total,
-        uses_left=uses_total,
-        expires_at=order.card_expires_at,
-        created_at=work.now,
-    )
-    audit.record_action(
-        work,
-        AuditAction.CARD_ISSUED,
-        salon_id=order.salon_id,
-        actor_id=work.get_row(Staff, order.staff_id).user_id,
-        subject_user_id=order.user_id,
-        detail=line.service_name,
-        amount_cents=order.total_cents,
-    )
+def get_current_branch_day(work: UnitOfWork, order: Order) -> date:
+    return get_branch_day(work.now, order.branch.time_zone)

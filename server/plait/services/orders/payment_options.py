@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import date, timedelta
+from math import ceil
 
 from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
@@ -11,8 +12,10 @@ from plait.enums import OrderKind, OrderStatus, PaymentSource
 from plait.errors.base import RefusalError
 from plait.models.coupons import Coupon, UserCoupon
 from plait.models.orders import Order, ServiceCard
+from plait.models.settlement import SalonAccount
 from plait.models.wallets import Wallet
 from plait.rules.service_cards import ServiceCardStatus
+from plait.rules.topups import MAX_TOPUP_CENTS, MIN_TOPUP_CENTS, TOPUP_STEP_CENTS
 from plait.schemas.errors import ErrorCode
 from plait.schemas.payments import (
     CustomerPaymentSource,
@@ -41,12 +44,49 @@ def list_payment_options(
     wallet = work.get_row(Wallet, user_id)
     options = build_options(work, order) if order.status is OrderStatus.OPEN else []
     for option in options:
-        if option.paid_by is not PaymentSource.SERVICE_CARD and option.refusal is None:
-            option.shortfall_cents = max(0, option.total_cents - wallet.balance_cents)
+        if option.refusal is None:
             with _capture_refusal(option):
-                check_payment_limit(work, wallet, option.total_cents)
-                ledger.check_payment(wallet, order.salon, option.total_cents)
-    return PaymentOptionsResponse(balance_cents=wallet.balance_cents, options=options)
+                _check_wallet(work, order, wallet, option)
+    return PaymentOptionsResponse(
+        balance_cents=wallet.balance_cents,
+        default_option_id=min(options, key=_rank_default_option).id if options else None,
+        options=options,
+    )
+
+
+def _check_wallet(work: UnitOfWork, order: Order, wallet: Wallet, option: PaymentOption) -> None:
+    """Raise the refusal that `wallet` causes for `option`, and set the option's shortfall."""
+    if option.card:
+        check_payment_limit(work, wallet, option.deduction_cents)
+        return
+    option.shortfall_cents = max(0, option.total_cents - wallet.balance_cents)
+    if option.shortfall_cents:
+        option.topup_cents = _find_topup_amount(work, order, wallet, option.shortfall_cents)
+    check_payment_limit(work, wallet, option.total_cents)
+    ledger.check_payment(wallet, order.salon, option.total_cents)
+
+
+def _find_topup_amount(
+    work: UnitOfWork, order: Order, wallet: Wallet, shortfall_cents: int
+) -> int | None:
+    """Return the next top-up towards `shortfall_cents`, or None if the salon cannot take it."""
+    rounded_cents = ceil(shortfall_cents / TOPUP_STEP_CENTS) * TOPUP_STEP_CENTS
+    required_cents = max(MIN_TOPUP_CENTS, rounded_cents)
+    try:
+        if work.context.payment_gateway.requires_counter:
+            account = work.get_row(SalonAccount, order.salon_id)
+            ledger.check_counter_topup(work, wallet, account, required_cents)
+        else:
+            ledger.check_balance_limit(work, wallet, required_cents)
+    except RefusalError:
+        return None
+    return min(required_cents, MAX_TOPUP_CENTS)
+
+
+def _rank_default_option(option: PaymentOption) -> tuple[bool, ...]:
+    """Sort usable options first, then the one that staff preselected, then service cards."""
+    is_usable = option.refusal is None or option.shortfall_cents > 0
+    return (not is_usable, not option.is_preselected, option.card is None)
 
 
 def build_options(work: UnitOfWork, order: Order) -> list[PaymentOption]:
@@ -91,12 +131,12 @@ def _list_relevant_coupons(work: UnitOfWork, order: Order, local_date: date) -> 
 def _list_relevant_cards(work: UnitOfWork, order: Order, local_date: date) -> list[ServiceCard]:
     """Return the active cards, and the newest card of each billed service in any status."""
     cards = service_cards.list_cards(work, order.user_id, order.salon_id)
-    newest_by_service_id = {card.service_id: card for card in cards}
-    billed_cards = [newest_by_service_id.get(line.service_id) for line in order.lines]
+    service_ids = {line.service_id for line in order.lines}
+    newest_cards = {card.service_id: card for card in cards if card.service_id in service_ids}
     return [
         card
         for card in cards
-        if card in billed_cards or card.get_status(local_date) is ServiceCardStatus.ACTIVE
+        if card in newest_cards.values() or card.get_status(local_date) is ServiceCardStatus.ACTIVE
     ]
 
 
@@ -127,8 +167,8 @@ def _create_option(order: Order, option_id: str, paid_by: CustomerPaymentSource)
         id=option_id,
         paid_by=paid_by,
         deduction_cents=0,
-        total_cents=order.total_cents,
-        savings_cents=order.standard_total_cents - order.total_cents,
+        total_cents=order.member_total_cents,
+        savings_cents=order.standard_total_cents - order.member_total_cents,
     )
 
 

@@ -44,9 +44,12 @@ def get_coupon_discount(order: Order, user_coupon: UserCoupon, local_date: date)
         raise status_error
     if local_date < coupon.valid_from:
         raise errors.CouponNotStartedError
-    if order.total_cents < coupon.min_spend_cents:
+    if not order.service_lines:
+        raise errors.CouponRequiresServiceError
+    subtotal_cents = sum(line.member_price_cents for line in order.service_lines)
+    if subtotal_cents < coupon.min_spend_cents:
         raise errors.CouponMinimumSpendError
-    return calculate_discount(order.total_cents, coupon.kind, coupon.value)
+    return calculate_discount(subtotal_cents, coupon.kind, coupon.value)
 
 
 def get_covered_line(order: Order, card: ServiceCard, local_date: date) -> OrderLine:

@@ -1,19 +1,25 @@
 """Paying an open order: by the customer with their PIN, or recorded by staff."""
 
 from plait.context import AppContext
-from plait.enums import OrderKind, PaymentSource
-from plait.errors.orders import CustomerConfirmationRequiredError
+from plait.enums import OrderKind, OrderLineKind, PaymentSource
+from plait.errors.orders import CustomerConfirmationRequiredError, TipStylistError, TipTooLargeError
 from plait.models.coupons import Coupon, UserCoupon
 from plait.models.orders import Order, OrderLine, ServiceCard
 from plait.models.staff import Staff
 from plait.models.wallets import Wallet
+from plait.rules.pricing import allocate_discount
 from plait.schemas.orders import OrderResponse
-from plait.schemas.payments import PayOrderRequest
-from plait.services.common import access
+from plait.schemas.payments import (
+    CounterPayment,
+    CounterPaymentRequest,
+    PayOrderRequest,
+    TipRequest,
+)
+from plait.services.common.amounts import check_expected_amount
 from plait.services.common.idempotency import IdempotencyKey, idempotent, is_key_committed
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.ledger import ledger
-from plait.services.orders import lifecycle, payment_sources
+from plait.services.orders import lifecycle, payment_sources, permissions, receipts, service_cards
 from plait.services.orders.queries import reload_order
 from plait.services.wallet.pin_reset_limits import check_payment_limit
 from plait.services.wallet.pin_verification import verify_pin
@@ -35,11 +41,12 @@ def pay_order(
 
 
 @idempotent(reload_order)
-def record_counter_payment(work: UnitOfWork, *, actor_id: str, order_id: str) -> str:
+def record_counter_payment(
+    work: UnitOfWork, *, actor_id: str, order_id: str, request: CounterPaymentRequest
+) -> str:
     order, staff = lifecycle.lock_open_order_as_staff(work, actor_id, order_id)
-    if order.kind is OrderKind.CARD_SALE:
-        access.require_cashier(staff, order.user_id)
-    pay_at_counter(work, order, staff)
+    pay_at_counter(work, order, staff, request)
+    check_expected_amount(request.expected_amount_cents, order.paid_cents)
     return order.id
 
 
@@ -51,13 +58,18 @@ def redeem_guest_card(
     if not order.user.is_guest:
         raise CustomerConfirmationRequiredError
     order.cashier_staff_id = staff.id
-    _pay_with_card(work, order, service_card_id)
+    _pay_with_card(work, order, service_card_id, wallet=None)
     return order.id
 
 
-def pay_at_counter(work: UnitOfWork, order: Order, staff: Staff) -> None:
+def pay_at_counter(work: UnitOfWork, order: Order, staff: Staff, payment: CounterPayment) -> None:
+    permissions.require_counter_permission(staff, order.kind, order.user_id)
     order.cashier_staff_id = staff.id
-    lifecycle.mark_order_paid(work, order, PaymentSource.COUNTER, order.standard_total_cents)
+    order.counter_method = payment.method
+    for line in order.lines:
+        line.paid_cents = line.price_cents
+    _add_tip(order, payment)
+    receipts.mark_order_paid(work, order, PaymentSource.COUNTER)
 
 
 @read_only
@@ -72,21 +84,48 @@ def _commit_payment(
     order = lifecycle.lock_open_order_as_customer(work, user_id, order_id)
     wallet = work.lock_row(Wallet, user_id)
     if request.service_card_id:
-        _pay_with_card(work, order, request.service_card_id)
+        _pay_with_card(work, order, request.service_card_id, wallet)
     else:
         _pay_from_balance(work, order, wallet, request)
+    check_expected_amount(request.expected_amount_cents, order.paid_cents)
     return order.id
 
 
 def _pay_from_balance(
     work: UnitOfWork, order: Order, wallet: Wallet, request: PayOrderRequest
 ) -> None:
+    for line in order.lines:
+        line.paid_cents = line.member_price_cents
     if request.user_coupon_id:
         _redeem_coupon(work, order, request.user_coupon_id)
-    amount_cents = order.total_cents - order.discount_cents
+    _add_tip(order, request)
+    amount_cents = sum(line.paid_cents for line in order.lines)
     check_payment_limit(work, wallet, amount_cents)
     ledger.record_payment(work, order, amount_cents)
-    lifecycle.mark_order_paid(work, order, request.paid_by, amount_cents)
+    receipts.mark_order_paid(work, order, request.paid_by)
+
+
+def _add_tip(order: Order, tip: TipRequest) -> None:
+    """Append the tip's line, if any. The other lines must have their `paid_cents`."""
+    if not tip.tip_cents:
+        return
+    staff_id = tip.tip_staff_id or order.lines[0].staff_id
+    max_tip_cents = sum(line.paid_cents for line in order.lines)
+    if order.kind is OrderKind.CARD_SALE or all(line.staff_id != staff_id for line in order.lines):
+        raise TipStylistError
+    if tip.tip_cents > max_tip_cents:
+        raise TipTooLargeError(max_tip_cents=max_tip_cents)
+    order.lines.append(
+        OrderLine(
+            kind=OrderLineKind.TIP,
+            name="Tip",
+            staff_id=staff_id,
+            listed_price_cents=tip.tip_cents,
+            price_cents=tip.tip_cents,
+            member_price_cents=tip.tip_cents,
+            paid_cents=tip.tip_cents,
+        )
+    )
 
 
 def _redeem_coupon(work: UnitOfWork, order: Order, user_coupon_id: str) -> None:
@@ -100,22 +139,35 @@ def _redeem_coupon(work: UnitOfWork, order: Order, user_coupon_id: str) -> None:
     user_coupon.used_order_id = order.id
     coupon.used_count += 1
 
+    prices = [line.member_price_cents for line in order.service_lines]
+    discounts = allocate_discount(order.discount_cents, prices)
+    for line, discount_cents in zip(order.service_lines, discounts, strict=True):
+        line.paid_cents -= discount_cents
 
-def _pay_with_card(work: UnitOfWork, order: Order, service_card_id: str) -> None:
+
+def _pay_with_card(
+    work: UnitOfWork, order: Order, service_card_id: str, wallet: Wallet | None
+) -> None:
     card = work.lock_row(ServiceCard, service_card_id)
     payment_sources.require_customer_card(order, card)
     local_date = lifecycle.get_current_date(work, order)
     covered_line = payment_sources.get_covered_line(order, card, local_date)
+    if wallet:
+        check_payment_limit(work, wallet, covered_line.member_price_cents)
 
+    covered_line.prepaid_value_cents = service_cards.calculate_use_value(work, card, covered_line)
     card.uses_left -= 1
     order.service_card_id = card.id
     if len(order.lines) > 1:
         _split_order(work, order, covered_line)
-    lifecycle.mark_order_paid(work, order, PaymentSource.SERVICE_CARD, paid_cents=0)
+    receipts.mark_order_paid(work, order, PaymentSource.SERVICE_CARD)
 
 
 def _split_order(work: UnitOfWork, order: Order, covered_line: OrderLine) -> None:
-    """Move every line of `order` except `covered_line` to a new open order."""
+    """Move every line of `order` except `covered_line` to a new open order, with its ticket."""
+    lines = [line for line in order.lines if line is not covered_line]
+    ticket_ids = {line.ticket_id for line in lines}
+    tickets = [ticket for ticket in order.tickets if ticket.id in ticket_ids]
     remainder_order = Order(
         salon_id=order.salon_id,
         branch_id=order.branch_id,
@@ -124,9 +176,11 @@ def _split_order(work: UnitOfWork, order: Order, covered_line: OrderLine) -> Non
         ticket_id=order.ticket_id,
         parent_order_id=order.id,
         preselected_coupon_id=order.preselected_coupon_id,
-        lines=[line for line in order.lines if line is not covered_line],
+        lines=lines,
+        tickets=tickets,
     )
     remainder_order.update_totals()
+    order.tickets = [ticket for ticket in order.tickets if ticket not in tickets]
     order.lines = [covered_line]
     order.update_totals()
     lifecycle.insert_order(work, remainder_order)

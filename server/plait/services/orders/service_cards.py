@@ -5,9 +5,11 @@ from datetime import date
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from plait.models.orders import ServiceCard
+from plait.enums import OrderKind, OrderStatus
+from plait.models.orders import Order, OrderLine, ServiceCard
 from plait.models.salons import Branch
 from plait.schemas.service_cards import ServiceCardResponse
+from plait.services.common.aggregates import build_integer_sum
 from plait.services.common.salon_dates import load_salon_dates
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.salons import records as salon_records
@@ -42,6 +44,28 @@ def list_cards(work: UnitOfWork, user_id: str, salon_id: str | None) -> list[Ser
     if salon_id:
         statement = statement.where(ServiceCard.salon_id == salon_id)
     return list(work.session.scalars(statement))
+
+
+def calculate_use_value(work: UnitOfWork, card: ServiceCard, line: OrderLine) -> int:
+    """Return the payroll value of the next use of `card`, which pays `line`.
+
+    It is the card's price divided by its uses, with the remainder on the last use. An imported
+    card has no price, so its use is worth the line's member price.
+    """
+    is_card_order = Order.service_card_id == card.id
+    price_cents = work.session.scalar(
+        select(Order.paid_cents).where(is_card_order, Order.kind == OrderKind.CARD_SALE)
+    )
+    if price_cents is None:
+        return line.member_price_cents
+    if card.uses_left > 1:
+        return price_cents // card.uses_total
+    redeemed_cents = (
+        select(build_integer_sum(OrderLine.prepaid_value_cents))
+        .join_from(Order, Order.lines)
+        .where(is_card_order, Order.status == OrderStatus.PAID)
+    )
+    return price_cents - work.session.scalars(redeemed_cents).one()
 
 
 def _build_response(

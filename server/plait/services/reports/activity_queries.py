@@ -9,12 +9,13 @@ from datetime import date
 from sqlalchemy import ColumnElement, bindparam, func, select, union_all
 from sqlalchemy.orm import InstrumentedAttribute
 
-from plait.enums import OrderKind, TicketStatus
-from plait.models.orders import Order
+from plait.enums import TicketStatus
+from plait.models.orders import Order, Refund
 from plait.models.queue import QueueTicket
 from plait.services.common.aggregates import build_integer_sum
 
 IS_BRANCH_ORDER = Order.branch_id.in_(bindparam("branch_ids"))
+IS_BRANCH_REFUND = Refund.branch_id.in_(bindparam("branch_ids"))
 IS_BRANCH_TICKET = QueueTicket.branch_id.in_(bindparam("branch_ids"))
 
 
@@ -23,7 +24,7 @@ def _build_range_filter(day_column: InstrumentedAttribute[date | None]) -> Colum
 
 
 IS_PAID_IN_RANGE = IS_BRANCH_ORDER & _build_range_filter(Order.paid_day)
-IS_REFUNDED_IN_RANGE = IS_BRANCH_ORDER & _build_range_filter(Order.refunded_day)
+IS_REFUNDED_IN_RANGE = IS_BRANCH_REFUND & _build_range_filter(Refund.branch_day)
 IS_TICKET_IN_RANGE = IS_BRANCH_TICKET & _build_range_filter(QueueTicket.branch_day)
 
 # An expired `serving` ticket is done even before the expiry job has closed it.
@@ -33,23 +34,19 @@ IS_TICKET_DONE = (QueueTicket.status == TicketStatus.DONE) | (
 
 VISIT_COUNT = (
     select(func.count()).where(IS_TICKET_IN_RANGE, IS_TICKET_DONE).scalar_subquery()
-    + select(func.count())
-    .where(
-        IS_PAID_IN_RANGE,
-        Order.kind == OrderKind.SERVICES,
-        Order.ticket_id.is_(None),
-        Order.parent_order_id.is_(None),
-    )
-    .scalar_subquery()
+    + select(func.count()).where(IS_PAID_IN_RANGE, Order.is_visit).scalar_subquery()
 )
 
+_PAID_REVENUE = build_integer_sum(Order.paid_cents - Order.tip_cents)
+_REFUNDED_REVENUE = build_integer_sum(Refund.amount_cents - Refund.tip_cents)
+
 _DAILY_AMOUNTS = union_all(
-    select(Order.paid_day.label("day"), build_integer_sum(Order.total_cents).label("cents"))
+    select(Order.paid_day.label("day"), _PAID_REVENUE.label("cents"))
     .where(IS_PAID_IN_RANGE)
     .group_by(Order.paid_day),
-    select(Order.refunded_day, -build_integer_sum(Order.refunded_cents))
+    select(Refund.branch_day, -_REFUNDED_REVENUE)
     .where(IS_REFUNDED_IN_RANGE)
-    .group_by(Order.refunded_day),
+    .group_by(Refund.branch_day),
 ).subquery()
 
 SELECT_DAILY_REVENUE = select(
@@ -61,6 +58,6 @@ def build_revenue_sum(
     payment_filter: ColumnElement[bool], refund_filter: ColumnElement[bool]
 ) -> ColumnElement[int]:
     """Return the payments that match `payment_filter` less the refunds of `refund_filter`."""
-    payments = select(build_integer_sum(Order.total_cents)).where(payment_filter)
-    refunds = select(build_integer_sum(Order.refunded_cents)).where(refund_filter)
+    payments = select(_PAID_REVENUE).where(payment_filter)
+    refunds = select(_REFUNDED_REVENUE).join_from(Refund, Order).where(refund_filter)
     return payments.scalar_subquery() - refunds.scalar_subquery()

@@ -7,7 +7,7 @@ from datetime import date, datetime, timedelta
 from sqlalchemy import bindparam, func, select
 
 from plait.enums import OrderStatus, TicketStatus
-from plait.models.orders import Order
+from plait.models.orders import Order, Refund
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
 from plait.rules.branch_time import convert_to_local_time, get_branch_day
@@ -17,6 +17,7 @@ from plait.services.common import access
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.reports.activity_queries import (
     IS_BRANCH_ORDER,
+    IS_BRANCH_REFUND,
     IS_BRANCH_TICKET,
     IS_TICKET_IN_RANGE,
     SELECT_DAILY_REVENUE,
@@ -47,9 +48,9 @@ _SELECT_TOTALS = select(
         IS_BRANCH_ORDER
         & (Order.paid_day == bindparam("comparison_day"))
         & (Order.paid_at <= bindparam("comparison_time")),
-        IS_BRANCH_ORDER
-        & (Order.refunded_day == bindparam("comparison_day"))
-        & (Order.refunded_at <= bindparam("comparison_time")),
+        IS_BRANCH_REFUND
+        & (Refund.branch_day == bindparam("comparison_day"))
+        & (Refund.completed_at <= bindparam("comparison_time")),
     ).label("comparison_cents"),
 )
 

@@ -5,7 +5,7 @@ from datetime import date
 from sqlalchemy import select
 
 from plait.enums import OrderKind, PaymentSource, TransactionStatus, TransactionType
-from plait.models.orders import Order
+from plait.models.orders import Order, Refund
 from plait.models.salons import Branch
 from plait.models.staff import Staff
 from plait.models.users import User
@@ -54,7 +54,7 @@ def _load_amounts(work: UnitOfWork, branch_id: str, day: date) -> dict[str, Cent
     """Return each cashier's amount for every field of `CashTotals`."""
     is_counter_order = (Order.branch_id == branch_id) & (Order.paid_by == PaymentSource.COUNTER)
     payments = (
-        select(Order.cashier_staff_id, build_integer_sum(Order.total_cents))
+        select(Order.cashier_staff_id, build_integer_sum(Order.paid_cents))
         .where(is_counter_order, Order.paid_day == day)
         .group_by(Order.cashier_staff_id)
     )
@@ -69,9 +69,10 @@ def _load_amounts(work: UnitOfWork, branch_id: str, day: date) -> dict[str, Cent
         .group_by(Transaction.cashier_staff_id)
     )
     refunds = (
-        select(Order.refund_staff_id, build_integer_sum(-Order.refunded_cents))
-        .where(is_counter_order, Order.refunded_day == day)
-        .group_by(Order.refund_staff_id)
+        select(Refund.staff_id, build_integer_sum(-Refund.amount_cents))
+        .join(Order)
+        .where(is_counter_order, Refund.branch_id == branch_id, Refund.branch_day == day)
+        .group_by(Refund.staff_id)
     )
     statements = {
         "payment_cents": payments.where(Order.kind == OrderKind.SERVICES),

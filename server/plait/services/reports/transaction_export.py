@@ -1,9 +1,9 @@
 from collections import defaultdict
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select
 
-from plait.enums import OrderKind, PaymentSource
-from plait.models.orders import Order, OrderLine
+from plait.enums import OrderKind, PaymentSource, RefundStatus
+from plait.models.orders import Order, OrderLine, Refund
 from plait.models.salons import Branch
 from plait.models.staff import Staff
 from plait.models.users import User
@@ -11,6 +11,7 @@ from plait.rules.branch_time import convert_to_local_time
 from plait.rules.spreadsheets import Spreadsheet, convert_to_units
 from plait.schemas.orders import OrderFilters
 from plait.services.common import access
+from plait.services.common.aggregates import build_integer_sum
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.orders.queries import build_order_conditions
 
@@ -37,6 +38,7 @@ _SOURCE_LABELS = {
     PaymentSource.COUNTER: "Counter",
 }
 
+_IS_ORDER_REFUND = (Refund.order_id == Order.id) & (Refund.status == RefundStatus.COMPLETED)
 _SELECT_ORDERS = (
     select(
         Order.id,
@@ -45,10 +47,12 @@ _SELECT_ORDERS = (
         Order.paid_at,
         Order.paid_by,
         Order.discount_cents,
-        Order.total_cents,
-        Order.refunded_cents,
-        Order.refunded_day,
-        Order.refund_reason,
+        Order.paid_cents,
+        select(build_integer_sum(Refund.amount_cents))
+        .where(_IS_ORDER_REFUND)
+        .label("refunded_cents"),
+        select(func.max(Refund.branch_day)).where(_IS_ORDER_REFUND).label("refunded_day"),
+        select(func.max(Refund.reason)).where(_IS_ORDER_REFUND).label("refund_reason"),
         Branch.name.label("branch_name"),
         Branch.time_zone,
         User.display_name.label("customer_name"),
@@ -78,10 +82,10 @@ def export_transactions(
             ", ".join(line_descriptions[order.id]),
             _SOURCE_LABELS[order.paid_by],
             convert_to_units(order.discount_cents),
-            convert_to_units(order.total_cents),
+            convert_to_units(order.paid_cents),
             convert_to_units(order.refunded_cents),
             order.refunded_day,
-            order.refunded_day and order.refund_reason,
+            order.refund_reason,
             order.id,
         )
         for order in orders
@@ -94,7 +98,7 @@ def _load_line_descriptions(
 ) -> dict[str, list[str]]:
     descriptions_by_order_id = defaultdict(list)
     for order_id, service_name, stylist_name in work.session.execute(
-        select(OrderLine.order_id, OrderLine.service_name, User.display_name)
+        select(OrderLine.order_id, OrderLine.name, User.display_name)
         .join_from(OrderLine, Order)
         .join(OrderLine.staff)
         .join(Staff.user)

@@ -1,10 +1,10 @@
 """The ledger's totals and the refunds that wait for the operator."""
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, selectinload
 
-from plait.enums import OrderStatus
-from plait.models.orders import Order
+from plait.enums import RefundStatus
+from plait.models.orders import Order, Refund
 from plait.models.wallets import Withdrawal
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.operator import (
@@ -17,7 +17,7 @@ from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.ledger.totals import get_ledger_totals
 
-_IS_REFUND_BLOCKED = Order.refund_blocked_at.is_not(None) & (Order.status == OrderStatus.PAID)
+_IS_REFUND_BLOCKED = Refund.status == RefundStatus.PENDING
 
 
 @read_only
@@ -39,13 +39,22 @@ def list_blocked_refunds(
     access.require_operator(work, actor_id)
     return fetch_page(
         work,
-        select(Order)
+        select(Refund)
         .where(_IS_REFUND_BLOCKED)
-        .options(joinedload(Order.salon), joinedload(Order.user), joinedload(Order.service_card)),
+        .options(
+            joinedload(Refund.order).options(
+                joinedload(Order.salon),
+                joinedload(Order.user),
+                joinedload(Order.service_card),
+                selectinload(Order.lines),
+                selectinload(Order.refunds).joinedload(Refund.lines),
+            ),
+            selectinload(Refund.lines),
+        ),
         query,
-        sort_column=Order.refund_blocked_at,
+        sort_column=Refund.requested_at,
         sort_order=NEWEST_FIRST,
-        id_column=Order.id,
+        id_column=Refund.id,
         build_item=_build_blocked_refund,
     )
 
@@ -66,16 +75,15 @@ def list_pending_withdrawals(
     )
 
 
-def _build_blocked_refund(order: Order) -> BlockedRefundResponse:
-    assert order.refund_blocked_at is not None
-    assert order.refund_reason is not None
+def _build_blocked_refund(refund: Refund) -> BlockedRefundResponse:
+    order = refund.order
     return BlockedRefundResponse(
         order_id=order.id,
         salon_name=order.salon.name,
         customer_name=order.user.display_name,
         amount_cents=order.get_refundable_cents(),
-        reason=order.refund_reason,
-        blocked_at=order.refund_blocked_at,
+        reason=refund.reason,
+        blocked_at=refund.requested_at,
     )
 
 

@@ -3,17 +3,18 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, exists, func, select
 from sqlalchemy.orm import Bundle
 
 from plait.enums import (
     WALLET_SOURCES,
     OrderKind,
     OrderStatus,
+    RefundStatus,
     TransactionStatus,
     TransactionType,
 )
-from plait.models.orders import Order, OrderLine
+from plait.models.orders import Order, OrderLine, Refund, RefundLine
 from plait.models.salons import Branch, Salon
 from plait.models.wallets import Transaction, Wallet
 from plait.rules.topups import get_topup_status
@@ -23,6 +24,11 @@ from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.wallet import pin_reset_limits
 
+_IS_LINE_REFUNDED = exists().where(
+    RefundLine.order_line_id == OrderLine.id,
+    RefundLine.refund_id == Refund.id,
+    Refund.status == RefundStatus.COMPLETED,
+)
 _FIRST_LINE_CATEGORY = (
     select(OrderLine.category)
     .where(OrderLine.order_id == Transaction.order_id)
@@ -85,7 +91,9 @@ def _build_entry(row: Row[Any], now: datetime) -> WalletEntryResponse:
 
 @read_only
 def get_overview(work: UnitOfWork, *, user_id: str) -> WalletOverviewResponse:
-    saved_cents = select(func.sum(Order.standard_total_cents - Order.total_cents)).where(
+    saved_cents = select(func.sum(OrderLine.price_cents - OrderLine.paid_cents)).where(
+        OrderLine.order_id == Order.id,
+        ~_IS_LINE_REFUNDED,
         Order.user_id == user_id,
         Order.kind == OrderKind.SERVICES,
         Order.status == OrderStatus.PAID,

@@ -1,6 +1,6 @@
 import pytest
 
-from plait.models.orders import Order
+from plait.models.orders import Order, Refund
 from plait.models.users import User
 from tests.support.accounts import delete_account
 from tests.support.factory import PIN
@@ -31,7 +31,8 @@ def test_refund_past_the_credit_limit_is_left_to_the_operator(api, factory, salo
 
     order = factory.get_row(Order, settled_order.id)
     assert (response.json()["code"], order.status) == ("refund_requires_operator", "paid")
-    assert (order.refund_blocked_at, order.refund_reason) == (factory.now, "Uneven fringe")
+    [refund] = factory.list_rows(Refund)
+    assert (refund.status, refund.reason) == ("pending", "Uneven fringe")
 
 
 def test_operator_refunds_past_the_credit_limit(
@@ -41,8 +42,8 @@ def test_operator_refunds_past_the_credit_limit(
 
     refund_order(api, operator, settled_order.id)
 
-    order = factory.get_row(Order, settled_order.id)
-    assert (order.refund_staff_id, order.refund_blocked_at) == (None, None)
+    [refund] = factory.list_rows(Refund)
+    assert (refund.staff_id, refund.status) == (None, "completed")
     assert factory.get_balance(customer) == INITIAL_BALANCE_CENTS
 
 
@@ -62,7 +63,7 @@ def test_refund_to_a_deleted_wallet_is_not_left_to_the_operator(
     assert refund_order(api, salon.owner, settled_order.id).json()["code"] == "account_deleted"
 
 
-def test_deletion_withdraws_a_blocked_refund(api, salon, customer, operator, settled_order):
+def test_deletion_completes_a_pending_refund(api, salon, customer, operator, settled_order):
     refund_order(api, salon.owner, settled_order.id)
 
     delete_account(api, customer, PIN)

@@ -140,12 +140,16 @@ def test_payment_records_the_members_visit(api, factory, salon, customer, order)
     assert factory.get_row(Member, (salon.id, customer.id)).last_visit_at == factory.now
 
 
-def test_counter_payment_publishes_the_order_and_the_summary(
+def test_counter_payment_publishes_the_order_summary_and_branch(
     api, salon, customer, order, published_channels
 ):
     pay_at_counter(api, salon.owner, order.id)
 
-    assert set(published_channels) == {f"order:{order.id}", f"summary:{customer.id}"}
+    assert set(published_channels) == {
+        f"order:{order.id}",
+        f"summary:{customer.id}",
+        f"branch:{salon.branch.id}",
+    }
 
 
 def test_suspended_salon_takes_counter_payments(api, factory, salon, order):

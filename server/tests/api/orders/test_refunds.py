@@ -3,7 +3,7 @@ import pytest
 from plait.enums import CouponKind
 from plait.models.audit import AuditEntry
 from plait.models.coupons import Coupon
-from plait.models.orders import Order, ServiceCard
+from plait.models.orders import Order, Refund, ServiceCard
 from plait.models.salons import Salon
 from tests.support.api_client import select_fields
 from tests.support.orders import (
@@ -131,9 +131,9 @@ def test_refund_records_its_day_staff_and_audit_entry(api, factory, clock, salon
 
     refund_order(api, salon.owner, paid_order.id)
 
-    order = factory.get_row(Order, paid_order.id)
+    [refund] = factory.list_rows(Refund)
     [entry] = factory.list_rows(AuditEntry, action="order_refunded")
-    assert (str(order.refunded_day), order.refund_staff_id) == ("2027-01-13", salon.owner.staff_id)
+    assert (str(refund.branch_day), refund.staff_id) == ("2027-01-13", salon.owner.staff_id)
     assert (entry.detail, entry.amount_cents) == ("Uneven fringe", 6000)
 
 
