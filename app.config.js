@@ -1,4 +1,7 @@
 // docs/phone-builds.md describes the environment variables.
+const { createHash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
+
 const { version } = require('./package.json');
 
 const { env } = process;
@@ -85,6 +88,12 @@ function listFirebasePlugins() {
   ];
 }
 
+/** Changes whenever a response type does, which versions the app's offline cache. */
+function hashApiClient() {
+  const source = readFileSync(require.resolve('./src/api/generated.ts'));
+  return createHash('sha256').update(source).digest('hex');
+}
+
 module.exports = {
   name: 'Plait',
   slug: 'plait',
@@ -114,6 +123,7 @@ module.exports = {
   },
   plugins: [...PLUGINS, ...listFirebasePlugins()],
   extra: {
+    apiClientHash: hashApiClient(),
     apiUrl: readUrlSetting('API_URL', 'http://localhost:8000').replace(/\/+$/, ''),
     currencyCode: env.CURRENCY_CODE || 'EUR',
     privacyPolicyUrl: readUrlSetting('PRIVACY_POLICY_URL', ''),

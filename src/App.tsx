@@ -15,16 +15,19 @@ import { DependenciesContext } from './contexts/DependenciesContext';
 import { useRestoreState } from './hooks/queries/useRestoreState';
 import { AppNavigation } from './navigation/AppNavigation';
 import { createDependencies, subscribeToDeviceState } from './services/createDependencies';
+import { startInvalidation } from './services/invalidation';
 import { fontAssets } from './theme';
 import type { PlatformAdapters } from './types/adapters';
 
 export function App({ adapters }: { adapters: PlatformAdapters }) {
   const [dependencies] = useState(() => createDependencies(adapters));
+  const { queryClient, realtime } = dependencies;
   useEffect(() => subscribeToDeviceState(dependencies), [dependencies]);
+  useEffect(() => startInvalidation(queryClient, realtime), [queryClient, realtime]);
 
   return (
     <DependenciesContext value={dependencies}>
-      <QueryClientProvider client={dependencies.queryClient}>
+      <QueryClientProvider client={queryClient}>
         <SafeAreaProvider>
           <KeyboardProvider>
             <StatusBar style="auto" />
@@ -40,15 +43,15 @@ export function App({ adapters }: { adapters: PlatformAdapters }) {
 function AppContent() {
   const { t } = useTranslation();
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
-  const restoration = useRestoreState();
-  const isLoading = restoration.isIdle || restoration.isPending || (!areFontsLoaded && !fontError);
+  const { status, retryRestore } = useRestoreState();
+  const isLoading = status === 'pending' || (!areFontsLoaded && !fontError);
 
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (restoration.isSuccess) return <AppNavigation />;
+  if (status === 'restored') return <AppNavigation />;
   return (
     <Screen>
       <StatusMessage
@@ -56,7 +59,7 @@ function AppContent() {
         tone="danger"
         title={t('common.errors.loadFailed')}
         message={t('common.errors.unexpected')}
-        action={{ label: t('common.retry'), onPress: restoration.mutate }}
+        action={{ label: t('common.retry'), onPress: retryRestore }}
       />
     </Screen>
   );

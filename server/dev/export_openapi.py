@@ -6,9 +6,12 @@ from pathlib import Path
 from dev.context import create_dev_context
 from dev.databases import create_memory_database
 from plait.app import create_app
+from plait.schemas.realtime import SocketMessages
 
 OUTPUT_PATH = Path(__file__).parent.parent / "openapi.json"
 
 if __name__ == "__main__":
-    app = create_app(create_dev_context(create_memory_database()))
-    OUTPUT_PATH.write_text(json.dumps(app.openapi(), indent=2) + "\n")
+    document = create_app(create_dev_context(create_memory_database())).openapi()
+    messages = SocketMessages.model_json_schema(ref_template="#/components/schemas/{model}")
+    document["components"]["schemas"] |= messages.pop("$defs") | {"SocketMessages": messages}
+    OUTPUT_PATH.write_text(json.dumps(document, indent=2) + "\n")

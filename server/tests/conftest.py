@@ -107,6 +107,12 @@ def members(api, salon):
 
 @pytest.fixture
 def published_channels(context):
+    """The published channels other than resource channels, which nearly every write adds."""
     channels = []
-    with context.event_broker.register_listener(channels.append):
+
+    def record_channel(channel):
+        if not channel.startswith("resource:"):
+            channels.append(channel)
+
+    with context.event_broker.register_listener(record_channel):
         yield channels

@@ -1,9 +1,9 @@
-import { isAxiosError } from 'axios';
+import { type AxiosError, isAxiosError } from 'axios';
 
 import { i18n } from '../i18n';
 import type { ErrorCode, ErrorResponse } from './generated';
 
-type ClientErrorCode = 'offline' | 'timeout' | 'network' | 'unexpected';
+type ClientErrorCode = 'offline' | 'timeout' | 'network' | 'unconfirmed' | 'unexpected';
 
 /** A failed request. It holds no request data, so it is safe to log or report. */
 export class ApiError extends Error {
@@ -20,9 +20,9 @@ export class ApiError extends Error {
     super(message);
   }
 
-  /** True when the server rejected the request, so it certainly had no effect. */
+  /** True when the request was refused or never sent, so it certainly had no effect. */
   get isRejection(): boolean {
-    return this.status !== null && this.status < 500;
+    return this.code === 'offline' || (this.status !== null && this.status < 500);
   }
 }
 
@@ -34,9 +34,14 @@ export function createClientError(code: ClientErrorCode, status: number | null =
 export function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (!isAxiosError<Partial<ErrorResponse> | null>(error)) return createClientError('unexpected');
-  if (!error.response) return createClientError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+  if (!error.response) return createClientError(isTimeout(error) ? 'timeout' : 'network');
 
   const { status, data } = error.response;
   if (!data?.code || !data.message) return createClientError('unexpected', status);
   return new ApiError(data.code, data.message, status, data.fieldErrors, data.details);
+}
+
+/** Android reports a timeout as a network error, so the elapsed time also decides. */
+function isTimeout({ code, config }: AxiosError): boolean {
+  return code === 'ETIMEDOUT' || Date.now() >= (config?.timeoutAt ?? Infinity);
 }

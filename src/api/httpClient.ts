@@ -7,6 +7,8 @@ const REQUEST_TIMEOUT_MS = 10_000;
 declare module 'axios' {
   interface AxiosRequestConfig {
     isRetryAfterRefresh?: boolean;
+    /** When `timeout` elapses, in epoch milliseconds. */
+    timeoutAt?: number;
   }
 }
 
@@ -39,6 +41,7 @@ export function createHttpClient({
 
   client.interceptors.request.use((request) => {
     if (!isOnline()) throw createClientError('offline');
+    request.timeoutAt = Date.now() + (request.timeout ?? REQUEST_TIMEOUT_MS);
     return request;
   });
   if (tokenSource) addAuthentication(client, tokenSource);

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 /** The `extra` values of app.config.js. An optional setting that is unset is an empty string. */
 interface ExtraConfig {
+  apiClientHash: string;
   apiUrl: string;
   currencyCode: string;
   privacyPolicyUrl: string;

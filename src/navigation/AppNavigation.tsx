@@ -1,13 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useStore } from 'zustand';
 
 import { useJoinLinks, useNotificationTaps } from './externalNavigation';
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
 import type { UserResponse } from '../api/generated';
-import { ErrorBoundary } from '../components/states/ErrorBoundary';
+import { AccountDataLoader } from '../components/account/AccountDataLoader';
+import { CrashFallback } from '../components/states/CrashFallback';
 import { useDependencies } from '../contexts/DependenciesContext';
-import { useObservable } from '../hooks/common/useObservable';
 import { getStartRoutes } from '../hooks/navigation/useSignInNavigation';
 import { useProfile, useUserId } from '../hooks/queries/profile';
 import { usePushRegistration } from '../hooks/queries/push';
@@ -15,12 +17,12 @@ import type { RouteStack } from '../services/SavedRoutes';
 import { useColors } from '../theme';
 
 export function AppNavigation() {
-  const { session, savedRoutes, queryClient, crashReporter } = useDependencies();
+  const { session, savedRoutes, storedValues, queryClient, crashReporter } = useDependencies();
   const { background } = useColors();
   const profile = useProfile();
   const userId = useUserId();
-  const isSignInPending = userId === null && savedRoutes.getRoutes() !== null;
-  const lastSignOut = useObservable(session.lastSignOut);
+  const isSignInPending = userId === null && savedRoutes.hasRoutes();
+  const signOutCount = useStore(session.state, (state) => state.signOutCount);
   const [isReady, setIsReady] = useState(false);
   useJoinLinks(isReady);
   useNotificationTaps(isReady);
@@ -30,23 +32,27 @@ export function AppNavigation() {
 
   useEffect(
     () =>
-      session.lastSignOut.addListener(({ reason }) => {
-        if (reason === 'expired') savedRoutes.saveRoutes(navigationRef.getRootState());
+      session.state.subscribe(({ userId, forcedSignOut }, previous) => {
+        if (userId || !previous.userId) return;
+        if (forcedSignOut) savedRoutes.saveRoutes(navigationRef.getRootState(), forcedSignOut);
         else savedRoutes.clearRoutes();
+        void storedValues.setState({}, true);
         queryClient.clear();
       }),
-    [session, savedRoutes, queryClient],
+    [session, savedRoutes, storedValues, queryClient],
   );
 
   return (
     <ErrorBoundary
-      onError={crashReporter.recordError}
+      FallbackComponent={CrashFallback}
+      onError={(error) => crashReporter.recordError(error as Error)}
       // The failed screen's cached data could make it fail again.
       onReset={() => queryClient.removeQueries({ type: 'inactive' })}
     >
+      {userId !== null && <AccountDataLoader />}
       <NavigationContainer
         // Remounting on sign-out discards all screen state of the previous account.
-        key={lastSignOut.count}
+        key={signOutCount}
         ref={navigationRef}
         initialState={{ routes: getInitialRoutes(profile.data, isSignInPending) }}
         theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}

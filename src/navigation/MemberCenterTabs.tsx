@@ -27,8 +27,7 @@ export function MemberCenterTabs() {
   return (
     <Screen header={<TabHeader title={t('wallet.memberCenter.title')} />} isScrollable={false}>
       <Tabs.Navigator
-        // Every tab loads at once, so that it is cached before the phone goes offline.
-        screenOptions={{ headerShown: false, tabBarPosition: 'top', lazy: false }}
+        screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
         tabBar={(props) => <MemberCenterTabBar {...props} />}
         screenLayout={({ route, children }) =>
           isSignedIn ? children : <SignedOutTab name={route.name} />

@@ -1,6 +1,8 @@
+import { createStore } from 'zustand';
+
+import type { Resource, SocketMessages, SubscriptionMessage, TopicType } from '../api/generated';
 import type { TokenSource } from '../api/httpClient';
 import type { Unsubscribe } from '../types/device';
-import { Observable } from '../utils/observable';
 import { ignoreError } from '../utils/promises';
 
 const MIN_RECONNECT_DELAY_MS = 1_000;
@@ -9,15 +11,15 @@ const MAX_RECONNECT_DELAY_MS = 15_000;
 const HEARTBEAT_TIMEOUT_MS = 45_000;
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
-const TOPIC_ID_FIELDS = {
+const TOPIC_ID_FIELDS: Record<TopicType, keyof SubscriptionMessage> = {
   ticket: 'ticketId',
   queue: 'branchId',
   order: 'orderId',
   summary: 'userId',
-} as const;
+};
 
 export interface Topic {
-  type: keyof typeof TOPIC_ID_FIELDS;
+  type: TopicType;
   id: string;
 }
 
@@ -30,18 +32,25 @@ interface Subscription {
   onRefusal: () => void;
 }
 
-interface ServerMessage {
-  type: Topic['type'] | 'error' | 'heartbeat';
-  topicId: string;
+interface Watcher {
+  onChange: (resource: Resource) => void;
+  /** The changes between two connections are never reported. */
+  onReconnect: () => void;
+}
+
+interface ConnectionStatus {
+  isLive: boolean;
+  /** False until a connection is lost or disabled; any connection after that is a reconnect. */
+  wasInterrupted: boolean;
 }
 
 /** Keeps one WebSocket open while it is enabled and has a subscription. */
 export class RealtimeClient {
-  readonly isLive = new Observable(false);
-  /** False until a connection is lost or disabled; any connection after that is a reconnect. */
-  readonly wasInterrupted = new Observable(false);
+  readonly status = createStore<ConnectionStatus>(() => ({ isLive: false, wasInterrupted: false }));
 
   private readonly subscriptions = new Set<Subscription>();
+  private readonly watchers = new Set<Watcher>();
+  private lastUpdateAt = 0;
   private socket: WebSocket | null = null;
   private isOpen = false;
   private isEnabled = true;
@@ -55,17 +64,30 @@ export class RealtimeClient {
   ) {}
 
   addSubscription(subscription: Subscription): Unsubscribe {
+    if (this.findSubscriptions(subscription.topic.id).length === 0) {
+      this.sendTopicMessage('subscribe', subscription.topic);
+    }
     this.subscriptions.add(subscription);
-    this.sendTopicMessage('subscribe', subscription.topic);
     if (this.timer === undefined) this.openSocket();
     return () => this.removeSubscription(subscription);
+  }
+
+  /** Reports changes to the resources of the user and their salon, while the socket is open. */
+  addWatcher(watcher: Watcher): Unsubscribe {
+    this.watchers.add(watcher);
+    return () => void this.watchers.delete(watcher);
+  }
+
+  /** True when a state or change has arrived since the epoch milliseconds `time`. */
+  hasUpdateSince(time: number): boolean {
+    return this.lastUpdateAt > time;
   }
 
   /** Pass false while the app is offline or in the background. */
   setEnabled(isEnabled: boolean): void {
     if (isEnabled === this.isEnabled) return;
     this.isEnabled = isEnabled;
-    this.wasInterrupted.setValue(true);
+    this.status.setState({ wasInterrupted: true });
     this.reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
     this.closeSocket();
     this.openSocket();
@@ -74,7 +96,7 @@ export class RealtimeClient {
   private removeSubscription(subscription: Subscription): void {
     this.subscriptions.delete(subscription);
     if (this.subscriptions.size === 0) {
-      this.wasInterrupted.setValue(!this.isEnabled);
+      this.status.setState({ wasInterrupted: !this.isEnabled });
       this.closeSocket();
     } else if (this.findSubscriptions(subscription.topic.id).length === 0) {
       this.sendTopicMessage('unsubscribe', subscription.topic);
@@ -91,7 +113,7 @@ export class RealtimeClient {
 
     this.socket = this.createSocket();
     this.socket.onopen = () => this.handleOpen(accessToken);
-    this.socket.onmessage = (event) => this.handleMessage(JSON.parse(event.data) as ServerMessage);
+    this.socket.onmessage = (event) => this.handleMessage(JSON.parse(event.data));
     this.socket.onclose = (event) => {
       this.scheduleReconnect();
       if (event.code === UNAUTHENTICATED_CLOSE_CODE) {
@@ -103,31 +125,43 @@ export class RealtimeClient {
 
   private handleOpen(accessToken: string): void {
     this.isOpen = true;
-    this.socket?.send(JSON.stringify({ type: 'auth', accessToken }));
-    for (const { topic, onReconnect } of this.subscriptions) {
-      this.sendTopicMessage('subscribe', topic);
-      if (this.wasInterrupted.getValue()) onReconnect();
+    this.sendMessage({ type: 'auth', accessToken });
+    this.sendMessage({ type: 'watch' });
+    for (const { topic } of this.subscriptions) this.sendTopicMessage('subscribe', topic);
+    if (this.status.getState().wasInterrupted) {
+      for (const { onReconnect } of [...this.subscriptions, ...this.watchers]) onReconnect();
     }
   }
 
-  private handleMessage({ type, topicId, ...state }: ServerMessage): void {
+  private handleMessage(message: SocketMessages['server']): void {
     this.reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
     this.startTimer(() => this.scheduleReconnect(), HEARTBEAT_TIMEOUT_MS);
-    this.isLive.setValue(true);
+    this.status.setState({ isLive: true });
+    if (message.type === 'heartbeat') return;
+
+    this.lastUpdateAt = Date.now();
+    if (message.type === 'change') {
+      for (const { onChange } of this.watchers) onChange(message.resource);
+      return;
+    }
+    const { type, topicId, ...state } = message;
     for (const subscription of this.findSubscriptions(topicId)) {
       if (type === 'error') subscription.onRefusal();
       else subscription.onState(state);
     }
   }
 
-  private sendTopicMessage(type: 'subscribe' | 'unsubscribe', topic: Topic): void {
-    if (!this.isOpen) return;
-    this.socket?.send(JSON.stringify({ type, [TOPIC_ID_FIELDS[topic.type]]: topic.id }));
+  private sendTopicMessage(type: SubscriptionMessage['type'], topic: Topic): void {
+    this.sendMessage({ type, [TOPIC_ID_FIELDS[topic.type]]: topic.id });
+  }
+
+  private sendMessage(message: SocketMessages['client']): void {
+    if (this.isOpen) this.socket?.send(JSON.stringify(message));
   }
 
   private scheduleReconnect(): void {
     this.closeSocket();
-    this.wasInterrupted.setValue(true);
+    this.status.setState({ wasInterrupted: true });
     // The jitter spreads out the phones that a server restart disconnected together.
     const delayMs = Math.min(this.reconnectDelayMs * (1 + Math.random()), MAX_RECONNECT_DELAY_MS);
     this.startTimer(() => this.openSocket(), delayMs);
@@ -142,7 +176,7 @@ export class RealtimeClient {
     }
     this.socket = null;
     this.isOpen = false;
-    this.isLive.setValue(false);
+    this.status.setState({ isLive: false });
   }
 
   private startTimer(callback: () => void, delayMs: number): void {

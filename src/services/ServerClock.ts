@@ -1,5 +1,5 @@
 // The Date header has a resolution of one second, and servers cache it for another.
-const MIN_OFFSET_MS = 3_000;
+export const CLOCK_TOLERANCE_MS = 3_000;
 
 /** The server's time, so that countdowns are correct on a phone whose clock is wrong. */
 export class ServerClock {
@@ -11,6 +11,7 @@ export class ServerClock {
 
   updateOffset(dateHeader: unknown): void {
     const offsetMs = Date.parse(String(dateHeader)) - Date.now();
-    if (!Number.isNaN(offsetMs)) this.offsetMs = Math.abs(offsetMs) < MIN_OFFSET_MS ? 0 : offsetMs;
+    if (!Number.isNaN(offsetMs))
+      this.offsetMs = Math.abs(offsetMs) < CLOCK_TOLERANCE_MS ? 0 : offsetMs;
   }
 }

@@ -1,16 +1,20 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
 
+import { setSocketQueryDefaults } from './invalidation';
 import { createQueryClient } from './queryCache';
 import { RealtimeClient } from './RealtimeClient';
 import { SavedRoutes } from './SavedRoutes';
 import { ServerClock } from './ServerClock';
 import { Session } from './Session';
+import { createStoredValues, type StoredValues } from './storedValues';
 import { getPlait } from '../api/generated';
 import { createHttpClient } from '../api/httpClient';
 import { setDefaultClient } from '../api/sendRequest';
 import type { PlatformAdapters } from '../types/adapters';
-import type { Unsubscribe } from '../types/device';
+import type { DeviceState, Unsubscribe } from '../types/device';
+import { ignoreError } from '../utils/promises';
 
 export type Api = ReturnType<typeof getPlait>;
 
@@ -21,10 +25,12 @@ export interface Dependencies extends PlatformAdapters {
   queryClient: QueryClient;
   savedRoutes: SavedRoutes;
   serverClock: ServerClock;
+  storedValues: StoredValues;
+  deviceState: StoreApi<DeviceState>;
 }
 
 export function createDependencies(adapters: PlatformAdapters): Dependencies {
-  const { apiUrl, httpAdapter, createSocket, generateUuid, secureStore, storage } = adapters;
+  const { apiUrl, httpAdapter, createSocket, secureStore, storage } = adapters;
   const httpOptions = {
     baseURL: apiUrl,
     adapter: httpAdapter,
@@ -38,6 +44,11 @@ export function createDependencies(adapters: PlatformAdapters): Dependencies {
     storage,
     requestTokens: (refreshToken) =>
       api.refreshTokens({ refreshToken }, { client: unauthenticatedClient }),
+    requestSignOut: (accessToken) =>
+      api.signOut({
+        client: unauthenticatedClient,
+        headers: { Authorization: `Bearer ${accessToken}` },
+      }),
   });
 
   const serverClock = new ServerClock();
@@ -48,32 +59,39 @@ export function createDependencies(adapters: PlatformAdapters): Dependencies {
   });
   setDefaultClient(httpClient);
 
+  const socketUrl = `${apiUrl.replace(/^http/, 'ws')}/ws`;
+  const realtime = new RealtimeClient(() => createSocket(socketUrl), session);
+  const queryClient = createQueryClient();
+  setSocketQueryDefaults(queryClient, realtime);
+
   return {
     ...adapters,
     api,
     session,
-    realtime: new RealtimeClient(
-      () => createSocket(`${apiUrl.replace(/^http/, 'ws')}/ws`),
-      session,
-    ),
-    queryClient: createQueryClient(),
+    realtime,
+    queryClient,
     savedRoutes: new SavedRoutes(storage),
     serverClock,
+    storedValues: createStoredValues(storage),
+    deviceState: createStore<DeviceState>(() => ({})),
   };
 }
 
-/** Pauses queries and the socket while the app is offline or in the background. */
-export function subscribeToDeviceState({ network, realtime }: Dependencies): Unsubscribe {
-  const updateRealtime = () =>
-    realtime.setEnabled(onlineManager.isOnline() && focusManager.isFocused());
+/** Pauses queries, the socket and a deferred sign-out while the app is offline or in the background. */
+export function subscribeToDeviceState({ network, realtime, session }: Dependencies): Unsubscribe {
+  function updateConnections() {
+    const isActive = onlineManager.isOnline() && focusManager.isFocused();
+    realtime.setEnabled(isActive);
+    if (isActive) session.sendDeferredSignOut().catch(ignoreError);
+  }
 
   const removeNetworkListener = network.addListener((isOnline) => {
     onlineManager.setOnline(isOnline);
-    updateRealtime();
+    updateConnections();
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState !== 'background');
-    updateRealtime();
+    updateConnections();
   });
 
   return () => {

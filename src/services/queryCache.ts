@@ -8,6 +8,7 @@ import {
 import type { Session } from './Session';
 import { showErrorToast } from './toasts';
 import { type ApiError, convertToApiError } from '../api/ApiError';
+import { appConfig } from '../config/appConfig';
 import type { KeyValueStore } from '../types/device';
 import { ignoreError } from '../utils/promises';
 
@@ -20,11 +21,15 @@ declare module '@tanstack/react-query' {
   }
 }
 
+export const QUERY_CACHE_KEY = 'plait.queryCache';
+// A cache that another version stored may hold other shapes, so it is discarded.
+const CACHE_VERSION = `${appConfig.version}:${appConfig.apiClientHash}`;
+
 /** Spread into the options of a query that must be available offline after a restart. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
 
 export function createQueryClient(): QueryClient {
-  const queryClient: QueryClient = new QueryClient({
+  return new QueryClient({
     defaultOptions: {
       queries: { retry: (failureCount, error) => failureCount < 1 && isTransientError(error) },
       hydrate: { queries: { gcTime: Infinity } },
@@ -35,11 +40,8 @@ export function createQueryClient(): QueryClient {
       onError: (error, _variables, _context, mutation) => {
         if (mutation.meta?.showsErrorToast) showErrorToast(error);
       },
-      // Every write reloads the mounted queries, so no screen lists the keys that it affects.
-      onSettled: () => void queryClient.invalidateQueries(),
     }),
   });
-  return queryClient;
 }
 
 function isTransientError(error: unknown): boolean {
@@ -55,12 +57,16 @@ export async function startCachePersistence(
 ): Promise<void> {
   const persister = createAsyncStoragePersister({
     storage,
-    key: 'plait.queryCache',
+    key: QUERY_CACHE_KEY,
     // A restored error would show as a failure of the next run.
     serialize: (cache) =>
       JSON.stringify(cache, (_key, value) => (value instanceof Error ? null : value)),
   });
-  const getOptions = () => ({ queryClient, persister, buster: session.userId.getValue() ?? '' });
+  const getOptions = () => ({
+    queryClient,
+    persister,
+    buster: `${CACHE_VERSION}:${session.getUserId()}`,
+  });
 
   // An unreadable cache is discarded by the library, and the app starts without it.
   await persistQueryClientRestore({ ...getOptions(), maxAge: Infinity }).catch(ignoreError);

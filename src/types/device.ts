@@ -83,3 +83,11 @@ export interface PushNotifications {
   /** Calls `listener` once per tapped notification, including the one that launched the app. */
   addTapListener(listener: (data: unknown) => void): Unsubscribe;
 }
+
+/** What several screens know about the phone. A field is undefined until it has been read. */
+export interface DeviceState {
+  position?: LocationResult;
+  locationPromptStatus?: 'pending' | 'finished';
+  pushPermission?: PermissionStatus;
+  hasPushToken?: boolean;
+}

@@ -22,6 +22,10 @@ export class FakeSocketServer {
     this.latestSocket.onmessage({ data: JSON.stringify({ ...state, type, topicId }) });
   }
 
+  sendChange(resource) {
+    this.latestSocket.onmessage({ data: JSON.stringify({ type: 'change', resource }) });
+  }
+
   closeConnection(code = 1006) {
     this.latestSocket.onclose({ code });
   }

@@ -1,4 +1,4 @@
-import { Observable } from '../../src/utils/observable';
+import { createStore } from 'zustand';
 
 export function createFakeStore(initialValues = {}) {
   const values = new Map(Object.entries(initialValues));
@@ -11,12 +11,12 @@ export function createFakeStore(initialValues = {}) {
 }
 
 export function createFakeNetwork({ isOnline = true } = {}) {
-  const state = new Observable(isOnline);
+  const state = createStore(() => isOnline);
   return {
-    setOnline: (value) => state.setValue(value),
+    setOnline: (value) => state.setState(value),
     addListener(listener) {
-      listener(state.getValue());
-      return state.addListener(listener);
+      listener(state.getState());
+      return state.subscribe(listener);
     },
   };
 }

@@ -1,25 +1,26 @@
-import { Observable } from '../../src/utils/observable';
+import { createStore } from 'zustand';
 
 /** `promptResult` answers the first prompt. `launchData` is the notification that started the app. */
 export function createFakePush({
   permission = 'granted',
   promptResult = 'granted',
   launchData = null,
+  token = 'ExponentPushToken[test]',
 } = {}) {
-  const tappedData = new Observable(launchData);
+  const tappedData = createStore(() => launchData);
   let status = permission;
   return {
-    tapNotification: (data) => tappedData.setValue(data),
+    tapNotification: (data) => tappedData.setState(data, true),
     getPermission: async () => status,
     requestPermission: jest.fn(async () => {
       if (status === 'undetermined') status = promptResult;
       return status;
     }),
-    getToken: async () => 'ExponentPushToken[test]',
+    getToken: async () => token,
     revokeToken: jest.fn(async () => {}),
     addTapListener(listener) {
       if (launchData) listener(launchData);
-      return tappedData.addListener(listener);
+      return tappedData.subscribe(listener);
     },
   };
 }

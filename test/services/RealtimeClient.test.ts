@@ -29,6 +29,7 @@ it('authenticates before it subscribes', async () => {
 
   expect(server.latestSocket.sentMessages).toEqual([
     { type: 'auth', accessToken: 'access-1' },
+    { type: 'watch' },
     { type: 'subscribe', ticketId: 'ticket-1' },
   ]);
 });

@@ -21,7 +21,7 @@ async function startWithExpiredToken(refreshReply, overrides = {}) {
 it('repeats a rejected request with the refreshed token', async () => {
   const { api } = await startWithExpiredToken(NEW_TOKENS);
 
-  expect((await api.getProfile()).data).toEqual(customerUser);
+  expect(await api.getProfile()).toEqual(customerUser);
 });
 
 it('shares one refresh between parallel 401 responses', async () => {
@@ -48,7 +48,7 @@ it.each([
 
   await expect(api.getProfile()).rejects.toThrow();
 
-  expect(session.userId.getValue()).toBe(expectedUserId);
+  expect(session.getUserId()).toBe(expectedUserId);
 });
 
 it('discards tokens that arrive after a sign-out', async () => {

@@ -14,7 +14,11 @@ import { createFakePush } from '../fakes/push';
 
 /** Returns fake `PlatformAdapters`, signed in as `user` unless it is null, plus their fake servers. */
 export function createFakeAdapters({ user = customerUser, replies = {}, ...overrides } = {}) {
-  const server = new FakeHttpServer({ 'GET /me': user, ...replies });
+  const server = new FakeHttpServer({
+    'GET /me': user,
+    'GET /me/idempotency-key': { isCommitted: false },
+    ...replies,
+  });
   const socketServer = new FakeSocketServer();
   const credentials = { accessToken: 'access-1', refreshToken: 'refresh-1', userId: user?.id };
 

@@ -84,7 +84,7 @@ class FileTooComplexError(InvalidInputError):
 
 class IdempotencyKeyReusedError(RefusalError):
     code = "idempotency_key_reused"
-    message = "This request was already sent with different details. Please start again."
+    message = "Your first attempt went through, without these changes. Go back to check it."
 
 
 class RateLimitedError(AppError):

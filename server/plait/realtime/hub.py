@@ -16,6 +16,7 @@ from anyio import CapacityLimiter, to_thread
 from plait.context import AppContext
 from plait.errors.base import ServiceUnavailableError
 from plait.interfaces import ALL_CHANNELS
+from plait.schemas.realtime import StateMessage
 from plait.services.common.database_errors import is_transient_error
 from plait.services.live.topics import Topic, load_states
 
@@ -48,7 +49,7 @@ class Hub:
         self._load_limiter = CapacityLimiter(2)
         self._channels: dict[str, _Channel] = {}
         self._tasks: dict[str, asyncio.Task[None]] = {}
-        self._access_listeners: dict[str, set[Callable[[], None]]] = defaultdict(set)
+        self._event_listeners: dict[str, set[Callable[[], None]]] = defaultdict(set)
 
     async def run_access_check(
         self,
@@ -69,20 +70,20 @@ class Hub:
     def handle_event(self, channel_name: str) -> None:
         if channel_name == ALL_CHANNELS:
             loop = asyncio.get_running_loop()
-            for name in [*self._access_listeners, *self._channels]:
+            for name in [*self._event_listeners, *self._channels]:
                 loop.call_later(_choose_recovery_delay(), self.handle_event, name)
-        for listener in self._access_listeners.get(channel_name, ()):
+        for listener in self._event_listeners.get(channel_name, ()):
             listener()
         if channel := self._channels.get(channel_name):
             channel.is_stale.set()
 
-    def add_access_listener(self, channel_name: str, listener: Callable[[], None]) -> None:
-        self._access_listeners[channel_name].add(listener)
+    def add_event_listener(self, channel_name: str, listener: Callable[[], None]) -> None:
+        self._event_listeners[channel_name].add(listener)
 
-    def remove_access_listener(self, channel_name: str, listener: Callable[[], None]) -> None:
-        self._access_listeners[channel_name].remove(listener)
-        if not self._access_listeners[channel_name]:
-            del self._access_listeners[channel_name]
+    def remove_event_listener(self, channel_name: str, listener: Callable[[], None]) -> None:
+        self._event_listeners[channel_name].remove(listener)
+        if not self._event_listeners[channel_name]:
+            del self._event_listeners[channel_name]
 
     def add_topic_listener(self, topic: Topic, listener: MessageListener) -> None:
         """Call `listener(topic_id, message)` with the current state, and after each change."""
@@ -125,7 +126,8 @@ class Hub:
         )
         for topic in topics:
             state = states[topic.id].model_dump(mode="json")
-            message = json.dumps({**state, "type": topic.type, "topicId": topic.id})
+            envelope = StateMessage(type=topic.type, topic_id=topic.id).model_dump()
+            message = json.dumps(state | envelope)
             for listener in channel.listeners.get(topic, ()):
                 listener(topic.id, message)
 

@@ -1,8 +1,11 @@
+from typing import Annotated
+
 from fastapi import APIRouter
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
-from plait.schemas.users import UpdateProfileRequest, UserResponse
+from plait.routes.dependencies import IDEMPOTENCY_HEADER, AppContextDep, CurrentUser
+from plait.schemas.users import IdempotencyKeyResponse, UpdateProfileRequest, UserResponse
 from plait.services.accounts import users
+from plait.services.common import idempotency
 
 router = APIRouter()
 
@@ -10,6 +13,13 @@ router = APIRouter()
 @router.get("/me")
 def get_profile(user: CurrentUser, context: AppContextDep) -> UserResponse:
     return users.get_profile(context, user_id=user.id)
+
+
+@router.get("/me/idempotency-key")
+def get_idempotency_key_status(
+    key_value: Annotated[str, IDEMPOTENCY_HEADER], user: CurrentUser, context: AppContextDep
+) -> IdempotencyKeyResponse:
+    return idempotency.get_key_status(context, user_id=user.id, key_value=key_value)
 
 
 @router.patch("/me")

@@ -1,4 +1,4 @@
-"""The messages that a client sends on /ws."""
+"""The messages of /ws."""
 
 from enum import StrEnum, auto
 from typing import Literal, Self
@@ -14,6 +14,21 @@ class TopicType(StrEnum):
     QUEUE = auto()
     ORDER = auto()
     SUMMARY = auto()
+
+
+class Resource(StrEnum):
+    """A group of REST responses that belongs to one user or one salon."""
+
+    PROFILE = auto()
+    WALLET = auto()
+    ORDERS = auto()
+    SERVICE_CARDS = auto()
+    COUPONS = auto()
+    SALON = auto()
+    BRANCHES = auto()
+    SERVICES = auto()
+    STAFF = auto()
+    SALON_ORDERS = auto()
 
 
 class AuthMessage(ApiModel):
@@ -42,3 +57,39 @@ class SubscriptionMessage(ApiModel):
         if len(self.list_topic_ids()) != 1:
             raise ValueError("Expected exactly one of ticketId, branchId, orderId and userId.")
         return self
+
+
+class WatchMessage(ApiModel):
+    """Requests a `ChangeMessage` for each change to a resource of the user or their salon."""
+
+    type: Literal["watch"]
+
+
+class StateMessage(ApiModel):
+    """Sent together with every field of the topic's REST response."""
+
+    type: TopicType
+    topic_id: str
+
+
+class RefusalMessage(ApiModel):
+    type: Literal["error"]
+    topic_id: str
+    code: str
+    message: str
+
+
+class ChangeMessage(ApiModel):
+    type: Literal["change"]
+    resource: Resource
+
+
+class HeartbeatMessage(ApiModel):
+    type: Literal["heartbeat"]
+
+
+class SocketMessages(ApiModel):
+    """Exported to openapi.json, which has no operation for a WebSocket."""
+
+    client: AuthMessage | SubscriptionMessage | WatchMessage
+    server: StateMessage | RefusalMessage | ChangeMessage | HeartbeatMessage

@@ -16,6 +16,10 @@ class EmploymentResponse(ApiModel):
     is_cashier: bool
 
 
+class IdempotencyKeyResponse(ApiModel):
+    is_committed: bool
+
+
 class UserResponse(ApiModel):
     """`displayName` is empty until the user completes the first sign-in."""
 

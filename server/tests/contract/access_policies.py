@@ -38,6 +38,7 @@ POLICIES = (
         """
         sign_out sign_out_other_devices get_profile update_profile register_push_token
         preview_account_deletion delete_account get_hair_profile save_hair_profile
+        get_idempotency_key_status
         delete_hair_profile list_received_invitations issue_member_code list_time_zones
         create_salon claim_coupon list_own_coupons list_my_orders list_my_service_cards
         set_pin verify_pin send_pin_reset_code reset_pin get_summary join_queue create_topup

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useDependencies } from '../../contexts/DependenciesContext';
-import { useObservable } from '../../hooks/common/useObservable';
 import { spacing } from '../../theme';
 import { Badge, IconCircle } from '../ui';
 
@@ -10,8 +10,8 @@ import { Badge, IconCircle } from '../ui';
 export function LiveBadge({ isCompact }: { isCompact?: boolean }) {
   const { t } = useTranslation();
   const { realtime } = useDependencies();
-  const isLive = useObservable(realtime.isLive);
-  const wasInterrupted = useObservable(realtime.wasInterrupted);
+  const isLive = useStore(realtime.status, (status) => status.isLive);
+  const wasInterrupted = useStore(realtime.status, (status) => status.wasInterrupted);
 
   if (isLive) return <Badge hasDot tone="success" label={t('common.live')} />;
   if (!wasInterrupted) return null;

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { PagedQuery } from '../../hooks/common/usePagedQuery';
 import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
 import { spacing } from '../../theme';
-import { Column, RowGroupItem, SkeletonRows, useRefreshControl } from '../ui';
+import { Banner, Column, RowGroupItem, SkeletonRows, useRefreshControl } from '../ui';
 import { QueryFallback, StaleDataBanner } from './QueryStatus';
 
 interface PagedListProps<Item> {
@@ -32,6 +33,9 @@ export function PagedList<Item>({
   const refreshControl = useRefreshControl(query.refetch);
   useRefetchOnFocus(query);
   const items = query.data ?? [];
+  // A failure changes the footer's height, which calls `onEndReached` again.
+  const canFetchNextPage =
+    query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError;
 
   return (
     <FlatList
@@ -48,7 +52,7 @@ export function PagedList<Item>({
       }
       ListHeaderComponent={
         <Column gap="md">
-          {query.data && <StaleDataBanner query={query} />}
+          {query.data && !query.isFetchNextPageError && <StaleDataBanner query={query} />}
           {header}
           {/* Adds the gap below the header only when the header has content. */}
           <View />
@@ -57,15 +61,28 @@ export function PagedList<Item>({
       ListEmptyComponent={
         query.data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />
       }
-      ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows rowCount={1} /> : null}
+      ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
       ListFooterComponentStyle={styles.spaced}
-      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReached={() => canFetchNextPage && query.fetchNextPage()}
       onEndReachedThreshold={0.5}
       refreshControl={refreshControl}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       tabIndex={0}
+    />
+  );
+}
+
+function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) return <SkeletonRows rowCount={1} />;
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Banner
+      tone="danger"
+      message={query.error.message}
+      action={{ label: t('common.retry'), onPress: query.fetchNextPage }}
     />
   );
 }

@@ -54,9 +54,9 @@ export function StaleDataBanner({ query }: { query: QueryState }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { error, dataUpdatedAt, refetch } = query;
+  const time = isToday(dataUpdatedAt) ? formatTime(dataUpdatedAt) : formatDateTime(dataUpdatedAt);
 
   if (!isOnline) {
-    const time = isToday(dataUpdatedAt) ? formatTime(dataUpdatedAt) : formatDateTime(dataUpdatedAt);
     return (
       <Banner
         tone="warning"
@@ -66,10 +66,12 @@ export function StaleDataBanner({ query }: { query: QueryState }) {
     );
   }
   if (!error) return null;
+  const { message } = convertToApiError(error);
   return (
     <Banner
       tone="danger"
-      message={convertToApiError(error).message}
+      // Placeholder data, such as the previous search's results, has no `dataUpdatedAt`.
+      message={dataUpdatedAt ? t('common.errors.lastUpdated', { message, time }) : message}
       action={{ label: t('common.retry'), onPress: refetch }}
     />
   );

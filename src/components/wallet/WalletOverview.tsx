@@ -5,7 +5,6 @@ import { PendingTopupCard } from './PendingTopupCard';
 import type { SummaryResponse } from '../../api/generated';
 import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
-import { useRefetchOnSummaryChange } from '../../hooks/queries/summary';
 import { useWalletOverview } from '../../hooks/queries/wallet';
 import { formatMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
@@ -18,7 +17,6 @@ export function WalletOverview({ summary }: { summary: SummaryResponse }) {
   const navigation = useRootNavigation();
   const overview = useWalletOverview();
   useRefetchOnFocus(overview);
-  useRefetchOnSummaryChange(overview);
   const { savedCents = 0, pendingRefundCents = 0, limitedUntil } = overview.data ?? {};
 
   return (

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
-import { useObservable } from './useObservable';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import type { Topic } from '../../services/RealtimeClient';
 
@@ -24,7 +24,7 @@ export function useLiveQuery<State>(
   { enabled = true, ...options }: LiveQueryOptions<State>,
 ): UseQueryResult<State> {
   const { realtime, queryClient } = useDependencies();
-  const isLive = useObservable(realtime.isLive);
+  const isLive = useStore(realtime.status, (status) => status.isLive);
 
   useEffect(() => {
     if (!enabled) return;

@@ -21,6 +21,7 @@ interface PagedQueryOptions<Item> {
   isPersisted?: boolean;
   /** Shows the previous `queryKey`'s items while the new ones load. */
   keepsPreviousData?: boolean;
+  refetchInterval?: number | false;
 }
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
@@ -32,12 +33,14 @@ export function usePagedQuery<Item>({
   enabled,
   isPersisted,
   keepsPreviousData,
+  refetchInterval,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const isOnline = useIsOnline();
   return useInfiniteQuery({
     ...(isPersisted && PERSISTED_QUERY_OPTIONS),
     queryKey,
     enabled,
+    refetchInterval,
     placeholderData: keepsPreviousData && isOnline ? keepPreviousData : undefined,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,

@@ -1,19 +1,15 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { useStore } from 'zustand';
 
-import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import { useDependencies } from '../../contexts/DependenciesContext';
 
 /** State shared by all callers with the same `name`. It survives a restart, but not a sign-out. */
 export function useStoredValue<Value>(name: string): [Value | undefined, (value: Value) => void] {
-  const queryClient = useQueryClient();
-  const { data } = useQuery<Value>({
-    ...PERSISTED_QUERY_OPTIONS,
-    queryKey: ['storedValue', name],
-    queryFn: skipToken,
-  });
+  const { storedValues } = useDependencies();
+  const storedValue = useStore(storedValues, (values) => values[name] as Value | undefined);
   const setValue = useCallback(
-    (value: Value) => void queryClient.setQueryData(['storedValue', name], value),
-    [queryClient, name],
+    (value: Value) => void storedValues.setState({ [name]: value }),
+    [storedValues, name],
   );
-  return [data, setValue];
+  return [storedValue, setValue];
 }

@@ -1,54 +1,49 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import { useStore } from 'zustand';
 
+import { useForegroundEffect } from './useForegroundEffect';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import type { Dependencies } from '../../services/createDependencies';
 import type { LocationResult } from '../../types/device';
 import { calculateDistanceMeters } from '../../utils/geography';
 
-const POSITION_KEY = ['position'];
 // Successive fixes differ slightly, and each new position reloads the salon lists.
 const MIN_MOVEMENT_METERS = 50;
 
 /** Reads the position without prompting. Undefined until the first attempt has finished. */
 export function usePosition(): LocationResult | undefined {
-  const { location, queryClient } = useDependencies();
-  return useQuery({
-    queryKey: POSITION_KEY,
-    queryFn: async (): Promise<LocationResult> => {
-      if ((await location.getPermission()) !== 'granted') return { status: 'denied' };
-      return filterJitter(queryClient.getQueryData(POSITION_KEY), await location.getPosition());
-    },
-    networkMode: 'always',
-  }).data;
+  useForegroundEffect(useRefreshPosition());
+  return useStore(useDependencies().deviceState, (state) => state.position);
 }
 
-/** Prompts for the permission if the user has never answered, at most once per app start. */
+export function useRefreshPosition(): () => Promise<void> {
+  const { location, deviceState } = useDependencies();
+  return useCallback(async () => {
+    const isGranted = (await location.getPermission()) === 'granted';
+    const next: LocationResult = isGranted ? await location.getPosition() : { status: 'denied' };
+    deviceState.setState(({ position }) => ({ position: filterJitter(position, next) }));
+  }, [location, deviceState]);
+}
+
+/** Prompts for the permission while the system allows it, at most once per app start. */
 export function useLocationPrompt(): { isPending: boolean } {
-  const { location, queryClient } = useDependencies();
-  return useQuery({
-    queryKey: ['locationPrompt'],
-    queryFn: async () => {
-      if ((await location.getPermission()) === 'undetermined') {
-        const position = await location.getPosition();
-        // A read that started before the answer would otherwise overwrite it with 'denied'.
-        await queryClient.cancelQueries({ queryKey: POSITION_KEY });
-        queryClient.setQueryData(POSITION_KEY, position);
-      }
-      return null;
-    },
-    networkMode: 'always',
-    staleTime: 'static',
-    gcTime: Infinity,
-  });
+  const dependencies = useDependencies();
+  useEffect(() => void promptForLocation(dependencies), [dependencies]);
+  const status = useStore(dependencies.deviceState, (state) => state.locationPromptStatus);
+  return { isPending: status !== 'finished' };
+}
+
+async function promptForLocation({ location, deviceState }: Dependencies): Promise<void> {
+  if (deviceState.getState().locationPromptStatus) return;
+  deviceState.setState({ locationPromptStatus: 'pending' });
+  if ((await location.getPermission()) === 'undetermined') {
+    deviceState.setState({ position: await location.getPosition() });
+  }
+  deviceState.setState({ locationPromptStatus: 'finished' });
 }
 
 function filterJitter(previous: LocationResult | undefined, next: LocationResult): LocationResult {
   if (previous?.status !== 'available' || next.status !== 'available') return next;
   const distance = calculateDistanceMeters(previous.coordinates, next.coordinates);
   return distance < MIN_MOVEMENT_METERS ? previous : next;
-}
-
-/** Reads the phone's position on demand, requesting the permission if necessary. */
-export function useRequestPosition() {
-  const { location } = useDependencies();
-  return useMutation({ mutationFn: () => location.getPosition(), meta: { showsErrorToast: true } });
 }

@@ -1,23 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
+import { useForegroundEffect } from './useForegroundEffect';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import type { PermissionStatus } from '../../types/device';
 
 /** Requests the permission on mount, and reads it again when the user returns from Settings. */
 export function useCameraPermission(): PermissionStatus | undefined {
   const { camera } = useDependencies();
+  const [status, setStatus] = useState<PermissionStatus>();
   const hasRequested = useRef(false);
 
-  return useQuery({
-    queryKey: ['cameraPermission'],
-    queryFn: async () => {
-      const status = await (hasRequested.current
-        ? camera.getPermission()
-        : camera.requestPermission());
+  useForegroundEffect(
+    useCallback(async () => {
+      const result = hasRequested.current ? camera.getPermission() : camera.requestPermission();
       hasRequested.current = true;
-      return status;
-    },
-    networkMode: 'always',
-  }).data;
+      setStatus(await result);
+    }, [camera]),
+  );
+
+  return status;
 }

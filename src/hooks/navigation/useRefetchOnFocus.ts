@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-/** Reloads `query` when the user returns to its screen, which stays mounted while hidden. */
+/** Reloads a stale `query` when the user returns to its screen, which stays mounted while hidden. */
 export function useRefetchOnFocus({
   refetch,
-  isEnabled,
-}: Pick<UseQueryResult, 'refetch' | 'isEnabled'>): void {
+  isStale,
+}: Pick<UseQueryResult, 'refetch' | 'isStale'>): void {
   const navigation = useNavigation();
 
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isStale) return;
     return navigation.addListener('focus', () => void refetch({ cancelRefetch: false }));
-  }, [navigation, refetch, isEnabled]);
+  }, [navigation, refetch, isStale]);
 }

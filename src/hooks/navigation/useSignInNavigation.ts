@@ -31,9 +31,9 @@ export function useSignInNavigation(): SignInNavigation {
 
   return {
     openSignIn,
-    requireSignIn: (action) => (session.userId.getValue() ? action() : openSignIn()),
+    requireSignIn: (action) => (session.getUserId() ? action() : openSignIn()),
     finishSignIn: (user, nextRoutes = []) => {
-      const routes = [...(savedRoutes.getRoutes() ?? getStartRoutes(user)), ...nextRoutes];
+      const routes = [...(savedRoutes.getRoutes(user.id) ?? getStartRoutes(user)), ...nextRoutes];
       savedRoutes.clearRoutes();
       navigation.dispatch(CommonActions.reset({ routes }));
     },

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { getProfileQueryOptions } from './profile';
 import type { SignInRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
-import { applyTimeout, ignoreError } from '../../utils/promises';
+import { applyTimeout } from '../../utils/promises';
 
 const SIGN_OUT_TIMEOUT_MS = 3_000;
 
@@ -29,7 +29,7 @@ export function useSignOut() {
   const { api, session } = useDependencies();
   return useMutation({
     mutationFn: async () => {
-      await applyTimeout(api.signOut(), SIGN_OUT_TIMEOUT_MS).catch(ignoreError);
+      await applyTimeout(api.signOut(), SIGN_OUT_TIMEOUT_MS).catch(() => session.deferSignOut());
       await session.clearCredentials('requested');
     },
     meta: { showsErrorToast: true },

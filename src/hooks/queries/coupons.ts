@@ -15,6 +15,8 @@ export function useOwnCoupons() {
     queryKey: ['ownCoupons'],
     queryFn: () => api.listOwnCoupons(),
     enabled: useUserId() !== null,
+    // The socket does not report a campaign, which can have thousands of recipients.
+    staleTime: 0,
   });
 }
 

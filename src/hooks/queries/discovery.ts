@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import type { ListNearbySalonsParams, NearbySalonResponse } from '../../api/generated';
@@ -5,12 +6,18 @@ import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 import type { Coordinates } from '../../types/device';
 import { usePagedQuery } from '../common/usePagedQuery';
-import { useStoredValue } from '../common/useStoredValue';
 
 const HOME_SALON_COUNT = 6;
+const LAST_HOME_SALONS_KEY = ['lastHomeSalons'];
+const QUEUE_POLL_INTERVAL_MS = 30_000;
 
 export type SearchArea = Coordinates | { city: string };
 type NearbyFilters = Pick<ListNearbySalonsParams, 'category' | 'search' | 'sort'>;
+
+/** Keeps the queue counts of a focused screen current. Sockets need a signed-in user. */
+function useQueuePollInterval(): number | false {
+  return useIsFocused() && QUEUE_POLL_INTERVAL_MS;
+}
 
 export function useCities() {
   const { api } = useDependencies();
@@ -29,6 +36,7 @@ export function useNearbySalons(area: SearchArea | undefined, filters: NearbyFil
     fetchPage: (cursor) => api.listNearbySalons({ ...area, ...filters, cursor }),
     enabled: area !== undefined,
     keepsPreviousData: true,
+    refetchInterval: useQueuePollInterval(),
   });
 }
 
@@ -44,17 +52,22 @@ export function useIsOutOfRange(coordinates: Coordinates | null): boolean {
 
 /** Loads the first salons of `area`. The last result shows while the position is being read. */
 export function useHomeSalons(area: SearchArea | undefined) {
-  const { api } = useDependencies();
-  const [lastSalons, setLastSalons] = useStoredValue<NearbySalonResponse[]>('homeSalons');
+  const { api, queryClient } = useDependencies();
+  const { data: lastSalons } = useQuery<NearbySalonResponse[]>({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: LAST_HOME_SALONS_KEY,
+    queryFn: skipToken,
+  });
   return useQuery({
     queryKey: ['homeSalons', area],
     queryFn: async () => {
       const { items } = await api.listNearbySalons({ ...area, limit: HOME_SALON_COUNT });
-      setLastSalons(items);
+      queryClient.setQueryData(LAST_HOME_SALONS_KEY, items);
       return items;
     },
     enabled: area !== undefined,
     placeholderData: lastSalons,
+    refetchInterval: useQueuePollInterval(),
   });
 }
 
@@ -63,7 +76,6 @@ export function useSalonDetail(salonId: string, branchId: string | undefined) {
   return useQuery({
     queryKey: ['salonDetail', salonId, branchId],
     queryFn: () => api.getSalonDetail(salonId, { branchId }),
-    // Keeps the queue count current. Sockets need a signed-in user, and this page is public.
-    refetchInterval: 30_000,
+    refetchInterval: useQueuePollInterval(),
   });
 }

@@ -64,8 +64,11 @@ export function useUpdateMemberNote(userId: string) {
 /** Creates a guest when `guestId` is undefined. */
 export function useSaveGuest(guestId: string | undefined) {
   const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
   return useMemberMutation((salonId, request: GuestRequest) =>
-    guestId ? api.updateGuest(salonId, guestId, request) : api.createGuest(salonId, request),
+    guestId
+      ? api.updateGuest(salonId, guestId, request)
+      : sendOnce((options) => api.createGuest(salonId, request, options)),
   );
 }
 

@@ -37,6 +37,8 @@ export function useOrder(orderId: string) {
       initialData: () =>
         listState?.data?.pages.flatMap((page) => page.items).find(({ id }) => id === orderId),
       initialDataUpdatedAt: listState?.dataUpdatedAt,
+      // The list stays current while this query has no subscription, so the next mount uses it.
+      gcTime: 0,
     },
   );
 }

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useOrderMutation } from './orders';
-import { convertToApiError } from '../../api/ApiError';
 import type { PaymentOption } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
@@ -25,19 +24,11 @@ export function usePaymentOptions(orderId: string) {
 export function usePayOrder(orderId: string) {
   const { api } = useDependencies();
   const sendOnce = useIdempotentRequest();
-  return useOrderMutation(async ({ option, pin }: { option: PaymentOption; pin: string }) => {
-    try {
-      return await sendOnce((options) =>
-        api.payOrder(orderId, { paidBy: option.paidBy, pin, ...getSourceIds(option) }, options),
-      );
-    } catch (error) {
-      if (convertToApiError(error).isRejection) throw error;
-      // The payment may have been committed before its response was lost.
-      const order = await api.getOrder(orderId);
-      if (order.status === 'open') throw error;
-      return order;
-    }
-  });
+  return useOrderMutation(({ option, pin }: { option: PaymentOption; pin: string }) =>
+    sendOnce((options) =>
+      api.payOrder(orderId, { paidBy: option.paidBy, pin, ...getSourceIds(option) }, options),
+    ),
+  );
 }
 
 export function useDeclineOrder(orderId: string) {

@@ -1,11 +1,11 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import type { UpdateProfileRequest, UserResponse } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import type { Api } from '../../services/createDependencies';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
-import { useObservable } from '../common/useObservable';
 
 export function getProfileQueryOptions(api: Api) {
   return queryOptions({
@@ -18,7 +18,7 @@ export function getProfileQueryOptions(api: Api) {
 
 /** Returns the signed-in user's id, or null when signed out. */
 export function useUserId(): string | null {
-  return useObservable(useDependencies().session.userId);
+  return useStore(useDependencies().session.state, (state) => state.userId);
 }
 
 export function useProfile() {

@@ -1,6 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
-
 import { useUserId } from './profile';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
@@ -18,16 +15,4 @@ export function useSummary() {
       enabled: userId !== null,
     },
   );
-}
-
-/** Reloads `query` when the live summary reports a change, such as a new order or a top-up. */
-export function useRefetchOnSummaryChange({ refetch }: Pick<UseQueryResult, 'refetch'>): void {
-  const summary = useSummary().data;
-  const previousSummary = useRef(summary);
-
-  useEffect(() => {
-    // Structural sharing keeps the identity of `summary` until its content changes.
-    if (previousSummary.current && previousSummary.current !== summary) void refetch();
-    previousSummary.current = summary;
-  }, [summary, refetch]);
 }

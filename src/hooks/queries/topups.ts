@@ -1,6 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { useRefetchOnSummaryChange } from './summary';
 import type { ConfirmCounterTopupRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
@@ -12,13 +11,11 @@ function getTopupQueryKey(topupId: string) {
 
 export function useTopup(topupId: string) {
   const { api } = useDependencies();
-  const query = useQuery({
+  return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: getTopupQueryKey(topupId),
     queryFn: () => api.getTopup(topupId),
   });
-  useRefetchOnSummaryChange(query);
-  return query;
 }
 
 export function useCreateTopup() {

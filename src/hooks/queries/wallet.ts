@@ -1,6 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { useRefetchOnSummaryChange } from './summary';
 import type { TransactionType } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
@@ -26,14 +25,12 @@ export function useWalletOverview() {
 export function useWalletEntries({ type, month }: HistoryFilters = {}) {
   const { api } = useDependencies();
   const bounds = month ? getMonthBounds(month) : undefined;
-  const query = usePagedQuery({
+  return usePagedQuery({
     queryKey: ['wallet', 'entries', { type, month }],
     fetchPage: (cursor) =>
       api.listWalletEntries({ cursor, type, postedFrom: bounds?.start, postedBefore: bounds?.end }),
     isPersisted: !type && !month,
   });
-  useRefetchOnSummaryChange(query);
-  return query;
 }
 
 export function useWithdrawal(transactionId: string) {

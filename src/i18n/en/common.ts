@@ -40,6 +40,9 @@ export const common = {
     offline: 'You’re offline. Connect to the internet to do this.',
     timeout: 'Plait took too long to answer. Please try again.',
     network: 'We couldn’t reach Plait. Check your connection and try again.',
+    unconfirmed:
+      'We couldn’t confirm whether this went through. Check your connection, then try again to find out.',
+    lastUpdated: '{{message}} Last updated {{time}}.',
     unexpected: 'Something went wrong. Please try again.',
   },
   offline: {

@@ -7,7 +7,7 @@ import { IntroductionCard } from '../../components/account/IntroductionCard';
 import { EmailCodeField } from '../../components/forms/EmailCodeField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { FormSubmitButton } from '../../components/forms/SubmitButton';
-import { Screen, StackHeader } from '../../components/ui';
+import { Banner, Screen, StackHeader } from '../../components/ui';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useSignInNavigation } from '../../hooks/navigation/useSignInNavigation';
@@ -21,6 +21,7 @@ const codeStepSchema = z.object({ email: emailSchema, code: emailCodeSchema });
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const { session, savedRoutes } = useDependencies();
+  const signOutMessage = savedRoutes.getSignOutMessage();
   const { finishSignIn } = useSignInNavigation();
   const sendCode = useSendSignInCode();
   const signIn = useSignIn();
@@ -44,7 +45,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        if (!session.userId.getValue()) savedRoutes.clearRoutes();
+        if (!session.getUserId()) savedRoutes.clearRoutes();
       }),
     [navigation, session, savedRoutes],
   );
@@ -59,6 +60,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
       header={<StackHeader title={t('auth.signIn')} />}
       footer={<FormSubmitButton form={form} label={t('auth.signIn')} />}
     >
+      {signOutMessage ? <Banner icon="log-out-outline" message={signOutMessage} /> : null}
       <IntroductionCard />
       <FormTextField
         control={form.control}

@@ -10,14 +10,17 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { Screen } from '../../components/ui';
 import { PendingTopupCard } from '../../components/wallet/PendingTopupCard';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { useRefreshPosition } from '../../hooks/device/position';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useSummary } from '../../hooks/queries/summary';
 import { durations } from '../../theme';
 
 export function HomeScreen() {
   const { queryClient } = useDependencies();
+  const refreshPosition = useRefreshPosition();
+  const refreshContent = () => Promise.all([refreshPosition(), queryClient.invalidateQueries()]);
   return (
-    <Screen header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
+    <Screen header={<HomeHeader />} onRefresh={refreshContent}>
       <MembershipCard />
       <CurrentActivity />
       <CategoryShortcuts />

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { MemberCodeCard } from '../../components/members/MemberCodeCard';
+import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
 import { QueryContent } from '../../components/states/QueryContent';
 import { ListRow, RowGroup, Screen, Skeleton, StackHeader } from '../../components/ui';
 import { useMemberCode } from '../../hooks/queries/members';
+import { useSummary } from '../../hooks/queries/summary';
 import { radii } from '../../theme';
 
 const SKELETON_HEIGHT = 410;
@@ -11,8 +13,12 @@ const SKELETON_HEIGHT = 410;
 export function MemberCodeScreen() {
   const { t } = useTranslation();
   const codeQuery = useMemberCode();
+  const openOrders = useSummary().data?.openOrders ?? [];
   return (
     <Screen header={<StackHeader title={t('members.code.title')} />}>
+      {openOrders.map((order) => (
+        <OpenOrderCard key={order.id} order={order} />
+      ))}
       <QueryContent
         query={codeQuery}
         skeleton={<Skeleton height={SKELETON_HEIGHT} borderRadius={radii.gradientCard} />}

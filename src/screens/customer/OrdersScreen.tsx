@@ -6,13 +6,11 @@ import { PagedList } from '../../components/states/PagedList';
 import { Screen, StatusMessage } from '../../components/ui';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useMyOrders } from '../../hooks/queries/orders';
-import { useRefetchOnSummaryChange } from '../../hooks/queries/summary';
 
 export function OrdersScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const ordersQuery = useMyOrders();
-  useRefetchOnSummaryChange(ordersQuery);
 
   return (
     <Screen isScrollable={false}>

@@ -15,7 +15,6 @@ import { Banner, GroupHeading, Screen, SkeletonRows, StackHeader, Text } from '.
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useOrder } from '../../hooks/queries/orders';
 import { usePaymentOptions } from '../../hooks/queries/payments';
-import { useRefetchOnSummaryChange } from '../../hooks/queries/summary';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatMoney } from '../../utils/currency';
 
@@ -48,7 +47,6 @@ export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
 function OpenOrder({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
   const optionsQuery = usePaymentOptions(order.id);
-  useRefetchOnSummaryChange(optionsQuery);
   const [chosenOptionId, setChosenOptionId] = useState<string>();
   const selectedOption = findSelectedOption(optionsQuery.data?.options ?? [], chosenOptionId);
 

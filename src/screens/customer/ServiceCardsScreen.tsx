@@ -7,11 +7,9 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { Screen, StatusMessage } from '../../components/ui';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useMyServiceCards } from '../../hooks/queries/serviceCards';
-import { useRefetchOnSummaryChange } from '../../hooks/queries/summary';
 
 export function ServiceCardsScreen() {
   const cardsQuery = useMyServiceCards();
-  useRefetchOnSummaryChange(cardsQuery);
   return (
     <Screen onRefresh={cardsQuery.refetch}>
       <QueryContent query={cardsQuery}>{(cards) => <CardList cards={cards} />}</QueryContent>

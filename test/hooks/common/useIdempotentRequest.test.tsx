@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { renderHook } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
@@ -8,37 +9,73 @@ import { useIdempotentRequest } from '../../../src/hooks/common/useIdempotentReq
 const TIMEOUT = createClientError('timeout');
 const RATE_LIMITED = new ApiError('rate_limited', 'Too many attempts', 429);
 
-function Wrapper({ children }) {
-  return <DependenciesContext value={{ generateUuid: randomUUID }}>{children}</DependenciesContext>;
-}
-
-/** Mounts the hook, sends one request per entry of `errors`, and returns the keys sent. */
-async function collectKeys(errors) {
-  const { result } = await renderHook(useIdempotentRequest, { wrapper: Wrapper });
-  const keys = [];
-  for (const error of errors) {
-    await result
+/** `submit` answers the write's successive requests with `replies`, and returns its outcome. */
+async function mountHook(getIdempotencyKeyStatus = async () => ({ isCommitted: false })) {
+  const listeners = {};
+  const navigation = { addListener: (name, listener) => void (listeners[name] = listener) };
+  const dependencies = { api: { getIdempotencyKeyStatus }, generateUuid: randomUUID };
+  const { result } = await renderHook(useIdempotentRequest, {
+    wrapper: ({ children }) => (
+      <DependenciesContext value={dependencies}>
+        <NavigationContext value={navigation}>{children}</NavigationContext>
+      </DependenciesContext>
+    ),
+  });
+  const keys = new Set();
+  const submit = (...replies) =>
+    result
       .current(async ({ headers }) => {
-        keys.push(headers['Idempotency-Key']);
-        if (error) throw error;
+        keys.add(headers['Idempotency-Key']);
+        const reply = replies.shift();
+        if (reply instanceof Error) throw reply;
+        return reply;
       })
-      .catch(() => {});
-  }
-  return keys;
+      .catch((error) => error);
+  return { keys, submit, leaveScreen: () => listeners.blur() };
 }
 
-it('keeps the key after a timeout', async () => {
-  expect(new Set(await collectKeys([TIMEOUT, null])).size).toBe(1);
-});
+it('keeps the key through a timeout and a rejected retry', async () => {
+  const { keys, submit } = await mountHook();
 
-it('keeps the key when a retry is rejected', async () => {
-  expect(new Set(await collectKeys([TIMEOUT, RATE_LIMITED, null])).size).toBe(1);
+  for (const reply of [TIMEOUT, RATE_LIMITED, 'ticket']) await submit(reply);
+
+  expect(keys.size).toBe(1);
 });
 
 it('creates a new key after a success', async () => {
-  expect(new Set(await collectKeys([null, null])).size).toBe(2);
+  const { keys, submit } = await mountHook();
+
+  await submit('ticket');
+  await submit('ticket');
+
+  expect(keys.size).toBe(2);
 });
 
-it('creates a new key in a new mount after a timeout', async () => {
-  expect(await collectKeys([TIMEOUT])).not.toEqual(await collectKeys([null]));
+it('creates a new key after its mounted screen was left', async () => {
+  const { keys, submit, leaveScreen } = await mountHook();
+  await submit(TIMEOUT);
+
+  leaveScreen();
+  await submit('ticket');
+
+  expect(keys.size).toBe(2);
+});
+
+it('resolves with the result of a committed write whose response was lost', async () => {
+  const { keys, submit } = await mountHook(async () => ({ isCommitted: true }));
+
+  expect(await submit(TIMEOUT, 'ticket')).toBe('ticket');
+  expect(keys.size).toBe(1);
+});
+
+it('does not resend a write that has not committed', async () => {
+  const { submit } = await mountHook();
+
+  expect(await submit(TIMEOUT, 'ticket')).toBe(TIMEOUT);
+});
+
+it('rejects with unconfirmed when the outcome cannot be read', async () => {
+  const { submit } = await mountHook(() => Promise.reject(TIMEOUT));
+
+  expect(await submit(TIMEOUT)).toMatchObject({ code: 'unconfirmed' });
 });

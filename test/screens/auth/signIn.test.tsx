@@ -131,3 +131,18 @@ it('keeps the saved route through the first-time step and app restarts', async (
 
   await expectRoute('Me');
 });
+
+it('shows the server’s reason for a forced sign-out', async () => {
+  await expireSessionOnMeTab();
+
+  expect(screen.getByText(UNAUTHENTICATED.body.message)).toBeVisible();
+});
+
+it('opens Home when another account signs in after a forced sign-out', async () => {
+  const { server } = await expireSessionOnMeTab();
+  Object.assign(server.replies, buildSignInReplies({ ...customerUser, id: 'user-9' }));
+
+  await submitEmailAndCode();
+
+  await expectRoute('Home');
+});

@@ -1,8 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 
-import { CREDENTIALS_KEY } from '../../../src/services/Session';
+import { CREDENTIALS_KEY, INSTALLATION_KEY } from '../../../src/services/Session';
+import { createFakeNetwork, createFakeStore } from '../../fakes/device';
 import { TIMEOUT_REPLY } from '../../fakes/FakeHttpServer';
+import { paidOrder } from '../../support/orders';
 import {
   advanceTime,
   fillField,
@@ -12,7 +14,7 @@ import {
   restartApp,
 } from '../../support/renderApp';
 import { customerUser } from '../../support/users';
-import { enterPin, walletReplies } from '../../support/wallet';
+import { customerSummary, enterPin, walletReplies } from '../../support/wallet';
 
 const OFFLINE_REASON = 'You’re offline. Connect to the internet to do this.';
 const otherUser = { ...customerUser, id: 'user-9', email: 'leo@example.com', displayName: 'Léo' };
@@ -172,4 +174,73 @@ it('discards a stored cache that belongs to another account', async () => {
 
   expect(await screen.findByText('History')).toBeVisible();
   expect(screen.queryAllByText(/€/)).toEqual([]);
+});
+
+it('stores an order that changed while Orders was never opened', async () => {
+  const app = await renderLoadedWallet();
+  app.server.replies['GET /me/orders'] = { items: [paidOrder], nextCursor: null };
+  await act(() => app.socketServer.sendChange('orders'));
+  await act(() => app.network.setOnline(false));
+
+  await restartApp(app);
+  await navigateTo('CustomerTabs', { screen: 'MemberCenter', params: { screen: 'Orders' } });
+
+  expect(await screen.findByText('Atelier Lune')).toBeVisible();
+});
+
+it('shows the age of the data while the server is unreachable', async () => {
+  const app = await renderLoadedWallet();
+  const loadTime = format(Date.now(), 'HH:mm');
+  app.server.replies['GET /me/summary'] = TIMEOUT_REPLY;
+
+  await restartApp(app);
+
+  expect(await screen.findByText(new RegExp(`too long.*Last updated ${loadTime}`))).toBeVisible();
+});
+
+it('sends an offline sign-out once, on reconnect', async () => {
+  const app = await renderLoadedWallet();
+  app.server.replies['POST /auth/refresh'] = { accessToken: 'access-2', refreshToken: 'refresh-2' };
+  app.server.replies['POST /auth/logout'] = null;
+  await act(() => app.network.setOnline(false));
+  await signOut();
+
+  await act(() => app.network.setOnline(true));
+  await restartApp(app);
+
+  expect(app.server.getRequests('POST /auth/logout')).toMatchObject([
+    { headers: { Authorization: 'Bearer access-2' } },
+  ]);
+  expect(app.secureStore.values.size).toBe(0);
+});
+
+it('keeps only the stored values from the storage of version 0.1', async () => {
+  const queries = [
+    { queryKey: ['summary', 'user-1'], state: { data: customerSummary } },
+    { queryKey: ['storedValue', 'city'], state: { data: 'Lyon' } },
+  ].map((query) => ({ ...query, queryHash: JSON.stringify(query.queryKey) }));
+  const cache = { buster: 'user-1', timestamp: Date.now(), clientState: { queries } };
+  const storage = createFakeStore({
+    [INSTALLATION_KEY]: 'true',
+    'plait.queryCache': JSON.stringify(cache),
+    'plait.idempotencyKeys': JSON.stringify({ displayName: 'Odile' }),
+  });
+
+  await renderApp({ storage, network: createFakeNetwork({ isOnline: false }) });
+
+  expect(screen.queryByText('€340.00')).toBeNull();
+  expect(storage.values.has('plait.idempotencyKeys')).toBe(false);
+  expect(JSON.parse(storage.values.get('plait.storedValues')).state).toEqual({ city: 'Lyon' });
+});
+
+it('erases the stored values on sign-out', async () => {
+  const app = await renderLoadedWallet();
+  const storedValues = { state: { city: 'Lyon' }, version: 0 };
+  await app.storage.setItem('plait.storedValues', JSON.stringify(storedValues));
+  await restartApp(app);
+  await navigateTo('Wallet');
+
+  await signOut();
+
+  expect(app.storage.values.get('plait.storedValues')).not.toContain('Lyon');
 });

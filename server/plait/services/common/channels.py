@@ -1,5 +1,7 @@
 """Names of the `EventBroker` channels. An event carries no data: subscribers reload the state."""
 
+from plait.schemas.realtime import Resource
+
 
 def get_branch_channel(branch_id: str) -> str:
     """Changes to a branch's queue: its tickets, shifts, pause switch or settings."""
@@ -19,3 +21,8 @@ def get_order_channel(order_id: str) -> str:
 def get_access_channel(user_id: str) -> str:
     """Revocation of one of a user's sign-ins or staff permissions."""
     return f"access:{user_id}"
+
+
+def get_resource_channel(resource: Resource, owner_id: str) -> str:
+    """Changes to the `resource` of the user or salon `owner_id`."""
+    return f"resource:{resource}:{owner_id}"

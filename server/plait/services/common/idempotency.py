@@ -11,6 +11,7 @@ from sqlalchemy.exc import IntegrityError
 from plait.context import AppContext
 from plait.errors.base import IdempotencyKeyReusedError
 from plait.models.idempotency import IdempotencyRecord
+from plait.schemas.users import IdempotencyKeyResponse
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 
 Params = ParamSpec("Params")
@@ -67,6 +68,13 @@ def idempotent(
 def is_key_committed(work: UnitOfWork, key: IdempotencyKey) -> bool:
     """Return whether a request with `key` has committed, so that a repeat would only replay it."""
     return _find_result_id(work, key) is not None
+
+
+@read_only
+def get_key_status(work: UnitOfWork, *, user_id: str, key_value: str) -> IdempotencyKeyResponse:
+    """Report the outcome of a write whose response the client did not receive."""
+    record = work.session.get(IdempotencyRecord, (user_id, key_value))
+    return IdempotencyKeyResponse(is_committed=record is not None)
 
 
 def _claim_key(work: UnitOfWork, key: IdempotencyKey) -> str | None:

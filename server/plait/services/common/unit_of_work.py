@@ -19,6 +19,7 @@ from sqlalchemy.orm import Session
 from plait.context import AppContext
 from plait.errors.base import NotFoundError
 from plait.models.base import Base
+from plait.services.common.change_tracking import get_changed_channels
 from plait.services.common.database_errors import get_error_number
 
 MAX_TRANSACTION_ATTEMPTS = 4
@@ -107,6 +108,8 @@ def run_transaction(context: AppContext, operation: Callable[[UnitOfWork], Resul
                 is_retryable = get_error_number(error) in work.retryable_error_numbers
                 if not is_retryable or attempt_number == MAX_TRANSACTION_ATTEMPTS:
                     raise
+    for channel in get_changed_channels(session):
+        work.publish_after_commit(channel)
     for callback in work.commit_callbacks:
         callback()
     return result

@@ -14,7 +14,9 @@ from plait.errors.coupons import (
 from plait.models.coupons import Coupon, UserCoupon
 from plait.rules.coupon_issuance import ISSUABLE_STATUSES, CouponStatus, get_coupon_status
 from plait.schemas.coupons import CouponOfferResponse, UserCouponResponse
+from plait.schemas.realtime import Resource
 from plait.services.accounts import users
+from plait.services.common.channels import get_resource_channel
 from plait.services.common.salon_dates import load_salon_date, load_salon_dates
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 
@@ -27,6 +29,7 @@ def claim_coupon(work: UnitOfWork, *, user_id: str, coupon_id: str) -> UserCoupo
     if work.session.scalar(select(UserCoupon.id).where(is_own_claim)):
         raise CouponAlreadyClaimedError
     issue_coupon(work, coupon, [user_id])
+    work.publish_after_commit(get_resource_channel(Resource.COUPONS, user_id))
     return _load_responses(work, is_own_claim)[0]
 
 

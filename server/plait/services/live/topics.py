@@ -6,13 +6,21 @@ from dataclasses import dataclass
 from plait.context import AppContext
 from plait.errors.base import NotFoundError
 from plait.schemas.base import ApiModel
-from plait.schemas.realtime import TopicType
+from plait.schemas.realtime import Resource, TopicType
 from plait.services.common import access, channels
-from plait.services.common.unit_of_work import read_only
+from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.live import summary
 from plait.services.orders import queries as order_queries
 from plait.services.queue import state as queue_state
 from plait.services.queue import tickets
+
+_SALON_RESOURCES = {
+    Resource.SALON,
+    Resource.BRANCHES,
+    Resource.SERVICES,
+    Resource.STAFF,
+    Resource.SALON_ORDERS,
+}
 
 
 @dataclass(frozen=True)
@@ -24,8 +32,27 @@ class Topic:
     source_id: str
 
 
-_require_branch_staff = read_only(access.require_branch_staff)
-_require_ticket_access = read_only(tickets.require_ticket_access)
+@read_only
+def load_resource_channels(work: UnitOfWork, actor_id: str) -> dict[Resource, str]:
+    """Return the channel of each resource of the user, and of the salon where they work."""
+    staff = access.find_active_staff(work, actor_id)
+    owner_ids = dict.fromkeys(set(Resource) - _SALON_RESOURCES, actor_id)
+    if staff:
+        owner_ids |= dict.fromkeys(_SALON_RESOURCES, staff.salon_id)
+    return {
+        resource: channels.get_resource_channel(resource, owner_id)
+        for resource, owner_id in owner_ids.items()
+    }
+
+
+@read_only
+def _require_branch_staff(work: UnitOfWork, actor_id: str, branch_id: str) -> None:
+    access.require_branch_staff(work, actor_id, branch_id)
+
+
+@read_only
+def _load_ticket_branch_id(work: UnitOfWork, actor_id: str, ticket_id: str) -> str:
+    return tickets.require_ticket_access(work, actor_id, ticket_id).branch_id
 
 
 def authorize_topic(
@@ -35,7 +62,7 @@ def authorize_topic(
     source_id = topic_id
     match topic_type:
         case TopicType.TICKET:
-            source_id = _require_ticket_access(context, actor_id, topic_id).branch_id
+            source_id = _load_ticket_branch_id(context, actor_id, topic_id)
             channel = channels.get_branch_channel(source_id)
         case TopicType.QUEUE:
             _require_branch_staff(context, actor_id, topic_id)

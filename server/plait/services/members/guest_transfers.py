@@ -12,6 +12,7 @@ from plait.models.orders import Order, ServiceCard
 from plait.models.queue import QueueTicket
 from plait.rules.member_details import MAX_NOTE_LENGTH, join_notes
 from plait.rules.tickets import QUEUED_STATUSES
+from plait.schemas.realtime import Resource
 from plait.services.common import access, audit, channels, memberships
 from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork
@@ -64,6 +65,8 @@ def _transfer_guest(
     _merge_details(source, target)
     members.publish_guest_change(work, source.user_id)
     work.publish_after_commit(channels.get_summary_channel(target.user_id))
+    for resource in (Resource.ORDERS, Resource.SERVICE_CARDS):
+        work.publish_after_commit(channels.get_resource_channel(resource, target.user_id))
     _move_records(work, source, target.user_id)
     audit.record_action(
         work,

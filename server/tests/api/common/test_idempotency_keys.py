@@ -27,3 +27,14 @@ def test_fingerprint_excludes_the_pin(api, factory, customer, order):
     pay_order(api, customer, order.id, idempotency_key="key")
 
     assert pay_order(api, customer, order.id, pin=WRONG_PIN, idempotency_key="key").is_success
+
+
+def test_key_status_is_committed_only_for_the_sender_of_a_committed_write(api, factory, customer):
+    def is_committed(account, key):
+        return api.get(account, "/me/idempotency-key", idempotency_key=key).json()["isCommitted"]
+
+    api.post(customer, "/wallet/topup", {"amountCents": 5000}, idempotency_key="sent")
+
+    assert is_committed(customer, "sent")
+    assert not is_committed(customer, "unsent")
+    assert not is_committed(factory.create_customer(), "sent")

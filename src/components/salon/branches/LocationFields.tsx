@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 import { type BranchValues, formatCoordinate } from './branchSchema';
 import { useDependencies } from '../../../contexts/DependenciesContext';
-import { useRequestPosition } from '../../../hooks/device/position';
+import { useAction } from '../../../hooks/common/useAction';
 import type { LocationResult } from '../../../types/device';
 import { FormTextField } from '../../forms/FormTextField';
 import { Banner, Button, Column, Field, Row } from '../../ui';
@@ -62,9 +62,8 @@ export function LocationFields() {
 
 function CurrentLocationButton() {
   const { t } = useTranslation();
-  const { openSettings } = useDependencies();
+  const { location, openSettings } = useDependencies();
   const { setValue } = useFormContext<BranchValues>();
-  const position = useRequestPosition();
 
   function fillCoordinates(result: LocationResult) {
     if (result.status !== 'available') return;
@@ -75,6 +74,12 @@ function CurrentLocationButton() {
     AccessibilityInfo.announceForAccessibility(t('branches.location.found'));
   }
 
+  const position = useAction(async () => {
+    const result = await location.getPosition();
+    fillCoordinates(result);
+    return result;
+  });
+
   return (
     <>
       <Field label={t('branches.location.mapPosition')} hint={t('branches.location.hint')}>
@@ -83,17 +88,17 @@ function CurrentLocationButton() {
           icon="locate-outline"
           label={t('branches.location.useMyLocation')}
           isLoading={position.isPending}
-          onPress={() => position.mutate(undefined, { onSuccess: fillCoordinates })}
+          onPress={position.runAction}
         />
       </Field>
-      {position.data?.status === 'denied' && (
+      {position.result?.status === 'denied' && (
         <Banner
           tone="warning"
           message={t('branches.location.denied')}
           action={{ label: t('common.openSettings'), onPress: openSettings }}
         />
       )}
-      {position.data?.status === 'unavailable' && (
+      {position.result?.status === 'unavailable' && (
         <Banner tone="warning" message={t('branches.location.unavailable')} />
       )}
     </>
