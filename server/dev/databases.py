@@ -103,7 +103,7 @@ def create_memory_database() -> Database:
     )
     metadata.create_all(engine)
     _marker_table.create(engine)
-    return Database(write_engine=engine, read_engine=engine, snapshot_engine=engine)
+    return Database(write_engine=engine, read_engine=engine, maintenance_engine=engine)
 
 
 def _execute_on_server(url: URL, statement_template: str) -> None:

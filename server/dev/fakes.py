@@ -1,7 +1,7 @@
 """Stand-ins for the external services, used by the dev entry and the tests."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from datetime import UTC, datetime, timedelta
 
 from plait.enums import TransactionStatus
@@ -28,16 +28,20 @@ class AdjustableClock:
 class Mailbox:
     def __init__(self) -> None:
         self.emails: list[Email] = []
+        self.is_refusing = False
 
-    def send_email(self, email: Email) -> None:
-        self.emails.append(email)
+    def send_email(self, email: Email, on_failure: Callable[[], object] | None = None) -> None:
+        if not self.is_refusing:
+            self.emails.append(email)
+        elif on_failure:
+            on_failure()
 
     def close(self) -> None:
         """No email is ever queued."""
 
     def find_latest_code(self, recipient: str) -> str | None:
         for email in reversed(self.emails):
-            if email.recipient == recipient and (match := re.search(r"\d{6}", email.body)):
+            if email.recipient == recipient and (match := re.search(r"\d{6,}", email.body)):
                 return match.group()
         return None
 

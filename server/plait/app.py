@@ -8,7 +8,9 @@ from fastapi import FastAPI
 
 from plait.context import AppContext
 from plait.jobs.scheduler import run_scheduler
+from plait.middleware.cache_control import NoStoreMiddleware
 from plait.middleware.error_handlers import register_error_handlers
+from plait.middleware.header_limit import HeaderLimitProtocol
 from plait.middleware.request_limits import RequestLimitMiddleware
 from plait.middleware.request_logging import RequestLoggingMiddleware
 from plait.realtime.hub import Hub
@@ -16,6 +18,7 @@ from plait.routes import ROUTERS
 from plait.schemas.errors import ErrorResponse
 
 UVICORN_OPTIONS: dict[str, Any] = {
+    "http": HeaderLimitProtocol,
     # With compression off, this implementation needs a quarter of the memory per socket.
     "ws": "websockets-sansio",
     "ws_per_message_deflate": False,
@@ -42,6 +45,7 @@ def create_app(context: AppContext) -> FastAPI:
     )
     app.state.context = context
     app.add_middleware(RequestLimitMiddleware, rate_limiter=context.rate_limiter)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:

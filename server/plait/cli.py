@@ -10,10 +10,10 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from plait.app import UVICORN_OPTIONS
-from plait.config import DatabaseSettings, ProductionSettings
+from plait.config import DatabaseSettings, ProductionSettings, SettingError
 from plait.database import connect_database, migrate_database
 from plait.errors.base import NotFoundError
-from plait.main import create_production_context
+from plait.main import check_settings, create_production_context
 from plait.services.accounts import users
 from plait.services.ledger.verification import find_ledger_mismatches
 
@@ -22,9 +22,10 @@ def run_server(arguments: argparse.Namespace) -> None:
     settings = ProductionSettings()
     if arguments.workers > 1 and not settings.redis_url:
         sys.exit(f"--workers {arguments.workers} requires REDIS_URL, to share events and limits.")
-    database = connect_database(settings.database_url)
-    migrate_database(database)
-    database.close_connections()
+    context = create_production_context(settings)
+    migrate_database(context.database)
+    check_settings(context)
+    context.database.close_connections()
 
     with TemporaryDirectory(prefix="plait-metrics-") as metrics_directory:
         if arguments.workers > 1:
@@ -90,5 +91,7 @@ def main() -> None:
             f"  {str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()
         ]
         sys.exit("\n".join(["Missing or invalid environment variables:", *problems]))
+    except SettingError as error:
+        sys.exit(str(error))
     except OperationalError as error:
         sys.exit(f"Cannot use the database at DATABASE_URL: {error.orig}")

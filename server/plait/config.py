@@ -9,6 +9,10 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 Secret = Annotated[SecretStr, Field(min_length=32)]
 
 
+class SettingError(Exception):
+    """A well-formed setting cannot be used. The message names its environment variable."""
+
+
 class DatabaseSettings(BaseSettings):
     """The settings that the maintenance commands require."""
 
@@ -35,6 +39,7 @@ class SmtpSettings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_sender: EmailStr
+    smtp_timeout_seconds: float = Field(default=15, gt=0)
 
 
 class ProductionSettings(SmtpSettings, Settings):

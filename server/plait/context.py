@@ -1,5 +1,5 @@
 from concurrent.futures import Executor
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from plait.config import Settings
 from plait.database import Database
@@ -13,6 +13,15 @@ from plait.interfaces import (
     PushSender,
     RateLimiter,
 )
+
+
+@dataclass(frozen=True)
+class SocketTimings:
+    heartbeat_interval_seconds: float = 20
+    # Reloading without an event repairs a lost one and keeps time-dependent fields current.
+    reload_interval_seconds: float = 60
+    # After an outage every channel needs a read. Spreading them over this time avoids a burst.
+    recovery_window_seconds: float = 10
 
 
 @dataclass(frozen=True)
@@ -32,6 +41,7 @@ class AppContext:
     # Separate from `background_executor`, so that a hanging push service delays no other task.
     push_executor: Executor
     background_executor: Executor
+    socket_timings: SocketTimings = field(default_factory=SocketTimings, kw_only=True)
 
     def finish_background_tasks(self) -> None:
         """Wait for the tasks that outlive their request. Call it once, at shutdown."""

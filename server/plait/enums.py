@@ -12,11 +12,7 @@ class UserRole(StrEnum):
 class EmailCodePurpose(StrEnum):
     SIGN_IN = auto()
     PIN_RESET = auto()
-
-
-class EmailCodeEventKind(StrEnum):
-    ISSUED = auto()
-    FAILED = auto()
+    EMAIL_CHANGE = auto()
 
 
 class HairLength(StrEnum):
@@ -108,6 +104,12 @@ class TransactionStatus(StrEnum):
     PENDING = auto()
     SUCCEEDED = auto()
     FAILED = auto()
+
+
+class TopupFailureReason(StrEnum):
+    CANCELLED = auto()
+    EXPIRED = auto()
+    DECLINED = auto()
 
 
 class SettlementKind(StrEnum):

@@ -23,8 +23,8 @@ class Email:
 
 
 class Mailer(Protocol):
-    def send_email(self, email: Email) -> None:
-        """Queue `email` for delivery. Does not block or raise."""
+    def send_email(self, email: Email, on_failure: Callable[[], object] | None = None) -> None:
+        """Queue `email`. Does not block or raise. A failure calls `on_failure`, on any thread."""
 
     def close(self) -> None:
         """Wait a bounded time for the queued emails."""
@@ -103,7 +103,7 @@ class EventBroker(Protocol):
         """Call `listener` with each published channel, on any thread, until the context exits."""
 
 
-RateLimitName = Literal["request", "email", "upload", "socket_message"]
+RateLimitName = Literal["request", "invitation", "upload", "socket_message"]
 
 
 class RateLimiter(Protocol):

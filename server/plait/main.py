@@ -8,7 +8,7 @@ import structlog
 from fastapi import FastAPI
 
 from plait.app import create_app
-from plait.config import ProductionSettings
+from plait.config import ProductionSettings, SettingError
 from plait.context import AppContext
 from plait.database import connect_database
 from plait.integrations.bounded_executor import BoundedExecutor
@@ -22,6 +22,7 @@ from plait.integrations.rate_limiter import WindowRateLimiter
 from plait.integrations.redis_broker import RedisEventBroker
 from plait.integrations.smtp_mailer import SmtpMailer
 from plait.integrations.system_clock import SystemClock
+from plait.services.wallet.pinned_settings import check_pinned_settings
 
 # At the default of 700, the collector keeps rescanning the objects of the requests in progress.
 GC_ALLOCATION_THRESHOLD = 20_000
@@ -43,6 +44,15 @@ def create_production_context(settings: ProductionSettings) -> AppContext:
         push_executor=BoundedExecutor("push", thread_count=6),
         background_executor=BoundedExecutor("background", thread_count=4),
     )
+
+
+def check_settings(context: AppContext) -> None:
+    """Raise `SettingError` for a setting that would misread stored data or fail requests."""
+    check_pinned_settings(context)
+    try:
+        context.file_store.delete_file(context.file_store.save_file(b"probe", "tmp"))
+    except OSError as error:
+        raise SettingError(f"UPLOAD_DIRECTORY cannot store a file: {error}") from error
 
 
 def create_production_app() -> FastAPI:

@@ -67,7 +67,12 @@ def _create_account(
 def _create_customer(context: AppContext, display_name: str, email: str, phone_suffix: int) -> str:
     # France reserves the prefix 06 39 98 for fiction.
     user_id = _create_account(context, display_name, email, f"06 39 98 01 {phone_suffix}")
-    pins.set_pin(context, user_id=user_id, request=SetPinRequest(pin=DEMO_PIN))
+    pins.set_pin(
+        context,
+        create_idempotency_key(user_id),
+        user_id=user_id,
+        request=SetPinRequest(pin=DEMO_PIN),
+    )
     topups.create_topup(
         context, create_idempotency_key(user_id), user_id=user_id, amount_cents=40_000
     )

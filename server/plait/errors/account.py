@@ -11,3 +11,15 @@ class DeletionBlockedError(RefusalError):
 class BalanceRemainingError(RefusalError):
     code = "balance_remaining"
     message = "Your card still holds money. Enter your payment password to request a refund."
+
+
+class EmailInUseError(RefusalError):
+    code = "email_in_use"
+    message = "Another Plait account already uses that address."
+    field_name = "email"
+
+
+class SameEmailError(RefusalError):
+    code = "same_email"
+    message = "This account already uses that address."
+    field_name = "email"

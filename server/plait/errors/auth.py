@@ -1,10 +1,16 @@
-from plait.errors.base import ForbiddenError, RefusalError
+from plait.errors.base import ForbiddenError, RefusalError, UnauthenticatedError
 
 
 class InvalidEmailCodeError(RefusalError):
     code = "invalid_code"
     message = "That code is wrong or has expired."
     field_name = "code"
+
+
+class DeletedAccountTokenError(UnauthenticatedError):
+    """Confirms a deletion whose response was lost. Details: `reason`, "account_deleted"."""
+
+    message = "Your account has been deleted."
 
 
 class OwnerRequiredError(ForbiddenError):

@@ -24,15 +24,37 @@ class CurrentPinRequiredError(RefusalError):
     field_name = "currentPin"
 
 
+class PinRequiredError(RefusalError):
+    code = "pin_required"
+    message = "Enter your payment password to continue."
+
+
+class PinAlreadySavedError(RefusalError):
+    """A repeat of a committed request carries another PIN than the stored one."""
+
+    code = "pin_already_saved"
+    message = "Your earlier try was saved. Enter the new password that you chose then."
+
+
 class PinResetPaymentLimitError(RefusalError):
-    """Details: `limit` (formatted), `remaining_cents` and `limited_until` (ISO 8601)."""
+    """Details: `remaining_cents`, `limited_until` (ISO 8601) and the message's placeholders."""
 
     code = "pin_reset_limit_exceeded"
-    message = "For 24 hours after a password reset, your balance can pay up to {limit} in total."
+    message = (
+        "After a password reset you can pay up to {limit}. "
+        "{remaining} is left until the limit ends in {hours_left} h."
+    )
 
 
 class PinResetWithdrawalBlockedError(RefusalError):
-    """Details: `limited_until` (ISO 8601)."""
+    """Details: `limited_until` (ISO 8601) and `hours_left`."""
 
     code = "refund_request_blocked"
-    message = "You can request a refund 24 hours after resetting your payment password."
+    message = "Your payment password was just reset. You can request a refund in {hours_left} h."
+
+
+class PinResetEmailChangeBlockedError(RefusalError):
+    """Details: `limited_until` (ISO 8601) and `hours_left`."""
+
+    code = "email_change_blocked"
+    message = "Your payment password was just reset. You can change your email in {hours_left} h."

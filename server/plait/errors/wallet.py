@@ -1,4 +1,5 @@
 from plait.errors.base import NotFoundError, RefusalError
+from plait.errors.ledger import BalanceLimitExceededError
 
 
 class TopupCodeNotFoundError(NotFoundError):
@@ -14,6 +15,19 @@ class TopupExpiredError(RefusalError):
 class TopupAlreadyConfirmedError(RefusalError):
     code = "topup_already_confirmed"
     message = "This top-up has already been confirmed, and the money is on the card."
+
+
+class TopupAboveLimitError(BalanceLimitExceededError):
+    """For the holder only, because `remaining_cents` in its details reveals the balance."""
+
+    message = "Your card holds up to {max_balance}, so you can add {remaining} more."
+
+
+class OpenTopupsAtLimitError(TopupAboveLimitError):
+    message = (
+        f"{TopupAboveLimitError.message} "
+        "Waiting top-ups count until you cancel them or they expire in {minutes_left} min."
+    )
 
 
 class ZeroBalanceError(RefusalError):

@@ -6,7 +6,6 @@ from typing import Any, ParamSpec, TypeVar
 import structlog
 
 MAX_PENDING_TASK_COUNT = 1000
-SHUTDOWN_TIMEOUT_SECONDS = 3
 
 Params = ParamSpec("Params")
 ResultT = TypeVar("ResultT")
@@ -15,7 +14,8 @@ ResultT = TypeVar("ResultT")
 class BoundedExecutor(Executor):
     """Threads for one external service. When it hangs, memory and shutdown time stay bounded."""
 
-    def __init__(self, name: str, thread_count: int) -> None:
+    def __init__(self, name: str, thread_count: int, shutdown_timeout_seconds: float = 3) -> None:
+        self._shutdown_timeout_seconds = shutdown_timeout_seconds
         self._name = name
         self._pool = ThreadPoolExecutor(thread_count, thread_name_prefix=name)
         self._pending_futures: set[Future[Any]] = set()
@@ -35,8 +35,8 @@ class BoundedExecutor(Executor):
         return future
 
     def shutdown(self, wait: bool = True, *, cancel_futures: bool = False) -> None:
-        """Stop accepting tasks. `wait` blocks for at most SHUTDOWN_TIMEOUT_SECONDS."""
+        """Stop accepting tasks. `wait` blocks for at most `shutdown_timeout_seconds`."""
         self._pool.shutdown(wait=False, cancel_futures=cancel_futures)
         if wait:
-            futures.wait(self._pending_futures.copy(), SHUTDOWN_TIMEOUT_SECONDS)
+            futures.wait(self._pending_futures.copy(), self._shutdown_timeout_seconds)
             self._pool.shutdown(wait=False, cancel_futures=True)

@@ -8,10 +8,10 @@ from limits.errors import StorageError
 
 from plait.interfaces import RateLimitName
 
-# The per-address limits allow for a full salon on one Wi-Fi network.
+# The per-network limits allow for a full salon on one Wi-Fi network.
 RATE_LIMITS: dict[RateLimitName, RateLimitItem] = {
     "request": parse("3000/minute"),
-    "email": parse("300/hour"),
+    "invitation": parse("300/hour"),
     "upload": parse("60/minute"),
     "socket_message": parse("300/minute"),
 }

@@ -1,5 +1,6 @@
 import asyncio
-from concurrent.futures import Executor
+from collections.abc import Callable
+from concurrent.futures import Executor, Future
 from email.message import EmailMessage
 from email.utils import formataddr, formatdate, make_msgid
 
@@ -9,8 +10,6 @@ import structlog
 from plait.config import SmtpSettings
 from plait.interfaces import Email
 
-SMTP_TIMEOUT_SECONDS = 15
-
 logger = structlog.get_logger()
 
 
@@ -19,30 +18,42 @@ class SmtpMailer:
         self._settings = settings
         self._executor = executor
 
-    def send_email(self, email: Email) -> None:
-        self._executor.submit(lambda: asyncio.run(self._deliver_email(email)))
+    def send_email(self, email: Email, on_failure: Callable[[], object] | None = None) -> None:
+        def report_failure(delivery: Future[bool]) -> None:
+            if on_failure and (delivery.cancelled() or not delivery.result()):
+                on_failure()
+
+        self._executor.submit(self._deliver_email, email).add_done_callback(report_failure)
 
     def close(self) -> None:
         self._executor.shutdown()
 
-    async def _deliver_email(self, email: Email) -> None:
-        settings = self._settings
+    def _deliver_email(self, email: Email) -> bool:
+        """Return whether the SMTP server accepted `email`."""
         try:
-            await aiosmtplib.send(
-                self._build_message(email),
-                hostname=settings.smtp_host,
-                port=settings.smtp_port,
-                username=settings.smtp_username,
-                password=settings.smtp_password.get_secret_value()
-                if settings.smtp_password
-                else None,
-                use_tls=settings.smtp_security == "tls",
-                start_tls=settings.smtp_security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            asyncio.run(self._send_message(self._build_message(email)))
         except (aiosmtplib.SMTPException, OSError) as error:
             # The exception text can contain the recipient's address.
-            logger.error("email_delivery_failed", error_type=type(error).__name__)
+            logger.error(
+                "email_delivery_failed",
+                error_type=type(error).__name__,
+                reply_code=_get_reply_code(error),
+            )
+            return False
+        return True
+
+    async def _send_message(self, message: EmailMessage) -> None:
+        settings = self._settings
+        await aiosmtplib.send(
+            message,
+            hostname=settings.smtp_host,
+            port=settings.smtp_port,
+            username=settings.smtp_username,
+            password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
+            use_tls=settings.smtp_security == "tls",
+            start_tls=settings.smtp_security == "starttls",
+            timeout=settings.smtp_timeout_seconds,
+        )
 
     def _build_message(self, email: Email) -> EmailMessage:
         sender = self._settings.smtp_sender
@@ -54,3 +65,9 @@ class SmtpMailer:
         message["Message-ID"] = make_msgid(domain=sender.rpartition("@")[2])
         message.set_content(email.body)
         return message
+
+
+def _get_reply_code(error: Exception) -> int | None:
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        return error.recipients[0].code
+    return error.code if isinstance(error, aiosmtplib.SMTPResponseException) else None

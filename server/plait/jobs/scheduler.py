@@ -2,7 +2,8 @@
 
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
-from datetime import UTC, timedelta
+from datetime import UTC, datetime, timedelta
+from threading import Event, Thread
 
 from apscheduler.schedulers.background import BackgroundScheduler
 
@@ -40,11 +41,27 @@ def run_scheduler(context: AppContext) -> Iterator[None]:
             name=job.__name__,
             seconds=POLL_INTERVAL_SECONDS,
         )
+    is_stopping = Event()
+
+    def watch_clock() -> None:
+        while not is_stopping.wait(POLL_INTERVAL_SECONDS):
+            reschedule_stalled_jobs(scheduler)
+
     scheduler.start()
+    Thread(target=watch_clock, name="clock-watchdog", daemon=True).start()
     try:
         yield
     finally:
+        is_stopping.set()
         scheduler.shutdown()
+
+
+def reschedule_stalled_jobs(scheduler: BackgroundScheduler) -> None:
+    """Restart each job's interval if the system clock, which APScheduler follows, went back."""
+    latest_run_time = datetime.now(UTC) + timedelta(seconds=2 * POLL_INTERVAL_SECONDS)
+    for job in scheduler.get_jobs():
+        if job.next_run_time > latest_run_time:
+            job.reschedule("interval", seconds=POLL_INTERVAL_SECONDS)
 
 
 def run_job_if_due(context: AppContext, job: Job, interval: timedelta) -> None:

@@ -1,7 +1,6 @@
 """Refuses requests that are too frequent or too large, before their body is read."""
 
-import re
-
+from fastapi import params
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -9,15 +8,11 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from plait.errors.base import RateLimitedError, RequestTooLargeError
 from plait.interfaces import RateLimiter, RateLimitName
 from plait.middleware.error_handlers import build_error_response
+from plait.rules.networks import get_network
 
 MAX_BODY_BYTES = 64 * 1024
 # The largest accepted file, 10 MiB, plus its multipart framing and form fields.
 MAX_UPLOAD_BODY_BYTES = 10 * 1024 * 1024 + MAX_BODY_BYTES
-
-_UPLOAD_PATH = re.compile(
-    r"/branches/[^/]+/photos|/voice-clips|/me/greeting|/salons/[^/]+/imports.*"
-)
-_EMAIL_PATH = re.compile(r"/auth/code|/salons/[^/]+/invitations|/invitations/[^/]+/resend")
 
 
 class RequestLimitMiddleware:
@@ -30,31 +25,37 @@ class RequestLimitMiddleware:
             await self._app(scope, receive, send)
             return
 
-        limit_name = _get_limit_name(scope)
         ip_address, _ = scope.get("client") or ("unknown", 0)
-        if not await self._rate_limiter.acquire_slot(limit_name, ip_address):
+        if not await self._rate_limiter.acquire_slot(
+            _get_limit_name(scope), get_network(ip_address)
+        ):
             await build_error_response(RateLimitedError())(scope, receive, send)
             return
 
-        max_bytes = MAX_UPLOAD_BODY_BYTES if limit_name == "upload" else MAX_BODY_BYTES
-        await self._app(scope, _limit_body_size(scope, receive, max_bytes), send)
+        if scope["type"] == "http":
+            receive = _limit_body_size(scope, receive)
+        await self._app(scope, receive, send)
 
 
 def _get_limit_name(scope: Scope) -> RateLimitName:
-    if scope.get("method") not in ("POST", "PUT"):
-        return "request"
-    if _UPLOAD_PATH.fullmatch(scope["path"]):
-        return "upload"
-    return "email" if _EMAIL_PATH.fullmatch(scope["path"]) else "request"
+    content_type = Headers(scope=scope).get("content-type", "")
+    return "upload" if "multipart/form-data" in content_type.lower() else "request"
 
 
-def _limit_body_size(scope: Scope, receive: Receive, max_bytes: int) -> Receive:
+def _get_max_body_bytes(scope: Scope) -> int:
+    """Call it while the body is read, when the router has added the route to `scope`."""
+    body_field = scope["route"].body_field
+    is_upload = body_field and isinstance(body_field.field_info, params.File)
+    return MAX_UPLOAD_BODY_BYTES if is_upload else MAX_BODY_BYTES
+
+
+def _limit_body_size(scope: Scope, receive: Receive) -> Receive:
     """Wrap `receive`. Starlette's own body limit would answer in plain text."""
     declared_bytes = int(Headers(scope=scope).get("content-length", 0))
     received_bytes = 0
 
     def check_size(byte_count: int) -> None:
-        if byte_count > max_bytes:
+        if byte_count > _get_max_body_bytes(scope):
             # FastAPI reports any other exception from reading a body as a parsing error.
             raise HTTPException(RequestTooLargeError.http_status)
 

@@ -15,10 +15,9 @@ database = context.config.attributes.get("database") or connect_database(
 )
 register_resumable_operations()
 
-with database.write_engine.connect() as connection:
-    # Closing a detached connection ends its session, which releases the lock. After a kill, MySQL
-    # holds the lock until the statement in progress has ended.
-    connection.detach()
+with database.maintenance_engine.connect() as connection:
+    # Closing this unpooled connection ends its session, which releases the lock. After a kill,
+    # MySQL holds the lock until the statement in progress has ended.
     lock_name = func.md5(func.concat("plait_migration:", func.database()))
     if not connection.scalar(select(func.get_lock(lock_name, MIGRATION_LOCK_TIMEOUT_SECONDS))):
         raise TimeoutError("Another process still holds the migration lock.")

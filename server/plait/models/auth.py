@@ -3,7 +3,6 @@ from datetime import datetime
 from sqlalchemy import ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
-from plait.enums import EmailCodeEventKind
 from plait.models.base import Base, EmailAddress, Id, PrimaryId, Sha256Digest, build_table_args
 
 
@@ -21,25 +20,31 @@ class AuthSession(Base):
     revoked_at: Mapped[datetime | None]
 
 
-class EmailCode(Base):
-    """The latest one-time code of an address. Its row lock serializes that address's requests."""
+class EmailRecipient(Base):
+    """An address with recent codes. Its row lock serializes that address's requests."""
 
-    __tablename__ = "email_codes"
+    __tablename__ = "email_recipients"
 
     email: Mapped[EmailAddress] = mapped_column(primary_key=True)
-    code_hash: Mapped[Sha256Digest]
-    attempts_left: Mapped[int]
-    expires_at: Mapped[datetime]
+    last_code_at: Mapped[datetime]
 
 
-class EmailCodeEvent(Base):
-    """An issued code or a failed attempt, counted for rate limiting."""
+class EmailCode(Base):
+    """A one-time code. The row outlives the code, because the rate limits count it."""
 
-    __tablename__ = "email_code_events"
-    __table_args__ = build_table_args(Index(None, "email", "kind", "created_at"))
+    __tablename__ = "email_codes"
+    __table_args__ = build_table_args(
+        Index(None, "email", "created_at"), Index(None, "network", "created_at")
+    )
 
     id: Mapped[PrimaryId]
     email: Mapped[EmailAddress]
-    kind: Mapped[EmailCodeEventKind]
-    ip_address: Mapped[str] = mapped_column(String(64))
+    code_hash: Mapped[Sha256Digest]
+    # The network that requested the code.
+    network: Mapped[str] = mapped_column(String(64))
+    # Wrong attempts from `network`, and from all other networks together.
+    local_failure_count: Mapped[int] = mapped_column(default=0)
+    remote_failure_count: Mapped[int] = mapped_column(default=0)
+    is_used: Mapped[bool] = mapped_column(default=False)
+    is_undelivered: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

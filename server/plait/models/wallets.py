@@ -3,7 +3,7 @@ from datetime import date, datetime
 from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from plait.enums import CounterMethod, TransactionStatus, TransactionType
+from plait.enums import CounterMethod, TopupFailureReason, TransactionStatus, TransactionType
 from plait.models.base import (
     Base,
     EmailAddress,
@@ -59,6 +59,8 @@ class Transaction(Base):
     paid_order_id: Mapped[Id | None] = mapped_column(
         Computed("CASE WHEN type <> 'refund' THEN order_id END", persisted=False), unique=True
     )
+    # Failed top-ups only. None when the reason was not recorded.
+    failure_reason: Mapped[TopupFailureReason | None]
 
     # Counter top-ups only.
     topup_code: Mapped[ShortCode | None] = mapped_column(unique=True)

@@ -24,7 +24,6 @@ from plait.services.accounts import auth
 from plait.services.common.channels import get_access_channel
 from plait.services.live.topics import Topic, authorize_topic, load_resource_channels
 
-HEARTBEAT_INTERVAL_SECONDS = 20
 HEARTBEAT_MESSAGE = HeartbeatMessage(type="heartbeat").model_dump_json()
 MAX_TOPIC_COUNT = 20
 # Bounds how long a revocation stays unnoticed when its event is lost.
@@ -103,7 +102,7 @@ class Connection:
     async def _wait_for_work(self) -> bool:
         self._has_work.clear()
         with suppress(TimeoutError):
-            async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+            async with asyncio.timeout(self._hub.context.socket_timings.heartbeat_interval_seconds):
                 await self._has_work.wait()
         return self._has_work.is_set()
 

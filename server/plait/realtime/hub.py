@@ -20,11 +20,6 @@ from plait.schemas.realtime import StateMessage
 from plait.services.common.database_errors import is_transient_error
 from plait.services.live.topics import Topic, load_states
 
-# Reloading without an event repairs a lost one and keeps time-dependent fields current.
-RELOAD_INTERVAL_SECONDS = 60
-# After an outage every channel needs a read. Spreading them over this time avoids a burst.
-RECOVERY_WINDOW_SECONDS = 10
-
 Params = ParamSpec("Params")
 ResultT = TypeVar("ResultT")
 MessageListener = Callable[[str, str], None]
@@ -43,6 +38,7 @@ class Hub:
 
     def __init__(self, context: AppContext) -> None:
         self.context = context
+        self._timings = context.socket_timings
         # Separate from the HTTP thread limiter and from each other, so that neither a burst of
         # requests nor a burst of reconnects delays a live update.
         self._authorization_limiter = CapacityLimiter(2)
@@ -71,7 +67,7 @@ class Hub:
         if channel_name == ALL_CHANNELS:
             loop = asyncio.get_running_loop()
             for name in [*self._event_listeners, *self._channels]:
-                loop.call_later(_choose_recovery_delay(), self.handle_event, name)
+                loop.call_later(self._choose_recovery_delay(), self.handle_event, name)
         for listener in self._event_listeners.get(channel_name, ()):
             listener()
         if channel := self._channels.get(channel_name):
@@ -111,10 +107,10 @@ class Hub:
             channel.is_stale.clear()
             try:
                 await self._deliver_states(channel)
-                delay_seconds = random.uniform(0.75, 1) * RELOAD_INTERVAL_SECONDS
+                delay_seconds = random.uniform(0.75, 1) * self._timings.reload_interval_seconds
             except Exception as error:
                 logger.error("live_state_load_failed", exc_info=not is_transient_error(error))
-                delay_seconds = _choose_recovery_delay()
+                delay_seconds = self._choose_recovery_delay()
             with suppress(TimeoutError):
                 async with asyncio.timeout(delay_seconds):
                     await channel.is_stale.wait()
@@ -131,6 +127,5 @@ class Hub:
             for listener in channel.listeners.get(topic, ()):
                 listener(topic.id, message)
 
-
-def _choose_recovery_delay() -> float:
-    return random.uniform(0, RECOVERY_WINDOW_SECONDS)
+    def _choose_recovery_delay(self) -> float:
+        return random.uniform(0, self._timings.recovery_window_seconds)

@@ -6,17 +6,21 @@ from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import uuid4
 
+from anyio import from_thread, to_thread
 from fastapi import Depends, Header, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from pydantic_core import from_json
 
 from plait.context import AppContext
-from plait.errors.base import InvalidInputError, UnauthenticatedError
+from plait.errors.base import InvalidInputError, RateLimitedError, UnauthenticatedError
+from plait.interfaces import RateLimitName
+from plait.rules.networks import get_network
 from plait.services.accounts import auth
 from plait.services.accounts.auth import AuthenticatedUser
 from plait.services.common.idempotency import IdempotencyKey
-from plait.services.wallet.pin_verification import MAX_PARALLEL_HASHES
 
+MAX_HASHING_THREADS = 100
 IDEMPOTENCY_HEADER = Header(alias="Idempotency-Key", min_length=1, max_length=128)
 
 
@@ -49,18 +53,26 @@ async def get_ip_address(request: Request) -> str:
 IpAddress = Annotated[str, Depends(get_ip_address)]
 
 
+def check_network_limit(context: AppContext, limit_name: RateLimitName, ip_address: str) -> None:
+    """Count one request. Call it in the route's body, so that a malformed one is not counted."""
+    if not from_thread.run(context.rate_limiter.acquire_slot, limit_name, get_network(ip_address)):
+        raise RateLimitedError
+
+
 async def get_idempotency_key(
     request: Request,
     user: CurrentUser,
     value: Annotated[str, IDEMPOTENCY_HEADER],
 ) -> IdempotencyKey:
     try:
-        body = json.loads(await request.body() or "{}")
+        # Unlike `json.loads`, this parser limits the nesting depth.
+        body = from_json(await request.body() or "{}")
     except ValueError as error:
         raise InvalidInputError from error
     if isinstance(body, dict):
         # An unsalted hash of a 6-digit PIN would reveal it.
         body.pop("pin", None)
+        body.pop("currentPin", None)
     canonical_request = json.dumps([request.url.path, body], sort_keys=True)
     return IdempotencyKey(user.id, value, hashlib.sha256(canonical_request.encode()).hexdigest())
 
@@ -68,13 +80,18 @@ async def get_idempotency_key(
 IdempotencyKeyDep = Annotated[IdempotencyKey, Depends(get_idempotency_key)]
 
 
-async def hold_hashing_slot() -> AsyncIterator[None]:
-    yield
+async def add_pool_thread() -> AsyncIterator[None]:
+    limiter = to_thread.current_default_thread_limiter()
+    limiter.total_tokens += 1
+    try:
+        yield
+    finally:
+        limiter.total_tokens -= 1
 
 
-# For routes that hash a PIN. Requests beyond this limit wait without a thread, which leaves the
-# thread pool to other routes. The factor keeps bcrypt busy while some admitted requests run SQL.
-HASHING_SLOT = Depends(hold_hashing_slot, scope="function", max_concurrency=3 * MAX_PARALLEL_HASHES)
+# For routes that hash a PIN. Such a request blocks its thread while it waits for a hashing slot, so
+# it adds one to the pool and takes none from other routes. Further requests wait without a thread.
+HASHING_SLOT = Depends(add_pool_thread, scope="function", max_concurrency=MAX_HASHING_THREADS)
 
 
 async def get_optional_idempotency_key(

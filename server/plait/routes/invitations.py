@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.dependencies import AppContextDep, CurrentUser, IpAddress, check_network_limit
 from plait.schemas.staff import InvitationRequest, InvitationResponse, StaffResponse
 from plait.services.salons import invitations
 
@@ -16,15 +16,21 @@ def list_sent_invitations(
 
 @router.post("/salons/{salon_id}/invitations", status_code=201)
 def invite_staff(
-    salon_id: str, request: InvitationRequest, user: CurrentUser, context: AppContextDep
+    salon_id: str,
+    request: InvitationRequest,
+    user: CurrentUser,
+    ip_address: IpAddress,
+    context: AppContextDep,
 ) -> InvitationResponse:
+    check_network_limit(context, "invitation", ip_address)
     return invitations.invite_staff(context, actor_id=user.id, salon_id=salon_id, request=request)
 
 
 @router.post("/invitations/{invitation_id}/resend")
 def resend_invitation(
-    invitation_id: str, user: CurrentUser, context: AppContextDep
+    invitation_id: str, user: CurrentUser, ip_address: IpAddress, context: AppContextDep
 ) -> InvitationResponse:
+    check_network_limit(context, "invitation", ip_address)
     return invitations.resend_invitation(context, actor_id=user.id, invitation_id=invitation_id)
 
 

@@ -1,6 +1,12 @@
 from fastapi import APIRouter
 
-from plait.routes.dependencies import HASHING_SLOT, AppContextDep, CurrentUser, IpAddress
+from plait.routes.dependencies import (
+    HASHING_SLOT,
+    AppContextDep,
+    CurrentUser,
+    IpAddress,
+    OptionalIdempotencyKeyDep,
+)
 from plait.schemas.pins import PinConfirmationRequest, ResetPinRequest, SetPinRequest
 from plait.services.wallet import pin_verification, pins
 
@@ -8,8 +14,13 @@ router = APIRouter()
 
 
 @router.put("/wallet/pin", status_code=204, dependencies=[HASHING_SLOT])
-def set_pin(request: SetPinRequest, user: CurrentUser, context: AppContextDep) -> None:
-    pins.set_pin(context, user_id=user.id, request=request)
+def set_pin(
+    request: SetPinRequest,
+    key: OptionalIdempotencyKeyDep,
+    user: CurrentUser,
+    context: AppContextDep,
+) -> None:
+    pins.set_pin(context, key, user_id=user.id, request=request)
 
 
 @router.post("/wallet/pin/verify", status_code=204, dependencies=[HASHING_SLOT])
@@ -24,6 +35,10 @@ def send_pin_reset_code(user: CurrentUser, ip_address: IpAddress, context: AppCo
 
 @router.post("/wallet/pin/reset", status_code=204, dependencies=[HASHING_SLOT])
 def reset_pin(
-    request: ResetPinRequest, user: CurrentUser, ip_address: IpAddress, context: AppContextDep
+    request: ResetPinRequest,
+    key: OptionalIdempotencyKeyDep,
+    user: CurrentUser,
+    ip_address: IpAddress,
+    context: AppContextDep,
 ) -> None:
-    pins.reset_pin(context, user_id=user.id, request=request, ip_address=ip_address)
+    pins.reset_pin(context, key, user_id=user.id, request=request, ip_address=ip_address)

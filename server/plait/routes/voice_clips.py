@@ -19,9 +19,7 @@ def upload_voice_clip(
 def get_voice_clip(clip_id: str, user: CurrentUser, context: AppContextDep) -> FileResponse:
     """Supports Range requests, without which iOS does not play audio."""
     path = voice_clips.get_clip_path(context, user_id=user.id, clip_id=clip_id)
-    return FileResponse(
-        path, media_type="audio/mp4", headers={"Cache-Control": "private, no-store"}
-    )
+    return FileResponse(path, media_type="audio/mp4")
 
 
 @router.get("/me/greeting")

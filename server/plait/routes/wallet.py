@@ -4,12 +4,12 @@ from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import HASHING_SLOT, AppContextDep, CurrentUser, IdempotencyKeyDep
 from plait.schemas.base import Page
-from plait.schemas.pins import PinConfirmationRequest
 from plait.schemas.wallet import (
     WalletEntryResponse,
     WalletHistoryQuery,
     WalletOverviewResponse,
     WalletTransactionResponse,
+    WithdrawalRequest,
 )
 from plait.services.wallet import history as wallet_history
 from plait.services.wallet import withdrawals
@@ -31,12 +31,12 @@ def list_wallet_entries(
 
 @router.post("/wallet/refund-requests", dependencies=[HASHING_SLOT])
 def request_withdrawal(
-    request: PinConfirmationRequest,
+    request: WithdrawalRequest,
     key: IdempotencyKeyDep,
     user: CurrentUser,
     context: AppContextDep,
 ) -> WalletTransactionResponse:
-    return withdrawals.request_withdrawal(context, key, user_id=user.id, pin=request.pin)
+    return withdrawals.request_withdrawal(context, key, user_id=user.id, request=request)
 
 
 @router.get("/wallet/refund-requests/{transaction_id}")

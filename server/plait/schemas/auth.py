@@ -1,7 +1,7 @@
 from pydantic import Field
 
 from plait.schemas.base import ApiModel
-from plait.schemas.fields import EmailAddress, SixDigits
+from plait.schemas.fields import EmailAddress, EmailedCode, SixDigits
 from plait.schemas.users import UserResponse
 
 
@@ -11,7 +11,19 @@ class SignInCodeRequest(ApiModel):
 
 class SignInRequest(ApiModel):
     email: EmailAddress
-    code: SixDigits
+    code: EmailedCode
+
+
+class EmailChangeCodeRequest(ApiModel):
+    email: EmailAddress
+
+
+class ChangeEmailRequest(ApiModel):
+    """`code` was sent to `email`. `pin` is required once the wallet has a PIN."""
+
+    email: EmailAddress
+    code: EmailedCode
+    pin: SixDigits | None = None
 
 
 class RefreshRequest(ApiModel):

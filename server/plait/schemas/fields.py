@@ -20,6 +20,8 @@ from plait.rules.short_codes import normalize_short_code
 from plait.rules.text import normalize_multiline_text, normalize_numeric_text, normalize_text
 
 MAX_PRICE_CENTS = 10_000_000
+SHORT_EMAIL_CODE_LENGTH = 6
+LONG_EMAIL_CODE_LENGTH = 12
 # Validation runs on the event loop. Longer input skips normalization and fails its length limit.
 MAX_NORMALIZED_LENGTH = 2_000
 
@@ -76,6 +78,14 @@ SixDigits = Annotated[
     StringConstraints(pattern=r"^[0-9]{6}$"),
     _NUMERIC,
     replace_error_message("Enter 6 digits."),
+]
+EmailedCode = Annotated[
+    str,
+    StringConstraints(
+        pattern=f"^([0-9]{{{SHORT_EMAIL_CODE_LENGTH}}}|[0-9]{{{LONG_EMAIL_CODE_LENGTH}}})$"
+    ),
+    _NUMERIC,
+    replace_error_message("Enter the code from the email."),
 ]
 ShortCode = Annotated[
     str, StringConstraints(max_length=32), AfterValidator(normalize_short_code), _NUMERIC

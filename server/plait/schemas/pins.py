@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import AfterValidator
 
 from plait.schemas.base import ApiModel
-from plait.schemas.fields import SixDigits
+from plait.schemas.fields import EmailedCode, SixDigits
 
 
 def _validate_new_pin(pin: str) -> str:
@@ -28,4 +28,4 @@ class SetPinRequest(ApiModel):
 
 class ResetPinRequest(ApiModel):
     pin: NewPin
-    code: SixDigits
+    code: EmailedCode

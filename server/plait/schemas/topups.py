@@ -2,7 +2,7 @@ from datetime import datetime
 
 from pydantic import Field
 
-from plait.enums import CounterMethod
+from plait.enums import CounterMethod, TopupFailureReason
 from plait.rules.topups import MAX_TOPUP_CENTS, MIN_TOPUP_CENTS, TOPUP_STEP_CENTS
 from plait.schemas.base import ApiModel
 from plait.schemas.fields import PriceCents, ShortCode
@@ -18,6 +18,7 @@ class CreateTopupRequest(ApiModel):
 class TopupResponse(WalletTransactionResponse):
     """`code` is set while a cashier can confirm the top-up, and `salonName` once one has."""
 
+    failure_reason: TopupFailureReason | None
     code: str | None
     expires_at: datetime
     salon_name: str | None

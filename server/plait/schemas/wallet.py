@@ -3,8 +3,9 @@ from typing import Annotated
 
 from pydantic import AwareDatetime, Field
 
-from plait.enums import ServiceCategory, TransactionStatus, TransactionType
+from plait.enums import ServiceCategory, TopupFailureReason, TransactionStatus, TransactionType
 from plait.schemas.base import ApiModel, PageQuery
+from plait.schemas.pins import PinConfirmationRequest
 
 # Bounded so that conversion to UTC cannot overflow.
 _Instant = Annotated[
@@ -23,6 +24,10 @@ class WalletTransactionResponse(ApiModel):
     balance_after_cents: int | None
     created_at: datetime
     posted_at: datetime
+
+
+class WithdrawalRequest(PinConfirmationRequest):
+    expected_amount_cents: int | None = Field(default=None, strict=True)
 
 
 class WalletHistoryQuery(PageQuery):
@@ -46,12 +51,15 @@ class WalletEntryResponse(ApiModel):
     salon_name: str | None
     category: ServiceCategory | None
     card_uses: int | None
+    failure_reason: TopupFailureReason | None
 
 
 class WalletOverviewResponse(ApiModel):
-    """`limitedUntil` is the end of the limits that follow a PIN reset, while they apply."""
+    """`limitedUntil` and `remainingPaymentCents` are set while a PIN reset limits the wallet."""
 
     saved_cents: int
     pending_refund_cents: int
     first_entry_at: datetime | None
+    pin_reset_limit_cents: int
     limited_until: datetime | None
+    remaining_payment_cents: int | None

@@ -37,6 +37,7 @@ POLICIES = (
         ACTORS,
         """
         sign_out sign_out_other_devices get_profile update_profile register_push_token
+        send_email_change_code change_own_email
         preview_account_deletion delete_account get_hair_profile save_hair_profile
         get_idempotency_key_status
         delete_hair_profile list_received_invitations issue_member_code list_time_zones

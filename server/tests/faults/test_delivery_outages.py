@@ -10,7 +10,6 @@ from structlog.testing import capture_logs
 
 from dev.processes import wait_until
 from plait.config import ProductionSettings
-from plait.integrations import smtp_mailer
 from plait.integrations.expo_push import ExpoPushSender
 from plait.main import create_production_context
 from tests.support.accounts import register_push_token
@@ -40,8 +39,7 @@ class Outage:
 
 
 @pytest.fixture
-def outage(monkeypatch):
-    monkeypatch.setattr(smtp_mailer, "SMTP_TIMEOUT_SECONDS", HANG_SECONDS)
+def outage():
     return Outage()
 
 
@@ -52,6 +50,7 @@ def context(context, outage):
         smtp_host="127.0.0.1",
         smtp_port=outage.smtp_listener.getsockname()[1],
         smtp_sender="plait@example.com",
+        smtp_timeout_seconds=HANG_SECONDS,
         redis_url=None,
     )
     production_context = create_production_context(settings)

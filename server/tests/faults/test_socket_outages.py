@@ -6,11 +6,11 @@ from fastapi.testclient import TestClient
 
 from dev.processes import find_free_port, wait_until
 from plait.app import create_app
+from plait.context import SocketTimings
 from plait.database import connect_database
 from plait.interfaces import ALL_CHANNELS
 from plait.models.auth import AuthSession
 from plait.models.salons import Branch
-from plait.realtime import hub
 from plait.services.common.channels import get_branch_channel
 from tests.support.api_client import ApiClient
 from tests.support.sockets import open_socket
@@ -41,9 +41,9 @@ def app(app):
     return FirstSocketBlocker(app)
 
 
-@pytest.fixture(autouse=True)
-def shorten_recovery_window(monkeypatch):
-    monkeypatch.setattr(hub, "RECOVERY_WINDOW_SECONDS", 0.01)
+@pytest.fixture
+def context(context):
+    return replace(context, socket_timings=SocketTimings(recovery_window_seconds=0.01))
 
 
 def kill_read_connection(database):

@@ -1,3 +1,6 @@
+from threading import Event
+
+import pytest
 from structlog.testing import capture_logs
 
 from dev.processes import find_free_port
@@ -8,7 +11,7 @@ from tests.support.fakes import InlineExecutor
 from tests.support.smtp import run_smtp_server
 
 
-def send_email(port, *, security="none", subject="Bienvenue, Inès"):
+def send_email(port, *, security="none", subject="Bienvenue, Inès", on_failure=None):
     settings = SmtpSettings(
         smtp_host="127.0.0.1",
         smtp_port=port,
@@ -17,9 +20,9 @@ def send_email(port, *, security="none", subject="Bienvenue, Inès"):
     )
     with capture_logs() as logs:
         SmtpMailer(settings, InlineExecutor()).send_email(
-            Email("ines@example.com", subject, "Body")
+            Email("ines@example.com", subject, "Body"), on_failure
         )
-    return [line["event"] for line in logs]
+    return [(line["event"], line["reply_code"]) for line in logs]
 
 
 def test_non_ascii_subject_arrives_unchanged():
@@ -38,8 +41,26 @@ def test_line_break_in_a_subject_stays_in_that_header():
 
 def test_starttls_does_not_fall_back_to_plain_text():
     with run_smtp_server() as inbox:
-        assert send_email(inbox.port, security="starttls") == ["email_delivery_failed"]
+        assert send_email(inbox.port, security="starttls") == [("email_delivery_failed", None)]
 
 
 def test_unreachable_server_is_logged_instead_of_raised():
-    assert send_email(find_free_port()) == ["email_delivery_failed"]
+    assert send_email(find_free_port()) == [("email_delivery_failed", None)]
+
+
+def test_refusal_is_logged_with_its_reply_code():
+    with run_smtp_server() as inbox:
+        inbox.recipient_reply = "550 No such user"
+
+        assert send_email(inbox.port) == [("email_delivery_failed", 550)]
+
+
+@pytest.mark.parametrize(("reply", "is_failure"), [("250 OK", False), ("550 No such user", True)])
+def test_on_failure_is_called_only_after_a_refusal(reply, is_failure):
+    has_failed = Event()
+    with run_smtp_server() as inbox:
+        inbox.recipient_reply = reply
+
+        send_email(inbox.port, on_failure=has_failed.set)
+
+    assert has_failed.is_set() == is_failure

@@ -40,7 +40,7 @@ def restored_database(url):
 def migrate_with_an_interruption_after_each_write(database):
     executed_statements = set()
 
-    @event.listens_for(database.write_engine, "after_cursor_execute")
+    @event.listens_for(database.maintenance_engine, "after_cursor_execute")
     def interrupt_first_execution(connection, cursor, statement, *_):
         if statement.lstrip().startswith(WRITE_KEYWORDS) and statement not in executed_statements:
             executed_statements.add(statement)

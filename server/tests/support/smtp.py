@@ -11,6 +11,11 @@ class SmtpInbox:
     def __init__(self):
         self.port = find_free_port()
         self._messages = Queue()
+        self.recipient_reply = "250 OK"
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
         self._messages.put(message_from_bytes(envelope.content, policy=policy.default))

@@ -7,8 +7,10 @@ from sqlalchemy import bindparam, select, update
 
 from plait.context import AppContext
 from plait.enums import EmailCodePurpose
+from plait.errors.auth import DeletedAccountTokenError
 from plait.errors.base import UnauthenticatedError
 from plait.models.auth import AuthSession
+from plait.models.users import User
 from plait.schemas.auth import SignInRequest, SignInResponse, TokenPairResponse
 from plait.services.accounts import email_codes, users
 from plait.services.accounts.tokens import TokenAudience, TokenClaims, decode_token, encode_token
@@ -87,6 +89,8 @@ def _rotate_tokens(work: UnitOfWork, claims: TokenClaims) -> TokenPairResponse |
     """
     auth_session = work.lock_optional_row(AuthSession, claims.auth_session_id)
     if auth_session is None or auth_session.revoked_at:
+        if work.session.scalar(select(User.deleted_at).where(User.id == claims.user_id)):
+            raise DeletedAccountTokenError(reason="account_deleted")
         return None
     if claims.generation < auth_session.used_generation:
         _revoke_session(work, auth_session)
@@ -102,12 +106,16 @@ def sign_out(work: UnitOfWork, *, auth_session_id: str) -> None:
 
 @transactional
 def sign_out_other_devices(work: UnitOfWork, *, user: AuthenticatedUser) -> None:
+    revoke_sessions(work, user.id, kept_session_id=user.auth_session_id)
+
+
+def revoke_sessions(work: UnitOfWork, user_id: str, kept_session_id: str | None = None) -> None:
     work.session.execute(
         update(AuthSession)
-        .where(AuthSession.user_id == user.id, AuthSession.id != user.auth_session_id)
+        .where(AuthSession.user_id == user_id, AuthSession.id != kept_session_id)
         .values(revoked_at=work.now)
     )
-    work.publish_after_commit(get_access_channel(user.id))
+    work.publish_after_commit(get_access_channel(user_id))
 
 
 def _revoke_session(work: UnitOfWork, auth_session: AuthSession) -> None:

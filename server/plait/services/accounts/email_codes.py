@@ -1,59 +1,62 @@
-"""Emailed one-time codes for sign-in and for resetting the payment password."""
+"""Emailed one-time codes.
+
+Nobody on another network can cancel or block a user's code: no limit that refuses a request is
+shared between networks, and a new code leaves the earlier ones valid. The odds of guessing are
+bounded by the codes instead. Each is compared with at most 8 attempts, and an address gets at most
+10 short codes a day, which gives 80 chances in a million.
+"""
 
 import hmac
 import secrets
-from dataclasses import dataclass
 from datetime import timedelta
+from functools import partial
 
-from sqlalchemy import select
+from sqlalchemy import case, delete, func, select
 
 from plait.context import AppContext
-from plait.enums import EmailCodeEventKind, EmailCodePurpose
+from plait.enums import EmailCodePurpose
 from plait.errors.auth import InvalidEmailCodeError
 from plait.errors.base import RateLimitedError
 from plait.interfaces import Email
-from plait.models.auth import EmailCode, EmailCodeEvent
+from plait.models.auth import EmailCode, EmailRecipient
+from plait.rules.networks import get_network
+from plait.schemas.fields import LONG_EMAIL_CODE_LENGTH, SHORT_EMAIL_CODE_LENGTH
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 
 CODE_LIFETIME_MINUTES = 10
-MAX_ATTEMPTS_PER_CODE = 5
+MAX_LOCAL_ATTEMPTS = 5
+# Lets a phone move from Wi-Fi to mobile data between requesting a code and entering it.
+MAX_REMOTE_ATTEMPTS = 3
 
+RATE_LIMIT_PERIOD = timedelta(hours=1)
+MAX_CODES_PER_NETWORK_AND_EMAIL = 5
+MAX_CODES_PER_NETWORK = 300
 
-@dataclass(frozen=True)
-class _RateLimit:
-    """The number of events allowed for one email address within `period`."""
-
-    period: timedelta
-    per_ip_address: int
-    total: int
-
-
-_RATE_LIMITS = {
-    EmailCodeEventKind.ISSUED: _RateLimit(timedelta(hours=1), per_ip_address=5, total=20),
-    EmailCodeEventKind.FAILED: _RateLimit(timedelta(days=1), per_ip_address=20, total=100),
-}
+SHORT_CODE_PERIOD = timedelta(days=1)
+MAX_SHORT_CODES_PER_EMAIL = 10
 
 _PURPOSE_PHRASES = {
     EmailCodePurpose.SIGN_IN: "sign in to Plait",
     EmailCodePurpose.PIN_RESET: "reset your Plait payment password",
+    EmailCodePurpose.EMAIL_CHANGE: "use this address for your Plait account",
 }
 
 
 @transactional
 def send_code(work: UnitOfWork, *, email: str, purpose: EmailCodePurpose, ip_address: str) -> None:
-    """Email a new code, which replaces the previous code of `email`."""
-    code = f"{secrets.randbelow(1_000_000):06d}"
-    email_code = work.lock_optional_row(EmailCode, email) or EmailCode(email=email)
-    _check_rate_limit(work, EmailCodeEventKind.ISSUED, email, ip_address)
+    network = get_network(ip_address)
+    _lock_recipient(work, email)
+    _check_rate_limits(work, email, network)
 
-    email_code.code_hash = _hash_code(work, email, purpose, code)
-    email_code.attempts_left = MAX_ATTEMPTS_PER_CODE
-    email_code.expires_at = work.now + timedelta(minutes=CODE_LIFETIME_MINUTES)
-    work.retry_on_key_violation()
-    work.session.add(email_code)
-    _record_event(work, EmailCodeEventKind.ISSUED, email, ip_address)
+    length = _choose_code_length(work, email)
+    code = f"{secrets.randbelow(10**length):0{length}d}"
+    code_hash = _hash_code(work, email, purpose, code)
+    email_code = work.insert_row(
+        EmailCode(email=email, code_hash=code_hash, network=network, created_at=work.now)
+    )
     message = _build_email(email, purpose, code)
-    work.run_after_commit(lambda: work.context.mailer.send_email(message))
+    on_failure = partial(_mark_undelivered, work.context, email_code.id)
+    work.run_after_commit(lambda: work.context.mailer.send_email(message, on_failure))
 
 
 def consume_code(
@@ -61,45 +64,92 @@ def consume_code(
 ) -> None:
     """Invalidate `code` if it is correct; otherwise raise `InvalidEmailCodeError`."""
     # Raised outside the transaction, so that the failed attempt is committed.
-    if not _record_attempt(context, email, purpose, code, ip_address):
+    if not _record_attempt(context, email, purpose, code, get_network(ip_address)):
         raise InvalidEmailCodeError
+
+
+def delete_codes(work: UnitOfWork, email: str) -> None:
+    for model in (EmailRecipient, EmailCode):
+        work.session.execute(delete(model).filter_by(email=email))
 
 
 @transactional
 def _record_attempt(
-    work: UnitOfWork, email: str, purpose: EmailCodePurpose, code: str, ip_address: str
+    work: UnitOfWork, email: str, purpose: EmailCodePurpose, code: str, network: str
 ) -> bool:
-    email_code = work.lock_optional_row(EmailCode, email)
-    _check_rate_limit(work, EmailCodeEventKind.FAILED, email, ip_address)
-
-    if email_code and email_code.attempts_left > 0 and work.now < email_code.expires_at:
-        if hmac.compare_digest(email_code.code_hash, _hash_code(work, email, purpose, code)):
-            email_code.attempts_left = 0
+    if work.lock_optional_row(EmailRecipient, email) is None:
+        return False
+    email_codes = _list_valid_codes(work, email, network)
+    code_hash = _hash_code(work, email, purpose, code)
+    for email_code in email_codes:
+        if hmac.compare_digest(email_code.code_hash, code_hash):
+            email_code.is_used = True
             return True
-        email_code.attempts_left -= 1
-    _record_event(work, EmailCodeEventKind.FAILED, email, ip_address)
+    for email_code in email_codes:
+        if email_code.network == network:
+            email_code.local_failure_count += 1
+        else:
+            email_code.remote_failure_count += 1
     return False
 
 
-def _check_rate_limit(
-    work: UnitOfWork, kind: EmailCodeEventKind, email: str, ip_address: str
-) -> None:
-    limit = _RATE_LIMITS[kind]
-    ip_addresses = work.session.scalars(
-        select(EmailCodeEvent.ip_address).where(
-            EmailCodeEvent.email == email,
-            EmailCodeEvent.kind == kind,
-            EmailCodeEvent.created_at > work.now - limit.period,
+def _list_valid_codes(work: UnitOfWork, email: str, network: str) -> list[EmailCode]:
+    has_attempts_left = case(
+        (EmailCode.network == network, EmailCode.local_failure_count < MAX_LOCAL_ATTEMPTS),
+        else_=EmailCode.remote_failure_count < MAX_REMOTE_ATTEMPTS,
+    )
+    statement = select(EmailCode).where(
+        EmailCode.email == email,
+        EmailCode.created_at > work.now - timedelta(minutes=CODE_LIFETIME_MINUTES),
+        ~EmailCode.is_used,
+        ~EmailCode.is_undelivered,
+        has_attempts_left,
+    )
+    return list(work.session.scalars(statement))
+
+
+def _lock_recipient(work: UnitOfWork, email: str) -> None:
+    if recipient := work.lock_optional_row(EmailRecipient, email):
+        recipient.last_code_at = work.now
+    else:
+        work.retry_on_key_violation()
+        work.insert_row(EmailRecipient(email=email, last_code_at=work.now))
+
+
+def _check_rate_limits(work: UnitOfWork, email: str, network: str) -> None:
+    emails = work.session.scalars(
+        select(EmailCode.email).where(
+            EmailCode.network == network,
+            EmailCode.created_at > work.now - RATE_LIMIT_PERIOD,
+            ~EmailCode.is_undelivered,
         )
     ).all()
-    if len(ip_addresses) >= limit.total or ip_addresses.count(ip_address) >= limit.per_ip_address:
+    if len(emails) >= MAX_CODES_PER_NETWORK:
+        raise RateLimitedError
+    if emails.count(email) >= MAX_CODES_PER_NETWORK_AND_EMAIL:
         raise RateLimitedError
 
 
-def _record_event(work: UnitOfWork, kind: EmailCodeEventKind, email: str, ip_address: str) -> None:
-    work.session.add(
-        EmailCodeEvent(email=email, kind=kind, ip_address=ip_address, created_at=work.now)
+def _choose_code_length(work: UnitOfWork, email: str) -> int:
+    # An undelivered code counts if it was attempted before its delivery failed.
+    is_attempted = EmailCode.local_failure_count + EmailCode.remote_failure_count > 0
+    statement = select(func.count()).where(
+        EmailCode.email == email,
+        EmailCode.created_at > work.now - SHORT_CODE_PERIOD,
+        ~EmailCode.is_undelivered | is_attempted,
     )
+    code_count = work.session.scalars(statement).one()
+    return (
+        SHORT_EMAIL_CODE_LENGTH
+        if code_count < MAX_SHORT_CODES_PER_EMAIL
+        else LONG_EMAIL_CODE_LENGTH
+    )
+
+
+@transactional
+def _mark_undelivered(work: UnitOfWork, email_code_id: str) -> None:
+    if email_code := work.lock_optional_row(EmailCode, email_code_id):
+        email_code.is_undelivered = True
 
 
 def _hash_code(work: UnitOfWork, email: str, purpose: EmailCodePurpose, code: str) -> str:

@@ -31,6 +31,13 @@ def lock_account(work: UnitOfWork, user_id: str) -> User:
     return user
 
 
+def get_account_email(work: UnitOfWork, user_id: str) -> str:
+    email = work.get_row(User, user_id).email
+    if email is None:
+        raise AccountDeletedError
+    return email
+
+
 @read_only
 def get_profile(work: UnitOfWork, *, user_id: str) -> UserResponse:
     return build_user_response(work, work.get_row(User, user_id))

@@ -18,6 +18,7 @@ from sqlalchemy.orm import Session
 
 from plait.context import AppContext
 from plait.errors.base import NotFoundError
+from plait.interfaces import Email
 from plait.models.base import Base
 from plait.services.common.change_tracking import get_changed_channels
 from plait.services.common.database_errors import get_error_number
@@ -93,6 +94,9 @@ class UnitOfWork:
 
     def publish_after_commit(self, channel: str) -> None:
         self.run_after_commit(partial(self.context.event_broker.publish_event, channel))
+
+    def send_email_after_commit(self, email: Email) -> None:
+        self.run_after_commit(partial(self.context.mailer.send_email, email))
 
 
 def run_transaction(context: AppContext, operation: Callable[[UnitOfWork], ResultT]) -> ResultT:

@@ -15,6 +15,7 @@ from plait.models.wallets import Wallet
 from plait.rules.service_cards import ServiceCardStatus
 from plait.rules.spreadsheets import convert_to_units
 from plait.schemas.account import DeletionBlocker, DeletionBlockerReason, DeletionPreviewResponse
+from plait.services.accounts import users
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 from plait.services.coupons import user_coupons
 from plait.services.deletion import account_erasure
@@ -133,5 +134,5 @@ def _build_confirmation(work: UnitOfWork, wallet: Wallet) -> Email:
             f"\nYour refund of {amount:,} {currency_code} is pending. "
             "We will contact you at this address to pay it, and then erase the address too.\n"
         )
-    recipient = wallets.get_holder_email(work, wallet.user_id)
+    recipient = users.get_account_email(work, wallet.user_id)
     return Email(recipient, "Your Plait account has been deleted", body)

@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, delete, select, update
 
 from plait.enums import AuditAction
 from plait.models.audit import AuditEntry
-from plait.models.auth import AuthSession, EmailCode, EmailCodeEvent
+from plait.models.auth import AuthSession
 from plait.models.idempotency import IdempotencyRecord
 from plait.models.members import Member, MemberCode
 from plait.models.queue import QueueTicket
@@ -13,6 +13,7 @@ from plait.models.settlement import SalonAccount
 from plait.models.staff import Staff, StaffInvitation
 from plait.models.users import HairProfile, User
 from plait.models.voice import VoiceClip
+from plait.services.accounts import email_codes, users
 from plait.services.common import notifications
 from plait.services.common.channels import get_access_channel
 from plait.services.common.unit_of_work import UnitOfWork
@@ -41,8 +42,8 @@ def erase_personal_data(work: UnitOfWork, user: User) -> None:
     # Deleting an `AuthSession` cascades to its push token.
     for user_model in (AuthSession, HairProfile, IdempotencyRecord, Member, MemberCode):
         work.session.execute(delete(user_model).filter_by(user_id=user.id))
-    for email_model in (EmailCode, EmailCodeEvent, StaffInvitation):
-        work.session.execute(delete(email_model).filter_by(email=user.email))
+    email_codes.delete_codes(work, users.get_account_email(work, user.id))
+    work.session.execute(delete(StaffInvitation).filter_by(email=user.email))
 
     user.display_name = ANONYMOUS_DISPLAY_NAME
     user.email = None

@@ -5,16 +5,15 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, select
 
 from plait.context import AppContext
-from plait.models.auth import AuthSession, EmailCode, EmailCodeEvent
+from plait.models.auth import AuthSession, EmailCode, EmailRecipient
 from plait.models.base import Base
 from plait.models.idempotency import IdempotencyRecord
 from plait.models.members import MemberCode
 from plait.models.staff import StaffInvitation
+from plait.services.accounts.email_codes import SHORT_CODE_PERIOD
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.salons.invitations import EXPIRED_LISTING_PERIOD
 
-# The longest rate limit period of `email_codes`.
-EMAIL_EVENT_RETENTION = timedelta(days=1)
 IDEMPOTENCY_RECORD_RETENTION = timedelta(days=7)
 # Bounds the time for which one transaction holds its locks.
 BATCH_SIZE = 500
@@ -25,8 +24,8 @@ def prune_expired_rows(context: AppContext) -> None:
     now = context.clock.get_current_time()
     expiry_conditions: dict[type[Base], ColumnElement[bool]] = {
         AuthSession: (AuthSession.expires_at <= now) | AuthSession.revoked_at.is_not(None),
-        EmailCode: EmailCode.expires_at <= now,
-        EmailCodeEvent: EmailCodeEvent.created_at <= now - EMAIL_EVENT_RETENTION,
+        EmailCode: EmailCode.created_at <= now - SHORT_CODE_PERIOD,
+        EmailRecipient: EmailRecipient.last_code_at <= now - SHORT_CODE_PERIOD,
         IdempotencyRecord: IdempotencyRecord.created_at <= now - IDEMPOTENCY_RECORD_RETENTION,
         MemberCode: MemberCode.expires_at <= now,
         StaffInvitation: StaffInvitation.expires_at <= now - EXPIRED_LISTING_PERIOD,

@@ -132,15 +132,15 @@ def check_counter_topup(
 ) -> None:
     if not account.salon.participating:
         raise SalonSuspendedError
-    check_balance_limit(work, wallet, amount_cents)
+    if amount_cents > get_remaining_capacity(work, wallet):
+        raise BalanceLimitExceededError(max_balance_cents=work.context.settings.max_balance_cents)
     if amount_cents > calculate_available_credit(account.credit_limit_cents, account.owed_cents):
         raise TopupCreditLimitError
 
 
-def check_balance_limit(work: UnitOfWork, wallet: Wallet, topup_cents: int) -> None:
-    max_balance_cents = work.context.settings.max_balance_cents
-    if wallet.balance_cents + topup_cents > max_balance_cents:
-        raise BalanceLimitExceededError(max_balance_cents=max_balance_cents)
+def get_remaining_capacity(work: UnitOfWork, wallet: Wallet) -> int:
+    """Return the cents that top-ups can still add to `wallet`. A refund can make it negative."""
+    return work.context.settings.max_balance_cents - wallet.balance_cents
 
 
 def _exceeds_credit_limit(account: SalonAccount, debit_cents: int) -> bool:

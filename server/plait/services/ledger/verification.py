@@ -142,7 +142,7 @@ _CHECKS = (
 
 def find_ledger_mismatches(database: Database) -> list[str]:
     """Return one description per mismatch. All checks read one consistent snapshot."""
-    with Session(database.snapshot_engine) as session:
+    with Session(database.maintenance_engine) as session:
         row_mismatches = [mismatch for check in _CHECKS for mismatch in _run_check(session, check)]
         return [*row_mismatches, *_check_invariant(session)]
 

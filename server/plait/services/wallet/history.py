@@ -11,6 +11,7 @@ from plait.enums import (
     OrderKind,
     OrderStatus,
     RefundStatus,
+    TopupFailureReason,
     TransactionStatus,
     TransactionType,
 )
@@ -41,6 +42,7 @@ _ENTRY_COLUMNS = Bundle[Any](
     Transaction.id,
     Transaction.type,
     Transaction.status,
+    Transaction.failure_reason,
     Transaction.amount_cents,
     Transaction.balance_after_cents,
     Transaction.posted_at,
@@ -86,6 +88,8 @@ def _build_entry(row: Row[Any], now: datetime) -> WalletEntryResponse:
     entry = WalletEntryResponse.model_validate(dict(zip(_ENTRY_FIELD_NAMES, row, strict=True)))
     if entry.status is TransactionStatus.PENDING and entry.type is TransactionType.TOPUP:
         entry.status = get_topup_status(entry.status, entry.posted_at, now)
+        if entry.status is TransactionStatus.FAILED:
+            entry.failure_reason = TopupFailureReason.EXPIRED
     return entry
 
 
@@ -105,9 +109,15 @@ def get_overview(work: UnitOfWork, *, user_id: str) -> WalletOverviewResponse:
         Transaction.status == TransactionStatus.PENDING,
     )
     first_entry_at = select(func.min(Transaction.posted_at)).where(Transaction.user_id == user_id)
+    wallet = work.get_row(Wallet, user_id)
+    limited_until = pin_reset_limits.get_limit_end(wallet, work.now)
     return WalletOverviewResponse(
         saved_cents=work.session.scalar(saved_cents) or 0,
         pending_refund_cents=work.session.scalar(pending_refund_cents) or 0,
         first_entry_at=work.session.scalar(first_entry_at),
-        limited_until=pin_reset_limits.get_limit_end(work.get_row(Wallet, user_id), work.now),
+        pin_reset_limit_cents=pin_reset_limits.PAYMENT_LIMIT_CENTS,
+        limited_until=limited_until,
+        remaining_payment_cents=(
+            pin_reset_limits.calculate_remaining_cents(work, wallet) if limited_until else None
+        ),
     )

@@ -1,13 +1,16 @@
 """Limits that follow a PIN reset, because access to a phone usually includes its mailbox."""
 
+import math
 from datetime import datetime, timedelta
 
 from sqlalchemy import select
 
 from plait.enums import TransactionType
-from plait.errors.pins import PinResetPaymentLimitError, PinResetWithdrawalBlockedError
+from plait.errors.base import RefusalError
+from plait.errors.pins import PinResetPaymentLimitError
 from plait.models.wallets import Transaction, Wallet
 from plait.services.common.aggregates import build_integer_sum
+from plait.services.common.amounts import format_money
 from plait.services.common.unit_of_work import UnitOfWork
 
 LIMIT_DURATION = timedelta(hours=24)
@@ -27,23 +30,34 @@ def get_limit_end(wallet: Wallet, now: datetime) -> datetime | None:
     return wallet.pin_reset_at + LIMIT_DURATION
 
 
+def calculate_remaining_cents(work: UnitOfWork, wallet: Wallet) -> int:
+    """Return what `wallet` can still pay during its limited period."""
+    return max(0, PAYMENT_LIMIT_CENTS - _sum_limited_payments(work, wallet))
+
+
 def check_payment_limit(work: UnitOfWork, wallet: Wallet, amount_cents: int) -> None:
     """Raise if paying `amount_cents` would exceed the limit. A payment must lock `wallet` first."""
     limit_end = get_limit_end(wallet, work.now)
     if limit_end is None:
         return
-    remaining_cents = max(0, PAYMENT_LIMIT_CENTS - _sum_limited_payments(work, wallet))
+    remaining_cents = calculate_remaining_cents(work, wallet)
     if amount_cents > remaining_cents:
         raise PinResetPaymentLimitError(
-            limit=f"{PAYMENT_LIMIT_CENTS // 100} {work.context.settings.currency_code}",
+            limit=format_money(work, PAYMENT_LIMIT_CENTS),
+            remaining=format_money(work, remaining_cents),
             remaining_cents=remaining_cents,
-            limited_until=limit_end.isoformat(),
+            **_describe_limit_end(limit_end, work.now),
         )
 
 
-def check_withdrawal_allowed(wallet: Wallet, now: datetime) -> None:
+def check_no_recent_reset(wallet: Wallet, now: datetime, error_type: type[RefusalError]) -> None:
     if limit_end := get_limit_end(wallet, now):
-        raise PinResetWithdrawalBlockedError(limited_until=limit_end.isoformat())
+        raise error_type(**_describe_limit_end(limit_end, now))
+
+
+def _describe_limit_end(limit_end: datetime, now: datetime) -> dict[str, str | int]:
+    hours_left = math.ceil((limit_end - now) / timedelta(hours=1))
+    return {"limited_until": limit_end.isoformat(), "hours_left": hours_left}
 
 
 def _get_limit_start(wallet: Wallet) -> datetime | None:

@@ -11,7 +11,7 @@ from passlib.context import CryptContext
 
 from plait.context import AppContext
 from plait.errors.base import RefusalError
-from plait.errors.pins import PinLockedError, PinNotSetError, WrongPinError
+from plait.errors.pins import PinLockedError, PinNotSetError, PinRequiredError, WrongPinError
 from plait.models.wallets import Wallet
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 
@@ -23,24 +23,37 @@ MAX_PARALLEL_HASHES = max(1, (os.cpu_count() or 1) // 2)
 # passlib 1.7 logs a harmless traceback when it looks up the version of bcrypt 4.
 logging.getLogger("passlib").setLevel(logging.ERROR)
 
-_hash_limiter = BoundedSemaphore(MAX_PARALLEL_HASHES)
+_hashing_slots = BoundedSemaphore(MAX_PARALLEL_HASHES)
 _bcrypt = CryptContext(schemes=["bcrypt"], bcrypt__rounds=10)
 
 
 def hash_pin(context: AppContext, pin: str) -> str:
     """Return the value for `Wallet.pin_hash`. Call it outside any transaction."""
-    with _hash_limiter:
-        return _bcrypt.hash(_apply_pepper(context, pin))
+    with _hashing_slots:
+        return _bcrypt.hash(apply_pepper(context, pin))
 
 
 def verify_pin(context: AppContext, *, user_id: str, pin: str) -> None:
     """Raise unless `pin` is correct and the wallet is unlocked. Call it outside any transaction."""
     pin_hash = _get_pin_hash(context, user_id)
-    with _hash_limiter:
-        is_correct = _bcrypt.verify(_apply_pepper(context, pin), pin_hash)
+    with _hashing_slots:
+        is_correct = _bcrypt.verify(apply_pepper(context, pin), pin_hash)
     # Raised outside the transaction, so that the failure count is committed.
     if refusal := _record_attempt(context, user_id, is_correct=is_correct):
         raise refusal
+
+
+def verify_pin_if_set(context: AppContext, *, user_id: str, pin: str | None) -> None:
+    """Like `verify_pin`, but `pin` may be None when the wallet has no PIN."""
+    if pin is not None:
+        verify_pin(context, user_id=user_id, pin=pin)
+    elif _has_pin(context, user_id):
+        raise PinRequiredError
+
+
+@read_only
+def _has_pin(work: UnitOfWork, user_id: str) -> bool:
+    return work.get_row(Wallet, user_id).pin_hash is not None
 
 
 @read_only
@@ -80,7 +93,7 @@ def _get_lock_error(wallet: Wallet, now: datetime) -> PinLockedError | None:
     )
 
 
-def _apply_pepper(context: AppContext, pin: str) -> str:
+def apply_pepper(context: AppContext, pin: str) -> str:
     """Key the PIN with a secret: a million values are easy to search in a leaked database."""
     pepper = context.settings.pin_pepper.get_secret_value().encode()
     return hmac.digest(pepper, pin.encode(), "sha256").hex()

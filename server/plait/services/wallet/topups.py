@@ -1,16 +1,24 @@
 """The customer's side of a top-up: creation through the gateway, cancellation and expiry."""
 
+import math
+from datetime import timedelta
+
 import structlog
-from sqlalchemy import ColumnElement, and_, bindparam, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, select
 
 from plait.context import AppContext
-from plait.enums import TransactionStatus, TransactionType
-from plait.errors.wallet import TopupAlreadyConfirmedError
+from plait.enums import TopupFailureReason, TransactionStatus, TransactionType
+from plait.errors.wallet import (
+    OpenTopupsAtLimitError,
+    TopupAboveLimitError,
+    TopupAlreadyConfirmedError,
+)
 from plait.models.base import generate_id
-from plait.models.wallets import Transaction
+from plait.models.wallets import Transaction, Wallet
 from plait.rules.short_codes import generate_short_code
-from plait.rules.topups import TOPUP_LIFETIME, get_topup_status
+from plait.rules.topups import TOPUP_LIFETIME, TOPUP_STEP_CENTS, get_topup_status
 from plait.schemas.topups import TopupResponse
+from plait.services.common.amounts import format_money
 from plait.services.common.channels import get_summary_channel
 from plait.services.common.idempotency import IdempotencyKey, idempotent
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
@@ -28,7 +36,6 @@ IS_OPEN_TOPUP = and_(
     Transaction.user_id == bindparam("user_id"),
     Transaction.posted_at > bindparam("expiry_cutoff"),
 )
-_SELECT_OPEN_TOPUP_CENTS = select(func.sum(Transaction.amount_cents)).where(IS_OPEN_TOPUP)
 
 
 def create_topup(
@@ -58,12 +65,7 @@ def _load_topup(work: UnitOfWork, user_id: str, topup_id: str) -> TopupResponse:
 
 @idempotent(_load_topup)
 def _insert_pending_topup(work: UnitOfWork, topup_id: str, user_id: str, amount_cents: int) -> str:
-    wallet = wallets.lock_open_wallet(work, user_id)
-    # Open top-ups count towards the limit, so that parallel charges cannot exceed it together.
-    open_cents = work.session.scalar(
-        _SELECT_OPEN_TOPUP_CENTS, build_open_topup_parameters(work, user_id)
-    )
-    ledger.check_balance_limit(work, wallet, amount_cents + int(open_cents or 0))
+    _check_balance_limit(work, wallets.lock_open_wallet(work, user_id), amount_cents)
 
     now = work.now
     topup = Transaction(
@@ -79,6 +81,32 @@ def _insert_pending_topup(work: UnitOfWork, topup_id: str, user_id: str, amount_
     return topup_id
 
 
+def _check_balance_limit(work: UnitOfWork, wallet: Wallet, amount_cents: int) -> None:
+    """Count the open top-ups too, so that parallel charges cannot exceed the limit together."""
+    open_topups = work.session.scalars(
+        select(Transaction).where(IS_OPEN_TOPUP), build_open_topup_parameters(work, wallet.user_id)
+    ).all()
+    open_cents = sum(topup.amount_cents for topup in open_topups)
+    remaining_cents = max(0, ledger.get_remaining_capacity(work, wallet) - open_cents)
+    if amount_cents <= remaining_cents:
+        return
+
+    max_balance_cents = work.context.settings.max_balance_cents
+    remaining_cents -= remaining_cents % TOPUP_STEP_CENTS
+    details: dict[str, str | int] = {
+        "max_balance_cents": max_balance_cents,
+        "max_balance": format_money(work, max_balance_cents),
+        "remaining_cents": remaining_cents,
+        "remaining": format_money(work, remaining_cents),
+    }
+    if not open_topups:
+        raise TopupAboveLimitError(**details)
+    time_left = max(topup.posted_at for topup in open_topups) + TOPUP_LIFETIME - work.now
+    raise OpenTopupsAtLimitError(
+        **details, minutes_left=math.ceil(time_left / timedelta(minutes=1))
+    )
+
+
 @transactional
 def _record_charge_status(
     work: UnitOfWork, topup_id: str, charge_status: TransactionStatus
@@ -86,9 +114,10 @@ def _record_charge_status(
     # No row lock: until the top-up has a code, no other request can credit it.
     topup = work.get_row(Transaction, topup_id)
     if charge_status is TransactionStatus.SUCCEEDED:
+        topup.failure_reason = None
         ledger.record_gateway_topup(work, topup)
     elif charge_status is TransactionStatus.FAILED:
-        _fail_topup(work, topup)
+        _fail_topup(work, topup, TopupFailureReason.DECLINED)
     else:
         work.retry_on_key_violation()
         topup.topup_code = generate_short_code()
@@ -107,17 +136,20 @@ def cancel_topup(work: UnitOfWork, *, user_id: str, topup_id: str) -> TopupRespo
     wallets.require_own_transaction(topup, user_id, TransactionType.TOPUP)
     if topup.status is TransactionStatus.SUCCEEDED:
         raise TopupAlreadyConfirmedError
-    _fail_topup(work, topup)
+    if get_topup_status(topup.status, topup.posted_at, work.now) is TransactionStatus.PENDING:
+        _fail_topup(work, topup, TopupFailureReason.CANCELLED)
     return build_topup_response(work, topup)
 
 
 def fail_pending_topups(work: UnitOfWork, user_id: str) -> None:
-    _fail_matching_topups(work, Transaction.user_id == user_id)
+    _fail_matching_topups(work, Transaction.user_id == user_id, TopupFailureReason.CANCELLED)
 
 
 @transactional
 def expire_pending_topups(work: UnitOfWork) -> None:
-    _fail_matching_topups(work, Transaction.posted_at <= work.now - TOPUP_LIFETIME)
+    _fail_matching_topups(
+        work, Transaction.posted_at <= work.now - TOPUP_LIFETIME, TopupFailureReason.EXPIRED
+    )
 
 
 def build_open_topup_parameters(work: UnitOfWork, user_id: str) -> dict[str, object]:
@@ -133,6 +165,9 @@ def build_topup_response(work: UnitOfWork, topup: Transaction) -> TopupResponse:
         order_id=topup.order_id,
         type=topup.type,
         status=status,
+        failure_reason=topup.failure_reason
+        if status is topup.status
+        else TopupFailureReason.EXPIRED,
         amount_cents=topup.amount_cents,
         balance_after_cents=topup.balance_after_cents,
         created_at=topup.created_at,
@@ -143,14 +178,17 @@ def build_topup_response(work: UnitOfWork, topup: Transaction) -> TopupResponse:
     )
 
 
-def _fail_matching_topups(work: UnitOfWork, condition: ColumnElement[bool]) -> None:
+def _fail_matching_topups(
+    work: UnitOfWork, condition: ColumnElement[bool], reason: TopupFailureReason
+) -> None:
     topup_ids = work.session.scalars(select(Transaction.id).where(_IS_PENDING_TOPUP, condition))
     for topup_id in topup_ids.all():
         topup = work.lock_row(Transaction, topup_id)
         if topup.status is TransactionStatus.PENDING:
-            _fail_topup(work, topup)
+            _fail_topup(work, topup, reason)
 
 
-def _fail_topup(work: UnitOfWork, topup: Transaction) -> None:
+def _fail_topup(work: UnitOfWork, topup: Transaction, reason: TopupFailureReason) -> None:
     topup.status = TransactionStatus.FAILED
+    topup.failure_reason = reason
     work.publish_after_commit(get_summary_channel(topup.user_id))

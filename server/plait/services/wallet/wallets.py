@@ -3,7 +3,6 @@
 from plait.enums import TransactionType
 from plait.errors.base import NotFoundError
 from plait.errors.ledger import AccountDeletedError
-from plait.models.users import User
 from plait.models.wallets import Transaction, Wallet
 from plait.services.common.unit_of_work import UnitOfWork
 
@@ -14,13 +13,6 @@ def lock_open_wallet(work: UnitOfWork, user_id: str) -> Wallet:
     if wallet.closed_at:
         raise AccountDeletedError
     return wallet
-
-
-def get_holder_email(work: UnitOfWork, user_id: str) -> str:
-    email = work.get_row(User, user_id).email
-    if email is None:
-        raise AccountDeletedError
-    return email
 
 
 def require_own_transaction(

@@ -2,9 +2,12 @@
 
 from plait.context import AppContext
 from plait.enums import TransactionType
+from plait.errors.pins import PinResetWithdrawalBlockedError
 from plait.errors.wallet import ZeroBalanceError
 from plait.models.wallets import Transaction, Withdrawal
-from plait.schemas.wallet import WalletTransactionResponse
+from plait.schemas.wallet import WalletTransactionResponse, WithdrawalRequest
+from plait.services.accounts import users
+from plait.services.common.amounts import check_expected_amount
 from plait.services.common.idempotency import IdempotencyKey, idempotent, is_key_committed
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.ledger import ledger
@@ -13,11 +16,11 @@ from plait.services.wallet.pin_verification import verify_pin
 
 
 def request_withdrawal(
-    context: AppContext, key: IdempotencyKey, *, user_id: str, pin: str
+    context: AppContext, key: IdempotencyKey, *, user_id: str, request: WithdrawalRequest
 ) -> WalletTransactionResponse:
     if not is_key_committed(context, key):
-        verify_pin(context, user_id=user_id, pin=pin)
-    return _commit_withdrawal(context, key, user_id)
+        verify_pin(context, user_id=user_id, pin=request.pin)
+    return _commit_withdrawal(context, key, user_id, request.expected_amount_cents)
 
 
 @read_only
@@ -32,10 +35,10 @@ def create_withdrawal(work: UnitOfWork, user_id: str) -> Transaction:
     wallet = wallets.lock_open_wallet(work, user_id)
     if wallet.balance_cents == 0:
         raise ZeroBalanceError
-    pin_reset_limits.check_withdrawal_allowed(wallet, work.now)
+    pin_reset_limits.check_no_recent_reset(wallet, work.now, PinResetWithdrawalBlockedError)
 
     transaction = ledger.record_withdrawal_request(work, user_id)
-    contact_email = wallets.get_holder_email(work, user_id)
+    contact_email = users.get_account_email(work, user_id)
     work.insert_row(
         Withdrawal(transaction_id=transaction.id, contact_email=contact_email, created_at=work.now)
     )
@@ -51,5 +54,7 @@ def _load_withdrawal(
 
 
 @idempotent(_load_withdrawal)
-def _commit_withdrawal(work: UnitOfWork, user_id: str) -> str:
-    return create_withdrawal(work, user_id).id
+def _commit_withdrawal(work: UnitOfWork, user_id: str, expected_cents: int | None) -> str:
+    transaction = create_withdrawal(work, user_id)
+    check_expected_amount(expected_cents, -transaction.amount_cents)
+    return transaction.id

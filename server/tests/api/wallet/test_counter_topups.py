@@ -108,7 +108,11 @@ def test_topup_fails_after_30_minutes_without_the_job(api, clock, salon, custome
     clock.advance_time(minutes=30)
 
     assert confirm_topup(api, salon, topup).json()["code"] == "topup_expired"
-    assert get_topup(api, customer, topup) == topup | {"status": "failed", "code": None}
+    assert get_topup(api, customer, topup) == topup | {
+        "status": "failed",
+        "failureReason": "expired",
+        "code": None,
+    }
     assert get_summary(api, customer)["pendingTopup"] is None
     assert [entry["status"] for entry in list_entries(api, customer)] == ["failed"]
 

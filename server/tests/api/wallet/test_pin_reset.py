@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factory import PIN
+from tests.support.factory import PIN, WRONG_PIN
 from tests.support.orders import pay_order
 from tests.support.wallet import (
     NEW_PIN,
@@ -64,6 +64,42 @@ def test_reset_does_not_lift_a_lock(api, context, customer):
     assert verify_pin(api, customer, NEW_PIN).json()["code"] == "pin_locked"
 
 
+def test_reset_clears_the_failure_count(api, context, customer):
+    for _ in range(4):
+        verify_pin(api, customer, WRONG_PIN)
+
+    reset_pin(api, context, customer)
+
+    assert verify_pin(api, customer, WRONG_PIN).json()["details"] == {"attemptsLeft": 4}
+
+
+def test_reset_is_emailed_to_the_holder(api, context, customer):
+    reset_pin(api, context, customer)
+
+    email = context.mailer.emails[-1]
+    assert email.recipient == customer.email
+    assert email.subject == "Your Plait payment password was reset"
+
+
+def test_repeated_reset_with_the_same_key_succeeds(api, context, customer):
+    body = {"code": request_reset_code(api, context, customer), "pin": NEW_PIN}
+    api.post(customer, "/wallet/pin/reset", body, idempotency_key="key")
+
+    assert api.post(customer, "/wallet/pin/reset", body, idempotency_key="key").status_code == 204
+
+
+def test_limit_refusal_states_the_remaining_amount_and_time(
+    api, clock, context, customer, pay_amount
+):
+    reset_pin(api, context, customer)
+    pay_amount(24_000)
+    clock.advance_time(hours=3)
+
+    message = pay_amount(6_001).json()["message"]
+
+    assert message.endswith("60.00 EUR is left until the limit ends in 21 h.")
+
+
 def test_payments_after_a_reset_are_limited_to_300_in_total(api, context, customer, pay_amount):
     reset_pin(api, context, customer)
     pay_amount(24_000)
@@ -122,7 +158,11 @@ def test_withdrawals_are_blocked_for_24_hours(api, clock, context, customer):
     assert request_withdrawal(api, customer, NEW_PIN).is_success
 
 
-def test_overview_gives_the_end_of_the_limits(api, context, customer):
+def test_overview_gives_the_end_and_the_remainder_of_the_limit(api, context, customer, pay_amount):
     reset_pin(api, context, customer)
+    pay_amount(24_000)
 
-    assert api.get(customer, "/wallet/overview").json()["limitedUntil"] == "2027-01-12T11:00:00Z"
+    overview = api.get(customer, "/wallet/overview").json()
+
+    assert overview["limitedUntil"] == "2027-01-12T11:00:00Z"
+    assert overview["remainingPaymentCents"] == 6_000

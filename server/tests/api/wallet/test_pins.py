@@ -1,13 +1,14 @@
 import pytest
 
+from plait.models.idempotency import IdempotencyRecord
 from plait.models.wallets import Wallet
 from tests.support.factory import PIN, WRONG_PIN
 from tests.support.orders import pay_order
 from tests.support.wallet import NEW_PIN, get_summary, lock_pin, verify_pin
 
 
-def change_pin(api, customer, current_pin):
-    return api.put(customer, "/wallet/pin", {"pin": NEW_PIN, "currentPin": current_pin})
+def change_pin(api, customer, current_pin, **options):
+    return api.put(customer, "/wallet/pin", {"pin": NEW_PIN, "currentPin": current_pin}, **options)
 
 
 def test_first_pin_needs_no_current_pin(api, factory):
@@ -79,3 +80,36 @@ def test_end_of_the_lock_resets_the_failure_count(api, clock, customer):
 
     assert get_summary(api, customer)["pinLockedUntil"] is None
     assert verify_pin(api, customer, WRONG_PIN).json()["details"] == {"attemptsLeft": 4}
+
+
+def test_change_is_emailed_to_the_holder(api, context, customer):
+    change_pin(api, customer, PIN)
+
+    [email] = context.mailer.emails
+    assert email.recipient == customer.email
+    assert email.subject == "Your Plait payment password was changed"
+
+
+@pytest.mark.parametrize("current_pin", [PIN, None], ids=["change", "first PIN"])
+def test_repeat_with_the_same_key_succeeds(api, factory, current_pin):
+    customer = factory.create_customer(has_pin=current_pin is not None)
+    change_pin(api, customer, current_pin, idempotency_key="key")
+
+    assert change_pin(api, customer, current_pin, idempotency_key="key").status_code == 204
+
+
+def test_repeat_with_another_new_pin_is_refused(api, customer):
+    change_pin(api, customer, PIN, idempotency_key="key")
+
+    body = {"pin": "112233", "currentPin": PIN}
+    response = api.put(customer, "/wallet/pin", body, idempotency_key="key")
+
+    assert response.json()["code"] == "pin_already_saved"
+
+
+def test_key_fingerprint_does_not_depend_on_either_pin(api, factory, customer):
+    change_pin(api, customer, PIN)
+    api.put(customer, "/wallet/pin", {"pin": PIN, "currentPin": NEW_PIN})
+
+    first_record, second_record = factory.list_rows(IdempotencyRecord)
+    assert first_record.fingerprint == second_record.fingerprint

@@ -133,6 +133,42 @@ def test_pending_topups_count_towards_the_balance_limit_until_they_expire(
     assert create_topup(api, customer).is_success
 
 
+def test_balance_limit_refusal_states_the_whole_amount_left(api, factory):
+    refusal = create_topup(api, factory.create_customer(balance_cents=990_050)).json()
+
+    assert refusal["details"]["remainingCents"] == 9_900
+    assert "99.00 EUR" in refusal["message"]
+
+
+def test_balance_limit_refusal_states_when_open_topups_expire(api, clock, factory, gateway):
+    gateway.run_charge = lambda: TransactionStatus.PENDING
+    customer = factory.create_customer(balance_cents=970_000)
+    create_topup(api, customer)
+    clock.advance_time(minutes=12)
+
+    details = create_topup(api, customer).json()["details"]
+
+    assert (details["remainingCents"], details["minutesLeft"]) == (10_000, 18)
+
+
+def test_declined_charge_has_the_failure_reason_declined(api, gateway, customer):
+    gateway.run_charge = lambda: TransactionStatus.FAILED
+
+    assert create_topup(api, customer).json()["failureReason"] == "declined"
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected"), [(29, "cancelled"), (30, "expired")])
+def test_failure_reason_is_cancelled_only_before_the_expiry(
+    api, clock, gateway, customer, elapsed_minutes, expected
+):
+    gateway.run_charge = lambda: TransactionStatus.PENDING
+    topup = create_topup(api, customer).json()
+    clock.advance_time(minutes=elapsed_minutes)
+
+    assert cancel_topup(api, customer, topup).json()["failureReason"] == expected
+    assert list_entries(api, customer)[0]["failureReason"] == expected
+
+
 def test_topup_of_another_customer_is_not_found(api, factory, customer):
     topup = create_topup(api, factory.create_customer()).json()
 

@@ -1,7 +1,7 @@
 import pytest
 
 from plait.models.wallets import Withdrawal
-from tests.support.factory import WRONG_PIN
+from tests.support.factory import PIN, WRONG_PIN
 from tests.support.operator import complete_withdrawal
 from tests.support.wallet import list_entries, lock_pin, request_withdrawal
 
@@ -64,3 +64,13 @@ def test_refund_of_another_customer_is_not_found(api, factory, customer):
     response = api.get(factory.create_customer(), f"/wallet/refund-requests/{refund_id}")
 
     assert response.status_code == 404
+
+
+def test_changed_balance_is_refused_with_the_new_amount(api, factory):
+    customer = factory.create_customer(balance_cents=7000)
+
+    body = {"pin": PIN, "expectedAmountCents": 5000}
+    refusal = api.post(customer, "/wallet/refund-requests", body).json()
+
+    assert (refusal["code"], refusal["details"]) == ("amount_changed", {"amountCents": 7000})
+    assert factory.get_balance(customer) == 7000

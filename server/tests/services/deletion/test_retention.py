@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from plait.models.auth import AuthSession, EmailCode, EmailCodeEvent
+from plait.models.auth import AuthSession, EmailCode, EmailRecipient
 from plait.models.idempotency import IdempotencyRecord
 from plait.models.members import MemberCode
 from plait.models.push import PushToken
@@ -29,8 +29,8 @@ def expiring_rows(api, context, factory, salon, customer):
     ("model", "lifetime"),
     [
         (AuthSession, timedelta(days=60)),
-        (EmailCode, timedelta(minutes=10)),
-        (EmailCodeEvent, timedelta(days=1)),
+        (EmailCode, timedelta(days=1)),
+        (EmailRecipient, timedelta(days=1)),
         (IdempotencyRecord, timedelta(days=7)),
         (MemberCode, timedelta(minutes=5)),
         (StaffInvitation, invitations.INVITATION_LIFETIME + invitations.EXPIRED_LISTING_PERIOD),
