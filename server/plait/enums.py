@@ -134,6 +134,7 @@ class AuditAction(StrEnum):
     PRICE_CHANGED = auto()
     MEMBER_PRICE_CHANGED = auto()
     TAX_CHANGED = auto()
+    DAY_CLOSED = auto()
     STAFF_INVITED = auto()
     STAFF_JOINED = auto()
     STAFF_UPDATED = auto()

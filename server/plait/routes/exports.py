@@ -5,10 +5,14 @@ from fastapi import APIRouter, Query, Request, Response
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.routes.spreadsheets import SPREADSHEET_ROUTE, build_spreadsheet_response
 from plait.schemas.fields import CalendarDate
-from plait.schemas.orders import OrderFilters
+from plait.schemas.reports import TransactionFilters
 from plait.schemas.settlement import SettlementPeriod
-from plait.services.reports import exports as report_exports
-from plait.services.reports import member_export, transaction_export
+from plait.services.reports import (
+    day_close_export,
+    member_export,
+    statement_export,
+    transaction_export,
+)
 
 router = APIRouter()
 
@@ -24,12 +28,26 @@ def export_members(
 @router.get("/salons/{salon_id}/exports/transactions", **SPREADSHEET_ROUTE)
 def export_transactions(
     salon_id: str,
-    filters: Annotated[OrderFilters, Query()],
+    filters: Annotated[TransactionFilters, Query()],
     request: Request,
     user: CurrentUser,
     context: AppContextDep,
 ) -> Response:
     spreadsheet = transaction_export.export_transactions(
+        context, actor_id=user.id, salon_id=salon_id, filters=filters
+    )
+    return build_spreadsheet_response(request, spreadsheet)
+
+
+@router.get("/salons/{salon_id}/exports/order-lines", **SPREADSHEET_ROUTE)
+def export_order_lines(
+    salon_id: str,
+    filters: Annotated[TransactionFilters, Query()],
+    request: Request,
+    user: CurrentUser,
+    context: AppContextDep,
+) -> Response:
+    spreadsheet = transaction_export.export_order_lines(
         context, actor_id=user.id, salon_id=salon_id, filters=filters
     )
     return build_spreadsheet_response(request, spreadsheet)
@@ -43,7 +61,7 @@ def export_settlement_statement(
     user: CurrentUser,
     context: AppContextDep,
 ) -> Response:
-    spreadsheet = report_exports.export_settlement_statement(
+    spreadsheet = statement_export.export_settlement_statement(
         context, actor_id=user.id, salon_id=salon_id, period=period
     )
     return build_spreadsheet_response(request, spreadsheet)
@@ -57,7 +75,7 @@ def export_day_close(
     context: AppContextDep,
     day: CalendarDate | None = None,
 ) -> Response:
-    spreadsheet = report_exports.export_day_close(
+    spreadsheet = day_close_export.export_day_close(
         context, actor_id=user.id, branch_id=branch_id, day=day
     )
     return build_spreadsheet_response(request, spreadsheet)

@@ -4,13 +4,20 @@ from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.schemas.base import Page, PageQuery
-from plait.schemas.fields import CalendarDate
+from plait.schemas.day_close import CloseDayRequest, DayCloseResponse
+from plait.schemas.fields import CalendarDate, EntityId
 from plait.schemas.reports import (
     AuditEntryResponse,
-    DayCloseResponse,
+    CalendarResponse,
     QueueReportResponse,
+    ReportPeriod,
     ReportQuery,
     RevenueReportResponse,
+    SalonTransactionResponse,
+    StylistMetrics,
+    TransactionFilters,
+    TransactionsQuery,
+    TransactionTotalsResponse,
     UnusedVisitsResponse,
 )
 from plait.schemas.settlement import (
@@ -20,7 +27,7 @@ from plait.schemas.settlement import (
     SettlementPeriod,
     SettlementStatementResponse,
 )
-from plait.services.reports import audit_log, day_close, unused_visits
+from plait.services.reports import audit_log, day_close, scope, transactions, unused_visits
 from plait.services.reports import queue as queue_report
 from plait.services.reports import revenue as revenue_report
 from plait.services.settlement import balances as settlement_balances
@@ -67,6 +74,55 @@ def get_day_close(
     branch_id: str, user: CurrentUser, context: AppContextDep, day: CalendarDate | None = None
 ) -> DayCloseResponse:
     return day_close.get_day_close(context, actor_id=user.id, branch_id=branch_id, day=day)
+
+
+@router.put("/branches/{branch_id}/day-close")
+def close_day(
+    branch_id: str, request: CloseDayRequest, user: CurrentUser, context: AppContextDep
+) -> DayCloseResponse:
+    return day_close.close_day(context, actor_id=user.id, branch_id=branch_id, request=request)
+
+
+@router.get("/salons/{salon_id}/calendar")
+def get_calendar(
+    salon_id: str,
+    user: CurrentUser,
+    context: AppContextDep,
+    branch_id: Annotated[EntityId | None, Query(alias="branchId")] = None,
+) -> CalendarResponse:
+    return scope.get_calendar(context, actor_id=user.id, salon_id=salon_id, branch_id=branch_id)
+
+
+@router.get("/salons/{salon_id}/transactions")
+def list_salon_transactions(
+    salon_id: str,
+    query: Annotated[TransactionsQuery, Query()],
+    user: CurrentUser,
+    context: AppContextDep,
+) -> Page[SalonTransactionResponse]:
+    return transactions.list_transactions(context, actor_id=user.id, salon_id=salon_id, query=query)
+
+
+@router.get("/salons/{salon_id}/transactions/totals")
+def get_transaction_totals(
+    salon_id: str,
+    filters: Annotated[TransactionFilters, Query()],
+    user: CurrentUser,
+    context: AppContextDep,
+) -> TransactionTotalsResponse:
+    return transactions.get_totals(context, actor_id=user.id, salon_id=salon_id, filters=filters)
+
+
+@router.get("/salons/{salon_id}/reports/own-metrics")
+def get_own_metrics(
+    salon_id: str,
+    period: Annotated[ReportPeriod, Query()],
+    user: CurrentUser,
+    context: AppContextDep,
+) -> StylistMetrics:
+    return revenue_report.get_own_metrics(
+        context, actor_id=user.id, salon_id=salon_id, period=period
+    )
 
 
 @router.get("/salons/{salon_id}/reports/revenue")

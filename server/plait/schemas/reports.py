@@ -1,23 +1,33 @@
 from datetime import date, datetime
-from typing import Self
+from enum import StrEnum, auto
 
-from pydantic import model_validator
-
-from plait.enums import AuditAction, ServiceCategory
-from plait.schemas.base import ApiModel
+from plait.enums import AuditAction, CounterMethod, OrderKind, PaymentSource, ServiceCategory
+from plait.schemas.base import ApiModel, PageQuery
 from plait.schemas.fields import CalendarDate, EntityId
+from plait.schemas.orders import OrderFilters
 
 
-class ReportQuery(ApiModel):
-    """Inclusive branch days. Without `branchId`, the report covers every branch."""
+class CalendarResponse(ApiModel):
+    time_zone: str
+    branch_day: date
+    branch_day_ends_at: datetime
+
+
+class ReportPeriod(ApiModel):
+    """Inclusive branch days."""
 
     from_date: CalendarDate
     to_date: CalendarDate
+
+
+class ReportQuery(ReportPeriod):
+    """Without `branchId`, the report covers every branch."""
+
     branch_id: EntityId | None = None
 
 
 class RevenueMetrics(ApiModel):
-    """The revenue of one service or stylist. `soldCount` is their paid less refunded lines."""
+    """The revenue of one service, product or stylist. `soldCount` is paid less refunded lines."""
 
     id: str
     name: str
@@ -25,43 +35,85 @@ class RevenueMetrics(ApiModel):
     revenue_cents: int
 
 
+class StylistMetrics(RevenueMetrics):
+    """`revenueCents` is `serviceCents` plus `productCents`, and `soldCount` counts the services.
+
+    Tips and prepaid visits, which a service card paid, are not revenue.
+    """
+
+    service_cents: int
+    product_count: int
+    product_cents: int
+    tip_cents: int
+    prepaid_count: int
+    prepaid_value_cents: int
+
+
 class RevenueReportResponse(ApiModel):
-    """`cardSaleCents` plus either list adds up to `revenueCents`."""
+    """`revenueCents` is `cardSaleCents` plus either `stylists`, or `services` and `products`."""
 
     revenue_cents: int
     refunded_cents: int
     visit_count: int
     card_sale_cents: int
+    tip_cents: int
     services: list[RevenueMetrics]
-    stylists: list[RevenueMetrics]
+    products: list[RevenueMetrics]
+    stylists: list[StylistMetrics]
 
 
-class CashTotals(ApiModel):
-    """Money taken or returned at the counter. `refundCents` is zero or negative."""
+class SalonTransactionKind(StrEnum):
+    PAYMENT = auto()
+    REFUND = auto()
+    TOPUP = auto()
 
-    payment_cents: int
-    card_sale_cents: int
+
+class TransactionFilters(OrderFilters):
+    """The dates are those on which the money moved. A top-up is paid by `counter`."""
+
+    method: CounterMethod | None = None
+
+
+class TransactionsQuery(TransactionFilters, PageQuery):
+    """A cashier reads only the current branch day, and can omit the dates."""
+
+
+class SalonTransactionResponse(ApiModel):
+    """`amountCents` is negative for a refund. The `order…` fields are null for a top-up."""
+
+    id: str
+    kind: SalonTransactionKind
+    order_id: str | None
+    order_kind: OrderKind | None
+    order_paid_cents: int | None
+    line_names: list[str]
+    customer_name: str
+    branch_name: str
+    branch_day: date
+    time_zone: str
+    occurred_at: datetime
+    paid_by: PaymentSource
+    counter_method: CounterMethod | None
+    amount_cents: int
+
+
+class TransactionTotalsResponse(ApiModel):
+    """`totalCents` is revenue plus tips plus top-ups, all net of the negative `refundCents`."""
+
+    total_cents: int
+    revenue_cents: int
+    tip_cents: int
     topup_cents: int
     refund_cents: int
-    total_cents: int = 0
-
-    @model_validator(mode="after")
-    def calculate_total(self) -> Self:
-        taken_cents = self.payment_cents + self.card_sale_cents + self.topup_cents
-        self.total_cents = taken_cents + self.refund_cents
-        return self
 
 
-class CashierTotals(CashTotals):
-    """`staffId` and `name` are null for counter refunds that the operator recorded."""
+class MethodTotals(ApiModel):
+    """Net amounts. `unrecordedCents` was taken at the counter without a recorded method."""
 
-    staff_id: str | None
-    name: str | None
-
-
-class DayCloseResponse(CashTotals):
-    day: date
-    cashiers: list[CashierTotals]
+    cash_cents: int
+    bank_card_cents: int
+    unrecorded_cents: int
+    wallet_cents: int
 
 
 class UnusedVisits(ApiModel):

@@ -70,6 +70,7 @@ POLICIES = (
         "stylist",
         ("other_branch_staff",),
         """
+        get_calendar get_own_metrics
         list_branches list_services list_staff search_members add_member get_member
         update_member_note create_guest update_guest merge_guests link_guest
         get_member_hair_profile list_salon_orders get_default_card_price list_sold_products
@@ -90,7 +91,14 @@ POLICIES = (
     AccessPolicy(
         "cashier", (), "refund_order issue_service_card preview_counter_topup confirm_counter_topup"
     ),
-    AccessPolicy("cashier", (), "get_topup_allowance"),
+    AccessPolicy(
+        "cashier",
+        (),
+        """
+        get_topup_allowance get_day_close close_day export_day_close list_salon_transactions
+        get_transaction_totals
+        """,
+    ),
     AccessPolicy(
         "owner",
         (),
@@ -103,8 +111,8 @@ POLICIES = (
         create_coupon list_coupons update_coupon remove_coupon reactivate_coupon
         preview_campaigns send_campaign get_branch_dashboard get_salon_dashboard
         get_setup_progress get_settlement_balance get_settlement_statement list_settlement_lines
-        get_day_close get_revenue_report get_queue_report get_unused_visits list_audit_entries
-        export_members export_transactions export_settlement_statement export_day_close
+        get_revenue_report get_queue_report get_unused_visits list_audit_entries
+        export_members export_transactions export_settlement_statement export_order_lines
         get_import_template preview_import start_import get_import
         """,
     ),

@@ -1,6 +1,6 @@
 """Sales and requests that the dashboard, report, export and operator tests share."""
 
-from tests.support.orders import issue_card, pay_at_counter, pay_order
+from tests.support.orders import issue_card, pay_at_counter, pay_order, send_order
 
 TODAY = "2027-01-11"
 
@@ -18,6 +18,26 @@ def sell_at_counter(api, factory, salon, *, cashier=None, customer=None, **order
     order = factory.create_order(salon, customer or factory.create_guest(salon), **order_options)
     pay_at_counter(api, cashier or salon.owner, order.id).raise_for_status()
     return order.id
+
+
+def sell_lines(api, factory, salon, lines, **counter_payment):
+    """Return an order of `lines` that a new guest paid at the counter."""
+    guest = factory.create_guest(salon)
+    response = send_order(api, salon, guest, lines=lines, counterPayment=counter_payment)
+    return response.raise_for_status().json()
+
+
+def refund_lines(api, salon, order, *line_indexes):
+    request = {
+        "reason": "Returned",
+        "lineIds": [order["lines"][index]["id"] for index in line_indexes],
+    }
+    api.post(salon.owner, f"/orders/{order['id']}/refund", request).raise_for_status()
+
+
+def close_day(api, salon, *, cashier=None, **fields):
+    request = {"openingCents": 10_000, "countedCents": 10_000} | fields
+    return api.put(cashier or salon.owner, f"/branches/{salon.branch.id}/day-close", request)
 
 
 def sell_card(api, factory, salon, **options):

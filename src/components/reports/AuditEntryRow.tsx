@@ -17,6 +17,7 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
   service_removed: 'cut-outline',
   price_changed: 'pricetag-outline',
   member_price_changed: 'pricetag-outline',
+  day_closed: 'calculator-outline',
   tax_changed: 'document-text-outline',
   staff_invited: 'mail-outline',
   staff_joined: 'person-add-outline',

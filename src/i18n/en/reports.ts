@@ -134,6 +134,7 @@ export const reports = {
         '{{actor}} changed the standard price of {{detail}} from {{previousAmount}} to {{amount}}.',
       member_price_changed:
         '{{actor}} changed the member price of {{detail}} from {{previousAmount}} to {{amount}}.',
+      day_closed: '{{actor}} closed {{detail}}: {{amount}} counted, {{previousAmount}} expected.',
       tax_changed: '{{actor}} changed the tax shown on receipts.',
       staff_invited: '{{actor}} invited someone to join as {{detail}}.',
       staff_joined: '{{subject}} joined as {{detail}}.',

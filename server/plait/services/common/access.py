@@ -45,9 +45,16 @@ def require_branch_owner(work: UnitOfWork, actor_id: str, branch_id: str) -> Sta
     return _require_owner(require_branch_staff(work, actor_id, branch_id))
 
 
+def require_salon_cashier(work: UnitOfWork, actor_id: str, salon_id: str) -> Staff:
+    return _require_cashier_role(require_salon_staff(work, actor_id, salon_id))
+
+
 def require_branch_cashier(work: UnitOfWork, actor_id: str, branch_id: str) -> Staff:
-    staff = require_branch_staff(work, actor_id, branch_id)
-    if not (staff.is_cashier or staff.is_owner):
+    return _require_cashier_role(require_branch_staff(work, actor_id, branch_id))
+
+
+def _require_cashier_role(staff: Staff) -> Staff:
+    if not staff.is_cashier:
         raise CashierRequiredError
     return staff
 
@@ -60,8 +67,7 @@ def _require_owner(staff: Staff) -> Staff:
 
 def require_cashier(staff: Staff, customer_id: str) -> None:
     """Require the owner, or a cashier who is not the customer `customer_id`."""
-    if not staff.is_cashier:
-        raise CashierRequiredError
+    _require_cashier_role(staff)
     require_other_customer(staff, customer_id)
 
 

@@ -6,7 +6,7 @@ from datetime import UTC, datetime
 from typing import Annotated, Any, NamedTuple, TypeVar
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import Select
+from sqlalchemy import Select, SQLColumnExpression
 from sqlalchemy.orm import InstrumentedAttribute
 
 from plait.errors.base import InvalidCursorError
@@ -15,6 +15,7 @@ from plait.services.common.unit_of_work import UnitOfWork
 
 RowT = TypeVar("RowT")
 ItemT = TypeVar("ItemT")
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 SortKeyT = TypeVar("SortKeyT")
 
 _CursorTime = Annotated[
@@ -42,6 +43,28 @@ def decode_cursor(adapter: TypeAdapter[SortKeyT], cursor: str) -> SortKeyT:
         raise InvalidCursorError from error
 
 
+def limit_to_page(
+    statement: SelectT,
+    query: PageQuery,
+    sort_column: SQLColumnExpression[Any],
+    sort_order: SortOrder,
+    id_column: SQLColumnExpression[str],
+) -> SelectT:
+    """Select the page after `query.cursor`, and one more row, which shows that another follows."""
+    adapter, is_descending = sort_order
+    if query.cursor:
+        last_value, last_id = decode_cursor(adapter, query.cursor)
+        statement = statement.where(
+            (sort_column < last_value) | ((sort_column == last_value) & (id_column < last_id))
+            if is_descending
+            else (sort_column > last_value) | ((sort_column == last_value) & (id_column > last_id))
+        )
+    ordering = [
+        column.desc() if is_descending else column.asc() for column in (sort_column, id_column)
+    ]
+    return statement.order_by(*ordering).limit(query.limit + 1)
+
+
 def fetch_page(
     work: UnitOfWork,
     statement: Select[RowT],
@@ -53,23 +76,12 @@ def fetch_page(
     build_item: Callable[[RowT], ItemT],
 ) -> Page[ItemT]:
     """Return one page of the entities that `statement` selects. `id_column` breaks ties."""
-    adapter, is_descending = sort_order
-
-    if query.cursor:
-        last_value, last_id = decode_cursor(adapter, query.cursor)
-        statement = statement.where(
-            (sort_column < last_value) | ((sort_column == last_value) & (id_column < last_id))
-            if is_descending
-            else (sort_column > last_value) | ((sort_column == last_value) & (id_column > last_id))
-        )
-    ordering = [
-        column.desc() if is_descending else column.asc() for column in (sort_column, id_column)
-    ]
-    rows = work.session.scalars(statement.order_by(*ordering).limit(query.limit + 1)).all()
+    page = limit_to_page(statement, query, sort_column, sort_order, id_column)
+    rows = work.session.scalars(page).all()
 
     page_rows = rows[: query.limit]
     next_cursor = None
     if len(rows) > query.limit:
         sort_key = (getattr(page_rows[-1], sort_column.key), getattr(page_rows[-1], id_column.key))
-        next_cursor = encode_cursor(adapter, sort_key)
+        next_cursor = encode_cursor(sort_order.cursor_adapter, sort_key)
     return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)

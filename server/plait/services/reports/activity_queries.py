@@ -1,31 +1,20 @@
 """The definitions of revenue and visits, shared by the dashboard and the reports.
 
-The statements are built once, because building them costs more than executing them. Their bound
-parameters are `branch_ids`, the inclusive branch days `from_date` and `to_date`, and `now`.
+The statements are built once, because building them costs more than executing them. They take
+`ReportScope.parameters`, and `now` where they read a ticket's status.
 """
 
-from datetime import date
-
 from sqlalchemy import ColumnElement, bindparam, func, select, union_all
-from sqlalchemy.orm import InstrumentedAttribute
 
 from plait.enums import TicketStatus
 from plait.models.orders import Order, Refund
 from plait.models.queue import QueueTicket
 from plait.services.common.aggregates import build_integer_sum
+from plait.services.reports.scope import build_scope_filter
 
-IS_BRANCH_ORDER = Order.branch_id.in_(bindparam("branch_ids"))
-IS_BRANCH_REFUND = Refund.branch_id.in_(bindparam("branch_ids"))
-IS_BRANCH_TICKET = QueueTicket.branch_id.in_(bindparam("branch_ids"))
-
-
-def _build_range_filter(day_column: InstrumentedAttribute[date | None]) -> ColumnElement[bool]:
-    return day_column.between(bindparam("from_date"), bindparam("to_date"))
-
-
-IS_PAID_IN_RANGE = IS_BRANCH_ORDER & _build_range_filter(Order.paid_day)
-IS_REFUNDED_IN_RANGE = IS_BRANCH_REFUND & _build_range_filter(Refund.branch_day)
-IS_TICKET_IN_RANGE = IS_BRANCH_TICKET & _build_range_filter(QueueTicket.branch_day)
+IS_PAID_IN_SCOPE = build_scope_filter(Order.branch_id, Order.paid_day)
+IS_REFUNDED_IN_SCOPE = build_scope_filter(Refund.branch_id, Refund.branch_day)
+IS_TICKET_IN_SCOPE = build_scope_filter(QueueTicket.branch_id, QueueTicket.branch_day)
 
 # An expired `serving` ticket is done even before the expiry job has closed it.
 IS_TICKET_DONE = (QueueTicket.status == TicketStatus.DONE) | (
@@ -33,8 +22,8 @@ IS_TICKET_DONE = (QueueTicket.status == TicketStatus.DONE) | (
 )
 
 VISIT_COUNT = (
-    select(func.count()).where(IS_TICKET_IN_RANGE, IS_TICKET_DONE).scalar_subquery()
-    + select(func.count()).where(IS_PAID_IN_RANGE, Order.is_visit).scalar_subquery()
+    select(func.count()).where(IS_TICKET_IN_SCOPE, IS_TICKET_DONE).scalar_subquery()
+    + select(func.count()).where(IS_PAID_IN_SCOPE, Order.is_visit).scalar_subquery()
 )
 
 _PAID_REVENUE = build_integer_sum(Order.paid_cents - Order.tip_cents)
@@ -42,10 +31,10 @@ _REFUNDED_REVENUE = build_integer_sum(Refund.amount_cents - Refund.tip_cents)
 
 _DAILY_AMOUNTS = union_all(
     select(Order.paid_day.label("day"), _PAID_REVENUE.label("cents"))
-    .where(IS_PAID_IN_RANGE)
+    .where(IS_PAID_IN_SCOPE)
     .group_by(Order.paid_day),
     select(Refund.branch_day, -_REFUNDED_REVENUE)
-    .where(IS_REFUNDED_IN_RANGE)
+    .where(IS_REFUNDED_IN_SCOPE)
     .group_by(Refund.branch_day),
 ).subquery()
 
@@ -59,5 +48,5 @@ def build_revenue_sum(
 ) -> ColumnElement[int]:
     """Return the payments that match `payment_filter` less the refunds of `refund_filter`."""
     payments = select(_PAID_REVENUE).where(payment_filter)
-    refunds = select(_REFUNDED_REVENUE).join_from(Refund, Order).where(refund_filter)
+    refunds = select(_REFUNDED_REVENUE).where(refund_filter)
     return payments.scalar_subquery() - refunds.scalar_subquery()

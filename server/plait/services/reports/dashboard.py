@@ -14,22 +14,23 @@ from plait.rules.branch_time import convert_to_local_time, get_branch_day
 from plait.rules.report_metrics import calculate_average_minutes, calculate_percent
 from plait.schemas.dashboard import DailyRevenue, DashboardResponse
 from plait.services.common import access
+from plait.services.common.salon_dates import get_salon_time_zone
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.reports.activity_queries import (
-    IS_BRANCH_ORDER,
-    IS_BRANCH_REFUND,
-    IS_BRANCH_TICKET,
-    IS_TICKET_IN_RANGE,
+    IS_TICKET_IN_SCOPE,
     SELECT_DAILY_REVENUE,
     VISIT_COUNT,
     build_revenue_sum,
 )
-from plait.services.reports.scope import require_owned_branches
+from plait.services.reports.scope import ReportScope
 
 CHART_DAY_COUNT = 30
 COMPARISON_OFFSET = timedelta(weeks=1)
 
-_IS_UNPAID = IS_BRANCH_ORDER & (Order.status == OrderStatus.OPEN)
+_IS_BRANCH_ORDER = Order.branch_id.in_(bindparam("branch_ids"))
+_IS_BRANCH_REFUND = Refund.branch_id.in_(bindparam("branch_ids"))
+_IS_BRANCH_TICKET = QueueTicket.branch_id.in_(bindparam("branch_ids"))
+_IS_UNPAID = _IS_BRANCH_ORDER & (Order.status == OrderStatus.OPEN)
 
 _SELECT_TIME_ZONE = select(Branch.time_zone).where(Branch.id == bindparam("branch_id"))
 
@@ -37,7 +38,7 @@ _SELECT_TOTALS = select(
     VISIT_COUNT.label("visit_count"),
     select(func.count())
     .where(
-        IS_BRANCH_TICKET,
+        _IS_BRANCH_TICKET,
         QueueTicket.status == TicketStatus.WAITING,
         QueueTicket.expires_at > bindparam("now"),
     )
@@ -45,16 +46,16 @@ _SELECT_TOTALS = select(
     select(func.count()).where(_IS_UNPAID).label("unpaid_bill_count"),
     select(func.min(Order.created_at)).where(_IS_UNPAID).label("oldest_unpaid_at"),
     build_revenue_sum(
-        IS_BRANCH_ORDER
+        _IS_BRANCH_ORDER
         & (Order.paid_day == bindparam("comparison_day"))
         & (Order.paid_at <= bindparam("comparison_time")),
-        IS_BRANCH_REFUND
+        _IS_BRANCH_REFUND
         & (Refund.branch_day == bindparam("comparison_day"))
         & (Refund.completed_at <= bindparam("comparison_time")),
     ).label("comparison_cents"),
 )
 
-_SELECT_CALL_TIMES = select(QueueTicket.joined_at, QueueTicket.called_at).where(IS_TICKET_IN_RANGE)
+_SELECT_CALL_TIMES = select(QueueTicket.joined_at, QueueTicket.called_at).where(IS_TICKET_IN_SCOPE)
 
 
 @dataclass(frozen=True)
@@ -74,29 +75,29 @@ class _TimeZoneMetrics:
 @read_only
 def get_branch_dashboard(work: UnitOfWork, *, actor_id: str, branch_id: str) -> DashboardResponse:
     access.require_branch_owner(work, actor_id, branch_id)
-    [branch] = work.fetch_rows(_SELECT_TIME_ZONE, {"branch_id": branch_id})
-    return _build_response([_load_metrics(work, branch.time_zone, [branch_id])])
+    time_zone = work.session.scalars(_SELECT_TIME_ZONE, {"branch_id": branch_id}).one()
+    return _build_response([_load_metrics(work, time_zone, [branch_id])])
 
 
 @read_only
 def get_salon_dashboard(work: UnitOfWork, *, actor_id: str, salon_id: str) -> DashboardResponse:
+    access.require_salon_owner(work, actor_id, salon_id)
+    # Deactivated branches are included, because their history still counts.
+    branches = select(Branch.id, Branch.time_zone).where(Branch.salon_id == salon_id)
     branch_ids_by_time_zone = defaultdict(list)
-    for branch_id, time_zone in require_owned_branches(work, actor_id, salon_id).items():
+    for branch_id, time_zone in work.session.execute(branches):
         branch_ids_by_time_zone[time_zone].append(branch_id)
     groups = [
         _load_metrics(work, time_zone, branch_ids)
         for time_zone, branch_ids in branch_ids_by_time_zone.items()
     ]
-    return _build_response(groups or [_load_metrics(work, "UTC", [])])
+    return _build_response(groups or [_load_metrics(work, get_salon_time_zone(work, salon_id), [])])
 
 
 def _load_metrics(work: UnitOfWork, time_zone: str, branch_ids: list[str]) -> _TimeZoneMetrics:
     now = work.now
     today = get_branch_day(now, time_zone)
-    parameters = {
-        "branch_ids": branch_ids,
-        "from_date": today,
-        "to_date": today,
+    parameters = ReportScope(branch_ids, today, today).parameters | {
         "now": now,
         "comparison_day": today - COMPARISON_OFFSET,
         # Subtracting from the local time keeps the time of day across a daylight saving change.
@@ -104,10 +105,10 @@ def _load_metrics(work: UnitOfWork, time_zone: str, branch_ids: list[str]) -> _T
     }
     chart_parameters = parameters | {"from_date": today - timedelta(days=CHART_DAY_COUNT - 1)}
 
-    [totals] = work.fetch_rows(_SELECT_TOTALS, parameters)
-    daily_revenue = work.fetch_rows(SELECT_DAILY_REVENUE, chart_parameters)
+    totals = work.session.execute(_SELECT_TOTALS, parameters).one()
+    daily_revenue = work.session.execute(SELECT_DAILY_REVENUE, chart_parameters).all()
     revenue_by_day: Counter[date] = Counter(dict(daily_revenue))
-    call_times = work.fetch_rows(_SELECT_CALL_TIMES, parameters)
+    call_times = work.session.execute(_SELECT_CALL_TIMES, parameters)
     waits = [called_at - joined_at for joined_at, called_at in call_times if called_at]
     return _TimeZoneMetrics(today, revenue_by_day, waits, **totals._asdict())
 

@@ -6,11 +6,12 @@ from sqlalchemy import case, func, select
 
 from plait.enums import TicketStatus
 from plait.models.queue import QueueTicket
+from plait.models.salons import Branch
 from plait.rules.branch_time import BRANCH_DAY_START, convert_to_local_time
 from plait.rules.report_metrics import calculate_average_minutes, calculate_percent
 from plait.schemas.reports import HourlyTicketCount, QueueReportResponse, ReportQuery
 from plait.services.common.unit_of_work import UnitOfWork, read_only
-from plait.services.reports.activity_queries import IS_TICKET_DONE, IS_TICKET_IN_RANGE
+from plait.services.reports.activity_queries import IS_TICKET_DONE, IS_TICKET_IN_SCOPE
 from plait.services.reports.scope import require_report_scope
 
 _BRANCH_DAY_HOURS = [*range(BRANCH_DAY_START.hour, 24), *range(BRANCH_DAY_START.hour)]
@@ -27,12 +28,14 @@ _SELECT_COUNTS = select(
     func.count(case((QueueTicket.status == TicketStatus.NO_SHOW, 1))).label("no_show"),
     func.count(case((_IS_CALLED_WITH_QUOTE, 1))).label("quoted"),
     func.count(case((_IS_CALLED_WITHIN_WINDOW, 1))).label("within_window"),
-).where(IS_TICKET_IN_RANGE)
+).where(IS_TICKET_IN_SCOPE)
 
 # SQL has no portable form of timestamp subtraction or time zone conversion.
-_SELECT_TICKET_TIMES = select(
-    QueueTicket.branch_id, QueueTicket.joined_at, QueueTicket.called_at
-).where(IS_TICKET_IN_RANGE)
+_SELECT_TICKET_TIMES = (
+    select(Branch.time_zone, QueueTicket.joined_at, QueueTicket.called_at)
+    .join_from(QueueTicket, Branch)
+    .where(IS_TICKET_IN_SCOPE)
+)
 
 
 @read_only
@@ -40,12 +43,11 @@ def get_queue_report(
     work: UnitOfWork, *, actor_id: str, salon_id: str, query: ReportQuery
 ) -> QueueReportResponse:
     scope = require_report_scope(work, actor_id, salon_id, query)
-    counts = work.session.execute(_SELECT_COUNTS, scope.parameters).one()
+    counts = work.session.execute(_SELECT_COUNTS, scope.parameters | {"now": work.now}).one()
     tickets = work.session.execute(_SELECT_TICKET_TIMES, scope.parameters).all()
     waits = [called_at - joined_at for _, joined_at, called_at in tickets if called_at]
     joins_by_hour = Counter(
-        convert_to_local_time(joined_at, scope.time_zones_by_branch_id[branch_id]).hour
-        for branch_id, joined_at, _ in tickets
+        convert_to_local_time(joined_at, time_zone).hour for time_zone, joined_at, _ in tickets
     )
     return QueueReportResponse(
         ticket_count=len(tickets),

@@ -1,48 +1,51 @@
-"""Revenue by service and by stylist."""
+"""Revenue by service and product, and each stylist's payroll metrics."""
 
-from collections.abc import Callable, Iterator
-from typing import NamedTuple
+from collections import defaultdict
+from collections.abc import Callable, Iterable, Sequence
+from typing import NamedTuple, TypeVar
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, func, select
 
 from plait.enums import OrderKind, OrderLineKind, PaymentSource
 from plait.models.orders import Order, OrderLine, Refund, RefundLine
-from plait.models.salons import Service
-from plait.models.staff import Staff
-from plait.models.users import User
-from plait.schemas.reports import ReportQuery, RevenueMetrics, RevenueReportResponse
+from plait.models.salons import Branch, Service
+from plait.schemas.reports import (
+    ReportPeriod,
+    ReportQuery,
+    RevenueMetrics,
+    RevenueReportResponse,
+    StylistMetrics,
+)
+from plait.services.common import access
 from plait.services.common.aggregates import build_integer_sum
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.reports.activity_queries import (
-    IS_PAID_IN_RANGE,
-    IS_REFUNDED_IN_RANGE,
+    IS_PAID_IN_SCOPE,
+    IS_REFUNDED_IN_SCOPE,
     VISIT_COUNT,
-    build_revenue_sum,
 )
-from plait.services.reports.scope import ReportScope, require_report_scope
-
-_IS_CARD_SALE = Order.kind == OrderKind.CARD_SALE
-_IS_SERVICE_SALE = ~_IS_CARD_SALE & (Order.paid_by != PaymentSource.SERVICE_CARD)
-
-_SELECT_TOTALS = select(
-    build_revenue_sum(IS_PAID_IN_RANGE, IS_REFUNDED_IN_RANGE).label("revenue_cents"),
-    build_revenue_sum(IS_PAID_IN_RANGE & _IS_CARD_SALE, IS_REFUNDED_IN_RANGE & _IS_CARD_SALE).label(
-        "card_sale_cents"
-    ),
-    select(build_integer_sum(Refund.amount_cents))
-    .where(IS_REFUNDED_IN_RANGE)
-    .label("refunded_cents"),
-    VISIT_COUNT.label("visit_count"),
+from plait.services.reports.scope import (
+    ReportScope,
+    build_bounded_scope,
+    load_staff_names,
+    require_report_scope,
 )
 
+MetricsT = TypeVar("MetricsT", bound=RevenueMetrics)
 
-class _LineMetrics(NamedTuple):
-    """A signed contribution to the revenue of one service and one stylist."""
 
-    service_id: str
+class _LineSum(NamedTuple):
+    """The paid lines that share the first six fields or, negated, the refunded ones."""
+
+    kind: OrderLineKind
+    name: str
+    service_id: str | None
     staff_id: str
-    sold_count: int
+    order_kind: OrderKind
+    paid_by: PaymentSource
+    line_count: int
     cents: int
+    prepaid_value_cents: int
 
 
 @read_only
@@ -50,49 +53,135 @@ def get_revenue_report(
     work: UnitOfWork, *, actor_id: str, salon_id: str, query: ReportQuery
 ) -> RevenueReportResponse:
     scope = require_report_scope(work, actor_id, salon_id, query)
-    parts = list(_load_line_metrics(work, scope))
+    sums = _load_line_sums(work, scope)
+    sales = [row for row in sums if row.kind is not OrderLineKind.TIP]
     services = select(Service.id, Service.name).where(Service.salon_id == salon_id)
-    stylists = select(Staff.id, User.display_name).join(User).where(Staff.salon_id == salon_id)
-    totals = work.session.execute(_SELECT_TOTALS, scope.parameters).mappings().one()
+    service_names = dict(work.session.execute(services).all())
+    staff_names = load_staff_names(work, salon_id)
+    by_service = _group_sums(
+        _filter_sales(sums, OrderLineKind.SERVICE), lambda row: str(row.service_id)
+    )
+    by_product = _group_sums(
+        _filter_sales(sums, OrderLineKind.PRODUCT), lambda row: row.name.casefold()
+    )
+    by_stylist = _group_sums(
+        (row for row in sums if row.order_kind is OrderKind.SERVICES), lambda row: row.staff_id
+    )
+    visit_parameters = scope.parameters | {"now": work.now}
     return RevenueReportResponse(
-        services=_sum_metrics(work, services, parts, lambda part: part.service_id),
-        stylists=_sum_metrics(work, stylists, parts, lambda part: part.staff_id),
-        **totals,
+        revenue_cents=_sum_cents(sales),
+        refunded_cents=-_sum_cents(row for row in sales if row.line_count < 0),
+        visit_count=work.session.scalars(select(VISIT_COUNT), visit_parameters).one(),
+        card_sale_cents=_sum_cents(row for row in sums if row.order_kind is OrderKind.CARD_SALE),
+        tip_cents=_sum_cents(_filter_sales(sums, OrderLineKind.TIP)),
+        services=_rank_metrics(
+            _build_metrics(key, service_names[key], rows) for key, rows in by_service.items()
+        ),
+        products=_rank_metrics(
+            _build_metrics(key, rows[0].name, rows) for key, rows in by_product.items()
+        ),
+        stylists=_rank_metrics(
+            _build_stylist_metrics(key, staff_names[key], rows) for key, rows in by_stylist.items()
+        ),
     )
 
 
-def _load_line_metrics(work: UnitOfWork, scope: ReportScope) -> Iterator[_LineMetrics]:
-    """Yield the totals of the paid service lines, then those of the refunded ones."""
-    lines = (
-        select(OrderLine.service_id, OrderLine.staff_id)
-        .join(Order)
-        .where(_IS_SERVICE_SALE, OrderLine.kind == OrderLineKind.SERVICE)
-        .group_by(OrderLine.service_id, OrderLine.staff_id)
+@read_only
+def get_own_metrics(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, period: ReportPeriod
+) -> StylistMetrics:
+    """Return the caller's metrics at every branch, including those that they have left."""
+    staff = access.require_salon_staff(work, actor_id, salon_id)
+    branch_ids = work.session.scalars(select(Branch.id).where(Branch.salon_id == salon_id)).all()
+    scope = build_bounded_scope(branch_ids, period)
+    sums = _load_line_sums(work, scope, OrderLine.staff_id == staff.id)
+    return _build_stylist_metrics(staff.id, staff.user.display_name, sums)
+
+
+def _load_line_sums(
+    work: UnitOfWork, scope: ReportScope, *conditions: ColumnElement[bool]
+) -> list[_LineSum]:
+    keys = (
+        OrderLine.kind,
+        OrderLine.name,
+        OrderLine.service_id,
+        OrderLine.staff_id,
+        Order.kind,
+        Order.paid_by,
     )
-    payments = lines.add_columns(func.count(), build_integer_sum(OrderLine.paid_cents))
+    prepaid_value = build_integer_sum(OrderLine.prepaid_value_cents)
+    payments = (
+        select(*keys, func.count(), build_integer_sum(OrderLine.paid_cents), prepaid_value)
+        .join_from(Order, OrderLine)
+        .where(IS_PAID_IN_SCOPE)
+    )
     refunds = (
-        lines.add_columns(-func.count(), -build_integer_sum(RefundLine.amount_cents))
-        .join_from(OrderLine, RefundLine)
-        .join_from(RefundLine, Refund)
+        select(*keys, -func.count(), -build_integer_sum(RefundLine.amount_cents), -prepaid_value)
+        .join_from(Refund, RefundLine)
+        .join_from(RefundLine, OrderLine)
+        .join_from(OrderLine, Order)
+        .where(IS_REFUNDED_IN_SCOPE)
     )
-    for statement in (payments.where(IS_PAID_IN_RANGE), refunds.where(IS_REFUNDED_IN_RANGE)):
-        yield from map(_LineMetrics._make, work.session.execute(statement, scope.parameters))
+    return [
+        _LineSum._make(row)
+        for lines in (payments, refunds)
+        for row in work.session.execute(lines.where(*conditions).group_by(*keys), scope.parameters)
+    ]
 
 
-def _sum_metrics(
-    work: UnitOfWork,
-    names: Select[str, str],
-    parts: list[_LineMetrics],
-    get_share_id: Callable[[_LineMetrics], str],
-) -> list[RevenueMetrics]:
-    """Sum `parts` for each (id, name) row of `names`, largest revenue first."""
-    shares = {
-        share_id: RevenueMetrics(id=share_id, name=name, sold_count=0, revenue_cents=0)
-        for share_id, name in work.session.execute(names)
-    }
-    for part in parts:
-        share = shares[get_share_id(part)]
-        share.sold_count += part.sold_count
-        share.revenue_cents += part.cents
-    nonzero_shares = [share for share in shares.values() if share.sold_count or share.revenue_cents]
-    return sorted(nonzero_shares, key=lambda share: (-share.revenue_cents, share.name))
+def _build_metrics(metrics_id: str, name: str, sums: Sequence[_LineSum]) -> RevenueMetrics:
+    return RevenueMetrics(
+        id=metrics_id, name=name, sold_count=_count_lines(sums), revenue_cents=_sum_cents(sums)
+    )
+
+
+def _build_stylist_metrics(staff_id: str, name: str, sums: Sequence[_LineSum]) -> StylistMetrics:
+    services = _filter_sales(sums, OrderLineKind.SERVICE)
+    products = _filter_sales(sums, OrderLineKind.PRODUCT)
+    redemptions = [row for row in sums if row.paid_by is PaymentSource.SERVICE_CARD]
+    return StylistMetrics(
+        id=staff_id,
+        name=name,
+        sold_count=_count_lines(services),
+        revenue_cents=_sum_cents(services + products),
+        service_cents=_sum_cents(services),
+        product_count=_count_lines(products),
+        product_cents=_sum_cents(products),
+        tip_cents=_sum_cents(_filter_sales(sums, OrderLineKind.TIP)),
+        prepaid_count=_count_lines(redemptions),
+        prepaid_value_cents=sum(row.prepaid_value_cents for row in redemptions),
+    )
+
+
+def _filter_sales(sums: Iterable[_LineSum], kind: OrderLineKind) -> list[_LineSum]:
+    """Return the sums of `kind`, without the sales and redemptions of service cards."""
+    return [
+        row
+        for row in sums
+        if row.kind is kind
+        and row.order_kind is OrderKind.SERVICES
+        and row.paid_by is not PaymentSource.SERVICE_CARD
+    ]
+
+
+def _group_sums(
+    sums: Iterable[_LineSum], get_key: Callable[[_LineSum], str]
+) -> dict[str, list[_LineSum]]:
+    groups = defaultdict(list)
+    for row in sums:
+        groups[get_key(row)].append(row)
+    return groups
+
+
+def _rank_metrics(metrics: Iterable[MetricsT]) -> list[MetricsT]:
+    """Return the `metrics` that have a nonzero value, largest revenue first."""
+    rows = [row for row in metrics if any(row.model_dump(exclude={"id", "name"}).values())]
+    return sorted(rows, key=lambda row: (-row.revenue_cents, row.name))
+
+
+def _sum_cents(sums: Iterable[_LineSum]) -> int:
+    return sum(row.cents for row in sums)
+
+
+def _count_lines(sums: Iterable[_LineSum]) -> int:
+    return sum(row.line_count for row in sums)

@@ -1,14 +1,26 @@
 import csv
 from codecs import BOM_UTF8
-from io import StringIO
+from datetime import date
+from io import BytesIO, StringIO
 
 import pytest
+from python_calamine import CalamineWorkbook
 
+from plait.models.salons import Salon
+from plait.routes.spreadsheets import XLSX_MEDIA_TYPE
+from tests.support.api_client import select_fields
 from tests.support.operator import record_transfer
 from tests.support.orders import refund_order
-from tests.support.reports import TODAY, sell_at_counter, sell_card, sell_from_balance
+from tests.support.reports import (
+    TODAY,
+    close_day,
+    sell_at_counter,
+    sell_card,
+    sell_from_balance,
+    sell_lines,
+)
 
-SALON_EXPORTS = ["members", "transactions", "statement"]
+SALON_EXPORTS = ["members", "transactions", "order-lines", "statement"]
 
 
 def read_rows(response):
@@ -74,7 +86,6 @@ def test_name_that_resembles_a_formula_stays_text(api, factory, salon, name, col
 
 def test_transaction_row_has_local_time_and_numeric_amounts(api, factory, salon):
     order_id = sell_from_balance(api, factory, salon, coupon_columns={"value": 1000})
-    refund_order(api, salon.owner, order_id)
 
     assert read_rows(request_export(api, salon, "transactions")) == [
         {
@@ -87,9 +98,11 @@ def test_transaction_row_has_local_time_and_numeric_amounts(api, factory, salon)
             "Paid by": "Balance with coupon",
             "Discount": "10.00",
             "Paid": "50.00",
-            "Refunded": "50.00",
-            "Refund day": TODAY,
-            "Refund reason": "Uneven fringe",
+            "Revenue": "50.00",
+            "Tip": "0.00",
+            "Tax": "0.00",
+            "Refund reason": "",
+            "Receipt": "1",
             "Bill ID": order_id,
         }
     ]
@@ -134,3 +147,61 @@ def test_day_close_has_a_row_per_cashier_and_a_total(api, factory, salon):
         ("Maya", "80.00"),
         ("All cashiers", "580.00"),
     ]
+
+
+def test_day_close_total_row_has_the_cash_count(api, salon):
+    close_day(api, salon, countedCents=9800)
+
+    [row] = read_rows(api.get(salon.owner, f"/branches/{salon.branch.id}/exports/day-close"))
+
+    fields = select_fields(row, "Cash expected", "Cash counted", "Difference", "Closed by")
+    assert fields == ("100.00", "98.00", "-2.00", "Camille")
+
+
+@pytest.mark.parametrize("name", ["transactions", "order-lines"])
+def test_refund_is_a_negative_row_on_its_own_day(api, factory, salon, clock, name):
+    order = sell_lines(api, factory, salon, [{"productName": "Dryer", "priceCents": 15_000}])
+    clock.advance_time(days=1)
+    refund_order(api, salon.owner, order["id"])
+
+    [row] = read_rows(request_export(api, salon, name, fromDate="2027-01-12"))
+
+    assert select_fields(row, "Business day", "Type", "Paid") == ("2027-01-12", "Refund", "-150.00")
+
+
+def test_line_taxes_add_up_to_the_tax_on_the_receipt(api, factory, salon):
+    factory.update_row(Salon, salon.id, tax_rate_basis_points=2000)
+    cut = {"serviceId": salon.service.id, "priceCents": 7000, "priceReason": "Regular"}
+    comb = {
+        "productName": "Comb",
+        "priceCents": 1000,
+        "staffId": factory.create_staff(salon).staff_id,
+    }
+    order = sell_lines(api, factory, salon, [cut, comb], method="cash", tipCents=500)
+
+    rows = read_rows(request_export(api, salon, "order-lines"))
+
+    columns = ("Line", "Stylist", "Listed price", "Paid", "Revenue", "Tax", "Paid by")
+    assert order["taxCents"] == 1333
+    assert [select_fields(row, *columns) for row in rows] == [
+        ("Service", "Camille", "80.00", "70.00", "70.00", "11.66", "Cash"),
+        ("Product", "Maya", "10.00", "10.00", "10.00", "1.67", "Cash"),
+        ("Tip", "Camille", "5.00", "5.00", "0.00", "0.00", "Cash"),
+    ]
+
+
+def test_xlsx_export_has_typed_cells_and_names_the_salon_branch_and_period(api, factory, salon):
+    sell_at_counter(api, factory, salon)
+
+    response = api.get(
+        salon.owner,
+        f"/salons/{salon.id}/exports/transactions?fromDate=2027-01-01",
+        headers={"Accept": XLSX_MEDIA_TYPE},
+    )
+
+    sheet = CalamineWorkbook.from_filelike(BytesIO(response.content)).get_sheet_by_index(0)
+    row = dict(zip(*sheet.to_python(), strict=True))
+    assert select_fields(row, "Business day", "Paid") == (date(2027, 1, 11), 80)
+    assert response.headers["Content-Disposition"] == (
+        "attachment; filename=Atelier-Lune_Marais_transactions_2027-01-01_2027-01-11.xlsx"
+    )

@@ -3,10 +3,13 @@ import pytest
 from plait.enums import CouponKind
 from plait.models.orders import ServiceCard
 from plait.models.salons import Service
+from tests.support.api_client import select_fields
 from tests.support.orders import (
     create_care_service,
     create_colour_service,
+    issue_card,
     pay_order,
+    redeem_guest_card,
     refund_order,
     send_order,
 )
@@ -14,9 +17,11 @@ from tests.support.reports import (
     TODAY,
     get_salon_report,
     redeem_card,
+    refund_lines,
     sell_at_counter,
     sell_card,
     sell_from_balance,
+    sell_lines,
 )
 
 FIFTEEN_PERCENT = {"kind": CouponKind.PERCENT_OFF, "value": 15}
@@ -126,3 +131,60 @@ def test_reversed_or_overlong_range_is_refused(api, salon, from_date):
     response = api.get(salon.owner, f"/salons/{salon.id}/reports/revenue", params=params)
 
     assert response.json()["code"] == "invalid_report_range"
+
+
+@pytest.fixture
+def stylist(factory, salon):
+    return factory.create_staff(salon)
+
+
+@pytest.fixture
+def shared_order(api, factory, salon, stylist):
+    """The stylist's cut, shampoo and tip, and the same product sold by the owner."""
+    lines = [
+        {"serviceId": salon.service.id, "staffId": stylist.staff_id},
+        {"productName": "Shampoo", "priceCents": 2400, "staffId": stylist.staff_id},
+        {"productName": "shampoo", "priceCents": 2000},
+    ]
+    return sell_lines(api, factory, salon, lines, tipCents=500)
+
+
+@pytest.mark.usefixtures("shared_order")
+def test_products_are_revenue_and_tips_are_not(api, salon):
+    report = get_report(api, salon)
+
+    [product] = report["products"]
+    assert select_fields(report, "revenueCents", "tipCents") == (12_400, 500)
+    assert select_fields(product, "soldCount", "revenueCents") == (2, 4400)
+    assert get_cents_by_name(report["stylists"]) == {"Maya": 10_400, "Camille": 2000}
+
+
+def test_line_refund_reduces_only_the_metrics_of_its_lines(api, salon, shared_order):
+    refund_lines(api, salon, shared_order, 1, 3)
+
+    report = get_report(api, salon)
+
+    metrics = select_fields(report["stylists"][0], "serviceCents", "productCents", "tipCents")
+    assert (metrics, report["refundedCents"]) == ((8000, 0, 0), 2400)
+
+
+@pytest.mark.usefixtures("shared_order")
+def test_own_metrics_equal_the_stylists_row_in_the_owners_report(api, salon, stylist):
+    period = {"fromDate": TODAY, "toDate": TODAY}
+
+    metrics = api.get(stylist, f"/salons/{salon.id}/reports/own-metrics", params=period).json()
+
+    assert metrics == get_report(api, salon)["stylists"][0]
+
+
+def test_prepaid_values_of_all_uses_add_up_to_the_cards_price(api, factory, salon):
+    guest = factory.create_guest(salon)
+    sale = issue_card(api, salon, guest, usesTotal=3, priceCents=10_000).json()
+    card = factory.get_row(ServiceCard, sale["serviceCardId"])
+    for _ in range(3):
+        redeem_guest_card(api, salon.owner, factory.create_order(salon, guest), card)
+
+    [metrics] = get_report(api, salon)["stylists"]
+
+    fields = select_fields(metrics, "prepaidCount", "prepaidValueCents", "revenueCents")
+    assert fields == (3, 10_000, 0)

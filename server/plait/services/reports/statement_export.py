@@ -1,17 +1,10 @@
-"""The settlement statement and the day close as CSV."""
-
-from datetime import date
-
 from plait.enums import SettlementKind
-from plait.models.salons import Branch
 from plait.rules.branch_time import convert_to_local_time
 from plait.rules.spreadsheets import Cell, Spreadsheet, convert_to_units
-from plait.schemas.reports import CashTotals
 from plait.schemas.settlement import SettlementPeriod
 from plait.services.common import access
 from plait.services.common.salon_dates import get_salon_time_zone
 from plait.services.common.unit_of_work import UnitOfWork, read_only
-from plait.services.reports import day_close
 from plait.services.settlement import statements as settlement_statements
 
 _SETTLEMENT_STATEMENT_HEADER = (
@@ -22,16 +15,6 @@ _SETTLEMENT_STATEMENT_HEADER = (
     "Details",
     "Branch",
     "Bill ID",
-)
-_DAY_CLOSE_HEADER = (
-    "Business day",
-    "Branch",
-    "Cashier",
-    "Counter payments",
-    "Service card sales",
-    "Top-ups",
-    "Counter refunds",
-    "Total",
 )
 _KIND_LABELS = {
     SettlementKind.PAYMENT: "Payment",
@@ -72,29 +55,3 @@ def export_settlement_statement(
         )
     name_parts = (owner.salon.name, "statement", period.from_date, period.to_date)
     return Spreadsheet(name_parts, _SETTLEMENT_STATEMENT_HEADER, rows)
-
-
-@read_only
-def export_day_close(
-    work: UnitOfWork, *, actor_id: str, branch_id: str, day: date | None
-) -> Spreadsheet:
-    access.require_branch_owner(work, actor_id, branch_id)
-    branch = work.get_row(Branch, branch_id)
-    report = day_close.load_day_close(work, branch, day)
-
-    def build_row(label: str, totals: CashTotals) -> list[Cell]:
-        amounts = (
-            totals.payment_cents,
-            totals.card_sale_cents,
-            totals.topup_cents,
-            totals.refund_cents,
-            totals.total_cents,
-        )
-        return [report.day, branch.name, label, *map(convert_to_units, amounts)]
-
-    rows = [
-        build_row("Operator" if cashier.name is None else cashier.name, cashier)
-        for cashier in report.cashiers
-    ]
-    name_parts = (branch.salon.name, branch.name, "day close", report.day)
-    return Spreadsheet(name_parts, _DAY_CLOSE_HEADER, [*rows, build_row("All cashiers", report)])
