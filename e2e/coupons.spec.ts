@@ -1,6 +1,6 @@
 import { fillField, findText, openTab, pressButton, selectOption } from './support/actions';
 import { createCustomer, createSalon, joinQueue } from './support/api';
-import { createCoupon, generateName, openSalon } from './support/discovery';
+import { createCoupon, generateName, getIsoDate, openSalon } from './support/discovery';
 import { expect, test } from './support/fixtures';
 
 test('a customer claims a coupon on Salon detail and finds it in the Member center', async ({
@@ -18,6 +18,35 @@ test('a customer claims a coupon on Salon detail and finds it in the Member cent
   await openTab(page, 'Coupons');
 
   await expect(findText(page, '15% off')).toBeVisible();
+});
+
+test('a claim that repeats an earlier one shows Claimed and no error', async ({ openApp }) => {
+  const salon = await createSalon({ name: generateName('Lune') });
+  const coupon = await createCoupon(salon);
+  const page = await openApp(await createCustomer());
+  await openSalon(page, salon);
+  await page.route(`**/coupons/${coupon.id}/claim`, async (route) => {
+    await route.fetch();
+    await route.continue();
+  });
+
+  await pressButton(page, 'Claim Welcome offer');
+
+  await expect(findText(page, 'Coupon claimed. Choose it when you pay.')).toBeVisible();
+  await expect(findText(page, 'Claimed')).toBeVisible();
+});
+
+test('a coupon whose last day has passed is refused beside its dates', async ({ openApp }) => {
+  const page = await openApp((await createSalon()).owner);
+  await pressButton(page, 'Marketing');
+  await pressButton(page, 'Create coupon');
+  await fillField(page, 'Title', 'Winter');
+  await fillField(page, 'Discount', '10');
+  await page.getByLabel('To', { exact: true }).fill(getIsoDate(-2));
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText(/^The last day has already passed/)).toBeInViewport();
 });
 
 test('an owner creates a coupon and sends it to members, which freezes its terms', async ({

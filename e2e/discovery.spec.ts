@@ -99,13 +99,17 @@ test('Nearby sorts and filters the salons around the user', async ({ openApp }) 
   const page = await openApp(null, { geolocation: { latitude: 48.39, longitude: -4.48 } });
 
   await openTab(page, 'Nearby');
-  await expect(getSalonRows(page)).toContainText(['Busy110 m', 'Idle450 m', 'Cheap1 km']);
+  await expect(getSalonRows(page)).toContainText([
+    'Busy · Marais110 m',
+    'Idle · Marais450 m',
+    'Cheap · Marais1 km',
+  ]);
 
   await pressButton(page, 'Sort salons: Nearest');
-  await selectOption(page, 'Soonest call');
+  await selectOption(page, 'Shortest wait');
   await expect(getSalonRows(page)).toContainText(['Idle', 'Cheap', 'Busy']);
 
-  await pressButton(page, 'Sort salons: Soonest call');
+  await pressButton(page, 'Sort salons: Shortest wait');
   await selectOption(page, 'Lowest price');
   await expect(getSalonRows(page)).toContainText(['Cheap', 'Busy', 'Idle']);
 
@@ -122,5 +126,5 @@ test('a salon name with markup and an emoji shows as typed', async ({ openApp })
   await openTab(page, 'Nearby');
   await selectCity(page, city);
 
-  await expect(getSalonRows(page).getByText(name, { exact: true })).toBeVisible();
+  await expect(getSalonRows(page).getByText(`${name} · Marais`, { exact: true })).toBeVisible();
 });

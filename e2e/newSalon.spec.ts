@@ -35,7 +35,7 @@ test('a new email address reaches a first paid bill through the screens alone', 
     await pressRow(ownerPage, 'Add branch');
     await fillBranchAddress(ownerPage, 'Bastille');
     await pressButton(ownerPage, 'Use my location');
-    await expect(ownerPage.getByLabel('Latitude')).toHaveValue('48.853');
+    await expect(findText(ownerPage, '48.853, 2.369')).toBeVisible();
     await pressRow(ownerPage, 'Monday');
     await fillInterval(ownerPage, '00:00', '00:00');
     await pressButton(ownerPage, 'Copy to all days');
@@ -49,7 +49,7 @@ test('a new email address reaches a first paid bill through the screens alone', 
     await pressRow(ownerPage, 'Invite staff');
     await fillField(ownerPage, 'Email address', stylistEmail);
     await pressButton(ownerPage, 'Send invitation');
-    await expect(findText(ownerPage, 'Invitation sent')).toBeVisible();
+    await expect(findText(ownerPage, 'Sending the invitation')).toBeVisible();
     await openTab(ownerPage, 'Queue');
   });
 

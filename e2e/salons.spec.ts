@@ -114,6 +114,7 @@ test('a branch is saved with split overnight hours, a time zone and closed dates
   await pressButton(page, 'Add branch');
 
   await fillBranchAddress(page, 'Jardins');
+  await pressRow(page, 'No position yet');
   await fillField(page, 'Latitude', '-23,5614');
   await fillField(page, 'Longitude', '-46.6559');
   await pressRow(page, 'Time zone');

@@ -1,4 +1,4 @@
-from plait.errors.base import RefusalError
+from plait.errors.base import InvalidInputError, RefusalError
 
 
 class CouponAlreadyClaimedError(RefusalError):
@@ -33,3 +33,24 @@ class IssueLimitTooLowError(RefusalError):
     code = "issue_limit_too_low"
     message = "Enter at least {issued_count}, the number already issued."
     field_name = "issueLimit"
+
+
+class PercentTooHighError(InvalidInputError):
+    message = "Enter a percentage from 1 to {max_percent}."
+    field_name = "value"
+
+
+class CouponDatesReversedError(InvalidInputError):
+    message = "The last day can’t be before the first day."
+    field_name = "validTo"
+
+
+class CouponEndInPastError(InvalidInputError):
+    code = "coupon_end_in_past"
+    message = "The last day has already passed. Choose today or later."
+    field_name = "validTo"
+
+
+class TooManyCouponsError(RefusalError):
+    code = "too_many_coupons"
+    message = "A salon can run {max_count} coupons at a time. Remove one, or wait until one ends."

@@ -11,6 +11,11 @@ class SalonLimitReachedError(RefusalError):
     message = "This list is full: a salon can have at most {max_count}."
 
 
+class OverlappingHoursError(InvalidInputError):
+    code = "overlapping_hours"
+    message = "{earlier_interval} overlaps {later_interval}. Change one of them."
+
+
 class MemberPriceAbovePriceError(InvalidInputError):
     code = "member_price_above_price"
     message = "The member price can’t be higher than the standard price."

@@ -26,14 +26,17 @@ class Member(Base):
 
     __tablename__ = "members"
     __table_args__ = build_table_args(
-        Index(None, "salon_id", "display_name", "user_id", "search_key"),
+        Index(
+            "ix_members_search", "salon_id", "display_name", "user_id", "search_key", "has_account"
+        ),
         Index(None, "salon_id", "phone_suffix"),
         Index(None, "salon_id", "guest_phone"),
     )
 
     salon_id: Mapped[Id] = mapped_column(ForeignKey("salons.id"), primary_key=True)
     user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    # `display_name` and `phone_suffix` mirror the user's, so that a search reads one index.
+    # These four columns mirror the user, so that searches and campaigns need no join.
+    has_account: Mapped[bool] = mapped_column(default=False, server_default="0")
     display_name: Mapped[Name]
     search_key: Mapped[str] = create_key_column("display_name", build_search_key)
     phone_suffix: Mapped[str | None] = mapped_column(String(4))

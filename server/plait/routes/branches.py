@@ -1,7 +1,12 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, OptionalIdempotencyKeyDep
-from plait.schemas.branches import BranchRequest, BranchResponse, TimeZoneResponse
+from plait.schemas.branches import (
+    BranchRequest,
+    BranchResponse,
+    TimeZoneResponse,
+    UpdateBranchRequest,
+)
 from plait.schemas.salons import RemovalResponse
 from plait.services.salons import branches
 
@@ -27,10 +32,21 @@ def create_branch(
 
 
 @router.put("/branches/{branch_id}")
-def update_branch(
+def replace_branch(
     branch_id: str, request: BranchRequest, user: CurrentUser, context: AppContextDep
 ) -> BranchResponse:
-    return branches.update_branch(context, actor_id=user.id, branch_id=branch_id, request=request)
+    return branches.update_branch(
+        context, actor_id=user.id, branch_id=branch_id, changes=dict(request)
+    )
+
+
+@router.patch("/branches/{branch_id}")
+def update_branch(
+    branch_id: str, request: UpdateBranchRequest, user: CurrentUser, context: AppContextDep
+) -> BranchResponse:
+    return branches.update_branch(
+        context, actor_id=user.id, branch_id=branch_id, changes=request.get_changes()
+    )
 
 
 @router.delete("/branches/{branch_id}")

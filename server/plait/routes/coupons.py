@@ -9,6 +9,7 @@ from plait.schemas.coupons import (
     CampaignResponse,
     CouponRequest,
     CouponResponse,
+    UpdateCouponRequest,
     UserCouponResponse,
 )
 from plait.schemas.salons import RemovalResponse
@@ -36,10 +37,21 @@ def list_coupons(
 
 
 @router.put("/coupons/{coupon_id}")
-def update_coupon(
+def replace_coupon(
     coupon_id: str, request: CouponRequest, user: CurrentUser, context: AppContextDep
 ) -> CouponResponse:
-    return coupons.update_coupon(context, actor_id=user.id, coupon_id=coupon_id, request=request)
+    return coupons.update_coupon(
+        context, actor_id=user.id, coupon_id=coupon_id, changes=dict(request)
+    )
+
+
+@router.patch("/coupons/{coupon_id}")
+def update_coupon(
+    coupon_id: str, request: UpdateCouponRequest, user: CurrentUser, context: AppContextDep
+) -> CouponResponse:
+    return coupons.update_coupon(
+        context, actor_id=user.id, coupon_id=coupon_id, changes=request.get_changes()
+    )
 
 
 @router.delete("/coupons/{coupon_id}")

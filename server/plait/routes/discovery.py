@@ -3,11 +3,10 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import AppContextDep
-from plait.schemas.base import Page
 from plait.schemas.discovery import (
     CityResponse,
+    NearbyPageResponse,
     NearbyQuery,
-    NearbySalonResponse,
     SalonDetailResponse,
 )
 from plait.services.discovery import nearby, salon_details
@@ -23,7 +22,7 @@ def list_cities(context: AppContextDep) -> list[CityResponse]:
 @router.get("/salons/nearby")
 def list_nearby_salons(
     query: Annotated[NearbyQuery, Query()], context: AppContextDep
-) -> Page[NearbySalonResponse]:
+) -> NearbyPageResponse:
     """List branches within 50 km of `lat` and `lng`, or those of `city` in alphabetical order."""
     return nearby.list_nearby_salons(context, query=query)
 

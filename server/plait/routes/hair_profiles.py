@@ -6,6 +6,7 @@ from plait.schemas.hair_profiles import (
     HairProfileResponse,
     HairProfileSharingRequest,
     OwnHairProfileResponse,
+    UpdateHairProfileRequest,
 )
 from plait.services.members import hair_profiles
 
@@ -22,6 +23,13 @@ def save_hair_profile(
     request: HairProfileRequest, user: CurrentUser, context: AppContextDep
 ) -> None:
     hair_profiles.save_profile(context, user_id=user.id, request=request)
+
+
+@router.patch("/me/hair-profile", status_code=204)
+def update_hair_profile(
+    request: UpdateHairProfileRequest, user: CurrentUser, context: AppContextDep
+) -> None:
+    hair_profiles.update_profile(context, user_id=user.id, request=request)
 
 
 @router.delete("/me/hair-profile", status_code=204)

@@ -18,6 +18,7 @@ from plait.schemas.members import (
     MemberResponse,
     MemberSummaryResponse,
     MergeGuestRequest,
+    UpdateGuestRequest,
 )
 from plait.services.members import codes as member_codes
 from plait.services.members import guest_transfers, members
@@ -79,11 +80,28 @@ def create_guest(
 
 
 @router.put("/salons/{salon_id}/guests/{guest_id}")
-def update_guest(
+def replace_guest(
     salon_id: str, guest_id: str, request: GuestRequest, user: CurrentUser, context: AppContextDep
 ) -> MemberResponse:
     return members.update_guest(
-        context, actor_id=user.id, salon_id=salon_id, guest_id=guest_id, request=request
+        context, actor_id=user.id, salon_id=salon_id, guest_id=guest_id, changes=dict(request)
+    )
+
+
+@router.patch("/salons/{salon_id}/guests/{guest_id}")
+def update_guest(
+    salon_id: str,
+    guest_id: str,
+    request: UpdateGuestRequest,
+    user: CurrentUser,
+    context: AppContextDep,
+) -> MemberResponse:
+    return members.update_guest(
+        context,
+        actor_id=user.id,
+        salon_id=salon_id,
+        guest_id=guest_id,
+        changes=request.get_changes(),
     )
 
 

@@ -3,6 +3,9 @@ from enum import StrEnum, auto
 from typing import Protocol
 
 LAPSED_MEMBER_PERIOD = timedelta(days=60)
+MAX_DISCOUNT_PERCENT = 90
+# Per salon, of coupons that are active and unexpired. The public page lists them unpaged.
+MAX_CURRENT_COUPONS = 20
 
 
 class CouponStatus(StrEnum):

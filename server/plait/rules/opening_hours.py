@@ -1,12 +1,16 @@
+import calendar
 from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
+from itertools import permutations
 from typing import TypedDict
 from zoneinfo import ZoneInfo
 
 from plait.rules.branch_time import get_local_date
 
 LOOKAHEAD_DAYS = 7
+MINUTES_PER_DAY = 24 * 60
+MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
 
 
 class OpeningInterval(TypedDict):
@@ -40,6 +44,37 @@ def get_opening_status(
     if open_until and open_until - now > timedelta(days=LOOKAHEAD_DAYS):
         return OpeningStatus(is_open=True, changes_at=None)
     return OpeningStatus(is_open=open_until is not None, changes_at=open_until)
+
+
+def find_overlap(
+    hours: Sequence[OpeningInterval],
+) -> tuple[OpeningInterval, OpeningInterval] | None:
+    """Return an interval and another that starts during it. Sunday night runs into Monday."""
+    for interval, other in permutations(hours, 2):
+        offset_min = (_get_start_minute(other) - _get_start_minute(interval)) % MINUTES_PER_WEEK
+        if offset_min < _get_duration_min(interval):
+            return interval, other
+    return None
+
+
+def format_interval(interval: OpeningInterval) -> str:
+    weekday_name = calendar.day_name[interval["weekday"] - 1]
+    return f"{weekday_name} {interval['opens_at']} to {interval['closes_at']}"
+
+
+def _get_start_minute(interval: OpeningInterval) -> int:
+    """Return the minutes from Monday 00:00 to the opening."""
+    return (interval["weekday"] - 1) * MINUTES_PER_DAY + _parse_minutes(interval["opens_at"])
+
+
+def _get_duration_min(interval: OpeningInterval) -> int:
+    difference = _parse_minutes(interval["closes_at"]) - _parse_minutes(interval["opens_at"])
+    return difference % MINUTES_PER_DAY or MINUTES_PER_DAY
+
+
+def _parse_minutes(time_of_day: str) -> int:
+    parsed_time = time.fromisoformat(time_of_day)
+    return parsed_time.hour * 60 + parsed_time.minute
 
 
 def _iterate_periods(

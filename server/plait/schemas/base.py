@@ -1,4 +1,4 @@
-from typing import Generic, TypeVar
+from typing import Any, ClassVar, Generic, TypeVar
 
 from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
@@ -17,6 +17,16 @@ class ApiModel(BaseModel):
         allow_inf_nan=False,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class PatchRequest(ApiModel):
+    """A field that is omitted or null keeps its value, but null clears `clearable_fields`."""
+
+    clearable_fields: ClassVar[tuple[str, ...]] = ()
+
+    def get_changes(self) -> dict[str, Any]:
+        cleared_fields = self.model_fields_set.intersection(self.clearable_fields)
+        return {name: value for name, value in self if value is not None or name in cleared_fields}
 
 
 class PageQuery(ApiModel):

@@ -4,7 +4,7 @@ from typing import Annotated
 from pydantic import AfterValidator, Field, StringConstraints, computed_field
 
 from plait.rules.time_zones import load_zone_names
-from plait.schemas.base import ApiModel
+from plait.schemas.base import ApiModel, PatchRequest
 from plait.schemas.fields import CalendarDate, Name, PhoneNumber, ShortText
 from plait.schemas.photos import build_photo_url
 from plait.schemas.services import DurationMinutes
@@ -20,6 +20,8 @@ def _validate_time_zone(name: str) -> str:
 
 
 TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
 TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone)]
 
 
@@ -31,16 +33,37 @@ class OpeningHoursInterval(ApiModel):
     closes_at: TimeOfDay
 
 
+OpeningHours = Annotated[list[OpeningHoursInterval], Field(max_length=MAX_OPENING_INTERVALS)]
+ClosedDates = Annotated[list[CalendarDate], Field(max_length=MAX_CLOSED_DATES)]
+
+
 class BranchRequest(ApiModel):
     name: Name
     address: ShortText
     city: Name
-    lat: float = Field(ge=-90, le=90)
-    lng: float = Field(ge=-180, le=180)
+    lat: Latitude
+    lng: Longitude
     time_zone: TimeZoneName
     avg_service_min: DurationMinutes
-    hours: list[OpeningHoursInterval] = Field(max_length=MAX_OPENING_INTERVALS)
-    closed_dates: list[CalendarDate] = Field(default=[], max_length=MAX_CLOSED_DATES)
+    hours: OpeningHours
+    closed_dates: ClosedDates = Field(default=[])
+    phone: PhoneNumber | None = None
+
+
+class UpdateBranchRequest(PatchRequest):
+    """Omitted fields keep their value. A null `phone` removes the number."""
+
+    clearable_fields = ("phone",)
+
+    name: Name | None = None
+    address: ShortText | None = None
+    city: Name | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    time_zone: TimeZoneName | None = None
+    avg_service_min: DurationMinutes | None = None
+    hours: OpeningHours | None = None
+    closed_dates: ClosedDates | None = None
     phone: PhoneNumber | None = None
 
 
@@ -64,8 +87,7 @@ class BranchResponse(ApiModel):
     hours: list[OpeningHoursInterval]
     closed_dates: list[date]
     phone: str | None
-    # The default applies when a creation's stored response, which omits this field, is replayed.
-    photo_keys: list[str] = Field(default=[], exclude=True)
+    photo_keys: list[str] = Field(exclude=True)
     queue_code: str
     paused: bool
     active: bool

@@ -1,15 +1,19 @@
 from datetime import date
 from enum import StrEnum, auto
+from typing import Annotated
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import Field
 
 from plait.enums import CouponKind, UserCouponStatus
 from plait.rules.coupon_issuance import CouponStatus
-from plait.schemas.base import ApiModel
+from plait.schemas.base import ApiModel, PatchRequest
 from plait.schemas.fields import MAX_PRICE_CENTS, CalendarDate, Name, PriceCents
 
-MAX_DISCOUNT_PERCENT = 90
 MAX_ISSUE_LIMIT = 1_000_000
+
+
+CouponValue = Annotated[int, Field(strict=True, ge=1, le=MAX_PRICE_CENTS)]
+IssueLimit = Annotated[int, Field(strict=True, ge=1, le=MAX_ISSUE_LIMIT)]
 
 
 class CouponRequest(ApiModel):
@@ -17,25 +21,25 @@ class CouponRequest(ApiModel):
 
     title: Name
     kind: CouponKind
-    value: int = Field(strict=True, ge=1, le=MAX_PRICE_CENTS)
+    value: CouponValue
     min_spend_cents: PriceCents = 0
     valid_from: CalendarDate
     valid_to: CalendarDate
-    issue_limit: int | None = Field(default=None, strict=True, ge=1, le=MAX_ISSUE_LIMIT)
+    issue_limit: IssueLimit | None = None
 
-    @field_validator("value")
-    @classmethod
-    def validate_percent(cls, value: int, info: ValidationInfo) -> int:
-        if info.data.get("kind") == CouponKind.PERCENT_OFF and value > MAX_DISCOUNT_PERCENT:
-            raise ValueError(f"Enter a percentage from 1 to {MAX_DISCOUNT_PERCENT}.")
-        return value
 
-    @field_validator("valid_to")
-    @classmethod
-    def validate_date_order(cls, valid_to: date, info: ValidationInfo) -> date:
-        if valid_to < info.data.get("valid_from", valid_to):
-            raise ValueError("The last day can’t be before the first day.")
-        return valid_to
+class UpdateCouponRequest(PatchRequest):
+    """Omitted fields keep their value. A null `issueLimit` removes the limit."""
+
+    clearable_fields = ("issue_limit",)
+
+    title: Name | None = None
+    kind: CouponKind | None = None
+    value: CouponValue | None = None
+    min_spend_cents: PriceCents | None = None
+    valid_from: CalendarDate | None = None
+    valid_to: CalendarDate | None = None
+    issue_limit: IssueLimit | None = None
 
 
 class CouponOfferResponse(ApiModel):
@@ -79,7 +83,7 @@ class CampaignRequest(ApiModel):
 
 
 class CampaignResponse(ApiModel):
-    """`recipientCount` excludes guests and members who already hold the coupon."""
+    """`recipientCount` excludes guests, the coupon's holders and members who blocked the salon."""
 
     audience: CampaignAudience
     recipient_count: int

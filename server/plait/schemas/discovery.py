@@ -6,7 +6,7 @@ from enum import StrEnum, auto
 from pydantic import Field
 
 from plait.enums import ServiceCategory
-from plait.schemas.base import ApiModel, PageQuery
+from plait.schemas.base import ApiModel, Page, PageQuery
 from plait.schemas.branches import OpeningHoursInterval
 from plait.schemas.coupons import CouponOfferResponse
 from plait.schemas.fields import Name, SearchText
@@ -27,7 +27,7 @@ class NearbyQuery(PageQuery):
     search: SearchText = ""
     sort: NearbySort = Field(
         default=NearbySort.DISTANCE,
-        description="Any order but `distance` returns the nearest `limit` branches as one page.",
+        description="Any order but `distance` covers the response's `radiusKm`.",
     )
 
 
@@ -55,6 +55,12 @@ class NearbySalonResponse(ApiModel):
     cover_url: str | None
     lowest_member_price_cents: int | None
     status: BranchStatusResponse
+
+
+class NearbyPageResponse(Page[NearbySalonResponse]):
+    """A sort by price or wait covers every branch within `radiusKm`. Otherwise it is null."""
+
+    radius_km: int | None = None
 
 
 class CityResponse(ApiModel):

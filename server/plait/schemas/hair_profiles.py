@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from plait.enums import HairLength, ScalpType
-from plait.schemas.base import ApiModel
+from plait.schemas.base import ApiModel, PatchRequest
 from plait.schemas.fields import LongText
 
 
@@ -9,6 +9,14 @@ class HairProfileRequest(ApiModel):
     length: HairLength
     scalp: ScalpType
     notes: LongText = ""
+
+
+class UpdateHairProfileRequest(PatchRequest):
+    """Omitted fields keep their value."""
+
+    length: HairLength | None = None
+    scalp: ScalpType | None = None
+    notes: LongText | None = None
 
 
 class HairProfileResponse(ApiModel):

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from plait.schemas.base import ApiModel, PageQuery
+from plait.schemas.base import ApiModel, PageQuery, PatchRequest
 from plait.schemas.coupons import UserCouponResponse
 from plait.schemas.fields import EntityId, LongText, Name, PhoneNumber, SearchText, ShortCode
 from plait.schemas.service_cards import ServiceCardResponse
@@ -37,6 +37,16 @@ class GuestRequest(ApiModel):
     display_name: Name
     phone: PhoneNumber | None = None
     note: LongText = ""
+
+
+class UpdateGuestRequest(PatchRequest):
+    """Omitted fields keep their value. A null `phone` removes the number."""
+
+    clearable_fields = ("phone",)
+
+    display_name: Name | None = None
+    phone: PhoneNumber | None = None
+    note: LongText | None = None
 
 
 class MemberNoteRequest(ApiModel):

@@ -51,3 +51,4 @@ class InvitationResponse(ApiModel):
     branch_ids: list[str]
     expires_at: datetime
     is_expired: bool
+    has_delivery_failed: bool

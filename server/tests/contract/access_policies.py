@@ -40,6 +40,7 @@ POLICIES = (
         send_email_change_code change_own_email
         preview_account_deletion delete_account get_hair_profile save_hair_profile
         get_idempotency_key_status
+        update_hair_profile
         delete_hair_profile list_received_invitations issue_member_code list_time_zones
         create_salon claim_coupon list_own_coupons list_my_orders list_my_service_cards
         set_pin verify_pin send_pin_reset_code reset_pin get_summary join_queue create_topup
@@ -72,7 +73,7 @@ POLICIES = (
         """
         get_calendar get_own_metrics
         list_branches list_services list_staff search_members add_member get_member
-        update_member_note create_guest update_guest merge_guests link_guest
+        update_member_note create_guest replace_guest update_guest merge_guests link_guest
         get_member_hair_profile list_salon_orders get_default_card_price list_sold_products
         """,
     ),
@@ -103,12 +104,12 @@ POLICIES = (
         "owner",
         (),
         """
-        rename_salon create_branch update_branch remove_branch reactivate_branch
+        rename_salon create_branch replace_branch update_branch remove_branch reactivate_branch
         replace_queue_code add_branch_photo set_branch_cover remove_branch_photo
         create_service update_service remove_service update_staff remove_staff reactivate_staff
         get_tax_settings update_tax_settings
         list_sent_invitations invite_staff resend_invitation revoke_invitation
-        create_coupon list_coupons update_coupon remove_coupon reactivate_coupon
+        create_coupon list_coupons replace_coupon update_coupon remove_coupon reactivate_coupon
         preview_campaigns send_campaign get_branch_dashboard get_salon_dashboard
         get_setup_progress get_settlement_balance get_settlement_statement list_settlement_lines
         get_revenue_report get_queue_report get_unused_visits list_audit_entries

@@ -15,7 +15,8 @@ export function CouponOffer({ coupon }: { coupon: CouponOfferResponse }) {
   const { requireSignIn } = useSignInNavigation();
   const claim = useClaimCoupon(coupon.id);
   const ownCoupons = useOwnCoupons().data ?? [];
-  const status = (ownCoupons.find(({ couponId }) => couponId === coupon.id) ?? claim.data)?.status;
+  const ownCoupon = ownCoupons.find(({ couponId }) => couponId === coupon.id);
+  const status = ownCoupon?.status ?? (claim.isSuccess ? 'unused' : undefined);
 
   function claimCoupon() {
     claim.mutate(undefined, { onSuccess: () => showSuccessToast(t('coupons.claimed')) });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CouponFormInput, CouponFormOutput } from './couponSchema';
 import { DateRangeFields } from '../forms/DateFields';
 import { FormAmountField } from '../forms/FormTextField';
-import { ChipGroup, Field, GroupHeading } from '../ui';
+import { ChipGroup, ErrorText, Field, GroupHeading } from '../ui';
 
 const COUPON_KINDS = ['percent_off', 'amount_off'] as const;
 
@@ -16,10 +16,9 @@ interface CouponTermFieldsProps {
 export function CouponTermFields({ control }: CouponTermFieldsProps) {
   const { t } = useTranslation();
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
-  const { value: validity, onChange: setValidity } = useController({
-    control,
-    name: 'validity',
-  }).field;
+  const validFrom = useController({ control, name: 'validFrom' }).field;
+  const { field: validTo, fieldState } = useController({ control, name: 'validTo' });
+  const dateError = fieldState.error?.message;
   const isPercent = kind === 'percent_off';
 
   return (
@@ -49,7 +48,15 @@ export function CouponTermFields({ control }: CouponTermFieldsProps) {
         hint={t('coupons.form.minimumSpendHint')}
       />
       <GroupHeading title={t('coupons.form.validity')} />
-      <DateRangeFields {...validity} onChange={setValidity} />
+      <DateRangeFields
+        fromDate={validFrom.value}
+        toDate={validTo.value}
+        onChange={({ fromDate, toDate }) => {
+          validFrom.onChange(fromDate);
+          validTo.onChange(toDate);
+        }}
+      />
+      {dateError ? <ErrorText message={dateError} /> : null}
     </>
   );
 }

@@ -1,47 +1,46 @@
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 
-import type { CouponResponse } from '../../api/generated';
+import type { CouponRequest, CouponResponse } from '../../api/generated';
 import { i18n } from '../../i18n';
 import { formatAmountInput } from '../../utils/currency';
 import { formatIsoDate } from '../../utils/dates';
-import { amountCentsSchema, createIntegerSchema, nameSchema } from '../../utils/fieldSchemas';
+import {
+  amountCentsSchema,
+  createIntegerSchema,
+  createRequiredTextSchema,
+} from '../../utils/fieldSchemas';
 
 const MAX_DISCOUNT_PERCENT = 90;
 const MAX_ISSUE_LIMIT = 1_000_000;
 const DEFAULT_VALIDITY_DAYS = 30;
 
 const commonFields = {
-  title: nameSchema,
+  title: createRequiredTextSchema(i18n.t('coupons.form.titleRequired')),
   minSpendCents: z
     .string()
     .transform((text) => text.trim() || '0')
     .pipe(amountCentsSchema),
-  validity: z.object({ fromDate: z.string(), toDate: z.string() }),
+  validFrom: z.string(),
+  validTo: z.string(),
   issueLimit: z
     .string()
     .transform((text) => text.trim() || null)
     .pipe(createIntegerSchema(1, MAX_ISSUE_LIMIT).nullable()),
 };
 
-export const couponSchema = z
-  .discriminatedUnion('kind', [
-    z.object({
-      ...commonFields,
-      kind: z.literal('percent_off'),
-      value: createIntegerSchema(1, MAX_DISCOUNT_PERCENT),
-    }),
-    z.object({
-      ...commonFields,
-      kind: z.literal('amount_off'),
-      value: amountCentsSchema.pipe(z.number().positive(i18n.t('coupons.form.valueTooLow'))),
-    }),
-  ])
-  .transform(({ validity, ...fields }) => ({
-    ...fields,
-    validFrom: validity.fromDate,
-    validTo: validity.toDate,
-  }));
+export const couponSchema = z.discriminatedUnion('kind', [
+  z.object({
+    ...commonFields,
+    kind: z.literal('percent_off'),
+    value: createIntegerSchema(1, MAX_DISCOUNT_PERCENT),
+  }),
+  z.object({
+    ...commonFields,
+    kind: z.literal('amount_off'),
+    value: amountCentsSchema.pipe(z.number().positive(i18n.t('coupons.form.valueTooLow'))),
+  }),
+]);
 
 export type CouponFormInput = z.input<typeof couponSchema>;
 export type CouponFormOutput = z.output<typeof couponSchema>;
@@ -49,16 +48,13 @@ export type CouponFormOutput = z.output<typeof couponSchema>;
 export function buildCouponFormInput(coupon: CouponResponse | undefined): CouponFormInput {
   if (!coupon) {
     const today = new Date();
-    const validity = {
-      fromDate: formatIsoDate(today),
-      toDate: formatIsoDate(addDays(today, DEFAULT_VALIDITY_DAYS)),
-    };
     return {
       title: '',
       kind: 'percent_off',
       value: '',
       minSpendCents: '',
-      validity,
+      validFrom: formatIsoDate(today),
+      validTo: formatIsoDate(addDays(today, DEFAULT_VALIDITY_DAYS)),
       issueLimit: '',
     };
   }
@@ -67,7 +63,16 @@ export function buildCouponFormInput(coupon: CouponResponse | undefined): Coupon
     kind: coupon.kind,
     value: coupon.kind === 'percent_off' ? String(coupon.value) : formatAmountInput(coupon.value),
     minSpendCents: coupon.minSpendCents > 0 ? formatAmountInput(coupon.minSpendCents) : '',
-    validity: { fromDate: coupon.validFrom, toDate: coupon.validTo },
+    validFrom: coupon.validFrom,
+    validTo: coupon.validTo,
     issueLimit: String(coupon.issueLimit ?? ''),
   };
+}
+
+/** `kind` gives `value` its unit, so a change to either sends both. */
+export function completeCouponChanges(
+  { kind, value }: CouponFormOutput,
+  changes: Partial<CouponRequest>,
+): Partial<CouponRequest> {
+  return 'kind' in changes || 'value' in changes ? { ...changes, kind, value } : changes;
 }

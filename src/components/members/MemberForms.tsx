@@ -8,14 +8,18 @@ import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useSaveGuest, useUpdateMemberNote } from '../../hooks/queries/members';
 import { i18n } from '../../i18n';
 import { showSuccessToast } from '../../services/toasts';
-import { createTextSchema, nameSchema, optionalPhoneSchema } from '../../utils/fieldSchemas';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  optionalPhoneSchema,
+} from '../../utils/fieldSchemas';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { Text } from '../ui';
 
 const noteFormSchema = z.object({ note: createTextSchema(500) });
 const guestFormSchema = noteFormSchema.extend({
-  displayName: nameSchema,
+  displayName: createRequiredTextSchema(i18n.t('members.form.nameRequired')),
   phone: optionalPhoneSchema,
 });
 
@@ -38,8 +42,8 @@ export function GuestForm({ guest }: { guest?: MemberResponse }) {
       phone: guest?.guestPhone ?? '',
       note: guest?.note ?? '',
     },
-    onSubmit: async (values) => {
-      await saveGuest.mutateAsync(values);
+    onSubmit: async (values, changes) => {
+      await saveGuest.mutateAsync({ values, changes });
       showSuccessToast(t('members.form.saved', { name: values.displayName }));
     },
   });
@@ -79,8 +83,8 @@ export function MemberNoteForm({ member }: { member: MemberResponse }) {
   const form = useValidatedForm({
     schema: noteFormSchema,
     defaultValues: { note: member.note },
-    onSubmit: async (values) => {
-      await updateNote.mutateAsync(values);
+    onSubmit: async (values, changes) => {
+      if ('note' in changes) await updateNote.mutateAsync(values);
       showSuccessToast(t('members.form.noteSaved'));
     },
   });

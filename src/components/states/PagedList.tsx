@@ -32,7 +32,8 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
   useRefetchOnFocus(query);
-  const items = query.data ?? [];
+  // An item whose rank changed between two requests can be on both pages.
+  const items = [...new Map(query.data?.map((item) => [getKey(item), item])).values()];
   // A failure changes the footer's height, which calls `onEndReached` again.
   const canFetchNextPage =
     query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError;

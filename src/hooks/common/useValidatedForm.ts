@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -16,6 +16,12 @@ interface ValidatedFormOptions<Input extends FieldValues, Output> {
   defaultValues: DefaultValues<Input>;
   /** An edit sends `changes` only, so that it keeps what another device has saved meanwhile. */
   onSubmit: (values: Output, changes: Partial<Output>) => Promise<unknown>;
+}
+
+/** The input of a mutation that creates a record from `values`, or updates one with `changes`. */
+export interface SaveRequest<Values> {
+  values: Values;
+  changes: Partial<Values>;
 }
 
 export interface FormSubmission {
@@ -36,6 +42,18 @@ export function useValidatedForm<Input extends FieldValues, Output>({
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting, isSubmitSuccessful, isDirty, errors } = form.formState;
   const [initialInput] = useState<FieldValues>(defaultValues);
+  // A second tap can arrive before the render in which `isSubmitting` becomes true.
+  const isPendingRef = useRef(false);
+
+  async function submitForm() {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    try {
+      await form.handleSubmit(submitValues)();
+    } finally {
+      isPendingRef.current = false;
+    }
+  }
 
   function submitValues(values: Output) {
     const changes = omitUnchangedFields(values, form.getValues(), initialInput);
@@ -53,9 +71,7 @@ export function useValidatedForm<Input extends FieldValues, Output>({
 
   return {
     ...form,
-    submitForm: () => {
-      if (!isSubmitting) void form.handleSubmit(submitValues)();
-    },
+    submitForm: () => void submitForm(),
     isSubmitting,
     isSaved: isSubmitSuccessful,
     isDirty,

@@ -5,6 +5,7 @@ import type { BranchRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
+import type { SaveRequest } from '../common/useValidatedForm';
 
 /** Loads the branches at which the user works. For the owner, that is all of them. */
 export function useBranches(options?: SalonRecordOptions) {
@@ -17,10 +18,10 @@ export function useSaveBranch(branchId: string | undefined) {
   const sendOnce = useIdempotentRequest();
   const { salonId } = useEmployment();
   return useMutation({
-    mutationFn: (request: BranchRequest) =>
+    mutationFn: ({ values, changes }: SaveRequest<BranchRequest>) =>
       branchId
-        ? api.updateBranch(branchId, request)
-        : sendOnce((options) => api.createBranch(salonId, request, options)),
+        ? api.updateBranch(branchId, changes)
+        : sendOnce((options) => api.createBranch(salonId, values, options)),
   });
 }
 

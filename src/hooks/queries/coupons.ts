@@ -1,12 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useUserId } from './profile';
+import { convertToApiError } from '../../api/ApiError';
 import type { CampaignAudience, CouponRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { usePagedQuery } from '../common/usePagedQuery';
+import type { SaveRequest } from '../common/useValidatedForm';
 
 export function useOwnCoupons() {
   const { api } = useDependencies();
@@ -23,7 +25,14 @@ export function useOwnCoupons() {
 export function useClaimCoupon(couponId: string) {
   const { api } = useDependencies();
   return useMutation({
-    mutationFn: () => api.claimCoupon(couponId),
+    mutationFn: async () => {
+      try {
+        await api.claimCoupon(couponId);
+      } catch (error) {
+        // A double tap, a lost response or another device has already claimed it.
+        if (convertToApiError(error).code !== 'coupon_already_claimed') throw error;
+      }
+    },
     meta: { showsErrorToast: true },
   });
 }
@@ -43,10 +52,10 @@ export function useSaveCoupon(couponId: string | undefined) {
   const sendOnce = useIdempotentRequest();
   const { salonId } = useEmployment();
   return useMutation({
-    mutationFn: (request: CouponRequest) =>
+    mutationFn: ({ values, changes }: SaveRequest<CouponRequest>) =>
       couponId
-        ? api.updateCoupon(couponId, request)
-        : sendOnce((options) => api.createCoupon(salonId, request, options)),
+        ? api.updateCoupon(couponId, changes)
+        : sendOnce((options) => api.createCoupon(salonId, values, options)),
   });
 }
 

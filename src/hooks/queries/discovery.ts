@@ -33,7 +33,10 @@ export function useNearbySalons(area: SearchArea | undefined, filters: NearbyFil
   const { api } = useDependencies();
   return usePagedQuery({
     queryKey: ['nearbySalons', area, filters],
-    fetchPage: (cursor) => api.listNearbySalons({ ...area, ...filters, cursor }),
+    fetchPage: async (cursor) => {
+      const page = await api.listNearbySalons({ ...area, ...filters, cursor });
+      return { ...page, items: page.items.map((salon) => ({ ...salon, radiusKm: page.radiusKm })) };
+    },
     enabled: area !== undefined,
     keepsPreviousData: true,
     refetchInterval: useQueuePollInterval(),

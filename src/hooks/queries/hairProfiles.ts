@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { HairProfileRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
+import type { SaveRequest } from '../common/useValidatedForm';
 
 const HAIR_PROFILE_QUERY_KEY = ['hairProfile'];
 
@@ -23,9 +24,12 @@ export function useMemberHairProfile(userId: string) {
   });
 }
 
-export function useSaveHairProfile() {
+export function useSaveHairProfile({ isNew }: { isNew: boolean }) {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: (request: HairProfileRequest) => api.saveHairProfile(request) });
+  return useMutation({
+    mutationFn: ({ values, changes }: SaveRequest<HairProfileRequest>) =>
+      isNew ? api.saveHairProfile(values) : api.updateHairProfile(changes),
+  });
 }
 
 export function useDeleteHairProfile() {

@@ -10,6 +10,7 @@ import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { usePagedQuery } from '../common/usePagedQuery';
+import type { SaveRequest } from '../common/useValidatedForm';
 
 export type MemberFilters = Omit<SearchMembersParams, 'search' | 'cursor' | 'limit'>;
 
@@ -65,10 +66,10 @@ export function useUpdateMemberNote(userId: string) {
 export function useSaveGuest(guestId: string | undefined) {
   const { api } = useDependencies();
   const sendOnce = useIdempotentRequest();
-  return useMemberMutation((salonId, request: GuestRequest) =>
+  return useMemberMutation((salonId, { values, changes }: SaveRequest<GuestRequest>) =>
     guestId
-      ? api.updateGuest(salonId, guestId, request)
-      : sendOnce((options) => api.createGuest(salonId, request, options)),
+      ? api.updateGuest(salonId, guestId, changes)
+      : sendOnce((options) => api.createGuest(salonId, values, options)),
   );
 }
 

@@ -6,6 +6,7 @@ export const account = {
   groups: { visits: 'Your visits', work: 'At work', account: 'Account' },
   profile: {
     edit: 'Edit profile',
+    nameRequired: 'Enter your name.',
     memberSince: 'Since {{month}}',
     phone: 'Phone number (optional)',
     phoneHint: 'Salons see only the last 4 digits, to find you at the desk.',

@@ -21,6 +21,7 @@ export const branches = {
   },
   form: {
     name: 'Branch name',
+    nameRequired: 'Enter the branch’s name.',
     namePlaceholder: 'Neighbourhood or street',
     phone: 'Phone (optional)',
     averageVisit: 'Average visit in minutes',
@@ -29,19 +30,28 @@ export const branches = {
   location: {
     title: 'Location',
     address: 'Address',
+    addressRequired: 'Enter the branch’s address.',
     city: 'City',
+    cityRequired: 'Enter the branch’s city.',
     mapPosition: 'Position on the map',
+    noPosition: 'No position yet',
+    edit: 'Edit',
     useMyLocation: 'Use my location',
     hint: 'Not at the branch? Paste its coordinates from a map app.',
     found: 'Coordinates filled in',
-    denied: 'Plait can’t use your location. Type the coordinates, or allow it in Settings.',
-    unavailable: 'We couldn’t find your location. Try again, or type the coordinates.',
+    denied:
+      'Plait can’t use your location. Allow it in Settings, or press Edit to type the coordinates.',
+    unavailable:
+      'We couldn’t find your location. Try again, or press Edit to type the coordinates.',
     lat: 'Latitude',
+    latRequired: 'Enter the latitude.',
     lng: 'Longitude',
+    lngRequired: 'Enter the longitude.',
     invalidCoordinate: 'Enter a number from −{{limit}} to {{limit}}.',
   },
   timeZone: {
     title: 'Time zone',
+    summary: '{{city}} time',
     search: 'Search by city or country',
     moreResults: 'Search above to find the other time zones.',
     noResults: 'No matching time zone',

@@ -44,6 +44,7 @@ export const members = {
     introduction:
       'A guest has no Plait account. They pay at the counter and can hold your service cards.',
     name: 'Name',
+    nameRequired: 'Enter the guest’s name.',
     phone: 'Phone (optional)',
     note: 'Note',
     noteHint: 'Only your salon’s staff can read this.',

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { HairLength, type HairProfileResponse, ScalpType } from '../../api/generated';
+import { FormLoader } from '../../components/forms/FormLoader';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { QueryFallback } from '../../components/states/QueryStatus';
-import { Banner, ChipGroup, Field, Screen, StackHeader } from '../../components/ui';
+import { Banner, ChipGroup, Field } from '../../components/ui';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useHairProfile, useSaveHairProfile } from '../../hooks/queries/hairProfiles';
 import { i18n } from '../../i18n';
@@ -27,22 +27,21 @@ const hairProfileSchema = z.object({
 export function EditHairProfileScreen() {
   const { t } = useTranslation();
   const query = useHairProfile();
-  if (query.data) return <HairProfileForm profile={query.data.profile} />;
   return (
-    <Screen header={<StackHeader title={t('account.hairProfile.title')} />}>
-      <QueryFallback query={query} />
-    </Screen>
+    <FormLoader title={t('account.hairProfile.title')} query={query}>
+      {({ profile }) => <HairProfileForm profile={profile} />}
+    </FormLoader>
   );
 }
 
 function HairProfileForm({ profile }: { profile: HairProfileResponse | null }) {
   const { t } = useTranslation();
-  const saveProfile = useSaveHairProfile();
+  const saveProfile = useSaveHairProfile({ isNew: profile === null });
   const form = useValidatedForm({
     schema: hairProfileSchema,
     defaultValues: profile ?? { notes: '' },
-    onSubmit: async (values) => {
-      await saveProfile.mutateAsync(values);
+    onSubmit: async (values, changes) => {
+      await saveProfile.mutateAsync({ values, changes });
       showSuccessToast(t('account.hairProfile.saved'));
     },
   });

@@ -2,25 +2,28 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { UserResponse } from '../../api/generated';
+import { FormLoader } from '../../components/forms/FormLoader';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { QueryFallback } from '../../components/states/QueryStatus';
-import { ListRow, RowGroup, Screen, StackHeader } from '../../components/ui';
+import { ListRow, RowGroup } from '../../components/ui';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useProfile, useUpdateProfile } from '../../hooks/queries/profile';
+import { i18n } from '../../i18n';
 import { showSuccessToast } from '../../services/toasts';
-import { nameSchema, optionalPhoneSchema } from '../../utils/fieldSchemas';
+import { createRequiredTextSchema, optionalPhoneSchema } from '../../utils/fieldSchemas';
 
-const profileSchema = z.object({ displayName: nameSchema, phone: optionalPhoneSchema });
+const profileSchema = z.object({
+  displayName: createRequiredTextSchema(i18n.t('account.profile.nameRequired')),
+  phone: optionalPhoneSchema,
+});
 
 export function EditProfileScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
-  if (profile.data) return <ProfileForm user={profile.data} />;
   return (
-    <Screen header={<StackHeader title={t('account.profile.edit')} />}>
-      <QueryFallback query={profile} />
-    </Screen>
+    <FormLoader title={t('account.profile.edit')} query={profile}>
+      {(user) => <ProfileForm user={user} />}
+    </FormLoader>
   );
 }
 
@@ -30,8 +33,8 @@ function ProfileForm({ user }: { user: UserResponse }) {
   const form = useValidatedForm({
     schema: profileSchema,
     defaultValues: { displayName: user.displayName, phone: user.phone ?? '' },
-    onSubmit: async (values) => {
-      await updateProfile.mutateAsync(values);
+    onSubmit: async (_values, changes) => {
+      await updateProfile.mutateAsync(changes);
       showSuccessToast(t('account.profile.saved'));
     },
   });

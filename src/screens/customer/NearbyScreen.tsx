@@ -22,7 +22,7 @@ export function NearbyScreen({
   route,
 }: BottomTabScreenProps<CustomerTabRoutes, 'Nearby'>) {
   const { t } = useTranslation();
-  const { area, coordinates, fallbackReason } = useSearchArea();
+  const { area, city, selectCity, coordinates, fallbackReason } = useSearchArea();
   const category = route.params?.category;
   const [searchText, setSearchText] = useState('');
   const [sort, setSort] = useState<NearbySort>('distance');
@@ -34,7 +34,10 @@ export function NearbyScreen({
     navigation.setParams({ category: undefined });
   }
 
-  const picker = fallbackReason ? <CityPicker /> : <SortPicker value={sort} onChange={setSort} />;
+  const userPosition = city ? null : (coordinates ?? null);
+  const picker = area && (
+    <CityPicker value={city} onChange={selectCity} offersNearMe={!fallbackReason} />
+  );
   const header = <TabHeader title={t('common.tabs.Nearby')} trailing={picker} />;
 
   if (fallbackReason && !area) {
@@ -63,7 +66,14 @@ export function NearbyScreen({
               value={category}
               onChange={(value) => navigation.setParams({ category: value })}
             />
-            <NearbyMap salons={salonsQuery.data ?? []} userPosition={coordinates ?? null} />
+            <NearbyMap salons={salonsQuery.data ?? []} userPosition={userPosition} />
+            {userPosition && (
+              <SortPicker
+                value={sort}
+                onChange={setSort}
+                radiusKm={salonsQuery.data?.at(0)?.radiusKm}
+              />
+            )}
           </>
         }
         emptyState={

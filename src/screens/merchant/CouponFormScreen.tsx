@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { CouponResponse } from '../../api/generated';
 import { CouponCard } from '../../components/coupons/CouponCard';
-import { buildCouponFormInput, couponSchema } from '../../components/coupons/couponSchema';
+import {
+  buildCouponFormInput,
+  completeCouponChanges,
+  couponSchema,
+} from '../../components/coupons/couponSchema';
 import { CouponTermFields } from '../../components/coupons/CouponTermFields';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { RecordFormScreen } from '../../components/salon/RecordFormScreen';
@@ -33,9 +37,13 @@ function CouponForm({ coupon }: { coupon?: CouponResponse }) {
   const form = useValidatedForm({
     schema: couponSchema,
     defaultValues: buildCouponFormInput(coupon),
-    onSubmit: async ({ title, issueLimit, ...terms }) => {
+    onSubmit: async (values, changes) => {
+      const { title, issueLimit } = changes;
       // A first claim can freeze the coupon while the hidden term fields hold edits.
-      await saveCoupon.mutateAsync({ ...(isFrozen ? coupon : terms), title, issueLimit });
+      await saveCoupon.mutateAsync({
+        values,
+        changes: isFrozen ? { title, issueLimit } : completeCouponChanges(values, changes),
+      });
       showSuccessToast(t('coupons.form.saved'));
     },
   });

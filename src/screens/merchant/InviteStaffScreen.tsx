@@ -40,7 +40,7 @@ function InvitationForm({ defaultBranchId }: { defaultBranchId: string }) {
     },
     onSubmit: async (values) => {
       await inviteStaff.mutateAsync(values);
-      showSuccessToast(t('staff.invitations.sent'));
+      showSuccessToast(t('staff.invitations.sending'));
     },
   });
 

@@ -32,8 +32,8 @@ function StaffForm({ staff }: { staff: StaffResponse }) {
   const form = useValidatedForm<z.input<typeof ownerSchema>, UpdateStaffRequest>({
     schema: isOwner ? ownerSchema : staffSchema,
     defaultValues: staff,
-    onSubmit: async (values) => {
-      await updateStaff.mutateAsync(values);
+    onSubmit: async (_values, changes) => {
+      await updateStaff.mutateAsync(changes);
       showSuccessToast(t('staff.saved'));
     },
   });

@@ -69,7 +69,7 @@ it('keeps the chosen city and its salons on Home after an offline restart', asyn
   const app = await renderNearby({ permission: 'denied' });
   await pressButton('Choose a city: Paris');
   await pressElement('radio', /Lyon/);
-  await screen.findByText('Salon of Lyon');
+  await screen.findByText(/^Salon of Lyon ·/);
 
   await act(() => app.network.setOnline(false));
   await restartApp(app);
@@ -77,6 +77,36 @@ it('keeps the chosen city and its salons on Home after an offline restart', asyn
   expect(await screen.findByText('Salons in Lyon')).toBeVisible();
   expect(screen.getByText('Salon of Lyon')).toBeVisible();
   expect(screen.queryByText('No queue')).toBeNull();
+});
+
+it('lists another city while location is on', async () => {
+  await renderNearby();
+
+  await pressButton('Choose a city: Near me');
+  await pressElement('radio', /Lyon/);
+
+  expect(await screen.findByText('Salon of Lyon · Centre')).toBeVisible();
+});
+
+it('returns from a chosen city to the user’s position', async () => {
+  await renderNearby();
+  await pressButton('Choose a city: Near me');
+  await pressElement('radio', /Lyon/);
+
+  await pressButton('Choose a city: Lyon');
+  await pressElement('radio', /Near me/);
+
+  expect(await screen.findByText('Nearest salon · Centre')).toBeVisible();
+});
+
+it('names the radius that a sort by price covers', async () => {
+  const { server } = await renderNearby();
+  await pressButton('Sort salons: Nearest');
+  server.replies['GET /salons/nearby'] = { ...buildNearbyPage(['Cheap']), radiusKm: 2 };
+
+  await pressElement('radio', /Lowest price/);
+
+  expect(await screen.findByText('Within 2 km')).toBeVisible();
 });
 
 it('offers Retry when the cities fail to load', async () => {
@@ -89,7 +119,7 @@ it('offers Retry when the cities fail to load', async () => {
 
   await pressButton('Retry');
 
-  expect(await screen.findByText('Salon of Paris')).toBeVisible();
+  expect(await screen.findByText(/^Salon of Paris ·/)).toBeVisible();
 });
 
 it('keeps the list when the map is unavailable', async () => {
@@ -98,7 +128,7 @@ it('keeps the list when the map is unavailable', async () => {
   await fireEvent(await screen.findByTestId('map'), 'unavailable');
 
   expect(screen.getByText('Map unavailable')).toBeVisible();
-  expect(await screen.findByText('Nearest salon')).toBeVisible();
+  expect(await screen.findByText('Nearest salon · Centre')).toBeVisible();
 });
 
 it('opens the salon of a pressed marker', async () => {

@@ -67,23 +67,69 @@ it('asks before discarding changed opening hours', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
 
-it('drops past closed dates on save', async () => {
-  const route = 'PUT /branches/branch-1';
+it('sends only the changed fields of a branch', async () => {
+  const route = 'PATCH /branches/branch-1';
   const { server } = await renderAsOwner(['BranchForm', { branchId: 'branch-1' }], {
     replies: { [route]: marais },
   });
+  await fillField('Average visit in minutes', '45');
 
   await pressButton('Save');
 
   await screen.findByText('Branch saved');
-  expect(server.getRequests(route)[0].body.closedDates).toEqual(['2027-05-01']);
+  expect(server.getRequests(route)[0].body).toEqual({ avgServiceMin: 45 });
+});
+
+it('drops past closed dates when the list changes', async () => {
+  const route = 'PATCH /branches/branch-1';
+  const { server } = await renderAsOwner(['BranchForm', { branchId: 'branch-1' }], {
+    replies: { [route]: marais },
+  });
+  await pressButton(/^Remove .*May/);
+
+  await pressButton('Save');
+
+  await screen.findByText('Branch saved');
+  expect(server.getRequests(route)[0].body).toEqual({ closedDates: [] });
+});
+
+it('opens a branch form on cached data while offline', async () => {
+  const { network } = await renderAsOwner(['Branches']);
+  await screen.findByText('Bastille');
+  await act(() => network.setOnline(false));
+
+  await pressButton(/Bastille/);
+
+  expect(await screen.findByLabelText('Branch name')).toHaveDisplayValue('Bastille');
+});
+
+it('names what each required field of a branch needs', async () => {
+  await renderAsOwner(['BranchForm', {}]);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter the branch’s address.')).toBeVisible();
+  expect(screen.getByText('Enter the latitude.')).toBeVisible();
+});
+
+it('shows overlapping_hours on the branch form', async () => {
+  const message = 'Monday 09:00 to 13:00 overlaps Monday 12:00 to 19:00.';
+  await renderAsOwner(['BranchForm', { branchId: 'branch-1' }], {
+    replies: { 'PATCH /branches/branch-1': createErrorReply(422, 'overlapping_hours', message) },
+  });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(message)).toBeVisible();
 });
 
 it('shows the server’s refusal of the time zone', async () => {
   const fieldErrors = { timeZone: 'Choose a time zone from the list.' };
   await renderAsOwner(['BranchForm', { branchId: 'branch-1' }], {
     replies: {
-      'PUT /branches/branch-1': createErrorReply(422, 'invalid_input', 'Invalid', { fieldErrors }),
+      'PATCH /branches/branch-1': createErrorReply(422, 'invalid_input', 'Invalid', {
+        fieldErrors,
+      }),
     },
   });
 
@@ -94,8 +140,9 @@ it('shows the server’s refusal of the time zone', async () => {
 
 it('fills both coordinates from a pasted pair', async () => {
   await renderAsOwner(['BranchForm', {}]);
+  await pressButton(/No position yet/);
 
-  await fillField('Latitude', '51.5072, -0.1276');
+  await fillField('Latitude', '51.50720° N, 0.12760° W');
 
   expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('51.5072');
   expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('-0.1276');

@@ -22,6 +22,7 @@ def get_or_create_member(work: UnitOfWork, salon_id: str, user: User) -> Member:
         Member(
             salon_id=salon_id,
             user_id=user.id,
+            has_account=not user.is_guest,
             display_name=user.display_name,
             phone_suffix=get_phone_suffix(user.phone),
             joined_at=work.now,

@@ -1,37 +1,46 @@
-"""Pages of the publicly listed branches, by distance or by city."""
+"""The publicly listed branches, by distance or by city."""
 
-from collections.abc import Sequence
 from functools import cache
 from math import sqrt
-from typing import Annotated, Any, NamedTuple
+from typing import Annotated, NamedTuple
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Double, Select, bindparam, func, select, tuple_
+from sqlalchemy import ColumnElement, Double, Select, bindparam, func, select, tuple_
 
 from plait.enums import ServiceCategory
 from plait.models.salons import Branch, Salon, Service
-from plait.rules.geography import METERS_PER_LAT_DEGREE, build_search_area
+from plait.rules.geography import METERS_PER_LAT_DEGREE, SearchArea, build_search_area
 from plait.rules.text import build_city_key
 from plait.schemas.discovery import NearbyQuery
 from plait.services.common.pagination import decode_cursor, encode_cursor
 from plait.services.common.text_search import build_search_condition
-from plait.services.common.unit_of_work import ColumnRow, UnitOfWork
-from plait.services.discovery.branch_statuses import PUBLIC_BRANCH_COLUMNS
+from plait.services.common.unit_of_work import UnitOfWork
 
 INITIAL_RADIUS_METERS = 1_000
 MAX_RADIUS_METERS = 50_000
 
 IS_LISTED = Branch.active & Salon.participating
 
-BranchStatement = Select[*tuple[Any, ...]]
-
 _SquaredDistance = Annotated[float, Field(ge=0, le=MAX_RADIUS_METERS**2)]
 _DISTANCE_SORT_KEY = TypeAdapter(tuple[_SquaredDistance, str])
 _NAME_SORT_KEY = TypeAdapter(tuple[str, str, str])
+_CENTER_SORT_KEY = (0.0, "")
+
+
+class ListedBranch(NamedTuple):
+    branch: Branch
+    salon_name: str
+    lowest_member_price_cents: int | None
+    # In square meters. None in a list by city.
+    squared_distance: float | None = None
+
+    @property
+    def distance_meters(self) -> float | None:
+        return None if self.squared_distance is None else sqrt(self.squared_distance)
 
 
 class BranchPage(NamedTuple):
-    rows: Sequence[ColumnRow]
+    rows: list[ListedBranch]
     next_cursor: str | None = None
 
 
@@ -39,32 +48,44 @@ def find_nearest_branches(
     work: UnitOfWork, lat: float, lng: float, query: NearbyQuery
 ) -> BranchPage:
     """Double the search radius until it holds a full page, so a dense city reads few rows."""
-    statement = _filter_by_name(_select_branches_in_area(query.category), query.search)
-    last_squared_distance, last_id = (
-        decode_cursor(_DISTANCE_SORT_KEY, query.cursor) if query.cursor else (0.0, "")
+    last_sort_key = (
+        decode_cursor(_DISTANCE_SORT_KEY, query.cursor) if query.cursor else _CENTER_SORT_KEY
     )
-    page_values = {
-        "last_squared_distance": last_squared_distance,
-        "last_id": last_id,
-        "limit": query.limit + 1,
-    }
-
-    radius = sqrt(last_squared_distance) + INITIAL_RADIUS_METERS
+    radius = sqrt(last_sort_key[0]) + INITIAL_RADIUS_METERS
     while True:
         area = build_search_area(lat, lng, min(radius, MAX_RADIUS_METERS))
-        rows = work.fetch_rows(statement, area._asdict() | page_values)
+        rows = list_branches_in_area(work, area, query, query.limit + 1, last_sort_key)
         if len(rows) > query.limit:
-            sort_key = (rows[-2].squared_distance, rows[-2].id)
+            last_row = rows[-2]
+            assert last_row.squared_distance is not None
+            sort_key = (last_row.squared_distance, last_row.branch.id)
             return BranchPage(rows[:-1], encode_cursor(_DISTANCE_SORT_KEY, sort_key))
         if radius >= MAX_RADIUS_METERS:
             return BranchPage(rows)
         radius *= 2
 
 
+def list_branches_in_area(
+    work: UnitOfWork,
+    area: SearchArea,
+    query: NearbyQuery,
+    limit: int | None = None,
+    last_sort_key: tuple[float, str] = _CENTER_SORT_KEY,
+) -> list[ListedBranch]:
+    """Return the nearest `limit` matches whose squared distance and id follow `last_sort_key`."""
+    statement = _select_branches_in_area(query.category).limit(limit)
+    if query.search:
+        statement = statement.where(_build_name_condition(query.search))
+    last_squared_distance, last_id = last_sort_key
+    values = {"last_squared_distance": last_squared_distance, "last_id": last_id}
+    return [ListedBranch(*row) for row in work.session.execute(statement, area._asdict() | values)]
+
+
 def find_city_branches(work: UnitOfWork, city: str, query: NearbyQuery) -> BranchPage:
     sort_columns = (Salon.name, Branch.name, Branch.id)
-    statement = _filter_by_name(_select_listed_branches(query.category), query.search)
-    statement = statement.where(Branch.city_key == build_city_key(city))
+    statement = _select_listed_branches(query.category).where(
+        Branch.city_key == build_city_key(city), _build_name_condition(query.search)
+    )
     if query.cursor:
         sort_key = decode_cursor(_NAME_SORT_KEY, query.cursor)
         statement = statement.where(Salon.name >= sort_key[0], tuple_(*sort_columns) > sort_key)
@@ -75,23 +96,21 @@ def find_city_branches(work: UnitOfWork, city: str, query: NearbyQuery) -> Branc
     if last_name := work.session.scalar(salon_names.offset(query.limit).limit(1)):
         statement = statement.where(Salon.name <= last_name)
 
-    rows = work.session.execute(statement.order_by(*sort_columns).limit(query.limit + 1)).all()
+    statement = statement.order_by(*sort_columns).limit(query.limit + 1)
+    rows = [ListedBranch(*row) for row in work.session.execute(statement)]
     if len(rows) > query.limit:
-        sort_key = (rows[-2].salon_name, rows[-2].name, rows[-2].id)
+        sort_key = (rows[-2].salon_name, rows[-2].branch.name, rows[-2].branch.id)
         return BranchPage(rows[:-1], encode_cursor(_NAME_SORT_KEY, sort_key))
     return BranchPage(rows)
 
 
-def _filter_by_name(statement: BranchStatement, search: str) -> BranchStatement:
-    """Require each word of `search` in the salon's or the branch's name."""
-    if not search:
-        return statement
-    return statement.where(build_search_condition(search, Salon.search_key, Branch.search_key))
+def _build_name_condition(search: str) -> ColumnElement[bool]:
+    return build_search_condition(search, Salon.search_key, Branch.search_key)
 
 
 # Building these statements costs more than running them, so each is built once per category.
 @cache
-def _select_listed_branches(category: ServiceCategory | None) -> BranchStatement:
+def _select_listed_branches(category: ServiceCategory | None) -> Select[Branch, str, int]:
     is_offered = (Service.salon_id == Branch.salon_id) & Service.active
     is_match = IS_LISTED
     if category:
@@ -99,16 +118,15 @@ def _select_listed_branches(category: ServiceCategory | None) -> BranchStatement
         is_match &= select(Service.id).where(is_offered).exists()
     lowest_price = select(func.min(Service.member_price_cents)).where(is_offered)
     return (
-        select(*PUBLIC_BRANCH_COLUMNS, Branch.salon_id, Salon.name.label("salon_name"))
-        .add_columns(lowest_price.label("lowest_member_price_cents"))
+        select(Branch, Salon.name, lowest_price.scalar_subquery())
         .join_from(Branch, Salon)
         .where(is_match)
     )
 
 
 @cache
-def _select_branches_in_area(category: ServiceCategory | None) -> BranchStatement:
-    """Bind the fields of `SearchArea`, `last_squared_distance`, `last_id` and `limit`."""
+def _select_branches_in_area(category: ServiceCategory | None) -> Select[Branch, str, int, float]:
+    """Bind the fields of `SearchArea`, `last_squared_distance` and `last_id`."""
     north_meters = (Branch.lat - bindparam("lat")) * METERS_PER_LAT_DEGREE
     east_meters = (Branch.lng - bindparam("lng")) * bindparam("meters_per_lng_degree")
     squared_distance = north_meters * north_meters + east_meters * east_meters
@@ -122,5 +140,4 @@ def _select_branches_in_area(category: ServiceCategory | None) -> BranchStatemen
         .where(squared_distance <= radius * radius)
         .where(tuple_(squared_distance, Branch.id) > last_sort_key)
         .order_by("squared_distance", Branch.id)
-        .limit(bindparam("limit"))
     )

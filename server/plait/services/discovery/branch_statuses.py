@@ -23,7 +23,7 @@ PUBLIC_BRANCH_COLUMNS = (
 
 
 def load_branch_statuses(
-    work: UnitOfWork, branches: Sequence[ColumnRow]
+    work: UnitOfWork, branches: Sequence[Branch | ColumnRow]
 ) -> dict[str, BranchStatusResponse]:
     """Return the opening and queue status by branch id, for rows of `PUBLIC_BRANCH_COLUMNS`."""
     now = work.now

@@ -1,20 +1,32 @@
 """The public lists of salons and of the cities that have them."""
 
-from collections.abc import Sequence
-from math import inf, sqrt
+from math import ceil, inf
 
+from pydantic import NonNegativeInt, TypeAdapter
 from sqlalchemy import func, select
 
 from plait.errors.discovery import LocationRequiredError
 from plait.models.salons import Branch, Salon
-from plait.schemas.base import Page
-from plait.schemas.discovery import CityResponse, NearbyQuery, NearbySalonResponse, NearbySort
+from plait.rules.geography import build_search_area
+from plait.schemas.discovery import (
+    CityResponse,
+    NearbyPageResponse,
+    NearbyQuery,
+    NearbySalonResponse,
+    NearbySort,
+)
 from plait.schemas.photos import build_cover_url
-from plait.services.common.unit_of_work import ColumnRow, UnitOfWork, read_only
+from plait.services.common.pagination import decode_cursor, encode_cursor
+from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.discovery import branch_search
+from plait.services.discovery.branch_search import ListedBranch
 from plait.services.discovery.branch_statuses import load_branch_statuses
 
-NearbyPage = Page[NearbySalonResponse]
+# A sort by price or wait covers this radius, widened until it holds MIN_RANKED_COUNT branches.
+MIN_RANKING_RADIUS_KM = 2
+MIN_RANKED_COUNT = 5
+
+_OFFSET = TypeAdapter[int](NonNegativeInt)
 
 
 @read_only
@@ -39,56 +51,70 @@ def list_cities(work: UnitOfWork) -> list[CityResponse]:
 
 
 @read_only
-def list_nearby_salons(work: UnitOfWork, *, query: NearbyQuery) -> NearbyPage:
+def list_nearby_salons(work: UnitOfWork, *, query: NearbyQuery) -> NearbyPageResponse:
     if query.lat is not None and query.lng is not None:
-        return _list_nearest_salons(work, query.lat, query.lng, query)
-    if query.city is None:
+        if query.sort != NearbySort.DISTANCE:
+            return _list_ranked_salons(work, query.lat, query.lng, query)
+        rows, next_cursor = branch_search.find_nearest_branches(work, query.lat, query.lng, query)
+    elif query.city is not None:
+        rows, next_cursor = branch_search.find_city_branches(work, query.city, query)
+    else:
         raise LocationRequiredError
-    branches, next_cursor = branch_search.find_city_branches(work, query.city, query)
-    return NearbyPage(items=_load_items(work, branches), next_cursor=next_cursor)
+    return NearbyPageResponse(items=_load_items(work, rows), next_cursor=next_cursor)
 
 
-def _list_nearest_salons(
+def _list_ranked_salons(
     work: UnitOfWork, lat: float, lng: float, query: NearbyQuery
-) -> NearbyPage:
-    branches, next_cursor = branch_search.find_nearest_branches(work, lat, lng, query)
-    items = _load_items(work, branches, has_distance=True)
-    if query.sort == NearbySort.DISTANCE:
-        return NearbyPage(items=items, next_cursor=next_cursor)
+) -> NearbyPageResponse:
+    """The cursor is an offset, because the waits themselves shrink between two pages."""
+    start = decode_cursor(_OFFSET, query.cursor) if query.cursor else 0
+    end = start + query.limit
+    radius_km = _find_ranking_radius_km(work, lat, lng, query)
+    area = build_search_area(lat, lng, radius_km * 1000)
+    rows = branch_search.list_branches_in_area(work, area, query)
 
     # The sorts are stable, so distance breaks ties.
     if query.sort == NearbySort.LOWEST_PRICE:
-        items.sort(key=_get_price_rank)
+        items = _load_items(work, sorted(rows, key=_get_price_rank)[start:end])
     else:
-        items.sort(key=lambda item: (not _is_joinable(item), item.status.next_call_min))
-    return NearbyPage(items=items, next_cursor=None)
+        items = sorted(_load_items(work, rows), key=_get_wait_rank)[start:end]
+    next_cursor = encode_cursor(_OFFSET, end) if end < len(rows) else None
+    return NearbyPageResponse(items=items, next_cursor=next_cursor, radius_km=radius_km)
 
 
-def _get_price_rank(item: NearbySalonResponse) -> float:
-    return inf if item.lowest_member_price_cents is None else item.lowest_member_price_cents
+def _find_ranking_radius_km(work: UnitOfWork, lat: float, lng: float, query: NearbyQuery) -> int:
+    nearest_query = query.model_copy(update={"cursor": None, "limit": MIN_RANKED_COUNT})
+    rows = branch_search.find_nearest_branches(work, lat, lng, nearest_query).rows
+    distances_km = (ceil(row.distance_meters / 1000) for row in rows if row.distance_meters)
+    return max([MIN_RANKING_RADIUS_KM, *distances_km])
 
 
-def _is_joinable(item: NearbySalonResponse) -> bool:
+def _get_price_rank(row: ListedBranch) -> float:
+    return inf if row.lowest_member_price_cents is None else row.lowest_member_price_cents
+
+
+def _get_wait_rank(item: NearbySalonResponse) -> float:
+    """A branch that cannot be joined, or has nobody on shift, has no wait and ranks last."""
+    status = item.status
     has_services = item.lowest_member_price_cents is not None
-    return has_services and item.status.is_open and not item.status.paused
+    is_joinable = has_services and status.is_open and not status.paused
+    return status.next_call_min if is_joinable and status.next_call_min is not None else inf
 
 
-def _load_items(
-    work: UnitOfWork, branches: Sequence[ColumnRow], *, has_distance: bool = False
-) -> list[NearbySalonResponse]:
-    statuses = load_branch_statuses(work, branches)
+def _load_items(work: UnitOfWork, rows: list[ListedBranch]) -> list[NearbySalonResponse]:
+    statuses = load_branch_statuses(work, [row.branch for row in rows])
     return [
         NearbySalonResponse(
-            salon_id=branch.salon_id,
-            branch_id=branch.id,
-            name=branch.salon_name,
-            branch_name=branch.name,
-            lat=branch.lat,
-            lng=branch.lng,
-            distance_meters=round(sqrt(branch.squared_distance)) if has_distance else None,
-            cover_url=build_cover_url(branch.photo_keys),
-            lowest_member_price_cents=branch.lowest_member_price_cents,
-            status=statuses[branch.id],
+            salon_id=row.branch.salon_id,
+            branch_id=row.branch.id,
+            name=row.salon_name,
+            branch_name=row.branch.name,
+            lat=row.branch.lat,
+            lng=row.branch.lng,
+            distance_meters=None if row.distance_meters is None else round(row.distance_meters),
+            cover_url=build_cover_url(row.branch.photo_keys),
+            lowest_member_price_cents=row.lowest_member_price_cents,
+            status=statuses[row.branch.id],
         )
-        for branch in branches
+        for row in rows
     ]

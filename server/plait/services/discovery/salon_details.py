@@ -11,7 +11,7 @@ from plait.errors.base import NotFoundError
 from plait.models.coupons import Coupon
 from plait.models.salons import Branch, Salon
 from plait.models.settlement import SalonAccount
-from plait.rules.coupon_issuance import ISSUABLE_STATUSES, get_coupon_status
+from plait.rules.coupon_issuance import ISSUABLE_STATUSES, MAX_CURRENT_COUPONS, get_coupon_status
 from plait.rules.topups import MIN_TOPUP_CENTS
 from plait.schemas.coupons import CouponOfferResponse
 from plait.schemas.discovery import (
@@ -36,7 +36,9 @@ _SELECT_SALON_WITH_BRANCHES = (
 _SELECT_UNEXPIRED_COUPONS = (
     select(Coupon.__table__)
     .where(Coupon.salon_id == bindparam("salon_id"), Coupon.valid_to >= bindparam("local_date"))
+    .where(Coupon.active)
     .order_by(Coupon.valid_to, Coupon.id)
+    .limit(MAX_CURRENT_COUPONS)
 )
 
 

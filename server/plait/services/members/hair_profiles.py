@@ -12,6 +12,7 @@ from plait.schemas.hair_profiles import (
     HairProfileResponse,
     HairProfileSalonResponse,
     OwnHairProfileResponse,
+    UpdateHairProfileRequest,
 )
 from plait.services.accounts import users
 from plait.services.common import access
@@ -45,6 +46,13 @@ def get_member_profile(
 def save_profile(work: UnitOfWork, *, user_id: str, request: HairProfileRequest) -> None:
     users.lock_account(work, user_id)
     work.session.merge(HairProfile(user_id=user_id, **request.model_dump(by_alias=False)))
+
+
+@transactional
+def update_profile(work: UnitOfWork, *, user_id: str, request: UpdateHairProfileRequest) -> None:
+    profile = work.lock_row(HairProfile, user_id)
+    for name, value in request.get_changes().items():
+        setattr(profile, name, value)
 
 
 @transactional

@@ -1,5 +1,8 @@
 """A member's page, and the details that staff keep about a guest."""
 
+from collections.abc import Mapping
+from typing import Any
+
 from sqlalchemy import select
 
 from plait.enums import OrderStatus
@@ -40,12 +43,15 @@ def create_guest(work: UnitOfWork, *, actor_id: str, salon_id: str, request: Gue
 
 @transactional
 def update_guest(
-    work: UnitOfWork, *, actor_id: str, salon_id: str, guest_id: str, request: GuestRequest
+    work: UnitOfWork, *, actor_id: str, salon_id: str, guest_id: str, changes: Mapping[str, Any]
 ) -> MemberResponse:
+    """Store `changes`, which holds fields of `GuestRequest`."""
     access.require_salon_staff(work, actor_id, salon_id)
     guest = memberships.lock_guest(work, salon_id, guest_id)
-    memberships.set_guest_details(work, guest, request.display_name, request.phone)
-    guest.note = request.note
+    display_name = changes.get("display_name", guest.display_name)
+    phone = changes.get("phone", guest.guest_phone)
+    memberships.set_guest_details(work, guest, display_name, phone)
+    guest.note = changes.get("note", guest.note)
     publish_guest_change(work, guest_id)
     return build_member_response(work, guest)
 

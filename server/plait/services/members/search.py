@@ -1,10 +1,8 @@
 """Finding a salon's members and their possible duplicates."""
 
 from sqlalchemy import ColumnElement, Select, func, select
-from sqlalchemy.orm import joinedload
 
 from plait.models.members import Member
-from plait.models.users import User
 from plait.rules import phones
 from plait.rules.text import normalize_numeric_text
 from plait.schemas.base import Page
@@ -24,7 +22,7 @@ def search_members(
     access.require_salon_staff(work, actor_id, salon_id)
     statement = _select_members(salon_id).where(_build_name_or_phone_condition(query.search))
     if query.guests_only:
-        statement = statement.where(Member.user.has(User.is_guest))
+        statement = statement.where(~Member.has_account)
     if query.excluded_id:
         statement = statement.where(Member.user_id != query.excluded_id)
     if query.duplicates_only:
@@ -59,7 +57,7 @@ def build_summary(member: Member, is_possible_duplicate: bool) -> MemberSummaryR
         user_id=member.user_id,
         display_name=member.display_name,
         phone_suffix=member.phone_suffix,
-        is_guest=member.user.is_guest,
+        is_guest=not member.has_account,
         is_possible_duplicate=is_possible_duplicate,
         joined_at=member.joined_at,
         last_visit_at=member.last_visit_at,
@@ -76,7 +74,7 @@ def _build_summaries(
 
 
 def _select_members(salon_id: str) -> Select[Member]:
-    return select(Member).where(Member.salon_id == salon_id).options(joinedload(Member.user))
+    return select(Member).where(Member.salon_id == salon_id)
 
 
 def _select_shared_phones(salon_id: str) -> Select[str | None]:

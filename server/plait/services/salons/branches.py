@@ -1,21 +1,28 @@
 """A salon's branches, as its staff read them and its owner manages them."""
 
+from collections.abc import Mapping
 from functools import partial
+from typing import Any
 
 from sqlalchemy import exists, select
 
 from plait.context import AppContext
 from plait.enums import OrderStatus
-from plait.errors.salons import BranchInUseError
+from plait.errors.salons import BranchInUseError, OverlappingHoursError
 from plait.models.orders import Order
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
 from plait.models.staff import Staff, StaffAssignment
 from plait.rules.branch_time import convert_to_local_time
-from plait.rules.opening_hours import OpeningInterval
+from plait.rules.opening_hours import OpeningInterval, find_overlap, format_interval
 from plait.rules.short_codes import generate_short_code
 from plait.rules.time_zones import load_countries_by_zone
-from plait.schemas.branches import BranchRequest, BranchResponse, TimeZoneResponse
+from plait.schemas.branches import (
+    BranchRequest,
+    BranchResponse,
+    OpeningHoursInterval,
+    TimeZoneResponse,
+)
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.staff import MAX_BRANCHES_PER_SALON
 from plait.services.common import access
@@ -49,7 +56,9 @@ def create_branch(work: UnitOfWork, *, actor_id: str, salon_id: str, request: Br
     records.check_record_limit(work, Branch, salon_id, MAX_BRANCHES_PER_SALON)
 
     branch = Branch(salon_id=salon_id, queue_code=generate_short_code(), created_at=work.now)
-    _apply_request(branch, request)
+    _apply_changes(branch, dict(request))
+    # The random `queue_code` can equal another branch's.
+    work.retry_on_key_violation()
     work.insert_row(branch)
     work.insert_row(StaffAssignment(staff_id=owner.id, branch_id=branch.id))
     return branch.id
@@ -57,16 +66,17 @@ def create_branch(work: UnitOfWork, *, actor_id: str, salon_id: str, request: Br
 
 @transactional
 def update_branch(
-    work: UnitOfWork, *, actor_id: str, branch_id: str, request: BranchRequest
+    work: UnitOfWork, *, actor_id: str, branch_id: str, changes: Mapping[str, Any]
 ) -> BranchResponse:
     branch = lock_branch_as_owner(work, actor_id, branch_id)
-    _apply_request(branch, request)
+    _apply_changes(branch, changes)
     return BranchResponse.model_validate(branch)
 
 
 @transactional
 def replace_queue_code(work: UnitOfWork, *, actor_id: str, branch_id: str) -> BranchResponse:
     branch = lock_branch_as_owner(work, actor_id, branch_id)
+    work.retry_on_key_violation()
     branch.queue_code = generate_short_code()
     return BranchResponse.model_validate(branch)
 
@@ -111,21 +121,28 @@ def lock_branch_as_owner(work: UnitOfWork, actor_id: str, branch_id: str) -> Bra
     return work.lock_row(Branch, branch_id)
 
 
-def _apply_request(branch: Branch, request: BranchRequest) -> None:
-    branch.name = request.name
-    branch.address = request.address
-    branch.city = request.city
-    branch.lat = request.lat
-    branch.lng = request.lng
-    branch.time_zone = request.time_zone
-    branch.phone = request.phone
-    branch.avg_service_min = request.avg_service_min
-    branch.closed_dates = sorted({closed_date.isoformat() for closed_date in request.closed_dates})
-    intervals = {(item.weekday, item.opens_at, item.closes_at) for item in request.hours}
-    branch.hours = [
+def _apply_changes(branch: Branch, changes: Mapping[str, Any]) -> None:
+    """Store `changes`, which holds fields of `BranchRequest`."""
+    for name, value in changes.items():
+        if name == "hours":
+            branch.hours = _build_hours(value)
+        elif name == "closed_dates":
+            branch.closed_dates = sorted({closed_date.isoformat() for closed_date in value})
+        else:
+            setattr(branch, name, value)
+
+
+def _build_hours(intervals: list[OpeningHoursInterval]) -> list[OpeningInterval]:
+    """Return the distinct `intervals` in order, or raise when two of them overlap."""
+    distinct_intervals = {(item.weekday, item.opens_at, item.closes_at) for item in intervals}
+    hours = [
         OpeningInterval(weekday=weekday, opens_at=opens_at, closes_at=closes_at)
-        for weekday, opens_at, closes_at in sorted(intervals)
+        for weekday, opens_at, closes_at in sorted(distinct_intervals)
     ]
+    if overlap := find_overlap(hours):
+        earlier, later = map(format_interval, overlap)
+        raise OverlappingHoursError(earlier_interval=earlier, later_interval=later)
+    return hours
 
 
 def _has_open_tickets_or_orders(work: UnitOfWork, branch_id: str) -> bool:

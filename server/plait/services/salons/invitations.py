@@ -1,6 +1,7 @@
 """Invitations by email address: the only way to join a salon's team."""
 
 from datetime import timedelta
+from functools import partial
 
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import joinedload
@@ -135,6 +136,9 @@ def _send_invitation(
     work: UnitOfWork, owner: Staff, invitation: StaffInvitation
 ) -> InvitationResponse:
     invitation.expires_at = work.now + INVITATION_LIFETIME
+    invitation.has_delivery_failed = False
+    # A concurrent request can insert an invitation to the same address first.
+    work.retry_on_key_violation()
     work.insert_row(invitation)
     audit.record_action(
         work,
@@ -144,8 +148,15 @@ def _send_invitation(
         detail=invitation.title,
     )
     message = _build_email(invitation, owner.user.display_name)
-    work.run_after_commit(lambda: work.context.mailer.send_email(message))
+    on_failure = partial(_record_delivery_failure, work.context, invitation.id)
+    work.run_after_commit(partial(work.context.mailer.send_email, message, on_failure=on_failure))
     return _build_invitation_response(work, invitation)
+
+
+@transactional
+def _record_delivery_failure(work: UnitOfWork, invitation_id: str) -> None:
+    if invitation := work.lock_optional_row(StaffInvitation, invitation_id):
+        invitation.has_delivery_failed = True
 
 
 def _build_email(invitation: StaffInvitation, owner_name: str) -> Email:
@@ -188,4 +199,5 @@ def _build_invitation_response(work: UnitOfWork, invitation: StaffInvitation) ->
         branch_ids=invitation.branch_ids,
         expires_at=invitation.expires_at,
         is_expired=invitation.expires_at <= work.now,
+        has_delivery_failed=invitation.has_delivery_failed,
     )

@@ -1,6 +1,8 @@
 import pytest
+from sqlalchemy import update
 
 from plait.models.coupons import Coupon, UserCoupon
+from plait.models.members import Member
 from plait.services.common import memberships
 from tests.support.accounts import delete_account
 from tests.support.statements import count_statements
@@ -57,8 +59,29 @@ def test_lapsed_audience_has_no_visit_in_60_days(api, factory, clock, salon, cou
     assert list_holder_ids(factory) == {member_without_visit.id, lapsed_member.id}
 
 
-def test_preview_counts_recipients_without_issuing(api, factory, salon, coupon):
+def test_lapsed_audience_excludes_a_member_who_joined_within_60_days(
+    api, factory, clock, salon, coupon
+):
+    clock.advance_time(days=-59)
     create_member(factory, salon)
+    clock.advance_time(days=59)
+
+    assert send_campaign(api, salon, coupon, "lapsed_members")["recipientCount"] == 0
+
+
+def test_campaign_skips_a_member_who_blocked_the_salon(api, factory, salon, coupon):
+    create_member(factory, salon)
+    factory.run_transaction(
+        lambda work: work.session.execute(update(Member).values(is_salon_blocked=True))
+    )
+
+    assert send_campaign(api, salon, coupon)["recipientCount"] == 0
+
+
+def test_preview_counts_recipients_without_issuing(api, factory, clock, salon, coupon):
+    clock.advance_time(days=-60)
+    create_member(factory, salon)
+    clock.advance_time(days=60)
     create_member_with_visit(factory, salon)
 
     previews = api.get(salon.owner, f"/coupons/{coupon.id}/audiences").json()

@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from plait.models.coupons import Coupon
+from plait.rules.coupon_issuance import MAX_CURRENT_COUPONS
 
 COUPON_FIELDS = {
     "title": "Welcome offer",
@@ -137,3 +138,80 @@ def test_retried_creation_returns_the_first_coupon(api, salon):
 
     assert retry.is_success
     assert retry.json() == first.json()
+
+
+def test_patch_changes_only_the_given_fields(api, salon):
+    coupon = create_coupon(api, salon, issueLimit=5, minSpendCents=2000).json()
+
+    response = api.patch(salon.owner, f"/coupons/{coupon['id']}", {"title": "Winter"})
+
+    assert response.json() == coupon | {"title": "Winter"}
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_field"),
+    [
+        ({"kind": "percent_off"}, "value"),
+        ({"validFrom": "2027-02-01"}, "validTo"),
+        ({"validTo": "2027-01-10"}, "validTo"),
+    ],
+)
+def test_patch_is_validated_with_the_stored_terms(api, factory, salon, changes, expected_field):
+    response = api.patch(salon.owner, f"/coupons/{factory.create_coupon(salon).id}", changes)
+
+    assert list(response.json()["fieldErrors"]) == [expected_field]
+
+
+@pytest.mark.parametrize(
+    ("valid_to", "expected_code"), [("2027-01-10", "coupon_end_in_past"), ("2027-01-11", None)]
+)
+def test_new_coupon_ends_today_or_later(api, salon, valid_to, expected_code):
+    assert create_coupon(api, salon, validTo=valid_to).json().get("code") == expected_code
+
+
+def test_expired_coupon_can_be_renamed(api, factory, salon):
+    coupon = factory.create_coupon(salon, valid_to=date(2027, 1, 10))
+
+    assert update_coupon(api, salon, coupon, title="Old", validTo="2027-01-10").is_success
+
+
+@pytest.fixture
+def salon_at_limit(factory, salon):
+    for _ in range(MAX_CURRENT_COUPONS):
+        factory.create_coupon(salon)
+    return salon
+
+
+def test_creation_at_the_limit_is_too_many_coupons(api, salon_at_limit):
+    assert create_coupon(api, salon_at_limit).json()["code"] == "too_many_coupons"
+
+
+def test_reactivation_at_the_limit_is_too_many_coupons(api, factory, salon_at_limit):
+    coupon = factory.create_coupon(salon_at_limit, active=False)
+
+    response = api.post(salon_at_limit.owner, f"/coupons/{coupon.id}/reactivate")
+
+    assert response.json()["code"] == "too_many_coupons"
+
+
+def test_extension_of_an_expired_coupon_at_the_limit_is_too_many_coupons(
+    api, factory, salon_at_limit
+):
+    coupon = factory.create_coupon(salon_at_limit, valid_to=date(2027, 1, 10))
+
+    assert update_coupon(api, salon_at_limit, coupon).json()["code"] == "too_many_coupons"
+
+
+@pytest.mark.parametrize("columns", [{"active": False}, {"valid_to": date(2027, 1, 10)}])
+def test_limit_ignores_deactivated_and_expired_coupons(api, factory, salon_at_limit, columns):
+    factory.update_row(Coupon, factory.list_rows(Coupon)[0].id, **columns)
+
+    assert create_coupon(api, salon_at_limit).is_success
+
+
+def test_public_page_lists_at_most_the_limit(api, factory, salon_at_limit):
+    factory.create_coupon(salon_at_limit)
+
+    page = api.get(None, f"/salons/{salon_at_limit.id}").json()
+
+    assert len(page["coupons"]) == MAX_CURRENT_COUPONS

@@ -102,3 +102,15 @@ def test_customer_sees_only_the_salons_with_a_visit(api, factory, salon, custome
             "lastVisitAt": None,
         }
     ]
+
+
+def test_patch_changes_only_the_given_fields(api, customer):
+    api.patch(customer, "/me/hair-profile", {"length": "short"})
+
+    assert api.get(customer, "/me/hair-profile").json()["profile"] == PROFILE | {"length": "short"}
+
+
+def test_patch_of_a_deleted_profile_is_404(api, customer):
+    api.delete(customer, "/me/hair-profile")
+
+    assert api.patch(customer, "/me/hair-profile", {"length": "short"}).status_code == 404

@@ -81,3 +81,20 @@ def test_staff_keep_a_note_on_an_account(members, account):
     members.send_request("PUT", f"/members/{account.id}/note", {"note": "Allergic to PPD"})
 
     assert members.get_member(account.id).json()["note"] == "Allergic to PPD"
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_changes"),
+    [
+        ({"displayName": "Odile Blanc"}, {"displayName": "Odile Blanc"}),
+        ({"note": ""}, {"note": ""}),
+        ({"phone": None}, {"guestPhone": None, "phoneSuffix": None}),
+    ],
+)
+def test_guest_patch_changes_only_the_given_fields(members, changes, expected_changes):
+    fields = {"displayName": "Odile", "phone": "06 12 34 56 78", "note": "PPD allergy"}
+    guest = members.send_request("POST", "/guests", fields).json()
+
+    response = members.send_request("PATCH", f"/guests/{guest['userId']}", changes)
+
+    assert response.json() == guest | expected_changes

@@ -147,3 +147,50 @@ def test_retried_creation_returns_the_first_branch(api, salon):
 
     assert retry.is_success
     assert retry.json() == first.json()
+
+
+def test_patch_changes_only_the_given_fields(api, salon):
+    branch = create_branch(api, salon, phone="01 23 45 67 89", closedDates=["2027-12-25"]).json()
+
+    response = api.patch(salon.owner, f"/branches/{branch['id']}", {"name": "Nation"})
+
+    assert response.json() == branch | {"name": "Nation"}
+
+
+def test_null_in_a_patch_clears_only_the_phone(api, salon):
+    branch = create_branch(api, salon, phone="01 23 45 67 89").json()
+
+    response = api.patch(salon.owner, f"/branches/{branch['id']}", {"name": None, "phone": None})
+
+    assert response.json() == branch | {"phone": None}
+
+
+def build_hours(*intervals):
+    return [dict(zip(("weekday", "opensAt", "closesAt"), item, strict=True)) for item in intervals]
+
+
+@pytest.mark.parametrize(
+    ("other_interval", "expected_code"),
+    [
+        ((1, "12:00", "19:00"), "overlapping_hours"),
+        ((1, "09:00", "10:00"), "overlapping_hours"),
+        ((1, "00:00", "00:00"), "overlapping_hours"),
+        ((7, "20:00", "09:30"), "overlapping_hours"),
+        ((1, "13:00", "19:00"), None),
+        ((7, "20:00", "09:00"), None),
+    ],
+)
+def test_hours_may_touch_but_not_overlap(api, salon, other_interval, expected_code):
+    response = create_branch(api, salon, hours=build_hours((1, "09:00", "13:00"), other_interval))
+
+    assert response.json().get("code") == expected_code
+
+
+def test_overlap_error_names_both_intervals(api, salon):
+    hours = build_hours((5, "18:00", "02:00"), (6, "01:00", "09:00"))
+
+    response = api.patch(salon.owner, f"/branches/{salon.branch.id}", {"hours": hours})
+
+    assert response.json()["message"] == (
+        "Friday 18:00 to 02:00 overlaps Saturday 01:00 to 09:00. Change one of them."
+    )

@@ -144,3 +144,26 @@ def test_removed_employee_cannot_return_with_an_earlier_invitation(api, factory,
     api.delete(salon.owner, f"/staff/{stylist.staff_id}")
 
     assert accept_invitation(api, stylist, invitation).status_code == 404
+
+
+def get_only_sent_invitation(api, salon):
+    [invitation] = api.get(salon.owner, f"/salons/{salon.id}/invitations").json()
+    return invitation
+
+
+def test_refused_email_sets_has_delivery_failed(api, context, salon):
+    context.mailer.is_refusing = True
+
+    invite_staff(api, salon, "maya@example.com")
+
+    assert get_only_sent_invitation(api, salon)["hasDeliveryFailed"] is True
+
+
+def test_accepted_resend_clears_has_delivery_failed(api, context, salon):
+    context.mailer.is_refusing = True
+    invitation = invite_staff(api, salon, "maya@example.com").json()
+    context.mailer.is_refusing = False
+
+    api.post(salon.owner, f"/invitations/{invitation['id']}/resend")
+
+    assert get_only_sent_invitation(api, salon)["hasDeliveryFailed"] is False

@@ -9,13 +9,13 @@ import { spacing } from '../../../theme';
 import { QueryFallback } from '../../states/QueryStatus';
 import { Button, SectionHeading } from '../../ui';
 import { NoSalonsMessage } from '../nearby/NoSalonsMessage';
-import { useSearchArea, useSelectedCity } from '../nearby/useSearchArea';
+import { useFallbackCity, useSearchArea } from '../nearby/useSearchArea';
 
 export function SalonCarousel() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { area, fallbackReason } = useSearchArea();
-  const [city] = useSelectedCity();
+  const [city] = useFallbackCity();
   const salonsQuery = useHomeSalons(area);
   useRefetchOnFocus(salonsQuery);
   const salons = salonsQuery.data;

@@ -5,13 +5,14 @@ import type { NearbySalonResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/currency';
+import { formatDistance } from '../../../utils/geography';
 import { joinDetails } from '../../../utils/text';
 import { SalonPhoto } from '../../domain/SalonPhoto';
 import { Badge, Card, Column, Row, Skeleton, Text } from '../../ui';
-import { formatLocation, getQueueBadge } from '../nearby/branchStatus';
+import { getQueueBadge } from '../nearby/branchStatus';
 
 const TILE_WIDTH = 204;
-const TILE_HEIGHT = 180;
+const TILE_HEIGHT = 200;
 const PHOTO_HEIGHT = 112;
 
 interface SalonTileProps {
@@ -23,7 +24,9 @@ interface SalonTileProps {
 export function SalonTile({ salon, showsQueue }: SalonTileProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { salonId, branchId, name, coverUrl, lowestMemberPriceCents: priceCents } = salon;
+  const { salonId, branchId, name, branchName, coverUrl, distanceMeters } = salon;
+  const priceCents = salon.lowestMemberPriceCents;
+  const distance = distanceMeters !== null && formatDistance(distanceMeters);
   const price = priceCents !== null && t('discovery.fromPrice', { price: formatMoney(priceCents) });
 
   return (
@@ -36,7 +39,10 @@ export function SalonTile({ salon, showsQueue }: SalonTileProps) {
         <Text variant="cardTitle" numberOfLines={1}>
           {name}
         </Text>
-        <Text variant="secondary">{joinDetails(formatLocation(salon), price)}</Text>
+        <Text variant="secondary" numberOfLines={1}>
+          {branchName}
+        </Text>
+        <Text variant="secondary">{joinDetails(distance, price)}</Text>
       </Column>
       {showsQueue && (
         <View style={styles.badge}>

@@ -1,30 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useSelectedCity } from './useSearchArea';
 import { useCities } from '../../../hooks/queries/discovery';
 import { OptionPicker } from '../../domain/Options';
 
-export function CityPicker() {
+interface CityPickerProps {
+  /** Undefined selects "Near me". */
+  value: string | undefined;
+  onChange: (city: string | undefined) => void;
+  offersNearMe: boolean;
+}
+
+export function CityPicker({ offersNearMe, ...props }: CityPickerProps) {
   const { t } = useTranslation();
   const { data: cities } = useCities();
-  const [selectedCity, selectCity] = useSelectedCity();
-  if (!cities || !selectedCity) return null;
+  if (!cities?.length) return null;
+
+  const nearMeOption = {
+    value: undefined,
+    icon: 'navigate-outline',
+    title: t('discovery.city.nearMe'),
+  } as const;
+  const cityOptions = cities.map(({ name, salonCount }) => ({
+    value: name,
+    icon: 'business-outline' as const,
+    title: name,
+    subtitle: t('discovery.city.salonCount', { count: salonCount }),
+  }));
 
   return (
     <OptionPicker
       variant="secondary"
       icon="chevron-down"
       title={t('discovery.city.title')}
-      options={cities.map(({ name, salonCount }) => ({
-        value: name,
-        icon: 'business-outline',
-        title: name,
-        subtitle: t('discovery.city.salonCount', { count: salonCount }),
-      }))}
-      value={selectedCity}
-      onChange={selectCity}
+      options={offersNearMe ? [nearMeOption, ...cityOptions] : cityOptions}
       style={styles.button}
+      {...props}
     />
   );
 }

@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  formatLocation,
-  formatOpeningStatus,
-  getQueueBadge,
-  formatShortWait,
-} from './branchStatus';
+import { formatOpeningStatus, getQueueBadge, formatShortWait } from './branchStatus';
 import type { NearbySalonResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/currency';
+import { formatDistance } from '../../../utils/geography';
 import { joinDetails } from '../../../utils/text';
 import { SalonPhoto } from '../../domain/SalonPhoto';
 import { Badge, Card, Column, Row, Skeleton, Text } from '../../ui';
@@ -20,7 +16,8 @@ const PHOTO_SIZE = 80;
 export function SalonRow({ salon }: { salon: NearbySalonResponse }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { salonId, branchId, name, status, lowestMemberPriceCents } = salon;
+  const { salonId, branchId, name, branchName, distanceMeters, status, lowestMemberPriceCents } =
+    salon;
   const badge = getQueueBadge(status);
 
   return (
@@ -31,10 +28,13 @@ export function SalonRow({ salon }: { salon: NearbySalonResponse }) {
       <SalonPhoto salonName={name} photoUrl={salon.coverUrl} height={PHOTO_SIZE} />
       <Column grow>
         <Text variant="cardTitle" numberOfLines={2}>
-          {name}
+          {joinDetails(name, branchName !== name && branchName)}
         </Text>
         <Text variant="secondary">
-          {joinDetails(formatLocation(salon), formatOpeningStatus(status))}
+          {joinDetails(
+            distanceMeters !== null && formatDistance(distanceMeters),
+            formatOpeningStatus(status),
+          )}
         </Text>
         <Row wrap gap="xs" justify="space-between" style={styles.footer}>
           <Badge tone={badge.tone} label={joinDetails(badge.label, formatShortWait(status))} />

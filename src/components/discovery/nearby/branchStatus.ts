@@ -1,16 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { BranchStatusResponse, NearbySalonResponse } from '../../../api/generated';
+import type { BranchStatusResponse } from '../../../api/generated';
 import { i18n } from '../../../i18n';
 import type { Tone } from '../../../theme';
 import { formatBranchTime, formatDuration } from '../../../utils/dates';
-import { formatDistance } from '../../../utils/geography';
-
-/** Returns the distance or, in a list by city, the branch's name. */
-export function formatLocation({ distanceMeters, branchName }: NearbySalonResponse): string {
-  return distanceMeters === null ? branchName : formatDistance(distanceMeters);
-}
 
 /** Formats `status` as "Open until 20:00", "Opens 14:00" or "Opens Mon 09:00". */
 export function formatOpeningStatus({

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useStoredValue } from '../../../hooks/common/useStoredValue';
 import { usePosition } from '../../../hooks/device/position';
 import { type SearchArea, useCities, useIsOutOfRange } from '../../../hooks/queries/discovery';
@@ -8,12 +10,16 @@ export type CityFallbackReason = 'denied' | 'unavailable' | 'outOfRange';
 interface SearchAreaState {
   /** Undefined while the position or the city list is loading, and when no city has a salon. */
   area?: SearchArea;
+  /** Undefined when `area` is the user's position. */
+  city?: string;
+  /** Undefined returns to the user's position. */
+  selectCity: (city: string | undefined) => void;
   coordinates?: Coordinates;
   fallbackReason?: CityFallbackReason;
 }
 
 /** Returns the remembered city while it still has salons, and otherwise the largest one. */
-export function useSelectedCity(): [string | undefined, (city: string) => void] {
+export function useFallbackCity(): [string | undefined, (city: string) => void] {
   const [storedCity, setStoredCity] = useStoredValue<string>('city');
   const cities = [...(useCities().data ?? [])].sort(
     (first, second) => second.salonCount - first.salonCount,
@@ -22,17 +28,28 @@ export function useSelectedCity(): [string | undefined, (city: string) => void] 
   return [city?.name, setStoredCity];
 }
 
-/** Selects where to list salons: around the user when possible, and otherwise in a city. */
+/** Selects where to list salons: around the user, unless that fails or they choose a city. */
 export function useSearchArea(): SearchAreaState {
   const position = usePosition();
   const coordinates = position?.status === 'available' ? position.coordinates : null;
   const isOutOfRange = useIsOutOfRange(coordinates);
-  const [city] = useSelectedCity();
+  const [fallbackCity, setFallbackCity] = useFallbackCity();
+  const [chosenCity, setChosenCity] = useState<string>();
 
-  if (!position) return {};
-  if (coordinates && !isOutOfRange) return { area: coordinates, coordinates };
+  function selectCity(city: string | undefined) {
+    if (coordinates && !isOutOfRange) setChosenCity(city);
+    else if (city) setFallbackCity(city);
+  }
+
+  if (!position) return { selectCity };
+  if (coordinates && !isOutOfRange) {
+    const area = chosenCity ? { city: chosenCity } : coordinates;
+    return { area, city: chosenCity, selectCity, coordinates };
+  }
   return {
-    area: city ? { city } : undefined,
+    area: fallbackCity ? { city: fallbackCity } : undefined,
+    city: fallbackCity,
+    selectCity,
     fallbackReason: position.status === 'available' ? 'outOfRange' : position.status,
   };
 }

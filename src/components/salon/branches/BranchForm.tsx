@@ -5,7 +5,7 @@ import { branchSchema, type BranchValues } from './branchSchema';
 import { ClosedDatesField } from './ClosedDatesField';
 import { LocationFields } from './LocationFields';
 import { OpeningHoursField } from './OpeningHoursField';
-import { TimeZoneField } from './TimeZoneField';
+import { PositionFields } from './PositionFields';
 import type { BranchResponse } from '../../../api/generated';
 import { useValidatedForm } from '../../../hooks/common/useValidatedForm';
 import { useSaveBranch } from '../../../hooks/queries/branches';
@@ -25,8 +25,8 @@ export function BranchForm({ branch, defaultValues }: BranchFormProps) {
   const form = useValidatedForm({
     schema: branchSchema,
     defaultValues,
-    onSubmit: async (values) => {
-      await saveBranch.mutateAsync(values);
+    onSubmit: async (values, changes) => {
+      await saveBranch.mutateAsync({ values, changes });
       showSuccessToast(t('branches.saved'));
     },
   });
@@ -54,7 +54,7 @@ export function BranchForm({ branch, defaultValues }: BranchFormProps) {
         />
         <GroupHeading title={t('branches.location.title')} />
         <LocationFields />
-        <TimeZoneField />
+        <PositionFields />
         <GroupHeading title={t('branches.hours.title')} />
         <OpeningHoursField />
         <GroupHeading title={t('branches.closedDates.title')} />

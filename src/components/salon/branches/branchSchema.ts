@@ -4,34 +4,30 @@ import { z } from 'zod';
 import type { BranchResponse } from '../../../api/generated';
 import { i18n } from '../../../i18n';
 import { removePastDates } from '../../../utils/closedDates';
+import { formatCoordinate, parseCoordinate } from '../../../utils/coordinates';
 import {
   createIntegerSchema,
-  nameSchema,
+  createRequiredTextSchema,
   optionalPhoneSchema,
-  shortTextSchema,
 } from '../../../utils/fieldSchemas';
 import { WEEKDAYS } from '../../../utils/openingHours';
 
 export const DEFAULT_TIMES = { opensAt: '09:00', closesAt: '19:00' };
 
-function createCoordinateSchema(limit: number) {
+function createCoordinateSchema(axis: 'lat' | 'lng', limit: number) {
   const message = i18n.t('branches.location.invalidCoordinate', { limit });
-  return z
-    .string()
-    .trim()
-    .min(1, i18n.t('common.validation.required'))
-    .regex(/^[-+−]?\d+([.,]\d+)?$/, message)
-    .transform((text) => Number(text.replace(',', '.').replace('−', '-')))
+  return createRequiredTextSchema(i18n.t(`branches.location.${axis}Required`))
+    .transform((text) => parseCoordinate(text, axis))
     .pipe(z.number(message).min(-limit, message).max(limit, message));
 }
 
 export const branchSchema = z.object({
-  name: nameSchema,
+  name: createRequiredTextSchema(i18n.t('branches.form.nameRequired')),
   phone: optionalPhoneSchema,
-  address: shortTextSchema,
-  city: nameSchema,
-  lat: createCoordinateSchema(90),
-  lng: createCoordinateSchema(180),
+  address: createRequiredTextSchema(i18n.t('branches.location.addressRequired'), 200),
+  city: createRequiredTextSchema(i18n.t('branches.location.cityRequired')),
+  lat: createCoordinateSchema('lat', 90),
+  lng: createCoordinateSchema('lng', 180),
   timeZone: z.string(),
   hours: z.array(z.object({ weekday: z.number(), opensAt: z.string(), closesAt: z.string() })),
   closedDates: z.array(z.string()),
@@ -66,9 +62,4 @@ export function convertToBranchValues(branch: BranchResponse): BranchValues {
     closedDates: removePastDates(branch.closedDates),
     avgServiceMin: String(branch.avgServiceMin),
   };
-}
-
-/** Rounds `degrees` to 6 decimals, about 10 cm. */
-export function formatCoordinate(degrees: number): string {
-  return String(Number(degrees.toFixed(6)));
 }

@@ -13,10 +13,16 @@ interface InvitationProps {
   invitation: InvitationResponse;
 }
 
+function getInvitationStatus({ isExpired, hasDeliveryFailed }: InvitationResponse) {
+  if (isExpired) return 'expired';
+  return hasDeliveryFailed ? 'undelivered' : 'pending';
+}
+
 export function InvitationRow({ invitation }: InvitationProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { email, title, isCashier, isExpired } = invitation;
+  const { email, title, isCashier } = invitation;
+  const status = getInvitationStatus(invitation);
   return (
     <>
       <ListRow
@@ -26,8 +32,8 @@ export function InvitationRow({ invitation }: InvitationProps) {
         subtitleLineCount={1}
         trailing={
           <Badge
-            tone={isExpired ? 'danger' : 'warning'}
-            label={t(`staff.invitations.${isExpired ? 'expired' : 'pending'}`)}
+            tone={status === 'pending' ? 'warning' : 'danger'}
+            label={t(`staff.invitations.${status}`)}
           />
         }
         onPress={() => setIsSheetOpen(true)}
@@ -43,9 +49,9 @@ function InvitationSheet({ invitation, onClose }: InvitationProps & { onClose: (
   const { t } = useTranslation();
   const resendInvitation = useResendInvitation(invitation.id);
   const revokeInvitation = useRevokeInvitation(invitation.id);
-  const { email, isExpired } = invitation;
+  const { email } = invitation;
 
-  function reportResult(result: 'sent' | 'revoked') {
+  function reportResult(result: 'sending' | 'revoked') {
     onClose();
     showSuccessToast(t(`staff.invitations.${result}`));
   }
@@ -64,14 +70,14 @@ function InvitationSheet({ invitation, onClose }: InvitationProps & { onClose: (
       onClose={onClose}
     >
       <Text color="textMuted">
-        {t(`staff.invitations.${isExpired ? 'expiredMessage' : 'pendingMessage'}`)}
+        {t(`staff.invitations.${getInvitationStatus(invitation)}Message`)}
       </Text>
       <SubmitButton
         icon="paper-plane-outline"
         label={t('staff.invitations.resend')}
         isLoading={resendInvitation.isPending}
         onPress={() =>
-          resendInvitation.mutate(undefined, { onSuccess: () => reportResult('sent') })
+          resendInvitation.mutate(undefined, { onSuccess: () => reportResult('sending') })
         }
       />
     </RemovableItemSheet>

@@ -4,12 +4,12 @@ import { z } from 'zod';
 
 import { useBranches } from '../../../hooks/queries/branches';
 import { i18n } from '../../../i18n';
-import { nameSchema } from '../../../utils/fieldSchemas';
+import { createRequiredTextSchema } from '../../../utils/fieldSchemas';
 import { QueryFallback } from '../../states/QueryStatus';
 import { Column, Field, OptionRow, RowGroup, SwitchRow } from '../../ui';
 
 export const staffSchema = z.object({
-  title: nameSchema,
+  title: createRequiredTextSchema(i18n.t('staff.form.jobTitleRequired')),
   isCashier: z.boolean(),
   branchIds: z.array(z.string()).min(1, i18n.t('staff.form.branchRequired')),
 });
