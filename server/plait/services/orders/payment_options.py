@@ -72,14 +72,14 @@ def _find_topup_amount(
     """Return the next top-up towards `shortfall_cents`, or None if the salon cannot take it."""
     rounded_cents = ceil(shortfall_cents / TOPUP_STEP_CENTS) * TOPUP_STEP_CENTS
     required_cents = max(MIN_TOPUP_CENTS, rounded_cents)
-    try:
-        if work.context.payment_gateway.requires_counter:
-            account = work.get_row(SalonAccount, order.salon_id)
-            ledger.check_counter_topup(work, wallet, account, required_cents)
-        else:
-            ledger.check_balance_limit(work, wallet, required_cents)
-    except RefusalError:
+    if required_cents > ledger.get_remaining_capacity(work, wallet):
         return None
+    if work.context.payment_gateway.requires_counter:
+        account = work.get_row(SalonAccount, order.salon_id)
+        try:
+            ledger.check_counter_topup(work, wallet, account, required_cents)
+        except RefusalError:
+            return None
     return min(required_cents, MAX_TOPUP_CENTS)
 
 
