@@ -6,11 +6,6 @@ class ImportFileTooLargeError(InvalidInputError):
     message = "This file is larger than {max_megabytes} MB. Split it and import each part."
 
 
-class WorkbookTooLargeError(InvalidInputError):
-    code = "workbook_too_large"
-    message = "This workbook is too large once opened. Save the member list alone as a CSV file."
-
-
 class TooManyRowsError(InvalidInputError):
     code = "too_many_rows"
     message = "This file has more than {max_row_count:,} rows. Split it and import each part."
@@ -19,6 +14,16 @@ class TooManyRowsError(InvalidInputError):
 class UnreadableFileError(InvalidInputError):
     code = "unreadable_file"
     message = "We can’t read this file. Save it as CSV UTF-8, or as XLSX without a password."
+
+
+class ContactCardFileError(InvalidInputError):
+    code = "contact_card_file"
+    message = "This is a vCard file, which we can’t import. Export your contacts as CSV instead."
+
+
+class HeaderRowNotFoundError(InvalidInputError):
+    code = "header_row_not_found"
+    message = "Row {row_number} can’t be the header. Choose one of the file’s first rows."
 
 
 class MalformedCsvError(InvalidInputError):

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ForeignKey, Index, String
+from sqlalchemy import ForeignKey, Index, String, null
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from plait.models.base import (
@@ -9,15 +9,11 @@ from plait.models.base import (
     LongText,
     Name,
     PhoneNumber,
-    PrimaryId,
-    Sha256Digest,
     ShortCode,
-    ShortText,
     build_table_args,
     create_key_column,
 )
 from plait.models.users import User
-from plait.rules.imports.enums import ImportStatus
 from plait.rules.text import build_search_key
 
 
@@ -47,6 +43,8 @@ class Member(Base):
     # Set by "I wasn't here": the salon may not bill, queue or message this customer until they
     # next join its queue or show their member code.
     is_salon_blocked: Mapped[bool] = mapped_column(default=False, server_default="0")
+    # The import that created this guest. Any update clears it, so that an undo keeps them.
+    import_id: Mapped[Id | None] = mapped_column(ForeignKey("member_imports.id"), onupdate=null())
     joined_at: Mapped[datetime]
     last_visit_at: Mapped[datetime | None]
 
@@ -66,41 +64,3 @@ class MemberCode(Base):
     code: Mapped[ShortCode] = mapped_column(primary_key=True)
     user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
     expires_at: Mapped[datetime]
-
-
-class MemberImport(Base):
-    """The progress and result of a confirmed import, readable by every server worker."""
-
-    __tablename__ = "member_imports"
-
-    id: Mapped[PrimaryId]
-    salon_id: Mapped[Id] = mapped_column(ForeignKey("salons.id"))
-    actor_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
-    file_name: Mapped[ShortText]
-    # Equals `salon_id` until the import ends. The unique index allows one running import a salon.
-    running_salon_id: Mapped[Id | None] = mapped_column(unique=True)
-    # SHA-256 of the file and its options, which identifies a repeated confirmation.
-    request_digest: Mapped[Sha256Digest]
-    status: Mapped[ImportStatus] = mapped_column(default=ImportStatus.READING)
-    row_count: Mapped[int]
-    read_row_count: Mapped[int] = mapped_column(default=0)
-    guest_count: Mapped[int] = mapped_column(default=0)
-    card_count: Mapped[int] = mapped_column(default=0)
-    skipped_count: Mapped[int] = mapped_column(default=0)
-    refused_count: Mapped[int] = mapped_column(default=0)
-    updated_at: Mapped[datetime]
-
-    @property
-    def is_running(self) -> bool:
-        return self.running_salon_id is not None
-
-
-class ImportedRecord(Base):
-    """Marks a guest, or their cards for one service, as imported, whatever changes afterwards."""
-
-    __tablename__ = "imported_records"
-
-    salon_id: Mapped[Id] = mapped_column(ForeignKey("salons.id"), primary_key=True)
-    fingerprint: Mapped[Sha256Digest] = mapped_column(primary_key=True)
-    # The current holder. A merge or a move to an account updates it.
-    user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))

@@ -36,11 +36,17 @@ class ServiceCard(Base):
     uses_left: Mapped[int]
     expires_at: Mapped[date | None]
     created_at: Mapped[datetime]
-    # Set when the card's sale is refunded. `uses_left` keeps the value that was refunded.
+    # Set by the refund of its sale, or by the owner for an imported card. `uses_left` is kept.
     closed_at: Mapped[datetime | None]
+    # Set for an imported card, which has no sale.
+    import_id: Mapped[Id | None] = mapped_column(ForeignKey("member_imports.id"))
 
     salon: Mapped[Salon] = relationship()
     service: Mapped[Service] = relationship()
+
+    @property
+    def is_correctable(self) -> bool:
+        return self.import_id is not None and self.closed_at is None
 
     def get_status(self, local_date: date) -> ServiceCardStatus:
         """Return the status on `local_date`. It is derived, so no job has to expire cards."""

@@ -1,13 +1,15 @@
 from typing import Annotated
+from urllib.parse import unquote
 
-from fastapi import APIRouter, Depends, Form, Request, Response, UploadFile
+from fastapi import APIRouter, Depends, Form, Query, Request, Response, UploadFile
 from pydantic import Json
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.routes.spreadsheets import SPREADSHEET_ROUTE, build_spreadsheet_response
 from plait.rules.imports.limits import MAX_FILE_BYTES
+from plait.schemas.base import Page, PageQuery
 from plait.schemas.imports import ImportOptions, ImportPreviewResponse, ImportResponse
-from plait.services.imports import imports
+from plait.services.imports import imports, undo
 from plait.services.imports import previews as import_previews
 from plait.services.imports.files import ImportUpload
 
@@ -19,7 +21,8 @@ def read_upload(
 ) -> ImportUpload:
     # One byte past the limit is enough for the service to refuse the file.
     content = file.file.read(MAX_FILE_BYTES + 1)
-    return ImportUpload(file.filename or "", content, options or ImportOptions())
+    # React Native percent-encodes the name of an uploaded file.
+    return ImportUpload(unquote(file.filename or ""), content, options or ImportOptions())
 
 
 ImportUploadDep = Annotated[ImportUpload, Depends(read_upload)]
@@ -54,3 +57,17 @@ def get_import(
     salon_id: str, import_id: str, user: CurrentUser, context: AppContextDep
 ) -> ImportResponse:
     return imports.get_import(context, actor_id=user.id, salon_id=salon_id, import_id=import_id)
+
+
+@router.get("/salons/{salon_id}/imports")
+def list_imports(
+    salon_id: str, query: Annotated[PageQuery, Query()], user: CurrentUser, context: AppContextDep
+) -> Page[ImportResponse]:
+    return imports.list_imports(context, actor_id=user.id, salon_id=salon_id, query=query)
+
+
+@router.post("/salons/{salon_id}/imports/{import_id}/undo")
+def undo_import(
+    salon_id: str, import_id: str, user: CurrentUser, context: AppContextDep
+) -> ImportResponse:
+    return undo.undo_import(context, actor_id=user.id, salon_id=salon_id, import_id=import_id)

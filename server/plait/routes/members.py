@@ -10,6 +10,7 @@ from plait.routes.dependencies import (
 )
 from plait.schemas.base import Page
 from plait.schemas.members import (
+    CardCorrectionRequest,
     GuestRequest,
     MemberCodeRequest,
     MemberCodeResponse,
@@ -21,7 +22,7 @@ from plait.schemas.members import (
     UpdateGuestRequest,
 )
 from plait.services.members import codes as member_codes
-from plait.services.members import guest_transfers, members
+from plait.services.members import guest_deletion, guest_transfers, imported_cards, members
 from plait.services.members import search as member_search
 
 router = APIRouter()
@@ -138,4 +139,31 @@ def link_guest(
         salon_id=salon_id,
         guest_id=guest_id,
         short_code=request.short_code,
+    )
+
+
+@router.delete("/salons/{salon_id}/guests/{guest_id}", status_code=204)
+def delete_guest(salon_id: str, guest_id: str, user: CurrentUser, context: AppContextDep) -> None:
+    guest_deletion.delete_guest(context, actor_id=user.id, salon_id=salon_id, guest_id=guest_id)
+
+
+@router.patch("/salons/{salon_id}/imported-cards/{service_card_id}")
+def correct_imported_card(
+    salon_id: str,
+    service_card_id: str,
+    request: CardCorrectionRequest,
+    user: CurrentUser,
+    context: AppContextDep,
+) -> MemberResponse:
+    return imported_cards.correct_card(
+        context, actor_id=user.id, salon_id=salon_id, card_id=service_card_id, request=request
+    )
+
+
+@router.post("/salons/{salon_id}/imported-cards/{service_card_id}/close")
+def close_imported_card(
+    salon_id: str, service_card_id: str, user: CurrentUser, context: AppContextDep
+) -> MemberResponse:
+    return imported_cards.close_card(
+        context, actor_id=user.id, salon_id=salon_id, card_id=service_card_id
     )

@@ -28,6 +28,12 @@ def is_phone_number(text: str) -> bool:
 
 def normalize_phone(phone: str, region: str) -> str:
     """Return the international format of `phone`, or its digits when no numbering plan has it."""
+    if number := parse_possible_number(phone, region):
+        return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+    return extract_digits(phone)
+
+
+def parse_possible_number(phone: str, region: str) -> phonenumbers.PhoneNumber | None:
     digits = extract_digits(phone)
     # A cell stored as a number loses its "+". Up to 10 digits are more likely a national number.
     spellings = (phone, f"+{digits}") if len(digits) > 10 else (phone,)
@@ -35,7 +41,10 @@ def normalize_phone(phone: str, region: str) -> str:
         with suppress(phonenumbers.NumberParseException):
             number = phonenumbers.parse(spelling, region)
             if phonenumbers.is_possible_number(number):
-                return phonenumbers.format_number(
-                    number, phonenumbers.PhoneNumberFormat.INTERNATIONAL
-                )
-    return digits
+                return number
+    return None
+
+
+def find_first_phone(text: str, region: str) -> str | None:
+    matcher = phonenumbers.PhoneNumberMatcher(text, region, phonenumbers.Leniency.POSSIBLE)
+    return matcher.next().raw_string if matcher.has_next() else None

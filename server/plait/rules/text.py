@@ -14,10 +14,14 @@ _SEQUENCE_CHARACTER = re.compile(f"[{_JOINERS}\U000e0020-\U000e007f]")
 # Hangul fillers and the blank Braille pattern, which Unicode classifies as visible.
 _BLANK_CHARACTERS = "\u115f\u1160\u2800\u3164\uffa0"
 _INVISIBLE_CATEGORIES = ("Cc", "Cf", "Cs")
+# ASCII and precomposed Latin words, which are already normal. An import checks 100,000 cells.
+_PLAIN_LINE = re.compile(r"[!-~À-ɏ]+( [!-~À-ɏ]+)*")
 
 
 def normalize_text(text: str) -> str:
     """Return `text` as one NFC line, with single spaces and no invisible characters."""
+    if _PLAIN_LINE.fullmatch(text):
+        return text
     words = "".join(filter(_is_storable, text)).split()
     line = " ".join(word.strip(_JOINERS) for word in words if _has_base_character(word))
     return unicodedata.normalize("NFC", line)
@@ -29,10 +33,10 @@ def normalize_multiline_text(text: str) -> str:
 
 def normalize_numeric_text(text: str) -> str:
     """Normalize a code or phone number, converting all but its letters to ASCII."""
-    return "".join(
-        character if character.isalpha() else anyascii(character)
-        for character in normalize_text(text)
-    )
+    line = normalize_text(text)
+    if line.isascii():
+        return line
+    return "".join(character if character.isalpha() else anyascii(character) for character in line)
 
 
 def split_search_words(text: str) -> list[str]:

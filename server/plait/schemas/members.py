@@ -1,8 +1,19 @@
 from datetime import datetime
 
+from pydantic import Field
+
+from plait.rules.service_cards import MAX_CARD_USES
 from plait.schemas.base import ApiModel, PageQuery, PatchRequest
 from plait.schemas.coupons import UserCouponResponse
-from plait.schemas.fields import EntityId, LongText, Name, PhoneNumber, SearchText, ShortCode
+from plait.schemas.fields import (
+    CalendarDate,
+    EntityId,
+    LongText,
+    Name,
+    PhoneNumber,
+    SearchText,
+    ShortCode,
+)
 from plait.schemas.service_cards import ServiceCardResponse
 
 
@@ -24,13 +35,19 @@ class MemberSummaryResponse(ApiModel):
 
 
 class MemberResponse(MemberSummaryResponse):
-    """`guestPhone` is the salon's own record of a guest's number, and null for an account."""
+    """`guestPhone` is the salon's own record of a guest's number, and null for an account.
+
+    `canTransfer` says whether the caller may merge this guest, or link them to an account.
+    """
 
     guest_phone: str | None
     note: str
     service_cards: list[ServiceCardResponse]
     coupons: list[UserCouponResponse]
     possible_duplicates: list[MemberSummaryResponse]
+    can_transfer: bool
+    can_delete: bool
+    correctable_card_ids: list[str]
 
 
 class GuestRequest(ApiModel):
@@ -57,6 +74,14 @@ class MergeGuestRequest(ApiModel):
     """The guest `duplicateId` is removed, and their records move to the guest in the path."""
 
     duplicate_id: EntityId
+
+
+class CardCorrectionRequest(ApiModel):
+    """An omitted field is unchanged. `expectedUsesLeft` is the number that `usesLeft` replaces."""
+
+    uses_left: int | None = Field(default=None, strict=True, ge=1, le=MAX_CARD_USES)
+    expected_uses_left: int | None = None
+    expires_at: CalendarDate | None = None
 
 
 class MemberCodeRequest(ApiModel):

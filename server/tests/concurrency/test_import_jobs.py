@@ -5,6 +5,7 @@ from functools import partial
 import pytest
 
 from plait.models.orders import ServiceCard
+from plait.models.staff import Staff
 from tests.support.concurrency import run_concurrently
 from tests.support.statements import run_before_statement
 
@@ -78,3 +79,18 @@ def test_import_without_progress_fails_and_can_be_repeated(members, executor, cl
 
     assert members.get_import(repeated["id"])["guestCount"] == 2
     assert members.list_names() == ["Hugo", "Odile"]
+
+
+def test_import_fails_when_its_owner_has_left(members, executor, factory, salon):
+    members.start_import(CONTENT)
+    factory.update_row(Staff, salon.owner.staff_id, active=False)
+
+    executor.run_tasks()
+
+    assert factory.list_rows(ServiceCard) == []
+
+
+def test_undo_is_refused_while_an_import_runs(members):
+    started = members.start_import(CONTENT).json()
+
+    assert members.undo_import(started["id"])["code"] == "import_running"

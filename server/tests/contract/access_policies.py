@@ -114,7 +114,8 @@ POLICIES = (
         get_setup_progress get_settlement_balance get_settlement_statement list_settlement_lines
         get_revenue_report get_queue_report get_unused_visits list_audit_entries
         export_members export_transactions export_settlement_statement export_order_lines
-        get_import_template preview_import start_import get_import
+        get_import_template preview_import start_import get_import list_imports undo_import
+        delete_guest correct_imported_card close_imported_card
         """,
     ),
     AccessPolicy(

@@ -14,6 +14,7 @@ from tests.support.schema_0005 import (
     RECORDED_READS,
     RECORDED_WRITES,
     STATE,
+    read_fixture,
     restore_dump,
     select_recorded_fields,
 )
@@ -79,3 +80,13 @@ def test_stored_idempotency_key_prevents_a_second_effect(api, database, write):
     )
 
     assert (response.is_success, count_rows(database)) == (True, row_counts)
+
+
+def test_imported_file_adds_nothing_again(api):
+    path = f"/salons/{STATE['salonId']}/imports/preview"
+    files = {"file": read_fixture("members.csv").encode()}
+
+    preview = api.post(ACCOUNTS["owner"], path, files=files).json()
+
+    assert (preview["createdCount"], preview["cardDifferenceCount"]) == (0, 0)
+    assert preview["skippedCount"] == 6

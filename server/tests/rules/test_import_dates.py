@@ -13,7 +13,10 @@ def test_numeric_date_with_the_year_last_has_two_readings(text):
     assert parse_date(text) == {"day_first": date(2027, 4, 3), "month_first": MARCH_4}
 
 
-@pytest.mark.parametrize("text", ["2027-03-04 10:30", "2027 03 04", "4 Mar 2027", "March 4, 27"])
+@pytest.mark.parametrize(
+    "text",
+    ["2027-03-04 10:30", "2027 03 04", "4 Mar 2027", "March 4, 27", "4 mars 2027", "4. März 2027"],
+)
 def test_year_first_or_named_month_has_one_reading(text):
     assert set(parse_date(text).values()) == {MARCH_4}
 

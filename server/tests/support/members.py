@@ -3,18 +3,28 @@
 import json
 from io import BytesIO
 
-from openpyxl import Workbook
+from xlsxwriter import Workbook
 
 
-def build_workbook(**rows_by_sheet_name):
-    workbook = Workbook(write_only=True)
-    for sheet_name, rows in rows_by_sheet_name.items():
-        sheet = workbook.create_sheet(sheet_name)
-        for row in rows:
-            sheet.append(row)
+def build_workbook(date_1904=False, **rows_by_sheet_name):
     output = BytesIO()
-    workbook.save(output)
+    options = {"date_1904": date_1904, "default_date_format": "dd/mm/yyyy", "in_memory": True}
+    with Workbook(output, options) as workbook:
+        for sheet_name, rows in rows_by_sheet_name.items():
+            sheet = workbook.add_worksheet(sheet_name)
+            for row_index, row in enumerate(rows):
+                sheet.write_row(row_index, 0, row)
     return output.getvalue()
+
+
+def build_shared_string_workbook():
+    """Return a small workbook whose 25,000 cells share one string of 32,000 characters."""
+    return build_workbook(Clients=[["Name"], *[["a" * 32_000] * 100] * 250])
+
+
+def get_created_counts(result):
+    assert result["status"] == "succeeded"
+    return result["guestCount"], result["cardCount"]
 
 
 def list_issues(rows):
@@ -72,6 +82,12 @@ class MemberDriver:
     def import_file(self, content, **options):
         started = self.start_import(content, **options).raise_for_status().json()
         return self.get_import(started["id"])
+
+    def undo_import(self, import_id):
+        return self.send_request("POST", f"/imports/{import_id}/undo").json()
+
+    def list_card_uses(self, search):
+        return sorted(card["usesLeft"] for card in self.find_member(search)["serviceCards"])
 
     def _upload_file(self, path, content, options):
         content = content.encode() if isinstance(content, str) else content

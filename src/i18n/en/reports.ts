@@ -145,7 +145,11 @@ export const reports = {
       cashier_revoked: '{{actor}} took away {{subject}}’s cashier rights.',
       members_imported: '{{actor}} imported members from {{detail}}.',
       guests_merged: '{{actor}} merged the guest {{detail}} into {{subject}}.',
-      guest_linked: '{{actor}} moved the guest {{detail}} to {{subject}}’s account.',
+      guest_linked: '{{actor}} linked the guest {{detail}} to {{subject}}’s app.',
+      guest_deleted: '{{actor}} deleted a guest.',
+      import_undone: '{{actor}} undid the import of {{detail}}.',
+      card_corrected: '{{actor}} corrected {{subject}}’s imported card: {{detail}}.',
+      card_closed: '{{actor}} closed {{subject}}’s imported card: {{detail}}.',
       salon_suspended: '{{actor}} suspended the salon.',
       salon_restored: '{{actor}} restored the salon.',
       credit_limit_changed:

@@ -5,11 +5,33 @@ class ImportField(StrEnum):
     NAME = auto()
     FIRST_NAME = auto()
     LAST_NAME = auto()
+    CLIENT_ID = auto()
     PHONE = auto()
     NOTE = auto()
     SERVICE = auto()
     USES_LEFT = auto()
     EXPIRY = auto()
+
+
+class CodePage(StrEnum):
+    """The values are Python's codec names."""
+
+    WESTERN = "cp1252"
+    CENTRAL_EUROPEAN = "cp1250"
+    TURKISH = "cp1254"
+    CYRILLIC = "cp1251"
+    GREEK = "cp1253"
+    MAC_WESTERN = "mac-roman"
+
+
+class FingerprintKind(StrEnum):
+    """What a fingerprint holds beside the name."""
+
+    NAME = auto()
+    PHONE = auto()
+    CLIENT_ID = auto()
+    # Stored under schema 0005, which did not record the kind.
+    LEGACY = auto()
 
 
 class DateOrder(StrEnum):
@@ -20,8 +42,16 @@ class DateOrder(StrEnum):
 class RowSkipReason(StrEnum):
     ALREADY_MEMBER = auto()
     CARD_ALREADY_IMPORTED = auto()
+    CARD_DIFFERS = auto()
+    ACCOUNT_DELETED = auto()
     REPEATED_ROW = auto()
+
+
+class RowLayoutReason(StrEnum):
+    TITLE_ROW = auto()
+    HEADER_ROW = auto()
     REPEATED_HEADER = auto()
+    DIVIDER_ROW = auto()
     FOOTER_ROW = auto()
 
 
@@ -29,8 +59,7 @@ class RowRefusalReason(StrEnum):
     EXTRA_CELLS = auto()
     MISSING_NAME = auto()
     NAME_TOO_LONG = auto()
-    INVALID_PHONE = auto()
-    ROUNDED_PHONE = auto()
+    FORMULA_ERROR = auto()
     NOTE_TOO_LONG = auto()
     MISSING_SERVICE = auto()
     UNKNOWN_SERVICE = auto()

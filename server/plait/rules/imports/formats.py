@@ -1,42 +1,52 @@
-"""Reads CSV and XLSX files as lazy sequences of rows."""
+"""Reads CSV files and workbooks as lazy sequences of rows."""
 
 import csv
-from collections.abc import Callable, Iterator
+import re
+from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
+from datetime import date
 from functools import partial
 from io import BytesIO, StringIO
 from typing import NamedTuple
-from zipfile import ZipFile, is_zipfile
+from zipfile import ZipFile
 
-import charset_normalizer
-import openpyxl
-from openpyxl.worksheet.worksheet import Worksheet
-from openpyxl.xml.constants import MAX_ROW
+from python_calamine import CalamineSheet, CalamineWorkbook, SheetTypeEnum, SheetVisibleEnum
 
-from plait.errors.imports import MalformedCsvError, UnreadableFileError, WorkbookTooLargeError
+from plait.errors.imports import ContactCardFileError, MalformedCsvError, UnreadableFileError
 from plait.rules.imports import limits
 from plait.rules.imports.cells import Row, format_cells
+from plait.rules.imports.dates import EPOCH_1900, EPOCH_1904
+from plait.rules.imports.encodings import decode_text
+from plait.rules.imports.enums import CodePage
 
-# One Windows code page per script: given all of them, the library reads "Inès" as "Inčs".
-_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252", "cp1251", "cp1253"]
 _DELIMITERS = ",;\t|"
+_ZIP_SIGNATURE = b"PK\x03\x04"
+_XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+_XLSX_WORKBOOK_PATH = "xl/workbook.xml"
 
 
 class RowSource(NamedTuple):
-    sheet_name: str | None
     read_rows: Callable[[], Iterator[Row]]
+    # The day 0 of a date that is stored as a plain number, or None when it is unknown.
+    serial_epoch: date | None
+    sheet_name: str | None = None
+    code_page: CodePage | None = None
 
 
-def list_row_sources(content: bytes) -> list[RowSource]:
+def list_row_sources(content: bytes, chosen_code_page: CodePage | None) -> list[RowSource]:
     """Return each way to read `content`: one per visible sheet, or one per CSV delimiter."""
-    if is_zipfile(BytesIO(content)):
-        return _list_sheets(content)
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=_ENCODINGS).best()
-    if decoded is None:
+    if content.startswith((_ZIP_SIGNATURE, _XLS_SIGNATURE)):
+        with _convert_workbook_errors():
+            return _list_sheets(content)
+    text, code_page = decode_text(content, chosen_code_page)
+    if re.match(r"\s*BEGIN:VCARD", text, re.IGNORECASE):
+        raise ContactCardFileError
+    # Some programs save HTML or XML under the extension of a workbook.
+    if re.match(r"\s*<(\?xml|!doctype|html|table)", text, re.IGNORECASE):
         raise UnreadableFileError
     # `csv.Sniffer` needs the same delimiter count on every line, which title rows break.
     return [
-        RowSource(None, partial(_read_csv_rows, str(decoded), delimiter))
+        RowSource(partial(_read_csv_rows, text, delimiter), EPOCH_1900, code_page=code_page)
         for delimiter in _DELIMITERS
     ]
 
@@ -49,42 +59,53 @@ def _read_csv_rows(text: str, delimiter: str) -> Iterator[Row]:
     row_number = 0
     try:
         for row_number, values in enumerate(reader, start=1):
-            if cells := format_cells(values[: limits.MAX_COLUMN_COUNT]):
+            if cells := format_cells(values):
                 yield Row(row_number, cells, len(values))
     except csv.Error as error:
         raise MalformedCsvError(row_number=row_number + 1) from error
 
 
 def _list_sheets(content: bytes) -> list[RowSource]:
-    with _convert_workbook_errors(), ZipFile(BytesIO(content)) as archive:
-        # `zipfile` never expands an entry past its declared size.
-        expanded_size = sum(entry.file_size for entry in archive.infolist())
-    if expanded_size > limits.MAX_EXPANDED_WORKBOOK_BYTES:
-        raise WorkbookTooLargeError
-    with _convert_workbook_errors():
-        workbook = openpyxl.load_workbook(
-            BytesIO(content), read_only=True, data_only=True, keep_links=False
-        )
-    sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+    workbook = CalamineWorkbook.from_filelike(BytesIO(content))
+    names = [
+        sheet.name
+        for sheet in workbook.sheets_metadata
+        if sheet.typ == SheetTypeEnum.WorkSheet and sheet.visible == SheetVisibleEnum.Visible
+    ]
+    sheets = (
+        workbook.get_sheet_by_name(name, load_merged_cells=False)
+        for name in names[: limits.MAX_SHEET_COUNT]
+    )
+    serial_epoch = _read_serial_epoch(content)
     return [
-        RowSource(sheet.title, partial(_read_sheet_rows, sheet))
-        for sheet in sheets[: limits.MAX_SHEET_COUNT]
+        RowSource(partial(_read_sheet_rows, sheet), serial_epoch, sheet_name=sheet.name)
+        for sheet in sheets
+        if sheet.height
     ]
 
 
-def _read_sheet_rows(sheet: Worksheet) -> Iterator[Row]:
-    # Explicit bounds override the sheet's declared dimensions, which some programs write wrongly.
-    rows = sheet.iter_rows(max_row=MAX_ROW, max_col=limits.MAX_COLUMN_COUNT, values_only=True)
-    with _convert_workbook_errors():
-        for row_number, values in enumerate(rows, start=1):
-            if cells := format_cells(values):
-                yield Row(row_number, cells, len(values))
+def _read_serial_epoch(content: bytes) -> date | None:
+    """Return the epoch of an XLSX file. calamine applies it only to cells formatted as dates."""
+    if not content.startswith(_ZIP_SIGNATURE):
+        return None
+    with ZipFile(BytesIO(content)) as archive:
+        if _XLSX_WORKBOOK_PATH not in archive.namelist():
+            return None
+        is_1904 = re.search(rb"date1904=.(1|true)", archive.read(_XLSX_WORKBOOK_PATH))
+    return EPOCH_1904 if is_1904 else EPOCH_1900
+
+
+def _read_sheet_rows(sheet: CalamineSheet) -> Iterator[Row]:
+    rows: Iterator[Sequence[object]] = sheet.iter_rows(preserve_errors=True)
+    for row_number, values in enumerate(rows, start=1):
+        if cells := format_cells(values):
+            yield Row(row_number, cells, len(values))
 
 
 @contextmanager
 def _convert_workbook_errors() -> Iterator[None]:
     try:
         yield
-    # For a damaged file, openpyxl passes on whatever its ZIP, XML and number parsers raise.
-    except Exception as error:
+    # A Rust panic in calamine derives from BaseException, and its class cannot be imported.
+    except BaseException as error:
         raise UnreadableFileError from error

@@ -2,8 +2,6 @@
 
 from sqlalchemy import ColumnElement, delete, select, update
 
-from plait.enums import AuditAction
-from plait.models.audit import AuditEntry
 from plait.models.auth import AuthSession
 from plait.models.idempotency import IdempotencyRecord
 from plait.models.members import Member, MemberCode
@@ -17,6 +15,7 @@ from plait.services.accounts import email_codes, users
 from plait.services.common import notifications
 from plait.services.common.channels import get_access_channel
 from plait.services.common.unit_of_work import UnitOfWork
+from plait.services.members import guest_transfers
 from plait.services.queue import voice_clips
 from plait.services.salons.staff import deactivate_staff
 
@@ -36,7 +35,7 @@ def erase_personal_data(work: UnitOfWork, user: User) -> None:
     staff_ids = work.session.scalars(select(Staff.id).where(Staff.user_id == user.id)).all()
     _deactivate_matching_staff(work, Staff.user_id == user.id)
     voice_clips.delete_clips(work, VoiceClip.staff_id.in_(staff_ids))
-    _erase_guest_names(work, user.id)
+    guest_transfers.erase_former_names(work, user.id, ANONYMOUS_DISPLAY_NAME)
     work.session.execute(update(QueueTicket).filter_by(user_id=user.id).values(removal_reason=None))
     notifications.delete_pending_receipts(work, user.id)
     # Deleting an `AuthSession` cascades to its push token.
@@ -56,13 +55,3 @@ def erase_personal_data(work: UnitOfWork, user: User) -> None:
 def _deactivate_matching_staff(work: UnitOfWork, condition: ColumnElement[bool]) -> None:
     for staff in work.session.scalars(select(Staff).where(condition, Staff.active)).all():
         deactivate_staff(work, staff)
-
-
-def _erase_guest_names(work: UnitOfWork, user_id: str) -> None:
-    """Erase the names that the user had as a guest from the audit log."""
-    is_transfer = AuditEntry.action.in_([AuditAction.GUESTS_MERGED, AuditAction.GUEST_LINKED])
-    work.session.execute(
-        update(AuditEntry)
-        .where(AuditEntry.subject_user_id == user_id, is_transfer)
-        .values(detail=ANONYMOUS_DISPLAY_NAME)
-    )

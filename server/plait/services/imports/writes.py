@@ -1,103 +1,117 @@
-"""Inserts the guests and cards of an import in bulk. It creates no order, and so no revenue."""
+"""Writes the plan of an import in bulk. It creates no order, and so no revenue."""
 
 from collections.abc import Iterator, Mapping
 from itertools import islice
 
-from sqlalchemy import insert, select
+from sqlalchemy import insert, select, update
 
-from plait.errors.base import ServiceUnavailableError
 from plait.models.base import Base, generate_id
-from plait.models.members import ImportedRecord, Member
+from plait.models.imports import ImportedRecord, MemberImport
+from plait.models.members import Member
 from plait.models.orders import ServiceCard
 from plait.models.users import User
-from plait.rules.imports.plans import ImportPlan, build_plan
-from plait.rules.imports.rows import MemberRow, RowIssue
+from plait.rules.imports.plans import ImportPlan, PlannedMember
 from plait.rules.phones import get_phone_suffix
 from plait.services.common.unit_of_work import UnitOfWork
-from plait.services.imports import files
+from plait.services.imports.existing_records import load_existing_records
+from plait.services.imports.files import ParsedRows
 
 INSERT_BATCH_SIZE = 250
 
-_UserIdsByFingerprint = Mapping[str, str | None]
+_MembersById = Mapping[str, PlannedMember]
 
 
-def save_rows(work: UnitOfWork, salon_id: str, rows: list[MemberRow | RowIssue]) -> ImportPlan:
-    existing = files.load_existing_records(work, salon_id)
-    plan = build_plan(rows, existing.holder_ids)
-    user_ids = existing.holder_ids | {
-        fingerprint: generate_id() for fingerprint in plan.guests_by_fingerprint
-    }
-    # Includes the guests whom staff had added by hand, since they too can be renamed or merged.
-    holder_ids = {fingerprint: user_ids[fingerprint] for fingerprint, _ in plan.first_row_numbers}
-    holder_ids |= {card.fingerprint: user_ids[card.guest_fingerprint] for card in plan.cards}
-    new_records = {
-        fingerprint: user_id
-        for fingerprint, user_id in holder_ids.items()
-        if fingerprint not in existing.imported_holder_ids
-    }
-
-    _lock_holders(work, set(new_records.values()) & set(plan.holder_ids.values()))
-    _insert_guests(work, salon_id, plan, user_ids)
-    _insert_cards(work, salon_id, plan, user_ids)
-    _insert_records(work, salon_id, new_records)
+def save_rows(work: UnitOfWork, member_import: MemberImport, rows: ParsedRows) -> ImportPlan:
+    plan = _build_locked_plan(work, member_import.salon_id, rows)
+    new_guests = {generate_id(): guest for guest in plan.new_guests}
+    members = new_guests | plan.members_by_id
+    _insert_guests(work, member_import, new_guests)
+    _update_members(work, member_import.salon_id, plan.members_by_id)
+    _insert_cards(work, member_import, members)
+    _insert_fingerprints(work, member_import.salon_id, members)
     return plan
 
 
-def _lock_holders(work: UnitOfWork, user_ids: set[str | None]) -> None:
-    """Block merges and deletions of `user_ids` until commit, and fail for a deleted account."""
-    statement = select(User.deleted_at).where(User.id.in_(user_ids)).with_for_update(read=True)
-    if any(work.session.scalars(statement)):
-        raise ServiceUnavailableError
+def _build_locked_plan(work: UnitOfWork, salon_id: str, rows: ParsedRows) -> ImportPlan:
+    """Return a plan that changes only members who were locked before they were read."""
+    locked_ids: set[str] = set()
+    while True:
+        plan = rows.build_plan(load_existing_records(work, salon_id))
+        changed_ids = {
+            user_id
+            for user_id, member in plan.members_by_id.items()
+            if member.has_new_details or member.cards or member.fingerprints
+        }
+        if changed_ids <= locked_ids:
+            return plan
+        work.session.execute(
+            select(Member.user_id)
+            .where(Member.salon_id == salon_id, Member.user_id.in_(changed_ids))
+            .with_for_update()
+        )
+        locked_ids |= changed_ids
 
 
-def _insert_guests(
-    work: UnitOfWork, salon_id: str, plan: ImportPlan, user_ids: _UserIdsByFingerprint
-) -> None:
-    now = work.now
-    guests = {user_ids[fingerprint]: row for fingerprint, row in plan.guests_by_fingerprint.items()}
+def _build_details(salon_id: str, user_id: str, member: PlannedMember) -> dict[str, object]:
+    details: dict[str, object] = {"salon_id": salon_id, "user_id": user_id, "note": member.note}
+    if member.is_guest:
+        details |= {"guest_phone": member.phone, "phone_suffix": get_phone_suffix(member.phone)}
+    return details
+
+
+def _insert_guests(work: UnitOfWork, member_import: MemberImport, guests: _MembersById) -> None:
+    now, salon_id, import_id = work.now, member_import.salon_id, member_import.id
     users = (
         {"id": user_id, "display_name": guest.name, "is_guest": True, "created_at": now}
         for user_id, guest in guests.items()
     )
     members = (
-        {
-            "salon_id": salon_id,
-            "user_id": user_id,
-            "display_name": guest.name,
-            "guest_phone": guest.phone,
-            "phone_suffix": get_phone_suffix(guest.phone),
-            "note": guest.note,
-            "joined_at": now,
-        }
+        _build_details(salon_id, user_id, guest)
+        | {"display_name": guest.name, "import_id": import_id, "joined_at": now}
         for user_id, guest in guests.items()
     )
     _insert_in_batches(work, User, users)
     _insert_in_batches(work, Member, members)
 
 
-def _insert_cards(
-    work: UnitOfWork, salon_id: str, plan: ImportPlan, user_ids: _UserIdsByFingerprint
-) -> None:
-    now = work.now
+def _update_members(work: UnitOfWork, salon_id: str, members: _MembersById) -> None:
+    changes = [
+        _build_details(salon_id, user_id, member)
+        for user_id, member in members.items()
+        if member.has_new_details
+    ]
+    work.session.execute(update(Member), changes)
+
+
+def _insert_cards(work: UnitOfWork, member_import: MemberImport, members: _MembersById) -> None:
+    now, salon_id, import_id = work.now, member_import.salon_id, member_import.id
     cards = (
         {
             "salon_id": salon_id,
-            "user_id": user_ids[guest_fingerprint],
+            "user_id": user_id,
             "service_id": card.service_id,
             "uses_total": card.uses_left,
             "uses_left": card.uses_left,
             "expires_at": card.expires_at,
+            "import_id": import_id,
             "created_at": now,
         }
-        for guest_fingerprint, _, card in plan.cards
+        for user_id, member in members.items()
+        for card in member.cards
     )
     _insert_in_batches(work, ServiceCard, cards)
 
 
-def _insert_records(work: UnitOfWork, salon_id: str, user_ids: _UserIdsByFingerprint) -> None:
+def _insert_fingerprints(work: UnitOfWork, salon_id: str, members: _MembersById) -> None:
+    # Sorted by primary key, so that the inserts append to the index.
+    fingerprints = sorted(
+        (fingerprint, kind, user_id)
+        for user_id, member in members.items()
+        for fingerprint, kind in member.fingerprints.items()
+    )
     records = (
-        {"salon_id": salon_id, "fingerprint": fingerprint, "user_id": user_ids[fingerprint]}
-        for fingerprint in sorted(user_ids)
+        {"salon_id": salon_id, "fingerprint": fingerprint, "kind": kind, "user_id": user_id}
+        for fingerprint, kind, user_id in fingerprints
     )
     _insert_in_batches(work, ImportedRecord, records)
 
@@ -105,7 +119,6 @@ def _insert_records(work: UnitOfWork, salon_id: str, user_ids: _UserIdsByFingerp
 def _insert_in_batches(
     work: UnitOfWork, model: type[Base], rows: Iterator[Mapping[str, object]]
 ) -> None:
-    # Without `render_nulls`, rows that differ in their null columns go in separate statements.
-    statement = insert(model).execution_options(render_nulls=True)
+    statement = insert(model)
     while batch := list(islice(rows, INSERT_BATCH_SIZE)):
-        work.session.execute(statement, batch)
+        work.session.connection().execute(statement, batch)

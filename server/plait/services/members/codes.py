@@ -38,8 +38,10 @@ def issue_member_code(work: UnitOfWork, *, user_id: str) -> MemberCodeResponse:
 def add_member(
     work: UnitOfWork, *, actor_id: str, salon_id: str, short_code: str
 ) -> MemberResponse:
-    access.require_salon_staff(work, actor_id, salon_id)
-    return members.build_member_response(work, enroll_code_holder(work, salon_id, short_code))
+    staff = access.require_salon_staff(work, actor_id, salon_id)
+    return members.build_member_response(
+        work, staff, enroll_code_holder(work, salon_id, short_code)
+    )
 
 
 def enroll_code_holder(work: UnitOfWork, salon_id: str, short_code: str) -> Member:

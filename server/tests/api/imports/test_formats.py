@@ -1,12 +1,14 @@
 """A file as people save or type it gives the same members as a clean one."""
 
 from datetime import date
+from pathlib import Path
 from unicodedata import normalize
 
 import pytest
 
 from tests.support.members import build_workbook, list_issues
 
+FIXTURE_DIRECTORY = Path(__file__).parents[2] / "fixtures" / "imports"
 HEADER = "Name,Mobile,Note,Service,No of Visit(s) Remaining,Expire On\n"
 ROWS = "Inès Morel,0612345678,Préfère le matin,Cut,4,2027-09-30\nHugo Petit,0798765432,,,,\n"
 CLEAN = HEADER + ROWS
@@ -30,6 +32,10 @@ PHONE_SPELLINGS = [
     "612345678.0",
     "6.12345678E+08",
     "'0612345678",
+    "\\+33612345678",
+    "+33612345678 ::: +33199000001",
+    "0612345678 / 0199000001",
+    "06 12 34 56 78 (evenings)",
     '="0612345678"',
     "\u202a06\u00a012345678\u202c",
 ]
@@ -43,6 +49,8 @@ DATE_SPELLINGS = [
     "2027-09-30T00:00:00Z",
     "20270930",
     "46660",
+    "30 septembre 2027",
+    "jeudi 30 sept. 2027",
 ]
 EQUIVALENT_FILES = {
     "clean": CLEAN,
@@ -69,6 +77,11 @@ EQUIVALENT_FILES = {
     "short rows": CLEAN.replace(",,,,", ""),
     "service letter case": CLEAN.replace("Cut", "CUT"),
     "workbook": build_workbook(Clients=SHEET),
+    "1904 workbook": build_workbook(date_1904=True, Clients=SHEET),
+    "1904 workbook with a serial date": build_workbook(
+        date_1904=True, Clients=[SHEET[0], [*SHEET[1][:-1], 45198], SHEET[2]]
+    ),
+    **{path.name: path.read_bytes() for path in sorted(FIXTURE_DIRECTORY.iterdir())},
     "workbook with a cover sheet and title": build_workbook(
         Cover=[["Exported", "today"]],
         Clients=[["Client list"], [], *([None, *row] for row in SHEET)],
@@ -86,10 +99,62 @@ def test_variant_gives_the_same_members_as_the_clean_file(members, variant):
     assert (rows, preview["refusedRows"]) == (EXPECTED_MEMBERS, [])
 
 
-def test_cyrillic_windows_encoding_is_decoded(members):
-    preview = members.preview_import("Name\nЮлия Шишкина\nЮлия Лебедева\n".encode("cp1251"))
+@pytest.mark.parametrize(
+    ("name", "encoding"),
+    [
+        ("Łukasz Nowak", "cp1250"),
+        ("Ayşe Y\u0131lmaz", "cp1254"),
+        ("Юлия Шишкина", "cp1251"),
+        ("Hélène Lefèvre", "mac-roman"),
+    ],
+)
+def test_code_page_is_detected(members, name, encoding):
+    preview = members.preview_import(f"Name,Mobile\n{name},0612345678\n".encode(encoding))
 
-    assert preview["createdRows"][0]["name"] == "Юлия Шишкина"
+    assert preview["createdRows"][0]["name"] == name
+
+
+def test_owner_chooses_another_spelling(members):
+    content = "Name\nAyşe\n".encode("cp1254")
+
+    preview = members.preview_import(content, codePage="cp1254")
+
+    assert preview["createdRows"][0]["name"] == "Ayşe"
+    assert {"codePage": "cp1252", "text": "Ayþe"} in preview["spellings"]
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        'Name,Memo\nInès,"Two\r\nlines"',
+        build_workbook(Clients=[["Name", "Memo"], ["Inès", "Two\r\nlines"]]),
+    ],
+    ids=["csv", "xlsx with _x000D_"],
+)
+def test_note_keeps_its_line_break(members, content):
+    members.import_file(content)
+
+    assert members.find_member("Inès")["note"] == "Two\nlines"
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_name"),
+    [
+        ("First Name,Surname\nMartin,Martin", "Martin Martin"),
+        ("Nom;Prénom\nMartin;Martin", "Martin Martin"),
+        ("Name,First Name\nMartin,Martin\nInès Morel,Inès", "Martin"),
+    ],
+)
+def test_equal_name_cells_are_joined_unless_one_is_the_full_name(members, content, expected_name):
+    assert members.preview_import(content)["createdRows"][0]["name"] == expected_name
+
+
+def test_owner_chooses_another_sheet(members):
+    content = build_workbook(Clients=SHEET, Former=[["Name"], ["Odile"]], Empty=[])
+
+    preview = members.preview_import(content, sheetName="Former")
+
+    assert (preview["sheetNames"], preview["guestCount"]) == (["Clients", "Former"], 1)
 
 
 @pytest.mark.parametrize(
@@ -102,6 +167,11 @@ def test_cyrillic_windows_encoding_is_decoded(members):
         "Nom;Prénom;Téléphone\nMorel;Inès;0612345678",
         "Name,Telephone,Mobile\nInès Morel,0142000000,0612345678",
         "Name,Telephone,Mobile\nInès Morel,0612345678,",
+        "Given Name,Family Name,Phone 1 - Type,Phone 1 - Value\nInès,Morel,Mobile,0612345678",
+        "Nom;Tél. mobile\nInès Morel;0612345678",
+        "Nom;Téléphone portable\nInès Morel;0612345678",
+        "Name;Vorname;Telefon\nMorel;Inès;0612345678",
+        "Name,Birthday,Reach them on\nInès Morel,01.02.1990,0612345678",
     ],
 )
 def test_headers_of_common_exports_are_matched(members, content):

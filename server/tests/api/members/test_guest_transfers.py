@@ -173,3 +173,29 @@ def test_stylist_can_move_a_guest_to_a_customers_account(api, factory, salon, gu
     stylist = factory.create_staff(salon)
 
     assert MemberDriver(api, salon, stylist).link_guest(guest.id, customer).is_success
+
+
+def test_stylist_cannot_link_or_merge_a_guest_with_a_usable_card(
+    api, factory, salon, guest, customer
+):
+    factory.create_service_card(salon, guest)
+    stylist = MemberDriver(api, salon, factory.create_staff(salon))
+
+    merge_response = stylist.merge_guests(factory.create_guest(salon).id, guest.id)
+
+    assert stylist.link_guest(guest.id, customer).json()["code"] == "cashier_required"
+    assert merge_response.json()["code"] == "cashier_required"
+    assert not stylist.get_member(guest.id).json()["canTransfer"]
+
+
+def test_cashier_links_a_guest_with_a_usable_card(api, factory, salon, guest, customer):
+    factory.create_service_card(salon, guest)
+    cashier = MemberDriver(api, salon, factory.create_staff(salon, is_cashier=True))
+
+    assert cashier.link_guest(guest.id, customer).is_success
+
+
+def test_link_keeps_the_guests_name_and_phone_in_the_note(members, guest, customer):
+    member = members.link_guest(guest.id, customer).json()
+
+    assert member["note"] == "Listed before as Odile, +33 6 12 34 56 78"

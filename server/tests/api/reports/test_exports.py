@@ -63,6 +63,9 @@ def test_member_row_has_no_email_balance_or_full_phone(api, factory, salon):
             "Member since": TODAY,
             "Last visit": "",
             "Card visits left": "4",
+            "Card service": "Cut",
+            "Card expiry": "",
+            "Member ID": customer.id,
         }
     ]
 

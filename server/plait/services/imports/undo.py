@@ -1,0 +1,91 @@
+"""Removes the guests and service cards of an import that nothing has used since."""
+
+from collections.abc import Iterator, Sequence
+
+from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy.orm import InstrumentedAttribute
+
+from plait.enums import AuditAction
+from plait.errors.base import NotFoundError
+from plait.errors.imports import ImportRunningError
+from plait.models import metadata
+from plait.models.base import Base
+from plait.models.imports import ImportedRecord, MemberImport
+from plait.models.members import Member
+from plait.models.orders import ServiceCard
+from plait.models.users import User
+from plait.schemas.imports import ImportResponse
+from plait.services.common import access, audit
+from plait.services.common.unit_of_work import UnitOfWork, transactional
+from plait.services.imports import imports
+
+DELETE_BATCH_SIZE = 1000
+
+
+@transactional
+def undo_import(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, import_id: str
+) -> ImportResponse:
+    """A repeat returns the result of the first undo."""
+    access.require_salon_owner(work, actor_id, salon_id)
+    if work.get_row(MemberImport, import_id).salon_id != salon_id:
+        raise NotFoundError
+    if imports.find_running_import(work, salon_id):
+        raise ImportRunningError
+    member_import = work.lock_row(MemberImport, import_id)
+    if member_import.can_undo:
+        # A ticket or order created after the selects below fails the deletes by its foreign key.
+        work.retry_on_key_violation()
+        member_import.removed_card_count = _delete_unused_cards(work, import_id)
+        member_import.removed_guest_count = _delete_unused_guests(work, import_id)
+        member_import.undone_at = work.now
+        audit.record_action(
+            work,
+            AuditAction.IMPORT_UNDONE,
+            salon_id=salon_id,
+            actor_id=actor_id,
+            detail=member_import.file_name,
+        )
+    return ImportResponse.model_validate(member_import)
+
+
+def _delete_unused_cards(work: UnitOfWork, import_id: str) -> int:
+    card_ids = work.session.scalars(
+        select(ServiceCard.id).where(
+            ServiceCard.import_id == import_id, *_exclude_referenced_rows(ServiceCard)
+        )
+    ).all()
+    _delete_rows(work, ServiceCard.id, card_ids)
+    return len(card_ids)
+
+
+def _delete_unused_guests(work: UnitOfWork, import_id: str) -> int:
+    guest_ids = work.session.scalars(
+        select(User.id)
+        .join(Member, Member.user_id == User.id)
+        .where(Member.import_id == import_id)
+        .where(*_exclude_referenced_rows(User, ignored_models=(ImportedRecord, Member)))
+        .with_for_update()
+    ).all()
+    for id_column in (ImportedRecord.user_id, Member.user_id, User.id):
+        _delete_rows(work, id_column, guest_ids)
+    return len(guest_ids)
+
+
+def _exclude_referenced_rows(
+    model: type[ServiceCard | User], ignored_models: Sequence[type[Base]] = ()
+) -> Iterator[ColumnElement[bool]]:
+    """Yield one condition for each foreign key to `model`, except those of `ignored_models`."""
+    ignored_tables = {ignored_model.__table__ for ignored_model in ignored_models}
+    for table in metadata.tables.values():
+        for foreign_key in table.foreign_keys:
+            if foreign_key.column.table is model.__table__ and table not in ignored_tables:
+                yield ~exists().where(foreign_key.parent == model.id)
+
+
+def _delete_rows(
+    work: UnitOfWork, id_column: InstrumentedAttribute[str], ids: Sequence[str]
+) -> None:
+    for start_index in range(0, len(ids), DELETE_BATCH_SIZE):
+        batch = ids[start_index : start_index + DELETE_BATCH_SIZE]
+        work.session.execute(delete(id_column.class_).where(id_column.in_(batch)))
