@@ -38,7 +38,8 @@ const PLUGINS = [
       locationWhenInUsePermission: 'Plait uses your location to list the salons nearest to you.',
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // The module always links the motion APIs, and App Store Connect then requires this string.
+      motionUsagePermission: 'Plait doesn’t use your motion or fitness activity.',
     },
   ],
   ['expo-notifications', { icon: './assets/notification-icon.png', color: '#6537C0' }],
@@ -74,17 +75,22 @@ function readUrlSetting(name, developmentDefault) {
   return url || developmentDefault;
 }
 
-/** The Firebase plugins throw during prebuild when a platform's file is not set. */
-function listFirebasePlugins() {
-  if (!env.GOOGLE_SERVICES_JSON && !env.GOOGLE_SERVICES_PLIST) return [];
-  if (!env.GOOGLE_SERVICES_JSON || !env.GOOGLE_SERVICES_PLIST) {
-    throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST, or neither');
+function requireBothOrNeither(firstName, secondName) {
+  if (Boolean(env[firstName]) !== Boolean(env[secondName])) {
+    throw new Error(`Set both ${firstName} and ${secondName}, or neither`);
   }
+}
+
+function listBuildPlugins() {
+  // Without scene support, a build with Xcode 27 closes at launch.
+  const ios = { enableSceneSupport: true };
+  if (!env.GOOGLE_SERVICES_JSON) return [['expo-build-properties', { ios }]];
   return [
     '@react-native-firebase/app',
     '@react-native-firebase/crashlytics',
-    // Firebase installs through Swift Package Manager, which requires dynamic frameworks.
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    // Listed last, so that prebuild keeps `FirebaseApp.configure()`. Firebase installs through
+    // Swift Package Manager, which requires dynamic frameworks.
+    ['expo-build-properties', { ios: { ...ios, useFrameworks: 'dynamic' } }],
   ];
 }
 
@@ -93,6 +99,9 @@ function hashApiClient() {
   const source = readFileSync(require.resolve('./src/api/generated.ts'));
   return createHash('sha256').update(source).digest('hex');
 }
+
+requireBothOrNeither('GOOGLE_SERVICES_JSON', 'GOOGLE_SERVICES_PLIST');
+requireBothOrNeither('YANDEX_MAPS_API_KEY', 'YANDEX_MAPS_BASE_URL');
 
 module.exports = {
   name: 'Plait',
@@ -121,7 +130,7 @@ module.exports = {
     allowBackup: false,
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
-  plugins: [...PLUGINS, ...listFirebasePlugins()],
+  plugins: [...PLUGINS, ...listBuildPlugins()],
   extra: {
     apiClientHash: hashApiClient(),
     apiUrl: readUrlSetting('API_URL', 'http://localhost:8000').replace(/\/+$/, ''),

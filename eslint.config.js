@@ -44,6 +44,8 @@ const restrictedZones = [
   ...LAYERS.map((layer, index) => ({
     target: toSourcePaths(layer),
     from: toSourcePaths(['App.tsx', 'lib', ...LAYERS.slice(0, index).flat()]),
+    // Every layer uses the API's types.
+    except: ['./generated.ts'],
   })),
   ...buildPackageZones('components', COMPONENT_PACKAGES),
   ...buildPackageZones('hooks', HOOK_PACKAGES),
@@ -86,6 +88,24 @@ module.exports = defineConfig([
           selector:
             "JSXElement[openingElement.name.name=/^(?!Text$)[A-Z]/] > JSXExpressionContainer > Literal[value=' ']",
           message: 'A space outside <Text> renders in a browser but is an error on a phone.',
+        },
+        {
+          selector:
+            "SwitchStatement:not(:has(SwitchCase[test=null] Identifier[name='assertNever']))",
+          message: 'End with `default: return assertNever(value)`, so that no case can be missing.',
+        },
+        {
+          selector: 'ImportSpecifier[imported.name=/^SlideIn/]',
+          message:
+            'In an Android modal, SlideIn keeps its first frame. Animate opacity and transform.',
+        },
+        {
+          selector: "JSXAttribute[name.name='role'][value.value='slider']",
+          message: 'VoiceOver adjusts only an element with accessibilityRole="adjustable".',
+        },
+        {
+          selector: "JSXAttribute[name.name='tabIndex']",
+          message: 'Only the browser preview needs tabIndex.',
         },
       ],
       // These parse every imported package, and tsc already reports the same errors.

@@ -10,7 +10,13 @@ import { createTemporaryDirectory, REPOSITORY_ROOT, runExpoCommand } from './exp
 const { Manifest, Scheme } = configPlugins.AndroidConfig;
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
-const PREBUILD_INPUTS = ['app.config.js', 'assets', 'package.json', 'react-native.config.js'];
+const PREBUILD_INPUTS = [
+  'app.config.js',
+  'assets',
+  'package.json',
+  'react-native.config.js',
+  'src/api',
+];
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
@@ -30,6 +36,7 @@ const EXPECTED_IOS_PERMISSIONS = [
   'LocalNetwork',
   'LocationWhenInUse',
   'Microphone',
+  'Motion',
   'PhotoLibrary',
 ];
 
@@ -114,6 +121,7 @@ function checkInfoPlist(directory) {
     assert.ok(!description?.startsWith('Allow '), `${name} has a plugin's default description`);
   }
   assert.ok(plist.includes('<string>plait</string>'), 'Info.plist has no deep link scheme');
+  assert.ok(plist.includes('UIApplicationSceneManifest'), 'Info.plist has no scene manifest');
   assert.ok(!plist.includes('UIBackgroundModes'), 'Info.plist declares a background mode');
 }
 

@@ -84,3 +84,9 @@ body {
 div:has(+ input[role='switch']) {
   background-color: #ffffff !important;
 }
+
+/* A text field's container shows the focus, as it does on a phone. */
+input:not([role='switch']),
+textarea {
+  outline: none;
+}

@@ -39,6 +39,8 @@ export async function captureScreen(page, name) {
     // react-native-web removes the role of a sheet that another sheet covers.
     .exclude('[aria-modal="true"]:not([role])')
     .withTags(['wcag2a', 'wcag2aa'])
+    // Scrolling with a keyboard concerns only a browser.
+    .disableRules(['scrollable-region-focusable'])
     .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

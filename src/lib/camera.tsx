@@ -1,7 +1,7 @@
 import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { StyleSheet } from 'react-native';
 
-import { resolvePermission } from './permissions';
+import { createPermission } from './permissions';
 import type { Camera, QrCameraViewProps } from '../types/device';
 
 function QrCameraView({ onScan, onMountError }: QrCameraViewProps) {
@@ -16,7 +16,9 @@ function QrCameraView({ onScan, onMountError }: QrCameraViewProps) {
 }
 
 export const camera: Camera = {
-  getPermission: () => resolvePermission(ExpoCamera.getCameraPermissionsAsync),
-  requestPermission: () => resolvePermission(ExpoCamera.requestCameraPermissionsAsync),
+  ...createPermission(
+    ExpoCamera.getCameraPermissionsAsync,
+    ExpoCamera.requestCameraPermissionsAsync,
+  ),
   QrCameraView,
 };

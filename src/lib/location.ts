@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 
-import { resolvePermission } from './permissions';
+import { createPermission } from './permissions';
 import type { LocationProvider } from '../types/device';
 import { applyTimeout } from '../utils/promises';
 
@@ -8,12 +8,16 @@ import { applyTimeout } from '../utils/promises';
 const POSITION_TIMEOUT_MS = 8_000;
 const MAX_POSITION_AGE_MS = 120_000;
 
+const permission = createPermission(
+  Location.getForegroundPermissionsAsync,
+  Location.requestForegroundPermissionsAsync,
+);
+
 export const location: LocationProvider = {
-  getPermission: () => resolvePermission(Location.getForegroundPermissionsAsync),
+  getPermission: permission.getPermission,
 
   async getPosition() {
-    const permission = await resolvePermission(Location.requestForegroundPermissionsAsync);
-    if (permission !== 'granted') return { status: 'denied' };
+    if ((await permission.requestPermission()) !== 'granted') return { status: 'denied' };
     try {
       const { coords } = await applyTimeout(readPosition(), POSITION_TIMEOUT_MS);
       return { status: 'available', coordinates: { lat: coords.latitude, lng: coords.longitude } };

@@ -1,14 +1,33 @@
 import type { PermissionResponse } from 'expo';
 
-import type { PermissionStatus } from '../types/device';
+import type { Permission, PermissionStatus } from '../types/device';
 
-/** Returns the status that `getResponse` reports, or 'denied' when it fails. */
-export async function resolvePermission(
+/** Adapts a module's pair of functions that read and request one permission. */
+export function createPermission(
   getResponse: () => Promise<PermissionResponse>,
-): Promise<PermissionStatus> {
-  try {
-    return (await getResponse()).status;
-  } catch {
-    return 'denied';
-  }
+  requestResponse: () => Promise<PermissionResponse>,
+): Permission {
+  const getPermission = () => getResponse().then(convertResponse, getDeniedStatus);
+  return {
+    getPermission,
+    async requestPermission() {
+      // On Android, even a request for a granted permission pauses the app, which drops the socket.
+      const status = await getPermission();
+      if (status !== 'undetermined') return status;
+      return requestResponse().then(
+        ({ granted }) => (granted ? 'granted' : 'denied'),
+        getDeniedStatus,
+      );
+    },
+  };
+}
+
+/** Android can report 'denied' before a prompt, so `canAskAgain` takes precedence. */
+function convertResponse({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+function getDeniedStatus(): PermissionStatus {
+  return 'denied';
 }

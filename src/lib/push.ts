@@ -1,9 +1,9 @@
-import type { PermissionResponse } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { createPermission } from './permissions';
 import { i18n } from '../i18n';
-import type { PermissionStatus, PushNotifications } from '../types/device';
+import type { PushNotifications } from '../types/device';
 import { applyTimeout, ignoreError } from '../utils/promises';
 
 // The server sends this value as `channelId`.
@@ -25,14 +25,11 @@ export function createPushNotifications(): PushNotifications {
   const tappedIds = new Set<string>();
 
   return {
-    getPermission: () =>
-      Notifications.getPermissionsAsync().then(convertPermission, () => 'denied'),
-
-    async requestPermission() {
+    ...createPermission(Notifications.getPermissionsAsync, async () => {
       // Android 13 shows the prompt only once a channel exists.
       await createChannel();
-      return Notifications.requestPermissionsAsync().then(convertPermission, () => 'denied');
-    },
+      return Notifications.requestPermissionsAsync();
+    }),
 
     getToken: () => applyTimeout(fetchToken(), TOKEN_TIMEOUT_MS).catch(() => null),
 
@@ -74,9 +71,4 @@ async function createChannel(): Promise<void> {
 async function fetchToken(): Promise<string> {
   await createChannel();
   return (await Notifications.getExpoPushTokenAsync()).data;
-}
-
-/** Android 13 reports 'denied' before the first prompt, so `canAskAgain` takes precedence. */
-function convertPermission({ status, granted, canAskAgain }: PermissionResponse): PermissionStatus {
-  return !granted && canAskAgain ? 'undetermined' : status;
 }

@@ -1,6 +1,7 @@
 import {
   AudioModule,
   type AudioRecorder,
+  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -8,7 +9,7 @@ import {
 import { Platform } from 'react-native';
 
 import { createLocalFile } from './localFiles';
-import { resolvePermission } from './permissions';
+import { createPermission } from './permissions';
 import type { VoiceRecorder } from '../types/audio';
 import { applyTimeout } from '../utils/promises';
 
@@ -18,10 +19,11 @@ const PRESET = RecordingPresets.HIGH_QUALITY;
 const NATIVE_OPTIONS = { ...PRESET, ...(Platform.OS === 'ios' ? PRESET.ios : PRESET.android) };
 const RECORDER_TIMEOUT_MS = 5_000;
 
+const permission = createPermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync);
 let recorder: AudioRecorder | null = null;
 
 export const voiceRecorder: VoiceRecorder = {
-  requestPermission: () => resolvePermission(requestRecordingPermissionsAsync),
+  requestPermission: permission.requestPermission,
 
   async startRecording() {
     if (recorder) throw new Error('A recording is already in progress');

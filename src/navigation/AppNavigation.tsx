@@ -56,7 +56,6 @@ export function AppNavigation() {
         ref={navigationRef}
         initialState={{ routes: getInitialRoutes(profile.data, isSignInPending) }}
         theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-        documentTitle={{ enabled: false }}
         onReady={() => setIsReady(true)}
       >
         <RootStack />

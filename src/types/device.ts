@@ -4,6 +4,13 @@ export type Unsubscribe = () => void;
 
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
+/** Neither function rejects: a failure resolves as 'denied'. */
+export interface Permission {
+  /** Resolves as 'undetermined' for as long as the system can still show its prompt. */
+  getPermission: () => Promise<PermissionStatus>;
+  requestPermission: () => Promise<PermissionStatus>;
+}
+
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -34,10 +41,7 @@ export interface QrCameraViewProps {
   onMountError: () => void;
 }
 
-export interface Camera {
-  /** Neither permission method rejects: a failure resolves as 'denied'. */
-  getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
+export interface Camera extends Permission {
   QrCameraView: ComponentType<QrCameraViewProps>;
 }
 
@@ -72,10 +76,7 @@ export interface LocationProvider {
 }
 
 /** No method rejects, because the app must work without notifications. */
-export interface PushNotifications {
-  /** Resolves as 'undetermined' for as long as the system can still show its prompt. */
-  getPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
+export interface PushNotifications extends Permission {
   /** Resolves with the Expo push token, or null after a failure or timeout. */
   getToken(): Promise<string | null>;
   /** Stops delivery to this device until the next `getToken`, and dismisses its notifications. */

@@ -2,7 +2,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-type NearbyParams = { category?: 'wash_cut_blowdry' | 'coloring' | 'perm' | 'care' };
+import type { ServiceCategory } from '../api/generated';
+
+type NearbyParams = { category?: ServiceCategory };
 
 export type MemberCenterRoutes = {
   Balance: undefined;

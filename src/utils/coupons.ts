@@ -1,21 +1,14 @@
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 
+import type { CouponResponse } from '../api/generated';
 import { i18n } from '../i18n';
 import { formatMoney } from './currency';
 import { formatDate, formatIsoDate } from './dates';
 import { joinDetails } from './text';
 
-interface CouponValue {
-  kind: 'amount_off' | 'percent_off';
-  value: number;
-}
-
-interface CouponConditions {
-  minSpendCents: number;
-  validFrom: string;
-  validTo: string;
-}
+type CouponValue = Pick<CouponResponse, 'kind' | 'value'>;
+type CouponConditions = Pick<CouponResponse, 'minSpendCents' | 'validFrom' | 'validTo'>;
 
 /** Formats a discount as "15% off" or "€10.00 off". */
 export function formatCouponValue({ kind, value }: CouponValue): string {
@@ -40,9 +33,6 @@ function formatDay(isoDate: string): string {
 }
 
 /** Returns how many more can be issued, which is `Infinity` without an issue limit. */
-export function getRemainingCount(coupon: {
-  issueLimit: number | null;
-  issuedCount: number;
-}): number {
+export function getRemainingCount(coupon: CouponResponse): number {
   return (coupon.issueLimit ?? Infinity) - coupon.issuedCount;
 }

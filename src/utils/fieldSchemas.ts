@@ -4,8 +4,7 @@ import { z } from 'zod';
 import { i18n } from '../i18n';
 import { formatMoney, parseAmount } from './currency';
 import { normalizeNumericText, removeInvisibleCharacters } from './text';
-
-const MAX_PRICE_CENTS = 10_000_000;
+import { MAX_PRICE_CENTS } from '../config/generatedLimits';
 
 export function createTextSchema(maxLength: number) {
   return z.string().trim().max(maxLength, i18n.t('common.validation.tooLong', { maxLength }));

@@ -1,14 +1,8 @@
 import { format } from 'date-fns/format';
 import { setISODay } from 'date-fns/setISODay';
 
+import type { OpeningHoursInterval } from '../api/generated';
 import { i18n } from '../i18n';
-
-/** `weekday` 1 is Monday. Times are 'HH:mm'. */
-export interface OpeningInterval {
-  weekday: number;
-  opensAt: string;
-  closesAt: string;
-}
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -17,20 +11,20 @@ export function formatWeekday(weekday: number): string {
 }
 
 export function getDayIntervals(
-  hours: readonly OpeningInterval[],
+  hours: readonly OpeningHoursInterval[],
   weekday: number,
-): OpeningInterval[] {
+): OpeningHoursInterval[] {
   return hours.filter((interval) => interval.weekday === weekday);
 }
 
-export function formatInterval({ opensAt, closesAt }: OpeningInterval): string {
+export function formatInterval({ opensAt, closesAt }: OpeningHoursInterval): string {
   const isAllDay = opensAt === '00:00' && closesAt === '00:00';
   return isAllDay ? i18n.t('branches.hours.allDay') : `${opensAt}–${closesAt}`;
 }
 
 /** Formats one day as "09:00–12:00, 14:00–19:00", "Open 24 hours" or "Closed". */
 export function formatDayHours(
-  hours: readonly OpeningInterval[],
+  hours: readonly OpeningHoursInterval[],
   weekday: number,
   separator = ', ',
 ): string {

@@ -1,9 +1,5 @@
 import { matchesSearch } from './text';
-
-interface TimeZone {
-  name: string;
-  country: string;
-}
+import type { TimeZoneResponse } from '../api/generated';
 
 /** Formats "America/Argentina/Buenos_Aires" as "Buenos Aires". */
 export function formatZoneCity(zoneName: string): string {
@@ -16,7 +12,7 @@ export function getRegionPrefix(zoneName: string): string {
 }
 
 /** Returns the `zones` whose name or country contains `query`. */
-export function searchTimeZones<Zone extends TimeZone>(zones: Zone[], query: string): Zone[] {
+export function searchTimeZones(zones: TimeZoneResponse[], query: string): TimeZoneResponse[] {
   return zones.filter(({ name, country }) =>
     matchesSearch(`${name.replaceAll('_', ' ')} ${country}`, query),
   );

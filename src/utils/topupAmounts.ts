@@ -1,8 +1,9 @@
 /** Top-up amounts, in whole currency units. */
 import { formatMoney } from './currency';
+import { MAX_TOPUP_CENTS, MIN_TOPUP_CENTS } from '../config/generatedLimits';
 
-export const MIN_TOPUP_AMOUNT = 10;
-export const MAX_TOPUP_AMOUNT = 2000;
+export const MIN_TOPUP_AMOUNT = MIN_TOPUP_CENTS / 100;
+export const MAX_TOPUP_AMOUNT = MAX_TOPUP_CENTS / 100;
 export const PRESET_TOPUP_AMOUNTS = [20, 50, 100, 200, 500, 1000];
 
 const DEFAULT_TOPUP_AMOUNT = 100;

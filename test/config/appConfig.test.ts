@@ -31,6 +31,9 @@ it('accepts a cleartext API_URL in a development build', () => {
   expect(config.extra.apiUrl).toBe('http://laptop.example:8000');
 });
 
-it('refuses a Firebase file for only one platform', () => {
-  expect(() => loadConfig({ GOOGLE_SERVICES_JSON: 'google-services.json' })).toThrow('Set both');
-});
+it.each(['GOOGLE_SERVICES_JSON', 'YANDEX_MAPS_API_KEY', 'YANDEX_MAPS_BASE_URL'])(
+  'refuses %s without the other setting of its pair',
+  (name) => {
+    expect(() => loadConfig({ [name]: 'value' })).toThrow('Set both');
+  },
+);

@@ -53,7 +53,7 @@ export function BarChart({
         <Column grow gap="sm">
           <View
             accessible
-            role="slider"
+            accessibilityRole="adjustable"
             aria-label={label}
             aria-valuemin={0}
             aria-valuemax={lastIndex}

@@ -69,7 +69,6 @@ export function RecordList({ query, sections, header, emptyState, onRefresh }: R
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      tabIndex={0}
     />
   );
 }

@@ -70,7 +70,6 @@ export function PagedList<Item>({
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      tabIndex={0}
     />
   );
 }

@@ -46,7 +46,6 @@ export function Screen({
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          tabIndex={0}
         >
           {children}
         </KeyboardAwareScrollView>

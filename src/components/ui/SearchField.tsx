@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
+import { MAX_SEARCH_LENGTH } from '../../config/generatedLimits';
 import { spacing } from '../../theme';
-
-const MAX_QUERY_LENGTH = 80;
 
 interface SearchFieldProps {
   label: string;
@@ -23,7 +22,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
       placeholder={label}
       value={value}
       onChangeText={onChange}
-      maxLength={MAX_QUERY_LENGTH}
+      maxLength={MAX_SEARCH_LENGTH}
       autoCorrect={false}
       returnKeyType="search"
       leading={<Icon name="search-outline" color="textMuted" />}

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
@@ -44,14 +44,14 @@ export function Sheet({
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, { paddingTop: insets.top + spacing.lg }]}
       >
-        <Pressable
+        <View
           aria-hidden
-          tabIndex={-1}
-          onPress={() => onClose()}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View
-          entering={SlideInDown.duration(durations.medium)}
+          entering={FadeInDown.duration(durations.medium)}
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
@@ -76,7 +76,6 @@ export function Sheet({
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.section}
-            tabIndex={0}
           >
             {children}
           </ScrollView>

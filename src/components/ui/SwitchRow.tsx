@@ -16,7 +16,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -100,9 +100,6 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    // The container's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: {
     minHeight: sizes.control * 2,

@@ -6,6 +6,7 @@ import { FormLoader } from '../../components/forms/FormLoader';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormAmountField, FormTextField } from '../../components/forms/FormTextField';
 import { Text } from '../../components/ui';
+import { MAX_NAME_LENGTH } from '../../config/generatedLimits';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useTaxSettings, useUpdateTaxSettings } from '../../hooks/queries/services';
 import { i18n } from '../../i18n';
@@ -16,7 +17,7 @@ import { createTextSchema } from '../../utils/fieldSchemas';
 const BASIS_POINTS_PER_PERCENT = 100;
 
 const taxSchema = z.object({
-  taxNumber: createTextSchema(80).transform((text) => text || null),
+  taxNumber: createTextSchema(MAX_NAME_LENGTH).transform((text) => text || null),
   taxRateBasisPoints: z
     .string()
     .trim()

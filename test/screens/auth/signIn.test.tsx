@@ -3,7 +3,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply } from '../../fakes/FakeHttpServer';
 import { salonDetail, welcomeCoupon } from '../../support/discovery';
 import {
-  advanceTime,
   fillField,
   getCurrentRoute,
   pressButton,
@@ -40,7 +39,6 @@ async function expireSessionOnMeTab() {
     'GET /me': UNAUTHENTICATED,
     'POST /auth/refresh': UNAUTHENTICATED,
   });
-  await advanceTime(31_000);
   await act(() => app.network.setOnline(false));
   await act(() => app.network.setOnline(true));
   await screen.findByLabelText('Email address');

@@ -52,7 +52,7 @@ it('compares today with the same weekday last week', async () => {
 
 it('lets a screen reader step through the bars, and stops at the first', async () => {
   await renderAsOwner();
-  const chart = await screen.findByRole('slider', { name: 'Revenue by day' });
+  const chart = await screen.findByRole('adjustable', { name: 'Revenue by day' });
 
   for (let step = 0; step < 2; step++) {
     await fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });

@@ -60,7 +60,6 @@ export function GalleryLayout({
         refreshControl={refreshControl}
         scrollEventThrottle={16}
         onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
-        tabIndex={0}
       >
         <PhotoGallery
           salonName={salonName}

@@ -30,7 +30,6 @@ export function PhotoGallery({ salonName, photoUrls, height }: PhotoGalleryProps
         showsHorizontalScrollIndicator={false}
         role="group"
         aria-label={t('discovery.detail.photos', { name: salonName })}
-        tabIndex={0}
         scrollEventThrottle={16}
         onScroll={(event) => setPhotoIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
       >

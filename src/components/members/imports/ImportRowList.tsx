@@ -63,7 +63,6 @@ export function ImportRowList({
         ) : null
       }
       contentContainerStyle={styles.content}
-      tabIndex={0}
     />
   );
 }

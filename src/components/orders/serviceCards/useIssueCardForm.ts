@@ -1,12 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import { MAX_CARD_USES } from '../../../config/generatedLimits';
 import { useValidatedForm } from '../../../hooks/common/useValidatedForm';
 import { useDefaultCardPrice, useIssueCard } from '../../../hooks/queries/serviceCards';
 import { i18n } from '../../../i18n';
 import { amountCentsSchema, createIntegerSchema } from '../../../utils/fieldSchemas';
-
-const MAX_CARD_USES = 100;
 
 export const CARD_PAYMENT_SOURCES = ['counter', 'balance'] as const;
 

@@ -6,6 +6,7 @@ import type { TicketResponse } from '../../../api/generated';
 import { useSecondsUntil } from '../../../hooks/common/useServerTime';
 import { i18n } from '../../../i18n';
 import { sizes, type Tone } from '../../../theme';
+import { assertNever } from '../../../utils/assertNever';
 import { formatBranchTime, formatCountdown } from '../../../utils/dates';
 import { getCalledStylistName } from '../../../utils/tickets';
 import { Column, InitialsCircle, Row, Text } from '../../ui';
@@ -39,12 +40,16 @@ export function TicketCardFooter({ ticket }: { ticket: TicketResponse }) {
           {t('ticket.outcome.serving')}
         </StylistRow>
       );
-    default:
+    case 'done':
+    case 'cancelled':
+    case 'no_show':
       return (
         <Text color="onGradientMuted" align="center">
           {describeOutcome(ticket)}
         </Text>
       );
+    default:
+      return assertNever(ticket.status);
   }
 }
 

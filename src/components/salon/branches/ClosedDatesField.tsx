@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { BranchValues } from './branchSchema';
+import { MAX_CLOSED_DATES } from '../../../config/generatedLimits';
 import {
   addClosure,
   type Closure,
@@ -14,8 +15,6 @@ import {
 import { formatIsoDate } from '../../../utils/dates';
 import { DateRangeFields } from '../../forms/DateFields';
 import { Banner, Button, IconButton, ListRow, RowGroup, Sheet } from '../../ui';
-
-const MAX_CLOSED_DATES = 366;
 
 export function ClosedDatesField() {
   const { t } = useTranslation();

@@ -2,21 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_TIMES } from './branchSchema';
 import { IntervalFields } from './IntervalFields';
-import {
-  formatWeekday,
-  getDayIntervals,
-  type OpeningInterval,
-  WEEKDAYS,
-} from '../../../utils/openingHours';
+import type { OpeningHoursInterval } from '../../../api/generated';
+import { MAX_OPENING_INTERVALS } from '../../../config/generatedLimits';
+import { formatWeekday, getDayIntervals, WEEKDAYS } from '../../../utils/openingHours';
 import { Button, Sheet, SwitchRow } from '../../ui';
 
-const MAX_INTERVALS_PER_DAY = 4;
+const MAX_INTERVALS_PER_DAY = MAX_OPENING_INTERVALS / 7;
 
 interface DayHoursSheetProps {
   weekday: number;
   /** The whole week. */
-  hours: OpeningInterval[];
-  onChange: (hours: OpeningInterval[]) => void;
+  hours: OpeningHoursInterval[];
+  onChange: (hours: OpeningHoursInterval[]) => void;
   onClose: () => void;
 }
 
@@ -25,7 +22,7 @@ export function DayHoursSheet({ weekday, hours, onChange, onClose }: DayHoursShe
   const intervals = getDayIntervals(hours, weekday);
   const lastInterval = intervals.at(-1);
 
-  function setIntervals(dayIntervals: OpeningInterval[]) {
+  function setIntervals(dayIntervals: OpeningHoursInterval[]) {
     onChange(
       WEEKDAYS.flatMap((day) => (day === weekday ? dayIntervals : getDayIntervals(hours, day))),
     );
@@ -81,7 +78,7 @@ export function DayHoursSheet({ weekday, hours, onChange, onClose }: DayHoursShe
 }
 
 /** Returns a three-hour interval that starts one hour after `previous` closes. */
-function buildNextInterval(previous: OpeningInterval): OpeningInterval {
+function buildNextInterval(previous: OpeningHoursInterval): OpeningHoursInterval {
   return {
     ...previous,
     opensAt: shiftTime(previous.closesAt, 1),

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatInterval, type OpeningInterval } from '../../../utils/openingHours';
+import type { OpeningHoursInterval } from '../../../api/generated';
+import { formatInterval } from '../../../utils/openingHours';
 import { DateTimeField } from '../../forms/DateFields';
 import { Badge, Column, IconButton, Row } from '../../ui';
 
 const TIME_NAMES = ['opensAt', 'closesAt'] as const;
 
 interface IntervalFieldsProps {
-  interval: OpeningInterval;
+  interval: OpeningHoursInterval;
   isRemovable: boolean;
-  onChange: (interval: OpeningInterval) => void;
+  onChange: (interval: OpeningHoursInterval) => void;
   onRemove: () => void;
 }
 

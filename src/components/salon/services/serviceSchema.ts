@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ServiceCategory, type StaffPriceRequest } from '../../../api/generated';
+import { MAX_DURATION_MINUTES } from '../../../config/generatedLimits';
 import { i18n } from '../../../i18n';
 import {
   amountCentsSchema,
@@ -21,7 +22,7 @@ export const pricePairSchema = z
 export const serviceSchema = pricePairSchema.safeExtend({
   name: createRequiredTextSchema(i18n.t('services.form.nameRequired')),
   category: z.enum(ServiceCategory),
-  durationMin: createIntegerSchema(1, 720),
+  durationMin: createIntegerSchema(1, MAX_DURATION_MINUTES),
   isFromPrice: z.boolean(),
   staffPrices: z.custom<StaffPriceChanges>(),
 });
