@@ -20,8 +20,8 @@ from plait.services.common.idempotency import IdempotencyKey
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.orders import card_sales, orders, payments
 from plait.services.queue import actions as queue_actions
+from plait.services.queue import console
 from plait.services.queue import joins as queue_joins
-from plait.services.queue import state as queue_state
 from plait.services.wallet import topups
 
 
@@ -41,7 +41,7 @@ class BranchDriver:
     service_ids: list[str]
 
     def get_queue(self) -> QueueResponse:
-        return queue_state.get_queue(self.context, actor_id=self.owner_id, branch_id=self.branch_id)
+        return console.get_queue(self.context, actor_id=self.owner_id, branch_id=self.branch_id)
 
     def join_queue(self, user_id: str, service_id: str) -> str:
         request = JoinQueueRequest(queue_code=self.queue_code, service_id=service_id)

@@ -17,6 +17,23 @@ class QueuePausedError(RefusalError):
     message = "This salon has paused its queue. Please ask at the desk."
 
 
+class QueueFullError(RefusalError):
+    code = "queue_full"
+    message = "This queue is full. Please ask at the desk."
+
+
+class JoinRefusedError(RefusalError):
+    code = "join_refused"
+    message = "You can’t join this salon’s queue again today. Please ask at the desk."
+
+
+class TooManyCompanionsError(RefusalError):
+    code = "too_many_companions"
+    message = (
+        "You’ve already brought {max_count} different people to this salon. Please ask at the desk."
+    )
+
+
 class AlreadyQueuedError(RefusalError):
     """`details.ticketId` identifies the existing ticket."""
 
@@ -35,9 +52,18 @@ class GuestNameRequiredError(InvalidInputError):
     field_name = "displayName"
 
 
-class WalkInHasAccountError(RefusalError):
-    code = "walk_in_has_account"
-    message = "This member has the app. Ask them to scan the salon’s code."
+class MemberQueuedElsewhereError(RefusalError):
+    """Names neither the other salon nor the ticket."""
+
+    code = "member_queued_elsewhere"
+    message = "{member_name} has a ticket at another salon."
+
+
+class MemberMustJoinError(RefusalError):
+    """The member has left a ticket that staff added today, or has blocked the salon."""
+
+    code = "member_must_join"
+    message = "{member_name} can only join by scanning the salon’s code."
 
 
 class ServiceNotOfferedError(RefusalError):
@@ -49,6 +75,41 @@ class ServiceNotOfferedError(RefusalError):
 class StylistNotAtBranchError(RefusalError):
     code = "stylist_not_at_branch"
     message = "This stylist doesn’t work at this branch. Please choose another."
+
+
+class StylistLacksCategoryError(RefusalError):
+    code = "stylist_lacks_category"
+    message = "{stylist_name} doesn’t do {service_name}. Please choose another stylist."
+
+
+class StylistOffShiftError(RefusalError):
+    code = "stylist_off_shift"
+    message = "{stylist_name} isn’t on shift."
+
+
+class TicketAlreadyWaitingError(RefusalError):
+    code = "ticket_already_waiting"
+    message = "Number {number} is already waiting."
+
+
+class TicketCancelledByHolderError(RefusalError):
+    code = "ticket_cancelled_by_holder"
+    message = "Number {number} chose to leave the queue."
+
+
+class TicketHasOrderError(RefusalError):
+    code = "ticket_has_order"
+    message = "Number {number} has been billed, so it can’t go back to waiting."
+
+
+class TicketDayEndedError(RefusalError):
+    code = "ticket_day_ended"
+    message = "Number {number} is from an earlier day. Add them as a walk-in instead."
+
+
+class PostponementLimitError(RefusalError):
+    code = "postponement_limit"
+    message = "You’ve already asked for more time twice."
 
 
 class TicketNotCalledError(RefusalError):

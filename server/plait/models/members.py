@@ -45,6 +45,8 @@ class Member(Base):
     is_salon_blocked: Mapped[bool] = mapped_column(default=False, server_default="0")
     # The import that created this guest. Any update clears it, so that an undo keeps them.
     import_id: Mapped[Id | None] = mapped_column(ForeignKey("member_imports.id"), onupdate=null())
+    # For a companion, the account holder who brings this guest.
+    holder_user_id: Mapped[Id | None] = mapped_column(index=True)
     joined_at: Mapped[datetime]
     last_visit_at: Mapped[datetime | None]
 

@@ -9,6 +9,7 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     UniqueConstraint,
+    or_,
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -19,7 +20,12 @@ from plait.models.staff import Staff
 from plait.models.users import User
 from plait.models.voice import VoiceReminder
 from plait.rules.pricing import PricePair
-from plait.rules.tickets import ACTIVE_STATUSES, calculate_hold_end
+from plait.rules.tickets import (
+    ACTIVE_STATUSES,
+    MAX_POSTPONEMENT_COUNT,
+    NO_SHOW_DELAY,
+    get_status_after_expiry,
+)
 
 
 class TicketService(Base):
@@ -78,7 +84,15 @@ class QueueTicket(Base):
     # The stylist who takes the customer, and the staff member who pressed Call.
     called_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
     called_by_staff_id: Mapped[Id | None] = mapped_column(ForeignKey("staff.id"))
+    is_added_by_staff: Mapped[bool] = mapped_column(default=False, server_default="0")
     removal_reason: Mapped[ShortText | None]
+    # Set by a removal: the user cannot join a queue of this salon again on that branch day.
+    is_rejoin_refused: Mapped[bool] = mapped_column(default=False, server_default="0")
+    # Set by a removal or a no-show, which Home shows until the holder dismisses it.
+    has_unread_outcome: Mapped[bool] = mapped_column(default=False, server_default="0")
+    # Set by "I need 10 more minutes".
+    returns_at: Mapped[datetime | None]
+    postponement_count: Mapped[int] = mapped_column(default=0, server_default="0")
     # For a companion, the ticket of the account holder who added them.
     holder_ticket_id: Mapped[Id | None] = mapped_column(ForeignKey("queue_tickets.id"))
     # The open or paid order that bills this ticket. Several tickets can share one.
@@ -89,6 +103,8 @@ class QueueTicket(Base):
     called_at: Mapped[datetime | None]
     served_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
+    # The member's `last_visit_at` before Complete, which a requeue restores.
+    previous_visit_at: Mapped[datetime | None]
     # The time from which a ticket that is still active counts as closed.
     expires_at: Mapped[datetime]
     quoted_window_start: Mapped[datetime | None]
@@ -110,7 +126,16 @@ class QueueTicket(Base):
     called_by_staff: Mapped[Staff | None] = relationship(
         foreign_keys="QueueTicket.called_by_staff_id"
     )
+    preferred_staff: Mapped[Staff | None] = relationship(
+        foreign_keys="QueueTicket.preferred_staff_id"
+    )
     reminders: Mapped[list[VoiceReminder]] = relationship(order_by=VoiceReminder.id)
+    holder_ticket: Mapped["QueueTicket | None"] = relationship(
+        remote_side="QueueTicket.id", back_populates="companion_tickets"
+    )
+    companion_tickets: Mapped[list["QueueTicket"]] = relationship(
+        order_by="QueueTicket.number", back_populates="holder_ticket"
+    )
 
     @property
     def is_billed(self) -> bool:
@@ -129,9 +154,55 @@ class QueueTicket(Base):
 
     @property
     def held_until(self) -> datetime | None:
-        return calculate_hold_end(self.called_at)
+        """The time from which staff may mark a called ticket as a no-show."""
+        return self.called_at + NO_SHOW_DELAY if self.called_at else None
+
+    @property
+    def has_postponement_left(self) -> bool:
+        return self.postponement_count < MAX_POSTPONEMENT_COUNT
+
+    @property
+    def holder_user_id(self) -> str:
+        """The user who follows this ticket and pays for it."""
+        return (self.holder_ticket or self).user_id
+
+    @property
+    def party(self) -> list["QueueTicket"]:
+        """The holder's ticket, then those of their companions."""
+        holder_ticket = self.holder_ticket or self
+        return [holder_ticket, *holder_ticket.companion_tickets]
+
+    def is_expired_at(self, now: datetime) -> bool:
+        return self.expires_at <= now
+
+    def get_status_at(self, now: datetime) -> TicketStatus:
+        """Return `status` with expiry applied, so that no result depends on the expiry job."""
+        return get_status_after_expiry(self.status) if self.is_expired_at(now) else self.status
+
+    @classmethod
+    def has_status_at(
+        cls, now: datetime | BindParameter[datetime], *statuses: TicketStatus
+    ) -> ColumnElement[bool]:
+        """Return the SQL form of `get_status_at(now) in statuses`."""
+        is_expired = cls.expires_at <= now
+        conditions = []
+        for status in TicketStatus:
+            match status in statuses, get_status_after_expiry(status) in statuses:
+                case True, True:
+                    conditions.append(cls.status == status)
+                case True, False:
+                    conditions.append((cls.status == status) & ~is_expired)
+                case False, True:
+                    conditions.append((cls.status == status) & is_expired)
+                case _:
+                    continue
+        return or_(*conditions)
 
     @classmethod
     def is_active_at(cls, now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
-        """Return the SQL condition for waiting, called or serving, and not expired at `now`."""
-        return cls.status.in_(ACTIVE_STATUSES) & (cls.expires_at > now)
+        return cls.has_status_at(now, *ACTIVE_STATUSES)
+
+    @classmethod
+    def is_closed_before_expiry(cls) -> ColumnElement[bool]:
+        """Match the tickets that staff or the holder closed."""
+        return cls.closed_at < cls.expires_at

@@ -30,6 +30,11 @@ class StaffAssignment(Base):
     branch_id: Mapped[Id] = mapped_column(ForeignKey("branches.id"), primary_key=True)
     # The stylist is on shift while this equals the current branch day, so no job has to clear it.
     shift_day: Mapped[date | None]
+    # The length of a break that starts once the stylist has no called or serving ticket.
+    pending_break_min: Mapped[int | None]
+    break_ends_at: Mapped[datetime | None]
+
+    staff: Mapped["Staff"] = relationship(viewonly=True)
 
 
 class Staff(Base):

@@ -39,7 +39,9 @@ class BranchStatusResponse(ApiModel):
     local_date: date
     paused: bool
     waiting_count: int
-    next_call_min: int = Field(description="The expected wait of a customer who joins now.")
+    next_call_min: int | None = Field(
+        description="The expected wait of a customer who joins now. Null with nobody on shift."
+    )
 
 
 class NearbySalonResponse(ApiModel):

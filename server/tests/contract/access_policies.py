@@ -42,6 +42,7 @@ POLICIES = (
         get_idempotency_key_status
         update_hair_profile
         delete_hair_profile list_received_invitations issue_member_code list_time_zones
+        list_companions
         create_salon claim_coupon list_own_coupons list_my_orders list_my_service_cards
         set_pin verify_pin send_pin_reset_code reset_pin get_summary join_queue create_topup
         get_wallet_overview list_wallet_entries request_withdrawal
@@ -58,6 +59,7 @@ POLICIES = (
         "customer",
         (),
         """
+        postpone_ticket dismiss_ticket_outcome
         set_hair_profile_sharing accept_invitation cancel_ticket decline_order
         list_payment_options pay_order get_topup cancel_topup get_withdrawal
         """,
@@ -82,6 +84,8 @@ POLICIES = (
         "stylist",
         (),
         """
+        seat_ticket update_ticket requeue_ticket start_break end_break list_finished_tickets
+        clear_queue
         get_queue add_walk_in set_queue_pause set_shift call_ticket call_ticket_again
         serve_ticket complete_ticket mark_no_show remove_ticket list_unbilled_tickets
         quote_order create_order cancel_order record_counter_payment redeem_guest_card

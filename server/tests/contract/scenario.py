@@ -18,6 +18,7 @@ FIELD_VALUES = {
     **SERVICE_REQUEST,
     "amountCents": 1000,
     "audience": "all_members",
+    "breakMin": 15,
     "code": "123456",
     "countedCents": 1000,
     "direction": "to_salon",

@@ -42,6 +42,17 @@ class QueueDriver:
         path = f"/branches/{self._branch.id}/shifts/{stylist.staff_id}"
         return self._api.put(self._salon.owner, path, {"isOnShift": is_on_shift})
 
+    def start_break(self, stylist, break_min):
+        path = f"/branches/{self._branch.id}/breaks/{stylist.staff_id}"
+        return self._api.put(self._salon.owner, path, {"breakMin": break_min})
+
+    def update_ticket(self, ticket, **fields):
+        return self._api.patch(self._salon.owner, f"/queue/{ticket['id']}", fields)
+
+    def list_finished_tickets(self):
+        path = f"/branches/{self._branch.id}/queue/finished"
+        return self._api.get(self._salon.owner, path).json()["items"]
+
     def set_pause(self, *, paused):
         path = f"/branches/{self._branch.id}/pause"
         return self._api.put(self._salon.owner, path, {"paused": paused})
@@ -52,5 +63,5 @@ class QueueDriver:
     def get_console(self):
         return self._api.get(self._salon.owner, f"/branches/{self._branch.id}/queue").json()
 
-    def get_preview(self):
-        return self._api.get(None, f"/join/{self._branch.queue_code}").json()
+    def get_preview(self, **params):
+        return self._api.get(None, f"/join/{self._branch.queue_code}", params=params).json()

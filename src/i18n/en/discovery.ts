@@ -72,6 +72,7 @@ export const discovery = {
     queueCount: '{{count}} in the queue',
     wait: 'About {{duration}}',
     noWait: 'No wait expected',
+    noStylist: 'No stylist is on shift yet',
     pausedDetail: 'No new tickets for now',
     ownNumber: 'You’re number {{number}}',
     joinQueue: 'Join queue',

@@ -56,6 +56,8 @@ export const ticket = {
   windowUpdates: 'This updates as the queue moves.',
   nextBecause: 'You’re next. {{reason}}',
   windowReason: {
+    stylist_on_break: 'A stylist is on a break.',
+    postponed: 'You asked for more time.',
     all_stylists_busy: 'Every stylist is with a customer.',
     preferred_stylist_busy: '{{name}} is busy until about then.',
     long_services_ahead: 'The people ahead are having longer services.',

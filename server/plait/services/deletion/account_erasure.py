@@ -37,6 +37,9 @@ def erase_personal_data(work: UnitOfWork, user: User) -> None:
     voice_clips.delete_clips(work, VoiceClip.staff_id.in_(staff_ids))
     guest_transfers.erase_former_names(work, user.id, ANONYMOUS_DISPLAY_NAME)
     work.session.execute(update(QueueTicket).filter_by(user_id=user.id).values(removal_reason=None))
+    work.session.execute(
+        update(Member).filter_by(holder_user_id=user.id).values(holder_user_id=None)
+    )
     notifications.delete_pending_receipts(work, user.id)
     # Deleting an `AuthSession` cascades to its push token.
     for user_model in (AuthSession, HairProfile, IdempotencyRecord, Member, MemberCode):

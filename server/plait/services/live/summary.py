@@ -4,10 +4,10 @@ from sqlalchemy import bindparam, exists, select
 
 from plait.enums import OrderStatus
 from plait.models.orders import Order
-from plait.models.queue import QueueTicket
 from plait.models.wallets import Transaction, Wallet
 from plait.rules.tickets import ACTIVE_STATUSES
 from plait.schemas.summary import SummaryResponse
+from plait.schemas.tickets import TicketResponse
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.orders import queries as order_queries
 from plait.services.queue import state as queue_state
@@ -18,9 +18,7 @@ _SELECT_SUMMARY = select(
     Wallet.balance_cents,
     Wallet.pin_hash.is_not(None).label("has_pin"),
     Wallet.pin_locked_until,
-    exists()
-    .where(QueueTicket.user_id == Wallet.user_id, QueueTicket.status.in_(ACTIVE_STATUSES))
-    .label("has_ticket"),
+    exists(queue_state.SELECT_HOME_TICKETS).label("has_tickets"),
     exists()
     .where(Order.user_id == Wallet.user_id, Order.status == OrderStatus.OPEN)
     .label("has_open_orders"),
@@ -34,15 +32,22 @@ _SELECT_SUMMARY = select(
 
 @read_only
 def get_summary(work: UnitOfWork, *, user_id: str) -> SummaryResponse:
-    parameters = topups.build_open_topup_parameters(work, user_id)
-    [row] = work.fetch_rows(_SELECT_SUMMARY, parameters)
+    parameters = topups.build_open_topup_parameters(work, user_id) | {"now": work.now}
+    row = work.session.execute(_SELECT_SUMMARY, parameters).one()
+    tickets = queue_state.list_home_tickets(work, user_id) if row.has_tickets else []
+    active_ticket = next(filter(_is_own_active_ticket, reversed(tickets)), None)
     is_locked = row.pin_locked_until and row.pin_locked_until > work.now
     topup = work.get_row(Transaction, row.topup_id) if row.topup_id else None
     return SummaryResponse(
         balance_cents=row.balance_cents,
         has_pin=row.has_pin,
         pin_locked_until=row.pin_locked_until if is_locked else None,
-        active_ticket=queue_state.find_active_ticket(work, user_id) if row.has_ticket else None,
+        active_ticket=active_ticket,
+        other_tickets=[ticket for ticket in tickets if ticket is not active_ticket],
         open_orders=order_queries.list_open_orders(work, user_id) if row.has_open_orders else [],
         pending_topup=topups.build_topup_response(work, topup) if topup else None,
     )
+
+
+def _is_own_active_ticket(ticket: TicketResponse) -> bool:
+    return ticket.companion_name is None and ticket.status in ACTIVE_STATUSES

@@ -1,33 +1,31 @@
 """What staff do on the queue console."""
 
+from sqlalchemy import select
+
 from plait.enums import TicketStatus
 from plait.errors.queue import NoShowTooEarlyError
+from plait.models.members import Member
 from plait.models.queue import QueueTicket
-from plait.models.salons import Branch
 from plait.models.staff import Staff
 from plait.models.voice import VoiceReminder
-from plait.schemas.queue import CallTicketRequest
+from plait.rules.tickets import ACTIVE_STATUSES, QUEUED_STATUSES
+from plait.schemas.queue import CallTicketRequest, RemoveTicketRequest, UpdateTicketRequest
 from plait.schemas.tickets import TicketResponse
-from plait.services.common import access, channels, memberships, notifications
+from plait.services.common import memberships
 from plait.services.common.unit_of_work import UnitOfWork, transactional
-from plait.services.queue import stylists, voice_clips
-from plait.services.queue.ticket_transitions import (
-    build_status_error,
-    change_status,
-    get_current_status,
-    lock_ticket,
-    publish_and_load_ticket,
-)
+from plait.services.queue import changes, choices, stylists, voice_clips
+from plait.services.queue.transitions import close_ticket, publish_and_load_ticket, require_status
 
 
 @transactional
 def call_ticket(
     work: UnitOfWork, *, actor_id: str, ticket_id: str, request: CallTicketRequest
 ) -> TicketResponse:
-    ticket, caller = _lock_ticket_as_staff(work, actor_id, ticket_id)
-    change_status(work, ticket, TicketStatus.CALLED)
+    ticket, staff = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    require_status(work, ticket, TicketStatus.WAITING)
+    ticket.status = TicketStatus.CALLED
     ticket.called_at = work.now
-    _send_call(work, ticket, caller, request)
+    _send_call(work, ticket, staff, request)
     return publish_and_load_ticket(work, ticket)
 
 
@@ -36,104 +34,145 @@ def call_ticket_again(
     work: UnitOfWork, *, actor_id: str, ticket_id: str, request: CallTicketRequest
 ) -> TicketResponse:
     """Send another reminder. `called_at` is kept, so the no-show delay does not restart."""
-    ticket, caller = _lock_ticket_as_staff(work, actor_id, ticket_id)
-    if get_current_status(work, ticket) is not TicketStatus.CALLED:
-        raise build_status_error(work, ticket)
-    _send_call(work, ticket, caller, request)
+    ticket, staff = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    require_status(work, ticket, TicketStatus.CALLED)
+    _send_call(work, ticket, staff, request)
     return publish_and_load_ticket(work, ticket)
 
 
 @transactional
 def serve_ticket(work: UnitOfWork, *, actor_id: str, ticket_id: str) -> TicketResponse:
-    ticket, _ = _lock_ticket_as_staff(work, actor_id, ticket_id)
-    change_status(work, ticket, TicketStatus.SERVING)
+    ticket, _ = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    require_status(work, ticket, TicketStatus.CALLED)
+    ticket.status = TicketStatus.SERVING
     ticket.served_at = work.now
+    return publish_and_load_ticket(work, ticket)
+
+
+@transactional
+def seat_ticket(
+    work: UnitOfWork, *, actor_id: str, ticket_id: str, staff_id: str
+) -> TicketResponse:
+    """Record the call and the start of service together, and send no reminder."""
+    ticket, staff = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    require_status(work, ticket, TicketStatus.WAITING)
+    ticket.called_staff = stylists.start_shift(work, ticket.branch, staff_id)
+    ticket.called_by_staff = staff
+    ticket.status = TicketStatus.SERVING
+    ticket.called_at = ticket.served_at = work.now
     return publish_and_load_ticket(work, ticket)
 
 
 @transactional
 def complete_ticket(work: UnitOfWork, *, actor_id: str, ticket_id: str) -> TicketResponse:
     """For a called ticket, `served_at` equals `closed_at`: both steps are recorded together."""
-    ticket, staff = _lock_ticket_as_staff(work, actor_id, ticket_id)
-    change_status(work, ticket, TicketStatus.DONE)
+    ticket, staff = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    require_status(work, ticket, TicketStatus.CALLED, TicketStatus.SERVING)
+    ticket.previous_visit_at = work.session.scalar(
+        select(Member.last_visit_at).filter_by(salon_id=staff.salon_id, user_id=ticket.user_id)
+    )
+    ticket.status = TicketStatus.DONE
+    ticket.closed_at = work.now
     ticket.served_at = ticket.served_at or ticket.closed_at
-    memberships.record_visit(work, staff.salon_id, ticket.user_id, work.now)
+    memberships.record_visit(work, staff.salon_id, ticket.user_id, ticket.closed_at)
     return publish_and_load_ticket(work, ticket)
 
 
 @transactional
 def mark_no_show(work: UnitOfWork, *, actor_id: str, ticket_id: str) -> TicketResponse:
-    ticket, _ = _lock_ticket_as_staff(work, actor_id, ticket_id)
-    if ticket.status is TicketStatus.CALLED and ticket.held_until and work.now < ticket.held_until:
+    ticket, _ = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    require_status(work, ticket, TicketStatus.CALLED)
+    if ticket.held_until and work.now < ticket.held_until:
         raise NoShowTooEarlyError
-    change_status(work, ticket, TicketStatus.NO_SHOW)
+    close_ticket(work, ticket, TicketStatus.NO_SHOW)
+    ticket.has_unread_outcome = True
+    return publish_and_load_ticket(work, ticket)
+
+
+@transactional
+def update_ticket(
+    work: UnitOfWork, *, actor_id: str, ticket_id: str, request: UpdateTicketRequest
+) -> TicketResponse:
+    ticket, _ = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    require_status(work, ticket, *ACTIVE_STATUSES)
+    if request.service_ids:
+        ticket.services = choices.build_services(work, ticket.branch, request.service_ids, ticket)
+        ticket.service_id = request.service_ids[0]
+    if request.colleague_staff_id:
+        require_status(work, ticket, TicketStatus.CALLED, TicketStatus.SERVING)
+        ticket.called_staff = stylists.start_shift(work, ticket.branch, request.colleague_staff_id)
+
+    preferred_staff_id = ticket.preferred_staff_id
+    if "preferred_staff_id" in request.model_fields_set:
+        require_status(work, ticket, TicketStatus.WAITING)
+        preferred_staff_id = request.preferred_staff_id
+    if ticket.status is TicketStatus.WAITING:
+        ticket.preferred_staff = choices.get_preferred_stylist(
+            work, ticket.branch, preferred_staff_id, ticket.services
+        )
     return publish_and_load_ticket(work, ticket)
 
 
 @transactional
 def remove_ticket(
-    work: UnitOfWork, *, actor_id: str, ticket_id: str, reason: str
+    work: UnitOfWork, *, actor_id: str, ticket_id: str, request: RemoveTicketRequest
 ) -> TicketResponse:
-    ticket, staff = _lock_ticket_as_staff(work, actor_id, ticket_id)
-    change_status(work, ticket, TicketStatus.CANCELLED)
-    ticket.removal_reason = reason
-    notifications.notify_user(
-        work,
-        ticket.user_id,
-        title=f"{staff.salon.name} removed your ticket",
-        body=reason,
-        data={"ticketId": ticket.id},
-    )
+    ticket, _ = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    require_status(work, ticket, *QUEUED_STATUSES)
+    ticket.is_rejoin_refused = request.is_rejoin_refused
+    _remove_ticket(work, ticket, request.reason)
     return publish_and_load_ticket(work, ticket)
 
 
 @transactional
-def set_queue_pause(work: UnitOfWork, *, actor_id: str, branch_id: str, paused: bool) -> None:
-    _start_branch_change(work, actor_id, branch_id).paused = paused
+def clear_queue(work: UnitOfWork, *, actor_id: str, branch_id: str, reason: str) -> None:
+    """Remove every waiting and called ticket."""
+    branch = changes.lock_branch_as_staff(work, actor_id, branch_id)
+    is_queued = QueueTicket.has_status_at(work.now, *QUEUED_STATUSES)
+    tickets = work.session.scalars(
+        select(QueueTicket).where(QueueTicket.branch_id == branch.id, is_queued)
+    ).all()
+    for ticket in tickets:
+        _remove_ticket(work, ticket, reason)
+    stylists.start_pending_breaks(work, branch.id)
+    changes.publish_queue_change(work, branch.id, tickets)
 
 
 @transactional
-def set_shift(
-    work: UnitOfWork, *, actor_id: str, branch_id: str, staff_id: str, is_on_shift: bool
-) -> None:
-    branch = _start_branch_change(work, actor_id, branch_id)
-    stylist = stylists.get_stylist(work, branch_id, staff_id)
-    stylists.update_shift(work, branch, stylist, is_on_shift=is_on_shift)
+def set_queue_pause(work: UnitOfWork, *, actor_id: str, branch_id: str, paused: bool) -> None:
+    changes.lock_branch_as_staff(work, actor_id, branch_id).paused = paused
+    changes.publish_queue_change(work, branch_id)
 
 
-def _start_branch_change(work: UnitOfWork, actor_id: str, branch_id: str) -> Branch:
-    access.require_branch_staff(work, actor_id, branch_id)
-    work.publish_after_commit(channels.get_branch_channel(branch_id))
-    return work.lock_row(Branch, branch_id)
-
-
-def _lock_ticket_as_staff(
-    work: UnitOfWork, actor_id: str, ticket_id: str
-) -> tuple[QueueTicket, Staff]:
-    ticket = work.get_row(QueueTicket, ticket_id)
-    staff = access.require_branch_staff(work, actor_id, ticket.branch_id)
-    lock_ticket(work, ticket)
-    return ticket, staff
+def _remove_ticket(work: UnitOfWork, ticket: QueueTicket, reason: str) -> None:
+    close_ticket(work, ticket, TicketStatus.CANCELLED)
+    ticket.removal_reason = reason
+    ticket.has_unread_outcome = True
+    possessive = _format_possessive(ticket)
+    title = f"{ticket.branch.salon.name} removed {possessive} ticket"
+    changes.notify_holder(work, ticket, title=title, body=reason)
 
 
 def _send_call(
-    work: UnitOfWork, ticket: QueueTicket, caller: Staff, request: CallTicketRequest
+    work: UnitOfWork, ticket: QueueTicket, staff: Staff, request: CallTicketRequest
 ) -> None:
-    stylist = stylists.get_stylist(work, ticket.branch_id, request.colleague_staff_id)
-    stylists.update_shift(work, ticket.branch, stylist, is_on_shift=True)
+    stylist = stylists.start_shift(work, ticket.branch, request.colleague_staff_id)
     reminder = VoiceReminder(
         colleague_staff_id=stylist.id,
-        voice_clip=voice_clips.choose_reminder_clip(work, caller, stylist, request.voice_clip_id),
-        sent_by=caller.id,
+        voice_clip=voice_clips.choose_reminder_clip(work, staff, stylist, request.voice_clip_id),
+        sent_by=staff.id,
         sent_at=work.now,
     )
     ticket.reminders.append(reminder)
     ticket.called_staff = stylist
-    ticket.called_by_staff = caller
-    notifications.notify_user(
+    ticket.called_by_staff = staff
+    changes.notify_holder(
         work,
-        ticket.user_id,
-        title=f"Number {ticket.number}, it’s your turn",
-        body=f"{stylist.user.display_name} is ready for you at {caller.salon.name}.",
-        data={"ticketId": ticket.id},
+        ticket,
+        title=f"Number {ticket.number}, it’s {_format_possessive(ticket)} turn",
+        body=f"{stylist.user.display_name} is ready for you at {staff.salon.name}.",
     )
+
+
+def _format_possessive(ticket: QueueTicket) -> str:
+    return f"{ticket.user.display_name}’s" if ticket.holder_ticket_id else "your"

@@ -1,31 +1,37 @@
 """What anyone who holds a branch's code sees before joining."""
 
-from sqlalchemy import select
-
-from plait.models.salons import Service
 from plait.rules.branch_time import convert_to_local_time
-from plait.rules.opening_hours import get_opening_status
+from plait.rules.tickets import MAX_COMPANIONS_PER_TICKET, MAX_SERVICES_PER_TICKET
 from plait.schemas.photos import build_cover_url
-from plait.schemas.services import ServiceResponse
-from plait.schemas.tickets import JoinPreviewResponse, QuotedWindowResponse, StylistOptionResponse
+from plait.schemas.tickets import (
+    JoinPreviewQuery,
+    JoinPreviewResponse,
+    QuotedWindowResponse,
+    StylistOptionResponse,
+)
 from plait.services.common.unit_of_work import UnitOfWork, read_only
-from plait.services.queue import joins, state, stylists
-from plait.services.queue.snapshots import load_snapshot
+from plait.services.queue import admission, joins, stylists
+from plait.services.queue.branch_queue import load_branch_queue
+from plait.services.salons import catalog
 
 
 @read_only
-def get_join_preview(work: UnitOfWork, *, queue_code: str) -> JoinPreviewResponse:
+def get_join_preview(
+    work: UnitOfWork, *, queue_code: str, query: JoinPreviewQuery
+) -> JoinPreviewResponse:
     branch = joins.get_branch_by_code(work, queue_code)
-    snapshot = load_snapshot(work, branch)
-    summary = state.summarize_queue(snapshot)
-    opening = get_opening_status(branch.hours, branch.closed_dates, branch.time_zone, snapshot.now)
+    queue = load_branch_queue(work, branch.id)
+    snapshot, opening = queue.snapshot, queue.snapshot.opening
 
-    def quote_window(preferred_staff_id: str | None) -> QuotedWindowResponse:
-        window = snapshot.forecast_new_ticket(preferred_staff_id)
+    def quote_window(preferred_staff_id: str | None) -> QuotedWindowResponse | None:
+        window = snapshot.forecast_new_ticket(preferred_staff_id, query.categories)
+        if window is None:
+            return None
         closes_at = opening.changes_at if opening.is_open else None
         return QuotedWindowResponse(
             start=convert_to_local_time(window.start, branch.time_zone),
             end=convert_to_local_time(window.end, branch.time_zone),
+            wait_min=window.wait_min,
             is_after_closing=closes_at is not None and window.end > closes_at,
         )
 
@@ -40,24 +46,22 @@ def get_join_preview(work: UnitOfWork, *, queue_code: str) -> JoinPreviewRespons
         is_open=opening.is_open,
         opening_changes_at=opening.changes_at,
         paused=branch.paused,
-        waiting_count=summary.waiting_count,
-        eta_min=summary.eta_min,
+        is_full=admission.count_remaining_capacity(work, branch) == 0,
+        waiting_count=snapshot.queued_count,
+        eta_min=snapshot.calculate_eta_min(snapshot.queued_count),
         call_window=quote_window(None),
-        services=_list_active_services(work, branch.salon_id),
+        services=catalog.load_price_list(work, branch.salon_id, branch.id),
         stylists=[
             StylistOptionResponse(
-                id=stylist.id,
-                display_name=stylist.user.display_name,
-                is_on_shift=stylist.id in snapshot.on_shift_staff_ids,
-                call_window=quote_window(stylist.id),
+                id=assignment.staff_id,
+                display_name=assignment.staff.user.display_name,
+                categories=assignment.staff.categories,
+                is_on_shift=stylists.is_on_shift(assignment, branch.time_zone, snapshot.now),
+                call_window=quote_window(assignment.staff_id),
             )
-            for stylist in stylists.list_stylists(work, branch.id)
+            for assignment in queue.assignments
+            if assignment.staff.categories
         ],
+        max_service_count=MAX_SERVICES_PER_TICKET,
+        max_companion_count=MAX_COMPANIONS_PER_TICKET,
     )
-
-
-def _list_active_services(work: UnitOfWork, salon_id: str) -> list[ServiceResponse]:
-    services = work.session.scalars(
-        select(Service).where(Service.salon_id == salon_id, Service.active).order_by(Service.id)
-    )
-    return [ServiceResponse.model_validate(service) for service in services]

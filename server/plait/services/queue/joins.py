@@ -1,32 +1,24 @@
 """Ticket creation: a customer joins by code, or staff add a walk-in."""
 
-from sqlalchemy import func, select
+from collections.abc import Sequence
+
+from sqlalchemy import func, select, update
 
 from plait.enums import TicketStatus
-from plait.errors.queue import (
-    AlreadyQueuedError,
-    BranchClosedError,
-    GuestAlreadyQueuedError,
-    GuestNameRequiredError,
-    QueuePausedError,
-    ServiceNotOfferedError,
-    UnknownQueueCodeError,
-    WalkInHasAccountError,
-)
-from plait.errors.salons import BranchDeactivatedError
+from plait.errors.queue import GuestNameRequiredError, UnknownQueueCodeError
 from plait.models.members import Member
-from plait.models.queue import QueueTicket, TicketService
-from plait.models.salons import Branch, Service
+from plait.models.queue import QueueTicket
+from plait.models.salons import Branch
 from plait.models.users import User
 from plait.rules.branch_time import get_branch_day
-from plait.rules.opening_hours import get_opening_status
 from plait.rules.tickets import calculate_expiry_time
 from plait.schemas.queue import WalkInRequest
 from plait.schemas.tickets import JoinQueueRequest, TicketChoices
-from plait.services.common import access, memberships
+from plait.services.common import memberships
 from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork
-from plait.services.queue import stylists, ticket_expiry, ticket_transitions, tickets
+from plait.services.queue import admission, changes, choices, companions, state, tickets
+from plait.services.queue.branch_queue import load_branch_queue
 
 
 def get_branch_by_code(work: UnitOfWork, queue_code: str) -> Branch:
@@ -41,56 +33,65 @@ def get_branch_by_code(work: UnitOfWork, queue_code: str) -> Branch:
 @idempotent(tickets.load_ticket)
 def join_queue(work: UnitOfWork, *, user_id: str, request: JoinQueueRequest) -> str:
     branch = work.lock_row(Branch, get_branch_by_code(work, request.queue_code).id)
-    if ticket := _find_blocking_ticket(work, user_id):
-        raise AlreadyQueuedError(ticket_id=ticket.id, salon_name=ticket.branch.salon.name)
-    opening = get_opening_status(branch.hours, branch.closed_dates, branch.time_zone, work.now)
-    if not (branch.active and opening.is_open):
-        raise BranchClosedError
-    if branch.paused:
-        raise QueuePausedError
-    memberships.get_or_create_member(work, branch.salon_id, work.get_row(User, user_id))
-    return _create_ticket(work, branch, user_id, request)
+    admission.check_own_join(work, branch, user_id, ticket_count=1 + len(request.companions))
+    member = memberships.get_or_create_member(work, branch.salon_id, work.get_row(User, user_id))
+    member.is_salon_blocked = False
+    _dismiss_earlier_outcomes(work, user_id)
+    ticket = _create_ticket(work, branch, member, request)
+    for companion in request.companions:
+        guest = companions.get_or_create_companion(
+            work, branch.salon_id, user_id, companion.display_name
+        )
+        admission.check_not_queued(work, guest)
+        ticket.companion_tickets.append(
+            _create_ticket(work, branch, guest, TicketChoices(service_id=companion.service_id))
+        )
+    _store_quotes_and_publish(work, branch, ticket.party)
+    return ticket.id
 
 
 @idempotent(tickets.load_ticket)
 def add_walk_in(work: UnitOfWork, *, actor_id: str, branch_id: str, request: WalkInRequest) -> str:
-    """Queue a guest. Closing and pausing stop only the joins that customers make themselves."""
-    access.require_branch_staff(work, actor_id, branch_id)
-    branch = work.lock_row(Branch, branch_id)
-    if not branch.active:
-        raise BranchDeactivatedError
-    guest = _get_or_create_guest(work, branch.salon_id, request)
-    if ticket := _find_blocking_ticket(work, guest.id):
-        raise GuestAlreadyQueuedError(
-            guest_name=guest.display_name, number=ticket.number, branch_name=ticket.branch.name
-        )
-    return _create_ticket(work, branch, guest.id, request)
+    """Queue a new guest, or any member. An account holder is notified and can leave."""
+    branch = changes.lock_branch_as_staff(work, actor_id, branch_id)
+    member = _get_or_create_walk_in(work, branch.salon_id, request)
+    admission.check_staff_addition(work, branch, member)
+    ticket = _create_ticket(work, branch, member, request)
+    ticket.is_added_by_staff = True
+    changes.notify_holder(
+        work,
+        ticket,
+        title=f"{branch.salon.name} added you to its queue",
+        body=f"You have number {ticket.number}. If you didn’t ask for it, leave the queue.",
+    )
+    _store_quotes_and_publish(work, branch, [ticket])
+    return ticket.id
 
 
-def _get_or_create_guest(work: UnitOfWork, salon_id: str, request: WalkInRequest) -> User:
-    if request.user_id is None:
-        if request.display_name is None:
-            raise GuestNameRequiredError
-        return memberships.create_guest(work, salon_id, request.display_name, request.phone).user
-    # Locked because a concurrent merge of guests deletes this row.
-    user = work.lock_row(Member, (salon_id, request.user_id)).user
-    if not user.is_guest:
-        raise WalkInHasAccountError
-    return user
+def _dismiss_earlier_outcomes(work: UnitOfWork, user_id: str) -> None:
+    parameters = {"user_id": user_id, "now": work.now}
+    if ticket_ids := work.session.scalars(state.SELECT_HOME_TICKETS, parameters).all():
+        statement = update(QueueTicket).where(QueueTicket.id.in_(ticket_ids))
+        work.session.execute(statement.values(has_unread_outcome=False))
 
 
-def _find_blocking_ticket(work: UnitOfWork, user_id: str) -> QueueTicket | None:
-    """Return the user's waiting or called ticket. An expired one is closed, to free its key."""
-    ticket = work.session.scalar(select(QueueTicket).where(QueueTicket.queued_user_id == user_id))
-    if ticket and ticket.expires_at <= work.now:
-        ticket_expiry.close_ticket_if_expired(work, ticket.id)
-        return None
-    return ticket
+def _get_or_create_walk_in(work: UnitOfWork, salon_id: str, request: WalkInRequest) -> Member:
+    if request.user_id:
+        # Locked because a concurrent merge of guests or account deletion deletes this row.
+        return work.lock_row(Member, (salon_id, request.user_id))
+    if request.display_name is None:
+        raise GuestNameRequiredError
+    return memberships.create_guest(work, salon_id, request.display_name, request.phone)
 
 
-def _create_ticket(work: UnitOfWork, branch: Branch, user_id: str, choices: TicketChoices) -> str:
+def _create_ticket(
+    work: UnitOfWork, branch: Branch, member: Member, request: TicketChoices
+) -> QueueTicket:
     """The caller holds the lock on `branch`, which serialises the numbering."""
-    _validate_choices(work, branch, choices)
+    services = choices.build_services(
+        work, branch, [request.service_id, *request.extra_service_ids]
+    )
+    stylist = choices.get_preferred_stylist(work, branch, request.preferred_staff_id, services)
     now = work.now
     branch_day = get_branch_day(now, branch.time_zone)
     last_number = work.session.scalar(
@@ -98,13 +99,13 @@ def _create_ticket(work: UnitOfWork, branch: Branch, user_id: str, choices: Tick
             QueueTicket.branch_id == branch.id, QueueTicket.branch_day == branch_day
         )
     )
-    ticket = work.insert_row(
+    return work.insert_row(
         QueueTicket(
-            branch_id=branch.id,
-            user_id=user_id,
-            service_id=choices.service_id,
-            preferred_staff_id=choices.preferred_staff_id,
-            services=[TicketService.build_from(work.get_row(Service, choices.service_id))],
+            branch=branch,
+            user_id=member.user_id,
+            service_id=request.service_id,
+            services=services,
+            preferred_staff=stylist,
             branch_day=branch_day,
             number=(last_number or 0) + 1,
             status=TicketStatus.WAITING,
@@ -112,15 +113,14 @@ def _create_ticket(work: UnitOfWork, branch: Branch, user_id: str, choices: Tick
             expires_at=calculate_expiry_time(now, branch.time_zone),
         )
     )
-    response = ticket_transitions.publish_and_load_ticket(work, ticket)
-    ticket.quoted_window_start = response.call_window_start
-    ticket.quoted_window_end = response.call_window_end
-    return ticket.id
 
 
-def _validate_choices(work: UnitOfWork, branch: Branch, choices: TicketChoices) -> None:
-    service = work.session.get(Service, choices.service_id)
-    if service is None or service.salon_id != branch.salon_id or not service.active:
-        raise ServiceNotOfferedError
-    if choices.preferred_staff_id:
-        stylists.get_stylist(work, branch.id, choices.preferred_staff_id)
+def _store_quotes_and_publish(
+    work: UnitOfWork, branch: Branch, new_tickets: Sequence[QueueTicket]
+) -> None:
+    """Store each ticket's first call window, which the queue report compares with its call."""
+    windows = load_branch_queue(work, branch.id).snapshot.call_windows
+    for ticket in new_tickets:
+        if window := windows[ticket.id]:
+            ticket.quoted_window_start, ticket.quoted_window_end = window.start, window.end
+    changes.publish_queue_change(work, branch.id, new_tickets)

@@ -1,43 +1,21 @@
-"""Loads `QueueSnapshot`s. Nearby calls this, so it uses prebuilt statements and plain rows."""
+"""Builds the `QueueSnapshot` of one branch, or loads those of many."""
 
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from datetime import datetime
 from typing import Protocol
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, select
+from sqlalchemy.orm import joinedload
 
-from plait.models.queue import QueueTicket
-from plait.models.salons import Service
-from plait.models.staff import Staff, StaffAssignment
-from plait.rules.branch_time import get_branch_day
-from plait.rules.queue_snapshot import ActiveTicket, QueueSnapshot
+from plait.models.queue import QueueTicket, TicketService
+from plait.models.staff import StaffAssignment
+from plait.rules.call_forecast import StylistOnShift, estimate_duration
+from plait.rules.opening_hours import OpeningInterval, get_opening_status
+from plait.rules.queue_snapshot import ActiveTicket, QueueSnapshot, count_minutes_until
 from plait.services.common.unit_of_work import UnitOfWork
-from plait.services.queue.visit_durations import load_measured_durations
-
-_SELECT_ACTIVE_TICKETS = (
-    select(
-        QueueTicket.branch_id,
-        QueueTicket.id,
-        QueueTicket.branch_day,
-        QueueTicket.number,
-        QueueTicket.status,
-        QueueTicket.service_id,
-        Service.duration_min,
-        QueueTicket.preferred_staff_id,
-        QueueTicket.called_staff_id,
-        QueueTicket.served_at,
-    )
-    .join(Service)
-    .where(QueueTicket.branch_id.in_(bindparam("branch_ids")))
-    .where(QueueTicket.is_active_at(bindparam("now")))
-    .order_by(QueueTicket.branch_day, QueueTicket.number)
-)
-_SELECT_SHIFTS = (
-    select(StaffAssignment.branch_id, StaffAssignment.staff_id, StaffAssignment.shift_day)
-    .join(Staff)
-    .where(StaffAssignment.branch_id.in_(bindparam("branch_ids")))
-    .where(StaffAssignment.shift_day.is_not(None), Staff.active)
-    .order_by(StaffAssignment.staff_id)
-)
+from plait.services.queue import stylists
+from plait.services.queue.visit_durations import MinutesByServiceId
 
 
 class QueueBranch(Protocol):
@@ -52,43 +30,84 @@ class QueueBranch(Protocol):
     @property
     def time_zone(self) -> str: ...
 
+    @property
+    def hours(self) -> list[OpeningInterval]: ...
 
-def load_snapshot(work: UnitOfWork, branch: QueueBranch) -> QueueSnapshot:
-    """Return the snapshot of `branch`, including its measured durations."""
-    snapshots = _load_active_tickets(work, [branch])
-    _add_shifts(work, [branch], snapshots)
-    snapshot = snapshots[branch.id]
-    if snapshot.tickets:
-        snapshot.measured_mins_by_service_id = load_measured_durations(work, branch.id)
-    return snapshot
+    @property
+    def closed_dates(self) -> list[str]: ...
+
+    @property
+    def paused(self) -> bool: ...
+
+
+def select_tickets() -> Select[QueueTicket]:
+    """Select tickets in queue order, with the services that `build_snapshot` reads."""
+    return (
+        select(QueueTicket)
+        .options(joinedload(QueueTicket.services).joinedload(TicketService.service))
+        .order_by(QueueTicket.branch_day, QueueTicket.number)
+    )
 
 
 def load_snapshots(work: UnitOfWork, branches: Sequence[QueueBranch]) -> dict[str, QueueSnapshot]:
-    """Return a snapshot per branch id, without measured durations or an empty queue's shifts."""
-    snapshots = _load_active_tickets(work, branches)
-    if branches_with_tickets := [branch for branch in branches if snapshots[branch.id].tickets]:
-        _add_shifts(work, branches_with_tickets, snapshots)
-    return snapshots
-
-
-def _load_active_tickets(
-    work: UnitOfWork, branches: Sequence[QueueBranch]
-) -> dict[str, QueueSnapshot]:
+    """Return a snapshot by branch id, in two statements. They use listed durations only."""
     now = work.now
-    snapshots = {branch.id: QueueSnapshot(now, branch.avg_service_min) for branch in branches}
-    parameters = {"branch_ids": list(snapshots), "now": now}
-    for branch_id, *columns in work.fetch_rows(_SELECT_ACTIVE_TICKETS, parameters):
-        snapshots[branch_id].tickets.append(ActiveTicket._make(columns))
-    return snapshots
-
-
-def _add_shifts(
-    work: UnitOfWork, branches: Sequence[QueueBranch], snapshots: dict[str, QueueSnapshot]
-) -> None:
-    branch_days = {
-        branch.id: get_branch_day(snapshots[branch.id].now, branch.time_zone) for branch in branches
+    branch_ids = [branch.id for branch in branches]
+    tickets: dict[str, list[QueueTicket]] = defaultdict(list)
+    for ticket in work.session.scalars(
+        select_tickets().where(QueueTicket.branch_id.in_(branch_ids), QueueTicket.is_active_at(now))
+    ).unique():
+        tickets[ticket.branch_id].append(ticket)
+    assignments: dict[str, list[StaffAssignment]] = defaultdict(list)
+    for assignment in work.session.scalars(
+        stylists.select_assignments(*branch_ids).where(StaffAssignment.shift_day.is_not(None))
+    ):
+        assignments[assignment.branch_id].append(assignment)
+    return {
+        branch.id: build_snapshot(now, branch, tickets[branch.id], assignments[branch.id], {})
+        for branch in branches
     }
-    shifts = work.fetch_rows(_SELECT_SHIFTS, {"branch_ids": list(branch_days)})
-    for branch_id, staff_id, shift_day in shifts:
-        if shift_day == branch_days[branch_id]:
-            snapshots[branch_id].on_shift_staff_ids.append(staff_id)
+
+
+def build_snapshot(
+    now: datetime,
+    branch: QueueBranch,
+    active_tickets: Sequence[QueueTicket],
+    assignments: Iterable[StaffAssignment],
+    measured_mins: MinutesByServiceId,
+) -> QueueSnapshot:
+    services = {row.service for ticket in active_tickets for row in ticket.services}
+    expected_mins = {
+        service.id: estimate_duration(service.duration_min, measured_mins.get(service.id, ()))
+        for service in services
+    }
+    return QueueSnapshot(
+        now=now,
+        avg_service_min=branch.avg_service_min,
+        opening=get_opening_status(branch.hours, branch.closed_dates, branch.time_zone, now),
+        tickets={ticket.id: _build_ticket(ticket, expected_mins) for ticket in active_tickets},
+        stylists=[
+            StylistOnShift(
+                staff_id=assignment.staff_id,
+                categories=frozenset(assignment.staff.categories),
+                break_min=assignment.pending_break_min
+                or count_minutes_until(assignment.break_ends_at, now),
+            )
+            for assignment in assignments
+            if stylists.is_on_shift(assignment, branch.time_zone, now)
+        ],
+    )
+
+
+def _build_ticket(ticket: QueueTicket, expected_mins: dict[str, float]) -> ActiveTicket:
+    return ActiveTicket(
+        id=ticket.id,
+        number=ticket.number,
+        status=ticket.status,
+        expected_min=sum(expected_mins[row.service.id] for row in ticket.services),
+        categories=frozenset(row.service.category for row in ticket.services),
+        preferred_staff_id=ticket.preferred_staff_id,
+        called_staff_id=ticket.called_staff_id,
+        served_at=ticket.served_at,
+        returns_at=ticket.returns_at,
+    )

@@ -1,41 +1,106 @@
-"""The active staff of a branch, as the queue sees them."""
+"""The active staff of a branch, and their shifts and breaks."""
 
 from collections.abc import Sequence
+from datetime import datetime, timedelta
 
-from sqlalchemy import Select, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import Select, exists, select
+from sqlalchemy.orm import contains_eager
 
-from plait.errors.queue import StylistNotAtBranchError
+from plait.errors.queue import StylistNotAtBranchError, StylistOffShiftError
+from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
 from plait.models.staff import Staff, StaffAssignment
 from plait.rules.branch_time import get_branch_day
-from plait.services.common.unit_of_work import UnitOfWork
+from plait.services.common.unit_of_work import UnitOfWork, transactional
+from plait.services.queue.changes import lock_branch_as_staff, publish_queue_change
+
+_LOAD_USER = contains_eager(StaffAssignment.staff).joinedload(Staff.user)
 
 
-def list_stylists(work: UnitOfWork, branch_id: str) -> Sequence[Staff]:
-    return work.session.scalars(_select_stylists(branch_id).order_by(Staff.id)).all()
+@transactional
+def set_shift(
+    work: UnitOfWork, *, actor_id: str, branch_id: str, staff_id: str, is_on_shift: bool
+) -> None:
+    branch = lock_branch_as_staff(work, actor_id, branch_id)
+    if is_on_shift:
+        start_shift(work, branch, staff_id)
+    else:
+        get_assignment(work, branch_id, staff_id).shift_day = None
+    publish_queue_change(work, branch_id)
 
 
-def get_stylist(work: UnitOfWork, branch_id: str, staff_id: str) -> Staff:
-    stylist = work.session.scalar(_select_stylists(branch_id).where(Staff.id == staff_id))
-    if stylist is None:
+@transactional
+def start_break(
+    work: UnitOfWork, *, actor_id: str, branch_id: str, staff_id: str, break_min: int
+) -> None:
+    branch = lock_branch_as_staff(work, actor_id, branch_id)
+    assignment = get_assignment(work, branch_id, staff_id)
+    if not is_on_shift(assignment, branch.time_zone, work.now):
+        raise StylistOffShiftError(stylist_name=assignment.staff.user.display_name)
+    assignment.pending_break_min = break_min
+    start_pending_breaks(work, branch_id)
+    publish_queue_change(work, branch_id)
+
+
+@transactional
+def end_break(work: UnitOfWork, *, actor_id: str, branch_id: str, staff_id: str) -> None:
+    lock_branch_as_staff(work, actor_id, branch_id)
+    assignment = get_assignment(work, branch_id, staff_id)
+    assignment.pending_break_min = assignment.break_ends_at = None
+    publish_queue_change(work, branch_id)
+
+
+def start_shift(work: UnitOfWork, branch: Branch, staff_id: str) -> Staff:
+    """Put the stylist on shift, end their break if it has started, and return them."""
+    assignment = get_assignment(work, branch.id, staff_id)
+    if not is_on_shift(assignment, branch.time_zone, work.now):
+        assignment.shift_day = get_branch_day(work.now, branch.time_zone)
+        assignment.pending_break_min = None
+    assignment.break_ends_at = None
+    return assignment.staff
+
+
+def start_pending_breaks(work: UnitOfWork, branch_id: str) -> None:
+    """Call after each change that can leave a stylist without a called or serving ticket."""
+    has_ticket = exists().where(
+        QueueTicket.branch_id == branch_id,
+        QueueTicket.is_active_at(work.now),
+        QueueTicket.called_staff_id == StaffAssignment.staff_id,
+    )
+    for assignment in work.session.scalars(
+        select(StaffAssignment).where(StaffAssignment.branch_id == branch_id, ~has_ticket)
+    ):
+        if assignment.pending_break_min:
+            assignment.break_ends_at = work.now + timedelta(minutes=assignment.pending_break_min)
+            assignment.pending_break_min = None
+
+
+def is_on_shift(assignment: StaffAssignment, time_zone: str, now: datetime) -> bool:
+    return assignment.shift_day == get_branch_day(now, time_zone)
+
+
+def select_assignments(*branch_ids: str) -> Select[StaffAssignment]:
+    """Select the assignments of active staff, with `staff`, in the order in which they joined."""
+    return (
+        select(StaffAssignment)
+        .join(StaffAssignment.staff)
+        .where(StaffAssignment.branch_id.in_(branch_ids), Staff.active)
+        .options(contains_eager(StaffAssignment.staff))
+        .order_by(StaffAssignment.staff_id)
+    )
+
+
+def list_assignments(work: UnitOfWork, branch_id: str) -> Sequence[StaffAssignment]:
+    return work.session.scalars(select_assignments(branch_id).options(_LOAD_USER)).all()
+
+
+def get_assignment(work: UnitOfWork, branch_id: str, staff_id: str) -> StaffAssignment:
+    statement = select_assignments(branch_id).where(Staff.id == staff_id).options(_LOAD_USER)
+    assignment = work.session.scalar(statement)
+    if assignment is None:
         raise StylistNotAtBranchError
-    return stylist
+    return assignment
 
 
 def get_stylist_name(stylist: Staff | None) -> str | None:
     return stylist.user.display_name if stylist else None
-
-
-def update_shift(work: UnitOfWork, branch: Branch, stylist: Staff, *, is_on_shift: bool) -> None:
-    assignment = work.get_row(StaffAssignment, (stylist.id, branch.id))
-    assignment.shift_day = get_branch_day(work.now, branch.time_zone) if is_on_shift else None
-
-
-def _select_stylists(branch_id: str) -> Select[Staff]:
-    return (
-        select(Staff)
-        .join(StaffAssignment)
-        .where(StaffAssignment.branch_id == branch_id, Staff.active)
-        .options(joinedload(Staff.user))
-    )

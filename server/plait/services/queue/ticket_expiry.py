@@ -1,4 +1,4 @@
-"""Stores the expiry that reads already apply through `get_effective_status`."""
+"""Stores the expiry that reads already apply through `QueueTicket.get_status_at`."""
 
 from sqlalchemy import select
 
@@ -7,29 +7,34 @@ from plait.models.queue import QueueTicket
 from plait.rules.tickets import ACTIVE_STATUSES
 from plait.services.common import memberships
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
-from plait.services.queue import ticket_transitions
+from plait.services.queue.changes import publish_queue_change
 
 
 def close_expired_tickets(context: AppContext) -> None:
     """Scheduled job. One transaction per ticket keeps each lock short."""
     for ticket_id in _list_expired_ticket_ids(context):
-        transactional(close_ticket_if_expired)(context, ticket_id)
+        _close_expired_ticket(context, ticket_id)
 
 
 def close_ticket_if_expired(work: UnitOfWork, ticket_id: str) -> None:
     """Takes no branch lock: an expired ticket is already absent from its branch's queue."""
     ticket = work.lock_row(QueueTicket, ticket_id)
-    status = ticket_transitions.get_current_status(work, ticket)
+    status = ticket.get_status_at(work.now)
     if status is ticket.status:
         return
     ticket.status = status
     ticket.closed_at = ticket.expires_at
     if ticket.served_at:
         memberships.record_visit(work, ticket.branch.salon_id, ticket.user_id, ticket.served_at)
-    ticket_transitions.publish_ticket(work, ticket)
+    publish_queue_change(work, ticket.branch_id, [ticket])
+
+
+@transactional
+def _close_expired_ticket(work: UnitOfWork, ticket_id: str) -> None:
+    close_ticket_if_expired(work, ticket_id)
 
 
 @read_only
 def _list_expired_ticket_ids(work: UnitOfWork) -> list[str]:
-    is_expired = QueueTicket.status.in_(ACTIVE_STATUSES) & (QueueTicket.expires_at <= work.now)
+    is_expired = QueueTicket.status.in_(ACTIVE_STATUSES) & ~QueueTicket.is_active_at(work.now)
     return list(work.session.scalars(select(QueueTicket.id).where(is_expired)))

@@ -1,77 +1,100 @@
 """Builds the ticket payload that REST and the socket share."""
 
-from datetime import datetime
-
 from plait.enums import TicketStatus
+from plait.models.queue import QueueTicket
 from plait.rules.branch_time import convert_to_local_time
-from plait.rules.queue_snapshot import QueueSnapshot
-from plait.rules.tickets import QUEUED_STATUSES, calculate_hold_end, get_effective_status
+from plait.schemas.photos import build_cover_url
 from plait.schemas.services import ServiceResponse
-from plait.schemas.tickets import TicketResponse
-from plait.services.common.unit_of_work import ColumnRow, UnitOfWork
-from plait.services.queue.snapshots import load_snapshot
-from plait.services.queue.ticket_rows import build_optional_clip, load_branch, load_tickets
+from plait.schemas.tickets import PartyTicketResponse, TicketResponse, TicketServiceResponse
+from plait.services.common.unit_of_work import UnitOfWork
+from plait.services.queue.branch_queue import BranchQueue, load_branch_queue
+from plait.services.queue.stylists import get_stylist_name
+from plait.services.queue.voice_clips import build_clip_response
 
 
-def load_ticket_response(work: UnitOfWork, ticket_id: str) -> TicketResponse:
-    [ticket] = load_tickets(work, [ticket_id])
-    branch = load_branch(work, ticket.branch_id)
-    return build_ticket_response(ticket, branch, load_snapshot(work, branch))
+def load_ticket_response(work: UnitOfWork, ticket: QueueTicket) -> TicketResponse:
+    return build_ticket_response(load_branch_queue(work, ticket.branch_id, [ticket.id]), ticket.id)
 
 
-def build_ticket_response(
-    ticket: ColumnRow, branch: ColumnRow, snapshot: QueueSnapshot
-) -> TicketResponse:
-    status = get_effective_status(ticket.status, ticket.expires_at, snapshot.now)
-    is_queued = status in QUEUED_STATUSES
-    ahead_count = snapshot.count_tickets_ahead(ticket.branch_day, ticket.number) if is_queued else 0
-    eta_min = snapshot.calculate_eta_min(ahead_count)
-    window = snapshot.call_windows.get(ticket.id)
-    is_called = status is TicketStatus.CALLED
-    clip = build_optional_clip(ticket) if is_called else None
-
-    def localize_time(instant: datetime | None) -> datetime | None:
-        return convert_to_local_time(instant, branch.time_zone) if instant else None
-
+def build_ticket_response(queue: BranchQueue, ticket_id: str) -> TicketResponse:
+    ticket, branch, snapshot = queue.tickets[ticket_id], queue.branch, queue.snapshot
+    status = ticket.get_status_at(snapshot.now)
+    is_waiting = status is TicketStatus.WAITING
+    ahead_count = snapshot.ahead_counts.get(ticket_id, 0)
+    window = snapshot.call_windows.get(ticket_id)
+    reminder = ticket.reminders[-1] if status is TicketStatus.CALLED else None
+    clip = build_clip_response(reminder.voice_clip) if reminder and reminder.voice_clip else None
     return TicketResponse(
         id=ticket.id,
         number=ticket.number,
         status=status,
+        companion_name=_get_companion_name(ticket),
         ahead=ahead_count,
-        eta_min=eta_min,
-        call_window_start=localize_time(window.start) if window else None,
-        call_window_end=localize_time(window.end) if window else None,
-        call_window_reason=(
-            snapshot.explain_window(window, eta_min, ticket.preferred_staff_id) if window else None
-        ),
+        eta_min=snapshot.calculate_eta_min(ahead_count),
+        call_window_start=queue.localize_time(window.start) if window else None,
+        call_window_end=queue.localize_time(window.end) if window else None,
+        call_window_reason=snapshot.explain_window(ticket_id),
+        no_window_reason=snapshot.explain_missing_window(ticket_id),
         serving_numbers=[other.number for other in snapshot.list_tickets(TicketStatus.SERVING)],
         salon_id=branch.salon_id,
-        salon_name=branch.salon_name,
+        salon_name=branch.salon.name,
+        participating=branch.salon.participating,
+        cover_url=build_cover_url(branch.photo_keys),
         branch_id=branch.id,
         branch_name=branch.name,
         branch_address=f"{branch.address}, {branch.city}",
-        service=_build_service(ticket, branch.salon_id),
-        preferred_staff_name=ticket.preferred_staff_name,
-        called_staff_name=ticket.called_staff_name,
-        reminder_id=ticket.reminder_id if is_called else None,
+        service=ServiceResponse.model_validate(ticket.services[0].service),
+        services=build_service_responses(ticket),
+        party_tickets=_build_party_tickets(queue, ticket),
+        preferred_staff_name=get_stylist_name(ticket.preferred_staff),
+        called_staff_id=ticket.called_staff_id,
+        called_staff_name=get_stylist_name(ticket.called_staff),
+        reminder_id=reminder.id if reminder else None,
         audio_url=clip.url if clip else None,
         audio_duration_ms=clip.duration_ms if clip else None,
+        is_added_by_staff=ticket.is_added_by_staff,
         removal_reason=ticket.removal_reason,
-        is_expired=(ticket.closed_at or snapshot.now) >= ticket.expires_at,
+        is_expired=ticket.is_expired_at(ticket.closed_at or snapshot.now),
+        can_postpone=is_waiting and ticket.has_postponement_left,
+        returns_at=queue.localize_future_time(ticket.returns_at) if is_waiting else None,
         joined_at=convert_to_local_time(ticket.joined_at, branch.time_zone),
-        called_at=localize_time(ticket.called_at),
-        held_until=localize_time(calculate_hold_end(ticket.called_at)),
+        called_at=queue.localize_time(ticket.called_at),
+        held_until=queue.localize_time(ticket.held_until),
     )
 
 
-def _build_service(ticket: ColumnRow, salon_id: str) -> ServiceResponse:
-    return ServiceResponse(
-        id=ticket.service_id,
-        salon_id=salon_id,
-        category=ticket.category,
-        name=ticket.service_name,
-        price_cents=ticket.price_cents,
-        member_price_cents=ticket.member_price_cents,
-        duration_min=ticket.duration_min,
-        active=ticket.is_service_active,
-    )
+def build_service_responses(ticket: QueueTicket) -> list[TicketServiceResponse]:
+    responses = []
+    for row in ticket.services:
+        price_cents, member_price_cents = row.get_prices(
+            ticket.called_staff_id or ticket.preferred_staff_id
+        )
+        responses.append(
+            TicketServiceResponse(
+                id=row.service.id,
+                name=row.service.name,
+                category=row.service.category,
+                price_cents=price_cents,
+                member_price_cents=member_price_cents,
+                is_from_price=row.service.is_from_price,
+            )
+        )
+    return responses
+
+
+def _build_party_tickets(queue: BranchQueue, ticket: QueueTicket) -> list[PartyTicketResponse]:
+    holder_ticket_id = ticket.holder_ticket_id or ticket.id
+    return [
+        PartyTicketResponse(
+            id=other.id,
+            number=other.number,
+            status=other.status,
+            companion_name=_get_companion_name(other),
+        )
+        for other in queue.list_active_tickets()
+        if other is not ticket and holder_ticket_id in (other.id, other.holder_ticket_id)
+    ]
+
+
+def _get_companion_name(ticket: QueueTicket) -> str | None:
+    return ticket.user.display_name if ticket.holder_ticket_id else None

@@ -1,5 +1,6 @@
 """Voice recordings: validation, storage, saved greetings and who may listen."""
 
+from collections.abc import Collection
 from datetime import timedelta
 from functools import partial
 from pathlib import Path
@@ -15,8 +16,9 @@ from plait.models.voice import VoiceClip, VoiceReminder
 from plait.rules.voice_clips import MAX_CLIP_BYTES, measure_duration_ms
 from plait.schemas.voice_clips import GreetingResponse, VoiceClipResponse
 from plait.services.accounts import users
-from plait.services.common import access, channels
+from plait.services.common import access
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
+from plait.services.queue.changes import publish_queue_change
 
 # Longer than any ticket stays active.
 CALL_CLIP_LIFETIME = timedelta(days=2)
@@ -87,6 +89,12 @@ def build_clip_response(clip: VoiceClip) -> VoiceClipResponse:
     return VoiceClipResponse(id=clip.id, url=url, duration_ms=clip.duration_ms)
 
 
+def load_greetings(work: UnitOfWork, staff_ids: Collection[str]) -> dict[str, VoiceClipResponse]:
+    """Return the saved greetings by staff id."""
+    statement = select(VoiceClip).where(VoiceClip.staff_id.in_(staff_ids), VoiceClip.is_greeting)
+    return {clip.staff_id: build_clip_response(clip) for clip in work.session.scalars(statement)}
+
+
 def _find_greeting(work: UnitOfWork, staff_id: str) -> VoiceClip | None:
     return work.session.scalar(select(VoiceClip).where(_is_greeting_of(staff_id)))
 
@@ -107,7 +115,8 @@ def _can_access_clip(work: UnitOfWork, user_id: str, clip: VoiceClip) -> bool:
     is_recipient = work.session.scalar(
         select(VoiceReminder.id)
         .join(QueueTicket)
-        .where(VoiceReminder.voice_clip_id == clip.id, QueueTicket.user_id == user_id)
+        .where(VoiceReminder.voice_clip_id == clip.id)
+        .where((QueueTicket.user_id == user_id) | QueueTicket.holder_ticket.has(user_id=user_id))
         .limit(1)
     )
     if is_recipient:
@@ -143,7 +152,7 @@ def _save_greeting(work: UnitOfWork, user_id: str, upload: UploadedClip | None) 
     staff = _require_staff(work, user_id)
     delete_clips(work, _is_greeting_of(staff.id))
     for branch_id in staff.branch_ids:
-        work.publish_after_commit(channels.get_branch_channel(branch_id))
+        publish_queue_change(work, branch_id)
     clip = _store_clip(work, staff, upload, is_greeting=True) if upload else None
     return GreetingResponse(clip=clip)
 

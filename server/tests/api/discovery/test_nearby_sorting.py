@@ -52,21 +52,28 @@ def test_salon_without_services_is_last_by_price(api, factory):
     assert list_salon_names(api, **ORIGIN, sort="lowest_price") == ["Priced", "Empty"]
 
 
+def start_shift(api, factory, salon):
+    queue = QueueDriver(api, factory, salon)
+    queue.set_shift(salon.owner)
+    return queue
+
+
 def test_soonest_call_counts_the_visit_in_progress(api, factory):
     serving_salon = create_salon_at(factory, "Perm in progress", 100)
     perm = factory.create_service(serving_salon, duration_min=120)
     QueueDriver(api, factory, serving_salon).create_serving_ticket(serviceId=perm.id)
-    QueueDriver(api, factory, create_salon_at(factory, "One waiting", 200)).create_ticket()
-    create_salon_at(factory, "Idle", 300)
+    start_shift(api, factory, create_salon_at(factory, "One waiting", 200)).create_ticket()
+    start_shift(api, factory, create_salon_at(factory, "Idle", 300))
+    create_salon_at(factory, "No shift", 50)
 
     names = list_salon_names(api, **ORIGIN, sort="soonest_call")
 
-    assert names == ["Idle", "One waiting", "Perm in progress"]
+    assert names == ["Idle", "One waiting", "Perm in progress", "No shift"]
 
 
 def test_closed_and_paused_branches_are_last_by_soonest_call(api, factory):
     create_salon_at(factory, "Closed", 100, hours=[])
     create_salon_at(factory, "Paused", 200, paused=True)
-    QueueDriver(api, factory, create_salon_at(factory, "Open", 300)).create_ticket()
+    start_shift(api, factory, create_salon_at(factory, "Open", 300)).create_ticket()
 
     assert list_salon_names(api, **ORIGIN, sort="soonest_call") == ["Open", "Closed", "Paused"]

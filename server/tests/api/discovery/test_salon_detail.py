@@ -56,7 +56,16 @@ def test_past_closed_dates_are_omitted(api, factory):
     assert get_detail(api, salon)["branch"]["upcomingClosedDates"] == ["2027-01-11", "2027-05-01"]
 
 
+def test_queue_has_a_count_but_no_wait_without_a_stylist_on_shift(api, salon, queue):
+    queue.create_ticket()
+
+    status = get_detail(api, salon)["branch"]["status"]
+
+    assert (status["waitingCount"], status["nextCallMin"]) == (1, None)
+
+
 def test_queue_count_and_wait_follow_the_tickets(api, salon, queue):
+    queue.set_shift(salon.owner)
     for _ in range(2):
         queue.create_ticket()
 

@@ -9,6 +9,7 @@ def test_summary_of_a_new_account_is_empty(api, factory):
         "hasPin": False,
         "pinLockedUntil": None,
         "activeTicket": None,
+        "otherTickets": [],
         "openOrders": [],
         "pendingTopup": None,
     }

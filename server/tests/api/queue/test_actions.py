@@ -61,7 +61,7 @@ def test_shift_can_be_switched_off(queue, salon):
     assert not queue.get_console()["stylists"][0]["isOnShift"]
 
 
-def test_second_caller_is_told_who_called(queue, stylist):
+def test_ticket_already_called_error_names_the_caller(queue, stylist):
     ticket = queue.create_ticket()
     queue.call_ticket(ticket, actor=stylist)
 
@@ -173,3 +173,47 @@ def test_ticket_of_a_paused_queue_can_be_called(queue):
     queue.set_pause(paused=True)
 
     assert queue.call_ticket(ticket).json()["status"] == "called"
+
+
+def test_seat_starts_the_service_without_a_reminder_or_push(api, queue, context, customer, stylist):
+    register_push_token(api, customer)
+
+    ticket = queue.call_ticket(queue.create_ticket(customer), stylist, action="seat").json()
+
+    fields = select_fields(ticket, "status", "calledStaffName", "reminderId")
+    assert fields == ("serving", "Maya", None)
+    assert context.push_sender.messages == []
+
+
+def test_clear_removes_waiting_and_called_tickets_and_keeps_serving_ones(api, queue, salon):
+    tickets = [queue.create_serving_ticket(), queue.create_called_ticket(), queue.create_ticket()]
+
+    api.post(salon.owner, f"/branches/{salon.branch.id}/queue/clear", {"reason": "Power cut"})
+
+    states = [select_fields(queue.reload_ticket(row), "status", "removalReason") for row in tickets]
+    assert states == [("serving", None), ("cancelled", "Power cut"), ("cancelled", "Power cut")]
+
+
+def test_finished_list_has_the_tickets_closed_today_newest_first(api, queue, customer, clock):
+    queue.send_action(queue.create_called_ticket(), "complete")
+    queue.create_ticket(customer)
+    clock.advance_time(days=1)
+    api.post(customer, f"/tickets/{queue.create_ticket(customer)['id']}/cancel")
+    clock.advance_time(minutes=1)
+    queue.send_action(queue.create_called_ticket(), "complete")
+
+    states = [select_fields(row, "status", "canRequeue") for row in queue.list_finished_tickets()]
+
+    assert states == [("done", True), ("cancelled", False)]
+    assert queue.get_console()["finishedCount"] == 2
+
+
+def test_console_marks_the_ticket_of_the_previous_branch_day(queue, clock):
+    for time in ("2027-01-12T03:50+01:00", "2027-01-12T04:10+01:00"):
+        clock.set_time(time)
+        queue.create_ticket()
+
+    entries = queue.get_console()["entries"]
+
+    marks = [select_fields(entry, "number", "isFromPreviousDay") for entry in entries]
+    assert marks == [(1, True), (1, False)]

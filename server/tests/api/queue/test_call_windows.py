@@ -20,6 +20,11 @@ def is_wait_in_window(ticket, wait_min):
     return start <= datetime.fromisoformat(ticket["joinedAt"]) + timedelta(minutes=wait_min) <= end
 
 
+@pytest.fixture(autouse=True)
+def owner_shift(queue, salon):
+    queue.set_shift(salon.owner)
+
+
 @pytest.fixture
 def perm(factory, salon):
     return factory.create_service(salon, name="Perm", duration_min=120)
@@ -134,3 +139,73 @@ def test_console_shows_the_duration_that_the_window_uses(queue, clock):
     queue.create_serving_ticket()
 
     assert queue.get_console()["entries"][0]["durationMin"] == 55
+
+
+def test_window_counts_every_service_of_the_ticket_ahead(queue, perm):
+    queue.create_serving_ticket(extraServiceIds=[perm.id])
+
+    assert queue.get_console()["nextCallMin"] == 165
+
+
+def test_visit_with_several_services_does_not_change_the_duration(queue, factory, salon, clock):
+    ticket = queue.create_serving_ticket(extraServiceIds=[factory.create_service(salon).id])
+    clock.advance_time(minutes=90)
+    queue.send_action(ticket, "complete")
+
+    queue.create_ticket()
+
+    assert queue.get_console()["entries"][0]["durationMin"] == 45
+
+
+def test_console_shows_the_expected_call_of_each_waiting_ticket(queue):
+    queue.create_serving_ticket()
+    queue.create_ticket()
+
+    call_times = [entry["expectedCallAt"] for entry in queue.get_console()["entries"]]
+
+    assert call_times == [None, "2027-01-11T12:45:00+01:00"]
+
+
+def test_ticket_for_a_stylist_off_shift_has_no_window(queue, factory, salon):
+    ticket = queue.create_ticket(preferredStaffId=factory.create_staff(salon).staff_id)
+
+    assert ticket["callWindowStart"] is None
+    assert ticket["noWindowReason"] == "preferred_stylist_off_shift"
+    assert queue.get_preview()["stylists"][1]["callWindow"] is None
+
+
+def test_ticket_has_an_eta_but_no_window_without_a_stylist_on_shift(queue, salon):
+    queue.set_shift(salon.owner, is_on_shift=False)
+    queue.create_ticket()
+
+    fields = select_fields(queue.create_ticket(), "etaMin", "callWindowStart", "noWindowReason")
+
+    assert fields == (30, None, "no_stylist_on_shift")
+
+
+@pytest.mark.parametrize(("is_serving", "expected_reason"), [(False, "salon_closed"), (True, None)])
+def test_window_outlasts_closing_only_while_a_ticket_is_serving(
+    queue, factory, salon, clock, is_serving, expected_reason
+):
+    hours = [{"weekday": 1, "opens_at": "09:00", "closes_at": "19:00"}]
+    factory.update_row(Branch, salon.branch.id, hours=hours)
+    if is_serving:
+        queue.create_serving_ticket()
+    ticket = queue.create_ticket()
+
+    clock.set_time("2027-01-11T22:30+01:00")
+
+    ticket = queue.reload_ticket(ticket)
+    assert ticket["noWindowReason"] == expected_reason
+    assert bool(ticket["callWindowStart"]) is is_serving
+
+
+def test_party_gets_one_push_before_its_window(api, queue, context, salon, factory, customer):
+    register_push_token(api, customer)
+    queue.set_shift(factory.create_staff(salon))
+    companion = {"displayName": "Tom", "serviceId": salon.service.id}
+    queue.create_ticket(customer, companions=[companion])
+
+    send_pre_call_notifications(context)
+
+    assert len(context.push_sender.messages) == 1

@@ -148,3 +148,22 @@ def test_closed_date_refuses_joins(queue, factory, salon, customer):
     factory.update_row(Branch, salon.branch.id, closed_dates=["2027-01-11"])
 
     assert queue.join_queue(customer).json()["code"] == "branch_closed"
+
+
+def test_full_queue_refuses_a_join_but_not_a_walk_in(queue, factory, salon, customer):
+    factory.update_row(Branch, salon.branch.id, max_waiting_count=1)
+    queue.create_called_ticket()
+    queue.create_ticket()
+
+    assert queue.get_preview()["isFull"]
+    assert queue.join_queue(customer).json()["code"] == "queue_full"
+    assert queue.add_walk_in(displayName="Odile").status_code == 201
+
+
+def test_refused_customer_cannot_join_until_the_next_branch_day(queue, customer, clock):
+    queue.send_action(queue.create_ticket(customer), "remove", reason="Abuse", isRejoinRefused=True)
+
+    clock.set_time("2027-01-12T03:59+01:00")
+    assert queue.join_queue(customer).json()["code"] == "join_refused"
+    clock.set_time("2027-01-12T04:00+01:00")
+    assert queue.join_queue(customer).status_code == 201

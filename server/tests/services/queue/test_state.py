@@ -1,6 +1,5 @@
-from datetime import timedelta
-
 from plait.services.queue import state as queue_state
+from plait.services.queue.snapshots import load_snapshots
 from tests.support.statements import count_statements
 
 
@@ -36,19 +35,15 @@ def test_live_queue_statement_count_does_not_grow_with_tickets(context, queue, f
     assert len(statement_counts) == 1
 
 
-def test_summary_describes_a_ticket_created_now(queue, factory, salon):
+def test_each_branch_gets_a_snapshot_of_its_own_tickets_and_shifts(queue, factory, salon):
     branches = [salon.branch, factory.create_branch(salon)]
     queue.create_serving_ticket()
     queue.create_ticket()
 
-    summaries = factory.run_transaction(
-        lambda work: queue_state.load_queue_summaries(work, branches)
-    )
+    busy, empty = factory.run_transaction(lambda work: load_snapshots(work, branches)).values()
 
-    assert list(summaries.values()) == [
-        queue_state.QueueSummary(1, 30, factory.now + timedelta(minutes=90)),
-        queue_state.QueueSummary(0, 0, factory.now),
-    ]
+    assert (busy.queued_count, busy.forecast_new_ticket().wait_min) == (1, 90)
+    assert (empty.queued_count, empty.forecast_new_ticket()) == (0, None)
 
 
 def test_active_ticket_leaves_the_summary_when_it_expires(api, queue, customer, clock):
@@ -60,7 +55,7 @@ def test_active_ticket_leaves_the_summary_when_it_expires(api, queue, customer, 
     assert api.get(customer, "/me/summary").json()["activeTicket"] is None
 
 
-def test_completed_visit_replaces_the_cached_durations(queue, clock):
+def test_completed_visit_changes_the_next_expected_duration(queue, clock):
     serving_ticket = queue.create_serving_ticket()
     queue.create_ticket()
     assert queue.get_console()["entries"][-1]["durationMin"] == 45

@@ -23,7 +23,7 @@ export function formatOpeningStatus({
 
 /** Returns the wait that follows the queue badge's label, or null when there is none. */
 export function formatShortWait(status: BranchStatusResponse): string | null {
-  if (!status.isOpen || status.paused || status.nextCallMin === 0) return null;
+  if (!status.isOpen || status.paused || !status.nextCallMin) return null;
   const duration = formatDuration(status.nextCallMin);
   return status.waitingCount > 0 ? duration : i18n.t('discovery.queue.freeIn', { duration });
 }

@@ -90,6 +90,7 @@ function QueueSummary({ status, ticketNumber }: QueueSummaryProps) {
 function formatWait(status: BranchStatusResponse): string {
   if (!status.isOpen) return formatOpeningStatus(status);
   if (status.paused) return i18n.t('discovery.detail.pausedDetail');
+  if (status.nextCallMin === null) return i18n.t('discovery.detail.noStylist');
   if (status.nextCallMin === 0) return i18n.t('discovery.detail.noWait');
   return i18n.t('discovery.detail.wait', { duration: formatDuration(status.nextCallMin) });
 }

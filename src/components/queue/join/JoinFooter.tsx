@@ -39,7 +39,7 @@ export function JoinFooter({ preview, params }: JoinFooterProps) {
   if (error?.code === 'already_queued') return <ExistingTicketLink error={error} />;
   return (
     <>
-      {callWindow.isAfterClosing && closesAt && (
+      {callWindow?.isAfterClosing && closesAt && (
         <Banner
           tone="warning"
           message={t('ticket.join.afterClosing', { time: formatBranchTime(closesAt) })}

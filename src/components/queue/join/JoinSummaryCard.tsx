@@ -11,7 +11,7 @@ import { GradientMetric } from '../ticket/GradientMetric';
 interface JoinSummaryCardProps {
   preview: JoinPreviewResponse;
   /** Omitted while the queue takes no joins. */
-  callWindow?: QuotedWindowResponse;
+  callWindow?: QuotedWindowResponse | null;
 }
 
 export function JoinSummaryCard({ preview, callWindow }: JoinSummaryCardProps) {

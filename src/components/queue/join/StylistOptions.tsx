@@ -15,8 +15,8 @@ interface StylistOptionsProps {
 
 export function StylistOptions({ preview, selectedId, onSelect }: StylistOptionsProps) {
   const { t } = useTranslation();
-  const describeWindow = (window: QuotedWindowResponse) =>
-    t('ticket.likelyCalled', { window: formatCallWindow(window) });
+  const describeWindow = (window: QuotedWindowResponse | null) =>
+    window && t('ticket.likelyCalled', { window: formatCallWindow(window) });
 
   return (
     <OptionGroup title={t('ticket.join.stylistHeading')}>
