@@ -133,7 +133,7 @@ test('transactions and unpaid bills', async ({ openApp }) => {
 test('a salon with no bills', async ({ openApp }) => {
   const page = await openApp((await createSalon()).owner);
   await pressButton(page, 'Transactions');
-  await captureAfterText(page, 'No transactions yet', 'checkout/transactions-empty');
+  await captureAfterText(page, 'No recent transactions', 'checkout/transactions-empty');
 
   await pressButton(page, 'Go to Checkout');
   await captureAfterText(page, 'No members yet', 'checkout/tab-empty');

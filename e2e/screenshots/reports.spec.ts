@@ -1,4 +1,11 @@
-import { findText, pressButton, pressRow, selectOption } from '../support/actions';
+import {
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  pressRow,
+  selectOption,
+} from '../support/actions';
 import {
   callApi,
   createAccount,
@@ -13,7 +20,8 @@ import {
 } from '../support/api';
 import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { createPaidOrder } from '../support/reports';
+import { completeVisit } from '../support/orders';
+import { createPaidOrder, sellAtCounter } from '../support/reports';
 import { uploadCover } from '../support/salons';
 
 const WEEKLY_REVENUE_CENTS = [138_000, 172_450, 41_000, 84_000, 96_500, 108_000, 117_000];
@@ -22,11 +30,11 @@ const HOURLY_TICKET_COUNTS = [6, 11, 14, 19, 12, 9, 13, 17, 24, 16, 5];
 // Row title, screenshot name, then a text that marks the filled and the empty state.
 const REPORTS = [
   ['Statement', 'statement', 'SEPA-0108', 'No lines to show'],
-  ['Day close', 'day-close', 'By cashier', 'Nothing to account for'],
+  ['Day close', 'day-close', 'By cashier', 'Cash drawer'],
   ['Revenue', 'revenue', 'By stylist', 'No revenue in this period'],
   ['Unused visits', 'unused-visits', 'By service', 'No unused visits'],
   ['Waiting times', 'queue', 'Busiest hour', 'Nobody queued in this period'],
-  ['Audit log', 'audit-log', /^Maya joined/],
+  ['Activity', 'audit-log', /^Maya joined/],
 ];
 
 /** Edits a response to add past days, which cannot be created without setting the shared clock. */
@@ -72,7 +80,10 @@ function buildQueueHistory() {
 async function createCounterCustomer(salon, cashier, displayName) {
   const customer = await createCustomer({ displayName });
   const topup = await callApi(customer, 'POST /wallet/topup', { amountCents: 40_000 });
-  await callApi(cashier, `POST /branches/${salon.branch.id}/topups/confirm`, { code: topup.code });
+  await callApi(cashier, `POST /branches/${salon.branch.id}/topups/confirm`, {
+    code: topup.code,
+    method: 'cash',
+  });
   return customer;
 }
 
@@ -97,16 +108,27 @@ async function createTradingSalon() {
   const refundedOrder = await createPaidOrder(salon, ines);
   await callApi(owner, `POST /orders/${refundedOrder.id}/refund`, { reason: 'Uneven fringe' });
   const counterOrder = await createOrder({ ...salon, owner: cashier }, ines);
-  await callApi(cashier, `POST /orders/${counterOrder.id}/counter-payment`);
+  await callApi(cashier, `POST /orders/${counterOrder.id}/counter-payment`, { method: 'cash' });
   for (const { id: serviceId } of [cut, colour]) {
     const card = { branchId: branch.id, userId: ines.id, serviceId, usesTotal: 3 };
-    await callApi(cashier, 'POST /service-cards', { ...card, paidBy: 'counter' });
+    await callApi(cashier, 'POST /service-cards', {
+      ...card,
+      paidBy: 'counter',
+      method: 'bank_card',
+    });
   }
+  const lines = [
+    { serviceId: cut.id, priceCents: 6500, priceReason: 'Regular' },
+    { productName: 'Repair shampoo', priceCents: 2400 },
+  ];
+  const sale = await sellAtCounter(salon, { method: 'cash', tipCents: 500 }, { cashier, lines });
+  const refund = { reason: 'Returned unopened', lineIds: [sale.lines[1].id] };
+  await callApi(cashier, `POST /orders/${sale.id}/refund`, refund);
   const transfer = { direction: 'from_salon', amountCents: 20_000, reference: 'SEPA-0108' };
   await callApi(operator, `POST /operator/salons/${salon.id}/transfers`, transfer);
   await createOrder(salon, anne);
   await joinQueue(salon, ines);
-  return salon;
+  return { ...salon, cashier };
 }
 
 test('dashboard and reports of a trading salon', { tag: '@counter' }, async ({ openApp }) => {
@@ -136,6 +158,56 @@ test('dashboard and reports of a trading salon', { tag: '@counter' }, async ({ o
   await captureAfterText(page, /^You’re offline/, 'reports/statement-offline');
 });
 
+test(
+  'a cashier’s day close, transactions and metrics',
+  { tag: '@counter' },
+  async ({ openApp }) => {
+    const salon = await createTradingSalon();
+    await completeVisit(salon, await createCustomer({ displayName: 'Paul Girard' }));
+    const page = await openApp(salon.cashier);
+    await openTab(page, 'Me');
+    await captureAfterText(page, 'My figures', 'reports/cashier-me');
+
+    await pressRow(page, 'My figures');
+    await captureAfterText(page, 'Your sales', 'reports/own-metrics');
+    await pressButton(page, 'Back');
+    await pressRow(page, 'Transactions');
+    await captureAfterText(page, 'Total taken', 'reports/transactions');
+    await pressButton(page, 'Back');
+
+    await pressRow(page, 'Day close');
+    await fillField(page, 'Cash at opening', '100.00');
+    await fillField(page, 'Cash counted', '1048.00');
+    await captureAfterText(page, '€2.00 short', 'reports/day-close-counted');
+    await pressButton(page, /^Close /);
+    await captureAfterText(page, /^Closed by Maya/, 'reports/day-close-closed');
+    await pressRow(page, 'Prices lowered');
+    await captureAfterText(page, '−€15.00', 'reports/day-close-reductions');
+  },
+);
+
+test('price lists and tax', async ({ openApp }) => {
+  const salon = await createSalon();
+  await createStylist(salon);
+  await createService(salon, { name: 'Full colour', category: 'coloring', isFromPrice: true });
+  const page = await openApp(salon.owner);
+  await pressButton(page, 'Services');
+  await pressRow(page, 'Cut and blow-dry');
+  await pressRow(page, 'Maya');
+  await fillField(page, 'Standard price', '95');
+  await fillField(page, 'Member price', '70');
+  await captureScreen(page, 'reports/stylist-prices');
+  await pressButton(page, 'Done');
+  await captureAfterText(page, 'Own prices', 'reports/service-form');
+  await pressButton(page, 'Save');
+  await captureAfterText(page, '45 min · price by stylist', 'reports/price-list');
+
+  await pressButton(page, 'Tax');
+  await fillField(page, 'Tax included in your prices', '120');
+  await pressButton(page, 'Save');
+  await captureAfterText(page, /^Enter a rate/, 'reports/tax-invalid');
+});
+
 test('dashboard of a salon without a branch', async ({ openApp }) => {
   const owner = await createAccount('Camille');
   await callApi(owner, 'POST /salons', { name: 'Atelier Lune' });
@@ -144,7 +216,7 @@ test('dashboard of a salon without a branch', async ({ openApp }) => {
   await captureAfterText(page, '0 of 4 done', 'reports/dashboard-empty');
 
   await pressButton(page, 'Reports');
-  await pressRow(page, 'Audit log');
+  await pressRow(page, 'Activity');
   await captureAfterText(page, 'Nothing recorded yet', 'reports/audit-log-empty');
 });
 

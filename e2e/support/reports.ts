@@ -30,5 +30,19 @@ export async function openOperatorScreen(page) {
 export async function downloadExport(page) {
   const download = page.waitForEvent('download');
   await pressButton(page, 'Export as a spreadsheet');
-  return readFile(await (await download).path(), 'utf8');
+  const file = await download;
+  return { name: file.suggestedFilename(), content: await readFile(await file.path()) };
+}
+
+/** Records an order of `lines` that a new guest pays at the counter. */
+export async function sellAtCounter(salon, counterPayment, options = {}) {
+  const { cashier = salon.owner, displayName = 'Odile Blanc' } = options;
+  const guest = await callApi(cashier, `POST /salons/${salon.id}/guests`, { displayName });
+  return callApi(cashier, 'POST /orders', {
+    branchId: salon.branch.id,
+    userId: guest.userId,
+    staffId: cashier.staffId,
+    lines: options.lines ?? [{ serviceId: salon.service.id }],
+    counterPayment,
+  });
 }

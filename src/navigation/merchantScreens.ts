@@ -18,6 +18,7 @@ import { MemberDetailScreen } from '../screens/merchant/MemberDetailScreen';
 import { MergeGuestScreen } from '../screens/merchant/MergeGuestScreen';
 import { NewOrderScreen } from '../screens/merchant/NewOrderScreen';
 import { OrderDetailScreen } from '../screens/merchant/OrderDetailScreen';
+import { OwnMetricsScreen } from '../screens/merchant/OwnMetricsScreen';
 import { QueueReportScreen } from '../screens/merchant/QueueReportScreen';
 import { ReportsScreen } from '../screens/merchant/ReportsScreen';
 import { RevenueReportScreen } from '../screens/merchant/RevenueReportScreen';
@@ -57,6 +58,7 @@ export const merchantScreens: ScreenTable<keyof MerchantRoutes> = {
   MemberDetail: { component: MemberDetailScreen, access: 'staff' },
   MergeGuest: { component: MergeGuestScreen, access: 'staff' },
   NewOrder: { component: NewOrderScreen, access: 'staff' },
+  OwnMetrics: { component: OwnMetricsScreen, access: 'staff' },
   QueueReport: { component: QueueReportScreen, access: 'staff' },
   Reports: { component: ReportsScreen, access: 'staff' },
   RevenueReport: { component: RevenueReportScreen, access: 'staff' },

@@ -78,6 +78,7 @@ export type MerchantRoutes = {
   MemberDetail: { userId: string };
   MergeGuest: { guestId: string };
   NewOrder: { userId: string; ticketId?: string; serviceId?: string; staffId?: string };
+  OwnMetrics: undefined;
   QueueReport: undefined;
   Reports: undefined;
   RevenueReport: undefined;

@@ -2,9 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { formatDate, formatIsoDate } from './dates';
-
-const BRANCH_DAY_START_HOUR = 4;
+import { convertToWallClock, formatDate, formatIsoDate } from './dates';
 
 /** Inclusive branch days as 'yyyy-MM-dd'. An omitted bound leaves that end open. */
 export interface DateRange {
@@ -13,6 +11,13 @@ export interface DateRange {
 }
 
 export type DateRangePreset = keyof ReturnType<typeof buildPresetRanges>;
+
+/** A preset is kept by name, so that its range follows the current branch day. */
+export type Period = DateRangePreset | Required<DateRange>;
+
+export function getPeriodRange(period: Period, today: string): DateRange {
+  return typeof period === 'string' ? buildPresetRanges(today)[period] : period;
+}
 
 export function buildPresetRanges(today: string) {
   const yesterday = shiftDate(today, -1);
@@ -32,41 +37,18 @@ export function shiftDate(isoDate: string, dayCount: number): string {
   return formatIsoDate(addDays(parseISO(isoDate), dayCount));
 }
 
-/** Returns the branch day at `instant` in `timeZone`, which defaults to the phone's. */
-export function getBranchDay(instant: number, timeZone?: string): string {
-  const { date, hour } = getLocalTime(instant, timeZone);
-  return shiftDate(formatIsoDate(date), hour < BRANCH_DAY_START_HOUR ? -1 : 0);
-}
-
-/** Formats a range as "11 Jan 2027" or "13 Dec – 11 Jan 2027". */
+/** Formats a range as "11 Jan 2027", "5 Jan – 11 Jan 2027" or "13 Dec 2026 – 11 Jan 2027". */
 export function formatDateRange({ fromDate, toDate }: Required<DateRange>): string {
-  return fromDate === toDate
-    ? formatDate(toDate)
-    : `${formatDate(fromDate, 'd MMM')} – ${formatDate(toDate)}`;
+  if (fromDate === toDate) return formatDate(toDate);
+  const isOneYear = formatDate(fromDate, 'yyyy') === formatDate(toDate, 'yyyy');
+  return `${formatDate(fromDate, isOneYear ? 'd MMM' : undefined)} – ${formatDate(toDate)}`;
 }
 
 function getMonthStart(isoDate: string): string {
   return formatIsoDate(startOfMonth(parseISO(isoDate)));
 }
 
-function getLocalTime(instant: number, timeZone?: string): { date: Date; hour: number } {
-  try {
-    const parts = new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      hourCycle: 'h23',
-    }).formatToParts(instant);
-    const getPart = (type: string) => Number(parts.find((part) => part.type === type)?.value);
-    return {
-      date: new Date(getPart('year'), getPart('month') - 1, getPart('day')),
-      hour: getPart('hour'),
-    };
-  } catch {
-    // Hermes on iOS rejects some valid zone names. The phone is usually in the branch's zone.
-    const date = new Date(instant);
-    return { date, hour: date.getHours() };
-  }
+export function getBranchDay(instant: number, timeZone?: string): string {
+  const time = convertToWallClock(new Date(instant), timeZone);
+  return shiftDate(formatIsoDate(time), time.getHours() < 4 ? -1 : 0);
 }

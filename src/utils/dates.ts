@@ -1,7 +1,7 @@
 // Metro does not tree-shake, so each function is imported from its own module.
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
-import { isToday } from 'date-fns/isToday';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 import { i18n } from '../i18n';
@@ -11,10 +11,44 @@ export function formatTime(instant: string | number): string {
   return format(instant, 'HH:mm');
 }
 
-/** Formats an instant as "Today, 15:24", "8 Jan, 18:40" or "8 Jan 2025, 18:40". */
-export function formatDateTime(instant: string | number): string {
-  if (isToday(instant)) return i18n.t('common.todayAt', { time: formatTime(instant) });
-  return format(instant, isThisYear(instant) ? 'd MMM, HH:mm' : 'd MMM yyyy, HH:mm');
+/**
+ * Formats an instant as "Today, 15:24", "8 Jan, 18:40" or "8 Jan 2025, 18:40".
+ *
+ * A salon's screens pass the branch's `timeZone`. It defaults to the phone's.
+ */
+export function formatDateTime(instant: string | number, timeZone?: string): string {
+  const time = convertToWallClock(new Date(instant), timeZone);
+  const now = convertToWallClock(new Date(), timeZone);
+  if (isSameDay(time, now)) return i18n.t('common.todayAt', { time: format(time, 'HH:mm') });
+  return format(time, isSameYear(time, now) ? 'd MMM, HH:mm' : 'd MMM yyyy, HH:mm');
+}
+
+/** Returns a `Date` whose local fields are those that `instant` has in `timeZone`. */
+export function convertToWallClock(instant: Date, timeZone: string | undefined): Date {
+  if (!timeZone) return instant;
+  try {
+    const parts = new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      hourCycle: 'h23',
+    }).formatToParts(instant);
+    const getPart = (type: string) => Number(parts.find((part) => part.type === type)?.value);
+    const monthIndex = getPart('month') - 1;
+    return new Date(
+      getPart('year'),
+      monthIndex,
+      getPart('day'),
+      getPart('hour'),
+      getPart('minute'),
+    );
+  } catch {
+    // Hermes on iOS rejects some valid zone names. The phone is usually in the branch's zone.
+    return instant;
+  }
 }
 
 /** Formats "2027-09-30" as "30 Sep 2027", or with the date-fns `pattern`. */

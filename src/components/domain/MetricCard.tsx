@@ -20,6 +20,7 @@ interface Metric {
 }
 
 interface MetricCardProps extends Metric {
+  caption?: string | false;
   badge?: string;
   /** Smaller metrics below the main one. */
   details?: Metric[];
@@ -28,7 +29,14 @@ interface MetricCardProps extends Metric {
 }
 
 /** The card that holds a screen's main metric. */
-export function MetricCard({ label, value, badge, details, variant = 'plain' }: MetricCardProps) {
+export function MetricCard({
+  label,
+  value,
+  caption,
+  badge,
+  details,
+  variant = 'plain',
+}: MetricCardProps) {
   const { Container, ...appearance } = APPEARANCES[variant];
   const borderTopColor = useColors()[appearance.divider];
   return (
@@ -43,6 +51,11 @@ export function MetricCard({ label, value, badge, details, variant = 'plain' }: 
         <Text variant="amount" color={appearance.text} numberOfLines={1} adjustsFontSizeToFit>
           {value}
         </Text>
+        {caption ? (
+          <Text variant="secondary" color={appearance.muted}>
+            {caption}
+          </Text>
+        ) : null}
       </Column>
       {details && (
         <Row wrap align="flex-start" style={[styles.details, { borderTopColor }]}>

@@ -34,7 +34,7 @@ export function MemberListActions() {
           onPress={() => navigation.navigate('ImportMembers')}
         />
       )}
-      <ExportButton request={exportRequests.members()} />
+      {isOwner && <ExportButton request={exportRequests.members()} />}
     </Row>
   );
 }

@@ -40,7 +40,23 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
   refund_request_paid: 'wallet-outline',
 };
 
-export function AuditEntryRow({ entry }: { entry: AuditEntryResponse }) {
+/** Returns the key of the sentence for `entry`. Some actions have a second one. */
+function getSentenceKey({ action, subjectName, ...entry }: AuditEntryResponse) {
+  const amountCents = entry.amountCents ?? 0;
+  const isPartial = amountCents < (entry.previousAmountCents ?? 0);
+  if (action === 'transfer_recorded' && amountCents < 0) return 'transferToSalon';
+  if (action === 'order_refunded' && isPartial) return 'partialRefund';
+  if (action === 'price_changed' && subjectName) return 'staffPriceChanged';
+  if (action === 'member_price_changed' && subjectName) return 'staffMemberPriceChanged';
+  return action;
+}
+
+interface AuditEntryRowProps {
+  entry: AuditEntryResponse;
+  timeZone?: string;
+}
+
+export function AuditEntryRow({ entry, timeZone }: AuditEntryRowProps) {
   const { t } = useTranslation();
   const amountCents = entry.amountCents ?? 0;
   const sentence = t(`reports.audit.actions.${getSentenceKey(entry)}`, {
@@ -56,17 +72,10 @@ export function AuditEntryRow({ entry }: { entry: AuditEntryResponse }) {
       <IconCircle icon={ACTION_ICONS[entry.action]} />
       <Column grow>
         <Text>{sentence}</Text>
-        <Text variant="secondary">{formatDateTime(entry.createdAt)}</Text>
+        <Text variant="secondary">{formatDateTime(entry.createdAt, timeZone)}</Text>
       </Column>
     </Row>
   );
-}
-
-function getSentenceKey({ action, amountCents, previousAmountCents }: AuditEntryResponse) {
-  const cents = amountCents ?? 0;
-  if (action === 'transfer_recorded' && cents < 0) return 'transferToSalon';
-  if (action === 'order_refunded' && cents < (previousAmountCents ?? 0)) return 'partialRefund';
-  return action;
 }
 
 const styles = StyleSheet.create({

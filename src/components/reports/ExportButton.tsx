@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useEmployment } from '../../contexts/EmploymentContext';
 import { type ExportRequest, useShareExport } from '../../hooks/queries/exports';
 import { sizes, useColors } from '../../theme';
 import { IconButton } from '../ui';
 
-/** A header button that opens the share sheet with an XLSX file. Only the owner sees it. */
+/** A header button that opens the share sheet with an XLSX file. */
 export function ExportButton({ request }: { request: ExportRequest }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { isOwner } = useEmployment();
   const shareExport = useShareExport();
 
-  if (!isOwner) return null;
   if (shareExport.isPending) {
     return (
       <ActivityIndicator

@@ -10,6 +10,7 @@ import { Screen, StackHeader } from '../ui';
 
 interface FilteredReportScreenProps<Report> {
   title: string;
+  headerAction?: ReactNode;
   filters: ReportFilters;
   query: UseQueryResult<Report>;
   children: (report: Report) => ReactNode;
@@ -18,18 +19,22 @@ interface FilteredReportScreenProps<Report> {
 /** The layout of a report that covers a date range and one or all branches. */
 export function FilteredReportScreen<Report>({
   title,
+  headerAction,
   filters,
   query,
   children,
 }: FilteredReportScreenProps<Report>) {
   return (
-    <Screen header={<StackHeader title={title} />} onRefresh={query.refetch}>
+    <Screen
+      header={<StackHeader title={title} trailing={headerAction} />}
+      onRefresh={query.refetch}
+    >
       <BranchChips
         allowsAllBranches
         value={filters.params.branchId}
         onChange={filters.setBranchId}
       />
-      <DateRangeFilter value={filters.params} onChange={filters.setRange} />
+      <DateRangeFilter {...filters.filterProps} />
       <QueryContent query={query} skeleton={<ReportSkeleton />}>
         {children}
       </QueryContent>

@@ -10,11 +10,11 @@ import { GroupHeading, ListRow, RowGroup, Text } from '../ui';
 interface RevenueMetricsListProps {
   title: string;
   rows: RevenueMetrics[];
-  cardSaleCents: number;
+  cardSaleCents?: number;
 }
 
-/** Card sales are the last row, so that the rows add up to the report's revenue. */
-export function RevenueMetricsList({ title, rows, cardSaleCents }: RevenueMetricsListProps) {
+/** Card sales, which belong to no row, are listed last. */
+export function RevenueMetricsList({ title, rows, cardSaleCents = 0 }: RevenueMetricsListProps) {
   const { t } = useTranslation();
   const cardSales = {
     id: 'cardSales',

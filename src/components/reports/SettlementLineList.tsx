@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { combineWithSummary } from './combineWithSummary';
 import type { SettlementLineResponse } from '../../api/generated';
 import type { PagedQuery } from '../../hooks/common/usePagedQuery';
 import { formatSignedMoney } from '../../utils/currency';
@@ -26,6 +27,7 @@ interface SettlementLineListProps<Summary> {
   summaryQuery: UseQueryResult<Summary>;
   renderSummary: (summary: Summary) => ReactNode;
   filter?: ReactNode;
+  timeZone?: string;
   onOpenOrder?: OpenOrder;
 }
 
@@ -34,24 +36,14 @@ export function SettlementLineList<Summary>({
   summaryQuery,
   renderSummary,
   filter,
+  timeZone,
   onOpenOrder,
 }: SettlementLineListProps<Summary>) {
   const { t } = useTranslation();
-  // The list shows one loading, offline or failed state for both queries.
-  const combinedQuery = {
-    ...linesQuery,
-    data: summaryQuery.data && linesQuery.data,
-    error: summaryQuery.error ?? linesQuery.error,
-    refetch: (options) => {
-      void summaryQuery.refetch(options);
-      return linesQuery.refetch(options);
-    },
-  } as typeof linesQuery;
-
   return (
     <PagedList
       isGrouped
-      query={combinedQuery}
+      query={combineWithSummary(linesQuery, summaryQuery)}
       skeleton={summaryQuery.data ? undefined : <ReportSkeleton />}
       header={
         <>
@@ -60,7 +52,9 @@ export function SettlementLineList<Summary>({
         </>
       }
       getKey={(line) => line.id}
-      renderItem={(line) => <SettlementLineRow line={line} onOpenOrder={onOpenOrder} />}
+      renderItem={(line) => (
+        <SettlementLineRow line={line} timeZone={timeZone} onOpenOrder={onOpenOrder} />
+      )}
       emptyState={
         <StatusMessage
           icon="document-text-outline"
@@ -74,9 +68,11 @@ export function SettlementLineList<Summary>({
 
 function SettlementLineRow({
   line,
+  timeZone,
   onOpenOrder,
 }: {
   line: SettlementLineResponse;
+  timeZone?: string;
   onOpenOrder?: OpenOrder;
 }) {
   const { t } = useTranslation();
@@ -89,7 +85,7 @@ function SettlementLineRow({
       title={line.customerName ?? line.reference ?? ''}
       subtitle={joinDetails(
         t(`reports.settlementStatement.kind.${labelKey}`),
-        formatDateTime(line.createdAt),
+        formatDateTime(line.createdAt, timeZone),
       )}
       trailing={
         <Text variant="cardTitle" color={amountCents > 0 ? 'success' : 'text'}>

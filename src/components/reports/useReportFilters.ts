@@ -1,18 +1,23 @@
 import { useState } from 'react';
 
-import { useBranchDay, useBranchFilter } from '../../hooks/queries/selectedBranch';
-import { buildPresetRanges, type DateRange } from '../../utils/dateRanges';
+import { useBranchFilter, useCalendar } from '../../hooks/queries/selectedBranch';
+import { buildPresetRanges, getPeriodRange, type Period } from '../../utils/dateRanges';
 
-export interface ReportFilters {
-  params: Required<DateRange> & { branchId: string | undefined };
-  setBranchId: (branchId: string | undefined) => void;
-  setRange: (range: DateRange) => void;
+/** A period with both bounds. Spread `filterProps` into `DateRangeFilter`. */
+export function useBoundedPeriod(branchId?: string) {
+  const { today } = useCalendar(branchId);
+  const [period, setPeriod] = useState<Period>('last7Days');
+  return {
+    range: { ...buildPresetRanges(today).last7Days, ...getPeriodRange(period, today) },
+    filterProps: { value: period, today, onChange: setPeriod },
+  };
 }
 
-/** Starts with the last 7 days at the branch that the dashboard shows. */
-export function useReportFilters(): ReportFilters {
+export type ReportFilters = ReturnType<typeof useReportFilters>;
+
+/** Starts at the branch that the dashboard shows. */
+export function useReportFilters() {
   const [branchId, setBranchId] = useBranchFilter();
-  const [range, setRange] = useState<DateRange>();
-  const defaultRange = buildPresetRanges(useBranchDay()).last7Days;
-  return { params: { ...defaultRange, ...range, branchId }, setBranchId, setRange };
+  const { range, filterProps } = useBoundedPeriod(branchId);
+  return { params: { ...range, branchId }, setBranchId, filterProps };
 }

@@ -8,6 +8,11 @@ import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 
 const REFETCH_INTERVAL_MS = 30_000;
 
+/** The `refetchInterval` of a report of the current day, which polls only while on screen. */
+export function useReportRefetchInterval(): number | false {
+  return useIsFocused() && REFETCH_INTERVAL_MS;
+}
+
 /** Loads the selected branch's metrics, or the salon's for "All branches" and for no branch. */
 export function useDashboard() {
   const { api } = useDependencies();
@@ -19,7 +24,7 @@ export function useDashboard() {
     queryKey: ['dashboard', salonId, branchId],
     queryFn: () => (branchId ? api.getBranchDashboard(branchId) : api.getSalonDashboard(salonId)),
     enabled: !branchesQuery.isPending,
-    refetchInterval: useIsFocused() && REFETCH_INTERVAL_MS,
+    refetchInterval: useReportRefetchInterval(),
   });
 }
 

@@ -35,6 +35,10 @@ export function useExportRequests() {
       (filters: ExportTransactionsParams): ExportRequest =>
       (options) =>
         api.exportTransactions(salonId, filters, options),
+    orderLines:
+      (filters: ExportTransactionsParams): ExportRequest =>
+      (options) =>
+        api.exportOrderLines(salonId, filters, options),
     settlementStatement:
       (range: DateRange): ExportRequest =>
       (options) =>

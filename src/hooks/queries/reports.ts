@@ -1,6 +1,12 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
-import type { GetQueueReportParams, GetRevenueReportParams } from '../../api/generated';
+import { useReportRefetchInterval } from './dashboard';
+import type {
+  CloseDayRequest,
+  GetQueueReportParams,
+  GetRevenueReportParams,
+  GetTransactionTotalsParams,
+} from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import type { Api } from '../../services/createDependencies';
@@ -17,12 +23,41 @@ export function useSettlementStatement(range: DateRange) {
   );
 }
 
-export function useDayClose(branchId: string | undefined, day: string) {
+export function useDayClose(branchId: string, day: string) {
   const { api } = useDependencies();
   return useQuery({
     queryKey: ['dayClose', branchId, day],
-    queryFn: branchId ? () => api.getDayClose(branchId, { day }) : skipToken,
+    queryFn: () => api.getDayClose(branchId, { day }),
+    refetchInterval: useReportRefetchInterval(),
   });
+}
+
+export function useCloseDay(branchId: string) {
+  const { api, queryClient } = useDependencies();
+  return useMutation({
+    mutationFn: (request: CloseDayRequest) => api.closeDay(branchId, request),
+    onSuccess: (dayClose) =>
+      queryClient.setQueryData(['dayClose', branchId, dayClose.day], dayClose),
+  });
+}
+
+export function useTransactions(filters: GetTransactionTotalsParams) {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return usePagedQuery({
+    queryKey: ['salonTransactions', salonId, filters],
+    fetchPage: (cursor) => api.listSalonTransactions(salonId, { ...filters, cursor }),
+  });
+}
+
+export function useTransactionTotals(filters: GetTransactionTotalsParams) {
+  return useReport(['transactionTotals', filters], (api, salonId) =>
+    api.getTransactionTotals(salonId, filters),
+  );
+}
+
+export function useOwnMetrics(range: Required<DateRange>) {
+  return useReport(['ownMetrics', range], (api, salonId) => api.getOwnMetrics(salonId, range));
 }
 
 export function useRevenueReport(params: GetRevenueReportParams) {

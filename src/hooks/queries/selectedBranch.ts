@@ -1,11 +1,12 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useBranches } from './branches';
 import type { BranchResponse } from '../../api/generated';
+import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { getBranchDay } from '../../utils/dateRanges';
-import { useServerTime } from '../common/useServerTime';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import { formatIsoDate } from '../../utils/dates';
 import { useStoredValue } from '../common/useStoredValue';
 
 interface BranchSelection {
@@ -30,23 +31,39 @@ export function useSelectedBranch(): SelectedBranch {
   const [selection, setSelection] = useStoredValue<BranchSelection>('branchSelection');
   const branches = branchesQuery.data ?? [];
   const branch = branches.find(({ id }) => id === selection?.branchId) ?? branches[0];
-  const canSelectAllBranches = isOwner && branches.length > 1;
+  // "All branches" holds the history of the deactivated ones, so it replaces such a selection.
+  const allBranches = useBranches({ includesInactive: true }).data ?? [];
+  const canSelectAllBranches = isOwner && allBranches.length > 1;
+  const storedBranch = allBranches.find(({ id }) => id === selection?.branchId) ?? allBranches[0];
 
   return {
     branchesQuery,
     branch,
-    isAllBranches: canSelectAllBranches && Boolean(selection?.isAllBranches),
+    isAllBranches: canSelectAllBranches && (selection?.isAllBranches || !storedBranch?.active),
     canSelectAllBranches,
     selectBranch: (branchId) => setSelection({ branchId, isAllBranches: false }),
     selectAllBranches: () => setSelection({ branchId: branch?.id, isAllBranches: true }),
   };
 }
 
-const UPDATE_INTERVAL_MS = 60_000;
+const MIN_REFETCH_INTERVAL_MS = 5_000;
 
-/** Returns the selected branch's current branch day as 'yyyy-MM-dd'. */
-export function useBranchDay(): string {
-  return getBranchDay(useServerTime(UPDATE_INTERVAL_MS), useSelectedBranch().branch?.timeZone);
+/** The current branch day and the time zone of `branchId`, or of the salon without one. */
+export function useCalendar(branchId?: string): { today: string; timeZone: string | undefined } {
+  const { api, serverClock } = useDependencies();
+  const { salonId } = useEmployment();
+  const { data: calendar } = useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['calendar', salonId, branchId],
+    queryFn: () => api.getCalendar(salonId, { branchId }),
+    refetchInterval: ({ state: { data } }) => {
+      const endTime = data ? Date.parse(data.branchDayEndsAt) : 0;
+      return Math.max(endTime - serverClock.getCurrentTime(), MIN_REFETCH_INTERVAL_MS);
+    },
+  });
+  // Used until the first response.
+  const [phoneDate] = useState(() => formatIsoDate(new Date()));
+  return { today: calendar?.branchDay ?? phoneDate, timeZone: calendar?.timeZone };
 }
 
 /** A list's branch id, or undefined for all. It follows the branch switcher until it is set. */

@@ -39,7 +39,6 @@ export const services = {
   tax: {
     link: 'Tax',
     title: 'Tax on receipts',
-    summary: 'Your tax number and rate',
     introduction: 'Both are optional. They appear on new receipts; earlier receipts don’t change.',
     number: 'Tax number',
     numberHint: 'Your VAT or sales tax number.',

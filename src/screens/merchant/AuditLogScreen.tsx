@@ -4,9 +4,11 @@ import { AuditEntryRow } from '../../components/reports/AuditEntryRow';
 import { PagedList } from '../../components/states/PagedList';
 import { Screen, StackHeader, StatusMessage } from '../../components/ui';
 import { useAuditLog } from '../../hooks/queries/reports';
+import { useCalendar } from '../../hooks/queries/selectedBranch';
 
 export function AuditLogScreen() {
   const { t } = useTranslation();
+  const { timeZone } = useCalendar();
   const entriesQuery = useAuditLog();
 
   return (
@@ -15,7 +17,7 @@ export function AuditLogScreen() {
         isGrouped
         query={entriesQuery}
         getKey={(entry) => entry.id}
-        renderItem={(entry) => <AuditEntryRow entry={entry} />}
+        renderItem={(entry) => <AuditEntryRow entry={entry} timeZone={timeZone} />}
         emptyState={
           <StatusMessage
             icon="shield-checkmark-outline"

@@ -1,47 +1,154 @@
-import { useState } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReportSkeleton } from '../../components/domain/MetricCard';
+import type { BranchResponse, DayCloseResponse } from '../../api/generated';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
 import { BranchChips } from '../../components/reports/BranchChips';
-import { DayCloseReport } from '../../components/reports/DayCloseReport';
-import { DayPicker } from '../../components/reports/DayPicker';
+import { CashDrawerCard } from '../../components/reports/dayClose/CashDrawerCard';
+import { DayCloseDetails } from '../../components/reports/dayClose/DayCloseDetails';
+import {
+  CashCountBanner,
+  UnbilledTicketsNotice,
+} from '../../components/reports/dayClose/DayCloseNotices';
+import { DayPicker } from '../../components/reports/dayClose/DayPicker';
+import { MethodTiles } from '../../components/reports/dayClose/MethodTiles';
+import {
+  type CashCountDraft,
+  type CashCountEdits,
+  useCashCountForm,
+} from '../../components/reports/dayClose/useCashCountForm';
 import { ExportButton } from '../../components/reports/ExportButton';
-import { SelectedBranchContent } from '../../components/salon/SelectedBranchContent';
+import { NoBranchMessage } from '../../components/salon/NoBranchMessage';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Screen, StackHeader } from '../../components/ui';
+import { QueryFallback, StaleDataBanner } from '../../components/states/QueryStatus';
+import { Screen, Skeleton, StackHeader, Text } from '../../components/ui';
+import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
+import { useBranches } from '../../hooks/queries/branches';
 import { useExportRequests } from '../../hooks/queries/exports';
 import { useDayClose } from '../../hooks/queries/reports';
-import { useBranchDay, useSelectedBranch } from '../../hooks/queries/selectedBranch';
+import { useCalendar, useSelectedBranch } from '../../hooks/queries/selectedBranch';
+import { formatDate } from '../../utils/dates';
+
+const SKELETON_HEIGHTS = [62, 300, 102];
 
 export function DayCloseScreen() {
   const { t } = useTranslation();
-  const today = useBranchDay();
-  const { branch } = useSelectedBranch();
-  const [day = today, setDay] = useState<string>();
-  const [branchId = branch?.id, setBranchId] = useState<string>();
-  const dayCloseQuery = useDayClose(branchId, day);
-  const exportRequests = useExportRequests();
+  const branchesQuery = useBranches({ includesInactive: true });
+  const activeBranch = useSelectedBranch().branch;
+  const [branchId = activeBranch?.id, setBranchId] = useState<string>();
+  const branch = branchesQuery.data?.find(({ id }) => id === branchId) ?? branchesQuery.data?.[0];
 
-  const exportButton = branchId ? (
-    <ExportButton request={exportRequests.dayClose(branchId, day)} />
-  ) : null;
+  if (branch) return <BranchDayClose branch={branch} onSelectBranch={setBranchId} />;
+  return (
+    <Screen header={<StackHeader title={t('reports.dayClose.title')} />}>
+      <QueryContent query={branchesQuery}>{() => <NoBranchMessage />}</QueryContent>
+    </Screen>
+  );
+}
+
+interface BranchDayCloseProps {
+  branch: BranchResponse;
+  onSelectBranch: (branchId: string | undefined) => void;
+}
+
+function BranchDayClose({ branch, onSelectBranch }: BranchDayCloseProps) {
+  const { t } = useTranslation();
+  const { today } = useCalendar(branch.id);
+  const [day = today, setDay] = useState<string>();
+  const query = useDayClose(branch.id, day);
+  useRefetchOnFocus(query);
+  // Kept by branch and day, so that looking at another day discards no input.
+  const [editsByKey, setEditsByKey] = useState<Record<string, CashCountEdits>>({});
+  const key = `${branch.id}/${day}`;
+  const draft: CashCountDraft = {
+    edits: editsByKey[key] ?? {},
+    setEdits: (edits) => setEditsByKey((current) => ({ ...current, [key]: edits })),
+  };
+
+  const pickers = (
+    <>
+      <BranchChips value={branch.id} onChange={onSelectBranch} />
+      <DayPicker
+        value={day}
+        minimumDay={query.data?.earliestDay}
+        maximumDay={today}
+        onChange={setDay}
+      />
+    </>
+  );
+  if (query.data) {
+    return (
+      <DayCloseForm key={key} draft={draft} branch={branch} dayClose={query.data} query={query}>
+        {pickers}
+      </DayCloseForm>
+    );
+  }
+  return (
+    <Screen header={<StackHeader title={t('reports.dayClose.title')} />}>
+      {pickers}
+      <QueryFallback
+        query={query}
+        skeleton={SKELETON_HEIGHTS.map((height) => (
+          <Skeleton key={height} height={height} />
+        ))}
+      />
+    </Screen>
+  );
+}
+
+interface DayCloseFormProps {
+  branch: BranchResponse;
+  dayClose: DayCloseResponse;
+  draft: CashCountDraft;
+  query: UseQueryResult;
+}
+
+function DayCloseForm({
+  branch,
+  dayClose,
+  draft,
+  query,
+  children,
+}: PropsWithChildren<DayCloseFormProps>) {
+  const { t } = useTranslation();
+  const { day, cashCount } = dayClose;
+  const form = useCashCountForm(branch.id, dayClose, draft);
+  const exportRequest = useExportRequests().dayClose(branch.id, day);
+  const needsClose = !cashCount || cashCount.isOutdated || form.isDirty;
 
   return (
     <Screen
-      header={<StackHeader title={t('reports.dayClose.title')} trailing={exportButton} />}
-      onRefresh={branchId ? dayCloseQuery.refetch : undefined}
+      header={
+        <StackHeader
+          title={t('reports.dayClose.title')}
+          trailing={<ExportButton request={exportRequest} />}
+        />
+      }
+      footer={
+        needsClose && (
+          <SubmitButton
+            label={t(cashCount ? 'reports.dayClose.closeAgain' : 'reports.dayClose.close', {
+              day: formatDate(day, 'EEEE d MMMM'),
+            })}
+            isLoading={form.isSubmitting}
+            errorMessage={form.errorMessage}
+            onPress={form.submitForm}
+          />
+        )
+      }
+      onRefresh={query.refetch}
     >
-      <SelectedBranchContent>
-        {() => (
-          <>
-            <BranchChips value={branchId} onChange={setBranchId} />
-            <DayPicker value={day} maximumDay={today} onChange={setDay} />
-            <QueryContent query={dayCloseQuery} skeleton={<ReportSkeleton />}>
-              {(dayClose) => <DayCloseReport dayClose={dayClose} />}
-            </QueryContent>
-          </>
-        )}
-      </SelectedBranchContent>
+      {children}
+      <StaleDataBanner query={query} />
+      {cashCount && <CashCountBanner cashCount={cashCount} timeZone={branch.timeZone} />}
+      <MethodTiles methods={dayClose.methods} />
+      <UnbilledTicketsNotice tickets={dayClose.unbilledTickets} />
+      <CashDrawerCard cash={dayClose.cash} form={form} />
+      <DayCloseDetails dayClose={dayClose} />
+      <Text variant="secondary">{t('reports.dayClose.note')}</Text>
+      <UnsavedChangesGuard hasUnsavedChanges={form.isDirty} />
     </Screen>
   );
 }

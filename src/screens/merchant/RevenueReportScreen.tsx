@@ -2,10 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { RevenueReportResponse } from '../../api/generated';
 import { MetricCard } from '../../components/domain/MetricCard';
+import { ExportButton } from '../../components/reports/ExportButton';
 import { FilteredReportScreen } from '../../components/reports/FilteredReportScreen';
 import { RevenueMetricsList } from '../../components/reports/RevenueMetricsList';
+import { StylistMetricsList } from '../../components/reports/StylistMetrics';
 import { useReportFilters } from '../../components/reports/useReportFilters';
 import { StatusMessage, Text } from '../../components/ui';
+import { useExportRequests } from '../../hooks/queries/exports';
 import { useRevenueReport } from '../../hooks/queries/reports';
 import { formatMoney } from '../../utils/currency';
 import { formatDateRange } from '../../utils/dateRanges';
@@ -14,10 +17,16 @@ import { formatCount } from '../../utils/reportMetrics';
 export function RevenueReportScreen() {
   const { t } = useTranslation();
   const filters = useReportFilters();
+  const exportRequest = useExportRequests().orderLines(filters.params);
   const reportQuery = useRevenueReport(filters.params);
 
   return (
-    <FilteredReportScreen title={t('reports.revenue.title')} filters={filters} query={reportQuery}>
+    <FilteredReportScreen
+      title={t('reports.revenue.title')}
+      headerAction={<ExportButton request={exportRequest} />}
+      filters={filters}
+      query={reportQuery}
+    >
       {(report) => (
         <>
           <MetricCard
@@ -27,6 +36,7 @@ export function RevenueReportScreen() {
             details={[
               { label: t('dashboard.visits'), value: formatCount(report.visitCount) },
               { label: t('reports.revenue.refunded'), value: formatMoney(report.refundedCents) },
+              { label: t('reports.revenue.tips'), value: formatMoney(report.tipCents) },
             ]}
           />
           <RevenueBreakdown report={report} />
@@ -38,7 +48,7 @@ export function RevenueReportScreen() {
 
 function RevenueBreakdown({ report }: { report: RevenueReportResponse }) {
   const { t } = useTranslation();
-  const { services, stylists, cardSaleCents } = report;
+  const { services, products, stylists, cardSaleCents } = report;
 
   if (services.length === 0 && stylists.length === 0 && cardSaleCents === 0) {
     return (
@@ -51,16 +61,13 @@ function RevenueBreakdown({ report }: { report: RevenueReportResponse }) {
   }
   return (
     <>
+      <StylistMetricsList stylists={stylists} />
       <RevenueMetricsList
         title={t('reports.revenue.byService')}
         rows={services}
         cardSaleCents={cardSaleCents}
       />
-      <RevenueMetricsList
-        title={t('reports.revenue.byStylist')}
-        rows={stylists}
-        cardSaleCents={cardSaleCents}
-      />
+      <RevenueMetricsList title={t('reports.revenue.byProduct')} rows={products} />
       <Text variant="secondary">{t('reports.revenue.note')}</Text>
     </>
   );

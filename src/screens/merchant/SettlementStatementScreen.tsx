@@ -10,17 +10,18 @@ import { SettlementLineList } from '../../components/reports/SettlementLineList'
 import { GroupHeading, Screen, StackHeader } from '../../components/ui';
 import { useExportRequests } from '../../hooks/queries/exports';
 import { useSettlementStatement, useSettlementLines } from '../../hooks/queries/reports';
-import { useBranchDay } from '../../hooks/queries/selectedBranch';
+import { useCalendar } from '../../hooks/queries/selectedBranch';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatMoney } from '../../utils/currency';
-import type { DateRange } from '../../utils/dateRanges';
+import { getPeriodRange, type Period } from '../../utils/dateRanges';
 import { formatDate } from '../../utils/dates';
 import { getSettlementSide } from '../../utils/reportMetrics';
 
 export function SettlementStatementScreen({ navigation }: RootScreenProps<'SettlementStatement'>) {
   const { t } = useTranslation();
-  const today = useBranchDay();
-  const [range, setRange] = useState<DateRange>({});
+  const { today, timeZone } = useCalendar();
+  const [period, setPeriod] = useState<Period>('allTime');
+  const range = getPeriodRange(period, today);
   const settlementStatementQuery = useSettlementStatement(range);
   const linesQuery = useSettlementLines(range);
   const exportRequest = useExportRequests().settlementStatement(range);
@@ -38,8 +39,9 @@ export function SettlementStatementScreen({ navigation }: RootScreenProps<'Settl
     >
       <SettlementLineList
         linesQuery={linesQuery}
+        timeZone={timeZone}
         summaryQuery={settlementStatementQuery}
-        filter={<DateRangeFilter allowsAllTime value={range} onChange={setRange} />}
+        filter={<DateRangeFilter allowsAllTime value={period} today={today} onChange={setPeriod} />}
         renderSummary={(settlementStatement) => (
           <SettlementStatementSummary
             settlementStatement={settlementStatement}

@@ -3,8 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorReply, ErrorReply } from '../../fakes/FakeHttpServer';
 import {
   advanceTime,
+  fillField,
   navigateTo,
   pressButton,
+  pressElement,
   renderApp,
   restartApp,
 } from '../../support/renderApp';
@@ -123,4 +125,98 @@ it('offers no second export while the share sheet is open', async () => {
 
   await screen.findByLabelText('Preparing the spreadsheet');
   expect(screen.queryByRole('button', { name: 'Export as a spreadsheet' })).toBeNull();
+});
+
+describe('Transactions', () => {
+  const LIST_ROUTE = 'GET /salons/salon-1/transactions';
+  const totals = { totalCents: 0, revenueCents: 0, tipCents: 0, topupCents: 0, refundCents: 0 };
+  const cardRefund = {
+    id: 'refund-1',
+    kind: 'refund',
+    orderKind: 'card_sale',
+    orderPaidCents: 10_000,
+    amountCents: -6666,
+    lineNames: ['Cut'],
+    customerName: 'Odile',
+    branchName: 'Ginza',
+    timeZone: 'Asia/Tokyo',
+    occurredAt: '2027-01-11T10:30:00Z',
+    paidBy: 'counter',
+    counterMethod: null,
+  };
+  const replies = {
+    [LIST_ROUTE]: { items: [cardRefund], nextCursor: null },
+    [`${LIST_ROUTE}/totals`]: totals,
+  };
+
+  it('shows a partial refund with the amount paid, in the branch’s time zone', async () => {
+    await renderAsOwner(replies, ['Transactions']);
+
+    expect(await screen.findByText(/€66.66 of €100.00.*Today, 19:30 · Ginza/s)).toBeVisible();
+    expect(screen.getByText('Not recorded')).toBeVisible();
+  });
+
+  it('moves "Today" to the next branch day when the current one ends', async () => {
+    const endTime = Date.now() + 60_000;
+    const getCalendar = () => ({
+      timeZone: 'Europe/Paris',
+      ...(Date.now() < endTime
+        ? { branchDay: '2027-01-10', branchDayEndsAt: new Date(endTime).toISOString() }
+        : { branchDay: '2027-01-11', branchDayEndsAt: '2027-01-12T11:00:00Z' }),
+    });
+    const { server } = await renderAsOwner(
+      { ...replies, 'GET /salons/salon-1/calendar': getCalendar },
+      ['Transactions'],
+    );
+    await pressElement('radio', 'Today');
+
+    await advanceTime(65_000);
+
+    const days = server.getRequests(LIST_ROUTE).map(({ params }) => params.fromDate);
+    expect(days.slice(-2)).toEqual(['2027-01-10', '2027-01-11']);
+  });
+});
+
+describe('Day close', () => {
+  const CLOSE_ROUTE = 'PUT /branches/branch-1/day-close';
+  const dayClose = {
+    earliestDay: null,
+    methods: { cashCents: 8000, bankCardCents: 0, unrecordedCents: 0, walletCents: 0 },
+    cash: { paymentCents: 8000, cardSaleCents: 0, topupCents: 0, refundCents: 0, totalCents: 8000 },
+    openingCents: 10_000,
+    cashCount: null,
+    cashiers: [],
+    priceReductions: [],
+    cancelledOrders: [],
+    unbilledTickets: [],
+  };
+  const replies = {
+    'GET /branches/branch-1/day-close': ({ params }) => ({ ...dayClose, day: params.day }),
+  };
+
+  it('sends nothing without a counted amount', async () => {
+    const { server } = await renderAsOwner(replies, ['DayClose']);
+
+    await pressButton('Close Monday 11 January');
+
+    expect(await screen.findAllByText(/^Count the cash in the drawer/)).not.toHaveLength(0);
+    expect(server.getRequests(CLOSE_ROUTE)).toEqual([]);
+  });
+
+  it('sends a count that was typed before another day was viewed', async () => {
+    const { server } = await renderAsOwner(replies, ['DayClose']);
+    await fillField('Cash counted', '178');
+    await pressButton('Previous day');
+    await screen.findByText('Close Sunday 10 January');
+    await pressButton('Next day');
+
+    await pressButton('Close Monday 11 January');
+
+    expect(server.getRequests(CLOSE_ROUTE)[0].body).toEqual({
+      day: '2027-01-11',
+      openingCents: 10_000,
+      countedCents: 17_800,
+      expectedAmountCents: 18_000,
+    });
+  });
 });

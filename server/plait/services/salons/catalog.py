@@ -78,7 +78,6 @@ def create_service(
     work.insert_row(service)
     _record_action(work, AuditAction.SERVICE_CREATED, actor_id, service, service.price_cents)
     _update_staff_prices(work, actor_id, service, request.staff_prices)
-    records.publish_branch_changes(work, salon_id)
     return service.id
 
 
@@ -108,7 +107,6 @@ def remove_service(work: UnitOfWork, *, actor_id: str, service_id: str) -> Remov
     service = _lock_owned_service(work, actor_id, service_id)
     if service.active:
         _record_action(work, AuditAction.SERVICE_REMOVED, actor_id, service)
-    records.publish_branch_changes(work, service.salon_id)
     return records.delete_or_deactivate(work, service)
 
 

@@ -19,6 +19,7 @@ export function TodayCard({ dashboard }: { dashboard: DashboardResponse }) {
 
   return (
     <MetricCard
+      variant="gradient"
       label={t('dashboard.revenue')}
       value={formatMoney(dashboard.revenueCents)}
       badge={comparison}
