@@ -88,7 +88,10 @@ test('Home, Nearby and Salon detail', async ({ openApp }) => {
   await captureAfterText(page, '€45.00', 'discovery/nearby');
   await pressButton(page, 'Sort salons: Nearest');
   await captureAfterText(page, 'Lowest price', 'discovery/nearby-sort');
-  await pressButton(page, 'Close');
+  await selectOption(page, 'Shortest wait');
+  await captureAfterText(page, /^Within \d+ km/, 'discovery/nearby-ranked');
+  await pressButton(page, 'Sort salons: Shortest wait');
+  await selectOption(page, 'Nearest');
   await getSalonRows(page).nth(1).click();
   await captureAfterText(page, 'Claim', 'discovery/salon-before-scan');
   await findText(page, 'Vieux Port').scrollIntoViewIfNeeded();

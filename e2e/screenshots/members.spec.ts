@@ -92,7 +92,7 @@ test('empty and invalid states', async ({ openApp }) => {
   await pressButton(page, 'Add a guest');
   await fillField(page, 'Phone (optional)', '06 12');
   await pressButton(page, 'Save');
-  await captureAfterText(page, 'Please fill this in.', 'members/add-guest-invalid');
+  await captureAfterText(page, 'Enter the guest’s name.', 'members/add-guest-invalid');
 });
 
 test('member code', async ({ openApp }) => {

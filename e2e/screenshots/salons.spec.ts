@@ -201,6 +201,8 @@ test('the branch form', async ({ openApp }) => {
   await pressRow(page, 'Marais');
   await captureWithText(page, 'Branch name', 'branch-form');
 
+  await pressRow(page, '48.8589, 2.3622');
+  await captureWithText(page, 'Time zone', 'branch-form-position');
   await pressRow(page, 'Time zone');
   await fillField(page, 'Search by city or country', 'spain');
   await captureWithText(page, 'Madrid', 'time-zone');
@@ -224,4 +226,30 @@ test('the branch form', async ({ openApp }) => {
   await pressButton(page, 'Remove branch');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'salons/branch-remove-refused');
+});
+
+test('overlapping hours', async ({ openApp }) => {
+  const page = await openApp((await createSalon()).owner);
+  await pressButton(page, 'Branches');
+  await pressRow(page, 'Marais');
+  await pressRow(page, 'Monday');
+  await pressButton(page, 'Add hours');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save');
+  await captureWithText(page, /overlaps Monday/, 'branch-form-overlap');
+});
+
+test('an invitation whose email was refused', async ({ openApp }) => {
+  const salon = await createSalon();
+  const invitation = await inviteStylist(salon, 'lou.fontaine@example.com');
+  const page = await openApp(salon.owner);
+  await page.route(`**/salons/${salon.id}/invitations`, async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: [{ ...invitation, hasDeliveryFailed: true }],
+    }),
+  );
+  await pressButton(page, 'Staff');
+  await findText(page, 'Email not sent').click();
+  await captureWithText(page, /^We couldn’t send the email/, 'invitation-undelivered');
 });

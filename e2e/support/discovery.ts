@@ -28,7 +28,7 @@ export function createCoupon(salon, fields = {}) {
 
 /** Locates the rows of the Nearby list. Unlike map markers and Home's tiles, they show hours. */
 export function getSalonRows(page) {
-  return page.getByRole('button', { name: / · (Open|Closed)/ });
+  return page.getByRole('button', { name: /Open until|Open 24 hours|Opens |Closed this week/ });
 }
 
 export async function openCityPicker(page) {
