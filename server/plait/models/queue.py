@@ -180,11 +180,16 @@ class QueueTicket(Base):
         return get_status_after_expiry(self.status) if self.is_expired_at(now) else self.status
 
     @classmethod
+    def has_expired_by(cls, now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
+        """Return the SQL form of `is_expired_at(now)`."""
+        return cls.expires_at <= now
+
+    @classmethod
     def has_status_at(
         cls, now: datetime | BindParameter[datetime], *statuses: TicketStatus
     ) -> ColumnElement[bool]:
         """Return the SQL form of `get_status_at(now) in statuses`."""
-        is_expired = cls.expires_at <= now
+        is_expired = cls.has_expired_by(now)
         conditions = []
         for status in TicketStatus:
             match status in statuses, get_status_after_expiry(status) in statuses:

@@ -18,6 +18,7 @@ from plait.models.base import (
 from plait.rules.opening_hours import OpeningInterval
 from plait.rules.pricing import PricePair
 from plait.rules.text import build_city_key, build_search_key
+from plait.rules.tickets import DEFAULT_MAX_WAITING_COUNT
 
 
 class Salon(Base):
@@ -66,7 +67,7 @@ class Branch(Base):
     queue_code: Mapped[ShortCode] = mapped_column(unique=True)
     avg_service_min: Mapped[int]
     # Customers cannot join by themselves once this many tickets have status `waiting`.
-    max_waiting_count: Mapped[int] = mapped_column(default=50, server_default="50")
+    max_waiting_count: Mapped[int] = mapped_column(server_default=str(DEFAULT_MAX_WAITING_COUNT))
     paused: Mapped[bool] = mapped_column(default=False)
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]

@@ -3,6 +3,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field, StringConstraints, computed_field
 
+from plait.rules.tickets import DEFAULT_MAX_WAITING_COUNT
 from plait.rules.time_zones import load_zone_names
 from plait.schemas.base import ApiModel, PatchRequest
 from plait.schemas.fields import CalendarDate, Name, PhoneNumber, ShortText
@@ -22,6 +23,7 @@ def _validate_time_zone(name: str) -> str:
 TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+WaitingCount = Annotated[int, Field(strict=True, ge=1, le=500)]
 TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone)]
 
 
@@ -45,6 +47,7 @@ class BranchRequest(ApiModel):
     lng: Longitude
     time_zone: TimeZoneName
     avg_service_min: DurationMinutes
+    max_waiting_count: WaitingCount = DEFAULT_MAX_WAITING_COUNT
     hours: OpeningHours
     closed_dates: ClosedDates = Field(default=[])
     phone: PhoneNumber | None = None
@@ -62,6 +65,7 @@ class UpdateBranchRequest(PatchRequest):
     lng: Longitude | None = None
     time_zone: TimeZoneName | None = None
     avg_service_min: DurationMinutes | None = None
+    max_waiting_count: WaitingCount | None = None
     hours: OpeningHours | None = None
     closed_dates: ClosedDates | None = None
     phone: PhoneNumber | None = None
@@ -84,6 +88,7 @@ class BranchResponse(ApiModel):
     lng: float
     time_zone: str
     avg_service_min: int
+    max_waiting_count: int
     hours: list[OpeningHoursInterval]
     closed_dates: list[date]
     phone: str | None

@@ -3,6 +3,7 @@ from typing import Annotated
 
 from pydantic import Field
 
+from plait.enums import ServiceCategory
 from plait.schemas.base import ApiModel
 from plait.schemas.fields import EmailAddress, EntityId, Name
 
@@ -12,7 +13,7 @@ BranchIds = Annotated[list[EntityId], Field(min_length=1, max_length=MAX_BRANCHE
 
 
 class StaffResponse(ApiModel):
-    """`email` is null unless the caller is the owner."""
+    """`email` is null unless the caller is the owner. `categories` is empty for the front desk."""
 
     id: str
     user_id: str
@@ -23,15 +24,17 @@ class StaffResponse(ApiModel):
     is_owner: bool
     is_cashier: bool
     branch_ids: list[str]
+    categories: list[ServiceCategory]
     active: bool
 
 
 class UpdateStaffRequest(ApiModel):
-    """Omitted fields keep their value. For the owner, only `title` can be set."""
+    """Omitted fields keep their value. For the owner, only `title` and `categories` can be set."""
 
     title: Name | None = None
     is_cashier: bool | None = None
     branch_ids: BranchIds | None = None
+    categories: set[ServiceCategory] | None = None
 
 
 class InvitationRequest(ApiModel):

@@ -24,6 +24,8 @@ export const branches = {
     nameRequired: 'Enter the branch’s name.',
     namePlaceholder: 'Neighbourhood or street',
     phone: 'Phone (optional)',
+    maxWaiting: 'Most people waiting',
+    maxWaitingHint: 'Past this, customers can’t join by themselves. Staff can still add them.',
     averageVisit: 'Average visit in minutes',
     averageVisitHint: 'Used to estimate how long customers will wait.',
   },

@@ -23,6 +23,7 @@ const marais = {
   lng: 2.3622,
   timeZone: 'Europe/Paris',
   avgServiceMin: 30,
+  maxWaitingCount: 50,
   hours: [],
   closedDates: ['2026-12-25', '2027-05-01'],
   phone: null,

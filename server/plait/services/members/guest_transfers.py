@@ -127,6 +127,8 @@ def _merge_details(source: Member, target: Member) -> None:
     target.joined_at = min(source.joined_at, target.joined_at)
     visit_times = filter(None, (source.last_visit_at, target.last_visit_at))
     target.last_visit_at = max(visit_times, default=None)
+    if target.user.is_guest:
+        target.holder_user_id = target.holder_user_id or source.holder_user_id
     if target.user.is_guest and target.guest_phone is None:
         target.guest_phone = source.guest_phone
         target.phone_suffix = source.phone_suffix

@@ -7,6 +7,7 @@ from plait.models.members import Member
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch, Salon
 from plait.models.users import HairProfile
+from plait.rules.tickets import ACTIVE_STATUSES
 from plait.schemas.hair_profiles import (
     HairProfileRequest,
     HairProfileResponse,
@@ -98,8 +99,7 @@ def _build_visit_condition(work: UnitOfWork) -> ColumnElement[bool]:
         .where(
             QueueTicket.user_id == Member.user_id,
             Branch.salon_id == Member.salon_id,
-            # A serving ticket counts as done once it expires.
-            QueueTicket.is_active_at(work.now) | (QueueTicket.status == TicketStatus.SERVING),
+            QueueTicket.has_status_at(work.now, *ACTIVE_STATUSES, TicketStatus.DONE),
         )
     )
     return Member.last_visit_at.is_not(None) | tickets.exists()

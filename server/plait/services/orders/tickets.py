@@ -53,7 +53,7 @@ def require_tickets(
 
 def find_billable_ticket(work: UnitOfWork, branch: Branch, user_id: str) -> QueueTicket | None:
     """Return the customer's first unbilled ticket whose branch day has not expired."""
-    is_current = QueueTicket.expires_at > work.now
+    is_current = ~QueueTicket.has_expired_by(work.now)
     tickets = list_tickets(work, branch, QueueTicket.user_id == user_id, is_current, IS_BILLABLE)
     return tickets[0] if tickets else None
 

@@ -16,10 +16,7 @@ IS_PAID_IN_SCOPE = build_scope_filter(Order.branch_id, Order.paid_day)
 IS_REFUNDED_IN_SCOPE = build_scope_filter(Refund.branch_id, Refund.branch_day)
 IS_TICKET_IN_SCOPE = build_scope_filter(QueueTicket.branch_id, QueueTicket.branch_day)
 
-# An expired `serving` ticket is done even before the expiry job has closed it.
-IS_TICKET_DONE = (QueueTicket.status == TicketStatus.DONE) | (
-    (QueueTicket.status == TicketStatus.SERVING) & (QueueTicket.expires_at <= bindparam("now"))
-)
+IS_TICKET_DONE = QueueTicket.has_status_at(bindparam("now"), TicketStatus.DONE)
 
 VISIT_COUNT = (
     select(func.count()).where(IS_TICKET_IN_SCOPE, IS_TICKET_DONE).scalar_subquery()

@@ -37,11 +37,7 @@ _SELECT_TIME_ZONE = select(Branch.time_zone).where(Branch.id == bindparam("branc
 _SELECT_TOTALS = select(
     VISIT_COUNT.label("visit_count"),
     select(func.count())
-    .where(
-        _IS_BRANCH_TICKET,
-        QueueTicket.status == TicketStatus.WAITING,
-        QueueTicket.expires_at > bindparam("now"),
-    )
+    .where(_IS_BRANCH_TICKET, QueueTicket.has_status_at(bindparam("now"), TicketStatus.WAITING))
     .label("waiting_count"),
     select(func.count()).where(_IS_UNPAID).label("unpaid_bill_count"),
     select(func.min(Order.created_at)).where(_IS_UNPAID).label("oldest_unpaid_at"),

@@ -5,7 +5,7 @@ from collections.abc import Collection
 from sqlalchemy import delete, select
 from sqlalchemy.orm import joinedload, selectinload
 
-from plait.enums import AuditAction
+from plait.enums import AuditAction, ServiceCategory
 from plait.errors.salons import (
     AlreadyEmployedError,
     OwnerAccessImmutableError,
@@ -50,8 +50,11 @@ def update_staff(
         raise OwnerAccessImmutableError
     check_branch_ids(work, staff.salon_id, branch_ids)
 
-    if title != staff.title or branch_ids != previous_branch_ids:
+    previous_categories = set(staff.categories)
+    categories = previous_categories if request.categories is None else request.categories
+    if (title, branch_ids, categories) != (staff.title, previous_branch_ids, previous_categories):
         staff.title = title
+        staff.categories = [category for category in ServiceCategory if category in categories]
         assign_branches(staff, branch_ids)
         record_staff_action(work, AuditAction.STAFF_UPDATED, actor_id, staff)
     if is_cashier != staff.is_cashier:
@@ -158,5 +161,6 @@ def build_staff_response(staff: Staff, *, includes_email: bool = True) -> StaffR
         is_owner=staff.is_owner,
         is_cashier=staff.is_cashier,
         branch_ids=staff.branch_ids,
+        categories=staff.categories,
         active=staff.active,
     )

@@ -150,8 +150,8 @@ def test_closed_date_refuses_joins(queue, factory, salon, customer):
     assert queue.join_queue(customer).json()["code"] == "branch_closed"
 
 
-def test_full_queue_refuses_a_join_but_not_a_walk_in(queue, factory, salon, customer):
-    factory.update_row(Branch, salon.branch.id, max_waiting_count=1)
+def test_full_queue_refuses_a_join_but_not_a_walk_in(api, queue, salon, customer):
+    api.patch(salon.owner, f"/branches/{salon.branch.id}", {"maxWaitingCount": 1})
     queue.create_called_ticket()
     queue.create_ticket()
 

@@ -128,3 +128,9 @@ def test_deleted_account_cannot_be_reactivated(api, factory, salon, former_styli
     factory.update_row(User, former_stylist.id, deleted_at=factory.now)
 
     assert reactivate_staff(api, salon, former_stylist).json()["code"] == "staff_not_reactivatable"
+
+
+def test_categories_can_be_emptied_and_survive_another_edit(api, salon):
+    update_staff(api, salon, salon.owner, categories=[])
+
+    assert update_staff(api, salon, salon.owner, title="Manager").json()["categories"] == []

@@ -67,6 +67,13 @@ export function BranchForm({ branch, defaultValues }: BranchFormProps) {
           hint={t('branches.form.averageVisitHint')}
           keyboardType="number-pad"
         />
+        <FormTextField
+          control={form.control}
+          name="maxWaitingCount"
+          label={t('branches.form.maxWaiting')}
+          hint={t('branches.form.maxWaitingHint')}
+          keyboardType="number-pad"
+        />
       </FormProvider>
     </RecordFormScreen>
   );

@@ -32,6 +32,7 @@ export const branchSchema = z.object({
   hours: z.array(z.object({ weekday: z.number(), opensAt: z.string(), closesAt: z.string() })),
   closedDates: z.array(z.string()),
   avgServiceMin: createIntegerSchema(1, 720),
+  maxWaitingCount: createIntegerSchema(1, 500),
 });
 
 export type BranchValues = z.input<typeof branchSchema>;
@@ -50,6 +51,7 @@ export function buildNewBranchValues(template: BranchResponse | undefined): Bran
       template?.hours ?? WEEKDAYS.slice(0, 6).map((weekday) => ({ weekday, ...DEFAULT_TIMES })),
     closedDates: [],
     avgServiceMin: '30',
+    maxWaitingCount: '50',
   };
 }
 
@@ -61,5 +63,6 @@ export function convertToBranchValues(branch: BranchResponse): BranchValues {
     lng: formatCoordinate(branch.lng),
     closedDates: removePastDates(branch.closedDates),
     avgServiceMin: String(branch.avgServiceMin),
+    maxWaitingCount: String(branch.maxWaitingCount),
   };
 }
