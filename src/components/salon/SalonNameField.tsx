@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { SalonRequest } from '../../api/generated';
-import { nameSchema } from '../../utils/fieldSchemas';
+import { i18n } from '../../i18n';
+import { createRequiredTextSchema } from '../../utils/fieldSchemas';
 import { FormTextField } from '../forms/FormTextField';
 
-export const salonSchema = z.object({ name: nameSchema });
+export const salonSchema = z.object({
+  name: createRequiredTextSchema(i18n.t('salonSetup.nameRequired')),
+});
 
 interface SalonNameFieldProps {
   control: Control<SalonRequest>;

@@ -2,6 +2,7 @@ export const salonSetup = {
   title: 'Your salon',
   mode: { label: 'Join or create a salon', join: 'Join a salon', create: 'Create a salon' },
   name: 'Salon name',
+  nameRequired: 'Enter the salon’s name.',
   nameHint: 'Customers see it in Nearby and on their bills.',
   rename: 'Rename salon',
   renamed: 'Salon renamed',
