@@ -194,8 +194,8 @@ test('price lists and tax', async ({ openApp }) => {
   await pressButton(page, 'Services');
   await pressRow(page, 'Cut and blow-dry');
   await pressRow(page, 'Maya');
-  await fillField(page, 'Standard price', '95');
-  await fillField(page, 'Member price', '70');
+  await fillField(page.getByRole('dialog'), 'Standard price', '95');
+  await fillField(page.getByRole('dialog'), 'Member price', '70');
   await captureScreen(page, 'reports/stylist-prices');
   await pressButton(page, 'Done');
   await captureAfterText(page, 'Own prices', 'reports/service-form');

@@ -19,12 +19,15 @@ interface StaffPricesFieldProps {
 /** A row for each stylist, which opens their own prices. A salon of one person has none. */
 export function StaffPricesField({ savedPrices, value, onChange }: StaffPricesFieldProps) {
   const { t } = useTranslation();
-  const stylists = useSalonStaff().data ?? [];
+  const staff = useSalonStaff().data ?? [];
   const [editedStylist, setEditedStylist] = useState<StaffResponse>();
   const pricesByStaffId: StaffPriceChanges = {
     ...Object.fromEntries(savedPrices.map((prices) => [prices.staffId, prices])),
     ...value,
   };
+  const stylists = staff.filter(
+    ({ id, categories }) => id in pricesByStaffId || categories.length > 0,
+  );
   if (stylists.length < 2 && !stylists.some(({ id }) => id in pricesByStaffId)) return null;
 
   return (
