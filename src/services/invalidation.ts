@@ -47,7 +47,10 @@ function createNameFilter(names: readonly unknown[]) {
 }
 
 export function reloadResource(queryClient: QueryClient, resource: Resource): void {
-  void queryClient.invalidateQueries({ predicate: createNameFilter(RESOURCE_QUERIES[resource]) });
+  const isChanged = createNameFilter(RESOURCE_QUERIES[resource]);
+  // Invalidation does not restart a first load, whose response may predate the change.
+  void queryClient.cancelQueries({ predicate: (query) => isChanged(query) && !query.state.data });
+  void queryClient.invalidateQueries({ predicate: isChanged });
 }
 
 /** Turns off the reloads that would repeat what the socket reports. */
@@ -77,7 +80,8 @@ export function startInvalidation(queryClient: QueryClient, realtime: RealtimeCl
       onReconnect: reloadWatchedQueries,
     }),
     realtime.status.subscribe(({ isLive }, previous) => {
-      if (isLive || !previous.isLive) return;
+      if (isLive === previous.isLive) return;
+      // Only data that was loaded during this connection is known to be current.
       void queryClient.invalidateQueries({ predicate: isUpdatedBySocket, refetchType: 'none' });
     }),
     queryClient.getMutationCache().subscribe((event) => {

@@ -23,9 +23,10 @@ async function startLiveApp() {
       queryKey: [name],
       queryFn: () => loadedNames.push(name),
     }).subscribe(() => {});
-  QUERY_NAMES.forEach(mountQuery);
   await jest.advanceTimersByTimeAsync(0);
   socketServer.sendState('summary', 'user-1', {});
+  QUERY_NAMES.forEach(mountQuery);
+  await jest.advanceTimersByTimeAsync(0);
   loadedNames.length = 0;
 
   return {
@@ -48,6 +49,15 @@ it('reloads only the queries of a changed resource', async () => {
   socketServer.sendChange('orders');
 
   expect(await listReloads()).toEqual(['myOrders']);
+});
+
+it('restarts a first load that a change overtakes', async () => {
+  const { socketServer, mountQuery, listReloads } = await startLiveApp();
+  mountQuery('myServiceCards');
+
+  socketServer.sendChange('service_cards');
+
+  expect(await listReloads()).toEqual(['myServiceCards', 'myServiceCards']);
 });
 
 it('leaves the socket’s queries to the socket after a write', async () => {

@@ -4,6 +4,7 @@ import { type SalonRecordOptions, useSalonRecords } from './salonRecords';
 import type { BranchRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
+import type { LocalFile } from '../../types/files';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import type { SaveRequest } from '../common/useValidatedForm';
 
@@ -40,20 +41,11 @@ export function useTimeZones() {
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
-/** Opens the photo picker and uploads the choice. Resolves with null when the user cancels. */
 export function useAddBranchPhoto(branchId: string) {
-  const { api, photoPicker } = useDependencies();
+  const { api } = useDependencies();
   return useMutation({
-    mutationFn: async () => {
-      const photo = await photoPicker.pickPhoto();
-      if (!photo) return null;
-      return api.addBranchPhoto(
-        branchId,
-        { file: photo.uploadPart },
-        { timeout: UPLOAD_TIMEOUT_MS },
-      );
-    },
-    meta: { showsErrorToast: true },
+    mutationFn: (photo: LocalFile) =>
+      api.addBranchPhoto(branchId, { file: photo.uploadPart }, { timeout: UPLOAD_TIMEOUT_MS }),
   });
 }
 

@@ -31,7 +31,7 @@ export function BranchCodeScreen({ route }: RootScreenProps<'BranchCode'>) {
               icon="print-outline"
               label={t('branches.code.print')}
               isLoading={printPoster.isPending}
-              onPress={() => qrCode && printPoster.mutate({ branch, qrCode })}
+              onPress={() => qrCode && printPoster.runAction({ branch, qrCode })}
             />
           }
         >

@@ -5,6 +5,8 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { PhotoGrid } from '../../components/salon/branches/PhotoGrid';
 import { RecordLoader } from '../../components/salon/RecordLoader';
 import { Screen, StackHeader, StatusMessage, Text } from '../../components/ui';
+import { useDependencies } from '../../contexts/DependenciesContext';
+import { useAction } from '../../hooks/common/useAction';
 import { useAddBranchPhoto, useBranches } from '../../hooks/queries/branches';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
@@ -23,14 +25,16 @@ export function BranchPhotosScreen({ route }: RootScreenProps<'BranchPhotos'>) {
 
 function BranchPhotos({ branch }: { branch: BranchResponse }) {
   const { t } = useTranslation();
+  const { photoPicker } = useDependencies();
   const addPhoto = useAddBranchPhoto(branch.id);
   const photoCount = branch.photos.length;
 
-  function pickPhoto() {
-    addPhoto.mutate(undefined, {
-      onSuccess: (response) => response && showSuccessToast(t('branches.photos.added')),
-    });
-  }
+  const pickPhoto = useAction(async () => {
+    const photo = await photoPicker.pickPhoto();
+    if (!photo) return;
+    await addPhoto.mutateAsync(photo);
+    showSuccessToast(t('branches.photos.added'));
+  });
 
   return (
     <Screen
@@ -40,8 +44,8 @@ function BranchPhotos({ branch }: { branch: BranchResponse }) {
           <SubmitButton
             icon="add"
             label={t('branches.photos.add')}
-            isLoading={addPhoto.isPending}
-            onPress={pickPhoto}
+            isLoading={pickPhoto.isPending}
+            onPress={pickPhoto.runAction}
           />
         )
       }

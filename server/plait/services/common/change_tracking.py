@@ -38,10 +38,15 @@ def get_changed_channels(session: Session) -> set[str]:
     return channels
 
 
-@event.listens_for(Session, "after_flush")
-def _record_changed_channels(session: Session, _flush_context: UOWTransaction) -> None:
+def record_change(session: Session, row: Base) -> None:
+    """Report `row` as changed. Call it where only the rows that refer to `row` are written."""
     get_changed_channels(session).update(
         get_resource_channel(resource, getattr(row, attribute))
-        for row in [*session.new, *filter(session.is_modified, session.dirty), *session.deleted]
         for resource, attribute in _OWNER_ATTRIBUTES.get(type(row), {}).items()
     )
+
+
+@event.listens_for(Session, "after_flush")
+def _record_flushed_rows(session: Session, _flush_context: UOWTransaction) -> None:
+    for row in [*session.new, *filter(session.is_modified, session.dirty), *session.deleted]:
+        record_change(session, row)

@@ -14,6 +14,7 @@ from plait.models.staff import Staff
 from plait.models.wallets import Wallet
 from plait.rules.branch_time import get_branch_day, get_branch_day_start, get_local_date
 from plait.services.common import access, notifications
+from plait.services.common.change_tracking import record_change
 from plait.services.common.channels import (
     get_branch_channel,
     get_order_channel,
@@ -79,6 +80,7 @@ def send_order_notification(work: UnitOfWork, order: Order) -> None:
 
 
 def publish_order(work: UnitOfWork, order: Order) -> None:
+    record_change(work.session, order)
     work.publish_after_commit(get_order_channel(order.id))
     work.publish_after_commit(get_summary_channel(order.user_id))
     work.publish_after_commit(get_branch_channel(order.branch_id))

@@ -1,6 +1,6 @@
 """Refunding lines of an order to the source that paid them."""
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from plait.context import AppContext
 from plait.enums import (
@@ -188,11 +188,10 @@ def _mark_order_refunded(work: UnitOfWork, order: Order, reason: str) -> None:
         order.service_card.uses_left += 1
     if order.coupon_id:
         work.lock_row(Coupon, order.coupon_id).used_count -= 1
-        work.session.execute(
-            update(UserCoupon)
-            .where(UserCoupon.used_order_id == order.id)
-            .values(used_order_id=None)
-        )
+        for user_coupon in work.session.scalars(
+            select(UserCoupon).filter_by(used_order_id=order.id)
+        ):
+            user_coupon.used_order_id = None
     # The visit can be billed again, but does not wait for that in the list of unbilled tickets.
     for ticket in order.tickets:
         ticket.no_charge_reason = reason

@@ -2,9 +2,11 @@ from contextlib import contextmanager
 
 from plait.schemas.realtime import Resource
 from plait.services.common.channels import get_resource_channel
-from tests.support.orders import issue_card, pay_at_counter
+from tests.support.operator import complete_withdrawal
+from tests.support.orders import issue_card, pay_at_counter, pay_order, refund_order
+from tests.support.salons import invite_staff
 from tests.support.sockets import open_socket, receive_until
-from tests.support.wallet import create_topup
+from tests.support.wallet import create_topup, request_withdrawal
 
 
 @contextmanager
@@ -45,6 +47,33 @@ def test_claim_reports_the_coupons(api, factory, salon, customer):
         api.post(customer, f"/coupons/{coupon.id}/claim")
 
         assert collect_changes(socket) == {"coupons"}
+
+
+def test_refund_reports_the_restored_coupon(api, factory, salon):
+    customer = factory.create_customer(balance_cents=10_000)
+    order = factory.create_order(salon, customer)
+    pay_order(api, customer, order.id, coupon=factory.create_user_coupon(salon, customer))
+    with watch_resources(api, customer) as socket:
+        refund_order(api, salon.owner, order.id)
+
+        assert collect_changes(socket) == {"coupons", "orders", "wallet"}
+
+
+def test_completed_withdrawal_reports_the_wallet(api, factory, operator):
+    customer = factory.create_customer(balance_cents=10_000)
+    transaction_id = request_withdrawal(api, customer).json()["id"]
+    with watch_resources(api, customer) as socket:
+        complete_withdrawal(api, operator, transaction_id)
+
+        assert collect_changes(socket) == {"wallet"}
+
+
+def test_accepted_invitation_reaches_the_owner(api, salon, customer):
+    invitation_id = invite_staff(api, salon, customer.email).json()["id"]
+    with watch_resources(api, salon.owner) as socket:
+        api.post(customer, f"/invitations/{invitation_id}/accept")
+
+        assert collect_changes(socket) == {"staff"}
 
 
 def test_payment_reaches_a_colleague(api, factory, salon, order):

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type Svg from 'react-native-svg';
 
 import type { BranchResponse } from '../../../api/generated';
 import { useDependencies } from '../../../contexts/DependenciesContext';
 import { useEmployment } from '../../../contexts/EmploymentContext';
+import { useAction } from '../../../hooks/common/useAction';
 import { buildPosterHtml } from '../../../utils/poster';
 import { applyTimeout } from '../../../utils/promises';
 
@@ -14,17 +14,12 @@ const EXPORT_TIMEOUT_MS = 5_000;
 export function usePrintPoster() {
   const { printer } = useDependencies();
   const { salonName } = useEmployment();
-  return useMutation({
-    mutationFn: async ({ branch, qrCode }: { branch: BranchResponse; qrCode: Svg }) => {
-      const { name: branchName, queueCode } = branch;
-      const qrCodePngBase64 = await applyTimeout(
-        new Promise<string>((resolve) => qrCode.toDataURL(resolve)),
-        EXPORT_TIMEOUT_MS,
-      );
-      await printer.printHtml(
-        buildPosterHtml({ salonName, branchName, queueCode, qrCodePngBase64 }),
-      );
-    },
-    meta: { showsErrorToast: true },
+  return useAction(async ({ branch, qrCode }: { branch: BranchResponse; qrCode: Svg }) => {
+    const { name: branchName, queueCode } = branch;
+    const qrCodePngBase64 = await applyTimeout(
+      new Promise<string>((resolve) => qrCode.toDataURL(resolve)),
+      EXPORT_TIMEOUT_MS,
+    );
+    await printer.printHtml(buildPosterHtml({ salonName, branchName, queueCode, qrCodePngBase64 }));
   });
 }
