@@ -2,7 +2,7 @@ import { findText, pressButton, pressRow, selectOption } from '../support/action
 import { createSalon } from '../support/api';
 import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { chooseImportFile, openMembersTab } from '../support/members';
+import { chooseImportFile, importFile, openMembersTab } from '../support/members';
 
 const CLIENT_LIST = [
   'Atelier Lune client list',
@@ -14,6 +14,7 @@ const CLIENT_LIST = [
   ';06 00 11 22 33;;;;;',
   'Total;;;;11;;40,00',
 ];
+const CARD_HEADER = 'Name,Service,Visits Left';
 const STATUS_ROUTE = /\/imports\/[0-9a-f-]{36}$/;
 
 function stubImportStatus(page, json) {
@@ -30,8 +31,11 @@ test('member import', async ({ openApp }) => {
   await chooseImportFile(page, ['Name,Note', 'Odile,"Mornings']);
   await captureAfterText(page, 'Choose another file', 'imports/unusable-file');
 
-  await chooseImportFile(page, CLIENT_LIST, 'Choose another file');
-  await captureAfterText(page, 'Never imported', 'imports/columns');
+  await chooseImportFile(page, CLIENT_LIST, { buttonName: 'Choose another file' });
+  await captureAfterText(page, 'Header row', 'imports/columns');
+  await pressRow(page, 'Header row');
+  await captureScreen(page, 'imports/header-choice');
+  await selectOption(page, 'Row 2');
   await pressRow(page, 'Email');
   await captureScreen(page, 'imports/column-choice');
   await selectOption(page, 'Ignored');
@@ -41,17 +45,50 @@ test('member import', async ({ openApp }) => {
   await selectOption(page, '3 April 2028');
   await pressRow(page, 'Ten-cut pack');
   await selectOption(page, 'Cut and blow-dry');
-  await findText(page, '3 guests').waitFor();
+  await findText(page, '4 guests').waitFor();
   await findText(page, 'Row 5').scrollIntoViewIfNeeded();
   await captureScreen(page, 'imports/preview-rows');
 
   // A file this small finishes before its progress can be captured.
-  await stubImportStatus(page, { status: 'reading', readRowCount: 12_000, rowCount: 20_000 });
+  await stubImportStatus(page, { status: 'saving', rowCount: 20_000 });
   await pressButton(page, 'Confirm import');
-  await captureAfterText(page, '12,000 of 20,000 rows checked', 'imports/progress');
+  await captureAfterText(page, 'Saving your members', 'imports/progress');
 
   await page.unrouteAll({ behavior: 'wait' });
   await captureAfterText(page, 'Import finished', 'imports/result');
+
+  await pressButton(page, 'Undo this import');
+  await captureScreen(page, 'imports/undo-confirm');
+  await pressButton(page, 'Undo import');
+  await captureAfterText(page, 'Import undone', 'imports/undone');
+});
+
+test('second import', async ({ openApp }) => {
+  test.slow();
+  const page = await openMembersTab(openApp, (await createSalon()).owner);
+  await importFile(page, [CARD_HEADER, 'Hélène Lefèvre,Cut and blow-dry,10']);
+
+  await pressButton(page, 'Import');
+  await captureAfterText(page, 'Earlier imports', 'imports/history');
+  await chooseImportFile(page, [CARD_HEADER, 'Hélène Lefèvre,Cut and blow-dry,8'], {
+    encoding: 'latin1',
+  });
+  await pressButton(page, 'Continue');
+  await captureAfterText(page, 'Same card', 'imports/card-difference');
+});
+
+test('imported card and guest deletion', async ({ openApp }) => {
+  test.slow();
+  const page = await openMembersTab(openApp, (await createSalon()).owner);
+  await importFile(page, [CARD_HEADER, 'Hélène Lefèvre,Cut and blow-dry,10']);
+
+  await pressRow(page, 'Hélène Lefèvre');
+  await captureAfterText(page, 'Service cards', 'imports/guest');
+  await pressButton(page, 'Correct this imported card');
+  await captureScreen(page, 'imports/correct-card');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Delete this guest');
+  await captureScreen(page, 'imports/delete-guest');
 });
 
 test('failed import', async ({ openApp }) => {

@@ -66,10 +66,10 @@ test('guest page, merge and move', async ({ openApp }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
 
-  await pressRow(page, 'Move to an account');
+  await pressRow(page, 'Link to their app');
   await fillField(page, 'Member code', await issueMemberCode(customer));
   await pressButton(page, 'Continue');
-  await captureAfterText(page, 'Move guest', 'members/link-confirm');
+  await captureAfterText(page, 'Link guest', 'members/link-confirm');
 });
 
 test('empty and invalid states', async ({ openApp }) => {

@@ -15,7 +15,11 @@ export async function openMembersTab(openApp, account, options) {
   return page;
 }
 
-export async function chooseImportFile(page, lines, buttonName = 'Choose a file') {
+export async function chooseImportFile(
+  page,
+  lines,
+  { buttonName = 'Choose a file', encoding = 'utf8' } = {},
+) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     pressButton(page, buttonName),
@@ -23,6 +27,15 @@ export async function chooseImportFile(page, lines, buttonName = 'Choose a file'
   await chooser.setFiles({
     name: 'clients.csv',
     mimeType: 'text/csv',
-    buffer: Buffer.from(lines.join('\r\n')),
+    buffer: Buffer.from(lines.join('\r\n'), encoding),
   });
+}
+
+/** Imports `lines` from the Members tab, and returns to it. */
+export async function importFile(page, lines) {
+  await pressButton(page, 'Import');
+  await chooseImportFile(page, lines);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Confirm import');
+  await pressButton(page, 'Done');
 }

@@ -1,5 +1,6 @@
 """Decodes uploaded files in child processes, so that a hostile file fails alone."""
 
+import gc
 import multiprocessing
 import os
 import resource
@@ -18,6 +19,8 @@ from plait.interfaces import FileKind
 
 MEBIBYTE = 1024 * 1024
 CHILD_NICENESS = 10
+# At the default of 700, a fifth of the time of a large file goes to rescanning its rows.
+GC_ALLOCATION_THRESHOLD = 100_000
 
 ResultT = TypeVar("ResultT")
 
@@ -98,11 +101,17 @@ def _create_pool(memory_bytes: int) -> ProcessPool:
     process_context = multiprocessing.get_context("forkserver")
     process_context.set_forkserver_preload(["plait.cli"])
     return ProcessPool(
-        max_workers=1, initializer=_limit_process, initargs=[memory_bytes], context=process_context
+        max_workers=1,
+        initializer=_initialize_process,
+        initargs=[memory_bytes],
+        context=process_context,
     )
 
 
-def _limit_process(memory_bytes: int) -> None:
+def _initialize_process(memory_bytes: int) -> None:
+    # A collection would otherwise copy the memory pages that the fork server shares.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     os.nice(CHILD_NICENESS)
     resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     # macOS rejects a data limit below the address space that a process already reserves.

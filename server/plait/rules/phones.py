@@ -1,15 +1,21 @@
 import re
 from contextlib import suppress
+from copy import copy
+from functools import lru_cache
 
 import phonenumbers
 
 PHONE_SUFFIX_LENGTH = 4
 MIN_PHONE_DIGITS = 6
 MAX_PHONE_DIGITS = 15
+SUBSCRIBER_DIGITS = 5
+MIN_RANGE_PHONE_DIGITS = 9
+
+_NON_DIGIT = re.compile(r"[^0-9]")
 
 
 def extract_digits(text: str) -> str:
-    return re.sub(r"[^0-9]", "", text)
+    return _NON_DIGIT.sub("", text)
 
 
 def get_phone_suffix(phone: str | None) -> str | None:
@@ -34,6 +40,24 @@ def normalize_phone(phone: str, region: str) -> str:
 
 
 def parse_possible_number(phone: str, region: str) -> phonenumbers.PhoneNumber | None:
+    """`phone` must satisfy `is_phone_number`.
+
+    Parsing removes prefixes, and is half of an import's CPU time. A long number is therefore parsed
+    with zeros as its subscriber digits, so that the numbers of one range share a cached result.
+    """
+    digits = extract_digits(phone)
+    if len(digits) >= MIN_RANGE_PHONE_DIGITS and "+" not in phone[1:]:
+        range_digits = digits[:-SUBSCRIBER_DIGITS].ljust(len(digits), "0")
+        range_start = _parse_number(f"+{range_digits}" if phone[0] == "+" else range_digits, region)
+        if range_start and range_start.national_number:
+            number = copy(range_start)
+            number.national_number = range_start.national_number + int(digits[-SUBSCRIBER_DIGITS:])
+            return number
+    return _parse_number(phone, region)
+
+
+@lru_cache(maxsize=4096)
+def _parse_number(phone: str, region: str) -> phonenumbers.PhoneNumber | None:
     digits = extract_digits(phone)
     # A cell stored as a number loses its "+". Up to 10 digits are more likely a national number.
     spellings = (phone, f"+{digits}") if len(digits) > 10 else (phone,)

@@ -1,6 +1,5 @@
 import os
 import signal
-from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 from functools import partial
 
@@ -10,6 +9,7 @@ from plait.errors.base import FileTooComplexError, ServiceUnavailableError
 from plait.errors.salons import PhotoTooLargeError
 from plait.integrations.process_file_decoder import MEBIBYTE, DecoderLimits, ProcessFileDecoder
 from plait.services.salons.photo_encoding import MAX_UPLOAD_BYTES, encode_photo
+from tests.support.file_decoders import block_decoder
 
 LIMITS = {
     "photo": DecoderLimits(256 * MEBIBYTE, timeout_seconds=60, max_task_count=1),
@@ -26,13 +26,8 @@ def decoder():
 
 @pytest.fixture
 def running_photo_task(decoder, tmp_path):
-    """Keep the photo process reading a pipe. Opening the pipe blocks until that read starts."""
-    pipe_path = tmp_path / "pipe"
-    os.mkfifo(pipe_path)
-    with ThreadPoolExecutor(1) as executor:
-        executor.submit(decoder.decode_file, "photo", pipe_path.read_bytes)
-        with pipe_path.open("wb"):
-            yield
+    with block_decoder(decoder, "photo", tmp_path):
+        yield
 
 
 def test_task_runs_in_a_process_of_lower_priority(decoder):

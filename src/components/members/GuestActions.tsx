@@ -2,13 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { MemberResponse } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
-import { ListRow, RowGroup } from '../ui';
+import { useDeleteGuest } from '../../hooks/queries/members';
+import { showSuccessToast } from '../../services/toasts';
+import { ConfirmedActionButton } from '../forms/ConfirmedActionButton';
+import { Banner, ListRow, RowGroup } from '../ui';
 
 export function GuestActions({ guest }: { guest: MemberResponse }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { userId: guestId, displayName: guestName, possibleDuplicates } = guest;
   const [duplicate] = possibleDuplicates;
+  if (!guest.canTransfer) return <Banner message={t('members.link.cashierRequired')} />;
 
   return (
     <RowGroup>
@@ -33,5 +37,32 @@ export function GuestActions({ guest }: { guest: MemberResponse }) {
         onPress={() => navigation.navigate('MergeGuest', { guestId })}
       />
     </RowGroup>
+  );
+}
+
+export function DeleteGuestButton({ guest }: { guest: MemberResponse }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const deleteGuest = useDeleteGuest(guest.userId);
+  const name = guest.displayName;
+  const hasImportedCard = guest.correctableCardIds.length > 0;
+
+  function leaveScreen() {
+    showSuccessToast(t('members.delete.done', { name }));
+    navigation.goBack();
+  }
+
+  return (
+    <ConfirmedActionButton
+      variant="dangerLink"
+      label={t('members.delete.action')}
+      mutation={deleteGuest}
+      confirmation={{
+        title: t('members.delete.title', { name }),
+        message: t(hasImportedCard ? 'members.delete.messageWithCards' : 'members.delete.message'),
+        confirmLabel: t('members.delete.confirm'),
+      }}
+      onSuccess={leaveScreen}
+    />
   );
 }

@@ -6,17 +6,7 @@ import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useIsCashierFor } from '../../hooks/queries/profile';
 import { sizes } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import {
-  Badge,
-  Button,
-  Column,
-  GradientCard,
-  InitialsCircle,
-  ListRow,
-  Row,
-  RowGroup,
-  Text,
-} from '../ui';
+import { Avatar, Badge, Button, Card, Column, ListRow, Row, RowGroup, Text } from '../ui';
 
 export function MemberCard({ member }: { member: MemberResponse }) {
   const { t } = useTranslation();
@@ -25,37 +15,33 @@ export function MemberCard({ member }: { member: MemberResponse }) {
   const { userId, displayName, lastVisitAt } = member;
 
   return (
-    <GradientCard>
+    <Card>
       <Row>
-        <InitialsCircle name={displayName} tone="onGradient" size={sizes.header} />
+        <Avatar personId={userId} name={displayName} size={sizes.header} />
         <Column grow>
-          <Text role="heading" variant="title" color="onPrimary">
+          <Text role="heading" variant="title">
             {displayName}
           </Text>
-          <Text selectable variant="secondary" color="onGradientMuted">
+          <Text selectable variant="secondary">
             {formatMemberPhone(member)}
           </Text>
         </Column>
       </Row>
       <Row wrap gap="sm">
+        {member.isGuest && <Badge tone="neutral" label={t('members.guest')} />}
         <Badge
-          tone="onGradient"
           label={t(member.isGuest ? 'members.detail.guestSince' : 'members.detail.memberSince', {
             month: formatDate(member.joinedAt, 'MMM yyyy'),
           })}
         />
         {lastVisitAt && (
-          <Badge
-            tone="onGradient"
-            label={t('members.detail.lastVisit', { date: formatDate(lastVisitAt) })}
-          />
+          <Badge label={t('members.detail.lastVisit', { date: formatDate(lastVisitAt) })} />
         )}
       </Row>
       <Row wrap gap="sm">
         <Button
           grow
           isCompact
-          variant="onGradient"
           icon="receipt-outline"
           label={t('members.detail.newOrder')}
           onPress={() => navigation.navigate('NewOrder', { userId })}
@@ -64,13 +50,13 @@ export function MemberCard({ member }: { member: MemberResponse }) {
           <Button
             grow
             isCompact
-            variant="onGradientSecondary"
+            variant="secondary"
             label={t('members.detail.issueCard')}
             onPress={() => navigation.navigate('IssueCard', { userId })}
           />
         )}
       </Row>
-    </GradientCard>
+    </Card>
   );
 }
 

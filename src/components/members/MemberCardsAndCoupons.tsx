@@ -1,23 +1,42 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ImportedCardSheet } from './ImportedCardSheet';
 import type { MemberResponse, ServiceCardResponse, UserCouponResponse } from '../../api/generated';
 import { UserCouponItem } from '../coupons/UserCouponItem';
 import { CollapsibleSection } from '../domain/CollapsibleSection';
 import { ServiceCardItem } from '../orders/serviceCards/ServiceCardItem';
-import { GroupHeading } from '../ui';
+import { Button, Column, GroupHeading } from '../ui';
 
 export function MemberCardsAndCoupons({
-  member: { serviceCards, coupons },
+  member: { serviceCards, coupons, correctableCardIds },
 }: {
   member: MemberResponse;
 }) {
   const { t } = useTranslation();
+  const [editedCardId, setEditedCardId] = useState<string>();
+  const editedCard = serviceCards.find(({ id }) => id === editedCardId);
   const activeCards = serviceCards.filter(({ status }) => status === 'active');
   const unusedCoupons = coupons.filter(({ status }) => status === 'unused');
   const inactiveItems = [
     ...serviceCards.filter(({ status }) => status !== 'active').map(renderCard),
     ...coupons.filter(({ status }) => status !== 'unused').map(renderCoupon),
   ];
+
+  function renderCard(card: ServiceCardResponse) {
+    return (
+      <Column key={card.id}>
+        <ServiceCardItem card={card} />
+        {correctableCardIds.includes(card.id) && (
+          <Button
+            variant="link"
+            label={t('members.importedCard.correct')}
+            onPress={() => setEditedCardId(card.id)}
+          />
+        )}
+      </Column>
+    );
+  }
 
   return (
     <>
@@ -28,12 +47,11 @@ export function MemberCardsAndCoupons({
       <CollapsibleSection title={t('members.detail.inactive')} count={inactiveItems.length}>
         {inactiveItems}
       </CollapsibleSection>
+      {editedCard && (
+        <ImportedCardSheet card={editedCard} onClose={() => setEditedCardId(undefined)} />
+      )}
     </>
   );
-}
-
-function renderCard(card: ServiceCardResponse) {
-  return <ServiceCardItem key={card.id} card={card} />;
 }
 
 function renderCoupon(coupon: UserCouponResponse) {

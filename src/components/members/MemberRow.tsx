@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatMemberDetails } from './memberText';
 import type { MemberSummaryResponse } from '../../api/generated';
 import { joinDetails } from '../../utils/text';
-import { InitialsCircle, ListRow } from '../ui';
+import { Avatar, Badge, Icon, ListRow, Row } from '../ui';
 
 interface MemberRowProps {
   member: MemberSummaryResponse;
@@ -13,17 +13,20 @@ interface MemberRowProps {
 export function MemberRow({ member, onPress }: MemberRowProps) {
   const { t } = useTranslation();
   const { displayName, isGuest, isPossibleDuplicate } = member;
-  const defaultTone = isGuest ? 'neutral' : 'accent';
   return (
     <ListRow
-      leading={
-        <InitialsCircle name={displayName} tone={isPossibleDuplicate ? 'warning' : defaultTone} />
-      }
+      leading={<Avatar personId={member.userId} name={displayName} />}
       title={displayName}
       subtitle={joinDetails(
         formatMemberDetails(member),
         isPossibleDuplicate && t('members.possibleDuplicate'),
       )}
+      trailing={
+        <Row gap="xs">
+          {isGuest && <Badge tone="neutral" label={t('members.guest')} />}
+          <Icon name="chevron-forward" color="text" />
+        </Row>
+      }
       onPress={onPress}
     />
   );

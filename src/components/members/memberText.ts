@@ -9,14 +9,11 @@ export function formatMemberPhone({ guestPhone, phoneSuffix }: MemberResponse): 
 }
 
 /** Returns what tells two members of the same name apart. */
-export function formatMemberDetails({
-  isGuest,
-  phoneSuffix,
-  lastVisitAt,
-}: MemberSummaryResponse): string {
+export function formatMemberDetails({ phoneSuffix, lastVisitAt }: MemberSummaryResponse): string {
   return joinDetails(
-    i18n.t(isGuest ? 'members.guest' : 'members.accountHolder'),
-    phoneSuffix && i18n.t('members.phoneSuffix', { suffix: phoneSuffix }),
+    phoneSuffix
+      ? i18n.t('members.detail.phoneSuffix', { suffix: phoneSuffix })
+      : i18n.t('members.detail.noPhone'),
     lastVisitAt && i18n.t('members.visitedOn', { date: formatDate(lastVisitAt) }),
   );
 }

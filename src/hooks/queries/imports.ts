@@ -8,11 +8,15 @@ import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { i18n } from '../../i18n';
 import type { PickedDocument } from '../../types/files';
+import { useAction } from '../common/useAction';
+import { usePagedQuery } from '../common/usePagedQuery';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
 const POLL_INTERVAL_MS = 500;
-// The usual timeout is too short to send 10 MB over a mobile connection.
-const UPLOAD_OPTIONS = { timeout: 120_000 };
+const HISTORY_PAGE_SIZE = 3;
+const HISTORY_POLL_INTERVAL_MS = 10_000;
+// The usual timeout is too short to send 10 MB over a mobile connection, or to undo 50,000 rows.
+const SLOW_REQUEST_OPTIONS = { timeout: 120_000 };
 
 function buildUpload(file: PickedDocument, options: ImportOptions) {
   return { file: file.uploadPart, options: JSON.stringify(options) };
@@ -22,16 +26,13 @@ function buildUpload(file: PickedDocument, options: ImportOptions) {
 export function useImportFile() {
   const [file, setFile] = useState<PickedDocument | null>(null);
   const { documentPicker } = useDependencies();
-  const { mutate: pickFile, isPending: isPicking } = useMutation({
-    mutationFn: async () => {
-      const pickedFile = await documentPicker.pickDocument();
-      if (!pickedFile) return;
-      if ((pickedFile.sizeBytes ?? 0) > MAX_FILE_BYTES) {
-        throw new ApiError('import_file_too_large', i18n.t('imports.start.tooLarge'));
-      }
-      setFile(pickedFile);
-    },
-    meta: { showsErrorToast: true },
+  const { runAction: pickFile, isPending: isPicking } = useAction(async () => {
+    const pickedFile = await documentPicker.pickDocument();
+    if (!pickedFile) return;
+    if ((pickedFile.sizeBytes ?? 0) > MAX_FILE_BYTES) {
+      throw new ApiError('import_file_too_large', i18n.t('imports.start.tooLarge'));
+    }
+    setFile(pickedFile);
   });
   return { file, pickFile, isPicking };
 }
@@ -50,7 +51,7 @@ export function useImportPreview(file: PickedDocument, options: ImportOptions) {
   return useQuery({
     queryKey: ['importPreview', salonId, file, options],
     queryFn: ({ signal }) =>
-      api.previewImport(salonId, buildUpload(file, options), { ...UPLOAD_OPTIONS, signal }),
+      api.previewImport(salonId, buildUpload(file, options), { ...SLOW_REQUEST_OPTIONS, signal }),
     placeholderData: keepPreviousData,
     // Each request uploads the file, so only a change of options sends another.
     staleTime: 'static',
@@ -63,7 +64,7 @@ export function useStartImport(file: PickedDocument) {
   const { salonId } = useEmployment();
   return useMutation({
     mutationFn: (options: ImportOptions) =>
-      api.startImport(salonId, buildUpload(file, options), UPLOAD_OPTIONS),
+      api.startImport(salonId, buildUpload(file, options), SLOW_REQUEST_OPTIONS),
   });
 }
 
@@ -80,5 +81,25 @@ export function useImportProgress(startedImport: ImportResponse) {
     queryFn: () => api.getImport(salonId, startedImport.id),
     initialData: startedImport,
     refetchInterval: ({ state: { data } }) => data && isImportRunning(data) && POLL_INTERVAL_MS,
+  });
+}
+
+export function useImports() {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return usePagedQuery({
+    queryKey: ['imports', salonId],
+    fetchPage: (cursor) => api.listImports(salonId, { cursor, limit: HISTORY_PAGE_SIZE }),
+    refetchInterval: HISTORY_POLL_INTERVAL_MS,
+  });
+}
+
+export function useUndoImport(importId: string) {
+  const { api, queryClient } = useDependencies();
+  const { salonId } = useEmployment();
+  return useMutation({
+    mutationFn: () => api.undoImport(salonId, importId, SLOW_REQUEST_OPTIONS),
+    onSuccess: (memberImport) =>
+      queryClient.setQueryData(['import', salonId, importId], memberImport),
   });
 }

@@ -1,6 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { convertToApiError } from '../../api/ApiError';
 import type {
+  CardCorrectionRequest,
   GuestRequest,
   MemberNoteRequest,
   MemberResponse,
@@ -38,7 +40,7 @@ export function useMember(userId: string) {
 }
 
 /** Caches the member in the response, so that their page opens without a request. */
-function useMemberMutation<Input>(
+function useMemberMutation<Input = void>(
   sendRequest: (salonId: string, input: Input) => Promise<MemberResponse>,
 ) {
   const { queryClient } = useDependencies();
@@ -88,6 +90,30 @@ export function useLinkGuest(guestId: string) {
   return useMemberMutation((salonId, shortCode: string) =>
     sendOnce((options) => api.linkGuest(salonId, guestId, { shortCode }, options)),
   );
+}
+
+export function useDeleteGuest(guestId: string) {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return useMutation({
+    mutationFn: () =>
+      api.deleteGuest(salonId, guestId).catch((error: unknown) => {
+        // An earlier attempt whose reply was lost has already deleted the guest.
+        if (convertToApiError(error).code !== 'not_found') throw error;
+      }),
+  });
+}
+
+export function useCorrectImportedCard(cardId: string) {
+  const { api } = useDependencies();
+  return useMemberMutation((salonId, request: CardCorrectionRequest) =>
+    api.correctImportedCard(salonId, cardId, request),
+  );
+}
+
+export function useCloseImportedCard(cardId: string) {
+  const { api } = useDependencies();
+  return useMemberMutation((salonId) => api.closeImportedCard(salonId, cardId));
 }
 
 const MIN_RENEWAL_DELAY_MS = 2_000;

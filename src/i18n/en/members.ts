@@ -1,7 +1,6 @@
 export const members = {
-  guest: 'Guest',
+  guest: 'No app',
   accountHolder: 'Member',
-  phoneSuffix: 'ends\u00A0{{suffix}}',
   visitedOn: 'visited {{date}}',
   possibleDuplicate: 'possible duplicate',
   search: {
@@ -70,14 +69,37 @@ export const members = {
     instruction: 'Point the camera at the member code in the customer’s Plait app.',
   },
   link: {
-    title: 'Move to an account',
+    title: 'Link to their app',
     summary: 'Scan their member code to move cards and history',
     instruction: 'Ask {{name}} to open Plait and show you their member code.',
-    confirmTitle: 'Move to {{name}}’s account?',
+    confirmTitle: 'Link to {{name}}’s app?',
     confirmMessage:
-      'The service cards, bills and visits of the guest {{guestName}} will belong to {{name}}, who then confirms each use on their own phone. This can’t be undone.',
-    confirm: 'Move guest',
-    done: 'Moved to {{name}}’s account',
+      'The service cards, bills and visits of the guest {{guestName}} will belong to {{name}}, who then confirms each use on their own phone. The name and phone you entered stay in the note. This can’t be undone.',
+    confirm: 'Link guest',
+    done: 'Linked to {{name}}’s app',
+    cashierRequired:
+      'This guest has prepaid visits, so only a cashier can link them to their app or merge them.',
+  },
+  delete: {
+    action: 'Delete this guest',
+    title: 'Delete {{name}}?',
+    message:
+      'Their name, phone and note are erased. Their bills stay in your reports, without a name. This can’t be undone.',
+    messageWithCards:
+      'Their imported cards are closed, with any visits left. Their name, phone and note are erased, and their bills stay without a name. This can’t be undone.',
+    confirm: 'Delete guest',
+    done: '{{name}} deleted',
+  },
+  importedCard: {
+    correct: 'Correct this imported card',
+    subtitle_one: 'An imported card, now with {{count}} visit left',
+    subtitle_other: 'An imported card, now with {{count}} visits left',
+    saved: 'Card saved',
+    close: 'Close the card',
+    closeTitle: 'Close this card?',
+    closeMessage_one: 'Its last visit can no longer be used. This can’t be undone.',
+    closeMessage_other: 'Its {{count}} visits can no longer be used. This can’t be undone.',
+    closed: 'Card closed',
   },
   merge: {
     title: 'Merge guests',

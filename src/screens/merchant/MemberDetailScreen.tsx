@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MemberResponse } from '../../api/generated';
-import { GuestActions } from '../../components/members/GuestActions';
+import { DeleteGuestButton, GuestActions } from '../../components/members/GuestActions';
 import { MemberHairProfile } from '../../components/members/hairProfile/MemberHairProfile';
 import { MemberCard, MemberNote } from '../../components/members/MemberCard';
 import { MemberCardsAndCoupons } from '../../components/members/MemberCardsAndCoupons';
@@ -25,15 +25,7 @@ export function MemberDetailScreen({ navigation, route }: RootScreenProps<'Membe
   return (
     <MemberLoader userId={userId} title={title}>
       {(member) => (
-        <Screen
-          header={
-            <StackHeader
-              title={member.isGuest ? t('members.guest') : title}
-              trailing={editButton}
-            />
-          }
-          isScrollable={false}
-        >
+        <Screen header={<StackHeader title={title} trailing={editButton} />} isScrollable={false}>
           <MemberOrderList
             key={userId}
             userId={userId}
@@ -58,6 +50,7 @@ function MemberOverview({ member }: { member: MemberResponse }) {
       {!member.isGuest && <MemberHairProfile userId={member.userId} />}
       <MemberCardsAndCoupons member={member} />
       {member.isGuest && <GuestActions guest={member} />}
+      {member.canDelete && <DeleteGuestButton guest={member} />}
     </>
   );
 }

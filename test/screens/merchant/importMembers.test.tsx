@@ -5,37 +5,58 @@ import { advanceTime, pressButton, pressElement, renderApp } from '../../support
 import { ownerUser } from '../../support/users';
 
 const PREVIEW_ROUTE = 'POST /salons/salon-1/imports/preview';
+const HISTORY_ROUTE = 'GET /salons/salon-1/imports';
 const STATUS_ROUTE = 'GET /salons/salon-1/imports/import-1';
 
 const file = { uri: 'file:///clients.csv', name: 'clients.csv', uploadPart: 'Inès', sizeBytes: 5 };
-const counts = { guestCount: 1, cardCount: 0, skippedCount: 0, refusedCount: 0 };
+const counts = {
+  guestCount: 1,
+  cardCount: 0,
+  skippedCount: 0,
+  refusedCount: 0,
+  createdCount: 1,
+  addedCount: 0,
+  layoutCount: 0,
+};
 const runningImport = {
   ...counts,
   id: 'import-1',
   status: 'reading',
   rowCount: 1,
-  readRowCount: 0,
+  fileName: 'clients.csv',
+  updatedAt: '2027-01-09T10:00:00Z',
 };
 const preview = {
   ...counts,
   sheetName: null,
-  isHeaderRecognized: true,
+  sheetNames: [],
+  codePage: null,
+  spellings: [],
+  headerRowNumber: 1,
+  headerCandidates: [{ rowNumber: 1, text: 'Nom' }],
+  cardDifferenceCount: 0,
+  cardDifferences: [],
   columns: [{ header: 'Client', example: 'Inès', field: 'name', isCashBalance: false }],
   ambiguousDate: null,
   unknownServiceNames: [],
-  createdCount: 1,
   possibleDuplicateCount: 0,
-  createdRows: [{ rowNumber: 2, name: 'Inès', phone: null, note: '', card: null }],
+  createdRows: [
+    { rowNumber: 2, name: 'Inès', phone: null, note: '', card: null, isExistingMember: false },
+  ],
   skippedRows: [],
   refusedRows: [],
 };
 
-async function chooseFile(pickDocument = async () => file) {
+async function chooseFile(pickDocument = async () => file, previewFields = {}) {
   const app = await renderApp({
     user: ownerUser,
     route: ['ImportMembers'],
     documentPicker: { pickDocument },
-    replies: { [PREVIEW_ROUTE]: preview, 'POST /salons/salon-1/imports': runningImport },
+    replies: {
+      [HISTORY_ROUTE]: { items: [], nextCursor: null },
+      [PREVIEW_ROUTE]: { ...preview, ...previewFields },
+      'POST /salons/salon-1/imports': runningImport,
+    },
   });
   await pressButton('Choose a file');
   return app;
@@ -99,4 +120,50 @@ it('returns to the preview after a failed import without uploading the file agai
 
   expect(await screen.findByRole('button', { name: 'Confirm import' })).toBeEnabled();
   expect(server.getRequests(PREVIEW_ROUTE)).toHaveLength(1);
+});
+
+it('discards column corrections when the header row changes', async () => {
+  const { server } = await chooseFile();
+  await pressButton(/Client/);
+  await pressElement('radio', /Ignored/);
+  server.replies[PREVIEW_ROUTE] = { ...preview, headerRowNumber: null };
+
+  await pressButton(/Header row/);
+  await pressElement('radio', /None/);
+
+  await screen.findByText('The first row is a client.');
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
+});
+
+it('names both counts of a card that differs from the imported one', async () => {
+  const card = { serviceName: 'Cut', usesLeft: 8, expiresAt: null };
+  const difference = {
+    rowNumber: 2,
+    name: 'Inès',
+    card,
+    currentUsesLeft: 10,
+    currentExpiresAt: null,
+  };
+  await chooseFile(undefined, { cardDifferenceCount: 1, cardDifferences: [difference] });
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText(/Row 2: 8 × Cut\sIn Plait: 10 × Cut/)).toBeOnTheScreen();
+});
+
+it('says what an undo removed and kept', async () => {
+  const finishedImport = { ...runningImport, status: 'succeeded', guestCount: 3, canUndo: true };
+  const { server } = await confirmImport(finishedImport);
+  await pressButton('Undo this import');
+  server.replies[STATUS_ROUTE] = server.replies['POST /salons/salon-1/imports/import-1/undo'] = {
+    ...finishedImport,
+    canUndo: false,
+    undoneAt: '2027-01-09T10:05:00Z',
+    removedGuestCount: 2,
+    removedCardCount: 0,
+  };
+
+  await pressButton('Undo import');
+
+  expect(await screen.findByText(/Removed 2 guests .* Kept 1 guest/)).toBeOnTheScreen();
 });

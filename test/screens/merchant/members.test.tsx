@@ -21,6 +21,7 @@ const member = {
   serviceCards: [],
   coupons: [],
   possibleDuplicates: [],
+  correctableCardIds: [],
 };
 
 function buildCodeReply(shortCode) {
@@ -49,7 +50,7 @@ async function confirmLink(reply) {
   });
   await fillField('Member code', 'aaaa 2222');
   await pressButton('Continue');
-  await pressButton('Move guest');
+  await pressButton('Link guest');
   return app;
 }
 
@@ -118,7 +119,7 @@ it('repeats a timed-out move with the same idempotency key', async () => {
   const { server } = await confirmLink(TIMEOUT_REPLY);
   await screen.findByText(/took too long/);
 
-  await pressButton('Move guest');
+  await pressButton('Link guest');
 
   const [first, second] = server.getRequests(LINK_ROUTE);
   expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);

@@ -76,7 +76,7 @@ def _expand_number(text: str) -> str:
 def parse_uses(text: str) -> int:
     if not text:
         raise InvalidRowError(RowRefusalReason.MISSING_USES)
-    whole_number = _USES.fullmatch(text)
+    whole_number = _USES.fullmatch(_expand_number(text))
     if whole_number is None or int(whole_number[1]) > MAX_CARD_USES:
         raise InvalidRowError(RowRefusalReason.INVALID_USES, text)
     return int(whole_number[1])

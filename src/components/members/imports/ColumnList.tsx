@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from './ChoiceRow';
 import { type ImportColumnResponse, ImportField } from '../../../api/generated';
-import { Badge, ListRow, RowGroup } from '../../ui';
+import { RowGroup } from '../../ui';
 
 const MULTI_COLUMN_FIELDS: (ImportField | null)[] = ['phone', 'note'];
 
@@ -18,6 +18,8 @@ export function ColumnList({ columns, fields, onChange }: ColumnListProps) {
   const options = Object.values(ImportField).map((field) => ({
     value: field,
     label: t(`imports.fields.${field}`),
+    detail:
+      field === 'note' || field === 'client_id' ? t(`imports.fieldDetails.${field}`) : undefined,
   }));
 
   function assignField(columnIndex: number, assignedField: ImportField | null) {
@@ -31,27 +33,17 @@ export function ColumnList({ columns, fields, onChange }: ColumnListProps) {
 
   return (
     <RowGroup>
-      {columns.map(({ header, example, isCashBalance }, index) =>
-        isCashBalance ? (
-          <ListRow
-            key={index}
-            title={header}
-            subtitle={t('imports.columns.cashBalance')}
-            trailing={<Badge tone="warning" label={t('imports.columns.neverImported')} />}
-          />
-        ) : (
-          <ChoiceRow
-            key={index}
-            title={header || t('imports.columns.unnamed', { number: index + 1 })}
-            subtitle={example || t('imports.columns.noExample')}
-            question={t('imports.columns.question')}
-            options={options}
-            emptyLabel={t('imports.columns.ignored')}
-            value={fields[index] ?? null}
-            onChange={(field) => assignField(index, field)}
-          />
-        ),
-      )}
+      {columns.map(({ header, example }, index) => (
+        <ChoiceRow
+          key={index}
+          title={header || t('imports.columns.unnamed', { number: index + 1 })}
+          subtitle={example || t('imports.columns.noExample')}
+          question={t('imports.columns.question')}
+          options={[...options, { value: null, label: t('imports.columns.ignored') }]}
+          value={fields[index] ?? null}
+          onChange={(field) => assignField(index, field)}
+        />
+      ))}
     </RowGroup>
   );
 }

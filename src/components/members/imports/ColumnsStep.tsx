@@ -2,20 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ColumnList } from './ColumnList';
+import { FileSettings } from './FileSettings';
 import type { ImportDraft } from './ImportQuestions';
 import type { ImportField } from '../../../api/generated';
 import { SubmitButton } from '../../forms/SubmitButton';
 import { UnsavedChangesGuard } from '../../forms/UnsavedChangesGuard';
-import {
-  Banner,
-  Button,
-  GroupHeading,
-  ListRow,
-  RowGroup,
-  Screen,
-  StackHeader,
-  SwitchRow,
-} from '../../ui';
+import { Banner, GroupHeading, Screen, StackHeader } from '../../ui';
 
 const NAME_FIELDS: ImportField[] = ['name', 'first_name', 'last_name'];
 
@@ -27,7 +19,7 @@ interface ColumnsStepProps {
 
 export function ColumnsStep({ draft, onPickFile, onContinue }: ColumnsStepProps) {
   const { t } = useTranslation();
-  const { file, options, preview, isUpdating, updateOptions } = draft;
+  const { options, preview, isUpdating, updateOptions } = draft;
   // Corrections stay here until Continue, because each change of options uploads the file.
   const [correctedFields, setCorrectedFields] = useState(options.fields);
   const fields = correctedFields ?? preview.columns.map((column) => column.field);
@@ -53,22 +45,7 @@ export function ColumnsStep({ draft, onPickFile, onContinue }: ColumnsStepProps)
         </>
       }
     >
-      <RowGroup>
-        <ListRow
-          icon="document-text-outline"
-          title={file.name}
-          subtitle={preview.sheetName && t('imports.columns.sheet', { name: preview.sheetName })}
-          trailing={<Button variant="link" label={t('imports.change')} onPress={onPickFile} />}
-        />
-        {!preview.isHeaderRecognized && (
-          <SwitchRow
-            title={t('imports.columns.hasHeader')}
-            subtitle={t('imports.columns.hasHeaderDetail')}
-            value={options.hasHeader ?? true}
-            onChange={(hasHeader) => updateOptions({ hasHeader })}
-          />
-        )}
-      </RowGroup>
+      <FileSettings draft={draft} onPickFile={onPickFile} />
       <GroupHeading title={t('imports.columns.heading')} />
       <ColumnList columns={preview.columns} fields={fields} onChange={setCorrectedFields} />
       <UnsavedChangesGuard hasUnsavedChanges={Boolean(correctedFields ?? options.serviceIds)} />

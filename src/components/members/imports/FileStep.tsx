@@ -1,17 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { ImportHistory } from './ImportHistory';
 import { useShareImportTemplate } from '../../../hooks/queries/imports';
 import { SubmitButton } from '../../forms/SubmitButton';
-import {
-  Badge,
-  Button,
-  GradientCard,
-  ListRow,
-  RowGroup,
-  Screen,
-  StackHeader,
-  Text,
-} from '../../ui';
+import { Badge, Button, Card, ListRow, RowGroup, Screen, StackHeader, Text } from '../../ui';
 
 const EXPLANATIONS = [
   { name: 'guests', icon: 'people-outline' },
@@ -39,13 +31,14 @@ export function FileStep({ isPicking, onPickFile }: FileStepProps) {
         />
       }
     >
-      <GradientCard>
-        <Text role="heading" variant="title" color="onPrimary">
+      <Card>
+        <Text role="heading" variant="title">
           {t('imports.start.heading')}
         </Text>
-        <Text color="onGradientMuted">{t('imports.start.introduction')}</Text>
-        <Badge tone="onGradient" label={t('imports.start.limits')} />
-      </GradientCard>
+        <Text color="textMuted">{t('imports.start.introduction')}</Text>
+        <Badge label={t('imports.start.limits')} />
+      </Card>
+      <ImportHistory />
       <RowGroup>
         {EXPLANATIONS.map(({ name, icon }) => (
           <ListRow

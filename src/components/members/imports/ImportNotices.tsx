@@ -4,12 +4,14 @@ import type { ImportPreviewResponse } from '../../../api/generated';
 import { Banner } from '../../ui';
 
 export function ImportNotices({
-  preview: { columns, possibleDuplicateCount },
+  preview: { columns, possibleDuplicateCount, unreadablePhoneCount, cardDifferenceCount },
 }: {
   preview: ImportPreviewResponse;
 }) {
   const { t } = useTranslation();
-  const balanceColumn = columns.find((column) => column.isCashBalance);
+  const balanceColumn = columns.find(
+    ({ isCashBalance, field }) => isCashBalance && field !== 'note',
+  );
   const ignoredHeaders = columns
     .filter(({ header, field, isCashBalance }) => header && !field && !isCashBalance)
     .map((column) => column.header);
@@ -20,7 +22,12 @@ export function ImportNotices({
         <Banner
           tone="warning"
           icon="wallet-outline"
-          message={t('imports.preview.cashBalance', { header: balanceColumn.header })}
+          message={t(
+            balanceColumn.field === 'uses_left'
+              ? 'imports.preview.cashAsVisits'
+              : 'imports.preview.cashBalance',
+            { header: balanceColumn.header },
+          )}
         />
       )}
       {ignoredHeaders.length > 0 && (
@@ -33,6 +40,19 @@ export function ImportNotices({
         <Banner
           icon="git-merge-outline"
           message={t('imports.preview.duplicates', { count: possibleDuplicateCount })}
+        />
+      )}
+      {unreadablePhoneCount > 0 && (
+        <Banner
+          icon="call-outline"
+          message={t('imports.preview.unreadablePhones', { count: unreadablePhoneCount })}
+        />
+      )}
+      {cardDifferenceCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="albums-outline"
+          message={t('imports.preview.differences', { count: cardDifferenceCount })}
         />
       )}
     </>

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from './ChoiceRow';
+import { ChoiceList, ChoiceRow } from './ChoiceRow';
 import type { ImportOptions, ImportPreviewResponse } from '../../../api/generated';
 import { useSalonServices } from '../../../hooks/queries/services';
 import type { PickedDocument } from '../../../types/files';
 import { formatDate } from '../../../utils/dates';
-import { OptionGroup } from '../../domain/Options';
-import { GroupHeading, OptionRow, RowGroup } from '../../ui';
+import { GroupHeading, RowGroup } from '../../ui';
 
 export function DateOrderQuestion({ draft }: { draft: ImportDraft }) {
   const { t } = useTranslation();
@@ -19,17 +18,38 @@ export function DateOrderQuestion({ draft }: { draft: ImportDraft }) {
     { dateOrder: 'month_first', date: ambiguousDate.monthFirst },
   ] as const;
   return (
-    <OptionGroup title={question}>
-      {readings.map(({ dateOrder, date }) => (
-        <OptionRow
-          key={dateOrder}
-          title={formatDate(date, 'd MMMM yyyy')}
-          subtitle={t(`imports.dates.${dateOrder}`)}
-          isSelected={draft.options.dateOrder === dateOrder}
-          onPress={() => draft.updateOptions({ dateOrder })}
-        />
-      ))}
-    </OptionGroup>
+    <>
+      <GroupHeading title={question} />
+      <ChoiceList
+        question={question}
+        options={readings.map(({ dateOrder, date }) => ({
+          value: dateOrder,
+          label: formatDate(date, 'd MMMM yyyy'),
+          detail: t(`imports.dates.${dateOrder}`),
+        }))}
+        value={draft.options.dateOrder ?? null}
+        onChange={(dateOrder) => draft.updateOptions({ dateOrder })}
+      />
+    </>
+  );
+}
+
+export function SpellingQuestion({ draft }: { draft: ImportDraft }) {
+  const { t } = useTranslation();
+  const { spellings, codePage } = draft.preview;
+  if (spellings.length < 2) return null;
+
+  return (
+    <RowGroup>
+      <ChoiceRow
+        title={t('imports.spelling.title')}
+        subtitle={t('imports.spelling.detail')}
+        question={t('imports.spelling.question')}
+        options={spellings.map((spelling) => ({ value: spelling.codePage, label: spelling.text }))}
+        value={codePage}
+        onChange={(chosenCodePage) => draft.updateOptions({ codePage: chosenCodePage })}
+      />
+    </RowGroup>
   );
 }
 
@@ -56,8 +76,10 @@ export function ServiceQuestions({ draft }: { draft: ImportDraft }) {
             title={name || t('imports.services.unnamed')}
             subtitle={t('imports.services.inFile')}
             question={t('imports.services.question')}
-            options={services.map((service) => ({ value: service.id, label: service.name }))}
-            emptyLabel={t('imports.services.unmatched')}
+            options={[
+              ...services.map((service) => ({ value: service.id, label: service.name })),
+              { value: null, label: t('imports.services.unmatched') },
+            ]}
             value={serviceIds.get(name) ?? null}
             onChange={(serviceId) => matchService(name, serviceId)}
           />
@@ -75,4 +97,5 @@ export interface ImportDraft {
   /** True while `preview` still describes the previous `options`. */
   isUpdating: boolean;
   updateOptions: (changes: ImportOptions) => void;
+  replaceOptions: (options: ImportOptions) => void;
 }

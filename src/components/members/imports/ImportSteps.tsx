@@ -33,7 +33,11 @@ export function ImportSteps({ file, onPickFile }: ImportStepsProps) {
             tone="danger"
             title={t('imports.unusable', { fileName: file.name })}
             message={error.message}
-            action={{ label: t('imports.chooseAnother'), onPress: onPickFile }}
+            action={
+              options.sheetName
+                ? { label: t('imports.chooseAnotherSheet'), onPress: () => setOptions({}) }
+                : { label: t('imports.chooseAnother'), onPress: onPickFile }
+            }
           />
         ) : (
           <QueryFallback query={previewQuery} />
@@ -57,6 +61,7 @@ export function ImportSteps({ file, onPickFile }: ImportStepsProps) {
     preview,
     isUpdating: previewQuery.isPlaceholderData,
     updateOptions: (changes: ImportOptions) => setOptions({ ...options, ...changes }),
+    replaceOptions: setOptions,
   };
   return areColumnsConfirmed ? (
     <PreviewStep
@@ -66,6 +71,7 @@ export function ImportSteps({ file, onPickFile }: ImportStepsProps) {
     />
   ) : (
     <ColumnsStep
+      key={`${preview.sheetName} ${preview.headerRowNumber}`}
       draft={draft}
       onPickFile={onPickFile}
       onContinue={() => setAreColumnsConfirmed(true)}

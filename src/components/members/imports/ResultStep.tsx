@@ -1,15 +1,17 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator } from 'react-native';
 
 import { ImportCountsCard } from './ImportCountsCard';
-import { ImportProgress } from './ImportProgress';
 import { ImportRowList } from './ImportRowList';
+import { IssueRow } from './ImportRows';
+import { describeUndo, UndoImportButton } from './UndoImportButton';
 import type { ImportPreviewResponse, ImportResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { useImportProgress } from '../../../hooks/queries/imports';
+import { useColors } from '../../../theme';
 import { StaleDataBanner } from '../../states/QueryStatus';
-import { Banner, Button, Screen, StackHeader, StatusMessage } from '../../ui';
+import { Banner, Button, Column, Screen, StackHeader, StatusMessage } from '../../ui';
 
 interface ResultStepProps {
   startedImport: ImportResponse;
@@ -19,33 +21,51 @@ interface ResultStepProps {
 
 export function ResultStep({ startedImport, preview, onRetry }: ResultStepProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const navigation = useRootNavigation();
   const importQuery = useImportProgress(startedImport);
-  const { status } = importQuery.data;
+  const memberImport = importQuery.data;
+  const status = memberImport.undoneAt ? 'undone' : memberImport.status;
   const title = t(`imports.status.${status}`);
   const header = <StackHeader title={t('imports.title')} />;
+  const footer = (
+    <Column gap="xs">
+      <Button label={t('common.done')} onPress={navigation.goBack} />
+      {memberImport.canUndo && (
+        <UndoImportButton memberImport={memberImport} label={t('imports.undo.long')} />
+      )}
+    </Column>
+  );
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
+  if (status === 'undone') {
+    return (
+      <Screen header={header} footer={footer}>
+        <StatusMessage
+          icon="arrow-undo-outline"
+          title={title}
+          message={describeUndo(memberImport)}
+        />
+      </Screen>
+    );
+  }
   if (status === 'succeeded') {
     return (
-      <Screen
-        header={header}
-        footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
-        isScrollable={false}
-      >
-        <ImportRowList preview={preview} outcome="refused">
-          <StatusMessage
-            icon="checkmark"
-            tone="success"
-            title={title}
-            message={t('imports.result.next')}
-          />
-          <ImportCountsCard label={t('imports.result.summary')} counts={importQuery.data} />
-          {preview.refusedCount > 0 && (
+      <Screen header={header} footer={footer} isScrollable={false}>
+        <ImportRowList
+          rows={preview.refusedRows}
+          totalCount={preview.refusedCount}
+          renderRow={(issue) => <IssueRow issue={issue} />}
+        >
+          <Banner tone="success" message={title} />
+          <ImportCountsCard label={t('imports.result.summary')} counts={memberImport} />
+          {preview.refusedCount > 0 ? (
             <Banner tone="warning" message={t('imports.result.refused')} />
+          ) : (
+            <Banner icon="phone-portrait-outline" message={t('imports.result.next')} />
           )}
         </ImportRowList>
       </Screen>
@@ -63,8 +83,12 @@ export function ResultStep({ startedImport, preview, onRetry }: ResultStepProps)
           action={{ label: t('imports.result.backToPreview'), onPress: onRetry }}
         />
       ) : (
-        <StatusMessage icon="people-outline" title={title} message={t('imports.result.running')}>
-          <ImportProgress memberImport={importQuery.data} />
+        <StatusMessage
+          icon="people-outline"
+          title={title}
+          message={t('imports.result.running', { count: memberImport.rowCount })}
+        >
+          <ActivityIndicator aria-label={title} color={colors.accent} />
         </StatusMessage>
       )}
     </Screen>
