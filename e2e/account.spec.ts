@@ -6,7 +6,15 @@ import {
   pressButton,
   selectOption,
 } from './support/actions';
-import { callApi, createCustomer, createSalon, joinQueue, PIN } from './support/api';
+import {
+  callApi,
+  createCustomer,
+  createSalon,
+  generateEmail,
+  getEmailedCode,
+  joinQueue,
+  PIN,
+} from './support/api';
 import { expect, test } from './support/fixtures';
 
 async function openMeTab(openApp, account) {
@@ -87,6 +95,39 @@ test('a customer requests a refund and deletes their account in one flow', async
   ).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   await expect(callApi(customer, 'GET /me')).rejects.toThrow('401');
+});
+
+test('a deletion whose response is lost is still confirmed', async ({ openApp }) => {
+  const page = await openMeTab(openApp, await createCustomer());
+  await findText(page, 'Delete account').click();
+  await pressButton(page, 'Delete my account');
+  await page.route(
+    '**/me/deletion',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  await enterPin(page, PIN);
+
+  await expect(findText(page, 'Your account has been deleted.')).toBeVisible();
+});
+
+test('a customer changes their email address with a code and the PIN', async ({ openApp }) => {
+  const page = await openMeTab(openApp, await createCustomer());
+  const email = generateEmail();
+
+  await findText(page, 'Change email address').click();
+  await fillField(page, 'New email address', email);
+  await pressButton(page, 'Send code');
+  await page.getByLabel('6-digit code').waitFor();
+  await fillField(page, '6-digit code', await getEmailedCode(email));
+  await pressButton(page, 'Change address');
+  await enterPin(page, PIN);
+
+  await expect(findText(page, email)).toBeVisible();
 });
 
 test('the privacy policy opens without signing in', async ({ openApp }) => {

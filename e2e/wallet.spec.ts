@@ -120,7 +120,7 @@ test('a cancelled top-up code is refused', { tag: '@counter' }, async ({ openApp
   await pressRow(customerPage, '€50.00 top-up waiting');
   await pressButton(customerPage, 'Cancel top-up');
   await pressButton(customerPage.getByRole('dialog'), 'Cancel top-up');
-  await findText(customerPage, 'Top-up not completed').waitFor();
+  await findText(customerPage, 'Top-up cancelled').waitFor();
   const cashierPage = await openApp(salon.owner);
   await openCounterTopup(cashierPage);
   await submitTopupCode(cashierPage, code);

@@ -1,5 +1,20 @@
-import { fillField, findText, openTab, pressButton, selectOption } from '../support/actions';
-import { callApi, createOrder, createCustomer, createSalon, joinQueue, PIN } from '../support/api';
+import {
+  enterPin,
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../support/actions';
+import {
+  callApi,
+  createOrder,
+  createCustomer,
+  createSalon,
+  generateEmail,
+  joinQueue,
+  PIN,
+} from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
@@ -32,6 +47,21 @@ test('Me and the profile form', async ({ openApp }) => {
   await pressButton(page, 'Cancel');
   await findText(page, 'Sign out other devices').click();
   await captureScreen(page, 'account/other-devices-offline');
+});
+
+test('change of email address', async ({ openApp }) => {
+  const page = await openApp(await createCustomer());
+  await openTab(page, 'Me');
+  await findText(page, 'Change email address').click();
+  await captureScreen(page, 'account/change-email');
+
+  await fillField(page, 'New email address', generateEmail());
+  await pressButton(page, 'Send code');
+  await fillField(page, '6-digit code', '000000000000');
+  await pressButton(page, 'Change address');
+  await enterPin(page, PIN);
+  await findText(page, 'That code is wrong or has expired.').waitFor();
+  await captureScreen(page, 'account/change-email-invalid-code');
 });
 
 test('hair profile', async ({ openApp }) => {
@@ -81,6 +111,8 @@ test('account deletion', async ({ openApp }) => {
     validTo: '2099-12-31',
   });
   await callApi(customer, `POST /coupons/${coupon.id}/claim`);
+  await callApi(customer, 'POST /wallet/refund-requests', { pin: PIN });
+  await callApi(customer, 'POST /wallet/topup', { amountCents: 5_000 });
   const page = await openApp(customer);
 
   await openTab(page, 'Me');

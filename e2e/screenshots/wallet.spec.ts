@@ -128,5 +128,5 @@ test('top-up code', { tag: '@counter' }, async ({ openApp }) => {
   await pressButton(page, 'Cancel top-up');
   await captureAfterText(page, 'Keep the code', 'wallet/topup-cancel');
   await pressButton(page, 'Cancel top-up');
-  await captureAfterText(page, 'Top-up not completed', 'wallet/topup-failed');
+  await captureAfterText(page, 'Top-up cancelled', 'wallet/topup-cancelled');
 });

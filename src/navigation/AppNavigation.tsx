@@ -35,7 +35,6 @@ export function AppNavigation() {
       session.state.subscribe(({ userId, forcedSignOut }, previous) => {
         if (userId || !previous.userId) return;
         if (forcedSignOut) savedRoutes.saveRoutes(navigationRef.getRootState(), forcedSignOut);
-        else savedRoutes.clearRoutes();
         void storedValues.setState({}, true);
         queryClient.clear();
       }),

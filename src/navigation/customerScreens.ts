@@ -1,3 +1,4 @@
+import { ChangeEmailScreen } from '../screens/customer/ChangeEmailScreen';
 import { DeleteAccountScreen } from '../screens/customer/DeleteAccountScreen';
 import { EditHairProfileScreen } from '../screens/customer/EditHairProfileScreen';
 import { EditProfileScreen } from '../screens/customer/EditProfileScreen';
@@ -19,6 +20,7 @@ import { WithdrawalStatusScreen } from '../screens/customer/WithdrawalStatusScre
 import type { CustomerRoutes, ScreenTable } from '../types/navigation';
 
 export const customerScreens: ScreenTable<keyof CustomerRoutes> = {
+  ChangeEmail: { component: ChangeEmailScreen, access: 'account' },
   DeleteAccount: { component: DeleteAccountScreen, access: 'account' },
   EditHairProfile: { component: EditHairProfileScreen, access: 'account' },
   EditProfile: { component: EditProfileScreen, access: 'account' },

@@ -29,6 +29,7 @@ export type MerchantTabRoutes = {
 };
 
 export type CustomerRoutes = {
+  ChangeEmail: undefined;
   DeleteAccount: undefined;
   EditHairProfile: undefined;
   EditProfile: undefined;

@@ -31,9 +31,10 @@ export const emailSchema = z
   .toLowerCase()
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, i18n.t('common.validation.email'));
 
+/** The server sends 12 digits to an address for which many codes were requested. */
 export const emailCodeSchema = numericTextSchema
   .overwrite((code) => code.replace(/\s/g, ''))
-  .regex(/^\d{6}$/, i18n.t('common.validation.sixDigits'));
+  .regex(/^(\d{6}|\d{12})$/, i18n.t('common.validation.sixDigits'));
 
 export const optionalPhoneSchema = numericTextSchema
   .regex(/^$|^[+(\s]*(\d[()./\s-]*){6,15}$/, i18n.t('common.validation.phone'))

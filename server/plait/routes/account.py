@@ -40,4 +40,4 @@ def preview_account_deletion(user: CurrentUser, context: AppContextDep) -> Delet
 def delete_account(
     request: DeleteAccountRequest, user: CurrentUser, context: AppContextDep
 ) -> None:
-    account_deletion.delete_account(context, user_id=user.id, pin=request.pin)
+    account_deletion.delete_account(context, user_id=user.id, request=request)

@@ -1,5 +1,4 @@
 from functools import partial
-from operator import call
 
 import pytest
 from sqlalchemy import select
@@ -7,7 +6,7 @@ from sqlalchemy import select
 from plait.models.push import PushToken
 from plait.models.users import User
 from plait.models.voice import VoiceClip
-from plait.models.wallets import Wallet, Withdrawal
+from plait.models.wallets import Withdrawal
 from plait.services.accounts import auth
 from tests.support.accounts import delete_account, register_push_token
 from tests.support.audio import AAC_CLIP
@@ -26,21 +25,33 @@ def test_parallel_deletions_create_one_withdrawal(api, factory):
     assert len(factory.list_rows(Withdrawal)) == 1
 
 
-@pytest.mark.parametrize("repetition", range(5))
-def test_refund_racing_a_deletion_never_credits_a_closed_wallet(api, factory, salon, repetition):
-    customer = factory.create_customer(balance_cents=6000)
-    order = factory.create_order(salon, customer)
-    pay_order(api, customer, order.id)
-    requests = [
-        partial(delete_account, api, customer),
-        partial(refund_order, api, salon.owner, order.id),
-    ]
+@pytest.fixture
+def paid_order(api, factory, customer, order):
+    factory.credit_wallet(customer, 6000)
+    pay_order(api, customer, order.id).raise_for_status()
+    return order
 
-    responses = run_concurrently(call, requests)
 
-    wallet = factory.get_row(Wallet, customer.id)
-    assert count_outcomes(responses)["success"] == 1
-    assert wallet.balance_cents == (0 if wallet.closed_at else 6000)
+def test_refund_started_before_a_deletion_answers_account_deleted(
+    api, database, factory, salon, customer, paid_order
+):
+    with run_before_statement(database, "FROM wallets", partial(delete_account, api, customer)):
+        response = refund_order(api, salon.owner, paid_order.id)
+
+    assert (response.status_code, response.json().get("code")) == (409, "account_deleted")
+    assert factory.get_balance(customer) == 0
+
+
+def test_deletion_started_before_a_refund_answers_amount_changed(
+    api, database, factory, salon, customer, paid_order
+):
+    refund = partial(refund_order, api, salon.owner, paid_order.id)
+
+    with run_before_statement(database, "FROM users", refund):
+        response = delete_account(api, customer, expectedAmountCents=0)
+
+    assert count_outcomes([response]) == {"amount_changed": 1}
+    assert factory.get_balance(customer) == 6000
 
 
 def test_parallel_registrations_leave_a_token_with_one_user(api, factory):
@@ -84,8 +95,9 @@ def test_greeting_saved_during_a_deletion_is_not_kept(api, database, factory, sa
     stylist = factory.create_staff(salon)
 
     with run_before_statement(database, "FOR UPDATE", partial(delete_account, api, stylist)):
-        api.put(stylist, "/me/greeting", files={"file": AAC_CLIP})
+        response = api.put(stylist, "/me/greeting", files={"file": AAC_CLIP})
 
+    assert (response.status_code, response.json().get("code")) == (409, "account_deleted")
     assert factory.list_rows(VoiceClip) == []
 
 

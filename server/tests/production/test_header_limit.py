@@ -13,7 +13,7 @@ def server(migrated_database):
 
 @pytest.mark.parametrize("prefix", sizes.HEADER_PREFIXES.values(), ids=sizes.HEADER_PREFIXES)
 def test_32_mib_outside_the_body_answers_400(server, prefix):
-    assert sizes.send_until_response(server, prefix.encode(), sizes.BLOCK) == 400
+    assert sizes.send_long_header(server, prefix) == 400
 
 
 def test_body_does_not_count_towards_the_header_limit(server):

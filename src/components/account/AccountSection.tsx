@@ -18,6 +18,11 @@ export function AccountSection() {
       <GroupHeading title={t('account.groups.account')} />
       <RowGroup>
         <ListRow
+          icon="mail-outline"
+          title={t('account.email.title')}
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
+        <ListRow
           icon="log-out-outline"
           title={t('account.signOut.action')}
           onPress={() => setOpenSheet('signOut')}

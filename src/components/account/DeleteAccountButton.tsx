@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DeletionPreviewResponse } from '../../api/generated';
@@ -7,42 +6,48 @@ import { formatMoney } from '../../utils/currency';
 import { ConfirmSheet } from '../forms/ConfirmSheet';
 import { SubmitButton } from '../forms/SubmitButton';
 import { PinSheet } from '../wallet/pin/PinSheet';
+import { useAmountConfirmation } from '../wallet/useAmountConfirmation';
 
-/** Confirms the deletion: with the payment password when there is a balance to refund. */
+/** Confirms the deletion, with the PIN when the account has one. */
 export function DeleteAccountButton({ preview }: { preview: DeletionPreviewResponse }) {
   const { t } = useTranslation();
   const deleteAccount = useDeleteAccount();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const closeSheet = () => setIsConfirming(false);
-  const hasBalance = preview.balanceCents > 0;
+  const { withdrawalCents, hasPin, blockers } = preview;
+  const { expectedAmountCents, errorMessage, openSheet, closeSheet, showError } =
+    useAmountConfirmation(withdrawalCents);
+  const isConfirming = expectedAmountCents !== null;
 
   return (
     <>
       <SubmitButton
         variant="danger"
-        label={t(hasBalance ? 'account.deletion.confirmWithRefund' : 'account.deletion.confirm')}
-        disabled={preview.blockers.length > 0}
-        errorMessage={isConfirming ? undefined : deleteAccount.error?.message}
-        onPress={() => setIsConfirming(true)}
+        label={t(
+          withdrawalCents ? 'account.deletion.confirmWithRefund' : 'account.deletion.confirm',
+        )}
+        disabled={blockers.length > 0}
+        errorMessage={errorMessage}
+        onPress={openSheet}
       />
-      {isConfirming && hasBalance && (
+      {isConfirming && hasPin && (
         <PinSheet
-          subtitle={t('account.deletion.pinSubtitle', {
-            amount: formatMoney(preview.balanceCents),
-          })}
-          onSubmit={(pin) => deleteAccount.mutateAsync({ pin })}
-          onError={closeSheet}
+          subtitle={
+            expectedAmountCents
+              ? t('account.deletion.pinSubtitle', { amount: formatMoney(expectedAmountCents) })
+              : t('account.deletion.pinSubtitleWithoutRefund')
+          }
+          onSubmit={(pin) => deleteAccount.mutateAsync({ pin, expectedAmountCents })}
+          onError={showError}
           onClose={closeSheet}
         />
       )}
-      {isConfirming && !hasBalance && (
+      {isConfirming && !hasPin && (
         <ConfirmSheet
           title={t('account.deletion.confirmTitle')}
           message={t('account.deletion.confirmMessage')}
           confirmLabel={t('account.deletion.confirm')}
           cancelLabel={t('account.deletion.keep')}
           isLoading={deleteAccount.isPending}
-          onConfirm={() => deleteAccount.mutate({}, { onError: closeSheet })}
+          onConfirm={() => deleteAccount.mutate({ expectedAmountCents }, { onError: showError })}
           onClose={closeSheet}
         />
       )}

@@ -6,7 +6,7 @@ import { useProfile } from '../../hooks/queries/profile';
 import { radii, sizes } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { QueryContent } from '../states/QueryContent';
-import { Badge, Button, Column, GradientCard, InitialsCircle, Row, Skeleton, Text } from '../ui';
+import { Avatar, Badge, Button, Card, Column, Row, Skeleton, Text } from '../ui';
 
 const SKELETON_HEIGHT = 152;
 
@@ -17,14 +17,14 @@ export function ProfileCard({ jobTitle }: { jobTitle?: string }) {
   return (
     <QueryContent
       query={useProfile()}
-      skeleton={<Skeleton height={SKELETON_HEIGHT} borderRadius={radii.gradientCard} />}
+      skeleton={<Skeleton height={SKELETON_HEIGHT} borderRadius={radii.card} />}
     >
       {(user) => (
-        <GradientCard>
+        <Card>
           <ContactDetails user={user} />
           <Row wrap justify="space-between">
             <Badge
-              tone="onGradient"
+              tone="neutral"
               label={
                 jobTitle ??
                 t('account.profile.memberSince', { month: formatDate(user.createdAt, 'MMM yyyy') })
@@ -32,13 +32,13 @@ export function ProfileCard({ jobTitle }: { jobTitle?: string }) {
             />
             <Button
               isCompact
-              variant="onGradient"
+              variant="secondary"
               icon="create-outline"
               label={t('account.profile.edit')}
               onPress={() => navigation.navigate('EditProfile')}
             />
           </Row>
-        </GradientCard>
+        </Card>
       )}
     </QueryContent>
   );
@@ -47,19 +47,15 @@ export function ProfileCard({ jobTitle }: { jobTitle?: string }) {
 function ContactDetails({ user }: { user: UserResponse }) {
   return (
     <Row>
-      <InitialsCircle name={user.displayName} tone="onGradient" size={sizes.header} />
+      <Avatar personId={user.id} name={user.displayName} size={sizes.header} />
       <Column grow>
-        <Text variant="title" color="onPrimary" numberOfLines={2}>
+        <Text variant="title" numberOfLines={2}>
           {user.displayName}
         </Text>
-        <Text variant="secondary" color="onGradientMuted" numberOfLines={1}>
+        <Text variant="secondary" numberOfLines={1}>
           {user.email}
         </Text>
-        {user.phone ? (
-          <Text variant="secondary" color="onGradientMuted">
-            {user.phone}
-          </Text>
-        ) : null}
+        {user.phone ? <Text variant="secondary">{user.phone}</Text> : null}
       </Column>
     </Row>
   );

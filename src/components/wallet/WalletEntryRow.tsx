@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { WalletEntryResponse } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import type { ColorName, Tone } from '../../theme';
+import { assertNever } from '../../utils/assertNever';
 import { formatMoney, formatSignedMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
@@ -15,7 +16,7 @@ const STATUS_TONES = { pending: 'warning', failed: 'neutral' } as const;
 export function WalletEntryRow({ entry }: { entry: WalletEntryResponse }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { id, type, status, orderId, balanceAfterCents } = entry;
+  const { id, type, status, failureReason, orderId, balanceAfterCents } = entry;
   const balance = balanceAfterCents === null ? null : formatMoney(balanceAfterCents);
 
   function openReceipt() {
@@ -37,7 +38,10 @@ export function WalletEntryRow({ entry }: { entry: WalletEntryResponse }) {
           </Text>
           <Row gap="sm" wrap justify="flex-end">
             {status !== 'succeeded' && (
-              <Badge tone={STATUS_TONES[status]} label={t(`wallet.entry.${status}`)} />
+              <Badge
+                tone={STATUS_TONES[status]}
+                label={t(`wallet.entry.${failureReason ?? status}`)}
+              />
             )}
             {balance && (
               <Text variant="secondary" accessibilityLabel={t('wallet.entry.balance', { balance })}>
@@ -74,6 +78,8 @@ function describeEntry(
               status === 'succeeded' ? 'wallet.refund.paid.title' : 'wallet.refund.statusTitle',
             ),
           };
+    default:
+      return assertNever(type);
   }
 }
 

@@ -8,7 +8,6 @@ import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useWalletOverview } from '../../hooks/queries/wallet';
 import { formatMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
-import { PIN_RESET_LIMIT_CENTS } from '../../utils/pins';
 import { Banner, Button } from '../ui';
 
 /** The balance card, followed by whatever is pending or limited. */
@@ -17,7 +16,12 @@ export function WalletOverview({ summary }: { summary: SummaryResponse }) {
   const navigation = useRootNavigation();
   const overview = useWalletOverview();
   useRefetchOnFocus(overview);
-  const { savedCents = 0, pendingRefundCents = 0, limitedUntil } = overview.data ?? {};
+  const {
+    savedCents = 0,
+    pendingRefundCents = 0,
+    limitedUntil,
+    remainingPaymentCents,
+  } = overview.data ?? {};
 
   return (
     <>
@@ -54,7 +58,7 @@ export function WalletOverview({ summary }: { summary: SummaryResponse }) {
         <Banner
           icon="shield-checkmark-outline"
           message={t('wallet.limited', {
-            limit: formatMoney(PIN_RESET_LIMIT_CENTS),
+            amount: formatMoney(remainingPaymentCents ?? 0),
             time: formatDateTime(limitedUntil),
           })}
         />

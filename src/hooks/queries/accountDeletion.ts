@@ -19,9 +19,11 @@ export function useDeleteAccount() {
   const { api, session } = useDependencies();
   return useMutation({
     mutationFn: (request: DeleteAccountRequest) => api.deleteAccount(request),
-    onSuccess: async (_response, { pin }) => {
+    onSuccess: async (_response, { expectedAmountCents }) => {
       await session.clearCredentials('requested');
-      showSuccessToast(i18n.t(pin ? 'account.deletion.doneWithRefund' : 'account.deletion.done'));
+      showSuccessToast(
+        i18n.t(expectedAmountCents ? 'account.deletion.doneWithRefund' : 'account.deletion.done'),
+      );
     },
   });
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { getProfileQueryOptions } from './profile';
-import type { SignInRequest } from '../../api/generated';
+import type { ChangeEmailRequest, SignInRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { applyTimeout } from '../../utils/promises';
 
@@ -39,4 +39,17 @@ export function useSignOut() {
 export function useSignOutOtherDevices() {
   const { api } = useDependencies();
   return useMutation({ mutationFn: () => api.signOutOtherDevices() });
+}
+
+export function useSendEmailChangeCode() {
+  const { api } = useDependencies();
+  return useMutation({ mutationFn: (email: string) => api.sendEmailChangeCode({ email }) });
+}
+
+export function useChangeOwnEmail() {
+  const { api, queryClient } = useDependencies();
+  return useMutation({
+    mutationFn: (request: ChangeEmailRequest) => api.changeOwnEmail(request),
+    onSuccess: (user) => queryClient.setQueryData(getProfileQueryOptions(api).queryKey, user),
+  });
 }

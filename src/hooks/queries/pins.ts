@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { ResetPinRequest, SetPinRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 
 export function useVerifyPin() {
   const { api } = useDependencies();
@@ -10,7 +11,10 @@ export function useVerifyPin() {
 
 export function useSetPin() {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: (request: SetPinRequest) => api.setPin(request) });
+  const sendOnce = useIdempotentRequest();
+  return useMutation({
+    mutationFn: (request: SetPinRequest) => sendOnce((options) => api.setPin(request, options)),
+  });
 }
 
 export function useSendPinResetCode() {
@@ -20,5 +24,8 @@ export function useSendPinResetCode() {
 
 export function useResetPin() {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: (request: ResetPinRequest) => api.resetPin(request) });
+  const sendOnce = useIdempotentRequest();
+  return useMutation({
+    mutationFn: (request: ResetPinRequest) => sendOnce((options) => api.resetPin(request, options)),
+  });
 }

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import type { TransactionType } from '../../api/generated';
+import type { TransactionType, WithdrawalRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 import { getMonthBounds } from '../../utils/months';
@@ -45,6 +45,7 @@ export function useRequestWithdrawal() {
   const { api } = useDependencies();
   const sendOnce = useIdempotentRequest();
   return useMutation({
-    mutationFn: (pin: string) => sendOnce((options) => api.requestWithdrawal({ pin }, options)),
+    mutationFn: (request: WithdrawalRequest) =>
+      sendOnce((options) => api.requestWithdrawal(request, options)),
   });
 }

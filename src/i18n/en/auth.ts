@@ -16,7 +16,9 @@ export const auth = {
   onboarding: {
     title: 'Welcome to Plait',
     introduction: 'Two quick things and your card is ready.',
+    cancel: 'Not now',
     name: 'Your name',
+    nameRequired: 'Enter your name.',
     nameHint: 'Salons use it to call you when it’s your turn.',
     role: 'How will you use Plait?',
     customer: 'I’m a customer',

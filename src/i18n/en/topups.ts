@@ -34,6 +34,15 @@ export const topups = {
     title: 'Top-up not completed',
     message: 'It was cancelled, declined or ran out of time. Your balance hasn’t changed.',
   },
+  cancelled: { title: 'Top-up cancelled', message: 'Your balance hasn’t changed.' },
+  expired: {
+    title: 'Top-up expired',
+    message: 'It wasn’t confirmed in time. Your balance hasn’t changed.',
+  },
+  declined: {
+    title: 'Top-up declined',
+    message: 'The payment didn’t go through. Your balance hasn’t changed.',
+  },
   atSalon: { available: 'Takes top-ups at the counter', unavailable: 'No top-ups at this counter' },
   counter: {
     title: 'Counter top-up',

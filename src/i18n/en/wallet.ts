@@ -4,8 +4,7 @@ export const wallet = {
   balance: 'Card balance',
   saved: 'Member prices have saved you {{amount}}',
   nothingSaved: 'Pay member prices at every Plait salon',
-  limited:
-    'You reset your password, so payments are limited to {{limit}} in total. Ends: {{time}}.',
+  limited: 'After your password reset, you can pay {{amount}} more. Limit ends: {{time}}.',
   pinSet: 'Change or reset',
   pinNotSet: 'Not set yet',
   pinLocked: 'Locked until {{time}}',
@@ -30,7 +29,10 @@ export const wallet = {
     card_other: 'Service card · {{count}} visits',
     balance: 'Balance {{balance}}',
     pending: 'Pending',
-    failed: 'Failed',
+    failed: 'Not completed',
+    cancelled: 'Cancelled',
+    expired: 'Expired',
+    declined: 'Declined',
   },
   receipt: {
     balanceAfter: 'New balance',

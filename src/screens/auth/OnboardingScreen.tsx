@@ -4,11 +4,23 @@ import { z } from 'zod';
 
 import { FormTextField } from '../../components/forms/FormTextField';
 import { FormSubmitButton } from '../../components/forms/SubmitButton';
-import { Column, GroupHeading, OptionRow, Screen, TabHeader, Text } from '../../components/ui';
+import {
+  Button,
+  Column,
+  GroupHeading,
+  HeaderBar,
+  IconButton,
+  OptionRow,
+  Screen,
+  Text,
+} from '../../components/ui';
+import { useDependencies } from '../../contexts/DependenciesContext';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useSignInNavigation } from '../../hooks/navigation/useSignInNavigation';
+import { useSignOut } from '../../hooks/queries/auth';
 import { useUpdateProfile } from '../../hooks/queries/profile';
-import { nameSchema } from '../../utils/fieldSchemas';
+import { i18n } from '../../i18n';
+import { createRequiredTextSchema } from '../../utils/fieldSchemas';
 
 const ROLE_OPTIONS = [
   { name: 'customer', icon: 'card-outline', salonSetupMode: null },
@@ -16,7 +28,9 @@ const ROLE_OPTIONS = [
   { name: 'createSalon', icon: 'storefront-outline', salonSetupMode: 'create' },
 ] as const;
 
-const onboardingSchema = z.object({ displayName: nameSchema });
+const onboardingSchema = z.object({
+  displayName: createRequiredTextSchema(i18n.t('auth.onboarding.nameRequired')),
+});
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
@@ -36,10 +50,15 @@ export function OnboardingScreen() {
 
   return (
     <Screen
-      header={<TabHeader title={t('auth.onboarding.title')} />}
+      header={<OnboardingHeader />}
       footer={<FormSubmitButton form={form} label={t('common.continue')} />}
     >
-      <Text color="textMuted">{t('auth.onboarding.introduction')}</Text>
+      <Column gap="xs">
+        <Text role="heading" variant="title">
+          {t('auth.onboarding.title')}
+        </Text>
+        <Text color="textMuted">{t('auth.onboarding.introduction')}</Text>
+      </Column>
       <FormTextField
         control={form.control}
         name="displayName"
@@ -62,5 +81,29 @@ export function OnboardingScreen() {
         ))}
       </Column>
     </Screen>
+  );
+}
+
+/** Both buttons sign out. With saved routes the app then opens Sign-in, and otherwise Home. */
+function OnboardingHeader() {
+  const { t } = useTranslation();
+  const { savedRoutes } = useDependencies();
+  const signOut = useSignOut();
+
+  function cancelSignIn() {
+    savedRoutes.clearRoutes();
+    signOut.mutate();
+  }
+
+  return (
+    <HeaderBar>
+      <IconButton icon="chevron-back" label={t('common.back')} onPress={() => signOut.mutate()} />
+      <Button
+        variant="link"
+        label={t('auth.onboarding.cancel')}
+        isLoading={signOut.isPending}
+        onPress={cancelSignIn}
+      />
+    </HeaderBar>
   );
 }

@@ -1,22 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { PrivacyPolicyLink } from '../../components/account/AboutFooter';
+import {
+  EmailAndCodeFields,
+  getEmailFormSchema,
+} from '../../components/account/EmailAndCodeFields';
 import { IntroductionCard } from '../../components/account/IntroductionCard';
-import { EmailCodeField } from '../../components/forms/EmailCodeField';
-import { FormTextField } from '../../components/forms/FormTextField';
 import { FormSubmitButton } from '../../components/forms/SubmitButton';
 import { Banner, Screen, StackHeader } from '../../components/ui';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { useStoredValue } from '../../hooks/common/useStoredValue';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useSignInNavigation } from '../../hooks/navigation/useSignInNavigation';
 import { useSendSignInCode, useSignIn } from '../../hooks/queries/auth';
 import type { RootScreenProps } from '../../types/navigation';
-import { emailCodeSchema, emailSchema } from '../../utils/fieldSchemas';
-
-const emailStepSchema = z.object({ email: emailSchema, code: z.string() });
-const codeStepSchema = z.object({ email: emailSchema, code: emailCodeSchema });
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
@@ -25,11 +23,12 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { finishSignIn } = useSignInNavigation();
   const sendCode = useSendSignInCode();
   const signIn = useSignIn();
-  const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
+  // Stored, because the phone can end the app while the user reads the email.
+  const [codeRecipient, setCodeRecipient] = useStoredValue<string | null>('signInCodeRecipient');
 
   const form = useValidatedForm({
-    schema: codeRecipient ? codeStepSchema : emailStepSchema,
-    defaultValues: { email: '', code: '' },
+    schema: getEmailFormSchema(codeRecipient),
+    defaultValues: { email: codeRecipient ?? '', code: '' },
     onSubmit: async (values) => {
       if (!codeRecipient) {
         await sendCode.mutateAsync(values.email);
@@ -37,6 +36,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         return;
       }
       const user = await signIn.mutateAsync(values);
+      setCodeRecipient(null);
       if (user.displayName) finishSignIn(user);
       else navigation.reset({ routes: [{ name: 'Onboarding' }] });
     },
@@ -45,15 +45,11 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
+        setCodeRecipient(null);
         if (!session.getUserId()) savedRoutes.clearRoutes();
       }),
-    [navigation, session, savedRoutes],
+    [navigation, session, savedRoutes, setCodeRecipient],
   );
-
-  function discardCode() {
-    setCodeRecipient(null);
-    form.resetField('code');
-  }
 
   return (
     <Screen
@@ -62,31 +58,15 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
     >
       {signOutMessage ? <Banner icon="log-out-outline" message={signOutMessage} /> : null}
       <IntroductionCard />
-      <FormTextField
-        control={form.control}
-        name="email"
+      <EmailAndCodeFields
+        form={form}
         label={t('auth.email')}
-        hint={codeRecipient ? undefined : t('auth.emailHint')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onChange={discardCode}
-        onSubmitEditing={form.submitForm}
+        hint={t('auth.emailHint')}
+        codeRecipient={codeRecipient}
+        sendCode={sendCode}
+        onDiscardCode={() => setCodeRecipient(null)}
       />
-      {codeRecipient ? (
-        <EmailCodeField
-          control={form.control}
-          name="code"
-          email={codeRecipient}
-          autoFocus
-          onSubmitEditing={form.submitForm}
-          isResending={sendCode.isPending}
-          onResend={() => sendCode.mutateAsync(codeRecipient)}
-        />
-      ) : (
-        <PrivacyPolicyLink />
-      )}
+      {!codeRecipient && <PrivacyPolicyLink />}
     </Screen>
   );
 }

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { DeletionPreviewResponse } from '../../api/generated';
 import { DeleteAccountButton } from '../../components/account/DeleteAccountButton';
 import { DeletionBlockerRow } from '../../components/account/DeletionBlockerRow';
 import { UserCouponItem } from '../../components/coupons/UserCouponItem';
+import { SummaryRow } from '../../components/domain/SummaryRow';
 import { ServiceCardItem } from '../../components/orders/serviceCards/ServiceCardItem';
 import { QueryContent } from '../../components/states/QueryContent';
 import {
   Column,
-  GradientCard,
   GroupHeading,
   ListRow,
   RowGroup,
@@ -18,7 +19,14 @@ import {
 } from '../../components/ui';
 import { useDeletionPreview } from '../../hooks/queries/accountDeletion';
 import { useProfile } from '../../hooks/queries/profile';
+import { spacing } from '../../theme';
 import { formatMoney } from '../../utils/currency';
+
+const AMOUNT_NAMES = ['balanceCents', 'pendingOrderRefundCents', 'pendingWithdrawalCents'] as const;
+
+interface PreviewProps {
+  preview: DeletionPreviewResponse;
+}
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
@@ -29,18 +37,16 @@ export function DeleteAccountScreen() {
       footer={query.data && <DeleteAccountButton preview={query.data} />}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>{(preview) => <DeletionPreview {...preview} />}</QueryContent>
+      <QueryContent query={query}>
+        {(preview) => <DeletionPreview preview={preview} />}
+      </QueryContent>
     </Screen>
   );
 }
 
-function DeletionPreview({
-  blockers,
-  balanceCents,
-  serviceCards,
-  coupons,
-}: DeletionPreviewResponse) {
+function DeletionPreview({ preview }: PreviewProps) {
   const { t } = useTranslation();
+  const { blockers, serviceCards, coupons } = preview;
   return (
     <>
       {blockers.length > 0 && (
@@ -53,7 +59,7 @@ function DeletionPreview({
           </RowGroup>
         </>
       )}
-      {balanceCents > 0 && <RefundCard balanceCents={balanceCents} />}
+      <RefundCard preview={preview} />
       {serviceCards.length + coupons.length > 0 && (
         <GroupHeading title={t('account.deletion.lossesHeading')} />
       )}
@@ -64,31 +70,36 @@ function DeletionPreview({
         <UserCouponItem key={coupon.id} userCoupon={coupon} />
       ))}
       <GroupHeading title={t('account.deletion.effectsHeading')} />
-      <DeletionEffects />
+      <DeletionEffects preview={preview} />
     </>
   );
 }
 
-function RefundCard({ balanceCents }: { balanceCents: number }) {
+function RefundCard({ preview }: PreviewProps) {
   const { t } = useTranslation();
+  const amountNames = AMOUNT_NAMES.filter((name) => preview[name] > 0);
+  const totalCents = preview.withdrawalCents + preview.pendingWithdrawalCents;
+  if (totalCents === 0) return null;
   return (
-    <GradientCard>
-      <Column>
-        <Text variant="secondary" color="onGradientMuted">
-          {t('account.deletion.refundHeading')}
-        </Text>
-        <Text variant="amount" color="onPrimary">
-          {formatMoney(balanceCents)}
-        </Text>
+    <RowGroup>
+      <Column style={styles.total}>
+        <Text variant="secondary">{t('account.deletion.refundHeading')}</Text>
+        <Text variant="amount">{formatMoney(totalCents)}</Text>
+        <Text variant="secondary">{t('account.deletion.refundDetail')}</Text>
       </Column>
-      <Text variant="secondary" color="onGradientMuted">
-        {t('account.deletion.refundDetail')}
-      </Text>
-    </GradientCard>
+      {totalCents !== preview.balanceCents &&
+        amountNames.map((name) => (
+          <SummaryRow
+            key={name}
+            label={t(`account.deletion.amounts.${name}`)}
+            value={formatMoney(preview[name])}
+          />
+        ))}
+    </RowGroup>
   );
 }
 
-function DeletionEffects() {
+function DeletionEffects({ preview: { emailRetentionDays } }: PreviewProps) {
   const { t } = useTranslation();
   const { salonName, isOwner } = useProfile().data?.employment ?? {};
   return (
@@ -96,8 +107,19 @@ function DeletionEffects() {
       <ListRow
         icon="person-remove-outline"
         title={t('account.deletion.erased')}
-        subtitle={t('account.deletion.erasedDetail')}
+        subtitle={t(
+          emailRetentionDays === null
+            ? 'account.deletion.erasedDetail'
+            : 'account.deletion.erasedDetailWithoutEmail',
+        )}
       />
+      {emailRetentionDays !== null && (
+        <ListRow
+          icon="mail-outline"
+          title={t('account.deletion.emailKept')}
+          subtitle={t('account.deletion.emailKeptDetail', { dayCount: emailRetentionDays })}
+        />
+      )}
       <ListRow
         icon="receipt-outline"
         title={t('account.deletion.kept')}
@@ -115,3 +137,7 @@ function DeletionEffects() {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { paddingVertical: spacing.lg },
+});

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -6,6 +5,7 @@ import { Banner, GroupHeading, ListRow, RowGroup, Screen, StackHeader } from '..
 import { BalanceCard } from '../../components/wallet/BalanceCard';
 import { PinGuard } from '../../components/wallet/pin/PinGuard';
 import { PinSheet } from '../../components/wallet/pin/PinSheet';
+import { useAmountConfirmation } from '../../components/wallet/useAmountConfirmation';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useProfile } from '../../hooks/queries/profile';
 import { useRequestWithdrawal, useWalletOverview } from '../../hooks/queries/wallet';
@@ -26,16 +26,19 @@ function WithdrawalForm({ balanceCents }: { balanceCents: number }) {
   const navigation = useRootNavigation();
   const limitedUntil = useWalletOverview().data?.limitedUntil;
   const requestWithdrawal = useRequestWithdrawal();
-  const [isPinSheetOpen, setIsPinSheetOpen] = useState(false);
-  const amount = formatMoney(balanceCents);
+  const { expectedAmountCents, errorMessage, openSheet, closeSheet, showError } =
+    useAmountConfirmation(balanceCents);
 
   function submitRequest(pin: string) {
-    return requestWithdrawal.mutateAsync(pin, {
-      onSuccess: ({ id }) => {
-        setIsPinSheetOpen(false);
-        navigation.replace('WithdrawalStatus', { transactionId: id });
+    return requestWithdrawal.mutateAsync(
+      { pin, expectedAmountCents },
+      {
+        onSuccess: ({ id }) => {
+          closeSheet();
+          navigation.replace('WithdrawalStatus', { transactionId: id });
+        },
       },
-    });
+    );
   }
 
   return (
@@ -44,9 +47,10 @@ function WithdrawalForm({ balanceCents }: { balanceCents: number }) {
       footer={
         <SubmitButton
           icon="lock-closed"
-          label={t('wallet.refund.submit', { amount })}
+          label={t('wallet.refund.submit', { amount: formatMoney(balanceCents) })}
           disabled={Boolean(limitedUntil) || balanceCents === 0}
-          onPress={() => setIsPinSheetOpen(true)}
+          errorMessage={errorMessage}
+          onPress={openSheet}
         />
       }
     >
@@ -58,11 +62,12 @@ function WithdrawalForm({ balanceCents }: { balanceCents: number }) {
       )}
       <BalanceCard balanceCents={balanceCents} caption={t('wallet.refund.wholeBalance')} />
       <RefundConsequences />
-      {isPinSheetOpen && (
+      {expectedAmountCents !== null && (
         <PinSheet
-          subtitle={t('wallet.refund.pinSubtitle', { amount })}
+          subtitle={t('wallet.refund.pinSubtitle', { amount: formatMoney(expectedAmountCents) })}
           onSubmit={submitRequest}
-          onClose={() => setIsPinSheetOpen(false)}
+          onError={showError}
+          onClose={closeSheet}
         />
       )}
     </Screen>

@@ -34,8 +34,9 @@ function PinSteps({ hasPin }: { hasPin: boolean }) {
     showSuccessToast(t(currentPin ? 'pin.changed' : 'pin.saved'));
   }
 
-  // Saving a first PIN makes `hasPin` true before this screen has closed.
-  const needsCurrentPin = hasPin && !currentPin && !setPin.isPending && !setPin.isSuccess;
+  // Saving a first PIN makes `hasPin` true before the response, which can also be lost.
+  const hasPreviousPin = setPin.isIdle ? hasPin : setPin.error?.code === 'current_pin_required';
+  const needsCurrentPin = hasPreviousPin && !currentPin;
   if (!needsCurrentPin) return <NewPinPad message={t('pin.chooseMessage')} onSubmit={savePin} />;
   return (
     <CurrentPinPad

@@ -83,13 +83,14 @@ function CancelTopupButton({ topupId }: { topupId: string }) {
 
 function TopupReceipt({ topup }: { topup: TopupResponse }) {
   const { t } = useTranslation();
-  const { status, balanceAfterCents } = topup;
+  const { status, failureReason, balanceAfterCents } = topup;
+  const outcome = failureReason ?? status;
   return (
     <TransactionReceipt
       status={status}
-      title={t(`topups.${status}.title`)}
+      title={t(`topups.${outcome}.title`)}
       amountCents={topup.amountCents}
-      message={t(`topups.${status}.message`)}
+      message={t(`topups.${outcome}.message`)}
       details={[
         {
           label: t('wallet.receipt.balanceAfter'),

@@ -144,3 +144,59 @@ it('opens Home when another account signs in after a forced sign-out', async () 
 
   await expectRoute('Home');
 });
+
+async function requestCodeFromHome(user = customerUser) {
+  const app = await renderApp({ user: null, replies: buildSignInReplies(user) });
+  await pressButton('Sign in');
+  await fillField('Email address', 'ines@example.com');
+  await pressButton('Sign in');
+  await screen.findByLabelText('6-digit code');
+  return app;
+}
+
+async function submitCode(code = '123456') {
+  await fillField('6-digit code', code);
+  await pressButton('Sign in');
+}
+
+it('keeps the code step through an app restart', async () => {
+  const app = await requestCodeFromHome();
+
+  await restartApp(app);
+  await submitCode();
+
+  await expectRoute('Home');
+  expect(app.server.getRequests('POST /auth/code')).toHaveLength(1);
+});
+
+it('removes the stored address when Sign-in is left', async () => {
+  const { storage } = await requestCodeFromHome();
+
+  await pressButton('Back');
+  await advanceTime(2_000);
+
+  expect([...storage.values.values()].join()).not.toContain('ines@example.com');
+});
+
+it('accepts a 12-digit code', async () => {
+  await requestCodeFromHome();
+
+  await submitCode('123456789012');
+
+  await expectRoute('Home');
+});
+
+it.each([
+  ['Back', 'SignIn'],
+  ['Not now', 'Home'],
+])('signs out on "%s" in Onboarding and opens %s', async (buttonName, expectedRoute) => {
+  const app = await requestCodeFromHome({ ...customerUser, displayName: '' });
+  app.server.replies['POST /auth/logout'] = null;
+  await submitCode();
+  await expectRoute('Onboarding');
+
+  await pressButton(buttonName);
+
+  await expectRoute(expectedRoute);
+  expect(app.secureStore.values.size).toBe(0);
+});

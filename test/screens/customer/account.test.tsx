@@ -1,12 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorReply, TIMEOUT_REPLY } from '../../fakes/FakeHttpServer';
 import { createFakePush } from '../../fakes/push';
 import { advanceTime, getCurrentRoute, pressButton, renderApp } from '../../support/renderApp';
 import { customerUser } from '../../support/users';
 
 const ME_ROUTE = ['CustomerTabs', { screen: 'Me' }];
-const EMPTY_PREVIEW = { blockers: [], balanceCents: 0, serviceCards: [], coupons: [] };
 
 async function confirmInSheet(label) {
   await fireEvent.press(await screen.findByText(label));
@@ -103,34 +101,6 @@ describe('notifications', () => {
     await act(() => push.tapNotification(data));
 
     expect(getCurrentRoute().name).toBe(expectedRoute);
-  });
-});
-
-describe('deletion', () => {
-  it('is disabled by a blocker, which opens its record', async () => {
-    const blockers = [{ reason: 'open_bill', recordId: 'order-1' }];
-    await renderApp({
-      route: ['DeleteAccount'],
-      replies: { 'GET /me/deletion': { ...EMPTY_PREVIEW, blockers } },
-    });
-    expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeDisabled();
-
-    await pressButton(/Pay or decline your bill/);
-
-    expect(getCurrentRoute()).toMatchObject({ name: 'Pay', params: { orderId: 'order-1' } });
-  });
-
-  it.each([
-    [/still holds money/, createErrorReply(409, 'balance_remaining', 'It still holds money.')],
-    [/took too long/, TIMEOUT_REPLY],
-  ])('shows the failure %s and stays signed in', async (expectedMessage, reply) => {
-    const replies = { 'GET /me/deletion': EMPTY_PREVIEW, 'POST /me/deletion': reply };
-    const { secureStore } = await renderApp({ route: ['DeleteAccount'], replies });
-
-    await confirmInSheet('Delete my account');
-
-    expect(await screen.findByText(expectedMessage)).toBeVisible();
-    expect(secureStore.values.size).toBe(1);
   });
 });
 

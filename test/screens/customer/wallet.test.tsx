@@ -4,7 +4,6 @@ import { createErrorReply, TIMEOUT_REPLY } from '../../fakes/FakeHttpServer';
 import {
   advanceTime,
   getCurrentRoute,
-  navigateTo,
   pressButton,
   pressElement,
   renderApp,
@@ -78,7 +77,38 @@ describe('top-up', () => {
   });
 });
 
+describe('limit after a PIN reset', () => {
+  it('shows the remaining amount and its end', async () => {
+    const overview = { limitedUntil: '2027-01-12T09:00:00Z', remainingPaymentCents: 6_000 };
+    await renderRoute(['Wallet'], { 'GET /wallet/overview': overview });
+
+    expect(await screen.findByText(/you can pay €60\.00 more\. Limit ends: .*\d:00/)).toBeVisible();
+  });
+});
+
+describe('withdrawal', () => {
+  it('sends the amount that it showed, and closes the PIN sheet on amount_changed', async () => {
+    const refusal = createErrorReply(409, 'amount_changed', 'The amount has changed.');
+    const { server } = await openPinSheet({ 'POST /wallet/refund-requests': refusal });
+
+    await enterPin('246810');
+
+    expect(await screen.findByText('The amount has changed.')).toBeVisible();
+    expect(screen.queryByText('Enter your payment password')).toBeNull();
+    expect(server.getRequests('POST /wallet/refund-requests')[0].body.expectedAmountCents).toBe(
+      34_000,
+    );
+  });
+});
+
 describe('history', () => {
+  it('labels a cancelled top-up "Cancelled"', async () => {
+    const items = [{ ...pendingTopup, status: 'failed', failureReason: 'cancelled' }];
+    await renderRoute(['Wallet'], { 'GET /wallet/transactions': { items, nextCursor: null } });
+
+    expect(await screen.findByText('Cancelled')).toBeVisible();
+  });
+
   it('requests a type and a month in the phone’s time zone', async () => {
     const { server } = await renderRoute(['Wallet']);
 
@@ -138,6 +168,17 @@ describe('PIN entry', () => {
     await advanceTime(2_000);
 
     expect([...storage.values.values()].join()).not.toContain('246810');
+  });
+
+  it('reports a first PIN as saved when only its response was lost', async () => {
+    const { server } = await openFirstPinSetup();
+    const replies = [TIMEOUT_REPLY, null];
+    server.replies['PUT /wallet/pin'] = () => replies.shift();
+    server.replies['GET /me/idempotency-key'] = { isCommitted: true };
+
+    await enterPin('046810046810');
+
+    expect(await screen.findByText('Your payment password is set.')).toBeVisible();
   });
 
   it('refuses one repeated digit', async () => {

@@ -35,6 +35,9 @@ MAX_CODES_PER_NETWORK = 300
 SHORT_CODE_PERIOD = timedelta(days=1)
 MAX_SHORT_CODES_PER_EMAIL = 10
 
+_LONG_CODE_NOTE = (
+    " Enter every digit: it is longer than usual, because many codes were requested for you today."
+)
 _PURPOSE_PHRASES = {
     EmailCodePurpose.SIGN_IN: "sign in to Plait",
     EmailCodePurpose.PIN_RESET: "reset your Plait payment password",
@@ -158,11 +161,12 @@ def _hash_code(work: UnitOfWork, email: str, purpose: EmailCodePurpose, code: st
 
 
 def _build_email(email: str, purpose: EmailCodePurpose, code: str) -> Email:
+    length_note = "" if len(code) == SHORT_EMAIL_CODE_LENGTH else _LONG_CODE_NOTE
     return Email(
         recipient=email,
         subject=f"{code} is your Plait code",
         body=(
-            f"Enter {code} to {_PURPOSE_PHRASES[purpose]}.\n\n"
+            f"Enter {code} to {_PURPOSE_PHRASES[purpose]}.{length_note}\n\n"
             f"The code works once and expires in {CODE_LIFETIME_MINUTES} minutes. "
             "Never share it, even with salon staff.\n"
             "If you did not ask for it, you can ignore this email.\n"

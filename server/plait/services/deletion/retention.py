@@ -15,6 +15,8 @@ from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.salons.invitations import EXPIRED_LISTING_PERIOD
 
 IDEMPOTENCY_RECORD_RETENTION = timedelta(days=7)
+# Long enough to notice and reverse a completion on the wrong row.
+WITHDRAWAL_CONTACT_RETENTION = timedelta(days=30)
 # Bounds the time for which one transaction holds its locks.
 BATCH_SIZE = 500
 

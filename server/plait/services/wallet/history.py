@@ -23,7 +23,7 @@ from plait.schemas.base import Page
 from plait.schemas.wallet import WalletEntryResponse, WalletHistoryQuery, WalletOverviewResponse
 from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
-from plait.services.wallet import pin_reset_limits
+from plait.services.wallet import pin_reset_limits, withdrawals
 
 _IS_LINE_REFUNDED = exists().where(
     RefundLine.order_line_id == OrderLine.id,
@@ -103,17 +103,12 @@ def get_overview(work: UnitOfWork, *, user_id: str) -> WalletOverviewResponse:
         Order.status == OrderStatus.PAID,
         Order.paid_by.in_(WALLET_SOURCES),
     )
-    pending_refund_cents = select(func.sum(-Transaction.amount_cents)).where(
-        Transaction.user_id == user_id,
-        Transaction.type == TransactionType.REFUND,
-        Transaction.status == TransactionStatus.PENDING,
-    )
     first_entry_at = select(func.min(Transaction.posted_at)).where(Transaction.user_id == user_id)
     wallet = work.get_row(Wallet, user_id)
     limited_until = pin_reset_limits.get_limit_end(wallet, work.now)
     return WalletOverviewResponse(
         saved_cents=work.session.scalar(saved_cents) or 0,
-        pending_refund_cents=work.session.scalar(pending_refund_cents) or 0,
+        pending_refund_cents=withdrawals.sum_pending_cents(work, user_id),
         first_entry_at=work.session.scalar(first_entry_at),
         pin_reset_limit_cents=pin_reset_limits.PAYMENT_LIMIT_CENTS,
         limited_until=limited_until,

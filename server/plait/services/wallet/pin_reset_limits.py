@@ -5,9 +5,10 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import select
 
-from plait.enums import TransactionType
+from plait.enums import PaymentSource, TransactionType
 from plait.errors.base import RefusalError
 from plait.errors.pins import PinResetPaymentLimitError
+from plait.models.orders import Order
 from plait.models.wallets import Transaction, Wallet
 from plait.services.common.aggregates import build_integer_sum
 from plait.services.common.amounts import format_money
@@ -65,9 +66,15 @@ def _get_limit_start(wallet: Wallet) -> datetime | None:
 
 
 def _sum_limited_payments(work: UnitOfWork, wallet: Wallet) -> int:
-    statement = select(build_integer_sum(-Transaction.amount_cents)).where(
+    """Sum the balance payments, and the service card uses at their member price."""
+    balance_cents = select(build_integer_sum(-Transaction.amount_cents)).where(
         Transaction.user_id == wallet.user_id,
         Transaction.type.in_([TransactionType.PAYMENT, TransactionType.CARD_PURCHASE]),
         Transaction.posted_at >= _get_limit_start(wallet),
     )
-    return work.session.scalars(statement).one()
+    card_use_cents = select(build_integer_sum(Order.member_total_cents)).where(
+        Order.user_id == wallet.user_id,
+        Order.paid_by == PaymentSource.SERVICE_CARD,
+        Order.paid_at >= _get_limit_start(wallet),
+    )
+    return sum(work.session.scalars(total).one() for total in (balance_cents, card_use_cents))

@@ -1,12 +1,15 @@
 """A customer's request to have the whole balance paid out by the operator."""
 
+from sqlalchemy import exists, select
+
 from plait.context import AppContext
-from plait.enums import TransactionType
+from plait.enums import TransactionStatus, TransactionType
 from plait.errors.pins import PinResetWithdrawalBlockedError
 from plait.errors.wallet import ZeroBalanceError
 from plait.models.wallets import Transaction, Withdrawal
 from plait.schemas.wallet import WalletTransactionResponse, WithdrawalRequest
 from plait.services.accounts import users
+from plait.services.common.aggregates import build_integer_sum
 from plait.services.common.amounts import check_expected_amount
 from plait.services.common.idempotency import IdempotencyKey, idempotent, is_key_committed
 from plait.services.common.unit_of_work import UnitOfWork, read_only
@@ -43,6 +46,24 @@ def create_withdrawal(work: UnitOfWork, user_id: str) -> Transaction:
         Withdrawal(transaction_id=transaction.id, contact_email=contact_email, created_at=work.now)
     )
     return transaction
+
+
+def sum_pending_cents(work: UnitOfWork, user_id: str) -> int:
+    statement = select(build_integer_sum(-Transaction.amount_cents)).where(
+        Transaction.user_id == user_id,
+        Transaction.type == TransactionType.REFUND,
+        Transaction.status == TransactionStatus.PENDING,
+    )
+    return work.session.scalars(statement).one()
+
+
+def has_stored_contact_email(work: UnitOfWork, user_id: str) -> bool:
+    has_contact_email = exists().where(
+        Transaction.user_id == user_id,
+        Withdrawal.transaction_id == Transaction.id,
+        Withdrawal.contact_email.is_not(None),
+    )
+    return work.session.scalars(select(has_contact_email)).one()
 
 
 def _load_withdrawal(

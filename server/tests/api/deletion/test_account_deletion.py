@@ -4,9 +4,12 @@ import pytest
 
 from plait.enums import TransactionStatus, TransactionType
 from plait.models.wallets import Transaction, Wallet, Withdrawal
-from tests.support.accounts import assert_deletion_blocked, delete_account
+from plait.services.accounts import auth
+from plait.services.ledger.verification import find_ledger_mismatches
+from tests.support.accounts import assert_deletion_blocked, create_pending_refund, delete_account
 from tests.support.factory import PIN, WRONG_PIN
 from tests.support.orders import pay_order, refund_order
+from tests.support.wallet import request_withdrawal
 
 
 def test_preview_lists_only_usable_cards_and_coupons(api, factory, salon, customer):
@@ -35,15 +38,32 @@ def test_open_order_blocks_deletion(api, factory, salon, customer):
 
 def test_balance_without_a_pin_set_blocks_deletion(api, factory):
     assert_deletion_blocked(
-        api, factory.create_customer(balance_cents=1000, has_pin=False), "pin_not_set"
+        api, factory.create_customer(balance_cents=1000, has_pin=False), "pin_not_set", pin=None
     )
 
 
-def test_recent_pin_reset_blocks_deletion_with_a_balance(api, factory):
-    customer = factory.create_customer(balance_cents=1000)
+def test_pin_reset_blocks_deletion_for_24_hours(api, clock, factory, customer):
     factory.update_row(Wallet, customer.id, pin_reset_at=factory.now)
 
-    assert_deletion_blocked(api, customer, "recent_pin_reset", PIN)
+    assert_deletion_blocked(api, customer, "recent_pin_reset")
+    clock.advance_time(hours=24)
+    assert delete_account(api, customer).status_code == 204
+
+
+def test_deletion_at_a_zero_balance_requires_the_pin(api, customer):
+    assert delete_account(api, customer, pin=None).json()["code"] == "pin_required"
+
+
+def test_account_without_a_pin_or_a_balance_is_deleted(api, factory):
+    assert delete_account(api, factory.create_customer(has_pin=False), pin=None).status_code == 204
+
+
+def test_changed_balance_is_refused_with_the_new_amount(api, factory):
+    customer = factory.create_customer(balance_cents=7000)
+
+    refusal = delete_account(api, customer, expectedAmountCents=5000).json()
+
+    assert (refusal["code"], refusal["details"]) == ("amount_changed", {"amountCents": 7000})
 
 
 @pytest.mark.parametrize(
@@ -102,3 +122,49 @@ def test_nothing_is_refunded_to_a_deleted_wallet(api, factory, salon):
     response = refund_order(api, salon.owner, order.id)
 
     assert response.json()["code"] == "account_deleted"
+
+
+def test_pending_order_refund_is_withdrawn_with_the_balance(api, database, factory, salon):
+    customer = factory.create_customer(balance_cents=7000)
+    create_pending_refund(api, factory, salon, customer)
+    preview = api.get(customer, "/me/deletion").json()
+
+    delete_account(api, customer, expectedAmountCents=preview["withdrawalCents"])
+
+    [withdrawal] = factory.list_rows(Transaction, status="pending")
+    assert (preview["pendingOrderRefundCents"], withdrawal.amount_cents) == (6000, -7000)
+    assert find_ledger_mismatches(database) == []
+
+
+def test_preview_states_an_earlier_withdrawal_and_the_kept_address(api, factory):
+    customer = factory.create_customer(balance_cents=7000)
+    request_withdrawal(api, customer)
+
+    preview = api.get(customer, "/me/deletion").json()
+
+    assert (preview["pendingWithdrawalCents"], preview["emailRetentionDays"]) == (7000, 30)
+
+
+def test_confirmation_states_an_earlier_withdrawal_and_the_kept_address(api, context, factory):
+    customer = factory.create_customer(balance_cents=7000)
+    request_withdrawal(api, customer)
+
+    delete_account(api, customer)
+
+    body = context.mailer.emails[-1].body
+    assert "70.00 EUR is pending" in body
+    assert "We keep this email address" in body
+
+
+def test_address_is_not_kept_without_a_withdrawal(api, customer):
+    assert api.get(customer, "/me/deletion").json()["emailRetentionDays"] is None
+
+
+def test_refresh_after_a_deletion_answers_401_with_the_reason(api, context, customer):
+    refresh_token = auth.create_auth_session(context, email=customer.email).refresh_token
+    delete_account(api, customer)
+
+    response = api.post(None, "/auth/refresh", {"refreshToken": refresh_token})
+
+    assert response.status_code == 401
+    assert response.json()["details"] == {"reason": "account_deleted"}

@@ -1,8 +1,9 @@
 import pytest
 
+from plait.models.imports import MemberImport
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount
-from tests.support.accounts import assert_deletion_blocked, delete_account
+from tests.support.accounts import assert_deletion_blocked, create_pending_refund, delete_account
 from tests.support.orders import issue_card, refund_order
 from tests.support.reports import sell_card
 from tests.support.salons import remove_branch
@@ -65,3 +66,20 @@ def test_card_of_a_deleted_account_does_not_block_the_owner(api, factory, salon,
     remove_branch(api, salon)
 
     assert delete_account(api, salon.owner).is_success
+
+
+def test_pending_refund_blocks_the_owner(api, factory, salon):
+    create_pending_refund(api, factory, salon, factory.create_customer(balance_cents=6000))
+    remove_branch(api, salon)
+
+    assert_deletion_blocked(api, salon.owner, "pending_salon_refund")
+
+
+def test_import_blocks_the_owner_until_it_times_out(api, clock, factory, members, salon):
+    import_id = members.import_file("Name\nOdile")["id"]
+    factory.update_row(MemberImport, import_id, running_salon_id=salon.id)
+    remove_branch(api, salon)
+
+    assert_deletion_blocked(api, salon.owner, "running_import")
+    clock.advance_time(minutes=3)
+    assert delete_account(api, salon.owner).status_code == 204

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.concurrency import count_outcomes
 from tests.support.factory import PIN, WRONG_PIN
 from tests.support.orders import pay_order
 from tests.support.wallet import (
@@ -109,6 +110,21 @@ def test_payments_after_a_reset_are_limited_to_300_in_total(api, context, custom
     assert refusal["code"] == "pin_reset_limit_exceeded"
     assert refusal["details"]["remainingCents"] == 6_000
     assert pay_amount(6_000).is_success
+
+
+def test_card_uses_count_towards_the_limit_at_their_member_price(
+    api, context, factory, salon, customer
+):
+    card = factory.create_service_card(salon, customer, uses_left=10, uses_total=10)
+    fields = {"pin": NEW_PIN, "paidBy": "service_card", "serviceCardId": card.id}
+    reset_pin(api, context, customer)
+
+    responses = [
+        api.post(customer, f"/orders/{factory.create_order(salon, customer).id}/pay", fields)
+        for _ in range(6)
+    ]
+
+    assert count_outcomes(responses) == {"success": 5, "pin_reset_limit_exceeded": 1}
 
 
 def test_payments_before_a_reset_do_not_count(api, clock, context, customer, pay_amount):

@@ -6,10 +6,10 @@ import { useValidatedForm } from '../../../hooks/common/useValidatedForm';
 import { useSendPinResetCode } from '../../../hooks/queries/pins';
 import { useProfile } from '../../../hooks/queries/profile';
 import { useSummary } from '../../../hooks/queries/summary';
+import { useWalletOverview } from '../../../hooks/queries/wallet';
 import { formatMoney } from '../../../utils/currency';
 import { formatTime } from '../../../utils/dates';
 import { emailCodeSchema } from '../../../utils/fieldSchemas';
-import { PIN_RESET_LIMIT_CENTS } from '../../../utils/pins';
 import { EmailCodeField } from '../../forms/EmailCodeField';
 import { FormSubmitButton } from '../../forms/SubmitButton';
 import { GroupHeading, ListRow, RowGroup, Screen, SectionHeading } from '../../ui';
@@ -50,6 +50,7 @@ export function ResetCodeStep({ header, onSubmit }: ResetCodeStepProps) {
 function ResetConsequences() {
   const { t } = useTranslation();
   const lockedUntil = useSummary().data?.pinLockedUntil;
+  const limitCents = useWalletOverview().data?.pinResetLimitCents;
   return (
     <>
       <GroupHeading title={t('pin.reset.consequences')} />
@@ -62,11 +63,13 @@ function ResetConsequences() {
             subtitle={t('pin.reset.lockDetail')}
           />
         )}
-        <ListRow
-          icon="shield-checkmark-outline"
-          title={t('pin.reset.limitTitle', { limit: formatMoney(PIN_RESET_LIMIT_CENTS) })}
-          subtitle={t('pin.reset.limitDetail')}
-        />
+        {limitCents !== undefined && (
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('pin.reset.limitTitle', { limit: formatMoney(limitCents) })}
+            subtitle={t('pin.reset.limitDetail')}
+          />
+        )}
         <ListRow
           icon="return-up-back-outline"
           title={t('pin.reset.refundTitle')}
