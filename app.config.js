@@ -103,6 +103,10 @@ function hashApiClient() {
 requireBothOrNeither('GOOGLE_SERVICES_JSON', 'GOOGLE_SERVICES_PLIST');
 requireBothOrNeither('YANDEX_MAPS_API_KEY', 'YANDEX_MAPS_BASE_URL');
 
+const apiUrl = readUrlSetting('API_URL', 'http://localhost:8000').replace(/\/+$/, '');
+// Both platforms verify a link's host over HTTPS only.
+const posterLinkHosts = apiUrl.startsWith('https://') ? [new URL(apiUrl).hostname] : undefined;
+
 module.exports = {
   name: 'Plait',
   slug: 'plait',
@@ -115,11 +119,18 @@ module.exports = {
   primaryColor: '#6537C0',
   ios: {
     bundleIdentifier: appId,
+    associatedDomains: posterLinkHosts?.map((host) => `applinks:${host}`),
     googleServicesFile: env.GOOGLE_SERVICES_PLIST || undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: appId,
+    intentFilters: posterLinkHosts?.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/q/' }],
+    })),
     googleServicesFile: env.GOOGLE_SERVICES_JSON || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
@@ -133,7 +144,7 @@ module.exports = {
   plugins: [...PLUGINS, ...listBuildPlugins()],
   extra: {
     apiClientHash: hashApiClient(),
-    apiUrl: readUrlSetting('API_URL', 'http://localhost:8000').replace(/\/+$/, ''),
+    apiUrl,
     currencyCode: env.CURRENCY_CODE || 'EUR',
     privacyPolicyUrl: readUrlSetting('PRIVACY_POLICY_URL', ''),
     yandexMapsApiKey: env.YANDEX_MAPS_API_KEY || '',

@@ -33,7 +33,7 @@ export default defineConfig({
   use: { launchOptions: LAUNCH_OPTIONS, actionTimeout: 30_000 },
   webServer: [
     defineApiServer(API_PORT, '--e2e'),
-    defineApiServer(COUNTER_API_PORT, '--e2e --counter-topups'),
+    defineApiServer(COUNTER_API_PORT, '--e2e --counter-topups --manual-approval'),
     {
       command: `expo start dev --no-dev --localhost --port ${APP_PORT}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },

@@ -99,7 +99,13 @@ async function checkAndroidManifest(directory) {
   const application = Manifest.getMainApplicationOrThrow(manifest);
 
   assert.deepEqual(listAndroidPermissions(directory), EXPECTED_ANDROID_PERMISSIONS);
-  assert.deepEqual(Scheme.getSchemesFromManifest(manifest), ['plait']);
+  assert.deepEqual(Scheme.getSchemesFromManifest(manifest).sort(), ['https', 'plait']);
+  const verifiedLinks = Manifest.getMainActivityOrThrow(manifest)
+    ['intent-filter']?.filter((filter) => filter.$?.['android:autoVerify'] === 'true')
+    .flatMap((filter) => filter.data?.map((data) => data.$));
+  assert.deepEqual(verifiedLinks, [
+    { 'android:scheme': 'https', 'android:host': 'api.example.com', 'android:pathPrefix': '/q/' },
+  ]);
   assert.equal(application.$['android:allowBackup'], 'false');
   assert.notEqual(application.$['android:usesCleartextTraffic'], 'true');
   assert.ok(
@@ -122,6 +128,10 @@ function checkInfoPlist(directory) {
   }
   assert.ok(plist.includes('<string>plait</string>'), 'Info.plist has no deep link scheme');
   assert.ok(plist.includes('UIApplicationSceneManifest'), 'Info.plist has no scene manifest');
+  assert.ok(
+    readText(directory, 'ios/Plait/Plait.entitlements').includes('applinks:api.example.com'),
+    'The entitlements have no associated domain',
+  );
   assert.ok(!plist.includes('UIBackgroundModes'), 'Info.plist declares a background mode');
 }
 

@@ -9,7 +9,7 @@ export const COUNTER_API_PORT = API_PORT + 1;
 export const APP_PORT = API_PORT + 2;
 export const APP_URL = `http://localhost:${APP_PORT}`;
 
-/** A test tagged `@counter` runs against the server whose top-ups a cashier must confirm. */
+/** A test tagged `@counter` runs against the server that has no stand-in gateway or operator. */
 export function getApiUrl() {
   return `http://127.0.0.1:${test.info().tags.includes('@counter') ? COUNTER_API_PORT : API_PORT}`;
 }

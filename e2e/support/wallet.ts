@@ -13,7 +13,10 @@ export function findWalletBalance(page) {
 export async function createSalonWithCreditLimit(creditLimitCents) {
   const salon = await createSalon();
   const operator = await createOperator();
-  await callApi(operator, `PATCH /operator/salons/${salon.id}`, { creditLimitCents });
+  await callApi(operator, `PATCH /operator/salons/${salon.id}`, {
+    participating: true,
+    creditLimitCents,
+  });
   return salon;
 }
 

@@ -8,11 +8,13 @@ from dataclasses import replace
 
 import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
+from starlette.middleware.base import BaseHTTPMiddleware
 
 from dev import databases, routes
 from dev.context import create_dev_context
 from dev.demo.seed import seed_demo
 from dev.demo.staff_simulator import start_staff_simulator
+from dev.stand_in_operator import approve_submissions
 from plait.app import UVICORN_OPTIONS, create_app
 from plait.database import Database
 from plait.integrations.counter_gateway import CounterGateway
@@ -28,6 +30,9 @@ def parse_arguments() -> argparse.Namespace:
     )
     parser.add_argument(
         "--counter-topups", action="store_true", help="require a cashier to confirm top-ups"
+    )
+    parser.add_argument(
+        "--manual-approval", action="store_true", help="require an operator to approve new salons"
     )
     return parser.parse_args()
 
@@ -57,6 +62,8 @@ def main() -> None:
 
     app = create_app(context)
     app.include_router(routes.router)
+    if not arguments.manual_approval:
+        app.add_middleware(BaseHTTPMiddleware, dispatch=approve_submissions)
     uvicorn.run(
         # Only the browser preview needs CORS; the phone app is not subject to it.
         CORSMiddleware(

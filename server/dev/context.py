@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from pathlib import Path
 
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 
 from dev.fakes import AdjustableClock, FakePaymentGateway, Mailbox, PushLog, UnlimitedRateLimiter
 from plait.config import Settings
@@ -32,6 +32,12 @@ def create_dev_context(database: Database) -> DevContext:
             database_url=str(database.write_engine.url),
             secret_key=SecretStr(SECRET_KEY),
             pin_pepper=SecretStr(PIN_PEPPER),
+            operator_name="Plait Paris",
+            operator_iban="FR7699999000010000000000115",
+            support_email="help@example.com",
+            terms_url=HttpUrl("https://example.com/terms"),
+            app_store_url=HttpUrl("https://example.com/app-store"),
+            play_store_url=HttpUrl("https://example.com/google-play"),
         ),
         database=database,
         clock=AdjustableClock(),

@@ -15,6 +15,7 @@ from plait.schemas.auth import SignInCodeRequest, SignInResponse
 from plait.schemas.base import ApiModel
 from plait.schemas.fields import EmailAddress
 from plait.services.accounts import auth, users
+from plait.services.ledger.verification import find_ledger_mismatches
 
 RECENT_MESSAGE_COUNT = 20
 
@@ -79,4 +80,10 @@ def sign_in_without_code(request: SignInCodeRequest, context: DevContextDep) -> 
 
 @router.post("/operators", status_code=204)
 def grant_operator(request: SignInCodeRequest, context: DevContextDep) -> None:
-    users.grant_operator(context, email=request.email)
+    users.set_operator_role(context, email=request.email, is_operator=True)
+
+
+@router.get("/ledger-mismatches")
+def list_ledger_mismatches(context: DevContextDep) -> list[str]:
+    """Return what `plait verify-ledger` would report."""
+    return find_ledger_mismatches(context.database)

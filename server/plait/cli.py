@@ -46,13 +46,14 @@ def run_migrations(arguments: argparse.Namespace) -> None:
     print("The database schema is current.")
 
 
-def grant_operator(arguments: argparse.Namespace) -> None:
+def set_operator_role(arguments: argparse.Namespace) -> None:
     email = arguments.email.strip().lower()
+    context = create_production_context(ProductionSettings())
     try:
-        users.grant_operator(create_production_context(ProductionSettings()), email=email)
+        users.set_operator_role(context, email=email, is_operator=arguments.is_operator)
     except NotFoundError:
         sys.exit(f"No account has the address {email}. Sign in to the app with it first.")
-    print(f"{email} is an operator.")
+    print(f"{email} is {'an' if arguments.is_operator else 'not an'} operator.")
 
 
 def verify_ledger(arguments: argparse.Namespace) -> None:
@@ -75,7 +76,11 @@ def build_parser() -> argparse.ArgumentParser:
 
     grant = commands.add_parser("grant-operator", help="make an existing account an operator")
     grant.add_argument("email")
-    grant.set_defaults(run_command=grant_operator)
+    grant.set_defaults(run_command=set_operator_role, is_operator=True)
+
+    revoke = commands.add_parser("revoke-operator", help="take the operator role from an account")
+    revoke.add_argument("email")
+    revoke.set_defaults(run_command=set_operator_role, is_operator=False)
 
     verify = commands.add_parser("verify-ledger", help="recompute all totals from the entries")
     verify.set_defaults(run_command=verify_ledger)

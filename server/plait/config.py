@@ -3,8 +3,10 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import EmailStr, Field, SecretStr
+from pydantic import AfterValidator, EmailStr, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from plait.rules.ibans import normalize_iban
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
 
@@ -21,7 +23,29 @@ class DatabaseSettings(BaseSettings):
     database_url: str
 
 
-class Settings(DatabaseSettings):
+class OperatorSettings(BaseSettings):
+    """What the app, the web pages and the emails say about the operator."""
+
+    operator_name: str = "Plait"
+    operator_iban: Annotated[str, AfterValidator(normalize_iban)] | None = None
+    support_email: EmailStr | None = None
+    terms_url: HttpUrl | None = None
+    app_store_url: HttpUrl | None = None
+    play_store_url: HttpUrl | None = None
+
+
+class AppLinkSettings(BaseSettings):
+    """The identities of the phone builds that may open this server's poster links."""
+
+    ios_app_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}\.[\w.-]+$")
+    android_package_name: str | None = None
+    # Comma-separated SHA-256 fingerprints.
+    android_certificate_fingerprints: str | None = Field(
+        default=None, pattern=r"^(([0-9A-F]{2}:){31}[0-9A-F]{2},)*([0-9A-F]{2}:){31}[0-9A-F]{2}$"
+    )
+
+
+class Settings(OperatorSettings, AppLinkSettings, DatabaseSettings):
     """The settings that services read through `AppContext`."""
 
     secret_key: Secret

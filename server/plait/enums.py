@@ -13,6 +13,7 @@ class EmailCodePurpose(StrEnum):
     SIGN_IN = auto()
     PIN_RESET = auto()
     EMAIL_CHANGE = auto()
+    BANK_ACCOUNT_CHANGE = auto()
 
 
 class HairLength(StrEnum):
@@ -25,6 +26,20 @@ class ScalpType(StrEnum):
     DRY = auto()
     NORMAL = auto()
     OILY = auto()
+
+
+class SalonStatus(StrEnum):
+    PENDING = auto()
+    APPROVED = auto()
+    DECLINED = auto()
+    SUSPENDED = auto()
+    CLOSED = auto()
+
+
+class ApplicationStatus(StrEnum):
+    PENDING = auto()
+    APPROVED = auto()
+    DECLINED = auto()
 
 
 class ServiceCategory(StrEnum):
@@ -149,8 +164,23 @@ class AuditAction(StrEnum):
     IMPORT_UNDONE = auto()
     CARD_CORRECTED = auto()
     CARD_CLOSED = auto()
+    APPLICATION_SUBMITTED = auto()
+    APPLICATION_APPROVED = auto()
+    APPLICATION_DECLINED = auto()
+    SALON_APPROVED = auto()
     SALON_SUSPENDED = auto()
     SALON_RESTORED = auto()
     CREDIT_LIMIT_CHANGED = auto()
     TRANSFER_RECORDED = auto()
+    TRANSFER_REVERSED = auto()
+    SETTLEMENT_RUN_STARTED = auto()
+    SETTLEMENT_RUN_CLOSED = auto()
     WITHDRAWAL_COMPLETED = "refund_request_paid"
+    WITHDRAWAL_REVERSED = auto()
+    CUSTOMER_LOOKED_UP = auto()
+    ORDER_LOOKED_UP = auto()
+    REFUND_DECLINED = auto()
+    SESSIONS_REVOKED = auto()
+    WALLET_FROZEN = auto()
+    WALLET_RELEASED = auto()
+    EMAIL_CHANGED = auto()

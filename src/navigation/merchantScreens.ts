@@ -4,6 +4,7 @@ import { BranchCodeScreen } from '../screens/merchant/BranchCodeScreen';
 import { BranchesScreen } from '../screens/merchant/BranchesScreen';
 import { BranchFormScreen } from '../screens/merchant/BranchFormScreen';
 import { BranchPhotosScreen } from '../screens/merchant/BranchPhotosScreen';
+import { BusinessDetailsScreen } from '../screens/merchant/BusinessDetailsScreen';
 import { CounterTopupScreen } from '../screens/merchant/CounterTopupScreen';
 import { CouponFormScreen } from '../screens/merchant/CouponFormScreen';
 import { DayCloseScreen } from '../screens/merchant/DayCloseScreen';
@@ -45,6 +46,7 @@ export const merchantScreens: ScreenTable<keyof MerchantRoutes> = {
   BranchForm: { component: BranchFormScreen, access: 'staff' },
   BranchPhotos: { component: BranchPhotosScreen, access: 'staff' },
   Branches: { component: BranchesScreen, access: 'staff' },
+  BusinessDetails: { component: BusinessDetailsScreen, access: 'staff' },
   CounterTopup: { component: CounterTopupScreen, access: 'staff' },
   CouponForm: { component: CouponFormScreen, access: 'staff' },
   DayClose: { component: DayCloseScreen, access: 'staff' },

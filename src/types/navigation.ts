@@ -66,6 +66,7 @@ export type MerchantRoutes = {
   BranchForm: { branchId?: string };
   BranchPhotos: { branchId: string };
   Branches: undefined;
+  BusinessDetails: undefined;
   CounterTopup: { code: string } | undefined;
   CouponForm: { couponId?: string };
   DayClose: undefined;
@@ -99,12 +100,20 @@ export type MerchantRoutes = {
 };
 
 export type OperatorRoutes = {
+  Applications: undefined;
   BlockedRefunds: undefined;
+  CustomerHistory: { userId: string; list: 'walletEntries' | 'orders' | 'auditEntries' };
   Operator: undefined;
+  OperatorCustomer: { userId: string };
+  OperatorOrder: { orderId: string };
   OperatorSalon: { salonId: string };
   OperatorSalons: undefined;
-  PendingWithdrawals: undefined;
   RecordTransfer: { salonId: string };
+  SalonReview: { salonId: string };
+  SettlementRun: { runId: string };
+  SettlementRuns: undefined;
+  Support: undefined;
+  Withdrawals: undefined;
 };
 
 export type RootRoutes = {

@@ -37,3 +37,18 @@ it.each(['GOOGLE_SERVICES_JSON', 'YANDEX_MAPS_API_KEY', 'YANDEX_MAPS_BASE_URL'])
     expect(() => loadConfig({ [name]: 'value' })).toThrow('Set both');
   },
 );
+
+it('claims poster links on the host of API_URL', () => {
+  const { ios, android } = loadConfig();
+
+  expect(ios.associatedDomains).toEqual(['applinks:api.example.com']);
+  expect(android.intentFilters).toMatchObject([
+    { autoVerify: true, data: [{ scheme: 'https', host: 'api.example.com', pathPrefix: '/q/' }] },
+  ]);
+});
+
+it('claims no link for a cleartext API_URL', () => {
+  const { ios, android } = loadConfig({ APP_ENV: '', API_URL: 'http://laptop.example:8000' });
+
+  expect([ios.associatedDomains, android.intentFilters]).toEqual([undefined, undefined]);
+});

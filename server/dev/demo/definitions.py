@@ -79,6 +79,9 @@ BRANCHES_BY_SALON_NAME = {
     ],
 }
 
+PENDING_SALON_NAME = "Mèche Rebelle"
+PENDING_SALON_BRANCH = DemoBranch("Belleville", "40 Rue des Franges", "Paris", 48.8722, 2.3768)
+
 SERVICES = (
     DemoService("Cut and blow-dry", ServiceCategory.WASH_CUT_BLOWDRY, 8000, 6000, 45),
     DemoService("Short cut", ServiceCategory.WASH_CUT_BLOWDRY, 4500, 3600, 25),

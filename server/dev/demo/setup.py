@@ -3,6 +3,8 @@
 from datetime import timedelta
 from pathlib import Path
 
+from schwifty import IBAN
+
 from dev.demo import definitions
 from dev.demo.definitions import DEMO_PIN, DemoBranch
 from dev.demo.visits import create_idempotency_key
@@ -10,15 +12,15 @@ from plait.context import AppContext
 from plait.enums import CouponKind
 from plait.schemas.branches import BranchRequest, OpeningHoursInterval
 from plait.schemas.coupons import CouponRequest
-from plait.schemas.operator import UpdateSalonTermsRequest
 from plait.schemas.pins import SetPinRequest
+from plait.schemas.salons import ApplicationRequest
 from plait.schemas.services import CreateServiceRequest
 from plait.schemas.staff import InvitationRequest
 from plait.schemas.users import UpdateProfileRequest
 from plait.services.accounts import auth, users
 from plait.services.coupons import coupons, user_coupons
-from plait.services.salons import branches, catalog, invitations, photos, salons
-from plait.services.settlement import operator_actions
+from plait.services.operator import approvals
+from plait.services.salons import applications, branches, catalog, invitations, photos, salons
 from plait.services.wallet import pins, topups
 
 COVER_PATHS = sorted((Path(__file__).parent.parent / "covers").glob("*.jpg"))
@@ -29,7 +31,7 @@ def create_accounts_and_salons(context: AppContext) -> None:
     operator_id = _create_account(
         context, definitions.OPERATOR.display_name, definitions.OPERATOR.email
     )
-    users.grant_operator(context, email=definitions.OPERATOR.email)
+    users.set_operator_role(context, email=definitions.OPERATOR.email, is_operator=True)
     customer_id = _create_customer(
         context, definitions.CUSTOMER.display_name, definitions.CUSTOMER.email, 42
     )
@@ -38,18 +40,44 @@ def create_accounts_and_salons(context: AppContext) -> None:
         for index, name in enumerate(definitions.MEMBER_NAMES, start=1)
     ]
 
-    for index, name in enumerate(definitions.BRANCHES_BY_SALON_NAME):
+    for index, (name, demo_branches) in enumerate(definitions.BRANCHES_BY_SALON_NAME.items()):
         owner_id = _create_owner(context, name, index)
-        salon_id = _create_salon(context, owner_id, name, index)
-        terms = UpdateSalonTermsRequest(credit_limit_cents=200_000)
-        operator_actions.update_salon_terms(
-            context, actor_id=operator_id, salon_id=salon_id, request=terms
+        salon_id = _create_salon(context, owner_id, name, demo_branches, index)
+        approvals.approve_application(
+            context,
+            actor_id=operator_id,
+            application_id=_submit_application(context, owner_id, salon_id, name, index),
+            credit_limit_cents=200_000,
         )
         if index < COUPON_SALON_COUNT:
             coupon_id = _create_coupon(context, owner_id, salon_id, percent=15 + 5 * index)
             is_simulated = name == definitions.SIMULATED_SALON_NAME
             for user_id in [customer_id] if is_simulated else member_ids[::2]:
                 user_coupons.claim_coupon(context, user_id=user_id, coupon_id=coupon_id)
+    _create_pending_salon(context)
+
+
+def _create_pending_salon(context: AppContext) -> None:
+    name, index = definitions.PENDING_SALON_NAME, len(definitions.BRANCHES_BY_SALON_NAME)
+    owner_id = _create_owner(context, name, index)
+    salon_id = _create_salon(context, owner_id, name, [definitions.PENDING_SALON_BRANCH], index)
+    _submit_application(context, owner_id, salon_id, name, index)
+
+
+def _submit_application(
+    context: AppContext, owner_id: str, salon_id: str, name: str, salon_index: int
+) -> str:
+    request = ApplicationRequest(
+        legal_name=f"{name} SARL",
+        registration_number=f"000 123 {salon_index:03d}",
+        phone=f"01 99 00 34 {salon_index:02d}",
+        iban=IBAN.generate("FR", "99999", str(100 + salon_index), "00001").compact,
+    )
+    application = applications.submit_application(
+        context, actor_id=owner_id, salon_id=salon_id, request=request, ip_address="127.0.0.1"
+    ).unapproved_application
+    assert application is not None
+    return application.id
 
 
 def _create_account(
@@ -86,11 +114,13 @@ def _create_owner(context: AppContext, salon_name: str, salon_index: int) -> str
     return _create_account(context, display_name, f"owner{salon_index}@example.com")
 
 
-def _create_salon(context: AppContext, owner_id: str, name: str, salon_index: int) -> str:
+def _create_salon(
+    context: AppContext, owner_id: str, name: str, demo_branches: list[DemoBranch], salon_index: int
+) -> str:
     salon_id = salons.create_salon(context, user_id=owner_id, name=name).id
     branch_ids = [
         _create_branch(context, owner_id, salon_id, branch, cover_index=salon_index + 2 * index)
-        for index, branch in enumerate(definitions.BRANCHES_BY_SALON_NAME[name])
+        for index, branch in enumerate(demo_branches)
     ]
     price_reduction_cents = salon_index * 3 % 7 * 200
     for service in definitions.SERVICES:

@@ -23,7 +23,12 @@ class TopupCreditLimitError(RefusalError):
 
 class RefundCreditLimitError(RefusalError):
     code = "refund_requires_operator"
-    message = "This refund would take the salon past its credit limit. Ask the operator to make it."
+    message = "This refund is past the salon’s limit, so it has gone to {operator_name} to decide."
+
+
+class WalletFrozenError(RefusalError):
+    code = "wallet_frozen"
+    message = "This Plait card is frozen. Contact {operator_name} to have it released."
 
 
 class AccountDeletedError(RefusalError):

@@ -1,9 +1,10 @@
 from datetime import datetime
 
 from sqlalchemy import JSON, CheckConstraint, ForeignKey, Index, String
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
-from plait.enums import ServiceCategory
+from plait.enums import SalonStatus, ServiceCategory
 from plait.models.base import (
     Base,
     Id,
@@ -15,6 +16,7 @@ from plait.models.base import (
     build_table_args,
     create_key_column,
 )
+from plait.models.users import User
 from plait.rules.opening_hours import OpeningInterval
 from plait.rules.pricing import PricePair
 from plait.rules.text import build_city_key, build_search_key
@@ -28,7 +30,7 @@ class Salon(Base):
     name: Mapped[Name] = mapped_column(index=True)
     search_key: Mapped[str] = create_key_column("name", build_search_key)
     owner_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
-    participating: Mapped[bool] = mapped_column(default=True)
+    status: Mapped[SalonStatus] = mapped_column(default=SalonStatus.PENDING)
     tax_number: Mapped[Name | None]
     # The tax included in every price, in hundredths of a percent.
     tax_rate_basis_points: Mapped[int | None]
@@ -38,6 +40,13 @@ class Salon(Base):
     def _update_search_key(self, attribute_name: str, name: str) -> str:
         self.search_key = build_search_key(name)
         return name
+
+    owner: Mapped[User] = relationship()
+
+    @hybrid_property
+    def participating(self) -> bool:
+        """Whether the salon is listed and takes balance payments and top-ups."""
+        return self.status == SalonStatus.APPROVED
 
 
 class Branch(Base):

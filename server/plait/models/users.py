@@ -18,7 +18,7 @@ class User(Base):
     display_name: Mapped[Name] = mapped_column(default="")
     phone: Mapped[PhoneNumber | None]
     is_guest: Mapped[bool] = mapped_column(default=False)
-    is_operator: Mapped[bool] = mapped_column(default=False)
+    is_operator: Mapped[bool] = mapped_column(default=False, index=True)
     notifications_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]

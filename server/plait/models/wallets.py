@@ -14,6 +14,7 @@ from plait.models.base import (
     create_binary_string,
 )
 from plait.models.salons import Branch
+from plait.models.settlement import SettlementEntry
 
 
 class Wallet(Base):
@@ -28,6 +29,8 @@ class Wallet(Base):
     pin_reset_at: Mapped[datetime | None]
     # Set when a reset extends the limits of an earlier one, whose payments then keep counting.
     first_pin_reset_at: Mapped[datetime | None]
+    # Set while the operator has frozen the wallet, which then only receives refunds.
+    frozen_at: Mapped[datetime | None]
     # Set by account deletion. A closed wallet accepts no credit.
     closed_at: Mapped[datetime | None]
 
@@ -73,12 +76,22 @@ class Transaction(Base):
 
 
 class Withdrawal(Base):
-    """The contact details of a pending withdrawal. Its completion deletes the row."""
+    """A balance that the operator pays out to its holder."""
 
     __tablename__ = "withdrawals"
+    __table_args__ = build_table_args(Index(None, "completed_at", "created_at"))
 
     transaction_id: Mapped[Id] = mapped_column(ForeignKey("transactions.id"), primary_key=True)
-    contact_email: Mapped[EmailAddress]
+    # Erased `WITHDRAWAL_CONTACT_RETENTION` after the completion.
+    contact_email: Mapped[EmailAddress | None]
     created_at: Mapped[datetime]
+    # Both are None while the withdrawal is pending, also after a reversal.
+    completed_at: Mapped[datetime | None]
+    completion_entry_id: Mapped[Id | None] = mapped_column(ForeignKey("settlement_entries.id"))
 
     transaction: Mapped[Transaction] = relationship()
+    completion_entry: Mapped[SettlementEntry | None] = relationship()
+
+    @property
+    def amount_cents(self) -> int:
+        return -self.transaction.amount_cents

@@ -1,8 +1,13 @@
 from fastapi import APIRouter
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
-from plait.schemas.salons import SalonRequest, SalonResponse
-from plait.services.salons import salons
+from plait.routes.dependencies import AppContextDep, CurrentUser, IpAddress
+from plait.schemas.salons import (
+    ApplicationRequest,
+    SalonApprovalResponse,
+    SalonRequest,
+    SalonResponse,
+)
+from plait.services.salons import applications, salons
 
 router = APIRouter()
 
@@ -17,3 +22,32 @@ def rename_salon(
     salon_id: str, request: SalonRequest, user: CurrentUser, context: AppContextDep
 ) -> SalonResponse:
     return salons.rename_salon(context, actor_id=user.id, salon_id=salon_id, name=request.name)
+
+
+@router.get("/salons/{salon_id}/approval")
+def get_salon_approval(
+    salon_id: str, user: CurrentUser, context: AppContextDep
+) -> SalonApprovalResponse:
+    return applications.get_approval(context, actor_id=user.id, salon_id=salon_id)
+
+
+@router.put("/salons/{salon_id}/application")
+def submit_salon_application(
+    salon_id: str,
+    request: ApplicationRequest,
+    user: CurrentUser,
+    ip_address: IpAddress,
+    context: AppContextDep,
+) -> SalonApprovalResponse:
+    return applications.submit_application(
+        context, actor_id=user.id, salon_id=salon_id, request=request, ip_address=ip_address
+    )
+
+
+@router.post("/salons/{salon_id}/application/code", status_code=204)
+def send_bank_account_code(
+    salon_id: str, user: CurrentUser, ip_address: IpAddress, context: AppContextDep
+) -> None:
+    applications.send_bank_account_code(
+        context, actor_id=user.id, salon_id=salon_id, ip_address=ip_address
+    )

@@ -17,8 +17,3 @@ def get_topup_status(
     if stored_status is TransactionStatus.PENDING and now >= posted_at + TOPUP_LIFETIME:
         return TransactionStatus.FAILED
     return stored_status
-
-
-def calculate_available_credit(credit_limit_cents: int, owed_cents: int) -> int:
-    """Return the cents that a salon may take in top-ups. A limit of 0 allows none."""
-    return max(0, credit_limit_cents + owed_cents) if credit_limit_cents else 0

@@ -1,9 +1,12 @@
 from datetime import datetime
+from enum import StrEnum, auto
 from typing import Literal
 
-from plait.enums import SettlementKind
+from pydantic import StrictInt
+
+from plait.enums import SalonStatus, SettlementKind
 from plait.schemas.base import ApiModel, PageQuery
-from plait.schemas.fields import CalendarDate
+from plait.schemas.fields import CalendarDate, EntityId, Name
 
 
 class SettlementBalanceResponse(ApiModel):
@@ -11,10 +14,12 @@ class SettlementBalanceResponse(ApiModel):
 
     id: str
     name: str
+    status: SalonStatus
     participating: bool
     owed_cents: int
     credit_limit_cents: int
     available_credit_cents: int
+    is_near_credit_limit: bool
 
 
 class SettlementPeriod(ApiModel):
@@ -54,4 +59,51 @@ class SettlementLineResponse(ApiModel):
     branch_name: str | None
     order_id: str | None
     reference: str | None
+    is_reversal: bool
+    is_reversed: bool
     created_at: datetime
+
+
+class RunItemStatus(StrEnum):
+    DUE = auto()
+    # Owed to a salon that was suspended, or had no approved bank account, at the cut-off.
+    ON_HOLD = auto()
+    PAID = auto()
+    # Settled by a transfer outside the run, or left to the next run.
+    SKIPPED = auto()
+
+
+class RunItemResponse(ApiModel):
+    """`amountCents` is positive from the operator to the salon."""
+
+    salon_id: str
+    salon_name: str
+    legal_name: str | None
+    iban: str | None
+    remittance_text: str
+    status: RunItemStatus
+    amount_cents: int
+    reference: str | None
+    can_mark_paid: bool
+
+
+class SettlementRunSummary(ApiModel):
+    id: str
+    number: int
+    cutoff_at: datetime
+    closed_at: datetime | None
+
+
+class SettlementRunResponse(SettlementRunSummary):
+    items: list[RunItemResponse]
+
+
+class RunPaymentRequest(ApiModel):
+    """Without `salonIds`, selects every item with `canMarkPaid`.
+
+    `expectedAmountCents` is the sum of the selected amounts, each without its sign.
+    """
+
+    reference: Name
+    salon_ids: set[EntityId] | None = None
+    expected_amount_cents: StrictInt | None = None

@@ -61,5 +61,6 @@ class WalletOverviewResponse(ApiModel):
     pending_refund_cents: int
     first_entry_at: datetime | None
     pin_reset_limit_cents: int
+    is_frozen: bool
     limited_until: datetime | None
     remaining_payment_cents: int | None

@@ -29,6 +29,7 @@ POLICIES = (
         """
         send_sign_in_code sign_in refresh_tokens get_health check_reachability get_readiness
         list_cities list_nearby_salons get_salon_detail get_photo get_join_preview
+        get_public_settings
         """,
     ),
     # Any account. These operations name no private record and act on the caller.
@@ -109,6 +110,7 @@ POLICIES = (
         (),
         """
         rename_salon create_branch replace_branch update_branch remove_branch reactivate_branch
+        get_salon_approval submit_salon_application send_bank_account_code
         replace_queue_code add_branch_photo set_branch_cover remove_branch_photo
         create_service update_service remove_service update_staff remove_staff reactivate_staff
         get_tax_settings update_tax_settings
@@ -128,7 +130,14 @@ POLICIES = (
         """
         get_operator_overview list_operator_salons get_operator_salon update_salon_terms
         list_operator_settlement_lines record_transfer list_blocked_refunds
-        list_pending_withdrawals complete_withdrawal
+        list_pending_withdrawals complete_withdrawal list_completed_withdrawals
+        reverse_withdrawal_completion reverse_transfer
+        list_pending_applications approve_application decline_application
+        list_settlement_runs start_settlement_run get_settlement_run export_payment_list
+        mark_settlement_run_paid close_settlement_run
+        find_receipts get_operator_order decline_refund find_customer get_customer
+        list_customer_wallet_entries list_customer_orders list_customer_audit_entries
+        sign_out_customer set_wallet_freeze change_customer_email
         """,
     ),
 )

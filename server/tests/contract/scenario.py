@@ -2,18 +2,22 @@
 
 from pydantic.alias_generators import to_camel
 
+from plait.enums import ApplicationStatus
 from plait.models.salons import Branch
 from plait.models.wallets import Transaction
 from plait.services.accounts import auth
-from plait.services.ledger import ledger
+from plait.services.wallet import withdrawals
 from tests.contract.operations import OPERATIONS
 from tests.support.audio import AAC_CLIP
 from tests.support.factory import PIN
+from tests.support.operator import complete_withdrawal, list_lines, record_transfer, start_run
 from tests.support.salons import BRANCH_REQUEST, SERVICE_REQUEST, encode_image
+from tests.support.settlement import APPLICATION_REQUEST, create_pending_refund, insert_application
 
 MEMBER_CSV = b"Name,Mobile\nOdile,0639980101\n"
 
 FIELD_VALUES = {
+    **APPLICATION_REQUEST,
     **BRANCH_REQUEST,
     **SERVICE_REQUEST,
     "amountCents": 1000,
@@ -24,6 +28,7 @@ FIELD_VALUES = {
     "direction": "to_salon",
     "displayName": "Odile",
     "fromDate": "2027-01-01",
+    "isFrozen": False,
     "isOnShift": True,
     "isShared": True,
     "kind": "amount_off",
@@ -34,7 +39,9 @@ FIELD_VALUES = {
     "paused": False,
     "pin": PIN,
     "reason": "Requested",
+    "receiptNumber": 1,
     "reference": "TRANSFER-1",
+    "salonName": "Lune",
     "scalp": "dry",
     "shortCode": "ABCD2345",
     "title": "Title",
@@ -67,6 +74,7 @@ class Scenario:
         self.values = dict(FIELD_VALUES)
         self._insert_records()
         self._create_records_through_api()
+        self._create_operator_records()
 
     def send_operation(self, operation_id, account):
         response = OPERATIONS[operation_id].send_request(self._api, self, account)
@@ -77,8 +85,8 @@ class Scenario:
 
     def _insert_records(self):
         factory, salon, customer = self._factory, self.salon, self.customer
-        refund = factory.run_transaction(
-            lambda work: ledger.record_withdrawal_request(work, customer.id)
+        withdrawal = factory.run_transaction(
+            lambda work: withdrawals.create_withdrawal(work, customer.id)
         )
         factory.credit_wallet(customer, 100_000)
         self._add_values(
@@ -101,7 +109,7 @@ class Scenario:
             order_id=factory.create_order(salon, customer).id,
             service_card_id=factory.create_service_card(salon, customer).id,
             coupon_id=factory.create_user_coupon(salon, customer).coupon_id,
-            transaction_id=refund.id,
+            transaction_id=withdrawal.id,
         )
 
     def _create_records_through_api(self):
@@ -119,3 +127,19 @@ class Scenario:
         )
         self.send_operation("call_ticket", self.owner)
         self.send_operation("save_hair_profile", self.customer)
+
+    def _create_operator_records(self):
+        api, factory, operator = self._api, self._factory, self.operator
+        holder = factory.create_customer(balance_cents=1000)
+        withdrawal = factory.run_transaction(
+            lambda work: withdrawals.create_withdrawal(work, holder.id)
+        )
+        record_transfer(api, operator, self.salon, "from_salon", 500)
+        insert_application(factory, self.salon, ApplicationStatus.APPROVED)
+        self._add_values(
+            application_id=insert_application(factory, self.salon, ApplicationStatus.PENDING).id,
+            completion_entry_id=complete_withdrawal(api, operator, withdrawal.id).json()["entryId"],
+            entry_id=list_lines(api, operator, self.salon)[0]["id"],
+            refund_id=create_pending_refund(api, factory, operator, holder)["id"],
+            run_id=start_run(api, operator).json()["id"],
+        )

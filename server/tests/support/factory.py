@@ -5,7 +5,7 @@ from datetime import date, timedelta
 
 from sqlalchemy import select, update
 
-from plait.enums import CouponKind, OrderLineKind, ServiceCategory, TransactionType
+from plait.enums import CouponKind, OrderLineKind, SalonStatus, ServiceCategory, TransactionType
 from plait.models.auth import AuthSession
 from plait.models.base import generate_id
 from plait.models.coupons import Coupon, UserCoupon
@@ -104,7 +104,9 @@ class Factory:
 
     def create_salon(self, *, name="Atelier Lune", credit_limit_cents=0, **branch_columns):
         owner = self.create_customer(display_name="Camille")
-        salon_id = self.insert_row(Salon(name=name, owner_id=owner.id, created_at=self.now)).id
+        salon_id = self.insert_row(
+            Salon(name=name, owner_id=owner.id, status=SalonStatus.APPROVED, created_at=self.now)
+        ).id
         self.insert_row(SalonAccount(salon_id=salon_id, credit_limit_cents=credit_limit_cents))
         owner = self._insert_staff(owner, salon_id, title="Owner", is_owner=True, is_cashier=True)
         salon = SalonFixture(salon_id, owner)

@@ -21,6 +21,9 @@ class SmtpInbox:
         self._messages.put(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
 
+    def list_messages(self):
+        return list(self._messages.queue)
+
     def wait_for_message(self):
         return self._messages.get(timeout=30)
 

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { DeletionBlocker, DeletionBlockerReason } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useOperatorName } from '../../hooks/queries/settings';
 import { formatDateTime } from '../../utils/dates';
 import { ListRow, type ListRowProps } from '../ui';
 
 /** A step that must precede account deletion. It opens the screen where that step is done. */
 export function DeletionBlockerRow({ reason, recordId, endsAt }: DeletionBlocker) {
   const { t } = useTranslation();
+  const operatorName = useOperatorName();
   const { navigate } = useRootNavigation();
   const propsByReason: Record<DeletionBlockerReason, Pick<ListRowProps, 'icon' | 'onPress'>> = {
     active_ticket: {
@@ -30,7 +32,7 @@ export function DeletionBlockerRow({ reason, recordId, endsAt }: DeletionBlocker
   return (
     <ListRow
       iconTone="warning"
-      title={t(`account.deletion.blockers.${reason}.title`)}
+      title={t(`account.deletion.blockers.${reason}.title`, { operatorName })}
       subtitle={t(`account.deletion.blockers.${reason}.detail`, {
         time: endsAt ? formatDateTime(endsAt) : '',
       })}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 
+import { useDependencies } from '../../contexts/DependenciesContext';
 import { createThemedStyles, radii, sizes, spacing, useColors } from '../../theme';
 import { buildCodeLink, formatShortCode, type ShortCodeKind } from '../../utils/shortCodes';
 import { Column, Text } from '../ui';
@@ -16,13 +17,14 @@ interface ShortCodeDisplayProps {
 /** A QR code above its typed form, for use inside a `GradientCard`. */
 export function ShortCodeDisplay({ kind, code, label, onSvgRef }: ShortCodeDisplayProps) {
   const styles = useStyles();
+  const { apiUrl } = useDependencies();
   const colors = useColors();
   return (
     <Column gap="md" align="center">
       {/* Dark on light in both themes, because many scanners cannot read an inverted code. */}
       <View accessible role="img" aria-label={label} style={styles.quietZone}>
         <QRCode
-          value={buildCodeLink(kind, code)}
+          value={buildCodeLink(kind, code, apiUrl)}
           size={sizes.qrCode}
           color={colors.brandDark}
           backgroundColor={colors.onPrimary}

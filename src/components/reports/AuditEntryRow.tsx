@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { AuditAction, AuditEntryResponse } from '../../api/generated';
+import { useOperatorName } from '../../hooks/queries/settings';
 import { spacing } from '../../theme';
 import { formatMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
@@ -33,10 +34,25 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
   import_undone: 'arrow-undo-outline',
   card_corrected: 'create-outline',
   card_closed: 'close-circle-outline',
+  application_submitted: 'document-text-outline',
+  application_approved: 'shield-checkmark-outline',
+  application_declined: 'close-circle-outline',
+  salon_approved: 'shield-checkmark-outline',
   salon_suspended: 'pause-outline',
   salon_restored: 'play-outline',
   credit_limit_changed: 'speedometer-outline',
   transfer_recorded: 'swap-horizontal-outline',
+  transfer_reversed: 'arrow-undo-outline',
+  settlement_run_started: 'layers-outline',
+  settlement_run_closed: 'layers-outline',
+  withdrawal_reversed: 'arrow-undo-outline',
+  customer_looked_up: 'search-outline',
+  order_looked_up: 'search-outline',
+  refund_declined: 'close-circle-outline',
+  sessions_revoked: 'log-out-outline',
+  wallet_frozen: 'snow-outline',
+  wallet_released: 'lock-open-outline',
+  email_changed: 'mail-outline',
   refund_request_paid: 'wallet-outline',
 };
 
@@ -58,9 +74,10 @@ interface AuditEntryRowProps {
 
 export function AuditEntryRow({ entry, timeZone }: AuditEntryRowProps) {
   const { t } = useTranslation();
+  const operatorName = useOperatorName();
   const amountCents = entry.amountCents ?? 0;
   const sentence = t(`reports.audit.actions.${getSentenceKey(entry)}`, {
-    actor: entry.actorName ?? t('reports.operatorName'),
+    actor: entry.actorName ?? operatorName,
     subject: entry.subjectName ?? '',
     detail: entry.detail ?? '',
     amount: formatMoney(Math.abs(amountCents)),

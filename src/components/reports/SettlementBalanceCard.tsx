@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { SettlementBalanceResponse } from '../../api/generated';
+import { useOperatorName } from '../../hooks/queries/settings';
 import { formatMoney } from '../../utils/currency';
 import { getSettlementSide } from '../../utils/reportMetrics';
 import { MetricCard } from '../domain/MetricCard';
@@ -13,28 +14,36 @@ interface SettlementBalanceCardProps {
 
 export function SettlementBalanceCard({ settlementBalance, viewer }: SettlementBalanceCardProps) {
   const { t } = useTranslation();
-  const { owedCents, creditLimitCents, availableCreditCents, participating } = settlementBalance;
+  const operatorName = useOperatorName();
+  const { owedCents, creditLimitCents, availableCreditCents, status } = settlementBalance;
   return (
     <>
       <MetricCard
-        label={t(`reports.settlementBalance.${viewer}.${getSettlementSide(owedCents)}`)}
+        label={t(`reports.settlementBalance.${viewer}.${getSettlementSide(owedCents)}`, {
+          operatorName,
+        })}
         value={formatMoney(Math.abs(owedCents))}
         details={[
           {
-            label: t('reports.settlementBalance.creditLimit'),
+            label: t(`reports.settlementBalance.${viewer}.creditLimit`),
             value: formatMoney(creditLimitCents),
           },
           {
-            label: t('reports.settlementBalance.available'),
+            label: t(`reports.settlementBalance.${viewer}.available`),
             value: formatMoney(availableCreditCents),
           },
         ]}
       />
-      {!participating && (
-        <Banner tone="warning" message={t(`reports.settlementBalance.${viewer}.suspended`)} />
+      {status !== 'approved' && (
+        <Banner
+          tone="warning"
+          message={t('reports.settlementBalance.notParticipating', {
+            status: t(`approval.status.${status}`),
+          })}
+        />
       )}
-      {participating && availableCreditCents === 0 && (
-        <Banner message={t(`reports.settlementBalance.${viewer}.noCredit`)} />
+      {status === 'approved' && availableCreditCents === 0 && (
+        <Banner message={t(`reports.settlementBalance.${viewer}.noCredit`, { operatorName })} />
       )}
     </>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { combineWithSummary } from './combineWithSummary';
 import type { SettlementLineResponse } from '../../api/generated';
 import type { PagedQuery } from '../../hooks/common/usePagedQuery';
+import { useOperatorName } from '../../hooks/queries/settings';
 import { formatSignedMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
@@ -19,16 +20,19 @@ const KIND_ICONS = {
   transfer: 'swap-horizontal-outline',
 } as const;
 
-type OpenOrder = (orderId: string) => void;
+interface SharedRowProps {
+  timeZone?: string;
+  onOpenOrder?: (orderId: string) => void;
+  /** Not called for either line of a reversed pair. */
+  onOpenTransfer?: (line: SettlementLineResponse) => void;
+}
 
-interface SettlementLineListProps<Summary> {
+interface SettlementLineListProps<Summary> extends SharedRowProps {
   linesQuery: PagedQuery<SettlementLineResponse>;
   /** The metrics that the lines add up to. They are reloaded together. */
   summaryQuery: UseQueryResult<Summary>;
   renderSummary: (summary: Summary) => ReactNode;
   filter?: ReactNode;
-  timeZone?: string;
-  onOpenOrder?: OpenOrder;
 }
 
 export function SettlementLineList<Summary>({
@@ -36,8 +40,7 @@ export function SettlementLineList<Summary>({
   summaryQuery,
   renderSummary,
   filter,
-  timeZone,
-  onOpenOrder,
+  ...rowProps
 }: SettlementLineListProps<Summary>) {
   const { t } = useTranslation();
   return (
@@ -52,9 +55,7 @@ export function SettlementLineList<Summary>({
         </>
       }
       getKey={(line) => line.id}
-      renderItem={(line) => (
-        <SettlementLineRow line={line} timeZone={timeZone} onOpenOrder={onOpenOrder} />
-      )}
+      renderItem={(line) => <SettlementLineRow line={line} {...rowProps} />}
       emptyState={
         <StatusMessage
           icon="document-text-outline"
@@ -70,29 +71,41 @@ function SettlementLineRow({
   line,
   timeZone,
   onOpenOrder,
-}: {
-  line: SettlementLineResponse;
-  timeZone?: string;
-  onOpenOrder?: OpenOrder;
-}) {
+  onOpenTransfer,
+}: SharedRowProps & { line: SettlementLineResponse }) {
   const { t } = useTranslation();
-  const { kind, amountCents, orderId } = line;
-  const labelKey = kind === 'transfer' && amountCents < 0 ? 'transferToSalon' : kind;
+  const operatorName = useOperatorName();
+  const { kind, amountCents, orderId, isReversal, isReversed } = line;
+  const isInEffect = !isReversal && !isReversed;
+  const isCredit = amountCents > 0;
+
+  function getPressHandler() {
+    if (onOpenOrder && orderId) return () => onOpenOrder(orderId);
+    if (onOpenTransfer && kind === 'transfer' && isInEffect) return () => onOpenTransfer(line);
+    return undefined;
+  }
+
   return (
     <ListRow
-      icon={KIND_ICONS[kind]}
-      iconTone={amountCents > 0 ? 'success' : 'accent'}
+      icon={isReversal ? 'arrow-undo-outline' : KIND_ICONS[kind]}
+      iconTone={isInEffect && isCredit ? 'success' : 'accent'}
       title={line.customerName ?? line.reference ?? ''}
       subtitle={joinDetails(
-        t(`reports.settlementStatement.kind.${labelKey}`),
+        t(`reports.settlementStatement.kind.${getLabelKey(line)}`, { operatorName }),
         formatDateTime(line.createdAt, timeZone),
       )}
       trailing={
-        <Text variant="cardTitle" color={amountCents > 0 ? 'success' : 'text'}>
+        <Text variant="cardTitle" color={isInEffect && isCredit ? 'success' : 'text'}>
           {formatSignedMoney(amountCents)}
         </Text>
       }
-      onPress={onOpenOrder && orderId ? () => onOpenOrder(orderId) : undefined}
+      onPress={getPressHandler()}
     />
   );
+}
+
+function getLabelKey({ kind, amountCents, isReversal, isReversed }: SettlementLineResponse) {
+  if (isReversal) return 'reversal';
+  if (isReversed) return 'reversedTransfer';
+  return kind === 'transfer' && amountCents < 0 ? 'transferToSalon' : kind;
 }

@@ -14,10 +14,8 @@ import { Badge, type IconName, ListRow, Row, StatusMessage, Text } from '../ui';
 const STATUS_TONES = { pending: 'warning', failed: 'neutral' } as const;
 
 export function WalletEntryRow({ entry }: { entry: WalletEntryResponse }) {
-  const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { id, type, status, failureReason, orderId, balanceAfterCents } = entry;
-  const balance = balanceAfterCents === null ? null : formatMoney(balanceAfterCents);
+  const { id, type, orderId } = entry;
 
   function openReceipt() {
     if (orderId) navigation.navigate('Receipt', { orderId });
@@ -25,12 +23,25 @@ export function WalletEntryRow({ entry }: { entry: WalletEntryResponse }) {
     else navigation.navigate('WithdrawalStatus', { transactionId: id });
   }
 
+  return <WalletEntrySummary entry={entry} onPress={openReceipt} />;
+}
+
+interface WalletEntrySummaryProps {
+  entry: WalletEntryResponse;
+  onPress?: () => void;
+}
+
+export function WalletEntrySummary({ entry, onPress }: WalletEntrySummaryProps) {
+  const { t } = useTranslation();
+  const { status, failureReason, balanceAfterCents } = entry;
+  const balance = balanceAfterCents === null ? null : formatMoney(balanceAfterCents);
+
   return (
     <ListRow
       {...describeEntry(entry, t)}
       iconTone={getIconTone(entry)}
       subtitle={formatDateTime(entry.postedAt)}
-      onPress={openReceipt}
+      onPress={onPress}
       trailing={
         <>
           <Text variant="cardTitle" color={getAmountColor(entry)}>

@@ -5,6 +5,7 @@ import { PendingTopupCard } from './PendingTopupCard';
 import type { SummaryResponse } from '../../api/generated';
 import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useOperatorName } from '../../hooks/queries/settings';
 import { useWalletOverview } from '../../hooks/queries/wallet';
 import { formatMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
@@ -13,6 +14,7 @@ import { Banner, Button } from '../ui';
 /** The balance card, followed by whatever is pending or limited. */
 export function WalletOverview({ summary }: { summary: SummaryResponse }) {
   const { t } = useTranslation();
+  const operatorName = useOperatorName();
   const navigation = useRootNavigation();
   const overview = useWalletOverview();
   useRefetchOnFocus(overview);
@@ -42,6 +44,13 @@ export function WalletOverview({ summary }: { summary: SummaryResponse }) {
           />
         }
       />
+      {overview.data?.isFrozen && (
+        <Banner
+          tone="warning"
+          icon="snow-outline"
+          message={t('support.frozen', { operatorName })}
+        />
+      )}
       {summary.pendingTopup && (
         <PendingTopupCard
           topup={summary.pendingTopup}

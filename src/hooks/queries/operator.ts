@@ -1,12 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import type {
-  CompleteWithdrawalRequest,
-  TransferRequest,
-  UpdateSalonTermsRequest,
-} from '../../api/generated';
+import type { ApproveApplicationRequest, UpdateSalonTermsRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
-import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { usePagedQuery } from '../common/usePagedQuery';
 
 export function useOperatorOverview() {
@@ -34,11 +29,11 @@ export function useOperatorSalon(salonId: string) {
   });
 }
 
-export function useOperatorSettlementLines(salonId: string) {
+export function usePendingApplications() {
   const { api } = useDependencies();
   return usePagedQuery({
-    queryKey: ['operator', 'settlementLines', salonId],
-    fetchPage: (cursor) => api.listOperatorSettlementLines(salonId, { cursor }),
+    queryKey: ['operator', 'applications'],
+    fetchPage: (cursor) => api.listPendingApplications({ cursor }),
   });
 }
 
@@ -50,14 +45,6 @@ export function useBlockedRefunds() {
   });
 }
 
-export function usePendingWithdrawals() {
-  const { api } = useDependencies();
-  return usePagedQuery({
-    queryKey: ['operator', 'pendingWithdrawals'],
-    fetchPage: (cursor) => api.listPendingWithdrawals({ cursor }),
-  });
-}
-
 export function useUpdateSalonTerms(salonId: string) {
   const { api } = useDependencies();
   return useMutation({
@@ -65,20 +52,17 @@ export function useUpdateSalonTerms(salonId: string) {
   });
 }
 
-export function useRecordTransfer(salonId: string) {
+export function useApproveApplication(applicationId: string) {
   const { api } = useDependencies();
-  const sendOnce = useIdempotentRequest();
   return useMutation({
-    mutationFn: (request: TransferRequest) =>
-      sendOnce((options) => api.recordTransfer(salonId, request, options)),
+    mutationFn: (request: ApproveApplicationRequest) =>
+      api.approveApplication(applicationId, request),
   });
 }
 
-export function useCompleteWithdrawal(transactionId: string) {
+export function useDeclineApplication(applicationId: string) {
   const { api } = useDependencies();
-  const sendOnce = useIdempotentRequest();
   return useMutation({
-    mutationFn: (request: CompleteWithdrawalRequest) =>
-      sendOnce((options) => api.completeWithdrawal(transactionId, request, options)),
+    mutationFn: (reason: string) => api.declineApplication(applicationId, { reason }),
   });
 }

@@ -28,7 +28,7 @@ export const account = {
     greeting: 'Voice greeting',
     greetingDetail: 'What customers hear when you’re ready',
     operator: 'Operator',
-    operatorDetail: 'Salons, settlements and refunds',
+    operatorDetail: 'Approvals, settlement and support',
   },
   email: {
     title: 'Change email address',
@@ -142,7 +142,7 @@ export const account = {
         detail: 'Customers can still find your salon.',
       },
       unsettled_salon: {
-        title: 'Settle with the operator',
+        title: 'Settle with {{operatorName}}',
         detail: 'Your salon still owes money, or is owed some.',
       },
     },

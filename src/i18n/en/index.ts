@@ -1,4 +1,5 @@
 import { account } from './account';
+import { approval } from './approval';
 import { auth } from './auth';
 import { branches } from './branches';
 import { checkout } from './checkout';
@@ -10,6 +11,7 @@ import { home } from './home';
 import { imports } from './imports';
 import { members } from './members';
 import { operator } from './operator';
+import { operatorSupport } from './operatorSupport';
 import { orders } from './orders';
 import { pay } from './pay';
 import { pin } from './pin';
@@ -19,12 +21,14 @@ import { salonSetup } from './salonSetup';
 import { serviceCards } from './serviceCards';
 import { services } from './services';
 import { staff } from './staff';
+import { support } from './support';
 import { ticket } from './ticket';
 import { topups } from './topups';
 import { wallet } from './wallet';
 
 export const en = {
   account,
+  approval,
   auth,
   branches,
   checkout,
@@ -36,6 +40,7 @@ export const en = {
   imports,
   members,
   operator,
+  operatorSupport,
   orders,
   pay,
   pin,
@@ -45,6 +50,7 @@ export const en = {
   serviceCards,
   services,
   staff,
+  support,
   ticket,
   topups,
   wallet,

@@ -9,7 +9,7 @@ export const salonSetup = {
   create: {
     headline: 'Bring your salon to Plait',
     tagline:
-      'Run a live queue, accept the city card and see the day’s takings. You’ll add branches, services and staff next.',
+      'Run a live queue and your counter from today. Once you’re approved, customers find you in Nearby and pay from their Plait balance.',
     submit: 'Create salon',
   },
   join: {

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PrivacyPolicyLink } from '../../components/account/AboutFooter';
 import {
   EmailAndCodeFields,
   getEmailFormSchema,
 } from '../../components/account/EmailAndCodeFields';
 import { IntroductionCard } from '../../components/account/IntroductionCard';
+import { PolicyLinks } from '../../components/domain/OperatorLinks';
 import { FormSubmitButton } from '../../components/forms/SubmitButton';
 import { Banner, Screen, StackHeader } from '../../components/ui';
 import { useDependencies } from '../../contexts/DependenciesContext';
@@ -66,7 +66,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         sendCode={sendCode}
         onDiscardCode={() => setCodeRecipient(null)}
       />
-      {!codeRecipient && <PrivacyPolicyLink />}
+      {!codeRecipient && <PolicyLinks />}
     </Screen>
   );
 }

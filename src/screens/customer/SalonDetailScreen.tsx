@@ -10,6 +10,7 @@ import {
 import { JoinQueueBar } from '../../components/discovery/salonDetail/JoinQueueBar';
 import { OtherBranches } from '../../components/discovery/salonDetail/OtherBranches';
 import { ServiceMenu } from '../../components/discovery/salonDetail/ServiceMenu';
+import { SupportEmailLink } from '../../components/domain/OperatorLinks';
 import { QueryFallback, StaleDataBanner } from '../../components/states/QueryStatus';
 import { Banner, Screen, SectionHeading, StackHeader } from '../../components/ui';
 import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
@@ -53,6 +54,11 @@ export function SalonDetailScreen({ route }: RootScreenProps<'SalonDetail'>) {
         ))}
         <ServiceMenu services={services} />
         <OtherBranches salonId={salon.id} branches={otherBranches} />
+        <SupportEmailLink
+          label={t('support.salon.label')}
+          subject={t('support.salon.subject', { salonName: salon.name })}
+          reference={salon.id}
+        />
       </GalleryLayout>
     </Screen>
   );

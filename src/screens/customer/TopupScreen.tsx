@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { SummaryResponse, TopupResponse } from '../../api/generated';
+import { PolicyLinks } from '../../components/domain/OperatorLinks';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { FormSubmitButton } from '../../components/forms/SubmitButton';
 import { Banner, GroupHeading, Screen, StackHeader } from '../../components/ui';
@@ -85,6 +86,7 @@ function TopupForm({ summary, minimumCents }: { summary: SummaryResponse; minimu
         inputMode="numeric"
         selectTextOnFocus
       />
+      <PolicyLinks />
     </Screen>
   );
 }

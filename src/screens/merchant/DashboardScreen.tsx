@@ -1,5 +1,6 @@
 import { ReportSkeleton } from '../../components/domain/MetricCard';
 import { UnpaidOrdersRow } from '../../components/orders/checkout/UnpaidOrdersRow';
+import { OperatorNotices } from '../../components/reports/dashboard/OperatorNotices';
 import { RevenueChartCard } from '../../components/reports/dashboard/RevenueChartCard';
 import { SectionLinks } from '../../components/reports/dashboard/SectionLinks';
 import { SetupChecklistCard } from '../../components/reports/dashboard/SetupChecklistCard';
@@ -19,6 +20,7 @@ export function DashboardScreen() {
         {(dashboard) => (
           <>
             <TodayCard dashboard={dashboard} />
+            <OperatorNotices />
             <SetupChecklistCard />
             <RevenueChartCard dashboard={dashboard} />
           </>

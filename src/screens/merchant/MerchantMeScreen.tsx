@@ -48,6 +48,14 @@ export function MerchantMeScreen() {
           subtitle={t('account.work.greetingDetail')}
           onPress={() => navigation.navigate('Greeting')}
         />
+        {employment.isOwner && (
+          <ListRow
+            icon="business-outline"
+            title={t('approval.details.title')}
+            subtitle={t('approval.details.summary')}
+            onPress={() => navigation.navigate('BusinessDetails')}
+          />
+        )}
         <ListRow
           icon="swap-horizontal-outline"
           title={t('account.work.switchToCustomer')}

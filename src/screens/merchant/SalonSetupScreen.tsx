@@ -5,14 +5,7 @@ import { FormSubmitButton } from '../../components/forms/SubmitButton';
 import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
 import { ReceivedInvitations } from '../../components/salon/ReceivedInvitations';
 import { SalonNameField, salonSchema } from '../../components/salon/SalonNameField';
-import {
-  ChipGroup,
-  GradientCard,
-  IconCircle,
-  Screen,
-  StackHeader,
-  Text,
-} from '../../components/ui';
+import { Card, ChipGroup, IconCircle, Screen, StackHeader, Text } from '../../components/ui';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useProfile } from '../../hooks/queries/profile';
 import { useCreateSalon } from '../../hooks/queries/salons';
@@ -53,13 +46,13 @@ export function SalonSetupScreen({ route, navigation }: RootScreenProps<'SalonSe
         <ReceivedInvitations />
       ) : (
         <>
-          <GradientCard>
-            <IconCircle icon="storefront-outline" tone="onGradient" />
-            <Text role="heading" variant="title" color="onPrimary">
+          <Card>
+            <IconCircle icon="storefront-outline" />
+            <Text role="heading" variant="title">
               {t('salonSetup.create.headline')}
             </Text>
-            <Text color="onGradientMuted">{t('salonSetup.create.tagline')}</Text>
-          </GradientCard>
+            <Text color="textMuted">{t('salonSetup.create.tagline')}</Text>
+          </Card>
           <SalonNameField control={form.control} onSubmit={form.submitForm} />
           <UnsavedChangesGuard hasUnsavedChanges={form.isDirty && !isEmployed} />
         </>

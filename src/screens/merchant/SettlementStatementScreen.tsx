@@ -3,18 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import type { SettlementStatementResponse } from '../../api/generated';
 import { MetricCard } from '../../components/domain/MetricCard';
+import { SummaryRow } from '../../components/domain/SummaryRow';
 import { DateRangeFilter } from '../../components/forms/DateRangeFilter';
 import { BreakdownCard } from '../../components/reports/BreakdownCard';
 import { ExportButton } from '../../components/reports/ExportButton';
 import { SettlementLineList } from '../../components/reports/SettlementLineList';
-import { GroupHeading, Screen, StackHeader } from '../../components/ui';
+import { GroupHeading, RowGroup, Screen, StackHeader } from '../../components/ui';
 import { useExportRequests } from '../../hooks/queries/exports';
 import { useSettlementStatement, useSettlementLines } from '../../hooks/queries/reports';
 import { useCalendar } from '../../hooks/queries/selectedBranch';
+import { useOperatorName, usePublicSettings } from '../../hooks/queries/settings';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatMoney } from '../../utils/currency';
 import { getPeriodRange, type Period } from '../../utils/dateRanges';
 import { formatDate } from '../../utils/dates';
+import { formatIban } from '../../utils/ibans';
 import { getSettlementSide } from '../../utils/reportMetrics';
 
 export function SettlementStatementScreen({ navigation }: RootScreenProps<'SettlementStatement'>) {
@@ -62,11 +65,15 @@ function SettlementStatementSummary({
   closingDay: string;
 }) {
   const { t } = useTranslation();
+  const operatorName = useOperatorName();
+  const operatorIban = usePublicSettings().data?.operatorIban;
   const { closingCents } = settlementStatement;
   return (
     <>
       <MetricCard
-        label={t(`reports.settlementBalance.owner.${getSettlementSide(closingCents)}`)}
+        label={t(`reports.settlementBalance.owner.${getSettlementSide(closingCents)}`, {
+          operatorName,
+        })}
         value={formatMoney(Math.abs(closingCents))}
         badge={formatDate(closingDay)}
       />
@@ -92,6 +99,15 @@ function SettlementStatementSummary({
         ]}
         total={{ label: t('reports.settlementStatement.closing'), cents: closingCents }}
       />
+      {closingCents < 0 && operatorIban ? (
+        <>
+          <GroupHeading title={t('approval.payment.title')} />
+          <RowGroup>
+            <SummaryRow label={t('approval.payment.beneficiary')} value={operatorName} />
+            <SummaryRow label={t('approval.details.iban')} value={formatIban(operatorIban)} />
+          </RowGroup>
+        </>
+      ) : null}
       <GroupHeading title={t('reports.settlementStatement.lines')} />
     </>
   );

@@ -1,19 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BlockedRefundResponse } from '../../api/generated';
-import { BlockedRefundSheet } from '../../components/operator/BlockedRefundSheet';
-import { PendingRefundCard } from '../../components/operator/PendingRefundCard';
 import { PagedList } from '../../components/states/PagedList';
-import { Screen, StackHeader, StatusMessage } from '../../components/ui';
+import { ListRow, Screen, StackHeader, StatusMessage, Text } from '../../components/ui';
 import { useBlockedRefunds } from '../../hooks/queries/operator';
+import type { RootScreenProps } from '../../types/navigation';
+import { formatMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
-export function BlockedRefundsScreen() {
+export function BlockedRefundsScreen({ navigation }: RootScreenProps<'BlockedRefunds'>) {
   const { t } = useTranslation();
   const refundsQuery = useBlockedRefunds();
-  const [selectedRefund, setSelectedRefund] = useState<BlockedRefundResponse | null>(null);
 
   return (
     <Screen
@@ -21,16 +18,17 @@ export function BlockedRefundsScreen() {
       header={<StackHeader title={t('operator.blockedRefunds.title')} />}
     >
       <PagedList
+        isGrouped
         query={refundsQuery}
         getKey={(refund) => refund.orderId}
-        renderItem={(refund) => (
-          <PendingRefundCard
-            title={refund.customerName}
-            subtitle={joinDetails(refund.salonName, formatDateTime(refund.blockedAt))}
-            reason={refund.reason}
-            amountCents={refund.amountCents}
-            actionLabel={t('operator.blockedRefunds.action')}
-            onPress={() => setSelectedRefund(refund)}
+        renderItem={({ orderId, customerName, salonName, blockedAt, amountCents }) => (
+          <ListRow
+            icon="return-up-back-outline"
+            iconTone="warning"
+            title={customerName}
+            subtitle={joinDetails(salonName, formatDateTime(blockedAt))}
+            trailing={<Text variant="cardTitle">{formatMoney(amountCents)}</Text>}
+            onPress={() => navigation.navigate('OperatorOrder', { orderId })}
           />
         )}
         emptyState={
@@ -41,9 +39,6 @@ export function BlockedRefundsScreen() {
           />
         }
       />
-      {selectedRefund && (
-        <BlockedRefundSheet refund={selectedRefund} onClose={() => setSelectedRefund(null)} />
-      )}
     </Screen>
   );
 }

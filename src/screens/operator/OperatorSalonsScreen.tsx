@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettlementBalanceRow } from '../../components/operator/SettlementBalanceRow';
+import { SettlementBalanceRow } from '../../components/operator/salons/SettlementBalanceRow';
 import { PagedList } from '../../components/states/PagedList';
 import { Screen, SearchField, StackHeader, StatusMessage } from '../../components/ui';
 import { useDebouncedValue } from '../../hooks/common/useDebouncedValue';

@@ -1,60 +1,60 @@
 import { useTranslation } from 'react-i18next';
 
-import { ReportSkeleton } from '../../components/domain/MetricCard';
-import { LedgerTotalsCards } from '../../components/operator/LedgerTotalsCards';
+import { LedgerTotalsCard } from '../../components/operator/LedgerTotalsCard';
+import { PendingWorkList } from '../../components/operator/PendingWorkList';
 import { QueryContent } from '../../components/states/QueryContent';
-import {
-  Badge,
-  ListRow,
-  type ListRowProps,
-  RowGroup,
-  Screen,
-  StackHeader,
-} from '../../components/ui';
+import { Banner, GroupHeading, ListRow, RowGroup, Screen, StackHeader } from '../../components/ui';
 import { useOperatorOverview } from '../../hooks/queries/operator';
+import { useOperatorName } from '../../hooks/queries/settings';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function OperatorScreen({ navigation }: RootScreenProps<'Operator'>) {
   const { t } = useTranslation();
+  const operatorName = useOperatorName();
   const overviewQuery = useOperatorOverview();
 
   return (
-    <Screen header={<StackHeader title={t('operator.title')} />} onRefresh={overviewQuery.refetch}>
-      <QueryContent query={overviewQuery} skeleton={<ReportSkeleton />}>
+    <Screen header={<StackHeader title={operatorName} />} onRefresh={overviewQuery.refetch}>
+      <QueryContent query={overviewQuery}>
         {(overview) => (
           <>
-            <LedgerTotalsCards totals={overview.totals} />
+            {!overview.totals.isBalanced && (
+              <Banner tone="danger" message={t('operator.totals.unbalanced')} />
+            )}
+            <GroupHeading title={t('operator.home.waiting')} />
+            <PendingWorkList overview={overview} />
+            <GroupHeading title={t('operator.home.manage')} />
             <RowGroup>
+              <ListRow
+                icon="layers-outline"
+                title={t('operator.runs.title')}
+                subtitle={t('operator.runs.summary', { count: overview.unsettledSalonCount })}
+                onPress={() => navigation.navigate('SettlementRuns')}
+              />
+              <ListRow
+                icon="help-buoy-outline"
+                title={t('operatorSupport.title')}
+                subtitle={t('operatorSupport.summary')}
+                onPress={() => navigation.navigate('Support')}
+              />
               <ListRow
                 icon="storefront-outline"
                 title={t('operator.salons.title')}
                 subtitle={t('operator.salons.summary')}
                 onPress={() => navigation.navigate('OperatorSalons')}
               />
-              <PendingItemsRow
-                icon="return-up-back-outline"
-                title={t('operator.blockedRefunds.title')}
-                subtitle={t('operator.blockedRefunds.summary')}
-                count={overview.blockedRefundCount}
-                onPress={() => navigation.navigate('BlockedRefunds')}
-              />
-              <PendingItemsRow
+              <ListRow
                 icon="wallet-outline"
                 title={t('operator.withdrawals.title')}
                 subtitle={t('operator.withdrawals.summary')}
-                count={overview.refundRequestCount}
-                onPress={() => navigation.navigate('PendingWithdrawals')}
+                onPress={() => navigation.navigate('Withdrawals')}
               />
             </RowGroup>
+            <GroupHeading title={t('operator.home.money')} />
+            <LedgerTotalsCard totals={overview.totals} />
           </>
         )}
       </QueryContent>
     </Screen>
   );
-}
-
-function PendingItemsRow({ count, ...rowProps }: ListRowProps & { count: number }) {
-  const { t } = useTranslation();
-  const badge = <Badge tone="warning" label={t('operator.waitingCount', { count })} />;
-  return <ListRow trailing={count > 0 && badge} {...rowProps} />;
 }

@@ -1,31 +1,41 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { type SettlementBalanceResponse, TransferDirection } from '../../api/generated';
+import {
+  type SettlementBalanceResponse,
+  TransferDirection,
+  type TransferRequest,
+} from '../../api/generated';
+import { OptionGroup } from '../../components/domain/Options';
+import { ConfirmSheet } from '../../components/forms/ConfirmSheet';
+import { FormLoader } from '../../components/forms/FormLoader';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormAmountField, FormTextField } from '../../components/forms/FormTextField';
-import { SettlementBalanceRow } from '../../components/operator/SettlementBalanceRow';
-import { QueryFallback } from '../../components/states/QueryStatus';
-import { Banner, Column, OptionRow, RowGroup, Screen, StackHeader } from '../../components/ui';
+import { SettlementBalanceRow } from '../../components/operator/salons/SettlementBalanceRow';
+import {
+  REFERENCE_FIELD_PROPS,
+  referenceSchema,
+} from '../../components/operator/settlement/referenceField';
+import { Banner, OptionRow, RowGroup } from '../../components/ui';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
-import { useOperatorSalon, useRecordTransfer } from '../../hooks/queries/operator';
+import { useOperatorSalon } from '../../hooks/queries/operator';
+import { useRecordTransfer } from '../../hooks/queries/settlement';
 import { i18n } from '../../i18n';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
-import { formatAmountInput } from '../../utils/currency';
-import { amountCentsSchema, nameSchema } from '../../utils/fieldSchemas';
+import { formatAmountInput, formatMoney } from '../../utils/currency';
+import { amountCentsSchema } from '../../utils/fieldSchemas';
+import { getSettlementSide } from '../../utils/reportMetrics';
 
 export function RecordTransferScreen({ route }: RootScreenProps<'RecordTransfer'>) {
   const { t } = useTranslation();
-  const settlementBalanceQuery = useOperatorSalon(route.params.salonId);
-
-  if (settlementBalanceQuery.data)
-    return <TransferForm settlementBalance={settlementBalanceQuery.data} />;
+  const salonQuery = useOperatorSalon(route.params.salonId);
   return (
-    <Screen header={<StackHeader title={t('operator.transfer.title')} />}>
-      <QueryFallback query={settlementBalanceQuery} />
-    </Screen>
+    <FormLoader title={t('operator.transfer.title')} query={salonQuery}>
+      {(salon) => <TransferForm settlementBalance={salon} />}
+    </FormLoader>
   );
 }
 
@@ -37,26 +47,40 @@ const transferSchema = z.object({
     (cents) => cents > 0,
     i18n.t('operator.transfer.zeroAmount'),
   ),
-  reference: nameSchema,
+  reference: referenceSchema,
 });
 
-/** Starts with the transfer that would settle `settlement balance`. */
+/** Returns what the transfer's receiver would owe afterwards, or 0 when it settles at most. */
+function calculateExcessCents(owedCents: number, { direction, amountCents }: TransferRequest) {
+  return Math.max(0, amountCents + (direction === 'from_salon' ? owedCents : -owedCents));
+}
+
+/** Starts with the transfer that would settle `settlementBalance`. */
 function TransferForm({ settlementBalance }: { settlementBalance: SettlementBalanceResponse }) {
   const { t } = useTranslation();
-  const recordTransfer = useRecordTransfer(settlementBalance.id);
+  const { id: salonId, name: salonName, owedCents } = settlementBalance;
+  const recordTransfer = useRecordTransfer(salonId, owedCents);
+  const [excessTransfer, setExcessTransfer] = useState<TransferRequest | null>(null);
+
+  function handleSuccess(result: SettlementBalanceResponse) {
+    const amount = formatMoney(Math.abs(result.owedCents));
+    setExcessTransfer(null);
+    showSuccessToast(
+      t(`operator.transfer.done.${getSettlementSide(result.owedCents)}`, { amount }),
+    );
+  }
+
   const form = useValidatedForm({
     schema: transferSchema,
     defaultValues: {
-      direction: settlementBalance.owedCents > 0 ? 'to_salon' : 'from_salon',
-      amountCents:
-        settlementBalance.owedCents === 0
-          ? ''
-          : formatAmountInput(Math.abs(settlementBalance.owedCents)),
+      direction: owedCents > 0 ? 'to_salon' : 'from_salon',
+      amountCents: owedCents === 0 ? '' : formatAmountInput(Math.abs(owedCents)),
       reference: '',
     },
-    onSubmit: async (request) => {
-      await recordTransfer.mutateAsync(request);
-      showSuccessToast(t('operator.transfer.done'));
+    onSubmit: async (transfer) => {
+      recordTransfer.reset();
+      if (calculateExcessCents(owedCents, transfer) > 0) setExcessTransfer(transfer);
+      else handleSuccess(await recordTransfer.mutateAsync(transfer));
     },
   });
   const { field: directionField } = useController({ control: form.control, name: 'direction' });
@@ -64,13 +88,13 @@ function TransferForm({ settlementBalance }: { settlementBalance: SettlementBala
   return (
     <FormScreen
       title={t('operator.transfer.title')}
-      form={form}
+      form={{ ...form, isSaved: recordTransfer.isSuccess }}
       submitLabel={t('operator.transfer.submit')}
     >
       <RowGroup>
         <SettlementBalanceRow settlementBalance={settlementBalance} />
       </RowGroup>
-      <Column role="radiogroup" aria-label={t('operator.transfer.direction')} gap="sm">
+      <OptionGroup title={t('operator.transfer.direction')}>
         {Object.values(TransferDirection).map((direction) => (
           <OptionRow
             key={direction}
@@ -80,21 +104,30 @@ function TransferForm({ settlementBalance }: { settlementBalance: SettlementBala
             onPress={() => directionField.onChange(direction)}
           />
         ))}
-      </Column>
+      </OptionGroup>
       <FormAmountField
         control={form.control}
         name="amountCents"
         label={t('operator.transfer.amount')}
       />
-      <FormTextField
-        control={form.control}
-        name="reference"
-        label={t('operator.reference.label')}
-        hint={t('operator.reference.hint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <FormTextField control={form.control} {...REFERENCE_FIELD_PROPS} />
       <Banner message={t('operator.transfer.note')} />
+      {excessTransfer && (
+        <ConfirmSheet
+          title={t('operator.transfer.excessTitle')}
+          message={t(`operator.transfer.excessMessage.${excessTransfer.direction}`, {
+            salonName,
+            amount: formatMoney(calculateExcessCents(owedCents, excessTransfer)),
+          })}
+          confirmLabel={t('operator.transfer.excessConfirm', {
+            amount: formatMoney(excessTransfer.amountCents),
+          })}
+          isLoading={recordTransfer.isPending}
+          errorMessage={recordTransfer.error?.message}
+          onConfirm={() => recordTransfer.mutate(excessTransfer, { onSuccess: handleSuccess })}
+          onClose={() => setExcessTransfer(null)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -39,6 +39,7 @@ _LONG_CODE_NOTE = (
     " Enter every digit: it is longer than usual, because many codes were requested for you today."
 )
 _PURPOSE_PHRASES = {
+    EmailCodePurpose.BANK_ACCOUNT_CHANGE: "change the bank account of your salon",
     EmailCodePurpose.SIGN_IN: "sign in to Plait",
     EmailCodePurpose.PIN_RESET: "reset your Plait payment password",
     EmailCodePurpose.EMAIL_CHANGE: "use this address for your Plait account",

@@ -59,12 +59,12 @@ def update_profile(
 
 
 @transactional
-def grant_operator(work: UnitOfWork, *, email: str) -> None:
-    """Make the existing account `email` an operator. No API route calls this."""
+def set_operator_role(work: UnitOfWork, *, email: str, is_operator: bool) -> None:
+    """Grant or revoke the role of the existing account `email`. No API route calls this."""
     user = work.session.scalar(select(User).where(User.email == email))
     if user is None:
         raise NotFoundError
-    user.is_operator = True
+    user.is_operator = is_operator
 
 
 def build_user_response(work: UnitOfWork, user: User) -> UserResponse:

@@ -8,6 +8,7 @@ from sqlalchemy import bindparam, select
 
 from plait.errors.auth import CashierRequiredError, OwnAccountError, OwnerRequiredError
 from plait.errors.base import ForbiddenError, NotFoundError
+from plait.errors.operator import OwnSalonError
 from plait.models.staff import Staff, StaffAssignment
 from plait.models.users import User
 from plait.services.common.unit_of_work import UnitOfWork
@@ -80,3 +81,16 @@ def require_other_customer(staff: Staff, customer_id: str) -> None:
 def require_operator(work: UnitOfWork, actor_id: str) -> None:
     if not work.get_row(User, actor_id).is_operator:
         raise ForbiddenError
+
+
+def require_independent_operator(work: UnitOfWork, actor_id: str, salon_id: str) -> None:
+    """Require an operator who is not on the active staff of `salon_id`."""
+    require_operator(work, actor_id)
+    if find_employer_id(work, actor_id) == salon_id:
+        raise OwnSalonError
+
+
+def find_employer_id(work: UnitOfWork, user_id: str) -> str | None:
+    """Return the id of the salon on whose active staff `user_id` is."""
+    staff = find_active_staff(work, user_id)
+    return staff.salon_id if staff else None

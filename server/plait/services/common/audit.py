@@ -1,5 +1,6 @@
 from plait.enums import AuditAction
 from plait.models.audit import AuditEntry
+from plait.schemas.reports import AuditEntryResponse
 from plait.services.common.unit_of_work import UnitOfWork
 
 
@@ -26,4 +27,17 @@ def record_action(
             previous_amount_cents=previous_amount_cents,
             created_at=work.now,
         )
+    )
+
+
+def build_entry_response(entry: AuditEntry, actor_name: str | None) -> AuditEntryResponse:
+    return AuditEntryResponse(
+        id=entry.id,
+        action=entry.action,
+        actor_name=actor_name,
+        subject_name=entry.subject_user.display_name if entry.subject_user else None,
+        detail=entry.detail,
+        amount_cents=entry.amount_cents,
+        previous_amount_cents=entry.previous_amount_cents,
+        created_at=entry.created_at,
     )

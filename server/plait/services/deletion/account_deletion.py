@@ -21,6 +21,7 @@ from plait.services.coupons import user_coupons
 from plait.services.deletion import account_erasure
 from plait.services.deletion.blockers import list_blockers
 from plait.services.deletion.retention import WITHDRAWAL_CONTACT_RETENTION
+from plait.services.ledger import ledger
 from plait.services.orders import refunds, service_cards
 from plait.services.wallet import topups, wallets, withdrawals
 from plait.services.wallet.pin_verification import verify_pin
@@ -63,6 +64,7 @@ def _commit_deletion(
     # This lock waits for uncommitted tickets and orders, whose foreign keys share-lock the user.
     user = work.lock_row(User, user_id)
     wallet = wallets.lock_open_wallet(work, user_id)
+    ledger.check_not_frozen(work, wallet)
     salon_id = _find_owned_salon_id(work, user_id)
     if salon_id:
         work.lock_row(SalonAccount, salon_id)

@@ -2,12 +2,13 @@
 
 from sqlalchemy import ColumnElement, delete, select, update
 
+from plait.enums import SalonStatus
 from plait.models.auth import AuthSession
 from plait.models.idempotency import IdempotencyRecord
 from plait.models.members import Member, MemberCode
 from plait.models.queue import QueueTicket
 from plait.models.salons import Salon
-from plait.models.settlement import SalonAccount
+from plait.models.settlement import SalonAccount, SalonApplication
 from plait.models.staff import Staff, StaffInvitation
 from plait.models.users import HairProfile, User
 from plait.models.voice import VoiceClip
@@ -24,7 +25,8 @@ ANONYMOUS_DISPLAY_NAME = "Deleted account"
 
 def close_salon(work: UnitOfWork, salon_id: str) -> None:
     """Withdraw a salon that no longer has an owner, so that its staff can join another."""
-    work.get_row(Salon, salon_id).participating = False
+    work.get_row(Salon, salon_id).status = SalonStatus.CLOSED
+    work.session.execute(delete(SalonApplication).filter_by(salon_id=salon_id))
     # Otherwise a refund that is waiting for this lock could leave a debt that nobody can settle.
     work.lock_row(SalonAccount, salon_id).credit_limit_cents = 0
     work.session.execute(delete(StaffInvitation).where(StaffInvitation.salon_id == salon_id))

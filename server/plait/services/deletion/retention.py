@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, select, update
 
 from plait.context import AppContext
 from plait.models.auth import AuthSession, EmailCode, EmailRecipient
@@ -10,6 +10,7 @@ from plait.models.base import Base
 from plait.models.idempotency import IdempotencyRecord
 from plait.models.members import MemberCode
 from plait.models.staff import StaffInvitation
+from plait.models.wallets import Withdrawal
 from plait.services.accounts.email_codes import SHORT_CODE_PERIOD
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.salons.invitations import EXPIRED_LISTING_PERIOD
@@ -36,6 +37,17 @@ def prune_expired_rows(context: AppContext) -> None:
         deleted_count = BATCH_SIZE
         while deleted_count == BATCH_SIZE:
             deleted_count = _delete_batch(context, model, condition)
+    _erase_withdrawal_contacts(context)
+
+
+@transactional
+def _erase_withdrawal_contacts(work: UnitOfWork) -> None:
+    work.session.execute(
+        update(Withdrawal)
+        .where(Withdrawal.completed_at <= work.now - WITHDRAWAL_CONTACT_RETENTION)
+        .where(Withdrawal.contact_email.is_not(None))
+        .values(contact_email=None)
+    )
 
 
 @transactional

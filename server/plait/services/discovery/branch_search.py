@@ -19,7 +19,8 @@ from plait.services.common.unit_of_work import UnitOfWork
 INITIAL_RADIUS_METERS = 1_000
 MAX_RADIUS_METERS = 50_000
 
-IS_LISTED = Branch.active & Salon.participating
+_HAS_SERVICE = select(Service.id).where(Service.salon_id == Salon.id, Service.active).exists()
+IS_LISTED = Branch.active & Salon.participating & _HAS_SERVICE
 
 _SquaredDistance = Annotated[float, Field(ge=0, le=MAX_RADIUS_METERS**2)]
 _DISTANCE_SORT_KEY = TypeAdapter(tuple[_SquaredDistance, str])

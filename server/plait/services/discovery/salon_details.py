@@ -24,7 +24,6 @@ from plait.schemas.photos import build_photo_url
 from plait.services.common.unit_of_work import ColumnRow, UnitOfWork, read_only
 from plait.services.discovery.branch_statuses import PUBLIC_BRANCH_COLUMNS, load_branch_statuses
 from plait.services.salons import catalog
-from plait.services.wallet.counter_topups import get_available_topup_cents
 
 _SELECT_SALON_WITH_BRANCHES = (
     select(*PUBLIC_BRANCH_COLUMNS, Branch.address, Branch.city, Branch.phone)
@@ -54,7 +53,7 @@ def get_salon_detail(
         id=salon_id,
         name=account.salon.name,
         participating=account.salon.participating,
-        takes_topups=get_available_topup_cents(account) >= MIN_TOPUP_CENTS,
+        takes_topups=account.available_credit_cents >= MIN_TOPUP_CENTS,
     )
     rows = work.fetch_rows(_SELECT_SALON_WITH_BRANCHES, {"salon_id": salon_id})
     branches = [row for row in rows if row.id is not None]

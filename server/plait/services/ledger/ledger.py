@@ -1,4 +1,4 @@
-"""The only module that changes a wallet's balance or a salon's settlement balance.
+"""The only module that changes a wallet's balance.
 
 Every change appends a `SettlementEntry` in the same transaction. A CHECK constraint on each entry
 preserves the invariant: wallets + owed to salons + pending withdrawals = the operator's cash.
@@ -12,14 +12,15 @@ from plait.errors.ledger import (
     RefundCreditLimitError,
     SalonSuspendedError,
     TopupCreditLimitError,
+    WalletFrozenError,
 )
 from plait.models.orders import Order
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount, SettlementEntry
 from plait.models.wallets import Transaction, Wallet
-from plait.rules.topups import calculate_available_credit
 from plait.services.common.channels import get_summary_channel
 from plait.services.common.unit_of_work import UnitOfWork
+from plait.services.ledger import credit_warnings
 
 
 def record_payment(work: UnitOfWork, order: Order, amount_cents: int) -> None:
@@ -40,8 +41,8 @@ def record_refund(
     """Move `amount_cents` back to the wallet. Only the operator may exceed the credit limit."""
     wallet = work.lock_row(Wallet, order.user_id)
     account = work.lock_row(SalonAccount, order.salon_id)
-    if not is_by_operator and _exceeds_credit_limit(account, amount_cents):
-        raise RefundCreditLimitError
+    if not is_by_operator and amount_cents > account.max_debit_cents:
+        raise RefundCreditLimitError(operator_name=work.context.settings.operator_name)
 
     transaction = _build_order_transaction(work, order, TransactionType.REFUND, amount_cents)
     _post_against_salon(work, wallet, account, transaction, SettlementKind.REFUND)
@@ -73,6 +74,7 @@ def record_gateway_topup(work: UnitOfWork, topup: Transaction) -> None:
 def record_withdrawal_request(work: UnitOfWork, user_id: str) -> Transaction:
     """Move the whole balance into a pending withdrawal."""
     wallet = work.lock_row(Wallet, user_id)
+    check_not_frozen(work, wallet)
     transaction = Transaction(
         user_id=user_id,
         type=TransactionType.REFUND,
@@ -87,39 +89,6 @@ def record_withdrawal_request(work: UnitOfWork, user_id: str) -> Transaction:
     return transaction
 
 
-def record_withdrawal_completion(
-    work: UnitOfWork, pending_withdrawal: Transaction, reference: str
-) -> None:
-    """Record that the operator paid out the locked transaction `pending_withdrawal`."""
-    pending_withdrawal.status = TransactionStatus.SUCCEEDED
-    work.insert_row(
-        SettlementEntry(
-            kind=SettlementKind.WITHDRAWAL_COMPLETION,
-            transaction_id=pending_withdrawal.id,
-            pending_withdrawal_cents=pending_withdrawal.amount_cents,
-            operator_cash_cents=pending_withdrawal.amount_cents,
-            reference=reference,
-            created_at=work.now,
-        )
-    )
-    work.publish_after_commit(get_summary_channel(pending_withdrawal.user_id))
-
-
-def record_transfer(work: UnitOfWork, salon_id: str, amount_cents: int, reference: str) -> None:
-    """Record a bank transfer. `amount_cents` is positive from the salon to the operator."""
-    work.lock_row(SalonAccount, salon_id).owed_cents += amount_cents
-    work.insert_row(
-        SettlementEntry(
-            kind=SettlementKind.TRANSFER,
-            salon_id=salon_id,
-            salon_cents=amount_cents,
-            operator_cash_cents=amount_cents,
-            reference=reference,
-            created_at=work.now,
-        )
-    )
-
-
 def check_payment(wallet: Wallet, salon: Salon, amount_cents: int) -> None:
     if not salon.participating:
         raise SalonSuspendedError
@@ -132,19 +101,21 @@ def check_counter_topup(
 ) -> None:
     if not account.salon.participating:
         raise SalonSuspendedError
+    check_not_frozen(work, wallet)
     if amount_cents > get_remaining_capacity(work, wallet):
         raise BalanceLimitExceededError(max_balance_cents=work.context.settings.max_balance_cents)
-    if amount_cents > calculate_available_credit(account.credit_limit_cents, account.owed_cents):
+    if amount_cents > account.available_credit_cents:
         raise TopupCreditLimitError
+
+
+def check_not_frozen(work: UnitOfWork, wallet: Wallet) -> None:
+    if wallet.frozen_at:
+        raise WalletFrozenError(operator_name=work.context.settings.operator_name)
 
 
 def get_remaining_capacity(work: UnitOfWork, wallet: Wallet) -> int:
     """Return the cents that top-ups can still add to `wallet`. A refund can make it negative."""
     return work.context.settings.max_balance_cents - wallet.balance_cents
-
-
-def _exceeds_credit_limit(account: SalonAccount, debit_cents: int) -> bool:
-    return debit_cents > 0 and debit_cents - account.owed_cents > account.credit_limit_cents
 
 
 def _build_order_transaction(
@@ -169,6 +140,7 @@ def _post_against_salon(
     kind: SettlementKind,
 ) -> None:
     account.owed_cents -= transaction.amount_cents
+    credit_warnings.send_warning_if_due(work, account)
     entry = SettlementEntry(
         kind=kind, salon_id=account.salon_id, salon_cents=-transaction.amount_cents
     )

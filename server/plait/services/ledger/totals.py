@@ -12,6 +12,7 @@ _SELECT_TOTALS = select(
     select(build_integer_sum(SalonAccount.owed_cents)).scalar_subquery(),
     select(build_integer_sum(-Transaction.amount_cents))
     .join_from(Withdrawal, Transaction)
+    .where(Withdrawal.completed_at.is_(None))
     .scalar_subquery(),
     select(build_integer_sum(SettlementEntry.operator_cash_cents))
     .where(SettlementEntry.operator_cash_cents != 0)

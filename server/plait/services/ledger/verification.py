@@ -10,7 +10,14 @@ from sqlalchemy.orm import Session
 
 from plait.context import AppContext
 from plait.database import Database
-from plait.enums import WALLET_SOURCES, OrderLineKind, OrderStatus, PaymentSource, RefundStatus
+from plait.enums import (
+    WALLET_SOURCES,
+    OrderLineKind,
+    OrderStatus,
+    PaymentSource,
+    RefundStatus,
+    SettlementKind,
+)
 from plait.models.coupons import Coupon, UserCoupon
 from plait.models.orders import Order, OrderLine, Refund, RefundLine, ServiceCard
 from plait.models.settlement import SalonAccount, SettlementEntry
@@ -116,6 +123,16 @@ _CHECKS = (
         SalonAccount.salon_id,
         SalonAccount.owed_cents,
         _select_sum(SettlementEntry.salon_cents, SettlementEntry.salon_id == SalonAccount.salon_id),
+    ),
+    _Check(
+        "Transferred total of salon",
+        SalonAccount.salon_id,
+        SalonAccount.transferred_cents,
+        _select_sum(
+            SettlementEntry.salon_cents,
+            SettlementEntry.salon_id == SalonAccount.salon_id,
+            SettlementEntry.kind == SettlementKind.TRANSFER,
+        ),
     ),
     _Check(
         "Redeemed uses of service card",

@@ -56,6 +56,7 @@ def list_payment_options(
 
 def _check_wallet(work: UnitOfWork, order: Order, wallet: Wallet, option: PaymentOption) -> None:
     """Raise the refusal that `wallet` causes for `option`, and set the option's shortfall."""
+    ledger.check_not_frozen(work, wallet)
     if option.card:
         check_payment_limit(work, wallet, option.deduction_cents)
         return

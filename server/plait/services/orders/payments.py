@@ -83,6 +83,7 @@ def _commit_payment(
 ) -> str:
     order = lifecycle.lock_open_order_as_customer(work, user_id, order_id)
     wallet = work.lock_row(Wallet, user_id)
+    ledger.check_not_frozen(work, wallet)
     if request.service_card_id:
         _pay_with_card(work, order, request.service_card_id, wallet)
     else:

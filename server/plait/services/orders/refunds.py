@@ -76,7 +76,7 @@ def _commit_refund(
 ) -> str:
     order = work.lock_row(Order, order_id)
     staff = None
-    if not _acts_as_operator(work, actor_id, order):
+    if not can_refund_as_operator(work, actor_id, order):
         staff = access.require_branch_staff(work, actor_id, order.branch_id)
         permissions.require_refund_permission(work, staff, order)
     refund = _prepare_refund(work, order, request)
@@ -91,12 +91,13 @@ def _commit_pending_refund(work: UnitOfWork, *, order_id: str, request: RefundOr
     lifecycle.publish_order(work, order)
 
 
-def _acts_as_operator(work: UnitOfWork, user_id: str, order: Order) -> bool:
-    """An operator who works at the salon refunds as its staff, within its credit limit."""
-    if not work.get_row(User, user_id).is_operator:
-        return False
-    staff = access.find_active_staff(work, user_id)
-    return staff is None or staff.salon_id != order.salon_id
+def can_refund_as_operator(work: UnitOfWork, actor_id: str, order: Order) -> bool:
+    """False for an operator's own order, and at their salon, where they refund as its staff."""
+    return (
+        work.get_row(User, actor_id).is_operator
+        and order.user_id != actor_id
+        and access.find_employer_id(work, actor_id) != order.salon_id
+    )
 
 
 def _prepare_refund(work: UnitOfWork, order: Order, request: RefundOrderRequest) -> Refund:

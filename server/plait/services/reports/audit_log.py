@@ -7,7 +7,7 @@ from plait.models.audit import AuditEntry
 from plait.models.staff import Staff
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.reports import AuditEntryResponse
-from plait.services.common import access
+from plait.services.common import access, audit
 from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 
@@ -33,13 +33,4 @@ def list_audit_entries(
 
 def _build_entry_response(entry: AuditEntry, staff_user_ids: set[str]) -> AuditEntryResponse:
     is_by_operator = entry.actor.is_operator and entry.actor_id not in staff_user_ids
-    return AuditEntryResponse(
-        id=entry.id,
-        action=entry.action,
-        actor_name=None if is_by_operator else entry.actor.display_name,
-        subject_name=entry.subject_user.display_name if entry.subject_user else None,
-        detail=entry.detail,
-        amount_cents=entry.amount_cents,
-        previous_amount_cents=entry.previous_amount_cents,
-        created_at=entry.created_at,
-    )
+    return audit.build_entry_response(entry, None if is_by_operator else entry.actor.display_name)

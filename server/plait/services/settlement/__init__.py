@@ -1,1 +1,1 @@
-"""Settlement balances and statements, and the operator's actions."""
+"""Settlement balances, statements, runs, transfers and the completion of withdrawals."""

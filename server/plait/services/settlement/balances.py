@@ -5,7 +5,6 @@ from sqlalchemy.orm import contains_eager
 
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount
-from plait.rules.topups import calculate_available_credit
 from plait.schemas.base import Page
 from plait.schemas.operator import SalonSearchQuery
 from plait.schemas.settlement import SettlementBalanceResponse
@@ -20,14 +19,6 @@ def get_own_settlement_balance(
     work: UnitOfWork, *, actor_id: str, salon_id: str
 ) -> SettlementBalanceResponse:
     access.require_salon_owner(work, actor_id, salon_id)
-    return build_settlement_balance_response(work.get_row(SalonAccount, salon_id))
-
-
-@read_only
-def get_settlement_balance(
-    work: UnitOfWork, *, actor_id: str, salon_id: str
-) -> SettlementBalanceResponse:
-    access.require_operator(work, actor_id)
     return build_settlement_balance_response(work.get_row(SalonAccount, salon_id))
 
 
@@ -60,10 +51,10 @@ def build_settlement_balance_response(account: SalonAccount) -> SettlementBalanc
     return SettlementBalanceResponse(
         id=account.salon_id,
         name=account.salon.name,
+        status=account.salon.status,
         participating=account.salon.participating,
         owed_cents=account.owed_cents,
         credit_limit_cents=account.credit_limit_cents,
-        available_credit_cents=calculate_available_credit(
-            account.credit_limit_cents, account.owed_cents
-        ),
+        available_credit_cents=account.available_credit_cents,
+        is_near_credit_limit=account.is_near_credit_limit,
     )

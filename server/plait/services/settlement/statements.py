@@ -4,6 +4,7 @@ from collections import Counter
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import aliased
 
 from plait.enums import SettlementKind
 from plait.models.salons import Branch
@@ -92,6 +93,7 @@ def get_opening_cents(
 
 def load_lines(work: UnitOfWork, condition: ColumnElement[bool]) -> list[SettlementLineResponse]:
     """Return the entries that match `condition`, newest first."""
+    reversal = aliased(SettlementEntry)
     rows = work.session.execute(
         select(
             SettlementEntry.id,
@@ -99,11 +101,14 @@ def load_lines(work: UnitOfWork, condition: ColumnElement[bool]) -> list[Settlem
             SettlementEntry.salon_cents.label("amount_cents"),
             SettlementEntry.reference,
             SettlementEntry.created_at,
+            SettlementEntry.reversed_entry_id.is_not(None).label("is_reversal"),
+            reversal.id.is_not(None).label("is_reversed"),
             Transaction.order_id,
             User.display_name.label("customer_name"),
             Branch.name.label("branch_name"),
         )
         .outerjoin_from(SettlementEntry, Transaction)
+        .outerjoin(reversal, reversal.reversed_entry_id == SettlementEntry.id)
         .outerjoin(User, User.id == Transaction.user_id)
         .outerjoin(Branch, Branch.id == Transaction.branch_id)
         .where(condition)

@@ -16,7 +16,7 @@ from plait.models.staff import Staff
 from plait.models.users import User
 from plait.models.wallets import Transaction, Wallet
 from plait.rules.branch_time import get_branch_day
-from plait.rules.topups import calculate_available_credit, get_topup_status
+from plait.rules.topups import get_topup_status
 from plait.schemas.topups import (
     ConfirmCounterTopupRequest,
     CounterTopupResponse,
@@ -29,17 +29,11 @@ from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.ledger import ledger
 
 
-def get_available_topup_cents(account: SalonAccount) -> int:
-    if not account.salon.participating:
-        return 0
-    return calculate_available_credit(account.credit_limit_cents, account.owed_cents)
-
-
 @read_only
 def get_allowance(work: UnitOfWork, *, actor_id: str, branch_id: str) -> TopupAllowanceResponse:
     cashier = access.require_branch_cashier(work, actor_id, branch_id)
     account = work.get_row(SalonAccount, cashier.salon_id)
-    return TopupAllowanceResponse(available_cents=get_available_topup_cents(account))
+    return TopupAllowanceResponse(available_cents=account.available_credit_cents)
 
 
 @read_only

@@ -11,6 +11,7 @@ from plait.schemas.users import UserResponse
 from plait.services.accounts import email_changes, email_codes, users
 from plait.services.accounts.auth import AuthenticatedUser
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
+from plait.services.ledger import ledger
 from plait.services.wallet import pin_reset_limits
 from plait.services.wallet.pin_verification import verify_pin_if_set
 
@@ -48,6 +49,7 @@ def _check_change_allowed(work: UnitOfWork, user_id: str, new_email: str) -> Non
     if new_email == users.get_account_email(work, user_id):
         raise SameEmailError
     wallet = work.get_row(Wallet, user_id)
+    ledger.check_not_frozen(work, wallet)
     pin_reset_limits.check_no_recent_reset(wallet, work.now, PinResetEmailChangeBlockedError)
 
 

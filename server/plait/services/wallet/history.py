@@ -111,6 +111,7 @@ def get_overview(work: UnitOfWork, *, user_id: str) -> WalletOverviewResponse:
         pending_refund_cents=withdrawals.sum_pending_cents(work, user_id),
         first_entry_at=work.session.scalar(first_entry_at),
         pin_reset_limit_cents=pin_reset_limits.PAYMENT_LIMIT_CENTS,
+        is_frozen=wallet.frozen_at is not None,
         limited_until=limited_until,
         remaining_payment_cents=(
             pin_reset_limits.calculate_remaining_cents(work, wallet) if limited_until else None

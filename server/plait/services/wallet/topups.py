@@ -65,7 +65,9 @@ def _load_topup(work: UnitOfWork, user_id: str, topup_id: str) -> TopupResponse:
 
 @idempotent(_load_topup)
 def _insert_pending_topup(work: UnitOfWork, topup_id: str, user_id: str, amount_cents: int) -> str:
-    _check_balance_limit(work, wallets.lock_open_wallet(work, user_id), amount_cents)
+    wallet = wallets.lock_open_wallet(work, user_id)
+    ledger.check_not_frozen(work, wallet)
+    _check_balance_limit(work, wallet, amount_cents)
 
     now = work.now
     topup = Transaction(

@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from plait.enums import SalonStatus
 from plait.models.coupons import Coupon
 from plait.models.salons import Salon
 
@@ -46,7 +47,7 @@ def test_unavailable_coupon_cannot_be_claimed(
 
 
 def test_coupon_of_a_suspended_salon_cannot_be_claimed(api, factory, salon, customer):
-    factory.update_row(Salon, salon.id, participating=False)
+    factory.update_row(Salon, salon.id, status=SalonStatus.SUSPENDED)
 
     assert claim_coupon(api, customer, factory.create_coupon(salon))["code"] == "coupon_not_offered"
 

@@ -1,6 +1,6 @@
 import pytest
 
-from plait.enums import ServiceCategory
+from plait.enums import SalonStatus, ServiceCategory
 from plait.models.salons import Salon
 from tests.support.discovery import ORIGIN, create_salon_at, fetch_nearby_page, list_salon_names
 from tests.support.statements import count_statements
@@ -50,7 +50,7 @@ def test_city_list_is_alphabetical_whatever_the_case_and_accents(api, factory):
 
 @parametrize_by_area
 def test_suspended_salons_and_inactive_branches_are_not_listed(api, factory, salon, area):
-    factory.update_row(Salon, salon.id, participating=False)
+    factory.update_row(Salon, salon.id, status=SalonStatus.SUSPENDED)
     factory.create_salon(active=False)
 
     assert list_salon_names(api, **area) == []
@@ -116,7 +116,7 @@ def test_cities_count_each_listed_salon_once(api, factory, salon):
     factory.create_branch(salon)
     factory.create_branch(salon, city="Lyon")
     factory.create_branch(salon, city="Nice", active=False)
-    factory.update_row(Salon, factory.create_salon().id, participating=False)
+    factory.update_row(Salon, factory.create_salon().id, status=SalonStatus.SUSPENDED)
 
     assert api.get(None, "/cities").json() == [
         {"name": "Lyon", "salonCount": 1},

@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from plait.enums import SalonStatus
 from plait.models.salons import Branch, Salon
 from tests.support.statements import count_statements
 
@@ -85,7 +86,7 @@ def test_only_claimable_coupons_are_offered(api, factory, salon):
 
 def test_suspended_salon_is_marked_and_offers_no_coupons(api, factory, salon):
     factory.create_coupon(salon)
-    factory.update_row(Salon, salon.id, participating=False)
+    factory.update_row(Salon, salon.id, status=SalonStatus.SUSPENDED)
 
     detail = get_detail(api, salon)
 

@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from plait.enums import SalonStatus
 from plait.models.salons import Salon
 from tests.support.orders import build_order_request, create_colour_service, issue_card, send_order
 
@@ -74,7 +75,7 @@ def test_old_and_unrelated_sources_are_not_listed(api, factory, salon, customer)
 
 def test_suspension_refuses_the_balance_but_not_a_card(api, factory, salon, customer):
     factory.create_service_card(salon, customer)
-    factory.update_row(Salon, salon.id, participating=False)
+    factory.update_row(Salon, salon.id, status=SalonStatus.SUSPENDED)
 
     options = list_options(api, customer, factory.create_order(salon, customer).id)
 

@@ -1,5 +1,6 @@
 import pytest
 
+from plait.enums import SalonStatus
 from plait.models.members import Member
 from plait.models.orders import Order
 from plait.models.salons import Salon
@@ -108,7 +109,7 @@ def test_retry_replays_the_payment_even_after_a_pin_lock(api, factory, customer,
 
 def test_suspended_salon_takes_service_cards_but_no_balance(api, factory, salon, customer, order):
     card = factory.create_service_card(salon, customer)
-    factory.update_row(Salon, salon.id, participating=False)
+    factory.update_row(Salon, salon.id, status=SalonStatus.SUSPENDED)
 
     assert pay_order(api, customer, order.id).json()["code"] == "salon_suspended"
     assert pay_order(api, customer, order.id, card=card).is_success
@@ -153,7 +154,7 @@ def test_counter_payment_publishes_the_order_summary_and_branch(
 
 
 def test_suspended_salon_takes_counter_payments(api, factory, salon, order):
-    factory.update_row(Salon, salon.id, participating=False)
+    factory.update_row(Salon, salon.id, status=SalonStatus.SUSPENDED)
 
     assert pay_at_counter(api, salon.owner, order.id).is_success
 

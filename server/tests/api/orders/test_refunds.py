@@ -1,6 +1,6 @@
 import pytest
 
-from plait.enums import CouponKind
+from plait.enums import CouponKind, SalonStatus
 from plait.models.audit import AuditEntry
 from plait.models.coupons import Coupon
 from plait.models.orders import Order, Refund, ServiceCard
@@ -163,7 +163,7 @@ def test_cashier_cannot_refund_their_own_order(api, factory, salon):
 
 
 def test_suspended_salon_can_refund(api, factory, salon, paid_order):
-    factory.update_row(Salon, salon.id, participating=False)
+    factory.update_row(Salon, salon.id, status=SalonStatus.SUSPENDED)
 
     assert refund_order(api, salon.owner, paid_order.id).is_success
 

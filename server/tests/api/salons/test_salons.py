@@ -12,10 +12,10 @@ def test_creator_of_a_salon_becomes_its_owner(api, customer):
     assert (profile["role"], profile["employment"]["salonId"]) == ("owner", salon["id"])
 
 
-def test_new_salon_participates_with_a_credit_limit_of_zero(api, factory, customer):
+def test_new_salon_is_pending_with_a_credit_limit_of_zero(api, factory, customer):
     salon = api.post(customer, "/salons", {"name": "Maison Ocre"}).json()
 
-    assert salon["participating"] is True
+    assert (salon["status"], salon["participating"]) == ("pending", False)
     assert factory.get_row(SalonAccount, salon["id"]).credit_limit_cents == 0
 
 

@@ -1,6 +1,7 @@
 import pytest
 
 from plait.models.wallets import Wallet
+from plait.services.accounts import users
 from tests.support.operator import get_totals, record_transfer, update_terms
 from tests.support.orders import pay_order
 from tests.support.reports import get_salon_report
@@ -98,3 +99,20 @@ def test_balance_changed_outside_the_ledger_unbalances_the_totals(api, factory, 
     factory.update_row(Wallet, customer.id, balance_cents=1)
 
     assert get_totals(api, operator)["isBalanced"] is False
+
+
+def test_transfer_against_a_stale_balance_is_refused_with_amount_changed(api, salon, operator):
+    record_transfer(api, operator, salon, "to_salon", 1000, "TR-1")
+
+    response = record_transfer(
+        api, operator, salon, "to_salon", 1000, "TR-2", expectedAmountCents=0
+    )
+
+    error = response.json()
+    assert (error["code"], error["details"]) == ("amount_changed", {"amountCents": -1000})
+
+
+def test_revoked_operator_gets_403(api, context, operator):
+    users.set_operator_role(context, email=operator.email, is_operator=False)
+
+    assert api.get(operator, "/operator/overview").status_code == 403

@@ -1,7 +1,13 @@
 import pytest
 
 from plait.enums import CouponKind
-from tests.support.operator import get_totals, list_blocked_refunds, record_transfer, update_terms
+from tests.support.operator import (
+    get_owed_cents,
+    get_totals,
+    list_blocked_refunds,
+    record_transfer,
+    update_terms,
+)
 from tests.support.orders import create_care_service, issue_card, pay_order, refund_order
 from tests.support.reports import get_salon_report, sell_from_balance
 from tests.support.wallet import complete_counter_topup, use_counter_gateway
@@ -22,10 +28,6 @@ def blocked_refund(api, factory, salon, operator):
     pay_order(api, customer, order.id).raise_for_status()
     complete_counter_topup(api, salon, customer, 200_000).raise_for_status()
     return refund_order(api, salon.owner, order.id)
-
-
-def get_owed_cents(api, salon):
-    return get_salon_report(api, salon, "position")["owedCents"]
 
 
 def test_ledger_follows_money_between_a_wallet_two_salons_and_the_operator(

@@ -1,6 +1,6 @@
 import pytest
 
-from plait.enums import TransactionStatus
+from plait.enums import SalonStatus, TransactionStatus
 from plait.models.salons import Branch, Salon
 from plait.models.settlement import SalonAccount
 from plait.models.wallets import Transaction
@@ -56,7 +56,7 @@ def test_credit_limit_is_refused(api, factory, salon, topup, submit_code, credit
 
 @parametrize_by_step
 def test_suspended_salon_is_refused(api, factory, salon, topup, submit_code):
-    factory.update_row(Salon, salon.id, participating=False)
+    factory.update_row(Salon, salon.id, status=SalonStatus.SUSPENDED)
 
     assert submit_code(api, salon, topup).json()["code"] == "salon_suspended"
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listCounterAmounts } from './counterAmounts';
 import type { CashierTotals, DayCloseResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
+import { useOperatorName } from '../../../hooks/queries/settings';
 import { formatMoney } from '../../../utils/currency';
 import { joinDetails } from '../../../utils/text';
 import { Avatar, GroupHeading, Icon, ListRow, Row, RowGroup, Sheet, Text } from '../../ui';
@@ -101,7 +102,8 @@ function OrderListRow({ title, total, items }: OrderListRowProps) {
 function CashierRow({ cashier }: { cashier: CashierTotals }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const name = cashier.name ?? t('reports.operatorName');
+  const operatorName = useOperatorName();
+  const name = cashier.name ?? operatorName;
   const cashLabel = t('reports.dayClose.inCash', {
     amount: formatMoney(cashier.methods.cashCents),
   });

@@ -1,0 +1,1 @@
+"""The operator's overview, the approval of salons and customer support."""

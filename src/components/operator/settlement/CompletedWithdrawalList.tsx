@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CompletedWithdrawalResponse } from '../../../api/generated';
+import {
+  useCompletedWithdrawals,
+  useReverseWithdrawalCompletion,
+} from '../../../hooks/queries/settlement';
+import { formatMoney } from '../../../utils/currency';
+import { formatDateTime } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import { PagedList } from '../../states/PagedList';
+import { ListRow, StatusMessage } from '../../ui';
+import { ConfirmWithReasonSheet } from '../ConfirmWithReasonSheet';
+
+export function CompletedWithdrawalList({ header }: { header: ReactNode }) {
+  const { t } = useTranslation();
+  const withdrawalsQuery = useCompletedWithdrawals();
+  const [selection, setSelection] = useState<CompletedWithdrawalResponse | null>(null);
+
+  return (
+    <>
+      <PagedList
+        isGrouped
+        query={withdrawalsQuery}
+        header={header}
+        getKey={(withdrawal) => withdrawal.transactionId}
+        renderItem={(withdrawal) => (
+          <ListRow
+            icon="checkmark"
+            iconTone="success"
+            title={joinDetails(formatMoney(withdrawal.amountCents), withdrawal.reference)}
+            subtitle={[
+              withdrawal.contactEmail ?? t('operator.withdrawals.addressErased'),
+              formatDateTime(withdrawal.completedAt),
+            ].join('\n')}
+            onPress={() => setSelection(withdrawal)}
+          />
+        )}
+        emptyState={
+          <StatusMessage
+            icon="wallet-outline"
+            title={t('operator.withdrawals.noneCompletedTitle')}
+            message={t('operator.withdrawals.noneCompletedMessage')}
+          />
+        }
+      />
+      {selection && <ReversalSheet withdrawal={selection} onClose={() => setSelection(null)} />}
+    </>
+  );
+}
+
+interface ReversalSheetProps {
+  withdrawal: CompletedWithdrawalResponse;
+  onClose: () => void;
+}
+
+function ReversalSheet({ withdrawal, onClose }: ReversalSheetProps) {
+  const { t } = useTranslation();
+  const reverseCompletion = useReverseWithdrawalCompletion(withdrawal.entryId);
+  return (
+    <ConfirmWithReasonSheet
+      title={t('operator.reversal.withdrawal.title')}
+      message={t('operator.reversal.withdrawal.message', { reference: withdrawal.reference })}
+      presets={t('operator.reversal.withdrawal.reasons', { returnObjects: true })}
+      confirmLabel={t('operator.reversal.action', { amount: formatMoney(withdrawal.amountCents) })}
+      successMessage={t('operator.reversal.withdrawal.done')}
+      onConfirm={reverseCompletion.mutateAsync}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+export const operatorSupport = {
+  title: 'Support',
+  summary: 'Find a customer or a bill',
+  search: {
+    email: 'Customer’s email address',
+    emailHint: 'The whole address that they sign in with.',
+    findCustomer: 'Find customer',
+    salonRequired: 'Enter the salon’s name from the receipt.',
+    receiptNumber: 'Receipt number',
+    receiptNumberRequired: 'Enter the receipt’s number, in digits only.',
+    findOrder: 'Find bill',
+    noReceipt: 'No salon of that name has this receipt. Check the number, or try part of the name.',
+    auditNote: 'Each look-up is recorded under your name.',
+  },
+  customer: {
+    title: 'Customer',
+    noName: 'No name yet',
+    balance: 'Plait balance',
+    joined: 'Joined',
+    pinReset: 'Last password reset',
+    never: 'Never',
+    frozen: 'Wallet frozen · {{time}}',
+    ownAccount: 'This is your own account, so another operator has to make changes to it.',
+  },
+  history: {
+    title: 'History',
+    walletEntries: 'Transactions',
+    orders: 'Bills',
+    auditEntries: 'Activity',
+    emptyTitle: 'Nothing yet',
+    emptyMessage: 'If the customer expected something here, they may have a second account.',
+  },
+  freeze: {
+    action: 'Freeze wallet',
+    title: 'Freeze this wallet?',
+    message:
+      'The customer can’t pay, top up, take out their balance or delete their account until you release it. They get an email.',
+    reasons: ['Stolen phone', 'Suspected fraud'],
+    done: 'Wallet frozen',
+  },
+  release: {
+    action: 'Release wallet',
+    title: 'Release this wallet?',
+    message: 'The customer can pay and top up again, and gets an email.',
+    reasons: ['Account secured', 'False alarm'],
+    done: 'Wallet released',
+  },
+  signOut: {
+    action: 'End all sign-ins',
+    summary_zero: 'Not signed in anywhere',
+    summary_one: 'Signed in on {{count}} device',
+    summary_other: 'Signed in on {{count}} devices',
+    title: 'End all sign-ins?',
+    message:
+      'Every device is signed out. Anyone who can read their email can sign in again, so freeze the wallet too if a phone was stolen.',
+    done: 'All sign-ins ended',
+  },
+  email: {
+    action: 'Change email address',
+    message:
+      'Whoever reads the new mailbox gets this account and its money. Both addresses are told, and every device is signed out.',
+    newEmail: 'New email address',
+    reason: 'How you checked who they are',
+    reasonHint: 'For example, a call to the phone number on the account.',
+    reasonRequired: 'Say how you checked that the account is theirs.',
+    confirm: 'Change address',
+    done: 'Address changed to {{email}}',
+  },
+  order: {
+    title: 'Bill',
+    counterPayment: 'This was paid at the counter, so the salon has to refund it.',
+  },
+  refund: {
+    action: 'Refund',
+    title: 'Refund {{customerName}}?',
+    reasons: ['Charged twice', 'Service not given', 'Not their payment'],
+    balance: {
+      message:
+        '{{amount}} goes back to their balance and is charged to {{salonName}}, even past its credit limit. This can’t be undone.',
+      confirm: 'Refund {{amount}}',
+      done: '{{amount}} refunded',
+    },
+    serviceCard: {
+      message: '1 visit goes back on their service card at {{salonName}}. This can’t be undone.',
+      confirm: 'Give back 1 visit',
+      done: '1 visit given back',
+    },
+  },
+  declineRefund: {
+    title: 'Decline this refund?',
+    message: 'The bill stays paid. The customer and the salon’s owner are told your reason.',
+    reasons: ['Already paid back', 'Salon must settle first'],
+    confirm: 'Decline refund',
+    done: 'Refund declined',
+  },
+} as const;
