@@ -79,7 +79,7 @@ test('an imported card pays an order', async ({ openApp }) => {
   await pressButton(page, 'New bill');
   await pressButton(page, 'Add a service');
   await pressRow(page, 'Cut and blow-dry');
-  await pressButton(page, 'Continue to payment');
+  await pressButton(page, 'Use their service card');
   await pressButton(page, 'Redeem');
   await pressButton(page, 'Use 1 visit');
 

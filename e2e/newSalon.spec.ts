@@ -68,9 +68,8 @@ test('a new email address reaches a first paid bill through the screens alone', 
   });
 
   await test.step('the stylist takes payment at the counter', async () => {
-    await pressButton(stylistPage, 'Continue to payment');
-    await pressButton(stylistPage, 'Take €80.00 at the counter');
-    await pressButton(stylistPage, 'Record payment');
+    await pressButton(stylistPage, 'Cash');
+    await pressButton(stylistPage, 'Record €80.00 as paid');
     await expect(findText(stylistPage, 'Paid')).toBeVisible();
   });
 

@@ -1,4 +1,4 @@
-import { enterPin, findText, pressButton, selectOption } from './support/actions';
+import { enterPin, findText, pressButton } from './support/actions';
 import { callApi, createOrder, createCustomer, createSalon } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
@@ -56,12 +56,11 @@ test('acceptance check 10: the last use is redeemed and the next is refused', as
   const { serviceCardId } = await issueCard(salon, customer.id, { usesTotal: 1 });
   const page = await openPayScreen(openApp, customer);
 
-  await selectOption(page, 'Service card · 1 visit left');
   await confirmPayment(page, 'Use 1 visit');
   await expect(findText(page, '0 visits')).toBeVisible();
 
   const nextOrder = await createOrder(salon, customer);
-  await page.reload();
+  await pressButton(page, 'Done');
   await pressButton(page, /to pay/);
   await expect(page.getByRole('radio', { name: 'has no visits left' })).toBeDisabled();
   await expect(
@@ -90,10 +89,27 @@ test('the rest of a bill opens after a service card pays its line', async ({ ope
   await issueCard(salon, customer.id);
   const page = await openPayScreen(openApp, customer);
 
-  await selectOption(page, '€39.90 to pay after');
+  await expect(page.getByRole('radio', { name: '€39.90 to pay after' })).toBeChecked();
   await confirmPayment(page, 'Use 1 visit');
   await confirmPayment(page, 'Pay €39.90');
 
   await expect(findText(page, 'Receipt')).toBeVisible();
   expect(await getBalanceCents(customer)).toBe(6010);
+});
+
+test('a printed receipt has its number, the address and the salon’s name as text', async ({
+  openApp,
+}) => {
+  const customer = await createCustomer({ balanceCents: 10000 });
+  await createOrder(await createSalon({ name: '<b>Lune</b> & Co' }), customer);
+  const page = await openPayScreen(openApp, customer);
+  await confirmPayment(page, 'Pay €60.00');
+  const popup = page.waitForEvent('popup');
+
+  await pressButton(page, 'Print or share');
+  await pressButton(page, 'Print');
+
+  const printedPage = await popup;
+  await expect(printedPage.getByRole('heading')).toHaveText('<b>Lune</b> & Co');
+  await expect(printedPage.locator('body')).toContainText(/18 Rue des Tresses, Paris\s+Receipt 1 /);
 });

@@ -52,7 +52,7 @@ test('a visit runs from sign-in and a QR scan to the receipt', async ({ openApp 
   await test.step('the stylist serves, completes and bills', async () => {
     await pressButton(staffPage, 'Serve');
     await pressButton(staffPage, 'Complete');
-    await pressButton(staffPage, 'Send bill');
+    await pressButton(staffPage, 'Send bill · €60.00');
     await expect(findText(staffPage, 'Unpaid')).toBeVisible();
   });
 

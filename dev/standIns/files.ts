@@ -40,8 +40,11 @@ export const browserFileSharer: FileSharer = {
   },
 };
 
+async function openHtml(html: string) {
+  open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+}
+
 export const browserPrinter: Printer = {
-  async printHtml(html) {
-    open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
-  },
+  printHtml: openHtml,
+  sharePdf: (_fileName, html) => openHtml(html),
 };

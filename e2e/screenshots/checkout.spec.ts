@@ -11,18 +11,23 @@ import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { createGuest } from '../support/members';
 import {
+  addProduct,
   claimNewCoupon,
   completeVisit,
   createCareService,
+  createColourService,
+  createServingWalkIn,
   issueCard,
   payOrder,
 } from '../support/orders';
 
-test('creating a bill and taking its payment', async ({ openApp }) => {
+test('creating a bill', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer();
-  await createCareService(salon);
+  await createColourService(salon);
+  await createStylist(salon, { displayName: 'Lou' });
   await completeVisit(salon, customer, await createStylist(salon));
+  await createServingWalkIn(salon, 'Tom', salon.owner);
   await claimNewCoupon(salon, customer);
   await createOrder(salon, await createCustomer({ displayName: 'Hugo Petit' }));
   const page = await openApp(salon.owner);
@@ -30,25 +35,67 @@ test('creating a bill and taking its payment', async ({ openApp }) => {
   await captureAfterText(page, 'Unpaid', 'checkout/tab');
 
   await pressButton(page, /No\. 1/);
-  await selectOption(page, '15% off');
-  await captureScreen(page, 'checkout/new-bill');
-
   await pressButton(page, 'Add a service');
-  await captureScreen(page, 'checkout/service-picker');
+  await captureAfterText(page, 'Full colour', 'checkout/service-picker');
 
-  await pressButton(page, /Repair treatment/);
-  await pressButton(page, 'with Maya');
-  await captureScreen(page, 'checkout/stylist-picker');
+  await pressRow(page, 'Full colour');
+  await pressRow(page, 'Full colour');
+  await selectOption(page, 'Lou');
+  await fillField(page, 'Standard price', '170.00');
+  await selectOption(page, 'Long hair');
+  await captureAfterText(page, '€136.00', 'checkout/line');
 
-  await selectOption(page, 'Camille');
-  await pressButton(page, 'Send bill');
-  await captureAfterText(page, 'Sent to their phone', 'checkout/bill-open');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Add a ticket');
+  await page.getByRole('checkbox', { name: 'Tom' }).click();
+  await captureScreen(page, 'checkout/tickets');
 
-  await pressButton(page, /at the counter/);
+  await pressButton(page, 'Done');
+  await addProduct(page, 'Repair shampoo', '24');
+  await captureAfterText(page, 'Send bill · €280.00', 'checkout/new-bill');
+
+  await pressRow(page, 'Coupon or service card');
+  await captureScreen(page, 'checkout/source');
+
+  await selectOption(page, '15% off');
+  await page.context().setOffline(true);
+  await captureAfterText(page, /You’re offline/, 'checkout/new-bill-offline');
+});
+
+test('a counter payment and a refund by line', async ({ openApp }) => {
+  const salon = await createSalon();
+  await completeVisit(salon, await createCustomer(), await createStylist(salon));
+  const page = await openApp(salon.owner);
+  await openTab(page, 'Checkout');
+  await pressButton(page, /No\. 1/);
+  await pressButton(page, 'No charge');
+  await captureScreen(page, 'checkout/no-charge');
+
+  await pressButton(page, 'Cancel');
+  await addProduct(page, 'Repair shampoo', '24');
+  await pressButton(page, 'Send bill · €84.00');
+  await captureAfterText(page, 'Another bill', 'checkout/bill-open');
+
+  await pressButton(page, 'Cash');
+  await selectOption(page, '€10.00');
   await captureScreen(page, 'checkout/counter-payment');
 
-  await pressButton(page, 'Record payment');
-  await captureAfterText(page, 'Paid', 'checkout/bill-paid');
+  await pressButton(page, 'Record €114.00 as paid');
+  await captureAfterText(page, 'Refund', 'checkout/bill-paid');
+
+  await pressButton(page, 'Refund');
+  for (const name of ['Cut and blow-dry', 'Tip'])
+    await page.getByRole('checkbox', { name }).click();
+  await selectOption(page, 'Returned');
+  await captureScreen(page, 'checkout/refund');
+
+  await pressButton(page, 'Refund €24.00');
+  await captureAfterText(page, '€24.00 of €114.00 refunded', 'checkout/bill-partly-refunded');
+
+  await pressButton(page, 'Another bill');
+  await pressButton(page, 'Add a product');
+  await selectOption(page, 'Repair shampoo');
+  await captureScreen(page, 'checkout/product');
 });
 
 test('issuing and refunding a service card', async ({ openApp }) => {
@@ -71,8 +118,9 @@ test('issuing and refunding a service card', async ({ openApp }) => {
   await pressButton(page, /Take €600.00/);
   await pressButton(page, 'Refund');
   await pressButton(page, 'Refund €600.00');
-  await captureAfterText(page, 'Please fill this in.', 'checkout/refund-invalid');
+  await captureAfterText(page, /^Choose a reason/, 'checkout/refund-invalid');
 
+  await selectOption(page, 'Other');
   await fillField(page, 'Reason', 'Moving to another city');
   await pressButton(page, 'Refund €600.00');
   await captureAfterText(page, 'Refunded', 'checkout/bill-refunded');
@@ -86,14 +134,14 @@ test('a walk-in with a service card', async ({ openApp }) => {
   const page = await openApp(salon.owner);
   await openTab(page, 'Checkout');
   await pressRow(page, LONG_DISPLAY_NAME);
-  await captureAfterText(page, 'Add a service', 'checkout/new-bill-empty');
+  await captureAfterText(page, 'Nothing on this bill yet', 'checkout/new-bill-empty');
 
   for (const serviceName of ['Cut and blow-dry', 'Repair treatment']) {
     await pressButton(page, 'Add a service');
     await pressRow(page, serviceName);
   }
   await captureAfterText(page, '€130.00', 'checkout/new-bill-walk-in');
-  await pressButton(page, 'Continue to payment');
+  await pressButton(page, 'Use their service card');
   await captureAfterText(page, 'Redeem', 'checkout/bill-walk-in');
 
   await pressButton(page, 'Redeem');

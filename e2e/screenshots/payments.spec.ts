@@ -25,10 +25,15 @@ test('paying a bill', async ({ openApp }) => {
   const customer = await createCustomer({ balanceCents: 34000 });
   await createOrder(salon, customer, [salon.service, await createCareService(salon)]);
   await uploadCover(salon, salon.branch, 1);
+  await callApi(salon.owner, `PATCH /salons/${salon.id}/tax`, {
+    taxNumber: 'FR12345678901',
+    taxRateBasisPoints: 2000,
+  });
   await claimNewCoupon(salon, customer);
   await issueCard(salon, customer.id, { usesTotal: 4 });
   const page = await openPayScreen(openApp, customer);
-  await findText(page, 'Pay €84.91').waitFor();
+  await selectOption(page, '15% off');
+  await selectOption(page, '€8.00');
   await captureScreen(page, 'payments/pay');
 
   await selectOption(page, 'Service card');
@@ -38,13 +43,17 @@ test('paying a bill', async ({ openApp }) => {
   await findText(page, 'Pay €33.91').waitFor();
   await captureScreen(page, 'payments/pay-remainder');
 
-  await pressButton(page, 'Pay €33.91');
+  await selectOption(page, '€3.00');
+  await pressButton(page, 'Pay €36.91');
   await enterPin(page, PIN.slice(0, 4));
   await captureScreen(page, 'payments/pay-password');
 
   await enterPin(page, PIN.slice(4));
-  await findText(page, 'Paid').waitFor();
+  await findText(page, /^Paid from/).waitFor();
   await captureScreen(page, 'payments/receipt');
+
+  await pressButton(page, 'Print or share');
+  await captureScreen(page, 'payments/receipt-share');
 });
 
 test('a large bill with long names and too little balance', async ({ openApp }) => {

@@ -1,4 +1,4 @@
-import { enterPin, pressButton } from './actions';
+import { enterPin, fillField, pressButton } from './actions';
 import { callApi, createService, joinQueue, PIN } from './api';
 import { callTicket, sendTicketAction } from './queue';
 
@@ -10,6 +10,33 @@ export function createCareService(salon) {
     memberPriceCents: 3990,
     durationMin: 30,
   });
+}
+
+export function createColourService(salon) {
+  return createService(salon, {
+    category: 'coloring',
+    name: 'Full colour',
+    priceCents: 15000,
+    memberPriceCents: 12000,
+    isFromPrice: true,
+    durationMin: 90,
+  });
+}
+
+export async function createServingWalkIn(salon, displayName, stylist) {
+  const ticket = await callApi(salon.owner, `POST /branches/${salon.branch.id}/walk-ins`, {
+    displayName,
+    serviceId: salon.service.id,
+  });
+  await callTicket(salon, ticket, stylist);
+  await sendTicketAction(salon, ticket, 'serve');
+}
+
+export async function addProduct(page, name, price) {
+  await pressButton(page, 'Add a product');
+  await fillField(page, 'Product name', name);
+  await fillField(page, 'Price', price);
+  await pressButton(page, 'Add to the bill');
 }
 
 /** Takes `customer` through the queue, which makes them a member, and creates no order. */

@@ -1,4 +1,6 @@
-import { printAsync } from 'expo-print';
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
 
 import type { Printer } from '../types/files';
 
@@ -10,4 +12,12 @@ export const printer: Printer = {
     printAsync({ html }).catch((error: { code?: string }) => {
       if (error.code !== CANCELLED_ERROR_CODE) throw error;
     }),
+
+  async sharePdf(fileName, html) {
+    const { uri } = await printToFileAsync({ html });
+    // The rendered file has a random name, which the recipient would see.
+    const file = new File(Paths.cache, fileName);
+    await new File(uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
 };

@@ -29,4 +29,6 @@ export interface FileSharer {
 
 export interface Printer {
   printHtml(html: string): Promise<void>;
+  /** Renders `html` to a PDF and opens the share sheet. */
+  sharePdf(fileName: string, html: string): Promise<void>;
 }

@@ -61,7 +61,8 @@ export type CustomerRoutes = {
 export type MerchantRoutes = {
   AddGuest: undefined;
   AuditLog: undefined;
-  OrderDetail: { orderId: string };
+  /** `isNew` is set by the form that has just created the order. */
+  OrderDetail: { orderId: string; isNew?: boolean };
   BranchCode: { branchId: string };
   BranchForm: { branchId?: string };
   BranchPhotos: { branchId: string };
@@ -79,8 +80,9 @@ export type MerchantRoutes = {
   Marketing: undefined;
   MemberDetail: { userId: string };
   MergeGuest: { guestId: string };
-  NewOrder: { userId: string; ticketId?: string; serviceId?: string; staffId?: string };
   OwnMetrics: undefined;
+  /** `orderId` is an order to copy. Without `isAdditional`, an existing order opens instead. */
+  NewOrder: { userId: string; ticketId?: string; orderId?: string; isAdditional?: boolean };
   QueueReport: undefined;
   Reports: undefined;
   RevenueReport: undefined;

@@ -11,6 +11,11 @@ export function formatMoney(cents: number): string {
   return `${cents < 0 ? '−' : ''}${currencyFormat.format(Math.abs(cents) / 100)}`;
 }
 
+/** Formats an amount that has not loaded as a dash. */
+export function formatOptionalMoney(cents: number | undefined): string {
+  return cents === undefined ? '–' : formatMoney(cents);
+}
+
 /** Also marks a positive amount. Hermes on iOS lacks the `signDisplay` option. */
 export function formatSignedMoney(cents: number): string {
   return `${cents > 0 ? '+' : ''}${formatMoney(cents)}`;

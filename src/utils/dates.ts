@@ -61,6 +61,11 @@ export function formatBranchTime(isoTimestamp: string, pattern = 'HH:mm'): strin
   return formatDate(isoTimestamp.slice(0, 'yyyy-MM-ddTHH:mm'.length), pattern);
 }
 
+/** Formats an instant as "9 Jan 2027, 16:48" in `timeZone`. */
+export function formatFullDateTime(instant: string, timeZone: string): string {
+  return format(convertToWallClock(new Date(instant), timeZone), 'd MMM yyyy, HH:mm');
+}
+
 export function formatIsoDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }

@@ -1,4 +1,5 @@
 import { formatShortCode } from './shortCodes';
+import { escapeHtml } from './text';
 import { i18n } from '../i18n';
 import { lightColors } from '../theme';
 
@@ -45,8 +46,4 @@ export function buildPosterHtml({
     <strong>${formatShortCode(queueCode)}</strong>
   </body>
 </html>`;
-}
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }

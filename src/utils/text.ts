@@ -3,6 +3,10 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+export function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
 /** Returns the first character of each of the first `maxLength` words of `name`. */
 export function getInitials(name: string, maxLength = 2): string {
   const words = name.trim().split(/\s+/).slice(0, maxLength);

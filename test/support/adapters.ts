@@ -47,7 +47,7 @@ export function createFakeAdapters({ user = customerUser, replies = {}, ...overr
     photoPicker: { pickPhoto: jest.fn(async () => null) },
     documentPicker: { pickDocument: jest.fn(async () => null) },
     fileSharer: { shareXlsx: jest.fn(async () => {}) },
-    printer: { printHtml: jest.fn(async () => {}) },
+    printer: { printHtml: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     ...overrides,
   };
 }

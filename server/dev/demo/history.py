@@ -7,7 +7,7 @@ from datetime import date, datetime, timedelta
 from sqlalchemy import func, select
 
 from dev.context import DevContext
-from dev.demo import definitions
+from dev.demo import definitions, sales
 from dev.demo.visits import BranchDriver, list_branch_drivers
 from plait.errors.base import RefusalError
 from plait.models.orders import Order
@@ -20,7 +20,6 @@ TIME_ZONE = "Europe/Paris"
 # The first branch's visits on each weekday, from Monday. The other branches have a third.
 VISIT_COUNTS = (2, 3, 3, 4, 5, 6, 3)
 VISIT_INTERVAL = timedelta(minutes=70)
-BALANCE_PAYMENT_SHARE = 0.3
 
 
 def create_missing_history(context: DevContext, now: datetime) -> None:
@@ -28,6 +27,7 @@ def create_missing_history(context: DevContext, now: datetime) -> None:
     member_ids = _list_member_ids(context)
     today = get_branch_day(now, TIME_ZONE)
     drivers = list_branch_drivers(context, definitions.MAIN_SALON_NAME)
+    is_new_day = bool(drivers) and _get_last_paid_day(context, drivers[0].branch_id) != today
     visits = []
     for driver in drivers:
         last_paid_day = _get_last_paid_day(context, driver.branch_id)
@@ -40,6 +40,10 @@ def create_missing_history(context: DevContext, now: datetime) -> None:
         # A user may have closed the branch or left a member in a queue since the last start.
         with suppress(RefusalError):
             _create_visit(context, driver, random.choice(member_ids), joined_at)
+    if is_new_day:
+        context.clock.set_time(now)
+        with suppress(RefusalError):
+            sales.add_one_sale_of_each_kind(drivers[0], user_id=member_ids[0])
 
 
 def sell_service_cards(context: DevContext) -> None:
@@ -89,11 +93,7 @@ def _create_visit(
     driver.call_ticket(ticket_id, staff_id)
 
     context.clock.set_time(joined_at + timedelta(hours=1))
-    order = driver.complete_and_bill_ticket(ticket_id, staff_id)
-    if random.random() < BALANCE_PAYMENT_SHARE:
-        driver.create_topup_and_pay(order)
-    else:
-        driver.pay_at_counter(order)
+    sales.sell_random_visit(driver, ticket_id)
 
 
 @read_only

@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from dev.demo.definitions import DEMO_PIN
 from plait.context import AppContext
-from plait.enums import PaymentSource
+from plait.enums import CounterMethod, PaymentSource
 from plait.models.base import generate_id
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch, Salon, Service
@@ -68,9 +68,12 @@ class BranchDriver:
     def serve_ticket(self, ticket_id: str) -> None:
         queue_actions.serve_ticket(self.context, actor_id=self.owner_id, ticket_id=ticket_id)
 
-    def complete_and_bill_ticket(self, ticket_id: str, staff_id: str) -> OrderResponse:
+    def complete_ticket(self, ticket_id: str) -> QueueTicket:
         queue_actions.complete_ticket(self.context, actor_id=self.owner_id, ticket_id=ticket_id)
-        ticket = _get_ticket(self.context, ticket_id)
+        return _get_ticket(self.context, ticket_id)
+
+    def complete_and_bill_ticket(self, ticket_id: str, staff_id: str) -> OrderResponse:
+        ticket = self.complete_ticket(ticket_id)
         request = CreateOrderRequest(
             branch_id=self.branch_id,
             user_id=ticket.user_id,
@@ -82,22 +85,36 @@ class BranchDriver:
             self.context, self._create_key(), actor_id=self.owner_id, request=request
         )
 
-    def pay_at_counter(self, order: OrderResponse) -> None:
+    def pay_at_counter(
+        self, order: OrderResponse, method: CounterMethod = CounterMethod.CASH, tip_cents: int = 0
+    ) -> None:
         payments.record_counter_payment(
             self.context,
             self._create_key(),
             actor_id=self.owner_id,
             order_id=order.id,
-            request=CounterPaymentRequest(),
+            request=CounterPaymentRequest(method=method, tip_cents=tip_cents),
         )
 
-    def create_topup_and_pay(self, order: OrderResponse) -> None:
+    def create_topup_and_pay(self, order: OrderResponse, tip_cents: int) -> None:
         user_id = order.user_id
-        topup_cents = round(order.total_cents, -3)
+        topup_cents = round(order.total_cents + tip_cents, -3)
         topups.create_topup(
             self.context, create_idempotency_key(user_id), user_id=user_id, amount_cents=topup_cents
         )
-        request = PayOrderRequest(paid_by=PaymentSource.BALANCE, pin=DEMO_PIN)
+        request = PayOrderRequest(paid_by=PaymentSource.BALANCE, pin=DEMO_PIN, tip_cents=tip_cents)
+        self._pay_order(order, request)
+
+    def pay_with_card(self, order: OrderResponse, card_id: str) -> None:
+        self._pay_order(
+            order,
+            PayOrderRequest(
+                paid_by=PaymentSource.SERVICE_CARD, pin=DEMO_PIN, service_card_id=card_id
+            ),
+        )
+
+    def _pay_order(self, order: OrderResponse, request: PayOrderRequest) -> None:
+        user_id = order.user_id
         payments.pay_order(
             self.context,
             create_idempotency_key(user_id),

@@ -45,6 +45,14 @@ class BranchInUseError(RefusalError):
     message = "This branch still has people in its queue or unpaid bills. Finish those first."
 
 
+class BranchHasUnbilledTicketError(RefusalError):
+    code = "branch_has_unbilled_ticket"
+    message = (
+        "{customer_name}’s visit (number {number}) has no bill. "
+        "Bill it or mark it “No charge” under Checkout first."
+    )
+
+
 class BranchDeactivatedError(RefusalError):
     code = "branch_deactivated"
     message = "This branch is deactivated. The owner can reactivate it under Branches."

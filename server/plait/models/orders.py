@@ -1,6 +1,6 @@
 from datetime import date, datetime
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plait.enums import (
@@ -57,6 +57,12 @@ class ServiceCard(Base):
         if self.expires_at and local_date > self.expires_at:
             return ServiceCardStatus.EXPIRED
         return ServiceCardStatus.ACTIVE
+
+    @classmethod
+    def is_active_on(cls, local_date: date) -> ColumnElement[bool]:
+        """Return the SQL condition under which `get_status` gives `active`."""
+        is_in_date = cls.expires_at.is_(None) | (cls.expires_at >= local_date)
+        return cls.closed_at.is_(None) & (cls.uses_left > 0) & is_in_date
 
 
 class OrderLine(Base):
@@ -162,7 +168,7 @@ class Order(Base):
     branch_id: Mapped[Id] = mapped_column(ForeignKey("branches.id"))
     user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"))
     staff_id: Mapped[Id] = mapped_column(ForeignKey("staff.id"))
-    # The first ticket that the order was created with. Only responses read it.
+    # The first ticket that the order was created with. Unlike `tickets`, it never changes.
     ticket_id: Mapped[Id | None] = mapped_column(ForeignKey("queue_tickets.id"))
     # The order whose service card redemption moved its remaining lines into this one.
     parent_order_id: Mapped[Id | None] = mapped_column(ForeignKey("orders.id"), unique=True)

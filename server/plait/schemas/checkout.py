@@ -18,7 +18,7 @@ class OrderLineRequest(ApiModel):
     """A service, or a product with its `priceCents`.
 
     On a service, `priceCents` replaces the standard price and needs a `priceReason`. `staffId`
-    defaults to the order's, and `ticketId` to the order's first ticket.
+    defaults to the order's, and `ticketId` to the payer's own ticket.
     """
 
     service_id: EntityId | None = None

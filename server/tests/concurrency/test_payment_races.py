@@ -1,6 +1,7 @@
+from contextlib import contextmanager
 from itertools import count
 from operator import call
-from threading import Barrier
+from threading import Barrier, Lock
 
 import pytest
 
@@ -11,7 +12,10 @@ from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.factory import WRONG_PIN
 from tests.support.orders import complete_visit, pay_at_counter, pay_order, refund_order, send_order
 from tests.support.reports import TODAY, get_salon_report, sell_at_counter
-from tests.support.statements import listen_to_engine
+from tests.support.statements import ANY_STATEMENT, listen_to_engine
+
+# The first statement of every idempotent write.
+CLAIM_KEY_SQL = "INSERT INTO idempotency_records"
 
 
 @pytest.fixture
@@ -19,15 +23,21 @@ def customer(factory):
     return factory.create_customer(balance_cents=30000)
 
 
-def align_transactions(engine, transaction_count):
-    """Make the next `transaction_count` transactions on `engine` begin at the same time."""
+@contextmanager
+def align_transactions(database, transaction_count, sql_fragment=CLAIM_KEY_SQL):
+    """Hold the first `transaction_count` statements with `sql_fragment` until all have arrived.
+
+    Hashing the PIN staggers parallel requests enough to hide a missing lock.
+    """
     barrier, indexes = Barrier(transaction_count, timeout=30), count()
 
-    def wait_at_barrier(_connection):
-        if next(indexes) < transaction_count:
+    def wait_at_barrier(connection, cursor, statement, *_):
+        if sql_fragment in statement and next(indexes) < transaction_count:
             barrier.wait()
 
-    return listen_to_engine(engine, "begin", wait_at_barrier)
+    with listen_to_engine(database.write_engine, "before_cursor_execute", wait_at_barrier):
+        yield
+    assert next(indexes) >= transaction_count, f"Too few statements contained {sql_fragment!r}"
 
 
 def pay_concurrently(api, customer, orders, **options):
@@ -49,70 +59,100 @@ def test_50_payments_of_10_from_300_give_exactly_30_successes(api, factory, salo
 
 
 def test_20_parallel_wrong_pins_share_five_attempts(api, database, customer, order):
-    # Hashing staggers the requests enough to hide a missing lock.
-    with align_transactions(database.write_engine, transaction_count=10):
+    with align_transactions(database, 10, ANY_STATEMENT):
         outcomes = pay_concurrently(api, customer, [order] * 20, pin=WRONG_PIN)
 
     # The fifth wrong entry is answered with the lock.
     assert outcomes == {"wrong_pin": 4, "pin_locked": 16}
 
 
-def test_order_paid_from_two_devices_is_charged_once(api, factory, customer, order):
+def test_order_paid_from_two_devices_is_charged_once(api, database, factory, customer, order):
     devices = [customer, factory.create_auth_session(customer)]
 
-    responses = run_concurrently(lambda device: pay_order(api, device, order.id), devices)
+    with align_transactions(database, 2):
+        responses = run_concurrently(lambda device: pay_order(api, device, order.id), devices)
 
     assert count_outcomes(responses) == {"success": 1, "order_already_paid": 1}
     assert factory.get_balance(customer) == 24000
 
 
-def test_parallel_requests_with_one_key_all_replay_one_payment(api, factory, customer, order):
-    outcomes = pay_concurrently(api, customer, [order] * 4, idempotency_key="key-1")
+def test_parallel_requests_with_one_key_all_replay_one_payment(
+    api, database, factory, customer, order
+):
+    with align_transactions(database, 4):
+        outcomes = pay_concurrently(api, customer, [order] * 4, idempotency_key="key-1")
 
     assert outcomes == {"success": 4}
     assert factory.get_balance(customer) == 24000
 
 
-def test_only_one_of_counter_payment_cancel_and_decline_succeeds(api, salon, customer, order):
+def test_only_one_of_counter_payment_cancel_and_decline_succeeds(
+    api, database, salon, customer, order
+):
     actions = [
         lambda: pay_at_counter(api, salon.owner, order.id),
         lambda: api.post(salon.owner, f"/orders/{order.id}/cancel"),
         lambda: api.post(customer, f"/orders/{order.id}/decline"),
     ]
 
-    responses = run_concurrently(call, actions)
+    with align_transactions(database, 3, "FROM orders"):
+        responses = run_concurrently(call, actions)
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409]
 
 
-def test_coupon_sent_for_two_orders_pays_one(api, factory, salon, customer, order):
+def test_coupon_sent_for_two_orders_pays_one(api, database, factory, salon, customer, order):
     coupon = factory.create_user_coupon(salon, customer)
     orders = [order, factory.create_order(salon, customer)]
 
-    outcomes = pay_concurrently(api, customer, orders, coupon=coupon)
+    with align_transactions(database, 2):
+        outcomes = pay_concurrently(api, customer, orders, coupon=coupon)
 
     assert outcomes == {"success": 1, "coupon_used": 1}
     assert factory.get_row(Coupon, coupon.coupon_id).used_count == 1
 
 
-def test_last_card_use_sent_for_two_orders_pays_one(api, factory, salon, customer, order):
+def test_last_card_use_sent_for_two_orders_pays_one(api, database, factory, salon, customer, order):
     card = factory.create_service_card(salon, customer, uses_left=1)
     orders = [order, factory.create_order(salon, customer)]
 
-    outcomes = pay_concurrently(api, customer, orders, card=card)
+    with align_transactions(database, 2):
+        outcomes = pay_concurrently(api, customer, orders, card=card)
 
     assert outcomes == {"success": 1, "service_card_used_up": 1}
     assert factory.get_row(ServiceCard, card.id).uses_left == 0
 
 
-def test_two_refunds_of_one_order_credit_it_once(api, factory, salon, customer, order):
+@pytest.mark.parametrize(
+    ("line_count", "expected_code"), [(1, "order_already_refunded"), (2, "line_already_refunded")]
+)
+def test_two_refunds_of_one_line_credit_it_once(
+    api, database, factory, salon, customer, line_count, expected_code
+):
+    order = factory.create_order(salon, customer, services=[salon.service] * line_count)
     pay_order(api, customer, order.id)
     cashiers = [salon.owner, factory.create_staff(salon, is_cashier=True)]
+    initial_balance_cents = factory.get_balance(customer)
 
-    responses = run_concurrently(lambda cashier: refund_order(api, cashier, order.id), cashiers)
+    with align_transactions(database, 2):
+        responses = run_concurrently(
+            lambda cashier: refund_order(api, cashier, order.id, lineIds=[order.lines[0].id]),
+            cashiers,
+        )
 
-    assert count_outcomes(responses) == {"success": 1, "order_already_refunded": 1}
-    assert factory.get_balance(customer) == 30000
+    assert count_outcomes(responses) == {"success": 1, expected_code: 1}
+    assert factory.get_balance(customer) == initial_balance_cents + 6000
+
+
+def test_parallel_counter_payments_get_consecutive_receipt_numbers(api, database, factory, salon):
+    orders = [factory.create_order(salon, factory.create_guest(salon)) for _ in range(4)]
+
+    with align_transactions(database, 4):
+        responses = run_concurrently(
+            lambda order: pay_at_counter(api, salon.owner, order.id), orders
+        )
+
+    assert sorted(response.json()["receiptNumber"] for response in responses) == [1, 2, 3, 4]
 
 
 def test_ticket_billed_in_parallel_gets_one_order(api, factory, salon, customer):
@@ -127,11 +167,15 @@ def test_ticket_billed_in_parallel_gets_one_order(api, factory, salon, customer)
 
 
 def test_report_parts_sum_to_its_total_while_payments_arrive(api, database, factory, salon):
-    def pay_before_report_query(connection, cursor, statement, *_):
-        if "FROM orders" in statement:
-            sell_at_counter(api, factory, salon)
+    payment_lock = Lock()
 
-    with listen_to_engine(database.read_engine, "before_cursor_execute", pay_before_report_query):
+    def pay_before_read(*_):
+        # The payment's own reads call this listener too.
+        if not payment_lock.locked():
+            with payment_lock:
+                sell_at_counter(api, factory, salon)
+
+    with listen_to_engine(database.read_engine, "before_cursor_execute", pay_before_read):
         report = get_salon_report(api, salon, "reports/revenue", fromDate=TODAY, toDate=TODAY)
 
-    assert sum(share["revenueCents"] for share in report["services"]) == report["revenueCents"]
+    assert sum(row["revenueCents"] for row in report["services"]) == report["revenueCents"] > 0

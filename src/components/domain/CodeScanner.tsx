@@ -22,24 +22,29 @@ const codeFormSchema = z.object({
     .string()
     .transform(normalizeShortCode)
     .refine(isShortCode, i18n.t('common.scanner.incomplete')),
+  scannedText: z.string(),
 });
 
 interface CodeScannerProps {
-  kind: ShortCodeKind;
+  kinds: ShortCodeKind[];
   instruction: string;
   fieldLabel: string;
-  /** Receives the scanned or typed code. The message of a rejection is shown in the form. */
-  onSubmit: (code: string) => Promise<unknown>;
+  /** Receives the code, with its kind unless it was typed. A rejection is shown in the form. */
+  onSubmit: (code: string, scannedKind: ShortCodeKind | undefined) => Promise<unknown>;
 }
 
 /** Reads an 8-character code from the camera or the keyboard. */
-export function CodeScanner({ kind, instruction, fieldLabel, onSubmit }: CodeScannerProps) {
+export function CodeScanner({ kinds, instruction, fieldLabel, onSubmit }: CodeScannerProps) {
   const { t } = useTranslation();
   const { haptics } = useDependencies();
   const form = useValidatedForm({
     schema: codeFormSchema,
-    defaultValues: { shortCode: '' },
-    onSubmit: ({ shortCode }) => onSubmit(shortCode),
+    defaultValues: { shortCode: '', scannedText: '' },
+    onSubmit: ({ shortCode, scannedText }) =>
+      onSubmit(
+        shortCode,
+        kinds.find((kind) => parseCodeLink(kind, scannedText) === shortCode),
+      ),
   });
 
   // The camera reports a visible code several times a second, faster than state updates.
@@ -53,10 +58,11 @@ export function CodeScanner({ kind, instruction, fieldLabel, onSubmit }: CodeSca
   function handleScan(text: string) {
     if (text === lastScannedText.current) return;
     lastScannedText.current = text;
-    const code = parseCodeLink(kind, text);
+    const code = kinds.map((kind) => parseCodeLink(kind, text)).find(Boolean);
     haptics.playFeedback(code ? 'success' : 'error');
     if (code) {
       form.setValue('shortCode', formatShortCode(code));
+      form.setValue('scannedText', text);
       form.submitForm();
     } else {
       form.setError('shortCode', { message: t('common.scanner.wrongKind') });

@@ -7,6 +7,7 @@ import {
   GroupHeading,
   InitialsCircle,
   type ListRowProps,
+  OptionList,
   OptionRow,
   Sheet,
 } from '../ui';
@@ -61,12 +62,18 @@ export function OptionPicker<Value extends string | undefined>({
   );
 }
 
-/** A heading above `OptionRow`s of which one can be selected. */
-export function OptionGroup({ title, children }: PropsWithChildren<{ title: string }>) {
+interface OptionGroupProps {
+  title: string;
+  /** For checkboxes, of which several can be selected. */
+  isMultiple?: boolean;
+}
+
+/** A heading above one list of `OptionRow`s. */
+export function OptionGroup({ title, isMultiple, children }: PropsWithChildren<OptionGroupProps>) {
   return (
-    <Column role="radiogroup" aria-label={title} gap="sm">
+    <Column role={isMultiple ? 'group' : 'radiogroup'} aria-label={title} gap="sm">
       <GroupHeading title={title} />
-      {children}
+      <OptionList>{children}</OptionList>
     </Column>
   );
 }

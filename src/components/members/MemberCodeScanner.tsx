@@ -15,7 +15,7 @@ export function MemberCodeScanner({ onScan }: { onScan: (scanned: ScannedMember)
   const addMember = useAddMember();
   return (
     <CodeScanner
-      kind="member"
+      kinds={['member']}
       instruction={t('members.scan.instruction')}
       fieldLabel={t('members.code.title')}
       onSubmit={async (shortCode) =>

@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatOrderAmount, formatOrderContents, formatOrderStatus } from './orderLabels';
+import {
+  formatOrderAmount,
+  formatOrderContents,
+  formatOrderStatus,
+  formatPartialRefund,
+  isPartlyRefunded,
+} from './orderLabels';
 import type { OrderResponse } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { tones } from '../../theme';
@@ -26,12 +32,14 @@ interface OrderRowProps {
 export function OrderRow({ order, title, detail, onPress }: OrderRowProps) {
   const { t } = useTranslation();
   const tone = STATUS_TONES[order.status];
+  const subtitleLines = [detail, formatDateTime(order.paidAt ?? order.createdAt, order.timeZone)];
+  if (isPartlyRefunded(order)) subtitleLines.push(formatPartialRefund(order));
   return (
     <ListRow
       icon={getOrderIcon(order)}
       iconTone={tone}
       title={title}
-      subtitle={`${detail}\n${formatDateTime(order.paidAt ?? order.createdAt)}`}
+      subtitle={subtitleLines.join('\n')}
       onPress={onPress}
       trailing={
         <Column align="flex-end">
@@ -39,7 +47,11 @@ export function OrderRow({ order, title, detail, onPress }: OrderRowProps) {
             {formatOrderAmount(order)}
           </Text>
           {order.status === 'paid' && order.paidBy ? (
-            <Text variant="secondary">{t(`orders.shortSource.${order.paidBy}`)}</Text>
+            <Text variant="secondary">
+              {order.counterMethod
+                ? t(`common.counterMethod.${order.counterMethod}`)
+                : t(`orders.shortSource.${order.paidBy}`)}
+            </Text>
           ) : (
             <Text variant="label" color={tones[tone].text}>
               {formatOrderStatus(order)}

@@ -1,3 +1,6 @@
+import { createContext, type PropsWithChildren, use } from 'react';
+
+import { RowGroup } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -8,6 +11,17 @@ const INDICATOR_ICONS = {
   radio: { selected: 'checkmark-circle', unselected: 'ellipse-outline' },
   checkbox: { selected: 'checkbox', unselected: 'square-outline' },
 } as const;
+
+const IsInOptionListContext = createContext(false);
+
+/** Draws its `OptionRow`s as one card with dividers. */
+export function OptionList({ children }: PropsWithChildren) {
+  return (
+    <IsInOptionListContext value>
+      <RowGroup>{children}</RowGroup>
+    </IsInOptionListContext>
+  );
+}
 
 interface OptionRowProps extends ListRowProps {
   isSelected: boolean;
@@ -25,14 +39,15 @@ export function OptionRow({
   ...rowProps
 }: OptionRowProps) {
   const styles = useStyles();
-  const enabledIconTone = isSelected ? 'surface' : 'accent';
+  const isCard = !use(IsInOptionListContext);
+  const enabledIconTone = isCard && isSelected ? 'surface' : 'accent';
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.option, isSelected && styles.selected, disabled && styles.disabled]}
+      style={isCard && [styles.option, isSelected && styles.selected, disabled && styles.disabled]}
     >
       <ListRow
         iconTone={disabled ? 'neutral' : enabledIconTone}

@@ -1,25 +1,23 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useOrderMutation } from './orders';
-import type { CreateOrderRequest, QuoteOrderRequest } from '../../api/generated';
+import type {
+  CreateOrderRequest,
+  GetOrderDraftParams,
+  NoChargeRequest,
+  OrderResponse,
+  QuoteOrderRequest,
+} from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { useEmployment } from '../../contexts/EmploymentContext';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
 
-/** Returns the member's ticket that has no order yet, or null. */
-export function useUnbilledTicket(
-  branchId: string,
-  userId: string,
-  { enabled }: { enabled: boolean },
-) {
+export function useOrderDraft(branchId: string | undefined, params: GetOrderDraftParams) {
   const { api } = useDependencies();
   return useQuery({
-    queryKey: ['unbilledTicket', branchId, userId],
-    queryFn: async () => {
-      const tickets = await api.listUnbilledTickets(branchId);
-      return tickets.find((ticket) => ticket.userId === userId) ?? null;
-    },
-    enabled,
-    // A reload after a lost response would change the draft, and with it the idempotency key.
+    queryKey: ['orderDraft', branchId, params],
+    queryFn: branchId ? () => api.getOrderDraft(branchId, params) : skipToken,
+    // Loaded once for each form, whose edits a reload must not replace.
     staleTime: 'static',
     gcTime: 0,
   });
@@ -31,7 +29,26 @@ export function useOrderQuote(request: QuoteOrderRequest) {
     queryKey: ['orderQuote', request],
     queryFn: () => api.quoteOrder(request),
     enabled: request.lines.length > 0,
-    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function useSoldProducts() {
+  const { api } = useDependencies();
+  const { salonId } = useEmployment();
+  return useQuery({
+    queryKey: ['soldProducts', salonId],
+    queryFn: () => api.listSoldProducts(salonId),
+  });
+}
+
+/** What the signed-in staff member may do with `order`. It reloads when either of them changes. */
+export function useOrderPermissions({ id, status }: OrderResponse) {
+  const { api } = useDependencies();
+  const { isCashier } = useEmployment();
+  return useQuery({
+    queryKey: ['orderPermissions', id, status, isCashier],
+    queryFn: () => api.getOrderPermissions(id),
   });
 }
 
@@ -46,4 +63,13 @@ export function useCreateOrder() {
 export function useCancelOrder(orderId: string) {
   const { api } = useDependencies();
   return useOrderMutation(() => api.cancelOrder(orderId));
+}
+
+export function useWaiveTicketCharge(ticketId: string) {
+  const { api, queryClient } = useDependencies();
+  return useMutation({
+    mutationFn: (request: NoChargeRequest) => api.waiveTicketCharge(ticketId, request),
+    // The socket reports nothing, because neither an order nor the queue changes.
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['checkoutOverview'] }),
+  });
 }

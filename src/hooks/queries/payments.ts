@@ -1,7 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useOrderMutation } from './orders';
-import type { PaymentOption } from '../../api/generated';
+import type {
+  CounterPaymentRequest,
+  DeclineOrderRequest,
+  PaymentOption,
+  PayOrderRequest,
+  RefundOrderRequest,
+} from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
 
@@ -24,23 +30,21 @@ export function usePaymentOptions(orderId: string) {
 export function usePayOrder(orderId: string) {
   const { api } = useDependencies();
   const sendOnce = useIdempotentRequest();
-  return useOrderMutation(({ option, pin }: { option: PaymentOption; pin: string }) =>
-    sendOnce((options) =>
-      api.payOrder(orderId, { paidBy: option.paidBy, pin, ...getSourceIds(option) }, options),
-    ),
+  return useOrderMutation((request: PayOrderRequest) =>
+    sendOnce((options) => api.payOrder(orderId, request, options)),
   );
 }
 
 export function useDeclineOrder(orderId: string) {
   const { api } = useDependencies();
-  return useOrderMutation(() => api.declineOrder(orderId));
+  return useOrderMutation((request: DeclineOrderRequest) => api.declineOrder(orderId, request));
 }
 
 export function useRecordCounterPayment(orderId: string) {
   const { api } = useDependencies();
   const sendOnce = useIdempotentRequest();
-  return useOrderMutation(() =>
-    sendOnce((options) => api.recordCounterPayment(orderId, {}, options)),
+  return useOrderMutation((request: CounterPaymentRequest) =>
+    sendOnce((options) => api.recordCounterPayment(orderId, request, options)),
   );
 }
 
@@ -55,7 +59,7 @@ export function useRedeemGuestCard(orderId: string, serviceCardId: string) {
 export function useRefundOrder(orderId: string) {
   const { api } = useDependencies();
   const sendOnce = useIdempotentRequest();
-  return useOrderMutation((reason: string) =>
-    sendOnce((options) => api.refundOrder(orderId, { reason }, options)),
+  return useOrderMutation((request: RefundOrderRequest) =>
+    sendOnce((options) => api.refundOrder(orderId, request, options)),
   );
 }

@@ -11,7 +11,7 @@ export const pay = {
     card_other: 'Service card · {{count}} visits left',
     covers: 'Covers {{serviceName}}',
     coversPart: '{{serviceName}}; {{amount}} to pay after',
-    minimumSpend: 'Needs a bill of at least {{amount}}.',
+    minimumSpend: 'Needs services of at least {{amount}}.',
     validFrom: 'Valid from {{date}}.',
   },
   submit: 'Pay {{amount}}',
@@ -19,6 +19,8 @@ export const pay = {
   pinSubtitle: '{{amount}} to {{salonName}}',
   pinSubtitleCard: '1 visit from your card at {{salonName}}',
   insufficientBalance: 'Insufficient balance. Add {{amount}} or more to pay this bill.',
+  noTopupHere:
+    'Insufficient balance: you need {{amount}} more, and can’t top that up here. Pay {{counterAmount}} at the counter, or top up at another Plait salon.',
   topup: 'Top up',
   pinRequired: 'Choose a 6-digit password first. It confirms each payment.',
   setPin: 'Set payment password',
@@ -27,8 +29,12 @@ export const pay = {
   decline: {
     action: 'Decline this bill',
     title: 'Decline this bill?',
-    message:
-      'Nothing will be charged. {{salonName}} will see that you declined it and can send a corrected bill.',
+    message: 'Nothing will be charged.',
+    wrong: 'The bill is wrong',
+    wrongDetail: '{{salonName}} can send a corrected one.',
+    absent: 'I wasn’t here',
+    absentDetail:
+      '{{salonName}} can’t bill, queue or message you until you next join its queue or show your code.',
     confirm: 'Decline bill',
   },
 } as const;

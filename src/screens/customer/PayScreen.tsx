@@ -3,15 +3,18 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderResponse } from '../../api/generated';
-import { OrderSkeleton } from '../../components/orders/OrderCard';
+import { OptionGroup } from '../../components/domain/Options';
 import { DeclineButton } from '../../components/orders/pay/DeclineButton';
 import { OrderPreview } from '../../components/orders/pay/OrderPreview';
 import { PayAction } from '../../components/orders/pay/PayAction';
 import { PaymentOptionRow } from '../../components/orders/pay/PaymentOptionRow';
 import { findSelectedOption } from '../../components/orders/pay/paymentOptions';
+import { PaperSkeleton } from '../../components/orders/receipt/Paper';
+import { TipField } from '../../components/orders/TipField';
+import { useTip } from '../../components/orders/useTip';
 import { QueryContent } from '../../components/states/QueryContent';
 import { QueryFallback } from '../../components/states/QueryStatus';
-import { Banner, GroupHeading, Screen, SkeletonRows, StackHeader, Text } from '../../components/ui';
+import { Banner, Screen, SkeletonRows, StackHeader, Text } from '../../components/ui';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useOrder } from '../../hooks/queries/orders';
 import { usePaymentOptions } from '../../hooks/queries/payments';
@@ -39,7 +42,7 @@ export function PayScreen({ route, navigation }: RootScreenProps<'Pay'>) {
   if (order?.status === 'open') return <OpenOrder key={order.id} order={order} />;
   return (
     <Screen header={<StackHeader title={t('pay.title')} />}>
-      <QueryFallback query={orderQuery} skeleton={<OrderSkeleton />} />
+      <QueryFallback query={orderQuery} skeleton={<PaperSkeleton />} />
     </Screen>
   );
 }
@@ -48,30 +51,37 @@ function OpenOrder({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
   const optionsQuery = usePaymentOptions(order.id);
   const [chosenOptionId, setChosenOptionId] = useState<string>();
-  const selectedOption = findSelectedOption(optionsQuery.data?.options ?? [], chosenOptionId);
+  const selectedOption = optionsQuery.data && findSelectedOption(optionsQuery.data, chosenOptionId);
+  const takesTip =
+    order.kind === 'services' && selectedOption && !selectedOption.card && !selectedOption.refusal;
+  const totalCents = (selectedOption ?? order).totalCents;
+  const spareCents = (optionsQuery.data?.balanceCents ?? 0) - totalCents;
+  const tip = useTip(takesTip ? order.lines : [], totalCents, Math.min(totalCents, spareCents));
 
   return (
     <Screen
       header={<StackHeader title={t('pay.title')} />}
-      footer={selectedOption && <PayAction order={order} option={selectedOption} />}
+      footer={selectedOption && <PayAction order={order} option={selectedOption} tip={tip} />}
       onRefresh={optionsQuery.refetch}
     >
       {order.parentOrderId && <Banner tone="success" message={t('pay.remainder')} />}
-      <OrderPreview order={order} option={selectedOption} />
-      <GroupHeading title={t('pay.payWith')} />
+      <OrderPreview order={order} option={selectedOption} tip={tip} />
       <QueryContent query={optionsQuery} skeleton={<SkeletonRows rowCount={2} />}>
-        {({ options, balanceCents }) =>
-          options.map((option) => (
-            <PaymentOptionRow
-              key={option.id}
-              option={option}
-              balanceCents={balanceCents}
-              isSelected={option === selectedOption}
-              onPress={() => setChosenOptionId(option.id)}
-            />
-          ))
-        }
+        {({ options, balanceCents }) => (
+          <OptionGroup title={t('pay.payWith')}>
+            {options.map((option) => (
+              <PaymentOptionRow
+                key={option.id}
+                option={option}
+                balanceCents={balanceCents}
+                isSelected={option === selectedOption}
+                onPress={() => setChosenOptionId(option.id)}
+              />
+            ))}
+          </OptionGroup>
+        )}
       </QueryContent>
+      <TipField tip={tip} />
       <Text variant="secondary" align="center">
         {t('pay.counterHint', { amount: formatMoney(order.standardTotalCents) })}
       </Text>

@@ -1,40 +1,83 @@
 import { useTranslation } from 'react-i18next';
 
-import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
-import { OrderSkeleton } from '../../components/orders/OrderCard';
-import { SalonOrderHeader } from '../../components/orders/OrderHeaders';
-import { OrderOverview } from '../../components/orders/OrderOverview';
-import { OrderStatusCard } from '../../components/orders/OrderStatusCard';
+import type { OrderResponse } from '../../api/generated';
+import { OrderReceipt } from '../../components/orders/receipt/OrderReceipt';
+import { PaperSkeleton } from '../../components/orders/receipt/Paper';
+import { ShareReceiptButton } from '../../components/orders/receipt/ShareReceiptButton';
 import { SplitOrderLinks } from '../../components/orders/SplitOrderLinks';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Button, Screen, StackHeader } from '../../components/ui';
+import { Badge, Button, Screen, StackHeader } from '../../components/ui';
 import { useOrder } from '../../hooks/queries/orders';
+import { useSummary } from '../../hooks/queries/summary';
+import { i18n } from '../../i18n';
 import type { RootScreenProps } from '../../types/navigation';
+import { formatMoney } from '../../utils/currency';
+import { joinDetails } from '../../utils/text';
 
 export function ReceiptScreen({ route, navigation }: RootScreenProps<'Receipt'>) {
   const { t } = useTranslation();
   const { orderId, isNewPayment = false } = route.params;
   const orderQuery = useOrder(orderId);
+  const paidOrder = orderQuery.data?.paidAt ? orderQuery.data : undefined;
   const isNeverPaid = orderQuery.data?.paidAt === null;
+  const footer =
+    orderQuery.data?.status === 'open' ? (
+      <Button
+        label={t('orders.openOrder.action')}
+        onPress={() => navigation.replace('Pay', { orderId })}
+      />
+    ) : (
+      isNewPayment && <Button label={t('common.done')} onPress={navigation.goBack} />
+    );
 
   return (
     <Screen
-      header={<StackHeader title={t(isNeverPaid ? 'pay.title' : 'orders.receipt.title')} />}
-      footer={isNewPayment && <Button label={t('common.done')} onPress={navigation.goBack} />}
+      header={
+        <StackHeader
+          title={t(isNeverPaid ? 'pay.title' : 'orders.receipt.title')}
+          trailing={paidOrder && <ShareReceiptButton order={paidOrder} />}
+        />
+      }
+      footer={footer}
     >
-      <QueryContent query={orderQuery} skeleton={<OrderSkeleton />}>
-        {(order) => (
-          <>
-            {order.status === 'open' ? (
-              <OpenOrderCard order={order} />
-            ) : (
-              <OrderStatusCard order={order} isNewPayment={isNewPayment} />
-            )}
-            <SplitOrderLinks order={order} routeName="Receipt" />
-            <OrderOverview order={order} header={<SalonOrderHeader order={order} />} />
-          </>
-        )}
+      <QueryContent query={orderQuery} skeleton={<PaperSkeleton />}>
+        {(order) => <ReceiptContent order={order} isNewPayment={isNewPayment} />}
       </QueryContent>
     </Screen>
+  );
+}
+
+function ReceiptContent({ order, isNewPayment }: { order: OrderResponse; isNewPayment: boolean }) {
+  const { t } = useTranslation();
+  const balanceCents = useSummary().data?.balanceCents;
+  const hasSavings = order.status === 'paid' && !order.refundedAt && order.savingsCents > 0;
+  return (
+    <>
+      <OrderReceipt
+        order={order}
+        isNewPayment={isNewPayment}
+        caption={formatOwnCaption(order, isNewPayment ? balanceCents : undefined)}
+        badge={
+          hasSavings && (
+            <Badge
+              tone="success"
+              label={t('orders.receipt.saved', { amount: formatMoney(order.savingsCents) })}
+            />
+          )
+        }
+      />
+      <SplitOrderLinks order={order} routeName="Receipt" />
+    </>
+  );
+}
+
+/** Returns the caption where it addresses the customer, and otherwise undefined. */
+function formatOwnCaption({ status, paidBy }: OrderResponse, balanceCents: number | undefined) {
+  if (status === 'open') return i18n.t('orders.receipt.awaitingYou');
+  if (paidBy !== 'balance' && paidBy !== 'coupon_balance') return undefined;
+  return joinDetails(
+    i18n.t('orders.receipt.paidFromYourBalance'),
+    balanceCents !== undefined &&
+      i18n.t('orders.receipt.balanceLeft', { amount: formatMoney(balanceCents) }),
   );
 }

@@ -19,7 +19,7 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
   return (
     <Screen header={<StackHeader title={t('ticket.scan.title')} />}>
       <CodeScanner
-        kind="join"
+        kinds={['join']}
         instruction={t('ticket.scan.instruction')}
         fieldLabel={t('ticket.scan.fieldLabel')}
         onSubmit={openJoinConfirmation}

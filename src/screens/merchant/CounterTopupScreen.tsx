@@ -57,7 +57,7 @@ export function CounterTopupScreen({ route }: RootScreenProps<'CounterTopup'>) {
               <SkeletonRows rowCount={2} />
             ) : (
               <CodeScanner
-                kind="topup"
+                kinds={['topup']}
                 instruction={t('topups.counter.instruction')}
                 fieldLabel={t('topups.counter.code')}
                 onSubmit={(code) => {

@@ -1,54 +1,74 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { BranchResponse, MemberResponse } from '../../api/generated';
 import { OptionGroup } from '../../components/domain/Options';
 import { FormAmountField, FormTextField } from '../../components/forms/FormTextField';
 import { FormSubmitButton } from '../../components/forms/SubmitButton';
-import { SaleScreen } from '../../components/orders/checkout/SaleScreen';
-import {
-  type SaleParties,
-  SaleScreenLoader,
-} from '../../components/orders/checkout/SaleScreenLoader';
+import { SaleScreen, SaleScreenFallback } from '../../components/orders/checkout/SaleScreen';
+import { CustomerRow } from '../../components/orders/CustomerRow';
 import { SOURCE_ICONS } from '../../components/orders/orderLabels';
 import { ExpiryField } from '../../components/orders/serviceCards/ExpiryField';
 import { ServiceField } from '../../components/orders/serviceCards/ServiceField';
 import {
-  CARD_PAYMENT_SOURCES,
+  CARD_PAYMENT_METHODS,
   useIssueCardForm,
 } from '../../components/orders/serviceCards/useIssueCardForm';
-import { OptionRow } from '../../components/ui';
+import { Banner, OptionRow, RowGroup } from '../../components/ui';
+import { useMember } from '../../hooks/queries/members';
+import { useSelectedBranch } from '../../hooks/queries/selectedBranch';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatAmountInput, formatMoney } from '../../utils/currency';
 
 export function IssueCardScreen({ route }: RootScreenProps<'IssueCard'>) {
   const { t } = useTranslation();
-  return (
-    <SaleScreenLoader title={t('serviceCards.issue.title')} userId={route.params.userId}>
-      {(parties) => <IssueCardForm {...parties} />}
-    </SaleScreenLoader>
-  );
+  const { branch } = useSelectedBranch();
+  const memberQuery = useMember(route.params.userId);
+  if (!branch || !memberQuery.data)
+    return <SaleScreenFallback title={t('serviceCards.issue.title')} query={memberQuery} />;
+  return <IssueCardForm branch={branch} member={memberQuery.data} />;
 }
 
-function IssueCardForm({ branch, member }: SaleParties) {
+function IssueCardForm({ branch, member }: { branch: BranchResponse; member: MemberResponse }) {
   const { t } = useTranslation();
-  const { form, paidBy, defaultPriceCents, priceCents, createdOrderId } = useIssueCardForm(
-    branch.id,
-    member.userId,
-  );
+  const { form, method, defaultPriceQuery, priceCents, isAwaitingPrice, createdOrder } =
+    useIssueCardForm(branch.id, member.userId);
+  const { data: defaultPriceCents, error: priceError, refetch: reloadPrice } = defaultPriceQuery;
   const submitLabel =
     priceCents === undefined
       ? t('serviceCards.issue.submit')
-      : t(`serviceCards.issue.${paidBy}Submit`, { amount: formatMoney(priceCents) });
+      : t(`serviceCards.issue.${method === 'balance' ? method : 'counter'}Submit`, {
+          amount: formatMoney(priceCents),
+        });
 
   return (
     <SaleScreen
-      branch={branch}
-      member={member}
       title={t('serviceCards.issue.title')}
       isDirty={form.isDirty}
-      createdOrderId={createdOrderId}
-      footer={<FormSubmitButton form={form} label={submitLabel} disabled={form.isSaved} />}
+      createdOrder={createdOrder}
+      footer={
+        <>
+          {isAwaitingPrice && priceError && (
+            <Banner
+              tone="danger"
+              message={priceError.message}
+              action={{ label: t('common.retry'), onPress: reloadPrice }}
+            />
+          )}
+          <FormSubmitButton
+            form={form}
+            label={submitLabel}
+            disabled={form.isSaved || isAwaitingPrice}
+          />
+        </>
+      }
     >
+      <RowGroup>
+        <CustomerRow
+          customer={{ ...member, customerName: member.displayName }}
+          detail={branch.name}
+        />
+      </RowGroup>
       <Controller
         control={form.control}
         name="serviceId"
@@ -77,20 +97,24 @@ function IssueCardForm({ branch, member }: SaleParties) {
           <ExpiryField expiresAt={field.value} error={error?.message} onChange={field.onChange} />
         )}
       />
-      {!member.isGuest && (
-        <OptionGroup title={t('serviceCards.issue.payment')}>
-          {CARD_PAYMENT_SOURCES.map((source) => (
+      <OptionGroup title={t('serviceCards.issue.payment')}>
+        {CARD_PAYMENT_METHODS.filter((option) => option !== 'balance' || !member.isGuest).map(
+          (option) => (
             <OptionRow
-              key={source}
-              icon={SOURCE_ICONS[source]}
-              title={t(`serviceCards.issue.${source}`)}
-              subtitle={t(`serviceCards.issue.${source}Detail`)}
-              isSelected={source === paidBy}
-              onPress={() => form.setValue('paidBy', source)}
+              key={option}
+              icon={SOURCE_ICONS[option]}
+              title={
+                option === 'balance'
+                  ? t('orders.source.balance')
+                  : t(`common.counterMethod.${option}`)
+              }
+              subtitle={option === 'balance' ? t('serviceCards.issue.balanceDetail') : null}
+              isSelected={option === method}
+              onPress={() => form.setValue('method', option)}
             />
-          ))}
-        </OptionGroup>
-      )}
+          ),
+        )}
+      </OptionGroup>
     </SaleScreen>
   );
 }

@@ -1,88 +1,77 @@
+import { type NavigationAction, StackActions } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton } from '../../components/forms/SubmitButton';
-import { OrderLinesEditor } from '../../components/orders/checkout/OrderLinesEditor';
-import { QuoteOptions, QuoteTotals } from '../../components/orders/checkout/OrderQuote';
-import { SaleScreen } from '../../components/orders/checkout/SaleScreen';
-import {
-  type SaleParties,
-  SaleScreenLoader,
-} from '../../components/orders/checkout/SaleScreenLoader';
-import { useOrderDraft } from '../../components/orders/checkout/useOrderDraft';
-import { StaleDataBanner } from '../../components/states/QueryStatus';
-import { Button, GroupHeading, SkeletonRows } from '../../components/ui';
-import { useCreateOrder } from '../../hooks/queries/checkout';
+import type { OrderDraftResponse } from '../../api/generated';
+import { SaleScreen, SaleScreenFallback } from '../../components/orders/checkout/SaleScreen';
+import { AddLineButtons } from '../../components/orders/newOrder/AddLineButtons';
+import { NewOrderActions } from '../../components/orders/newOrder/NewOrderActions';
+import { NoChargeButton } from '../../components/orders/newOrder/NoChargeButton';
+import { OrderLines } from '../../components/orders/newOrder/OrderLines';
+import { PayerCard } from '../../components/orders/newOrder/PayerCard';
+import { SourceRow } from '../../components/orders/newOrder/SourceRow';
+import { useOrderForm } from '../../components/orders/newOrder/useOrderForm';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useCreateOrder, useOrderDraft } from '../../hooks/queries/checkout';
+import { useSelectedBranch } from '../../hooks/queries/selectedBranch';
 import type { RootScreenProps } from '../../types/navigation';
 
-export function NewOrderScreen(props: RootScreenProps<'NewOrder'>) {
+export function NewOrderScreen({ route, navigation }: RootScreenProps<'NewOrder'>) {
   const { t } = useTranslation();
-  return (
-    <SaleScreenLoader title={t('checkout.newOrder.title')} userId={props.route.params.userId}>
-      {(parties) => <NewOrderForm {...props} {...parties} />}
-    </SaleScreenLoader>
-  );
+  const { isAdditional, ...draftParams } = route.params;
+  const { branch } = useSelectedBranch();
+  const draftQuery = useOrderDraft(branch?.id, draftParams);
+  const draft = draftQuery.data;
+  const existingOrderId = isAdditional ? null : draft?.existingOrderId;
+
+  useEffect(() => {
+    if (existingOrderId) navigation.replace('OrderDetail', { orderId: existingOrderId });
+  }, [existingOrderId, navigation]);
+
+  if (!branch || !draft || existingOrderId) {
+    return <SaleScreenFallback title={t('checkout.newOrder.title')} query={draftQuery} />;
+  }
+  return <NewOrderForm branchId={branch.id} draft={draft} ticketId={draftParams.ticketId} />;
 }
 
-function NewOrderForm({
-  route,
-  navigation,
-  branch,
-  member,
-}: RootScreenProps<'NewOrder'> & SaleParties) {
+interface NewOrderFormProps {
+  branchId: string;
+  draft: OrderDraftResponse;
+  ticketId: string | undefined;
+}
+
+function NewOrderForm({ branchId, draft, ticketId }: NewOrderFormProps) {
   const { t } = useTranslation();
-  const draft = useOrderDraft(branch.id, route.params);
-  const { request, quote, quoteQuery, selectedOption } = draft;
+  const navigation = useRootNavigation();
+  const form = useOrderForm(branchId, draft);
   const createOrder = useCreateOrder();
-  const existingOrderId = createOrder.error?.details.orderId;
+  const ticket = draft.tickets.find(({ id }) => id === ticketId) ?? draft.tickets[0];
+
+  // Dispatched after a render, so that the guard on unsaved input is off by then.
+  const [exitAction, setExitAction] = useState<NavigationAction>();
+  useEffect(() => {
+    if (exitAction) navigation.dispatch(exitAction);
+  }, [exitAction, navigation]);
 
   return (
     <SaleScreen
-      branch={branch}
-      member={member}
       title={t('checkout.newOrder.title')}
-      isDirty={draft.isDirty}
-      createdOrderId={createOrder.data?.id}
+      isDirty={form.isDirty && !exitAction}
+      createdOrder={createOrder.data}
       footer={
-        <>
-          {quote && (
-            <QuoteTotals quote={quote} selectedOption={selectedOption} isGuest={member.isGuest} />
-          )}
-          <SubmitButton
-            label={t(member.isGuest ? 'checkout.newOrder.sendGuest' : 'checkout.newOrder.send')}
-            disabled={request.lines.length === 0}
-            isLoading={createOrder.isPending || createOrder.isSuccess}
-            errorMessage={createOrder.error?.message}
-            onPress={() => createOrder.mutate(request)}
-          />
-          {typeof existingOrderId === 'string' && (
-            <Button
-              variant="link"
-              label={t('checkout.newOrder.openExisting')}
-              onPress={() => navigation.replace('OrderDetail', { orderId: existingOrderId })}
-            />
-          )}
-        </>
+        <NewOrderActions
+          form={form}
+          createOrder={createOrder}
+          onOpenOrder={(orderId) => setExitAction(StackActions.replace('OrderDetail', { orderId }))}
+        />
       }
     >
-      <GroupHeading title={t('checkout.newOrder.services')} />
-      {draft.isLoading ? (
-        <SkeletonRows rowCount={1} />
-      ) : (
-        <OrderLinesEditor
-          branchId={branch.id}
-          defaultStaffId={request.staffId}
-          member={member}
-          lines={request.lines}
-          onChange={draft.setLines}
-        />
-      )}
-      {quoteQuery.error && <StaleDataBanner query={quoteQuery} />}
-      {quote && !member.isGuest && (
-        <QuoteOptions
-          options={quote.options}
-          selectedId={selectedOption?.id}
-          onSelect={draft.setOptionId}
-        />
+      <PayerCard form={form} />
+      <OrderLines form={form} />
+      <AddLineButtons form={form} />
+      {!draft.isGuest && form.lines.length > 0 && <SourceRow form={form} />}
+      {ticket && draft.canChangePrices && (
+        <NoChargeButton ticket={ticket} onSuccess={() => setExitAction(StackActions.pop())} />
       )}
     </SaleScreen>
   );

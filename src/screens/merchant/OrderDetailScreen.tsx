@@ -4,61 +4,94 @@ import { useTranslation } from 'react-i18next';
 import type { OrderResponse } from '../../api/generated';
 import { ClosedOrderActions } from '../../components/orders/checkout/ClosedOrderActions';
 import { GuestCardList } from '../../components/orders/checkout/GuestCardList';
+import { NewOrderButton } from '../../components/orders/checkout/NewOrderButton';
 import { OpenOrderActions } from '../../components/orders/checkout/OpenOrderActions';
-import { OrderSkeleton } from '../../components/orders/OrderCard';
-import { CustomerOrderHeader } from '../../components/orders/OrderHeaders';
-import { OrderOverview } from '../../components/orders/OrderOverview';
-import { OrderStatusCard } from '../../components/orders/OrderStatusCard';
+import { RefundButton } from '../../components/orders/checkout/RefundButton';
+import { CustomerRow } from '../../components/orders/CustomerRow';
+import { OrderReceipt } from '../../components/orders/receipt/OrderReceipt';
+import { PaperSkeleton } from '../../components/orders/receipt/Paper';
+import { formatReceiptReference } from '../../components/orders/receipt/receiptContent';
+import { ShareReceiptButton } from '../../components/orders/receipt/ShareReceiptButton';
 import { SplitOrderLinks } from '../../components/orders/SplitOrderLinks';
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Banner, Screen, StackHeader } from '../../components/ui';
+import { Banner, Row, Screen, StackHeader, Text } from '../../components/ui';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
+import { useOrderPermissions } from '../../hooks/queries/checkout';
 import { useOrder } from '../../hooks/queries/orders';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
-  const orderQuery = useOrder(route.params.orderId);
-  const isOpen = orderQuery.data?.status === 'open';
+  const { orderId, isNew = false } = route.params;
+  const orderQuery = useOrder(orderId);
+  const order = orderQuery.data;
+  const isOpen = order?.status === 'open';
   const OrderActions = isOpen ? OpenOrderActions : ClosedOrderActions;
+  const headerAction = order?.paidAt ? (
+    <ShareReceiptButton order={order} />
+  ) : (
+    isOpen && <LiveBadge />
+  );
 
   return (
     <Screen
-      header={<StackHeader title={t('checkout.order.title')} trailing={isOpen && <LiveBadge />} />}
-      footer={orderQuery.data && <OrderActions order={orderQuery.data} />}
+      header={<StackHeader title={t('checkout.order.title')} trailing={headerAction} />}
+      footer={order && <OrderActions order={order} />}
       onRefresh={orderQuery.refetch}
     >
-      <QueryContent query={orderQuery} skeleton={<OrderSkeleton />}>
-        {(order) => <OrderContent key={order.id} order={order} />}
+      <QueryContent query={orderQuery} skeleton={<PaperSkeleton />}>
+        {(loadedOrder) => <OrderContent key={orderId} order={loadedOrder} isNew={isNew} />}
       </QueryContent>
     </Screen>
   );
 }
 
-function OrderContent({ order }: { order: OrderResponse }) {
-  const { t } = useTranslation();
+function OrderContent({ order, isNew }: { order: OrderResponse; isNew: boolean }) {
   const navigation = useRootNavigation();
-  const [initialStatus] = useState(order.status);
-  const isNewPayment = initialStatus === 'open' && order.status === 'paid';
+  const [wasUnpaid] = useState(isNew || order.status === 'open');
 
   return (
     <>
-      <OrderStatusCard order={order} isNewPayment={isNewPayment} />
-      {order.refundBlockedAt && (
-        <Banner tone="warning" message={t('checkout.order.refundBlocked')} />
-      )}
       {order.status === 'open' && order.isGuest && <GuestCardList order={order} />}
-      <SplitOrderLinks order={order} routeName="OrderDetail" />
-      <OrderOverview
+      <OrderReceipt
         order={order}
-        header={
-          <CustomerOrderHeader
-            {...order}
+        isNewPayment={wasUnpaid && order.status === 'paid'}
+        partyRow={
+          <CustomerRow
+            customer={order}
+            detail={`${order.branchName}\n${formatReceiptReference(order)}`}
             onPress={() => navigation.navigate('MemberDetail', { userId: order.userId })}
           />
         }
       />
+      <SplitOrderLinks order={order} routeName="OrderDetail" />
+      {(order.status === 'open' || order.status === 'paid') && <SecondaryActions order={order} />}
+    </>
+  );
+}
+
+function SecondaryActions({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const { data: permissions, error, refetch } = useOrderPermissions(order);
+  return (
+    <>
+      {error && !permissions && (
+        <Banner
+          tone="danger"
+          message={error.message}
+          action={{ label: t('common.retry'), onPress: refetch }}
+        />
+      )}
+      <Row wrap gap="sm">
+        {permissions && <NewOrderButton order={order} />}
+        {permissions?.canRefund && <RefundButton order={order} />}
+      </Row>
+      {permissions?.refundRefusal && (
+        <Text variant="secondary" align="center">
+          {permissions.refundRefusal}
+        </Text>
+      )}
     </>
   );
 }

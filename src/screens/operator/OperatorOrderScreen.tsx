@@ -5,8 +5,7 @@ import {
   DeclineRefundSheet,
   OperatorRefundSheet,
 } from '../../components/operator/support/RefundSheets';
-import { SalonOrderHeader } from '../../components/orders/OrderHeaders';
-import { OrderOverview } from '../../components/orders/OrderOverview';
+import { OrderReceipt } from '../../components/orders/receipt/OrderReceipt';
 import { QueryContent } from '../../components/states/QueryContent';
 import {
   Avatar,
@@ -70,7 +69,7 @@ export function OperatorOrderScreen({ route, navigation }: RootScreenProps<'Oper
             {order.status === 'paid' && order.paidBy === 'counter' && (
               <Banner message={t('operatorSupport.order.counterPayment')} />
             )}
-            <OrderOverview order={order} header={<SalonOrderHeader order={order} />} />
+            <OrderReceipt order={order} />
             {isRefunding && (
               <OperatorRefundSheet
                 order={order}

@@ -5,9 +5,11 @@ import { createErrorReply, TIMEOUT_REPLY } from '../../fakes/FakeHttpServer';
 import { openOrder, paidOrder } from '../../support/orders';
 import {
   advanceTime,
+  fillField,
   getCurrentRoute,
   navigateTo,
   pressButton,
+  pressElement,
   renderApp,
   restartApp,
 } from '../../support/renderApp';
@@ -28,6 +30,7 @@ const balanceOption = {
   isPreselected: false,
   refusal: null,
   shortfallCents: 0,
+  topupCents: null,
 };
 
 const serviceCard = {
@@ -47,7 +50,11 @@ function renderPay(replies = {}) {
     replies: {
       'GET /me/summary': customerSummary,
       [ORDER_ROUTE]: openOrder,
-      [OPTIONS_ROUTE]: { balanceCents: 10000, options: [balanceOption] },
+      [OPTIONS_ROUTE]: {
+        balanceCents: 10000,
+        defaultOptionId: 'balance',
+        options: [balanceOption],
+      },
       ...replies,
     },
   });
@@ -121,6 +128,65 @@ it('shows the server’s refusal of a payment', async () => {
   expect(await screen.findByText('Not accepted now.')).toBeVisible();
 });
 
+it('sends the tip and the total that the customer saw', async () => {
+  const { server } = await renderPay();
+  acceptPayment(server, paidOrder);
+
+  await pressElement('radio', '€6.00');
+  await confirmPayment('Pay €66.00');
+
+  expect(server.getRequests(PAY_ROUTE)[0].body).toMatchObject({
+    tipCents: 600,
+    tipStaffId: 'staff-2',
+    expectedAmountCents: 6600,
+  });
+});
+
+it('blocks a tip that the balance cannot cover', async () => {
+  await renderPay();
+
+  await pressElement('radio', 'Other');
+  await fillField('Tip amount', '45');
+
+  expect(screen.getByText('Enter at most €40.00.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Pay €60.00' })).toBeDisabled();
+});
+
+it('offers the counter instead of Top up where the salon cannot take it', async () => {
+  const options = [
+    { ...balanceOption, refusal: { code: 'insufficient_balance' }, shortfallCents: 3000 },
+  ];
+
+  await renderPay({ [OPTIONS_ROUTE]: { balanceCents: 3000, defaultOptionId: 'balance', options } });
+
+  expect(await screen.findByText(/can’t top that up here. Pay €80.00/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Top up' })).toBeNull();
+});
+
+it('says on the receipt that a pending refund is on its way', async () => {
+  const refunds = [{ status: 'pending', amountCents: 6000, completedAt: null }];
+
+  await renderPay({ [ORDER_ROUTE]: { ...paidOrder, refunds } });
+
+  expect(await screen.findByText(/A refund of €60.00 is on its way/)).toBeVisible();
+});
+
+it('shares a receipt as a PDF in which users’ text is escaped', async () => {
+  const text = '<script>';
+  const names = { salonName: text, branchName: text, customerName: text, couponTitle: text };
+  const lines = [{ ...paidOrder.lines[0], serviceName: text, staffName: text, priceReason: text }];
+  const order = { ...paidOrder, ...names, branchAddress: text, taxNumber: text, lines };
+  const { printer } = await renderPay({ [ORDER_ROUTE]: order });
+
+  await pressButton('Print or share');
+  await pressButton('Share as PDF');
+
+  const [[fileName, html]] = printer.sharePdf.mock.calls;
+  expect(fileName).toBe('receipt-1042.pdf');
+  expect(html.match(/&#60;script&#62;/g)).toHaveLength(9);
+  expect(html).not.toContain(text);
+});
+
 it('asks for a payment password first when none is set', async () => {
   await renderPay({ 'GET /me/summary': { ...customerSummary, hasPin: false } });
 
@@ -131,12 +197,16 @@ it('asks for a payment password first when none is set', async () => {
 
 it('offers Pay as soon as a cashier confirms the missing top-up', async () => {
   const refusal = { code: 'insufficient_balance' };
-  const options = [{ ...balanceOption, refusal, shortfallCents: 3000 }];
+  const options = [{ ...balanceOption, refusal, shortfallCents: 3000, topupCents: 3000 }];
   const { server, socketServer } = await renderPay({
-    [OPTIONS_ROUTE]: { balanceCents: 3000, options },
+    [OPTIONS_ROUTE]: { balanceCents: 3000, defaultOptionId: 'balance', options },
   });
   await screen.findByText(/Insufficient balance/);
-  server.replies[OPTIONS_ROUTE] = { balanceCents: 13000, options: [balanceOption] };
+  server.replies[OPTIONS_ROUTE] = {
+    balanceCents: 13000,
+    defaultOptionId: 'balance',
+    options: [balanceOption],
+  };
 
   await act(() => socketServer.sendChange('wallet'));
 
@@ -172,7 +242,7 @@ it('opens a receipt offline after a restart', async () => {
 
   await pressButton(/Atelier Lune/);
 
-  expect(await screen.findByText('with Maya')).toBeVisible();
+  expect(await screen.findByText('Cut · Maya')).toBeVisible();
   expect(screen.getByText(/Last updated/)).toBeVisible();
 });
 

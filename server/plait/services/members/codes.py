@@ -53,4 +53,6 @@ def enroll_code_holder(work: UnitOfWork, salon_id: str, short_code: str) -> Memb
     customer = work.lock_row(User, member_code.user_id)
     if customer.deleted_at:
         raise InvalidMemberCodeError
-    return member or memberships.get_or_create_member(work, salon_id, customer)
+    member = member or memberships.get_or_create_member(work, salon_id, customer)
+    member.is_salon_blocked = False
+    return member

@@ -81,7 +81,7 @@ def get_order_draft(
     staff = access.require_branch_staff(work, actor_id, branch_id)
     branch = work.get_row(Branch, branch_id)
     ticket = _find_draft_ticket(work, branch, query)
-    payer_id = _get_payer_id(work, ticket) if ticket and not query.order_id else query.user_id
+    payer_id = _get_payer_id(ticket) if ticket and not query.order_id else query.user_id
     payer = work.get_row(Member, (branch.salon_id, payer_id)).user
     copied_lines = _list_copied_lines(work, branch, payer_id, ticket, query.order_id)
     tickets = _list_draft_tickets(work, branch, ticket, copied_lines)
@@ -105,8 +105,8 @@ def _find_draft_ticket(
     return order_tickets.find_billable_ticket(work, branch, query.user_id)
 
 
-def _get_payer_id(work: UnitOfWork, ticket: QueueTicket) -> str:
-    holder = work.get_row(QueueTicket, ticket.holder_ticket_id or ticket.id).user
+def _get_payer_id(ticket: QueueTicket) -> str:
+    holder = ticket.party[0].user
     return ticket.user_id if holder.deleted_at else holder.id
 
 
@@ -159,8 +159,7 @@ def _list_draft_tickets(
     copied_ids = {line.ticket_id for line in copied_lines}
     condition: ColumnElement[bool] = QueueTicket.id.in_(copied_ids)
     if ticket:
-        holder_id = ticket.holder_ticket_id or ticket.id
-        is_in_party = (QueueTicket.id == holder_id) | (QueueTicket.holder_ticket_id == holder_id)
+        is_in_party = QueueTicket.id.in_([party_ticket.id for party_ticket in ticket.party])
         condition |= is_in_party & order_tickets.IS_BILLABLE
     tickets = order_tickets.list_tickets(work, branch, condition)
     return [ticket for ticket in tickets if not ticket.is_billed]

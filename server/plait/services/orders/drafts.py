@@ -51,7 +51,7 @@ def build_draft_order(
     for line_request in request.lines:
         line = OrderLine(
             staff_id=line_request.staff_id or request.staff_id,
-            ticket=_get_line_ticket(order, line_request.ticket_id or order.ticket_id),
+            ticket=_get_line_ticket(order, line_request.ticket_id),
         )
         if line_request.service_id:
             service = services[line_request.service_id]
@@ -92,10 +92,13 @@ def _load_services(
 
 
 def _get_line_ticket(order: Order, ticket_id: str | None) -> QueueTicket | None:
-    ticket = next((ticket for ticket in order.tickets if ticket.id == ticket_id), None)
-    if ticket_id and not ticket:
-        raise NotFoundError
-    return ticket
+    """Return the ticket `ticket_id` of `order`. For None, return the payer's own, if any."""
+    if ticket_id is None:
+        return next((ticket for ticket in order.tickets if ticket.user_id == order.user_id), None)
+    for ticket in order.tickets:
+        if ticket.id == ticket_id:
+            return ticket
+    raise NotFoundError
 
 
 def _find_ticket_service(line: OrderLine, service: Service) -> TicketService | None:

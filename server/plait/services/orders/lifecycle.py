@@ -54,11 +54,11 @@ def _check_order_limits(work: UnitOfWork, order: Order) -> None:
 
 
 def require_price_permission(order: Order, actor_id: str) -> None:
-    """Refuse a changed price on an order or a ticket of `actor_id`, even for the owner."""
-    for line in order.lines:
-        customer_ids = (order.user_id, line.ticket and line.ticket.user_id)
-        if line.price_cents != line.listed_price_cents and actor_id in customer_ids:
-            raise errors.OwnPriceChangeError
+    """Refuse a changed price if `order` or one of its tickets is that of `actor_id`."""
+    customer_ids = {order.user_id, *(ticket.user_id for ticket in order.tickets)}
+    has_changed_price = any(line.price_cents != line.listed_price_cents for line in order.lines)
+    if has_changed_price and actor_id in customer_ids:
+        raise errors.OwnPriceChangeError
 
 
 def insert_order(work: UnitOfWork, order: Order) -> None:

@@ -43,7 +43,7 @@ def _issue_receipt(work: UnitOfWork, order: Order) -> None:
 
 def _is_new_visit(work: UnitOfWork, order: Order) -> bool:
     """Return whether no ticket or other order counts the customer's visit on `order.paid_day`."""
-    if order.parent_order_id or any(line.ticket_id for line in order.lines):
+    if order.parent_order_id or order.ticket_id:
         return False
     has_ticket = exists().where(
         QueueTicket.user_id == order.user_id,

@@ -22,7 +22,7 @@ from plait.models.users import User
 from plait.schemas.orders import OrderResponse
 from plait.schemas.payments import RefundOrderRequest
 from plait.services.common import access, audit, notifications
-from plait.services.common.amounts import check_expected_amount
+from plait.services.common.amounts import check_expected_amount, format_money
 from plait.services.common.idempotency import IdempotencyKey, idempotent
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.ledger import ledger
@@ -174,7 +174,7 @@ def _complete_refund(
         work,
         order.user_id,
         title=f"Refund from {order.salon.name}",
-        body=_describe_refund(refund, work.context.settings.currency_code),
+        body=_describe_refund(work, refund),
         data={"orderId": order.id},
     )
     lifecycle.publish_order(work, order)
@@ -199,10 +199,10 @@ def _mark_order_refunded(work: UnitOfWork, order: Order, reason: str) -> None:
     order.tickets.clear()
 
 
-def _describe_refund(refund: Refund, currency_code: str) -> str:
+def _describe_refund(work: UnitOfWork, refund: Refund) -> str:
     order = refund.order
     if order.paid_by is PaymentSource.SERVICE_CARD:
         return "1 visit is back on your service card."
     destination = "to your Plait balance" if order.paid_by in WALLET_SOURCES else "at the counter"
-    text = f"{refund.amount_cents / 100:,.2f} {currency_code} was refunded {destination}."
+    text = f"{format_money(work, refund.amount_cents)} was refunded {destination}."
     return f"{text} Your service card is closed." if order.kind is OrderKind.CARD_SALE else text

@@ -44,8 +44,6 @@ def build_usable_card_filter(work: UnitOfWork, salon_id: str) -> ColumnElement[b
     local_date = load_salon_date(work, salon_id)
     return (
         (ServiceCard.salon_id == salon_id)
-        & (ServiceCard.uses_left > 0)
-        & ServiceCard.closed_at.is_(None)
+        & ServiceCard.is_active_on(local_date)
         & exists().where(User.id == ServiceCard.user_id, User.deleted_at.is_(None))
-        & (ServiceCard.expires_at.is_(None) | (ServiceCard.expires_at >= local_date))
     )

@@ -8,7 +8,11 @@ from sqlalchemy import exists, select
 
 from plait.context import AppContext
 from plait.enums import OrderStatus
-from plait.errors.salons import BranchInUseError, OverlappingHoursError
+from plait.errors.salons import (
+    BranchHasUnbilledTicketError,
+    BranchInUseError,
+    OverlappingHoursError,
+)
 from plait.models.orders import Order
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
@@ -87,6 +91,13 @@ def remove_branch(work: UnitOfWork, *, actor_id: str, branch_id: str) -> Removal
     # The console lists active branches only, so these tickets and orders would be unreachable.
     if _has_open_tickets_or_orders(work, branch_id):
         raise BranchInUseError
+    unbilled_tickets = select(QueueTicket).where(
+        QueueTicket.branch_id == branch_id, QueueTicket.is_ready_to_bill()
+    )
+    if ticket := work.session.scalar(unbilled_tickets.limit(1)):
+        raise BranchHasUnbilledTicketError(
+            customer_name=ticket.user.display_name, number=ticket.number
+        )
 
     for staff_user_id in work.session.scalars(
         select(Staff.user_id).join(StaffAssignment).where(StaffAssignment.branch_id == branch_id)

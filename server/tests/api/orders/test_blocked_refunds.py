@@ -69,3 +69,36 @@ def test_deletion_completes_a_pending_refund(api, salon, customer, operator, set
     delete_account(api, customer, PIN)
 
     assert list_blocked_refunds(api, operator) == []
+
+
+def test_receipt_lists_a_pending_refund_with_its_amount(api, salon, customer, settled_order):
+    refund_order(api, salon.owner, settled_order.id)
+
+    order = api.get(customer, f"/orders/{settled_order.id}").json()
+
+    assert [(row["status"], row["amountCents"]) for row in order["refunds"]] == [("pending", 6000)]
+    assert order["refundedCents"] == 0
+
+
+@pytest.fixture
+def partly_pending_order(api, factory, salon, customer, operator):
+    """A settled order of two cuts. The refund of the first waits for the operator."""
+    order = factory.create_order(salon, customer, services=[salon.service] * 2)
+    pay_order(api, customer, order.id)
+    record_transfer(api, operator, salon, "to_salon", 12000)
+    refund_order(api, salon.owner, order.id, lineIds=[order.lines[0].id])
+    return order
+
+
+def test_operator_refunds_only_the_pending_lines(api, operator, partly_pending_order):
+    order = refund_order(api, operator, partly_pending_order.id).json()
+
+    assert (order["status"], order["refundedCents"]) == ("paid", 6000)
+
+
+def test_other_line_is_refused_while_a_refund_is_pending(api, salon, partly_pending_order):
+    line_ids = [partly_pending_order.lines[1].id]
+
+    response = refund_order(api, salon.owner, partly_pending_order.id, lineIds=line_ids)
+
+    assert response.json()["code"] == "refund_pending"

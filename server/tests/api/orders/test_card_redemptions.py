@@ -1,10 +1,11 @@
 from datetime import date
 
 import pytest
+from sqlalchemy import select
 
-from plait.models.orders import Order, ServiceCard
+from plait.models.orders import Order, OrderLine, ServiceCard
 from tests.support.api_client import select_fields
-from tests.support.orders import create_colour_service, pay_order, redeem_guest_card
+from tests.support.orders import create_colour_service, issue_card, pay_order, redeem_guest_card
 
 
 def test_last_use_is_redeemed_and_the_next_attempt_is_refused(api, factory, salon, customer, order):
@@ -107,3 +108,47 @@ def test_card_list_gives_the_status_of_each_own_card(api, factory, salon, custom
     cards = api.get(customer, "/me/service-cards").json()
 
     assert [card["status"] for card in cards] == ["active", "expired", "used_up", "closed"]
+
+
+def list_use_values(api, factory, salon, customer, card):
+    """Redeem every use of `card`, and return the payroll value of each."""
+    orders = [factory.create_order(salon, customer) for _ in range(card.uses_left)]
+    for order in orders:
+        pay_order(api, customer, order.id, card=card).raise_for_status()
+    return [factory.get_row(OrderLine, order.lines[0].id).prepaid_value_cents for order in orders]
+
+
+def test_last_use_of_a_sold_card_takes_the_remainder_of_its_price(api, factory, salon, member):
+    sale = issue_card(api, salon, member, usesTotal=3, priceCents=10000).json()
+    card = factory.get_row(ServiceCard, sale["serviceCardId"])
+
+    assert list_use_values(api, factory, salon, member, card) == [3333, 3333, 3334]
+
+
+def test_use_of_an_imported_card_is_worth_the_member_price(api, factory, salon, customer):
+    card = factory.create_service_card(salon, customer, uses_left=1)
+
+    assert list_use_values(api, factory, salon, customer, card) == [6000]
+
+
+def test_sql_condition_selects_the_cards_whose_status_is_active(factory, salon, customer):
+    today = date(2027, 1, 11)
+    cards = [
+        factory.create_service_card(
+            salon,
+            customer,
+            uses_total=1,
+            uses_left=uses_left,
+            expires_at=expires_at,
+            closed_at=closed_at,
+        )
+        for uses_left in (0, 1)
+        for expires_at in (None, today, date(2027, 1, 10))
+        for closed_at in (None, factory.now)
+    ]
+    statement = select(ServiceCard.id).where(ServiceCard.is_active_on(today))
+
+    selected_ids = factory.run_transaction(lambda work: set(work.session.scalars(statement)))
+
+    assert selected_ids == {card.id for card in cards if card.get_status(today) == "active"}
+    assert len(selected_ids) == 2

@@ -121,3 +121,26 @@ def test_suspended_salon_cannot_order_a_card_to_the_balance(api, salon, member, 
     update_terms(api, operator, salon, participating=False)
 
     assert issue_card(api, salon, member, paidBy="balance").json().get("code") == "salon_suspended"
+
+
+def test_counter_sale_records_its_method(api, salon, member):
+    assert issue_card(api, salon, member, method="bank_card").json()["counterMethod"] == "bank_card"
+
+
+def test_sale_at_another_price_than_expected_is_refused(api, factory, salon, member):
+    error = issue_card(api, salon, member, expectedAmountCents=50000).json()
+
+    assert (error["code"], error["details"]) == ("amount_changed", {"amountCents": 60000})
+    assert factory.list_rows(ServiceCard) == []
+
+
+def test_free_card_is_audited_with_its_visits_and_listed_price(api, factory, salon, member):
+    [line] = issue_card(api, salon, member, usesTotal=100, priceCents=0).json()["lines"]
+
+    [entry] = factory.list_rows(AuditEntry, action="card_issued")
+    assert (entry.detail, entry.amount_cents, entry.previous_amount_cents) == (
+        "100 × Cut",
+        0,
+        600_000,
+    )
+    assert (line["listedPriceCents"], line["priceCents"]) == (600_000, 0)

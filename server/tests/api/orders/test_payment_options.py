@@ -1,10 +1,17 @@
+from dataclasses import replace
 from datetime import date
 
 import pytest
 
 from plait.enums import SalonStatus
+from plait.integrations.counter_gateway import CounterGateway
 from plait.models.salons import Salon
 from tests.support.orders import build_order_request, create_colour_service, issue_card, send_order
+
+
+@pytest.fixture
+def context(context):
+    return replace(context, payment_gateway=CounterGateway())
 
 
 @pytest.fixture
@@ -110,3 +117,38 @@ def test_staff_quote_gives_both_totals_and_reveals_no_shortfall(api, factory, sa
     [option] = quote["options"]
     assert (quote["totalCents"], quote["standardTotalCents"]) == (6000, 8000)
     assert (option["totalCents"], option["refusal"], option["shortfallCents"]) == (5900, None, 0)
+
+
+def get_default_option_id(api, customer, order_id):
+    return api.get(customer, f"/orders/{order_id}/payment-options").json()["defaultOptionId"]
+
+
+def test_default_option_is_a_card_that_covers_a_line(api, factory, salon, customer, order):
+    factory.create_user_coupon(salon, customer)
+    card = factory.create_service_card(salon, customer)
+
+    assert get_default_option_id(api, customer, order.id) == card.id
+
+
+def test_default_option_is_the_one_that_staff_preselected(api, factory, salon, customer):
+    coupon = factory.create_user_coupon(salon, customer)
+    factory.create_service_card(salon, customer)
+
+    order_id = send_order(api, salon, customer, userCouponId=coupon.id).json()["id"]
+
+    assert get_default_option_id(api, customer, order_id) == coupon.id
+
+
+@pytest.mark.parametrize(
+    ("credit_limit_cents", "expected_cents"), [(1000, 1000), (900, None), (0, None)]
+)
+def test_topup_is_offered_only_if_the_salon_can_take_it(
+    api, factory, customer, credit_limit_cents, expected_cents
+):
+    order = factory.create_order(
+        factory.create_salon(credit_limit_cents=credit_limit_cents), customer
+    )
+
+    [option] = list_options(api, customer, order.id)
+
+    assert (option["shortfallCents"], option["topupCents"]) == (500, expected_cents)

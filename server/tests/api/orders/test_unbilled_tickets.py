@@ -1,9 +1,10 @@
+from plait.models.audit import AuditEntry
 from tests.support.accounts import delete_account
-from tests.support.orders import complete_visit, send_order
+from tests.support.orders import complete_visit, list_unbilled_tickets, refund_order, send_order
 
 
-def list_unbilled_tickets(api, salon):
-    return api.get(salon.owner, f"/branches/{salon.branch.id}/unbilled-tickets").json()
+def waive_charge(api, staff, ticket_id):
+    return api.post(staff, f"/queue/{ticket_id}/no-charge", {"reason": "Redo"})
 
 
 def test_ticket_is_listed_for_checkout_while_it_has_no_order(api, salon, customer):
@@ -32,3 +33,58 @@ def test_ticket_of_a_deleted_account_is_not_listed(api, salon, customer):
     delete_account(api, customer)
 
     assert list_unbilled_tickets(api, salon) == []
+
+
+def test_ticket_of_a_refunded_order_is_not_listed(api, salon, customer):
+    complete_visit(api, salon, customer)
+    order = send_order(api, salon, customer, counterPayment={"method": "cash"}).json()
+
+    refund_order(api, salon.owner, order["id"]).raise_for_status()
+
+    assert list_unbilled_tickets(api, salon) == []
+
+
+def test_no_charge_removes_the_ticket_from_the_list(api, salon, customer):
+    waive_charge(api, salon.owner, complete_visit(api, salon, customer))
+
+    assert list_unbilled_tickets(api, salon) == []
+
+
+def test_repeated_no_charge_is_audited_once(api, factory, salon, customer):
+    ticket_id = complete_visit(api, salon, customer)
+
+    for _ in range(2):
+        waive_charge(api, salon.owner, ticket_id).raise_for_status()
+
+    [entry] = factory.list_rows(AuditEntry, action="visit_not_charged")
+    assert (entry.detail, entry.amount_cents) == ("Redo", 8000)
+
+
+def test_no_charge_on_a_billed_ticket_is_refused(api, salon, customer):
+    ticket_id = complete_visit(api, salon, customer)
+    send_order(api, salon, customer)
+
+    assert waive_charge(api, salon.owner, ticket_id).json()["code"] == "ticket_already_billed"
+
+
+def test_no_charge_on_a_waiting_ticket_is_refused(api, salon, queue):
+    response = waive_charge(api, salon.owner, queue.create_ticket()["id"])
+
+    assert response.json()["code"] == "ticket_not_served"
+
+
+def test_no_charge_on_the_callers_own_ticket_is_forbidden(api, factory, salon):
+    stylist = factory.create_staff(salon)
+
+    response = waive_charge(api, stylist, complete_visit(api, salon, stylist))
+
+    assert response.json()["code"] == "own_price_change"
+
+
+def test_branch_removal_is_refused_and_names_the_unbilled_visit(api, salon, customer):
+    complete_visit(api, salon, customer)
+
+    error = api.delete(salon.owner, f"/branches/{salon.branch.id}").json()
+
+    assert error["code"] == "branch_has_unbilled_ticket"
+    assert error["message"].startswith("Inès Morel’s visit (number 1) has no bill.")

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatUnbilledTicket } from './ticketLabels';
 import { useCheckoutOverview } from './useCheckoutOverview';
 import type { PageOrderResponse, UnbilledTicketResponse } from '../../../api/generated';
 import { useEmployment } from '../../../contexts/EmploymentContext';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
-import { joinDetails } from '../../../utils/text';
 import { ToolbarButton } from '../../domain/ToolbarButton';
 import { StaleDataBanner } from '../../states/QueryStatus';
 import {
+  Avatar,
   Badge,
   Button,
   GroupHeading,
-  InitialsCircle,
   ListRow,
   Row,
   RowGroup,
@@ -32,7 +32,7 @@ export function CheckoutOverview({ branchId }: { branchId: string }) {
       <Row wrap gap="sm">
         <ToolbarButton
           icon="scan-outline"
-          label={t('checkout.scanMember')}
+          label={t('checkout.scan.title')}
           onPress={() => navigation.navigate('ScanMember', { destination: 'NewOrder' })}
         />
         {isCashier && (
@@ -61,21 +61,17 @@ function UnbilledTickets({ tickets }: { tickets: UnbilledTicketResponse[] }) {
     <>
       <GroupHeading title={t('checkout.tickets.heading', { count: tickets.length })} />
       <RowGroup>
-        {tickets.map(({ id: ticketId, userId, serviceId, staffId, ...ticket }) => (
+        {tickets.map((ticket) => (
           <ListRow
-            key={ticketId}
-            leading={<InitialsCircle name={ticket.customerName} />}
+            key={ticket.id}
+            leading={<Avatar personId={ticket.userId} name={ticket.customerName} />}
             title={ticket.customerName}
-            subtitle={joinDetails(
-              t('checkout.tickets.number', { number: ticket.number }),
-              ticket.serviceName,
-              t('orders.withStylist', { name: ticket.staffName }),
-            )}
+            subtitle={formatUnbilledTicket(ticket)}
             trailing={
               ticket.status === 'serving' && <Badge label={t('checkout.tickets.serving')} />
             }
             onPress={() =>
-              navigation.navigate('NewOrder', { userId, ticketId, serviceId, staffId })
+              navigation.navigate('NewOrder', { userId: ticket.userId, ticketId: ticket.id })
             }
           />
         ))}

@@ -1,55 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
-import { RefundButton } from './RefundButton';
-import { useRefundAccess } from './useRefundAccess';
+import { NewOrderButton } from './NewOrderButton';
 import type { OrderResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { useOrder } from '../../../hooks/queries/orders';
-import { useSelectedBranch } from '../../../hooks/queries/selectedBranch';
-import { Button, Row, Text } from '../../ui';
+import { Button, Row } from '../../ui';
 
 export function ClosedOrderActions({ order }: { order: OrderResponse }) {
-  const { t } = useTranslation();
-  const refundAccess = useRefundAccess(order);
   return (
-    <>
-      {refundAccess === 'ownerOnly' && (
-        <Text variant="secondary" align="center">
-          {t('checkout.refund.ownerOnly')}
-        </Text>
+    <Row wrap gap="sm">
+      {order.status !== 'paid' && <NewOrderButton isReplacement order={order} />}
+      {order.remainderOrderId ? (
+        <RemainderButton orderId={order.remainderOrderId} />
+      ) : (
+        <DoneButton />
       )}
-      <Row wrap gap="sm">
-        {refundAccess === 'allowed' && <RefundButton order={order} />}
-        {order.status === 'cancelled' && <NewOrderButton order={order} />}
-        {order.remainderOrderId ? (
-          <RemainderButton orderId={order.remainderOrderId} />
-        ) : (
-          <DoneButton />
-        )}
-      </Row>
-    </>
+    </Row>
   );
 }
 
 function DoneButton() {
   const { t } = useTranslation();
   return <Button grow label={t('common.done')} onPress={useRootNavigation().goBack} />;
-}
-
-/** A new order is created at the selected branch, so `order` must belong to it. */
-function NewOrderButton({ order: { kind, branchId, userId } }: { order: OrderResponse }) {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const { branch } = useSelectedBranch();
-  if (kind !== 'services' || branchId !== branch?.id) return null;
-  return (
-    <Button
-      grow
-      variant="secondary"
-      label={t('checkout.newOrder.title')}
-      onPress={() => navigation.replace('NewOrder', { userId })}
-    />
-  );
 }
 
 /** Replaces Done while the lines that a service card did not cover are unpaid. */

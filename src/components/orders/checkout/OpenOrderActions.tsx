@@ -1,32 +1,34 @@
 import { useTranslation } from 'react-i18next';
 
+import { CounterButtons } from './CounterButtons';
 import type { OrderResponse } from '../../../api/generated';
-import { useCancelOrder } from '../../../hooks/queries/checkout';
+import { useCancelOrder, useOrderPermissions } from '../../../hooks/queries/checkout';
 import { useRecordCounterPayment } from '../../../hooks/queries/payments';
-import { formatMoney } from '../../../utils/currency';
 import { ConfirmedActionButton } from '../../forms/ConfirmedActionButton';
-import { Column } from '../../ui';
+import { Column, Text } from '../../ui';
 
 export function OpenOrderActions({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
+  const permissions = useOrderPermissions(order).data;
   const recordCounterPayment = useRecordCounterPayment(order.id);
   const cancelOrder = useCancelOrder(order.id);
-  const amount = formatMoney(order.standardTotalCents);
 
   return (
     <Column gap="xs">
-      <ConfirmedActionButton
-        variant={order.isGuest ? 'primary' : 'secondary'}
-        icon="cash-outline"
-        label={t('checkout.counter.action', { amount })}
-        mutation={recordCounterPayment}
-        confirmation={{
-          title: t('checkout.counter.title', { amount }),
-          message: t('checkout.counter.message'),
-          confirmLabel: t('checkout.counter.confirm'),
-          variant: 'primary',
-        }}
-      />
+      {permissions?.canTakePayment === false ? (
+        <Text variant="secondary" align="center">
+          {t(`checkout.counter.notAllowed.${order.kind}`)}
+        </Text>
+      ) : (
+        <CounterButtons
+          totalCents={order.standardTotalCents}
+          tippableLines={order.kind === 'services' ? order.lines : []}
+          isMainAction={order.isGuest}
+          disabled={!permissions}
+          mutation={recordCounterPayment}
+          onConfirm={recordCounterPayment.mutate}
+        />
+      )}
       <ConfirmedActionButton
         variant="dangerLink"
         label={t('checkout.cancel.action')}

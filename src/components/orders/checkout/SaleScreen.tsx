@@ -1,45 +1,50 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
-import type { SaleParties } from './SaleScreenLoader';
+import type { OrderResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { UnsavedChangesGuard } from '../../forms/UnsavedChangesGuard';
-import { RowGroup, Screen, StackHeader } from '../../ui';
-import { CustomerOrderHeader } from '../OrderHeaders';
+import { SelectedBranchContent } from '../../salon/SelectedBranchContent';
+import { QueryFallback } from '../../states/QueryStatus';
+import { Screen, SkeletonRows, StackHeader } from '../../ui';
 
-interface SaleScreenProps extends SaleParties {
+interface SaleScreenProps {
   title: string;
   footer: ReactNode;
   isDirty: boolean;
-  createdOrderId: string | undefined;
+  createdOrder: OrderResponse | undefined;
 }
 
 /** A form that creates an order. It guards unsaved input, and is replaced by the new order. */
 export function SaleScreen({
-  branch,
-  member,
   title,
   footer,
   isDirty,
-  createdOrderId,
+  createdOrder,
   children,
 }: PropsWithChildren<SaleScreenProps>) {
   const navigation = useRootNavigation();
 
   useEffect(() => {
-    if (createdOrderId) navigation.replace('OrderDetail', { orderId: createdOrderId });
-  }, [createdOrderId, navigation]);
+    if (!createdOrder) return;
+    navigation.replace('OrderDetail', { orderId: createdOrder.id, isNew: true });
+  }, [createdOrder, navigation]);
 
   return (
     <Screen header={<StackHeader title={title} />} footer={footer}>
-      <RowGroup>
-        <CustomerOrderHeader
-          customerName={member.displayName}
-          isGuest={member.isGuest}
-          branchName={branch.name}
-        />
-      </RowGroup>
       {children}
-      <UnsavedChangesGuard hasUnsavedChanges={isDirty && !createdOrderId} />
+      <UnsavedChangesGuard hasUnsavedChanges={isDirty && !createdOrder} />
+    </Screen>
+  );
+}
+
+/** Replaces a `SaleScreen` until the selected branch and the data of `query` have loaded. */
+export function SaleScreenFallback({ title, query }: { title: string; query: UseQueryResult }) {
+  return (
+    <Screen header={<StackHeader title={title} />}>
+      <SelectedBranchContent>
+        {() => <QueryFallback query={query} skeleton={<SkeletonRows rowCount={2} />} />}
+      </SelectedBranchContent>
     </Screen>
   );
 }

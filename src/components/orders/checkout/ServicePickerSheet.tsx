@@ -14,7 +14,7 @@ interface ServicePickerSheetProps {
   /** Services that are offered even when deactivated, because the customer holds a card for them. */
   prepaidServiceIds?: string[];
   isStandardOnly?: boolean;
-  onSelect: (serviceId: string) => void;
+  onSelect: (service: ServiceResponse) => void;
   onClose: () => void;
 }
 
@@ -33,8 +33,8 @@ export function ServicePickerSheet({
           <ServiceList
             services={services.filter(({ id, active }) => active || prepaidServiceIds.includes(id))}
             isStandardOnly={isStandardOnly}
-            onSelect={(serviceId) => {
-              onSelect(serviceId);
+            onSelect={(service) => {
+              onSelect(service);
               onClose();
             }}
           />
@@ -76,7 +76,7 @@ function ServiceList({
             key={service.id}
             service={service}
             isStandardOnly={isStandardOnly}
-            onPress={() => onSelect(service.id)}
+            onPress={() => onSelect(service)}
           />
         ))}
       </RowGroup>

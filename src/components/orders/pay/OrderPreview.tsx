@@ -3,32 +3,46 @@ import { useTranslation } from 'react-i18next';
 import { formatSourceName } from './paymentOptions';
 import type { OrderResponse, PaymentOption } from '../../../api/generated';
 import { formatMoney } from '../../../utils/currency';
-import { SummaryRow } from '../../domain/SummaryRow';
-import { OrderCard } from '../OrderCard';
-import { SalonOrderHeader } from '../OrderHeaders';
+import { Paper, PaperRows, PaperSalonRow } from '../receipt/Paper';
+import { listLineRows, type ReceiptRow } from '../receipt/receiptContent';
+import type { Tip } from '../useTip';
 
 interface OrderPreviewProps {
   order: OrderResponse;
   option: PaymentOption | undefined;
+  tip: Tip;
 }
 
 /** The open order, with the total that paying by `option` would give. */
-export function OrderPreview({ order, option }: OrderPreviewProps) {
+export function OrderPreview({ order, option, tip }: OrderPreviewProps) {
   const { t } = useTranslation();
+  const rows = listLineRows(order);
+  if (option && option.paidBy !== 'balance') {
+    rows.push({
+      variant: 'deduction',
+      label: formatSourceName(option),
+      value: formatMoney(-option.deductionCents),
+    });
+  }
+  if (tip.cents > 0) {
+    rows.push({
+      variant: 'line',
+      label: t('orders.tip.title'),
+      detail: tip.stylist?.staffName,
+      value: formatMoney(tip.cents),
+    });
+  }
+  const totalRow: ReceiptRow = {
+    variant: 'total',
+    label: t(option?.card ? 'pay.leftToPay' : 'orders.total'),
+    value: formatMoney((option ?? order).totalCents + tip.cents),
+  };
+
   return (
-    <OrderCard order={order} header={<SalonOrderHeader order={order} />}>
-      {option && option.paidBy !== 'balance' && (
-        <SummaryRow
-          variant="deduction"
-          label={formatSourceName(option)}
-          value={formatMoney(-option.deductionCents)}
-        />
-      )}
-      <SummaryRow
-        variant="total"
-        label={t(option?.card ? 'pay.leftToPay' : 'orders.total')}
-        value={formatMoney((option ?? order).totalCents)}
-      />
-    </OrderCard>
+    <Paper>
+      <PaperSalonRow order={order} />
+      <PaperRows rows={rows} />
+      <PaperRows rows={[totalRow]} />
+    </Paper>
   );
 }

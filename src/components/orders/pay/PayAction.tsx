@@ -3,35 +3,46 @@ import { useTranslation } from 'react-i18next';
 
 import { requiresTopup } from './paymentOptions';
 import type { ApiError } from '../../../api/ApiError';
-import type { OrderResponse, PaymentOption } from '../../../api/generated';
+import type { OrderResponse, PaymentOption, PayOrderRequest } from '../../../api/generated';
 import { useSecondsUntil } from '../../../hooks/common/useServerTime';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
-import { usePayOrder } from '../../../hooks/queries/payments';
+import { getSourceIds, usePayOrder } from '../../../hooks/queries/payments';
 import { useSummary } from '../../../hooks/queries/summary';
 import { formatMoney } from '../../../utils/currency';
 import { formatCountdown } from '../../../utils/dates';
 import { SubmitButton } from '../../forms/SubmitButton';
 import { Badge, Banner, Column, Text } from '../../ui';
 import { PinSheet } from '../../wallet/pin/PinSheet';
+import type { Tip } from '../useTip';
 
 interface PayActionProps {
   order: OrderResponse;
   option: PaymentOption;
+  tip: Tip;
 }
 
+type Payment = Omit<PayOrderRequest, 'pin'> & { expectedAmountCents: number };
+
 /** The next step towards paying by `option`: top up, set a PIN, or enter it. */
-export function PayAction({ order, option }: PayActionProps) {
+export function PayAction({ order, option, tip }: PayActionProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const summary = useSummary().data;
 
   if (requiresTopup(option)) {
-    const minimumCents = option.shortfallCents;
+    const minimumCents = option.topupCents;
+    if (minimumCents === null) {
+      const values = {
+        amount: formatMoney(option.shortfallCents),
+        counterAmount: formatMoney(order.standardTotalCents),
+      };
+      return <Banner tone="warning" message={t('pay.noTopupHere', values)} />;
+    }
     return (
       <>
         <Banner
           tone="warning"
-          message={t('pay.insufficientBalance', { amount: formatMoney(minimumCents) })}
+          message={t('pay.insufficientBalance', { amount: formatMoney(option.shortfallCents) })}
         />
         <SubmitButton
           icon="add"
@@ -49,20 +60,28 @@ export function PayAction({ order, option }: PayActionProps) {
       </>
     );
   }
-  return <PayButton order={order} option={option} />;
+  return <PayButton order={order} option={option} tip={tip} />;
 }
 
-function PayButton({ order, option }: PayActionProps) {
+function PayButton({ order, option, tip }: PayActionProps) {
   const { t } = useTranslation();
   const payOrder = usePayOrder(order.id);
-  // The PIN approves the option that was shown, even if a reload changes the selection meanwhile.
-  const [optionToApprove, setOptionToApprove] = useState<PaymentOption | null>(null);
+  // The PIN approves the amount that was shown, even if a reload changes the selection meanwhile.
+  const [paymentToApprove, setPaymentToApprove] = useState<Payment | null>(null);
   const [failure, setFailure] = useState<ApiError | null>(null);
   const lockSeconds = useSecondsUntil(useSummary().data?.pinLockedUntil);
   const isUnconfirmed = failure !== null && !failure.isRejection;
+  const amountCents = option.card ? 0 : option.totalCents + tip.cents;
+  const payment: Payment = {
+    paidBy: option.paidBy,
+    ...getSourceIds(option),
+    tipCents: tip.cents,
+    tipStaffId: tip.stylist?.staffId,
+    expectedAmountCents: amountCents,
+  };
   const label = option.card
     ? t('pay.useCard')
-    : t('pay.submit', { amount: formatMoney(option.totalCents) });
+    : t('pay.submit', { amount: formatMoney(amountCents) });
 
   return (
     <>
@@ -77,25 +96,25 @@ function PayButton({ order, option }: PayActionProps) {
         icon="lock-closed"
         label={isUnconfirmed ? t('common.retry') : label}
         errorMessage={isUnconfirmed ? t('pay.unconfirmed') : failure?.message}
-        disabled={lockSeconds > 0}
+        disabled={lockSeconds > 0 || tip.errorMessage !== undefined}
         isLoading={payOrder.isPending}
         onPress={() => {
           setFailure(null);
-          setOptionToApprove(option);
+          setPaymentToApprove(payment);
         }}
       />
-      {optionToApprove && (
+      {paymentToApprove && (
         <PinSheet
-          subtitle={t(optionToApprove.card ? 'pay.pinSubtitleCard' : 'pay.pinSubtitle', {
-            amount: formatMoney(optionToApprove.totalCents),
+          subtitle={t(paymentToApprove.serviceCardId ? 'pay.pinSubtitleCard' : 'pay.pinSubtitle', {
+            amount: formatMoney(paymentToApprove.expectedAmountCents),
             salonName: order.salonName,
           })}
-          onSubmit={(pin) => payOrder.mutateAsync({ option: optionToApprove, pin })}
+          onSubmit={(pin) => payOrder.mutateAsync({ ...paymentToApprove, pin })}
           onError={(error) => {
             setFailure(error);
-            setOptionToApprove(null);
+            setPaymentToApprove(null);
           }}
-          onClose={() => setOptionToApprove(null)}
+          onClose={() => setPaymentToApprove(null)}
         />
       )}
     </>

@@ -36,12 +36,12 @@ function formatTitle({ paidBy, card }: PaymentOption): string {
 
 function formatDetail(option: PaymentOption, balanceCents: number): string {
   const { card, coupon, totalCents } = option;
-  const metrics = { amount: formatMoney(totalCents), balance: formatMoney(balanceCents) };
+  const amounts = { amount: formatMoney(totalCents), balance: formatMoney(balanceCents) };
   if (card) {
     const key = totalCents > 0 ? 'pay.option.coversPart' : 'pay.option.covers';
-    return i18n.t(key, { ...metrics, serviceName: card.serviceName });
+    return i18n.t(key, { ...amounts, serviceName: card.serviceName });
   }
-  const shortfall = requiresTopup(option) && i18n.t('pay.option.shortfall', metrics);
+  const shortfall = requiresTopup(option) && i18n.t('pay.option.shortfall', amounts);
   if (coupon) return joinDetails(formatCouponValue(coupon), shortfall || coupon.title);
-  return shortfall || i18n.t('pay.option.balance', metrics);
+  return shortfall || i18n.t('pay.option.balance', amounts);
 }

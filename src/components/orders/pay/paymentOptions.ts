@@ -1,4 +1,4 @@
-import type { PaymentOption } from '../../../api/generated';
+import type { PaymentOption, PaymentOptionsResponse } from '../../../api/generated';
 import { i18n } from '../../../i18n';
 import { formatCouponValue } from '../../../utils/coupons';
 import { formatMoney } from '../../../utils/currency';
@@ -13,21 +13,19 @@ export function isSelectable(option: PaymentOption): boolean {
   return !option.refusal || requiresTopup(option);
 }
 
-/** Returns the customer's choice, else the one staff made, else the first option that can pay. */
+/** Returns the customer's choice while it can be selected, and otherwise the server's default. */
 export function findSelectedOption(
-  options: PaymentOption[],
+  { options, defaultOptionId }: PaymentOptionsResponse,
   chosenId: string | undefined,
 ): PaymentOption | undefined {
   const candidates = options.filter(isSelectable);
   return (
-    candidates.find((option) => option.id === chosenId) ??
-    candidates.find((option) => option.isPreselected) ??
-    candidates.find((option) => !option.refusal) ??
-    candidates[0]
+    candidates.find(({ id }) => id === chosenId) ??
+    candidates.find(({ id }) => id === defaultOptionId)
   );
 }
 
-/** Returns why `option` cannot be selected, with the coupon's own metric where it has one. */
+/** Returns why `option` cannot be selected, with the coupon's own limit where it has one. */
 export function formatRefusal({ refusal, coupon }: PaymentOption): string | undefined {
   if (coupon && refusal?.code === 'coupon_minimum_spend') {
     return i18n.t('pay.option.minimumSpend', { amount: formatMoney(coupon.minSpendCents) });

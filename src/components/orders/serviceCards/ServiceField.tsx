@@ -32,7 +32,10 @@ export function ServiceField({ serviceId, error, onChange }: ServiceFieldProps) 
         />
       </RowGroup>
       {isPickerOpen && (
-        <ServicePickerSheet onSelect={onChange} onClose={() => setIsPickerOpen(false)} />
+        <ServicePickerSheet
+          onSelect={({ id }) => onChange(id)}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </Field>
   );

@@ -7,7 +7,7 @@ import { useDefaultCardPrice, useIssueCard } from '../../../hooks/queries/servic
 import { i18n } from '../../../i18n';
 import { amountCentsSchema, createIntegerSchema } from '../../../utils/fieldSchemas';
 
-export const CARD_PAYMENT_SOURCES = ['counter', 'balance'] as const;
+export const CARD_PAYMENT_METHODS = ['cash', 'bank_card', 'balance'] as const;
 
 const cardSchema = z.object({
   serviceId: z.string().min(1, i18n.t('serviceCards.issue.serviceRequired')),
@@ -17,7 +17,7 @@ const cardSchema = z.object({
     .transform((text) => text.trim() || null)
     .pipe(amountCentsSchema.nullable()),
   expiresAt: z.string().nullable(),
-  paidBy: z.enum(CARD_PAYMENT_SOURCES),
+  method: z.enum(CARD_PAYMENT_METHODS),
 });
 
 export function useIssueCardForm(branchId: string, userId: string) {
@@ -29,25 +29,35 @@ export function useIssueCardForm(branchId: string, userId: string) {
       usesTotal: '10',
       priceCents: '',
       expiresAt: null,
-      paidBy: 'counter',
+      method: 'cash',
     },
-    onSubmit: (values) => issueCard.mutateAsync({ ...values, branchId, userId }),
+    onSubmit: ({ method, ...values }): Promise<unknown> =>
+      issueCard.mutateAsync({
+        ...values,
+        ...(method === 'balance' ? { paidBy: method } : { paidBy: 'counter', method }),
+        branchId,
+        userId,
+        expectedAmountCents: priceCents,
+      }),
   });
 
-  const [serviceId, usesText, priceText, paidBy] = useWatch({
+  const [serviceId, usesText, priceText, method] = useWatch({
     control: form.control,
-    name: ['serviceId', 'usesTotal', 'priceCents', 'paidBy'],
+    name: ['serviceId', 'usesTotal', 'priceCents', 'method'],
   });
   const usesTotal = cardSchema.shape.usesTotal.safeParse(usesText).data;
   const typedPriceCents = cardSchema.shape.priceCents.safeParse(priceText).data;
-  const defaultPriceCents = useDefaultCardPrice(serviceId, usesTotal).data;
+  const defaultPriceQuery = useDefaultCardPrice(serviceId, usesTotal);
+  const priceCents = typedPriceCents === null ? defaultPriceQuery.data : typedPriceCents;
 
   return {
     form,
-    paidBy,
-    defaultPriceCents,
+    method,
+    defaultPriceQuery,
     /** Undefined while the input is invalid or the default price has not loaded. */
-    priceCents: typedPriceCents === null ? defaultPriceCents : typedPriceCents,
-    createdOrderId: issueCard.data?.id,
+    priceCents,
+    isAwaitingPrice:
+      typedPriceCents === null && defaultPriceQuery.isEnabled && priceCents === undefined,
+    createdOrder: issueCard.data,
   };
 }

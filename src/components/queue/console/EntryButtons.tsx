@@ -33,8 +33,6 @@ export function CompleteButton({ entry }: EntryButtonProps) {
     navigation.navigate('NewOrder', {
       userId: entry.userId,
       ticketId: entry.id,
-      serviceId: entry.serviceId,
-      staffId: entry.calledStaffId ?? undefined,
     }),
   );
   return (

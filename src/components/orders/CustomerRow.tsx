@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '../../utils/text';
+import { Avatar, ListRow, type ListRowProps } from '../ui';
+
+interface CustomerRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
+  customer: { userId: string; customerName: string; isGuest: boolean };
+  detail: string;
+}
+
+/** Tells staff who an order is for. */
+export function CustomerRow({ customer, detail, ...rowProps }: CustomerRowProps) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<Avatar personId={customer.userId} name={customer.customerName} />}
+      title={customer.customerName}
+      subtitle={joinDetails(customer.isGuest && t('members.guest'), detail)}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { DraftLine, ServiceCategory } from '../../../api/generated';
+import { useEmployment } from '../../../contexts/EmploymentContext';
+import { useProfile } from '../../../hooks/queries/profile';
+import { useSalonStaff } from '../../../hooks/queries/staff';
+import type { Stylist } from '../useTip';
+
+/** Chooses among the staff of a branch. A `category` of null, for a product, allows anyone. */
+export function useStylists(branchId: string) {
+  const staff = useSalonStaff().data ?? [];
+  const viewer = {
+    staffId: useEmployment().staffId,
+    staffName: useProfile().data?.displayName ?? '',
+  };
+
+  function listStylists(category: ServiceCategory | null): Stylist[] {
+    return staff
+      .filter(
+        ({ branchIds, categories }) =>
+          branchIds.includes(branchId) && (!category || categories.includes(category)),
+      )
+      .map(({ id, displayName }) => ({ staffId: id, staffName: displayName }));
+  }
+
+  /** Prefers the stylists of `lines`, then the viewer, then anyone else who does `category`. */
+  function suggestStylist(category: ServiceCategory | null, lines: DraftLine[]): Stylist {
+    const stylists = listStylists(category);
+    const isQualified = (candidate: Stylist) =>
+      stylists.some(({ staffId }) => staffId === candidate.staffId);
+    const { staffId, staffName } =
+      [...lines, viewer, ...stylists].find(isQualified) ?? lines[0] ?? viewer;
+    return { staffId, staffName };
+  }
+
+  return { listStylists, suggestStylist };
+}

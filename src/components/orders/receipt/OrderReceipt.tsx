@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Paper, PaperRows, PaperSalonRow } from './Paper';
+import {
+  formatPaymentCaption,
+  listLineRows,
+  listRefundRows,
+  listTotalRows,
+} from './receiptContent';
+import type { OrderResponse } from '../../../api/generated';
+import { useSuccessFeedback } from '../../../hooks/device/useSuccessFeedback';
+import { spacing } from '../../../theme';
+import { formatMoney } from '../../../utils/currency';
+import { Badge, Banner, Column, IconCircle, Text } from '../../ui';
+import {
+  formatOrderAmount,
+  formatOrderStatus,
+  formatPartialRefund,
+  isPartlyRefunded,
+} from '../orderLabels';
+
+const STATUS_APPEARANCES = {
+  open: { tone: 'warning', icon: 'hourglass-outline' },
+  paid: { tone: 'success', icon: 'checkmark' },
+  cancelled: { tone: 'neutral', icon: 'close' },
+  refunded: { tone: 'neutral', icon: 'return-up-back' },
+} as const;
+
+interface OrderReceiptProps {
+  order: OrderResponse;
+  /** Plays a haptic and announces the payment. */
+  isNewPayment?: boolean;
+  /** Defaults to how the order was paid. */
+  caption?: string;
+  /** Replaces the status badge. */
+  badge?: ReactNode;
+  /** Replaces the row that names the salon. */
+  partyRow?: ReactElement;
+}
+
+/** An order in any status, drawn as paper. */
+export function OrderReceipt({
+  order,
+  isNewPayment = false,
+  caption = formatPaymentCaption(order),
+  badge,
+  partyRow,
+}: OrderReceiptProps) {
+  const { t } = useTranslation();
+  const amount = formatOrderAmount(order);
+  const refundRows = listRefundRows(order);
+  useSuccessFeedback(isNewPayment, t('orders.receipt.announcement', { amount }));
+
+  return (
+    <>
+      <RefundBanner order={order} />
+      <Paper>
+        <Column align="center" gap="xs" style={styles.status}>
+          <IconCircle {...STATUS_APPEARANCES[order.status]} />
+          <Text variant="amount" align="center">
+            {amount}
+          </Text>
+          <Text variant="secondary" align="center">
+            {caption}
+          </Text>
+          {badge || <StatusBadge order={order} />}
+        </Column>
+        {partyRow ?? <PaperSalonRow order={order} />}
+        <PaperRows rows={listLineRows(order)} />
+        <PaperRows rows={listTotalRows(order)} />
+        {refundRows.length > 0 && <PaperRows rows={refundRows} />}
+      </Paper>
+    </>
+  );
+}
+
+function StatusBadge({ order }: { order: OrderResponse }) {
+  if (isPartlyRefunded(order)) return <Badge tone="neutral" label={formatPartialRefund(order)} />;
+  return <Badge tone={STATUS_APPEARANCES[order.status].tone} label={formatOrderStatus(order)} />;
+}
+
+/** Explains the latest refund, unless it is completed. */
+function RefundBanner({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const refund = order.refunds.at(-1);
+  if (!refund || refund.status === 'completed') return null;
+  const values = { amount: formatMoney(refund.amountCents), reason: refund.declineReason ?? '' };
+  return (
+    <Banner
+      tone="warning"
+      icon="return-up-back-outline"
+      message={t(`orders.receipt.${refund.status}Refund`, values)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { paddingVertical: spacing.md },
+});
