@@ -48,3 +48,4 @@ class AppContext:
         self.background_executor.shutdown()
         self.push_executor.shutdown()
         self.mailer.close()
+        self.file_decoder.close()

@@ -78,15 +78,19 @@ ResultT = TypeVar("ResultT")
 
 
 class FileDecoder(Protocol):
-    def decode_file(self, kind: FileKind, decode: Callable[[], ResultT]) -> ResultT:
+    def decode_file(self, kind: FileKind, user_id: str, decode: Callable[[], ResultT]) -> ResultT:
         """Return the result of `decode`, run in another process. Both must be picklable.
 
         Blocks, so call it outside a transaction. Raises `FileTooComplexError` past the memory
-        limit or timeout of `kind`, and `ServiceUnavailableError` when its queue is full.
+        limit or timeout of `kind`, and `ServiceUnavailableError` when its queue, or the part of
+        it that the uploader `user_id` may use, is full.
         """
 
     def start_processes(self) -> None:
         """Start the processes now. Otherwise the first file of each kind starts its own."""
+
+    def close(self) -> None:
+        """Stop the processes."""
 
 
 EventListener = Callable[[str], None]

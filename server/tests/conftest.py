@@ -13,6 +13,7 @@ from tests.support.api_client import ApiClient
 from tests.support.databases import delete_all_rows
 from tests.support.factory import Factory
 from tests.support.fakes import FrozenClock, InlineExecutor
+from tests.support.file_decoders import SharedFileDecoder
 from tests.support.members import MemberDriver
 from tests.support.queue import QueueDriver
 
@@ -43,7 +44,7 @@ def clock():
 @pytest.fixture(scope="session")
 def file_decoder():
     with closing(ProcessFileDecoder()) as decoder:
-        yield decoder
+        yield SharedFileDecoder(decoder)
 
 
 @pytest.fixture

@@ -3,12 +3,12 @@
 import gc
 import multiprocessing
 import os
-import resource
 import sys
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Iterator, Mapping
 from concurrent.futures import Future
+from contextlib import contextmanager
 from dataclasses import dataclass
-from threading import BoundedSemaphore, Lock
+from threading import Lock
 from typing import TypeVar
 
 import structlog
@@ -30,7 +30,9 @@ class DecoderLimits:
     memory_bytes: int
     timeout_seconds: float
     # Counts the running task and the waiting ones, each of which holds a request thread.
-    max_task_count: int = 6
+    max_task_count: int = 12
+    # Lower, so that one account cannot fill the queue.
+    max_user_task_count: int = 8
 
 
 # Each kind has a process of its own, so that a voice clip never waits for a spreadsheet.
@@ -49,9 +51,11 @@ class ProcessFileDecoder:
         for pool in self._pools.values():
             pool.run_task(os.getpid)
 
-    def decode_file(self, kind: FileKind, decode: Callable[[], ResultT]) -> ResultT:
+    def decode_file(self, kind: FileKind, user_id: str, decode: Callable[[], ResultT]) -> ResultT:
+        pool = self._pools[kind]
         try:
-            return self._pools[kind].run_task(decode)
+            with pool.hold_queue_slot(user_id):
+                return pool.run_task(decode)
         # Native code aborts its process when an allocation fails.
         except (MemoryError, ProcessExpired, TimeoutError) as error:
             structlog.get_logger().warning("file_decoding_failed", kind=kind, error=repr(error))
@@ -65,17 +69,28 @@ class ProcessFileDecoder:
 class _BoundedPool:
     def __init__(self, limits: DecoderLimits) -> None:
         self._limits = limits
-        self._task_slots = BoundedSemaphore(limits.max_task_count)
+        self._queue_lock = Lock()
+        self._queued_user_ids: list[str] = []
         self._pool_lock = Lock()
         self._pool: ProcessPool | None = None
 
     def run_task(self, task: Callable[[], ResultT]) -> ResultT:
-        if not self._task_slots.acquire(blocking=False):
-            raise ServiceUnavailableError
+        return self._schedule_task(task).result()
+
+    @contextmanager
+    def hold_queue_slot(self, user_id: str) -> Iterator[None]:
+        with self._queue_lock:
+            if (
+                len(self._queued_user_ids) >= self._limits.max_task_count
+                or self._queued_user_ids.count(user_id) >= self._limits.max_user_task_count
+            ):
+                raise ServiceUnavailableError
+            self._queued_user_ids.append(user_id)
         try:
-            return self._schedule_task(task).result()
+            yield
         finally:
-            self._task_slots.release()
+            with self._queue_lock:
+                self._queued_user_ids.remove(user_id)
 
     def close(self) -> None:
         with self._pool_lock:
@@ -98,7 +113,9 @@ class _BoundedPool:
 
 def _create_pool(memory_bytes: int) -> ProcessPool:
     # The children share the fork server's imports, and a replacement starts without repeating them.
-    process_context = multiprocessing.get_context("forkserver")
+    process_context = multiprocessing.get_context(
+        "spawn" if sys.platform == "win32" else "forkserver"
+    )
     process_context.set_forkserver_preload(["plait.cli"])
     return ProcessPool(
         max_workers=1,
@@ -112,8 +129,10 @@ def _initialize_process(memory_bytes: int) -> None:
     # A collection would otherwise copy the memory pages that the fork server shares.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    os.nice(CHILD_NICENESS)
-    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
-    # macOS rejects a data limit below the address space that a process already reserves.
+    # Windows lacks these calls, and macOS rejects a data limit this low. Neither is for production.
     if sys.platform == "linux":
+        import resource
+
+        os.nice(CHILD_NICENESS)
+        resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
         resource.setrlimit(resource.RLIMIT_DATA, (memory_bytes, memory_bytes))

@@ -21,6 +21,8 @@ from plait.services.accounts.auth import AuthenticatedUser
 from plait.services.common.idempotency import IdempotencyKey
 
 MAX_HASHING_THREADS = 100
+# Above the sum of the file decoder's queues, so that a full queue refuses at once.
+MAX_DECODING_THREADS = 40
 IDEMPOTENCY_HEADER = Header(alias="Idempotency-Key", min_length=1, max_length=128)
 
 
@@ -92,6 +94,8 @@ async def add_pool_thread() -> AsyncIterator[None]:
 # For routes that hash a PIN. Such a request blocks its thread while it waits for a hashing slot, so
 # it adds one to the pool and takes none from other routes. Further requests wait without a thread.
 HASHING_SLOT = Depends(add_pool_thread, scope="function", max_concurrency=MAX_HASHING_THREADS)
+# The same for routes that wait for the file decoder.
+DECODING_SLOT = Depends(add_pool_thread, scope="function", max_concurrency=MAX_DECODING_THREADS)
 
 
 async def get_optional_idempotency_key(

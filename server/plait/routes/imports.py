@@ -4,7 +4,7 @@ from urllib.parse import unquote
 from fastapi import APIRouter, Depends, Form, Query, Request, Response, UploadFile
 from pydantic import Json
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.dependencies import DECODING_SLOT, AppContextDep, CurrentUser
 from plait.routes.spreadsheets import SPREADSHEET_ROUTE, build_spreadsheet_response
 from plait.rules.imports.limits import MAX_FILE_BYTES
 from plait.schemas.base import Page, PageQuery
@@ -36,7 +36,7 @@ def get_import_template(
     return build_spreadsheet_response(request, spreadsheet)
 
 
-@router.post("/salons/{salon_id}/imports/preview")
+@router.post("/salons/{salon_id}/imports/preview", dependencies=[DECODING_SLOT])
 def preview_import(
     salon_id: str, user: CurrentUser, upload: ImportUploadDep, context: AppContextDep
 ) -> ImportPreviewResponse:
@@ -45,7 +45,7 @@ def preview_import(
     )
 
 
-@router.post("/salons/{salon_id}/imports", status_code=202)
+@router.post("/salons/{salon_id}/imports", status_code=202, dependencies=[DECODING_SLOT])
 def start_import(
     salon_id: str, user: CurrentUser, upload: ImportUploadDep, context: AppContextDep
 ) -> ImportResponse:

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.dependencies import DECODING_SLOT, AppContextDep, CurrentUser
 from plait.schemas.branches import BranchResponse
 from plait.services.salons import photos
 
@@ -11,7 +11,7 @@ router = APIRouter()
 PHOTO_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
 
 
-@router.post("/branches/{branch_id}/photos", status_code=201)
+@router.post("/branches/{branch_id}/photos", status_code=201, dependencies=[DECODING_SLOT])
 def add_branch_photo(
     branch_id: str, file: UploadFile, user: CurrentUser, context: AppContextDep
 ) -> BranchResponse:

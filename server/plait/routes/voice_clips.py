@@ -1,14 +1,14 @@
 from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.dependencies import DECODING_SLOT, AppContextDep, CurrentUser
 from plait.schemas.voice_clips import GreetingResponse, VoiceClipResponse
 from plait.services.queue import voice_clips
 
 router = APIRouter()
 
 
-@router.post("/voice-clips", status_code=201)
+@router.post("/voice-clips", status_code=201, dependencies=[DECODING_SLOT])
 def upload_voice_clip(
     file: UploadFile, user: CurrentUser, context: AppContextDep
 ) -> VoiceClipResponse:
@@ -27,7 +27,7 @@ def get_greeting(user: CurrentUser, context: AppContextDep) -> GreetingResponse:
     return voice_clips.get_greeting(context, user_id=user.id)
 
 
-@router.put("/me/greeting")
+@router.put("/me/greeting", dependencies=[DECODING_SLOT])
 def save_greeting(file: UploadFile, user: CurrentUser, context: AppContextDep) -> GreetingResponse:
     return voice_clips.replace_greeting(context, user_id=user.id, file=file.file)
 

@@ -10,7 +10,10 @@ from tests.support.salons import upload_photo
 def test_order_is_paid_while_four_previews_wait_for_the_decoder(
     members, api, salon, order, file_decoder, tmp_path
 ):
-    with ThreadPoolExecutor(4) as executor, block_decoder(file_decoder, "spreadsheet", tmp_path):
+    with (
+        ThreadPoolExecutor(4) as executor,
+        block_decoder(file_decoder, "spreadsheet", salon.owner.id, tmp_path),
+    ):
         previews = [executor.submit(members.preview_import, "Name\nInès") for _ in range(4)]
 
         assert pay_at_counter(api, salon.owner, order.id).is_success
@@ -19,10 +22,18 @@ def test_order_is_paid_while_four_previews_wait_for_the_decoder(
     assert [preview.result()["guestCount"] for preview in previews] == [1] * 4
 
 
-def test_photos_beyond_the_decoder_queue_give_503(api, salon, file_decoder, tmp_path):
-    with ThreadPoolExecutor(12) as executor, block_decoder(file_decoder, "photo", tmp_path):
+def test_45_photos_from_one_account_leave_room_for_another(
+    api, factory, salon, file_decoder, tmp_path
+):
+    other_salon = factory.create_salon()
+    with (
+        ThreadPoolExecutor(12) as executor,
+        block_decoder(file_decoder, "photo", salon.owner.id, tmp_path),
+    ):
         uploads = [executor.submit(upload_photo, api, salon) for _ in range(45)]
-        list(islice(as_completed(uploads), 40))
+        list(islice(as_completed(uploads), 38))
+        other_upload = executor.submit(upload_photo, api, other_salon)
 
     outcomes = count_outcomes(upload.result() for upload in uploads)
-    assert outcomes == {"success": 5, "service_unavailable": 40}
+    assert outcomes == {"success": 6, "photo_limit_reached": 1, "service_unavailable": 38}
+    assert other_upload.result().is_success

@@ -40,7 +40,7 @@ def start_import(
     """Parse the file, then import it in the background. A repeat returns the running import."""
     settings = files.load_parser_settings(context, actor_id, salon_id)
     parse_upload = partial(_parse_confirmed_upload, upload, settings)
-    rows, row_count = context.file_decoder.decode_file("spreadsheet", parse_upload)
+    rows, row_count = context.file_decoder.decode_file("spreadsheet", actor_id, parse_upload)
     return _create_import(context, actor_id, salon_id, upload, rows, row_count)
 
 

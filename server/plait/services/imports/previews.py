@@ -39,7 +39,7 @@ def preview_import(
 ) -> ImportPreviewResponse:
     settings = files.load_parser_settings(context, actor_id, salon_id)
     build_response = partial(_build_preview, upload, settings, _read_records(context, salon_id))
-    return context.file_decoder.decode_file("spreadsheet", build_response)
+    return context.file_decoder.decode_file("spreadsheet", actor_id, build_response)
 
 
 @read_only

@@ -2,8 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 
-from sqlalchemy import ColumnElement, delete, exists, select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import ColumnElement, Select, delete, exists, select
 
 from plait.enums import AuditAction
 from plait.errors.base import NotFoundError
@@ -15,11 +14,13 @@ from plait.models.members import Member
 from plait.models.orders import ServiceCard
 from plait.models.users import User
 from plait.schemas.imports import ImportResponse
+from plait.schemas.realtime import Resource
 from plait.services.common import access, audit
+from plait.services.common.channels import get_resource_channel
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.imports import imports
 
-DELETE_BATCH_SIZE = 1000
+BATCH_SIZE = 1000
 
 
 @transactional
@@ -50,26 +51,41 @@ def undo_import(
 
 
 def _delete_unused_cards(work: UnitOfWork, import_id: str) -> int:
-    card_ids = work.session.scalars(
-        select(ServiceCard.id).where(
-            ServiceCard.import_id == import_id, *_exclude_referenced_rows(ServiceCard)
+    account_ids = (
+        select(User.id).join(ServiceCard).filter_by(import_id=import_id).where(~User.is_guest)
+    )
+    for user_id in work.session.scalars(account_ids):
+        work.publish_after_commit(get_resource_channel(Resource.SERVICE_CARDS, user_id))
+
+    deleted_count = 0
+    for batch in _list_id_batches(work, select(ServiceCard.id).filter_by(import_id=import_id)):
+        statement = select(ServiceCard.id).where(
+            ServiceCard.id.in_(batch), *_exclude_referenced_rows(ServiceCard)
         )
-    ).all()
-    _delete_rows(work, ServiceCard.id, card_ids)
-    return len(card_ids)
+        card_ids = work.session.scalars(statement).all()
+        work.session.execute(delete(ServiceCard).where(ServiceCard.id.in_(card_ids)))
+        deleted_count += len(card_ids)
+    return deleted_count
 
 
 def _delete_unused_guests(work: UnitOfWork, import_id: str) -> int:
-    guest_ids = work.session.scalars(
-        select(User.id)
-        .join(Member, Member.user_id == User.id)
-        .where(Member.import_id == import_id)
-        .where(*_exclude_referenced_rows(User, ignored_models=(ImportedRecord, Member)))
-        .with_for_update()
-    ).all()
-    for id_column in (ImportedRecord.user_id, Member.user_id, User.id):
-        _delete_rows(work, id_column, guest_ids)
-    return len(guest_ids)
+    deleted_count = 0
+    for batch in _list_id_batches(work, select(Member.user_id).filter_by(import_id=import_id)):
+        statement = select(User.id).where(
+            User.id.in_(batch),
+            *_exclude_referenced_rows(User, ignored_models=(ImportedRecord, Member)),
+        )
+        guest_ids = work.session.scalars(statement).all()
+        for id_column in (ImportedRecord.user_id, Member.user_id, User.id):
+            work.session.execute(delete(id_column.class_).where(id_column.in_(guest_ids)))
+        deleted_count += len(guest_ids)
+    return deleted_count
+
+
+def _list_id_batches(work: UnitOfWork, statement: Select[str]) -> list[Sequence[str]]:
+    """Lock the selected rows. Batches keep each later statement within the database timeout."""
+    ids = work.session.scalars(statement.with_for_update()).all()
+    return [ids[index : index + BATCH_SIZE] for index in range(0, len(ids), BATCH_SIZE)]
 
 
 def _exclude_referenced_rows(
@@ -81,11 +97,3 @@ def _exclude_referenced_rows(
         for foreign_key in table.foreign_keys:
             if foreign_key.column.table is model.__table__ and table not in ignored_tables:
                 yield ~exists().where(foreign_key.parent == model.id)
-
-
-def _delete_rows(
-    work: UnitOfWork, id_column: InstrumentedAttribute[str], ids: Sequence[str]
-) -> None:
-    for start_index in range(0, len(ids), DELETE_BATCH_SIZE):
-        batch = ids[start_index : start_index + DELETE_BATCH_SIZE]
-        work.session.execute(delete(id_column.class_).where(id_column.in_(batch)))

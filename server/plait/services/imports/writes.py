@@ -12,6 +12,8 @@ from plait.models.orders import ServiceCard
 from plait.models.users import User
 from plait.rules.imports.plans import ImportPlan, PlannedMember
 from plait.rules.phones import get_phone_suffix
+from plait.schemas.realtime import Resource
+from plait.services.common.channels import get_resource_channel
 from plait.services.common.unit_of_work import UnitOfWork
 from plait.services.imports.existing_records import load_existing_records
 from plait.services.imports.files import ParsedRows
@@ -100,6 +102,9 @@ def _insert_cards(work: UnitOfWork, member_import: MemberImport, members: _Membe
         for card in member.cards
     )
     _insert_in_batches(work, ServiceCard, cards)
+    for user_id, member in members.items():
+        if member.cards and not member.is_guest:
+            work.publish_after_commit(get_resource_channel(Resource.SERVICE_CARDS, user_id))
 
 
 def _insert_fingerprints(work: UnitOfWork, salon_id: str, members: _MembersById) -> None:

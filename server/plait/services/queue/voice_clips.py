@@ -132,7 +132,9 @@ def _decode_upload(context: AppContext, user_id: str, file: BinaryIO) -> Uploade
     _check_uploader(context, user_id)
     content = file.read(MAX_CLIP_BYTES + 1)
     measure_duration = partial(measure_duration_ms, content)
-    return UploadedClip(content, context.file_decoder.decode_file("voice_clip", measure_duration))
+    return UploadedClip(
+        content, context.file_decoder.decode_file("voice_clip", user_id, measure_duration)
+    )
 
 
 @read_only

@@ -23,7 +23,7 @@ def add_photo(
 ) -> BranchResponse:
     _check_upload(context, actor_id, branch_id)
     upload = file.read(MAX_UPLOAD_BYTES + 1)
-    content = context.file_decoder.decode_file("photo", partial(encode_photo, upload))
+    content = context.file_decoder.decode_file("photo", actor_id, partial(encode_photo, upload))
     photo_key = context.file_store.save_file(content, PHOTO_EXTENSION)
     try:
         return _append_photo_key(context, actor_id, branch_id, photo_key)

@@ -75,6 +75,7 @@ EQUIVALENT_FILES = {
     "repeated header": CLEAN + HEADER,
     "dashes for empty": CLEAN.replace(",,,,", ",---,---,---,---"),
     "short rows": CLEAN.replace(",,,,", ""),
+    "visits in exponent notation": CLEAN.replace(",4,", ",4.0E+00,"),
     "service letter case": CLEAN.replace("Cut", "CUT"),
     "workbook": build_workbook(Clients=SHEET),
     "1904 workbook": build_workbook(date_1904=True, Clients=SHEET),
