@@ -7,6 +7,7 @@ const LIMITS_PATH = 'src/config/generatedLimits.ts';
 const LIMIT_SOURCES = {
   MAX_CARD_USES: 'issueServiceCardBodyUsesTotalMax',
   MAX_CLOSED_DATES: 'createBranchBodyClosedDatesMax',
+  MAX_COMPANIONS_PER_TICKET: 'joinQueueBodyCompanionsMax',
   MAX_DURATION_MINUTES: 'createServiceBodyDurationMinMax',
   MAX_ISSUE_LIMIT: 'createCouponBodyIssueLimitOneMax',
   MAX_LINE_COUNT: 'createOrderBodyLinesMax',
@@ -16,8 +17,10 @@ const LIMIT_SOURCES = {
   MAX_PHONE_LENGTH: 'createGuestBodyPhoneOneMax',
   MAX_PRICE_CENTS: 'createServiceBodyPriceCentsMax',
   MAX_SEARCH_LENGTH: 'searchMembersQuerySearchMax',
+  MAX_SERVICES_PER_TICKET: 'getJoinPreviewQueryServiceIdsMax',
   MAX_SHORT_TEXT_LENGTH: 'createBranchBodyAddressMax',
   MAX_TOPUP_CENTS: 'createTopupBodyAmountCentsMax',
+  MAX_WAITING_COUNT: 'createBranchBodyMaxWaitingCountMax',
   MIN_TOPUP_CENTS: 'createTopupBodyAmountCentsMin',
 };
 

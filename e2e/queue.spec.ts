@@ -61,7 +61,7 @@ test('acceptance check 6: completing the earlier ticket shows 0 ahead within 3 s
   const { customerPage, staffPage } = await openBothSides(openApp, salon);
   await expect(customerPage.getByLabel('Ahead of you: 1')).toBeVisible();
 
-  await pressRow(staffPage, '1 Hugo Petit');
+  await pressRow(staffPage, 'Camille Called 1');
   await pressButton(staffPage, 'Complete');
 
   await expect(customerPage.getByLabel('Ahead of you: 0')).toBeVisible({ timeout: 3_000 });
@@ -179,6 +179,7 @@ test('a removed customer sees the reason', async ({ openApp }) => {
 
   await pressRow(staffPage, '1 Inès Morel');
   await pressButton(staffPage, 'Remove from the queue');
+  await selectOption(staffPage, 'Other');
   await fillField(staffPage, 'Reason', 'Our colourist is ill');
   await pressButton(staffPage, 'Remove ticket');
 
@@ -193,7 +194,7 @@ test('a walk-in joins the queue and is offered as a returning guest', async ({ o
   await fillField(page, 'Name', 'Odile');
   await selectOption(page, 'Cut and blow-dry');
   await pressButton(page, 'Add to the queue');
-  await expect(findText(page, 'Odile (walk-in)')).toBeVisible();
+  await expect(findText(page, 'No app')).toBeVisible();
 
   await pressButton(page, 'Walk-in');
   await fillField(page, 'Name', 'od');
@@ -212,5 +213,5 @@ test('a second stylist on shift halves the estimated wait', async ({ openApp }) 
   await pressButton(staffPage, '1 on shift');
   await staffPage.getByRole('switch', { name: 'Maya' }).click();
 
-  await expect(customerPage.getByLabel('Estimated wait: 15 min')).toBeVisible();
+  await expect(findText(customerPage, 'Estimated wait 15 min')).toBeVisible();
 });

@@ -1,17 +1,37 @@
-import { fillField, openTab, pressButton, pressRow, selectOption } from '../support/actions';
+import {
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  pressRow,
+  selectOption,
+} from '../support/actions';
 import { callApi, createSalon, LONG_DISPLAY_NAME } from '../support/api';
 import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { createBusySalon, createQueuedCustomer, openConsole } from '../support/queue';
+import {
+  addWalkIn,
+  createBusySalon,
+  createQueuedCustomer,
+  openConsole,
+  sendTicketAction,
+  startShift,
+} from '../support/queue';
 
 test('queue console', async ({ openApp }) => {
-  const { salon, maya } = await createBusySalon();
-  await createQueuedCustomer(salon, LONG_DISPLAY_NAME);
-  await callApi(maya, `POST /branches/${salon.branch.id}/walk-ins`, {
-    displayName: 'Odile',
-    phone: '06 12 34 56 78',
-    serviceId: salon.service.id,
+  const { salon, maya, colour } = await createBusySalon();
+  await createQueuedCustomer(salon, 'Inès Morel', {
+    extraServiceIds: [colour.id],
+    companions: [{ displayName: 'Tom', serviceId: salon.service.id }],
   });
+  await addWalkIn(salon, 'Odile', { phone: '06 12 34 56 78' });
+  const { customer, ticket } = await createQueuedCustomer(salon, LONG_DISPLAY_NAME);
+  await callApi(customer, `POST /tickets/${ticket.id}/postpone`);
+  await sendTicketAction(salon, await addWalkIn(salon, 'Paul'), 'remove', {
+    reason: 'Asked to leave',
+  });
+  await startShift(salon, maya);
+  await callApi(maya, `PUT /branches/${salon.branch.id}/breaks/${maya.staffId}`, { breakMin: 15 });
   const page = await openConsole(openApp, maya);
   await captureScreen(page, 'console/queue');
 
@@ -20,16 +40,36 @@ test('queue console', async ({ openApp }) => {
   await captureAfterText(page, /Choose who/, 'console/call-invalid');
   await selectOption(page, 'Maya');
   await captureScreen(page, 'console/call');
+  await pressButton(page, 'Call with Maya');
+  await captureAfterText(page, 'Undo', 'console/undo');
+
+  await pressRow(page, '4 Inès Morel');
+  await pressButton(page, 'Edit ticket');
+  await captureAfterText(page, 'Full colour', 'console/edit');
   await pressButton(page, 'Close');
 
-  await pressRow(page, '2 Sami Haddad');
+  await pressRow(page, '4 Inès Morel');
+  await pressButton(page, 'Seat now');
+  await captureScreen(page, 'console/seat');
+  await pressButton(page, 'Close');
+
+  await pressRow(page, 'Finished today');
+  await findText(page, 'Paul').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'console/finished');
+
+  await pressRow(page, 'Camille Called 2');
+  await pressRow(page, 'Camille’s break');
+  await captureScreen(page, 'console/break');
+  await pressButton(page, 'Close');
+
+  await pressRow(page, 'Camille Called 2');
   await captureAfterText(page, 'Sensitive to ammonia.', 'console/entry-actions');
   await pressButton(page, 'Remove from the queue');
   await pressButton(page, 'Remove ticket');
-  await captureAfterText(page, 'Please fill this in.', 'console/remove-invalid');
+  await captureAfterText(page, 'Choose a reason, or write one.', 'console/remove-invalid');
   await pressButton(page, 'Cancel');
 
-  await pressButton(page, '2 on shift');
+  await pressButton(page, '3 on shift');
   await captureAfterText(page, 'Who is on shift?', 'console/shifts');
   await pressButton(page, 'Close');
 
@@ -39,7 +79,7 @@ test('queue console', async ({ openApp }) => {
 
   await pressButton(page, 'Walk-in');
   await pressButton(page, 'Add to the queue');
-  await captureAfterText(page, 'Please fill this in.', 'console/walk-in-invalid');
+  await captureAfterText(page, 'Enter their name.', 'console/walk-in-invalid');
   await fillField(page, 'Name', 'Odi');
   await captureAfterText(page, 'Been here before?', 'console/walk-in');
 });
@@ -79,6 +119,6 @@ test('loading, failure and an overdue call', async ({ openApp }) => {
   await page.route(`**${queuePath}`, (route) => route.fulfill({ json: queue }));
   await page.reload();
   await openTab(page, 'Queue');
-  await pressButton(page, 'No-show');
+  await pressRow(page, 'Camille Called 2');
   await captureScreen(page, 'console/no-show');
 });

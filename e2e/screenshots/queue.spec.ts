@@ -1,4 +1,4 @@
-import { pressButton, pressRow, selectOption } from '../support/actions';
+import { fillField, findText, pressButton, pressRow, selectOption } from '../support/actions';
 import {
   callApi,
   createAccount,
@@ -12,6 +12,7 @@ import {
   callTicket,
   createBusySalon,
   createQueuedCustomer,
+  openTicket,
   sendTicketAction,
   submitQueueCode,
 } from '../support/queue';
@@ -27,7 +28,12 @@ test('from scan to a finished visit', async ({ openApp }) => {
   await captureAfterText(page, /No salon uses this code/, 'queue/scan-unknown-code');
   await submitQueueCode(page, salon.branch.queueCode);
   await selectOption(page, 'Cut and blow-dry');
-  await captureScreen(page, 'queue/join');
+  await pressRow(page, 'Someone with me');
+  await fillField(page, 'Their name', 'Tom');
+  await selectOption(page, 'Cut and blow-dry');
+  await captureScreen(page, 'queue/join-companion');
+  await pressButton(page, 'Add');
+  await captureAfterText(page, 'Someone else with me', 'queue/join');
 
   await pressButton(page, 'Join queue');
   await captureAfterText(page, 'Your number', 'queue/ticket-waiting');
@@ -84,4 +90,22 @@ test('refusals with long names', async ({ openApp }) => {
   await pressButton(page, 'Scan to join again');
   await submitQueueCode(page, salon.branch.queueCode);
   await captureAfterText(page, 'The queue is paused', 'queue/join-paused');
+});
+
+test('a ticket without a window, and its removal', async ({ openApp }) => {
+  const salon = await createSalon();
+  const { customer, ticket } = await createQueuedCustomer(salon, 'Inès Morel', {
+    preferredStaffId: salon.owner.staffId,
+  });
+  const page = await openTicket(openApp, customer);
+  await pressButton(page, 'I need 10 more minutes');
+  await captureAfterText(page, /expects you back/, 'queue/ticket-off-shift');
+
+  await callApi(salon.owner, `PATCH /branches/${salon.branch.id}`, { hours: [] });
+  await findText(page, 'The salon has closed').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'queue/ticket-salon-closed');
+
+  await pressButton(page, 'Back');
+  await sendTicketAction(salon, ticket, 'remove', { reason: 'We’re closing' });
+  await captureAfterText(page, 'Ticket cancelled', 'queue/home-removed');
 });

@@ -27,7 +27,7 @@ export async function openTab(page, name) {
 }
 
 export async function selectOption(page, name) {
-  await page.getByRole('radio', { name }).click();
+  await page.getByRole('radio', { name }).or(page.getByRole('checkbox', { name })).last().click();
 }
 
 export async function fillField(page, name, text) {

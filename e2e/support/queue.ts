@@ -44,7 +44,17 @@ export async function createBusySalon() {
   });
   await callTicket(salon, sami.ticket);
   await createQueuedCustomer(salon, 'Hugo Petit', { preferredStaffId: theo.staffId });
-  return { salon, maya };
+  return { salon, maya, colour };
+}
+
+export function startShift(salon, { staffId }) {
+  const route = `PUT /branches/${salon.branch.id}/shifts/${staffId}`;
+  return callApi(salon.owner, route, { isOnShift: true });
+}
+
+export function addWalkIn(salon, displayName, fields = {}) {
+  const request = { displayName, serviceId: salon.service.id, ...fields };
+  return callApi(salon.owner, `POST /branches/${salon.branch.id}/walk-ins`, request);
 }
 
 export async function openTicket(openApp, customer) {

@@ -36,6 +36,8 @@ export function createHttpClient({
     baseURL,
     adapter,
     timeout: REQUEST_TIMEOUT_MS,
+    // The server reads a list as `name=a&name=b`.
+    paramsSerializer: { indexes: null },
     transitional: { clarifyTimeoutError: true },
   });
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from './TabBar';
+import { useOpenCalledTicket } from './useOpenCalledTicket';
 import { useEmployment } from '../contexts/EmploymentContext';
 import { CheckoutScreen } from '../screens/merchant/CheckoutScreen';
 import { DashboardScreen } from '../screens/merchant/DashboardScreen';
@@ -13,6 +14,7 @@ const Tabs = createBottomTabNavigator<MerchantTabRoutes>();
 
 export function MerchantTabs() {
   const { isOwner } = useEmployment();
+  useOpenCalledTicket();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -39,8 +39,9 @@ export type CustomerRoutes = {
     /** The phone's time, set when the code has just been scanned or typed. */
     scannedAt?: number;
     // The choices are parameters so that the saved route keeps them through sign-in.
-    serviceId?: string;
-    preferredStaffId?: string;
+    serviceIds?: string[];
+    preferredStaffId?: string | null;
+    companions?: { displayName: string; serviceId: string }[];
   };
   MemberCode: undefined;
   Pay: { orderId: string };

@@ -14,3 +14,15 @@ export function getCalledStylistName(ticket: { calledStaffName: string | null })
 export function formatClipDuration(durationMs: number): string {
   return formatCountdown(Math.round(durationMs / 1_000));
 }
+
+export function formatServiceNames(services: { name: string }[]): string {
+  return services.map(({ name }) => name).join(', ');
+}
+
+/** Returns whether a picker offers `stylist` for `services`. */
+export function doesServices(
+  stylist: { categories: string[] },
+  services: { category: string }[],
+): boolean {
+  return services.every(({ category }) => stylist.categories.includes(category));
+}

@@ -1,4 +1,4 @@
-const cutService = {
+export const cutService = {
   id: 'service-1',
   category: 'wash_cut_blowdry',
   name: 'Cut and blow-dry',
@@ -7,6 +7,16 @@ const cutService = {
   isFromPrice: false,
   staffPrices: [],
   durationMin: 45,
+  active: true,
+};
+
+export const colourService = {
+  ...cutService,
+  id: 'service-2',
+  category: 'coloring',
+  name: 'Full colour',
+  priceCents: 15_000,
+  memberPriceCents: 12_000,
 };
 
 const branchFields = {
@@ -27,8 +37,13 @@ export const waitingTicket = {
   callWindowStart: '2027-01-11T12:15:00+01:00',
   callWindowEnd: '2027-01-11T12:30:00+01:00',
   callWindowReason: null,
-  servingNumbers: [7, 8, 9],
-  service: cutService,
+  noWindowReason: null,
+  participating: true,
+  services: [cutService],
+  companionName: null,
+  partyTickets: [],
+  canPostpone: true,
+  returnsAt: null,
   preferredStaffName: 'Théo',
   calledStaffName: null,
   reminderId: null,
@@ -43,6 +58,8 @@ export const waitingTicket = {
 export const calledTicket = {
   ...waitingTicket,
   status: 'called',
+  canPostpone: false,
+  calledStaffId: 'staff-2',
   calledStaffName: 'Maya',
   reminderId: 'reminder-1',
   heldUntil: '2027-01-11T12:10:00+01:00',
@@ -58,6 +75,7 @@ export const joinPreview = {
   callWindow: {
     start: '2027-01-11T12:15:00+01:00',
     end: '2027-01-11T12:30:00+01:00',
+    waitMin: 20,
     isAfterClosing: false,
   },
   services: [cutService],
@@ -65,6 +83,7 @@ export const joinPreview = {
     {
       id: 'staff-2',
       displayName: 'Maya',
+      categories: ['wash_cut_blowdry'],
       isOnShift: true,
       callWindow: {
         start: '2027-01-11T13:10:00+01:00',
@@ -83,8 +102,12 @@ export function buildQueueEntry(number, fields = {}) {
     userId: `customer-${number}`,
     displayName: `Customer ${number}`,
     isGuest: false,
-    serviceId: cutService.id,
-    serviceName: cutService.name,
+    holderUserId: `customer-${number}`,
+    holderNumber: null,
+    services: [cutService],
+    preferredStaffId: null,
+    expectedCallAt: null,
+    returnsAt: null,
     durationMin: cutService.durationMin,
     preferredStaffName: null,
     calledStaffId: null,
@@ -95,7 +118,28 @@ export function buildQueueEntry(number, fields = {}) {
   };
 }
 
-export function buildQueue(entries) {
-  const stylists = [{ id: 'staff-2', displayName: 'Maya', isOnShift: true, greeting: null }];
-  return { branchId: 'branch-1', isOpen: true, paused: false, entries, stylists };
+export function buildQueueStylist(fields = {}) {
+  return {
+    id: 'staff-2',
+    displayName: 'Maya',
+    categories: ['wash_cut_blowdry'],
+    isOnShift: true,
+    pendingBreakMin: null,
+    breakEndsAt: null,
+    nextTicketId: null,
+    greeting: null,
+    ...fields,
+  };
+}
+
+export function buildQueue(entries, stylists = [buildQueueStylist()]) {
+  return {
+    branchId: 'branch-1',
+    isOpen: true,
+    paused: false,
+    nextCallMin: 55,
+    finishedCount: 0,
+    entries,
+    stylists,
+  };
 }

@@ -5,6 +5,7 @@ export const customerSummary = {
   hasPin: true,
   pinLockedUntil: null,
   activeTicket: null,
+  otherTickets: [],
   openOrders: [],
   pendingTopup: null,
 };

@@ -124,6 +124,7 @@ class QueueStylistResponse(ApiModel):
     is_on_shift: bool
     pending_break_min: int | None
     break_ends_at: datetime | None
+    next_ticket_id: str | None
     greeting: VoiceClipResponse | None
 
 

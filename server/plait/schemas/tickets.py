@@ -38,9 +38,9 @@ class JoinQueueRequest(TicketChoices):
 
 
 class JoinPreviewQuery(ApiModel):
-    categories: list[ServiceCategory] = Field(
-        default=[], description="The categories of the chosen services, for `callWindow`."
-    )
+    """The call windows count only the stylists who do `serviceIds`."""
+
+    service_ids: list[EntityId] = Field(default=[], max_length=MAX_SERVICES_PER_TICKET)
 
 
 class QuotedWindowResponse(ApiModel):
@@ -80,8 +80,6 @@ class JoinPreviewResponse(ApiModel):
     call_window: QuotedWindowResponse | None
     services: list[ServiceResponse]
     stylists: list[StylistOptionResponse]
-    max_service_count: int
-    max_companion_count: int
 
 
 class CompanionResponse(ApiModel):

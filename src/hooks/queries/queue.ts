@@ -1,11 +1,25 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { QueueEntryResponse, WalkInRequest } from '../../api/generated';
+import type {
+  BreakRequestBreakMin,
+  QueueEntryResponse,
+  QueueResponse,
+  RemoveTicketRequest,
+  TicketResponse,
+  UpdateTicketRequest,
+  WalkInRequest,
+} from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
+import { i18n } from '../../i18n';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import { showSuccessToast, showUndoToast } from '../../services/toasts';
 import type { LocalFile } from '../../types/files';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { usePagedQuery } from '../common/usePagedQuery';
+
+/** Unlike a callback of `mutate`, it also runs when a socket event has unmounted the caller. */
+type OnSuccess = (ticket: TicketResponse) => void;
 
 export function useQueue(branchId: string) {
   const { api } = useDependencies();
@@ -24,15 +38,34 @@ export function useReloadQueue(): () => Promise<void> {
   return () => queryClient.invalidateQueries({ queryKey: ['queue'] });
 }
 
+export function useFinishedTickets({ branchId, finishedCount }: QueueResponse) {
+  const { api } = useDependencies();
+  return usePagedQuery({
+    // The live count reloads the list whenever a ticket enters or leaves it.
+    queryKey: ['finishedTickets', branchId, finishedCount],
+    fetchPage: (cursor) => api.listFinishedTickets(branchId, { cursor }),
+    keepsPreviousData: true,
+  });
+}
+
 /** Calls a waiting `entry`, or calls a called one again. */
-export function useCallTicket(entry: QueueEntryResponse) {
+export function useCallTicket(entry: QueueEntryResponse, onSuccess: OnSuccess) {
   const { api } = useDependencies();
   const sendCall = entry.status === 'called' ? api.callTicketAgain : api.callTicket;
   return useMutation({
     mutationFn: async ({ stylistId, file }: { stylistId: string; file?: LocalFile }) => {
       const upload = file && (await api.uploadVoiceClip({ file: file.uploadPart }));
-      await sendCall(entry.id, { colleagueStaffId: stylistId, voiceClipId: upload?.id });
+      return sendCall(entry.id, { colleagueStaffId: stylistId, voiceClipId: upload?.id });
     },
+    onSuccess,
+  });
+}
+
+export function useSeatTicket(ticketId: string, onSuccess: OnSuccess) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: (colleagueStaffId: string) => api.seatTicket(ticketId, { colleagueStaffId }),
+    onSuccess,
   });
 }
 
@@ -44,8 +77,7 @@ export function useServeTicket(ticketId: string) {
   });
 }
 
-/** `onSuccess` also runs when a socket event has already unmounted the caller. */
-export function useCompleteTicket(ticketId: string, onSuccess: () => void) {
+export function useCompleteTicket(ticketId: string, onSuccess: OnSuccess) {
   const { api } = useDependencies();
   return useMutation({
     mutationFn: () => api.completeTicket(ticketId),
@@ -54,14 +86,49 @@ export function useCompleteTicket(ticketId: string, onSuccess: () => void) {
   });
 }
 
-export function useMarkNoShow(ticketId: string) {
+export function useMarkNoShow(ticketId: string, onSuccess: OnSuccess) {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: () => api.markNoShow(ticketId) });
+  return useMutation({
+    mutationFn: () => api.markNoShow(ticketId),
+    onSuccess,
+    meta: { showsErrorToast: true },
+  });
+}
+
+export function useUpdateTicket(ticketId: string) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: (changes: UpdateTicketRequest) => api.updateTicket(ticketId, changes),
+  });
 }
 
 export function useRemoveTicket(ticketId: string) {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: (reason: string) => api.removeTicket(ticketId, { reason }) });
+  return useMutation({
+    mutationFn: (request: RemoveTicketRequest) => api.removeTicket(ticketId, request),
+  });
+}
+
+/** Requeues a ticket, unless it no longer has the status that the user saw. */
+export function useRequeueTicket() {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: ({ id, status }: Pick<TicketResponse, 'id' | 'status'>) =>
+      api.requeueTicket(id, { expectedStatus: status }),
+    onSuccess: ({ number }) => showSuccessToast(i18n.t('queueConsole.requeue.success', { number })),
+    meta: { showsErrorToast: true },
+  });
+}
+
+/** Returns a function that reports an action on a ticket, with an Undo that requeues it. */
+export function useUndoToast(): (message: string, ticket: TicketResponse) => void {
+  const { mutate } = useRequeueTicket();
+  return (message, ticket) => showUndoToast(message, () => mutate(ticket));
+}
+
+export function useClearQueue(branchId: string) {
+  const { api } = useDependencies();
+  return useMutation({ mutationFn: (reason: string) => api.clearQueue(branchId, { reason }) });
 }
 
 export function useAddWalkIn(branchId: string) {
@@ -87,6 +154,16 @@ export function useSetShift(branchId: string, staffId: string) {
   return useMutation({
     mutationFn: (isOnShift: boolean) => api.setShift(branchId, staffId, { isOnShift }),
     onSuccess: useReloadQueue(),
+    meta: { showsErrorToast: true },
+  });
+}
+
+/** Starts a break of the given minutes, or ends the break for null. */
+export function useSetBreak(branchId: string, staffId: string) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: (breakMin: BreakRequestBreakMin | null) =>
+      breakMin ? api.startBreak(branchId, staffId, { breakMin }) : api.endBreak(branchId, staffId),
     meta: { showsErrorToast: true },
   });
 }

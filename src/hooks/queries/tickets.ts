@@ -1,28 +1,46 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { useUserId } from './profile';
 import { useEnablePush } from './push';
 import { useSummary } from './summary';
-import type { JoinQueueRequest, TicketResponse } from '../../api/generated';
+import type { JoinQueueRequest, SummaryResponse, TicketResponse } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import type { Api } from '../../services/createDependencies';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { getLiveQueryKey, useLiveQuery } from '../common/useLiveQuery';
 
 // The preview is public, so it has no socket.
 const PREVIEW_REFRESH_INTERVAL_MS = 30_000;
 
-function getJoinPreviewOptions(api: Api, queueCode: string) {
+export type SummaryTickets = Pick<SummaryResponse, 'activeTicket' | 'otherTickets'>;
+
+function getJoinPreviewOptions(api: Api, queueCode: string, serviceIds: string[] = []) {
   return queryOptions({
-    queryKey: ['joinPreview', queueCode],
-    queryFn: () => api.getJoinPreview(queueCode),
+    queryKey: ['joinPreview', queueCode, serviceIds],
+    queryFn: () => api.getJoinPreview(queueCode, { serviceIds }),
   });
 }
 
-export function useJoinPreview(queueCode: string) {
+/** The call windows count only the stylists who do `serviceIds`. */
+export function useJoinPreview(queueCode: string | undefined, serviceIds?: string[]) {
   const { api } = useDependencies();
   return useQuery({
-    ...getJoinPreviewOptions(api, queueCode),
+    ...getJoinPreviewOptions(api, queueCode ?? '', serviceIds),
+    enabled: queueCode !== undefined,
+    placeholderData: (previous, query) => (query?.queryKey[1] === queueCode ? previous : undefined),
     refetchInterval: PREVIEW_REFRESH_INTERVAL_MS,
+  });
+}
+
+/** The people whom the user has brought to the salon before. */
+export function useCompanions(salonId: string) {
+  const { api } = useDependencies();
+  return useQuery({
+    queryKey: ['companions', salonId],
+    queryFn: () => api.listCompanions(salonId),
+    enabled: useUserId() !== null,
   });
 }
 
@@ -47,22 +65,52 @@ export function useJoinQueue() {
   });
 }
 
+export function listSummaryTickets(summary: SummaryTickets | undefined): TicketResponse[] {
+  if (!summary) return [];
+  return summary.activeTicket
+    ? [summary.activeTicket, ...summary.otherTickets]
+    : summary.otherTickets;
+}
+
+/** Shows the newer of the ticket's own state and its copy in the summary. Both are persisted. */
 export function useTicket(ticketId: string) {
-  const { api } = useDependencies();
-  const summary = useSummary();
-  const activeTicket = summary.data?.activeTicket;
-  return useLiveQuery<TicketResponse>(
+  const { api, queryClient } = useDependencies();
+  const { data: summary, dataUpdatedAt: summaryUpdatedAt } = useSummary();
+  const summaryTicket = listSummaryTickets(summary).find(({ id }) => id === ticketId);
+  const query = useLiveQuery<TicketResponse>(
     { type: 'ticket', id: ticketId },
-    {
-      queryFn: () => api.getTicket(ticketId),
-      // The summary is persisted, so the ticket also opens offline after a restart.
-      initialData: activeTicket?.id === ticketId ? activeTicket : undefined,
-      initialDataUpdatedAt: summary.dataUpdatedAt,
-    },
+    { ...PERSISTED_QUERY_OPTIONS, queryFn: () => api.getTicket(ticketId) },
   );
+
+  useEffect(() => {
+    const queryKey = getLiveQueryKey({ type: 'ticket', id: ticketId });
+    const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+    if (summaryTicket && summaryUpdatedAt > updatedAt) {
+      queryClient.setQueryData(queryKey, summaryTicket, { updatedAt: summaryUpdatedAt });
+    }
+  }, [queryClient, ticketId, summaryTicket, summaryUpdatedAt]);
+
+  return query;
 }
 
 export function useCancelTicket(ticketId: string) {
   const { api } = useDependencies();
   return useMutation({ mutationFn: () => api.cancelTicket(ticketId) });
+}
+
+export function usePostponeTicket(ticketId: string) {
+  const { api } = useDependencies();
+  const sendOnce = useIdempotentRequest();
+  return useMutation({
+    mutationFn: () => sendOnce((options) => api.postponeTicket(ticketId, options)),
+    meta: { showsErrorToast: true },
+  });
+}
+
+export function useDismissTicketOutcome(ticketId: string) {
+  const { api } = useDependencies();
+  return useMutation({
+    mutationFn: () => api.dismissTicketOutcome(ticketId),
+    meta: { showsErrorToast: true },
+  });
 }

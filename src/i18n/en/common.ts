@@ -8,6 +8,7 @@ export const common = {
   done: 'Done',
   loading: 'Loading',
   openSettings: 'Open Settings',
+  undo: 'Undo',
   retry: 'Retry',
   otherReason: 'Other',
   reason: 'Reason',

@@ -5,7 +5,7 @@ import { HomeHeader } from '../../components/discovery/home/HomeHeader';
 import { MembershipCard } from '../../components/discovery/home/MembershipCard';
 import { SalonCarousel } from '../../components/discovery/home/SalonCarousel';
 import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
-import { ActiveTicketCard } from '../../components/queue/ticket/ActiveTicketCard';
+import { HomeTickets } from '../../components/queue/ticket/HomeTickets';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Screen } from '../../components/ui';
 import { PendingTopupCard } from '../../components/wallet/PendingTopupCard';
@@ -36,14 +36,14 @@ function CurrentActivity() {
   if (!summaryQuery.isEnabled || summaryQuery.isLoading) return null;
   return (
     <QueryContent query={summaryQuery}>
-      {({ activeTicket, openOrders, pendingTopup }) => (
+      {({ activeTicket, otherTickets, openOrders, pendingTopup }) => (
         <>
           {openOrders.map((order) => (
             <Animated.View key={order.id} entering={FadeInDown.duration(durations.medium)}>
               <OpenOrderCard order={order} />
             </Animated.View>
           ))}
-          {activeTicket && <ActiveTicketCard ticket={activeTicket} />}
+          <HomeTickets activeTicket={activeTicket} otherTickets={otherTickets} />
           {pendingTopup && (
             <PendingTopupCard
               topup={pendingTopup}

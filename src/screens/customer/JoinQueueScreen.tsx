@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { JoinPreviewResponse } from '../../api/generated';
+import { CompanionList } from '../../components/queue/join/CompanionList';
 import {
   isJoinable,
   type JoinParams,
@@ -21,7 +22,7 @@ const SUMMARY_SKELETON_HEIGHT = 160;
 
 export function JoinQueueScreen({ navigation, route: { params } }: RootScreenProps<'JoinQueue'>) {
   const { t } = useTranslation();
-  const query = useJoinPreview(params.queueCode);
+  const query = useJoinPreview(params.queueCode, params.serviceIds);
   return (
     <Screen
       header={<StackHeader title={t('ticket.join.title')} />}
@@ -55,7 +56,7 @@ interface JoinContentProps {
 
 function JoinContent({ preview, params, onChange }: JoinContentProps) {
   const { t } = useTranslation();
-  const { serviceId, preferredStaffId, callWindow } = resolveChoices(preview, params);
+  const choices = resolveChoices(preview, params);
   useRecordScan(preview.branchId, params.queueCode, params.scannedAt);
 
   if (!isJoinable(preview)) {
@@ -68,18 +69,25 @@ function JoinContent({ preview, params, onChange }: JoinContentProps) {
   }
   return (
     <>
-      <JoinSummaryCard preview={preview} callWindow={callWindow} />
+      <JoinSummaryCard preview={preview} callWindow={choices.callWindow} />
       {!preview.participating && <Banner tone="warning" message={t('ticket.join.suspended')} />}
       <ServiceOptions
         title={t('ticket.join.serviceHeading')}
         services={preview.services}
-        selectedId={serviceId}
-        onSelect={(id) => onChange({ serviceId: id })}
+        staffId={choices.preferredStaffId}
+        selectedIds={choices.services.map(({ id }) => id)}
+        onChange={(serviceIds) => onChange({ serviceIds })}
+      />
+      <CompanionList
+        preview={preview}
+        companions={choices.companions}
+        onChange={(companions) => onChange({ companions })}
       />
       <StylistOptions
+        title={t('ticket.join.stylistHeading')}
         preview={preview}
-        selectedId={preferredStaffId}
-        onSelect={(id) => onChange({ preferredStaffId: id })}
+        choices={choices}
+        onSelect={(preferredStaffId) => onChange({ preferredStaffId })}
       />
     </>
   );

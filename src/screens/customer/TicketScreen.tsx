@@ -2,16 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import type { TicketResponse } from '../../api/generated';
 import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
-import { CallWindowRow } from '../../components/queue/ticket/CallWindowRow';
+import { EstimatedWaitRow } from '../../components/queue/ticket/EstimatedWaitRow';
 import { KeepAwakeBanner } from '../../components/queue/ticket/KeepAwakeBanner';
 import { LeaveQueueButton } from '../../components/queue/ticket/LeaveQueueButton';
+import { PostponeButton } from '../../components/queue/ticket/PostponeButton';
 import { TicketCard } from '../../components/queue/ticket/TicketCard';
 import { TicketDetails } from '../../components/queue/ticket/TicketDetails';
+import { hasEndedEarly } from '../../components/queue/ticket/ticketLabels';
 import { TicketProgress } from '../../components/queue/ticket/TicketProgress';
 import { VoiceReminderRow } from '../../components/queue/ticket/VoiceReminderRow';
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Button, Screen, Skeleton, SkeletonRows, StackHeader } from '../../components/ui';
+import { Banner, Button, Screen, Skeleton, SkeletonRows, StackHeader } from '../../components/ui';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useIsPushBlocked } from '../../hooks/queries/push';
 import { useSummary } from '../../hooks/queries/summary';
@@ -23,12 +25,11 @@ const CARD_SKELETON_HEIGHT = 280;
 export function TicketScreen({ route }: RootScreenProps<'Ticket'>) {
   const { t } = useTranslation();
   const query = useTicket(route.params.ticketId);
-  const liveBadge = !hasEndedEarly(query.data) && <LiveBadge />;
+  const name = query.data?.companionName;
+  const title = name ? t('ticket.companionTitle', { name }) : t('ticket.title');
+  const liveBadge = !(query.data && hasEndedEarly(query.data)) && <LiveBadge />;
   return (
-    <Screen
-      header={<StackHeader title={t('ticket.title')} trailing={liveBadge} />}
-      onRefresh={query.refetch}
-    >
+    <Screen header={<StackHeader title={title} trailing={liveBadge} />} onRefresh={query.refetch}>
       <QueryContent
         query={query}
         skeleton={
@@ -38,7 +39,7 @@ export function TicketScreen({ route }: RootScreenProps<'Ticket'>) {
           </>
         }
       >
-        {(ticket) => <TicketContent ticket={ticket} />}
+        {(ticket) => <TicketContent key={ticket.id} ticket={ticket} />}
       </QueryContent>
     </Screen>
   );
@@ -50,7 +51,7 @@ function TicketContent({ ticket }: { ticket: TicketResponse }) {
   const isPushBlocked = useIsPushBlocked();
   const { status } = ticket;
   const isQueued = status === 'waiting' || status === 'called';
-  const StatusRow = status === 'called' ? VoiceReminderRow : CallWindowRow;
+  const StatusRow = status === 'called' ? VoiceReminderRow : EstimatedWaitRow;
 
   return (
     <>
@@ -58,9 +59,11 @@ function TicketContent({ ticket }: { ticket: TicketResponse }) {
       <TicketOrders branchId={ticket.branchId} />
       <TicketProgress status={status}>{isQueued && <StatusRow ticket={ticket} />}</TicketProgress>
       {isQueued && isPushBlocked && <KeepAwakeBanner />}
+      {isQueued && ticket.isAddedByStaff && <Banner message={t('ticket.addedByStaff')} />}
       <TicketDetails ticket={ticket} />
+      <PostponeButton ticket={ticket} />
       {isQueued && <LeaveQueueButton ticket={ticket} />}
-      {hasEndedEarly(ticket) && (
+      {hasEndedEarly(ticket) && !ticket.companionName && (
         <Button
           icon="scan-outline"
           label={t('ticket.joinAgain')}
@@ -69,10 +72,6 @@ function TicketContent({ ticket }: { ticket: TicketResponse }) {
       )}
     </>
   );
-}
-
-function hasEndedEarly(ticket: TicketResponse | undefined): boolean {
-  return ticket?.status === 'cancelled' || ticket?.status === 'no_show';
 }
 
 /** Matches open orders by branch, because staff may create an order without its ticket. */

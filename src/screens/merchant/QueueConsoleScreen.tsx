@@ -1,45 +1,50 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { QueueResponse } from '../../api/generated';
-import { QueueEntryList } from '../../components/queue/console/QueueEntryList';
-import { QueueToolbar } from '../../components/queue/console/QueueToolbar';
-import { useArrivalAlert } from '../../components/queue/console/useArrivalAlert';
+import { QueueBoard } from '../../components/queue/console/QueueBoard';
 import { MerchantHeader } from '../../components/salon/MerchantHeader';
 import { SelectedBranchContent } from '../../components/salon/SelectedBranchContent';
-import { QueryContent } from '../../components/states/QueryContent';
-import { Banner, Screen, StatusMessage } from '../../components/ui';
+import { QueryFallback, StaleDataBanner } from '../../components/states/QueryStatus';
+import { Banner, Column, Screen, Skeleton, SkeletonRows } from '../../components/ui';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
-import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
-import { useQueue, useReloadQueue } from '../../hooks/queries/queue';
+import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
+import { useQueue } from '../../hooks/queries/queue';
+import { useSelectedBranch } from '../../hooks/queries/selectedBranch';
+import { sizes, spacing } from '../../theme';
+
+const TILE_SKELETON_HEIGHT = 146;
 
 export function QueueConsoleScreen() {
-  const reloadQueue = useReloadQueue();
+  const { branch } = useSelectedBranch();
   return (
-    <Screen header={<MerchantHeader />} onRefresh={reloadQueue}>
-      <SelectedBranchContent>
-        {(branch) => <BranchQueue branchId={branch.id} />}
-      </SelectedBranchContent>
+    <Screen header={<MerchantHeader />} isScrollable={!branch}>
+      <SelectedBranchContent>{({ id }) => <BranchQueue branchId={id} />}</SelectedBranchContent>
     </Screen>
   );
 }
 
 function BranchQueue({ branchId }: { branchId: string }) {
   const query = useQueue(branchId);
-  return <QueryContent query={query}>{(queue) => <QueueContent queue={queue} />}</QueryContent>;
-}
+  useRefetchOnFocus(query);
 
-function QueueContent({ queue }: { queue: QueueResponse }) {
-  useArrivalAlert(queue.entries);
+  if (!query.data) {
+    return (
+      <Column grow style={styles.fallback}>
+        <QueryFallback query={query} skeleton={<QueueSkeleton />} />
+      </Column>
+    );
+  }
   return (
-    <>
-      <QueueToolbar queue={queue} />
-      <QueueNotice queue={queue} />
-      {queue.entries.length > 0 ? (
-        <QueueEntryList queue={queue} />
-      ) : (
-        <EmptyQueueMessage branchId={queue.branchId} />
-      )}
-    </>
+    <QueueBoard
+      queue={query.data}
+      notices={
+        <>
+          <StaleDataBanner query={query} />
+          <QueueNotice queue={query.data} />
+        </>
+      }
+    />
   );
 }
 
@@ -51,19 +56,16 @@ function QueueNotice({ queue }: { queue: QueueResponse }) {
   return queue.isOpen ? null : <Banner icon="moon-outline" message={t('queueConsole.closed')} />;
 }
 
-function EmptyQueueMessage({ branchId }: { branchId: string }) {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
+function QueueSkeleton() {
   return (
-    <StatusMessage
-      icon="list-outline"
-      title={t('queueConsole.empty.title')}
-      message={t('queueConsole.empty.message')}
-      action={{
-        icon: 'qr-code-outline',
-        label: t('queueConsole.empty.action'),
-        onPress: () => navigation.navigate('BranchCode', { branchId }),
-      }}
-    />
+    <>
+      <Skeleton height={sizes.touchTarget} />
+      <Skeleton height={TILE_SKELETON_HEIGHT} />
+      <SkeletonRows />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  fallback: { padding: spacing.gutter, paddingTop: spacing.sm },
+});

@@ -1,19 +1,21 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import { z } from 'zod';
 
-import type { StaffResponse, UpdateStaffRequest } from '../../api/generated';
+import { ServiceCategory, type StaffResponse, type UpdateStaffRequest } from '../../api/generated';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { RecordFormScreen } from '../../components/salon/RecordFormScreen';
 import { RecordLoader } from '../../components/salon/RecordLoader';
 import { StaffAccessFields, staffSchema } from '../../components/salon/staff/StaffAccessFields';
+import { StaffCategoriesField } from '../../components/salon/staff/StaffCategoriesField';
 import { Banner, InitialsCircle, ListRow, RowGroup } from '../../components/ui';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useSalonStaff, useUpdateStaff } from '../../hooks/queries/staff';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
 
-const ownerSchema = staffSchema.pick({ title: true });
+const employeeSchema = staffSchema.extend({ categories: z.array(z.enum(ServiceCategory)) });
+const ownerSchema = employeeSchema.pick({ title: true, categories: true });
 
 export function StaffFormScreen({ route }: RootScreenProps<'StaffForm'>) {
   const { t } = useTranslation();
@@ -30,7 +32,7 @@ function StaffForm({ staff }: { staff: StaffResponse }) {
   const { displayName, email, isOwner } = staff;
   const updateStaff = useUpdateStaff(staff.id);
   const form = useValidatedForm<z.input<typeof ownerSchema>, UpdateStaffRequest>({
-    schema: isOwner ? ownerSchema : staffSchema,
+    schema: isOwner ? ownerSchema : employeeSchema,
     defaultValues: staff,
     onSubmit: async (_values, changes) => {
       await updateStaff.mutateAsync(changes);
@@ -53,13 +55,10 @@ function StaffForm({ staff }: { staff: StaffResponse }) {
         />
       </RowGroup>
       <FormTextField control={form.control} name="title" label={t('staff.form.jobTitle')} />
-      {isOwner ? (
-        <Banner message={t('staff.form.ownerNotice')} />
-      ) : (
-        <FormProvider {...form}>
-          <StaffAccessFields />
-        </FormProvider>
-      )}
+      <FormProvider {...form}>
+        <StaffCategoriesField />
+        {isOwner ? <Banner message={t('staff.form.ownerNotice')} /> : <StaffAccessFields />}
+      </FormProvider>
     </RecordFormScreen>
   );
 }

@@ -1,14 +1,18 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '../../components/forms/FormScreen';
-import {
-  GuestFields,
-  ServiceField,
-  StylistField,
-  walkInSchema,
-} from '../../components/queue/console/WalkInFields';
+import { describeArrivalWait } from '../../components/queue/console/entryLabels';
+import { CustomerFields, walkInSchema } from '../../components/queue/console/WalkInFields';
+import { resolveChoices, splitServiceIds } from '../../components/queue/join/joinChoices';
+import { ServiceOptions } from '../../components/queue/join/ServiceOptions';
+import { StylistOptions } from '../../components/queue/join/StylistOptions';
+import { QueryFallback } from '../../components/states/QueryStatus';
+import { Banner } from '../../components/ui';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
+import { useBranches } from '../../hooks/queries/branches';
 import { useAddWalkIn } from '../../hooks/queries/queue';
+import { useJoinPreview } from '../../hooks/queries/tickets';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
 
@@ -19,21 +23,31 @@ export function WalkInScreen({ route }: RootScreenProps<'WalkIn'>) {
   const form = useValidatedForm({
     schema: walkInSchema,
     defaultValues: {
-      guest: null,
+      member: null,
       displayName: '',
       phone: '',
       preferredStaffId: null,
-      serviceId: '',
+      serviceIds: [],
     },
-    onSubmit: async ({ guest, displayName, phone, ...choices }) => {
-      const identity = guest ? { userId: guest.userId } : { displayName, phone };
-      const { number } = await addWalkIn.mutateAsync({ ...identity, ...choices });
-      const name = guest?.displayName ?? displayName;
-      showSuccessToast(t('queueConsole.walkIn.success', { name, number }));
+    onSubmit: async ({ member, displayName, phone, serviceIds }): Promise<void> => {
+      const { number } = await addWalkIn.mutateAsync({
+        ...(member ? { userId: member.userId } : { displayName, phone }),
+        ...splitServiceIds(serviceIds),
+        preferredStaffId: choices?.preferredStaffId,
+      });
+      showSuccessToast(t('queueConsole.walkIn.success', { name: displayName, number }));
     },
   });
+  const services = useController({ control: form.control, name: 'serviceIds' });
+  const stylist = useController({ control: form.control, name: 'preferredStaffId' });
+  const serviceIds = services.field.value;
+  const branch = useBranches().data?.find(({ id }) => id === branchId);
+  const previewQuery = useJoinPreview(branch?.queueCode, serviceIds);
+  const preview = previewQuery.data;
+  const choices =
+    preview && resolveChoices(preview, { serviceIds, preferredStaffId: stylist.field.value });
   // The service list may be scrolled out of view, so its error is shown above the button.
-  const errorMessage = form.formState.errors.serviceId?.message ?? form.errorMessage;
+  const errorMessage = services.fieldState.error?.message ?? form.errorMessage;
 
   return (
     <FormScreen
@@ -41,9 +55,35 @@ export function WalkInScreen({ route }: RootScreenProps<'WalkIn'>) {
       form={{ ...form, errorMessage }}
       submitLabel={t('queueConsole.walkIn.submit')}
     >
-      <GuestFields control={form.control} onGuestSelected={() => form.resetField('phone')} />
-      <StylistField control={form.control} branchId={branchId} />
-      <ServiceField control={form.control} />
+      <Banner
+        icon="hourglass-outline"
+        message={
+          choices ? describeArrivalWait(choices.callWindow?.waitMin ?? null) : t('common.loading')
+        }
+      />
+      <CustomerFields form={form} />
+      {!preview && <QueryFallback query={previewQuery} />}
+      {preview?.services.length === 0 && (
+        <Banner tone="warning" message={t('queueConsole.walkIn.noServices')} />
+      )}
+      {preview && choices && preview.services.length > 0 && (
+        <>
+          <ServiceOptions
+            isStandardOnly
+            title={t('queueConsole.walkIn.serviceHeading')}
+            services={preview.services}
+            staffId={choices.preferredStaffId}
+            selectedIds={serviceIds}
+            onChange={services.field.onChange}
+          />
+          <StylistOptions
+            title={t('queueConsole.walkIn.stylistHeading')}
+            preview={preview}
+            choices={choices}
+            onSelect={stylist.field.onChange}
+          />
+        </>
+      )}
     </FormScreen>
   );
 }

@@ -2,7 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createErrorReply, TIMEOUT_REPLY } from '../../fakes/FakeHttpServer';
 import { createFakePush } from '../../fakes/push';
-import { calledTicket, joinPreview, waitingTicket } from '../../support/queue';
+import {
+  calledTicket,
+  colourService,
+  cutService,
+  joinPreview,
+  waitingTicket,
+} from '../../support/queue';
 import {
   advanceTime,
   fillField,
@@ -13,7 +19,7 @@ import {
   renderApp,
   restartApp,
 } from '../../support/renderApp';
-import { customerUser } from '../../support/users';
+import { customerUser, stylistUser } from '../../support/users';
 import { customerSummary } from '../../support/wallet';
 
 const TICKET_ROUTE = ['Ticket', { ticketId: 'ticket-1' }];
@@ -66,6 +72,39 @@ describe('join confirmation', () => {
     expect(await screen.findByText(/The salon closes at 13:00/)).toBeOnTheScreen();
   });
 
+  it('drops a chosen stylist who does not do an added service', async () => {
+    const preview = { ...joinPreview, services: [cutService, colourService] };
+    const { server } = await renderJoinConfirmation({ 'GET /join/ABCD2345': preview });
+    await pressElement('checkbox', /Cut and blow-dry/);
+    await pressElement('radio', /Maya/);
+
+    await pressElement('checkbox', /Full colour/);
+    await pressButton('Join queue');
+
+    expect(screen.queryByText('Maya')).toBeNull();
+    expect(server.getRequests('POST /tickets')[0].body).toMatchObject({
+      serviceId: 'service-1',
+      extraServiceIds: ['service-2'],
+      preferredStaffId: null,
+    });
+  });
+
+  it('adds an earlier companion to the price and the request', async () => {
+    const { server } = await renderJoinConfirmation({
+      'GET /me/salons/salon-1/companions': [{ displayName: 'Tom' }],
+    });
+    await pressButton(/Someone with me/);
+    await pressElement('radio', 'Tom');
+    await pressElement('radio', /Cut and blow-dry/);
+    await pressButton('Add');
+
+    await screen.findByText('€120.00 from your balance, otherwise €160.00');
+    await pressButton('Join queue');
+
+    const [request] = server.getRequests('POST /tickets');
+    expect(request.body.companions).toEqual([{ displayName: 'Tom', serviceId: 'service-1' }]);
+  });
+
   it('asks for notifications once the ticket is created', async () => {
     const { push } = await renderJoinConfirmation({ 'POST /tickets': waitingTicket });
 
@@ -93,12 +132,21 @@ describe('ticket', () => {
   it('explains a window that differs from the estimated wait', async () => {
     await renderTicket({ ...waitingTicket, ahead: 0, callWindowReason: 'all_stylists_busy' });
 
-    expect(screen.getByText('Likely called 12:15–12:30')).toBeOnTheScreen();
-    expect(screen.getByText('You’re next. Every stylist is with a customer.')).toBeOnTheScreen();
+    expect(screen.getByText('12:15–12:30')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Nobody is ahead of you. Every stylist is with a customer.'),
+    ).toBeOnTheScreen();
   });
 
   it.each([
-    [{ status: 'waiting' }, 'Now serving 7, 8 and 9'],
+    [{ etaMin: 20 }, 'Estimated wait 20 min'],
+    [{ participating: true }, '€60.00 from your balance, otherwise €80.00'],
+    [{ participating: false }, '€80.00'],
+    [{ callWindowStart: null, noWindowReason: 'salon_closed' }, 'The salon has closed'],
+    [
+      { callWindowStart: null, noWindowReason: 'preferred_stylist_off_shift' },
+      /Théo isn’t on shift/,
+    ],
     [{ status: 'no_show' }, 'You missed your turn'],
     [{ status: 'cancelled', isExpired: true }, 'This ticket closed at the end of the day.'],
   ])('describes %j', async (fields, expectedText) => {
@@ -233,5 +281,47 @@ describe('a call on another screen', () => {
     await advanceTime(1_000);
 
     expect(getCurrentRoute().name).toBe('Home');
+  });
+});
+
+it.each([
+  ['a stylist in the salon view', stylistUser, { activeTicket: calledTicket }],
+  ['the holder of a companion’s ticket', customerUser, { otherTickets: [calledTicket] }],
+])('plays the call for %s', async (_description, user, tickets) => {
+  const summary = { ...customerSummary, ...tickets };
+  const replies = { 'GET /me/summary': summary, 'GET /tickets/ticket-1': calledTicket };
+
+  const { speech } = await renderApp({ user, replies });
+
+  await screen.findByText('It’s your turn');
+  expect(speech.speakText.mock.calls).toEqual([[SPOKEN_CALL]]);
+});
+
+describe('Home', () => {
+  it('keeps the latest count after an offline restart', async () => {
+    const ticket = { ...waitingTicket, ahead: 6 };
+    const summary = { ...customerSummary, activeTicket: ticket };
+    const app = await renderApp({
+      replies: { 'GET /me/summary': summary, 'GET /tickets/ticket-1': ticket },
+    });
+    await screen.findByText('6 ahead · 12:15–12:30');
+    await advanceTime(100);
+    await sendTicket(app, { ...ticket, ahead: 4 });
+
+    await act(() => app.network.setOnline(false));
+    await restartApp(app);
+
+    expect(await screen.findByText('4 ahead · 12:15–12:30')).toBeOnTheScreen();
+  });
+
+  it('shows the reason for a removal, which can be dismissed', async () => {
+    const ticket = { ...waitingTicket, status: 'cancelled', removalReason: 'Power cut' };
+    const summary = { ...customerSummary, otherTickets: [ticket] };
+    const { server } = await renderApp({ replies: { 'GET /me/summary': summary } });
+    await screen.findByText('Atelier Lune removed this ticket: “Power cut”');
+
+    await pressButton('Dismiss');
+
+    expect(server.getRequests('POST /tickets/ticket-1/dismiss')).toHaveLength(1);
   });
 });

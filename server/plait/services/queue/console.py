@@ -140,5 +140,6 @@ def _build_stylist(
         is_on_shift=is_on_shift,
         pending_break_min=assignment.pending_break_min if is_on_shift else None,
         break_ends_at=queue.localize_future_time(assignment.break_ends_at) if is_on_shift else None,
+        next_ticket_id=queue.snapshot.find_next_ticket_id(assignment.staff_id),
         greeting=greeting,
     )

@@ -1,7 +1,6 @@
 """What anyone who holds a branch's code sees before joining."""
 
 from plait.rules.branch_time import convert_to_local_time
-from plait.rules.tickets import MAX_COMPANIONS_PER_TICKET, MAX_SERVICES_PER_TICKET
 from plait.schemas.photos import build_cover_url
 from plait.schemas.tickets import (
     JoinPreviewQuery,
@@ -22,9 +21,11 @@ def get_join_preview(
     branch = joins.get_branch_by_code(work, queue_code)
     queue = load_branch_queue(work, branch.id)
     snapshot, opening = queue.snapshot, queue.snapshot.opening
+    services = catalog.load_price_list(work, branch.salon_id, branch.id)
+    categories = [service.category for service in services if service.id in query.service_ids]
 
     def quote_window(preferred_staff_id: str | None) -> QuotedWindowResponse | None:
-        window = snapshot.forecast_new_ticket(preferred_staff_id, query.categories)
+        window = snapshot.forecast_new_ticket(preferred_staff_id, categories)
         if window is None:
             return None
         closes_at = opening.changes_at if opening.is_open else None
@@ -50,7 +51,7 @@ def get_join_preview(
         waiting_count=snapshot.queued_count,
         eta_min=snapshot.calculate_eta_min(snapshot.queued_count),
         call_window=quote_window(None),
-        services=catalog.load_price_list(work, branch.salon_id, branch.id),
+        services=services,
         stylists=[
             StylistOptionResponse(
                 id=assignment.staff_id,
@@ -62,6 +63,4 @@ def get_join_preview(
             for assignment in queue.assignments
             if assignment.staff.categories
         ],
-        max_service_count=MAX_SERVICES_PER_TICKET,
-        max_companion_count=MAX_COMPANIONS_PER_TICKET,
     )

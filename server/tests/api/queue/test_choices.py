@@ -57,12 +57,23 @@ def test_front_desk_is_absent_from_the_preview_but_can_be_called(queue, factory,
     assert queue.create_called_ticket(stylist=receptionist)["calledStaffName"] == "Maya"
 
 
-def test_service_that_no_stylist_on_shift_does_has_no_window(queue, colour, barber):
+def test_service_that_no_stylist_on_shift_does_has_no_window(queue, salon, colour, barber):
     queue.set_shift(barber)
 
-    assert queue.get_preview(categories=["wash_cut_blowdry"])["callWindow"]["waitMin"] == 0
-    assert queue.get_preview(categories=["coloring"])["callWindow"] is None
+    assert queue.get_preview(serviceIds=[salon.service.id])["callWindow"]["waitMin"] == 0
+    assert queue.get_preview(serviceIds=[colour.id])["callWindow"] is None
     assert queue.create_ticket(serviceId=colour.id)["noWindowReason"] == "no_stylist_for_service"
+
+
+def test_stylists_next_ticket_is_the_first_one_that_they_can_take(queue, salon, colour, barber):
+    queue.set_shift(barber)
+    queue.create_ticket(serviceId=colour.id)
+    queue.create_ticket(preferredStaffId=salon.owner.staff_id)
+    ticket = queue.create_ticket()
+
+    ticket_ids = [stylist["nextTicketId"] for stylist in queue.get_console()["stylists"]]
+
+    assert ticket_ids == [None, ticket["id"]]
 
 
 def test_edit_replaces_the_services_and_keeps_the_stylist(queue, salon, colour):

@@ -2,23 +2,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  describeEntryService,
-  describeStylistActivity,
+  describeEntryServices,
   ELAPSED_TIME_REFRESH_MS,
-  formatEntryName,
+  listColleagueOptions,
 } from './entryLabels';
 import type {
   QueueEntryResponse,
   QueueResponse,
   QueueStylistResponse,
+  TicketResponse,
 } from '../../../api/generated';
 import { useServerTime } from '../../../hooks/common/useServerTime';
-import { useCallTicket } from '../../../hooks/queries/queue';
+import { useCallTicket, useUndoToast } from '../../../hooks/queries/queue';
 import { showSuccessToast } from '../../../services/toasts';
 import { joinDetails } from '../../../utils/text';
-import { OptionGroup, PersonOption } from '../../domain/Options';
+import { getCalledStylistName } from '../../../utils/tickets';
+import { OptionGroup } from '../../domain/Options';
 import { SubmitButton } from '../../forms/SubmitButton';
-import { Banner, Column, GroupHeading, Sheet } from '../../ui';
+import { Avatar, Banner, Column, GroupHeading, OptionRow, Sheet } from '../../ui';
 import { RecorderCard } from '../voice/RecorderCard';
 import { useVoiceRecording, type VoiceRecording } from '../voice/useVoiceRecording';
 
@@ -26,31 +27,33 @@ interface CallSheetProps {
   /** As it was when the sheet opened, so that a colleague's call meanwhile is not overridden. */
   entry: QueueEntryResponse;
   queue: QueueResponse;
+  initialStylistId?: string;
+  onCalled: (ticketId: string) => void;
   onClose: () => void;
 }
 
-export function CallSheet({ entry, queue, onClose }: CallSheetProps) {
+export function CallSheet({ entry, queue, initialStylistId, onCalled, onClose }: CallSheetProps) {
   const { t } = useTranslation();
   const now = useServerTime(ELAPSED_TIME_REFRESH_MS);
   const recorder = useVoiceRecording();
-  const callTicket = useCallTicket(entry);
-  const [stylistId, setStylistId] = useState<string>();
+  const callTicket = useCallTicket(entry, finishCall);
+  const showUndoToast = useUndoToast();
+  const [stylistId, setStylistId] = useState(initialStylistId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const stylist = queue.stylists.find(({ id }) => id === stylistId);
   const { number } = entry;
 
-  function finishCall() {
+  function finishCall(ticket: TicketResponse) {
     onClose();
-    showSuccessToast(t('queueConsole.call.success', { number }));
+    onCalled(ticket.id);
+    const message = t('queueConsole.call.success', { number, name: getCalledStylistName(ticket) });
+    if (entry.status === 'waiting') showUndoToast(message, ticket);
+    else showSuccessToast(message);
   }
 
   function submitCall() {
     setIsSubmitted(true);
-    if (!stylist) return;
-    callTicket.mutate(
-      { stylistId: stylist.id, file: recorder.recording?.file },
-      { onSuccess: finishCall },
-    );
+    if (stylist) callTicket.mutate({ stylistId: stylist.id, file: recorder.recording?.file });
   }
 
   return (
@@ -58,7 +61,7 @@ export function CallSheet({ entry, queue, onClose }: CallSheetProps) {
       title={t(`queueConsole.call.${entry.status === 'called' ? 'againTitle' : 'title'}`, {
         number,
       })}
-      subtitle={joinDetails(formatEntryName(entry), describeEntryService(entry))}
+      subtitle={joinDetails(entry.displayName, describeEntryServices(entry))}
       onClose={onClose}
       footer={
         <SubmitButton
@@ -80,17 +83,18 @@ export function CallSheet({ entry, queue, onClose }: CallSheetProps) {
       }
     >
       <OptionGroup title={t('queueConsole.call.stylistHeading')}>
-        {queue.stylists.map((option) => (
-          <PersonOption
+        {listColleagueOptions(entry, queue, now).map(({ stylist: option, detail }) => (
+          <OptionRow
             key={option.id}
-            name={option.displayName}
-            detail={describeStylistActivity(option, queue.entries, now)}
+            leading={<Avatar personId={option.id} name={option.displayName} />}
+            title={option.displayName}
+            subtitle={detail}
             isSelected={option === stylist}
             onPress={() => setStylistId(option.id)}
           />
         ))}
       </OptionGroup>
-      {entry.isGuest ? (
+      {entry.isGuest && !entry.holderNumber ? (
         <Banner message={t('queueConsole.call.guestNote')} />
       ) : (
         <ReminderSection recorder={recorder} stylist={stylist} />

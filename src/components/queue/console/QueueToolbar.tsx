@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShiftSheet } from './ShiftSheet';
+import type { OpenSheet } from './consoleSheetState';
 import type { QueueResponse } from '../../../api/generated';
 import { useIsOnline } from '../../../hooks/common/useIsOnline';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
@@ -9,12 +8,17 @@ import { useSetQueuePause } from '../../../hooks/queries/queue';
 import { ToolbarButton } from '../../domain/ToolbarButton';
 import { Row } from '../../ui';
 
-export function QueueToolbar({ queue }: { queue: QueueResponse }) {
+export function QueueToolbar({
+  queue,
+  onOpenSheet,
+}: {
+  queue: QueueResponse;
+  onOpenSheet: OpenSheet;
+}) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { branchId, paused, stylists } = queue;
   const setPause = useSetQueuePause(branchId);
-  const [isShiftSheetOpen, setIsShiftSheetOpen] = useState(false);
   const isOnline = useIsOnline();
   const onShiftCount = stylists.filter(({ isOnShift }) => isOnShift).length;
 
@@ -23,7 +27,7 @@ export function QueueToolbar({ queue }: { queue: QueueResponse }) {
       <ToolbarButton
         icon="people-outline"
         label={t('queueConsole.shifts.summary', { count: onShiftCount })}
-        onPress={() => setIsShiftSheetOpen(true)}
+        onPress={() => onOpenSheet({ name: 'shifts' })}
       />
       <ToolbarButton
         icon="add"
@@ -39,7 +43,6 @@ export function QueueToolbar({ queue }: { queue: QueueResponse }) {
         isLoading={setPause.isPending}
         onPress={() => setPause.mutate(!paused)}
       />
-      {isShiftSheetOpen && <ShiftSheet queue={queue} onClose={() => setIsShiftSheetOpen(false)} />}
     </Row>
   );
 }

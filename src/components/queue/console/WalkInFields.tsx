@@ -1,70 +1,62 @@
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { GuestMatches } from './GuestMatches';
+import { MemberMatches } from './MemberMatches';
 import type { MemberSummaryResponse } from '../../../api/generated';
-import { useQueue } from '../../../hooks/queries/queue';
-import { useSalonServices } from '../../../hooks/queries/services';
 import { i18n } from '../../../i18n';
-import { nameSchema, optionalPhoneSchema } from '../../../utils/fieldSchemas';
+import { createRequiredTextSchema, optionalPhoneSchema } from '../../../utils/fieldSchemas';
 import { FormTextField } from '../../forms/FormTextField';
 import { formatMemberDetails } from '../../members/memberText';
-import { QueryContent } from '../../states/QueryContent';
-import {
-  Banner,
-  Button,
-  ChipGroup,
-  GroupHeading,
-  InitialsCircle,
-  ListRow,
-  RowGroup,
-} from '../../ui';
-import { ServiceOptions } from '../join/ServiceOptions';
+import { Avatar, Banner, Button, ListRow, RowGroup } from '../../ui';
 
-const MIN_SEARCH_LENGTH = 2;
+const MIN_NAME_SEARCH_LENGTH = 2;
+const MIN_PHONE_SEARCH_LENGTH = 4;
 
 export const walkInSchema = z.object({
-  guest: z.custom<MemberSummaryResponse>().nullable(),
-  displayName: nameSchema,
+  member: z.custom<MemberSummaryResponse>().nullable(),
+  displayName: createRequiredTextSchema(i18n.t('queueConsole.walkIn.nameRequired')),
   phone: optionalPhoneSchema,
   preferredStaffId: z.string().nullable(),
-  serviceId: z.string().min(1, i18n.t('ticket.join.serviceRequired')),
+  serviceIds: z.array(z.string()).min(1, i18n.t('ticket.join.serviceRequired')),
 });
 
-interface FieldsProps {
-  control: Control<z.input<typeof walkInSchema>, unknown, z.output<typeof walkInSchema>>;
+interface CustomerFieldsProps {
+  form: UseFormReturn<z.input<typeof walkInSchema>, unknown, z.output<typeof walkInSchema>>;
 }
 
-export function GuestFields({
-  control,
-  onGuestSelected,
-}: FieldsProps & { onGuestSelected: () => void }) {
+/** The name and phone of a new guest, or the member whom either of them matched. */
+export function CustomerFields({ form: { control, setValue } }: CustomerFieldsProps) {
   const { t } = useTranslation();
-  const { value: guest, onChange } = useController({ control, name: 'guest' }).field;
-  const name = useWatch({ control, name: 'displayName' }).trim();
+  const { value: member, onChange } = useController({ control, name: 'member' }).field;
+  const [name, phone] = useWatch({ control, name: ['displayName', 'phone'] });
 
-  function selectGuest(match: MemberSummaryResponse) {
-    onGuestSelected();
+  function selectMember(match: MemberSummaryResponse) {
+    // The two hidden fields must stay valid.
+    setValue('displayName', match.displayName, { shouldValidate: true });
+    setValue('phone', '', { shouldValidate: true });
     onChange(match);
   }
 
-  if (guest) {
+  if (member) {
     return (
-      <RowGroup>
-        <ListRow
-          leading={<InitialsCircle name={guest.displayName} tone="primary" />}
-          title={guest.displayName}
-          subtitle={formatMemberDetails(guest)}
-          trailing={
-            <Button
-              variant="link"
-              label={t('queueConsole.walkIn.changeGuest')}
-              onPress={() => onChange(null)}
-            />
-          }
-        />
-      </RowGroup>
+      <>
+        <RowGroup>
+          <ListRow
+            leading={<Avatar personId={member.userId} name={member.displayName} />}
+            title={member.displayName}
+            subtitle={formatMemberDetails(member)}
+            trailing={
+              <Button
+                variant="link"
+                label={t('queueConsole.walkIn.changeMember')}
+                onPress={() => onChange(null)}
+              />
+            }
+          />
+        </RowGroup>
+        {!member.isGuest && <Banner message={t('queueConsole.walkIn.memberNotice')} />}
+      </>
     );
   }
   return (
@@ -77,7 +69,9 @@ export function GuestFields({
         autoComplete="off"
         autoCorrect={false}
       />
-      {name.length >= MIN_SEARCH_LENGTH && <GuestMatches name={name} onSelect={selectGuest} />}
+      {name.trim().length >= MIN_NAME_SEARCH_LENGTH && (
+        <MemberMatches search={name.trim()} onSelect={selectMember} />
+      )}
       <FormTextField
         control={control}
         name="phone"
@@ -85,46 +79,9 @@ export function GuestFields({
         inputMode="tel"
         autoComplete="off"
       />
+      {phone.trim().length >= MIN_PHONE_SEARCH_LENGTH && (
+        <MemberMatches search={phone.trim()} onSelect={selectMember} />
+      )}
     </>
-  );
-}
-
-export function StylistField({ control, branchId }: FieldsProps & { branchId: string }) {
-  const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'preferredStaffId' }).field;
-  const stylists = useQueue(branchId).data?.stylists ?? [];
-  const label = t('queueConsole.walkIn.stylistHeading');
-  const options = [
-    { value: null, label: t('ticket.anyStylist') },
-    ...stylists.map(({ id, displayName }) => ({ value: id, label: displayName })),
-  ];
-  return (
-    <>
-      <GroupHeading title={label} />
-      <ChipGroup label={label} options={options} value={value} onChange={onChange} />
-    </>
-  );
-}
-
-export function ServiceField({ control }: FieldsProps) {
-  const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'serviceId' }).field;
-  const query = useSalonServices();
-  return (
-    <QueryContent query={query}>
-      {(services) =>
-        services.length > 0 ? (
-          <ServiceOptions
-            isStandardOnly
-            title={t('queueConsole.walkIn.serviceHeading')}
-            services={services}
-            selectedId={value}
-            onSelect={onChange}
-          />
-        ) : (
-          <Banner tone="warning" message={t('queueConsole.walkIn.noServices')} />
-        )
-      }
-    </QueryContent>
   );
 }

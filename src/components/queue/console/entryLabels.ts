@@ -1,24 +1,28 @@
 import type { QueueEntryResponse, QueueStylistResponse } from '../../../api/generated';
 import { i18n } from '../../../i18n';
-import { formatDuration } from '../../../utils/dates';
+import { formatBranchTime, formatDuration } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import { doesServices, formatServiceNames } from '../../../utils/tickets';
 
 export const ELAPSED_TIME_REFRESH_MS = 15_000;
 
-export function formatEntryName({ displayName, isGuest }: QueueEntryResponse): string {
-  return isGuest ? i18n.t('queueConsole.entry.guestName', { name: displayName }) : displayName;
-}
-
-/** Names the service and the called stylist or, before the call, the preferred one. */
-export function describeEntryService(entry: QueueEntryResponse): string {
+/** Names the services and the called stylist or, before the call, the preferred one. */
+export function describeEntryServices(entry: QueueEntryResponse): string {
   const name = entry.calledStaffName ?? entry.preferredStaffName;
   const key = entry.calledStaffName ? 'stylist' : 'preferredStylist';
-  return joinDetails(entry.serviceName, name && i18n.t(`queueConsole.entry.${key}`, { name }));
+  return joinDetails(
+    formatServiceNames(entry.services),
+    name && i18n.t(`queueConsole.entry.${key}`, { name }),
+  );
 }
 
 /** Returns the whole minutes that `entry` has spent in its current status. */
 export function getElapsedMinutes(entry: QueueEntryResponse, now: number): number {
   return Math.max(0, Math.floor((now - Date.parse(entry.statusChangedAt)) / 60_000));
+}
+
+export function getRemainingMinutes(servingEntry: QueueEntryResponse, now: number): number {
+  return Math.max(0, servingEntry.durationMin - getElapsedMinutes(servingEntry, now));
 }
 
 export function describeStylistActivity(
@@ -27,11 +31,47 @@ export function describeStylistActivity(
   now: number,
 ): string {
   const entry = entries.find(({ calledStaffId }) => calledStaffId === stylist.id);
-  if (!entry) return i18n.t(`queueConsole.activity.${stylist.isOnShift ? 'free' : 'offShift'}`);
+  if (entry) {
+    const hasPendingBreak = stylist.pendingBreakMin !== null;
+    return joinDetails(
+      describeVisit(entry, now),
+      hasPendingBreak && i18n.t('queueConsole.activity.pendingBreak'),
+    );
+  }
+  if (stylist.breakEndsAt) {
+    return i18n.t('queueConsole.activity.onBreak', { time: formatBranchTime(stylist.breakEndsAt) });
+  }
+  if (stylist.categories.length === 0) return i18n.t('queueConsole.activity.frontDesk');
+  return i18n.t(`queueConsole.activity.${stylist.isOnShift ? 'free' : 'offShift'}`);
+}
 
+/** Returns every colleague who can be named for `entry`, with those who do its services first. */
+export function listColleagueOptions(
+  entry: QueueEntryResponse,
+  { stylists, entries }: { stylists: QueueStylistResponse[]; entries: QueueEntryResponse[] },
+  now: number,
+) {
+  const options = stylists.map((stylist) => {
+    const isQualified = doesServices(stylist, entry.services);
+    const detail = joinDetails(
+      describeStylistActivity(stylist, entries, now),
+      !isQualified && stylist.categories.length > 0 && i18n.t('queueConsole.activity.unqualified'),
+    );
+    return { stylist, isQualified, detail };
+  });
+  return options.sort((first, second) => Number(second.isQualified) - Number(first.isQualified));
+}
+
+export function describeArrivalWait(waitMin: number | null): string {
+  if (waitMin === null) return i18n.t('queueConsole.arrivalWait.unknown');
+  if (waitMin === 0) return i18n.t('queueConsole.arrivalWait.none');
+  return i18n.t('queueConsole.arrivalWait.duration', { duration: formatDuration(waitMin) });
+}
+
+function describeVisit(entry: QueueEntryResponse, now: number): string {
   const { number } = entry;
   if (entry.status === 'called') return i18n.t('queueConsole.activity.called', { number });
-  const remainingMinutes = entry.durationMin - getElapsedMinutes(entry, now);
+  const remainingMinutes = getRemainingMinutes(entry, now);
   return joinDetails(
     i18n.t('queueConsole.activity.serving', { number }),
     remainingMinutes > 0 &&

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type JoinParams, resolveChoices } from './joinChoices';
+import { type JoinParams, resolveChoices, splitServiceIds } from './joinChoices';
 import type { ApiError } from '../../../api/ApiError';
 import type { JoinPreviewResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
@@ -9,8 +9,10 @@ import { useSignInNavigation } from '../../../hooks/navigation/useSignInNavigati
 import { useUserId } from '../../../hooks/queries/profile';
 import { useJoinQueue } from '../../../hooks/queries/tickets';
 import { formatBranchTime } from '../../../utils/dates';
+import { getServicePrices } from '../../domain/servicePrices';
 import { SubmitButton } from '../../forms/SubmitButton';
-import { Banner, Button } from '../../ui';
+import { Banner, Button, Text } from '../../ui';
+import { describePrices } from '../ticket/ticketLabels';
 
 interface JoinFooterProps {
   preview: JoinPreviewResponse;
@@ -24,14 +26,24 @@ export function JoinFooter({ preview, params }: JoinFooterProps) {
   const isSignedIn = useUserId() !== null;
   const { mutate, isPending, error } = useJoinQueue();
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { serviceId, preferredStaffId, callWindow } = resolveChoices(preview, params);
+  const { services, preferredStaffId, callWindow, companions } = resolveChoices(preview, params);
+  const hasService = services.length > 0;
+  const prices = [
+    ...services.map((service) => getServicePrices(service, preferredStaffId)),
+    ...companions.map(({ service }) => getServicePrices(service)),
+  ];
   const closesAt = preview.openingChangesAt;
 
   function joinQueue() {
     setIsSubmitted(true);
-    if (!serviceId) return;
+    if (!hasService) return;
     mutate(
-      { queueCode: params.queueCode, serviceId, preferredStaffId },
+      {
+        queueCode: params.queueCode,
+        ...splitServiceIds(services.map(({ id }) => id)),
+        preferredStaffId,
+        companions: companions.map(({ request }) => request),
+      },
       { onSuccess: ({ id }) => navigation.replace('Ticket', { ticketId: id }) },
     );
   }
@@ -45,10 +57,17 @@ export function JoinFooter({ preview, params }: JoinFooterProps) {
           message={t('ticket.join.afterClosing', { time: formatBranchTime(closesAt) })}
         />
       )}
+      {hasService && (
+        <Text variant="label" align="center">
+          {describePrices(prices, preview.participating)}
+        </Text>
+      )}
       <SubmitButton
         label={t(isSignedIn ? 'ticket.join.submit' : 'ticket.join.signIn')}
         isLoading={isPending}
-        errorMessage={isSubmitted && !serviceId ? t('ticket.join.serviceRequired') : error?.message}
+        errorMessage={
+          isSubmitted && !hasService ? t('ticket.join.serviceRequired') : error?.message
+        }
         onPress={() => requireSignIn(joinQueue)}
       />
     </>

@@ -24,6 +24,7 @@ export function QueueUnavailableMessage({ preview }: { preview: JoinPreviewRespo
 function describeCause({
   isOpen,
   paused,
+  isFull,
   openingChangesAt,
 }: JoinPreviewResponse): StatusMessageProps {
   if (!isOpen) {
@@ -35,6 +36,7 @@ function describeCause({
     };
   }
   const message = i18n.t('ticket.join.askAtDesk');
+  if (isFull) return { icon: 'people-outline', title: i18n.t('ticket.join.full'), message };
   return paused
     ? { icon: 'pause-outline', title: i18n.t('ticket.join.paused'), message }
     : { icon: 'cut-outline', title: i18n.t('ticket.join.noServices'), message };

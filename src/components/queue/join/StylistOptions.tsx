@@ -1,38 +1,41 @@
 import { useTranslation } from 'react-i18next';
 
+import type { JoinChoices } from './joinChoices';
 import type { JoinPreviewResponse, QuotedWindowResponse } from '../../../api/generated';
-import { joinDetails } from '../../../utils/text';
 import { formatCallWindow } from '../../../utils/tickets';
-import { OptionGroup, PersonOption } from '../../domain/Options';
-import { OptionRow } from '../../ui';
+import { OptionGroup } from '../../domain/Options';
+import { Avatar, OptionRow } from '../../ui';
 
 interface StylistOptionsProps {
+  title: string;
   preview: JoinPreviewResponse;
-  /** Undefined selects any stylist. */
-  selectedId: string | undefined;
-  onSelect: (staffId: string | undefined) => void;
+  choices: JoinChoices;
+  /** Null selects any stylist. */
+  onSelect: (staffId: string | null) => void;
 }
 
-export function StylistOptions({ preview, selectedId, onSelect }: StylistOptionsProps) {
+/** Lists the stylists who do the chosen services, each with the call window that they give. */
+export function StylistOptions({ title, preview, choices, onSelect }: StylistOptionsProps) {
   const { t } = useTranslation();
   const describeWindow = (window: QuotedWindowResponse | null) =>
-    window && t('ticket.likelyCalled', { window: formatCallWindow(window) });
+    window ? t('ticket.join.window', { window: formatCallWindow(window) }) : t('ticket.noWindow');
 
   return (
-    <OptionGroup title={t('ticket.join.stylistHeading')}>
+    <OptionGroup title={title}>
       <OptionRow
         icon="people-outline"
         title={t('ticket.anyStylist')}
         subtitle={describeWindow(preview.callWindow)}
-        isSelected={selectedId === undefined}
-        onPress={() => onSelect(undefined)}
+        isSelected={choices.preferredStaffId === null}
+        onPress={() => onSelect(null)}
       />
-      {preview.stylists.map(({ id, displayName, isOnShift, callWindow }) => (
-        <PersonOption
+      {choices.stylists.map(({ id, displayName, isOnShift, callWindow }) => (
+        <OptionRow
           key={id}
-          name={displayName}
-          detail={joinDetails(!isOnShift && t('ticket.join.offShift'), describeWindow(callWindow))}
-          isSelected={id === selectedId}
+          leading={<Avatar personId={id} name={displayName} />}
+          title={displayName}
+          subtitle={isOnShift ? describeWindow(callWindow) : t('ticket.join.offShift')}
+          isSelected={id === choices.preferredStaffId}
           onPress={() => onSelect(id)}
         />
       ))}

@@ -1,20 +1,36 @@
 import type { JoinPreviewResponse } from '../../../api/generated';
 import type { RootRoutes } from '../../../types/navigation';
+import { doesServices } from '../../../utils/tickets';
 
 export type JoinParams = RootRoutes['JoinQueue'];
+export type JoinChoices = ReturnType<typeof resolveChoices>;
 
-export function isJoinable({ isOpen, paused, services }: JoinPreviewResponse): boolean {
-  return isOpen && !paused && services.length > 0;
+export function isJoinable({ isOpen, paused, isFull, services }: JoinPreviewResponse): boolean {
+  return isOpen && !paused && !isFull && services.length > 0;
 }
 
-/** Preselects a sole service, and drops a choice that `preview` no longer offers. */
-export function resolveChoices(preview: JoinPreviewResponse, params: JoinParams) {
-  const { services, stylists, callWindow } = preview;
-  const service = services.find(({ id }) => id === params.serviceId || services.length === 1);
+/** Preselects a sole service, and drops each choice that `preview` does not offer. */
+export function resolveChoices(
+  preview: JoinPreviewResponse,
+  params: Pick<JoinParams, 'serviceIds' | 'preferredStaffId' | 'companions'>,
+) {
+  const findService = (serviceId: string) => preview.services.filter(({ id }) => id === serviceId);
+  const defaultServices = preview.services.length === 1 ? preview.services : [];
+  const services = params.serviceIds?.flatMap(findService) ?? defaultServices;
+  const stylists = preview.stylists.filter((stylist) => doesServices(stylist, services));
   const stylist = stylists.find(({ id }) => id === params.preferredStaffId);
   return {
-    serviceId: service?.id,
-    preferredStaffId: stylist?.id,
-    callWindow: stylist?.callWindow ?? callWindow,
+    services,
+    stylists,
+    preferredStaffId: stylist?.id ?? null,
+    callWindow: (stylist ?? preview).callWindow,
+    companions: (params.companions ?? []).flatMap((companion) =>
+      findService(companion.serviceId).map((service) => ({ request: companion, service })),
+    ),
   };
+}
+
+/** Returns the two fields in which a request takes the non-empty `serviceIds`. */
+export function splitServiceIds([serviceId = '', ...extraServiceIds]: string[]) {
+  return { serviceId, extraServiceIds };
 }

@@ -7,16 +7,21 @@ import { ConfirmedActionButton } from '../../forms/ConfirmedActionButton';
 export function LeaveQueueButton({ ticket }: { ticket: TicketResponse }) {
   const { t } = useTranslation();
   const cancelTicket = useCancelTicket(ticket.id);
+  const { number, companionName: name } = ticket;
+  const label = name ? t('ticket.leave.companionAction', { name }) : t('ticket.leave.action');
+  const takesCompanions = !name && ticket.partyTickets.some(({ status }) => status !== 'serving');
   return (
     <ConfirmedActionButton
       variant="dangerLink"
-      label={t('ticket.leave.action')}
+      label={label}
       mutation={cancelTicket}
       confirmation={{
-        title: t('ticket.leave.title'),
-        message: t('ticket.leave.message', { number: ticket.number }),
-        confirmLabel: t('ticket.leave.action'),
-        cancelLabel: t('ticket.leave.stay'),
+        title: t('ticket.leave.title', { action: label }),
+        message: t(takesCompanions ? 'ticket.leave.partyMessage' : 'ticket.leave.message', {
+          number,
+        }),
+        confirmLabel: label,
+        cancelLabel: t(name ? 'ticket.leave.companionStay' : 'ticket.leave.stay'),
       }}
     />
   );

@@ -4,8 +4,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
 import { TicketCardFooter } from './TicketCardFooter';
+import { formatHeadline, formatPartyTicket } from './ticketLabels';
 import type { TicketResponse } from '../../../api/generated';
-import { i18n } from '../../../i18n';
 import { createThemedStyles, durations, radii, spacing, useColors } from '../../../theme';
 import { Badge, Column, GradientCard, Row, Text } from '../../ui';
 
@@ -22,12 +22,16 @@ const STATUS_GRADIENTS = {
 export function TicketCard({ ticket }: { ticket: TicketResponse }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { status, number, servingNumbers } = ticket;
-  const isWaiting = status === 'waiting';
+  const { status, number, partyTickets } = ticket;
+  const hasSalonClosed = ticket.noWindowReason === 'salon_closed';
+  const isWaiting = status === 'waiting' && !hasSalonClosed;
 
   return (
     <Animated.View key={status} entering={FadeIn.duration(durations.medium)}>
-      <GradientCard gradient={STATUS_GRADIENTS[status]} style={styles.card}>
+      <GradientCard
+        gradient={hasSalonClosed ? 'inactive' : STATUS_GRADIENTS[status]}
+        style={styles.card}
+      >
         <Column align="center">
           <Text
             role="heading"
@@ -35,17 +39,16 @@ export function TicketCard({ ticket }: { ticket: TicketResponse }) {
             color={isWaiting ? 'onGradientMuted' : 'onPrimary'}
             align="center"
           >
-            {t(`ticket.headline.${status}`)}
+            {hasSalonClosed ? t('ticket.salonClosed') : formatHeadline(ticket)}
           </Text>
           <Text testID="ticket-number" variant="display" color="onPrimary">
             {number}
           </Text>
-          {isWaiting && servingNumbers.length > 0 && (
-            <Badge
-              tone="onGradient"
-              label={t('ticket.nowServing', { numbers: formatNumberList(servingNumbers) })}
-            />
-          )}
+          <Row gap="xs" justify="center" wrap>
+            {partyTickets.map((other) => (
+              <Badge key={other.id} tone="onGradient" label={formatPartyTicket(other)} />
+            ))}
+          </Row>
         </Column>
         <NotchedDivider />
         <TicketCardFooter ticket={ticket} />
@@ -75,13 +78,6 @@ function NotchedDivider() {
       <View style={styles.notch} />
     </Row>
   );
-}
-
-/** Formats [7, 8, 9] as "7, 8 and 9". Hermes lacks `Intl.ListFormat`. */
-function formatNumberList(numbers: number[]): string {
-  const leadingNumbers = numbers.slice(0, -1).join(', ');
-  const lastNumber = String(numbers.at(-1));
-  return leadingNumbers ? i18n.t('ticket.numberList', { leadingNumbers, lastNumber }) : lastNumber;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,15 +1,15 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GradientMetric } from './GradientMetric';
+import { describeOutcome, getCallWindow } from './ticketLabels';
+import { WaitMetrics } from './WaitMetrics';
 import type { TicketResponse } from '../../../api/generated';
 import { useSecondsUntil } from '../../../hooks/common/useServerTime';
-import { i18n } from '../../../i18n';
-import { sizes, type Tone } from '../../../theme';
+import { sizes } from '../../../theme';
 import { assertNever } from '../../../utils/assertNever';
-import { formatBranchTime, formatCountdown } from '../../../utils/dates';
+import { formatCountdown } from '../../../utils/dates';
 import { getCalledStylistName } from '../../../utils/tickets';
-import { Column, InitialsCircle, Row, Text } from '../../ui';
+import { Avatar, Column, Row, Text } from '../../ui';
 
 /** The lower part of `TicketCard`: the wait, the stylist, or how the ticket ended. */
 export function TicketCardFooter({ ticket }: { ticket: TicketResponse }) {
@@ -19,24 +19,22 @@ export function TicketCardFooter({ ticket }: { ticket: TicketResponse }) {
   switch (ticket.status) {
     case 'waiting':
       return (
-        <Row gap="sm" align="flex-start" wrap>
-          <GradientMetric value={ticket.ahead} label={t('ticket.ahead')} />
-          <GradientMetric
-            value={t('common.duration.minutes', { minutes: ticket.etaMin })}
-            label={t('ticket.estimatedWait')}
-          />
-          <GradientMetric value={formatBranchTime(ticket.joinedAt)} label={t('ticket.joined')} />
-        </Row>
+        <WaitMetrics isOnGradient aheadCount={ticket.ahead} callWindow={getCallWindow(ticket)} />
       );
     case 'called':
       return (
-        <StylistRow tone="success" name={name} title={t('ticket.stylistReady', { name })}>
+        <StylistRow ticket={ticket} title={t('ticket.stylistReady', { name })}>
           {ticket.heldUntil && <HoldCountdown heldUntil={ticket.heldUntil} />}
         </StylistRow>
       );
     case 'serving':
       return (
-        <StylistRow tone="accent" name={name} title={t('ticket.withStylist', { name })}>
+        <StylistRow
+          ticket={ticket}
+          title={t(ticket.companionName ? 'ticket.companionWithStylist' : 'ticket.withStylist', {
+            name,
+          })}
+        >
           {t('ticket.outcome.serving')}
         </StylistRow>
       );
@@ -54,14 +52,17 @@ export function TicketCardFooter({ ticket }: { ticket: TicketResponse }) {
 }
 
 function StylistRow({
-  name,
+  ticket,
   title,
-  tone,
   children,
-}: PropsWithChildren<{ name: string; title: string; tone: Tone }>) {
+}: PropsWithChildren<{ ticket: TicketResponse; title: string }>) {
   return (
     <Row>
-      <InitialsCircle name={name} tone={tone} size={sizes.control} />
+      <Avatar
+        personId={ticket.calledStaffId ?? ''}
+        name={getCalledStylistName(ticket)}
+        size={sizes.control}
+      />
       <Column grow>
         <Text variant="section" color="onPrimary">
           {title}
@@ -80,11 +81,4 @@ function HoldCountdown({ heldUntil }: { heldUntil: string }) {
   return seconds > 0
     ? t('ticket.held', { countdown: formatCountdown(seconds) })
     : t('ticket.holdEnded');
-}
-
-function describeOutcome({ status, salonName, removalReason, isExpired }: TicketResponse): string {
-  if (status === 'done') return i18n.t('ticket.outcome.done', { salonName });
-  if (status === 'no_show') return i18n.t('ticket.outcome.no_show');
-  if (removalReason) return i18n.t('ticket.outcome.removed', { reason: removalReason });
-  return i18n.t(isExpired ? 'ticket.outcome.expired' : 'ticket.outcome.left');
 }

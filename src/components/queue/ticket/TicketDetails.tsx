@@ -1,32 +1,43 @@
 import { useTranslation } from 'react-i18next';
 
+import { describePrices } from './ticketLabels';
 import type { TicketResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
-import { formatDuration } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { CATEGORY_ICONS } from '../../domain/categoryIcons';
-import { PricePair } from '../../domain/PricePair';
+import { SalonPhoto } from '../../domain/SalonPhoto';
 import { ListRow, RowGroup } from '../../ui';
 
+/** The ticket's services, the other tickets of its party, and the salon. */
 export function TicketDetails({ ticket }: { ticket: TicketResponse }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { service, salonId, branchId } = ticket;
+  const { salonId, branchId } = ticket;
   const name = ticket.calledStaffName ?? ticket.preferredStaffName;
 
   return (
     <RowGroup>
+      {ticket.services.map((service) => (
+        <ListRow
+          key={service.id}
+          icon={CATEGORY_ICONS[service.category]}
+          title={name ? t('ticket.serviceWith', { service: service.name, name }) : service.name}
+          subtitle={describePrices([service], ticket.participating)}
+        />
+      ))}
+      {ticket.partyTickets.map(({ id, number, status, companionName }) => (
+        <ListRow
+          key={id}
+          icon="people-outline"
+          title={
+            companionName ? t('ticket.companionTitle', { name: companionName }) : t('ticket.title')
+          }
+          subtitle={joinDetails(t('ticket.party.number', { number }), t(`ticket.steps.${status}`))}
+          onPress={() => navigation.push('Ticket', { ticketId: id })}
+        />
+      ))}
       <ListRow
-        icon={CATEGORY_ICONS[service.category]}
-        title={service.name}
-        subtitle={joinDetails(
-          name ? t('ticket.namedStylist', { name }) : t('ticket.anyStylist'),
-          formatDuration(service.durationMin),
-        )}
-        trailing={<PricePair {...service} />}
-      />
-      <ListRow
-        icon="location-outline"
+        leading={<SalonPhoto salonName={ticket.salonName} photoUrl={ticket.coverUrl} />}
         title={joinDetails(ticket.salonName, ticket.branchName)}
         subtitle={ticket.branchAddress}
         onPress={() => navigation.navigate('SalonDetail', { salonId, branchId })}

@@ -9,8 +9,11 @@ import { useDependencies } from '../../../contexts/DependenciesContext';
 import { useStoredValue } from '../../../hooks/common/useStoredValue';
 import { getCalledStylistName } from '../../../utils/tickets';
 
-export function usePlayedReminderId() {
-  return useStoredValue<string>('playedReminderId');
+// A holder and their companions can be called at the same time, and each several times.
+const REMEMBERED_REMINDER_COUNT = 20;
+
+export function usePlayedReminderIds() {
+  return useStoredValue<string[]>('playedReminderIds');
 }
 
 /** Plays each reminder of a called `ticket` once, across reconnects and restarts. */
@@ -19,7 +22,7 @@ export function useVoiceReminder(ticket: TicketResponse) {
   const { haptics, speech } = useDependencies();
   const isFocused = useIsFocused();
   const { isPlaying, playClip, stopClip } = useClipPlayer();
-  const [playedReminderId, setPlayedReminderId] = usePlayedReminderId();
+  const [playedIds = [], setPlayedIds] = usePlayedReminderIds();
   const { number, reminderId, audioUrl } = ticket;
   const callText = t('ticket.reminder.speech', { number, name: getCalledStylistName(ticket) });
 
@@ -38,8 +41,8 @@ export function useVoiceReminder(ticket: TicketResponse) {
   }
 
   const announceCall = useEffectEvent((newReminderId: string) => {
-    if (newReminderId === playedReminderId) return;
-    setPlayedReminderId(newReminderId);
+    if (playedIds.includes(newReminderId)) return;
+    setPlayedIds([...playedIds, newReminderId].slice(-REMEMBERED_REMINDER_COUNT));
     haptics.playFeedback('success');
     AccessibilityInfo.announceForAccessibility(callText);
     playReminder();

@@ -1,0 +1,54 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ConsoleSheet } from './ConsoleSheet';
+import type { ConsoleSheetState } from './consoleSheetState';
+import { QueueToolbar } from './QueueToolbar';
+import { StylistTiles } from './StylistTiles';
+import { useArrivalAlert } from './useArrivalAlert';
+import { WaitingList } from './WaitingList';
+import type { QueueResponse } from '../../../api/generated';
+import { spacing } from '../../../theme';
+import { hideUndoToast } from '../../../utils/toastDisplay';
+import { Column } from '../../ui';
+
+/** The toolbar and the stylists' tiles stay in view. `notices` scroll with the waiting list. */
+export function QueueBoard({ queue, notices }: { queue: QueueResponse; notices: ReactNode }) {
+  const [sheet, setSheet] = useState<ConsoleSheetState | null>(null);
+  const [assignedTicketId, setAssignedTicketId] = useState<string | null>(null);
+  useArrivalAlert(queue.entries);
+  // On another screen, Undo would cover the main action.
+  useFocusEffect(useCallback(() => hideUndoToast, []));
+
+  if (sheet && 'entry' in sheet && !queue.entries.some(({ id }) => id === sheet.entry.id)) {
+    setSheet(null);
+  }
+
+  return (
+    <>
+      <Column gap="md" style={styles.pinned}>
+        <QueueToolbar queue={queue} onOpenSheet={setSheet} />
+        <StylistTiles
+          queue={queue}
+          revealedTicketId={assignedTicketId}
+          onRevealed={() => setAssignedTicketId(null)}
+          onOpenSheet={setSheet}
+        />
+      </Column>
+      <WaitingList queue={queue} notices={notices} onOpenSheet={setSheet} />
+      {sheet && (
+        <ConsoleSheet
+          sheet={sheet}
+          queue={queue}
+          onChange={setSheet}
+          onAssigned={setAssignedTicketId}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinned: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { explainWindow } from './ticketLabels';
+import type { TicketResponse } from '../../../api/generated';
+import { ListRow } from '../../ui';
+
+/** `etaMin`, with what it counts and why the call window differs. */
+export function EstimatedWaitRow({ ticket }: { ticket: TicketResponse }) {
+  const { t } = useTranslation();
+  const basis = ticket.ahead
+    ? t('ticket.estimate.basis', { count: ticket.ahead })
+    : t('ticket.estimate.nobodyAhead');
+  return (
+    <ListRow
+      icon="hourglass-outline"
+      iconTone={ticket.noWindowReason ? 'warning' : 'accent'}
+      title={t('ticket.estimate.title', { minutes: ticket.etaMin })}
+      subtitle={[basis, explainWindow(ticket)].filter(Boolean).join('. ')}
+    />
+  );
+}
