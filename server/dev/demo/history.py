@@ -24,7 +24,7 @@ VISIT_INTERVAL = timedelta(minutes=70)
 
 def create_missing_history(context: DevContext, now: datetime) -> None:
     """Add visits for each of the last HISTORY_DAY_COUNT days after a branch's latest payment."""
-    member_ids = _list_member_ids(context)
+    member_ids = list_member_ids(context)
     today = get_branch_day(now, TIME_ZONE)
     drivers = list_branch_drivers(context, definitions.MAIN_SALON_NAME)
     is_new_day = bool(drivers) and _get_last_paid_day(context, drivers[0].branch_id) != today
@@ -48,32 +48,9 @@ def create_missing_history(context: DevContext, now: datetime) -> None:
 
 def sell_service_cards(context: DevContext) -> None:
     driver = list_branch_drivers(context, definitions.MAIN_SALON_NAME)[0]
-    for index, user_id in enumerate(_list_member_ids(context)[:3]):
+    for index, user_id in enumerate(list_member_ids(context)[:3]):
         _create_visit(context, driver, user_id, context.clock.get_current_time())
         driver.sell_card(user_id, driver.service_ids[2 - index], uses_total=6 + 2 * index)
-
-
-def fill_empty_queues(context: DevContext, now: datetime) -> None:
-    for salon_index, salon_name in enumerate(definitions.BRANCHES_BY_SALON_NAME):
-        for driver in list_branch_drivers(context, salon_name):
-            context.clock.set_time(now)
-            if not driver.get_queue().entries:
-                # A closed or paused branch refuses the walk-in.
-                with suppress(RefusalError):
-                    _fill_queue(
-                        context, driver, ticket_count=(4, 3, 0, 2)[salon_index % 4], now=now
-                    )
-
-
-def _fill_queue(
-    context: DevContext, driver: BranchDriver, ticket_count: int, now: datetime
-) -> None:
-    for index, name in enumerate(random.sample(definitions.WALK_IN_NAMES, ticket_count)):
-        context.clock.set_time(now - timedelta(minutes=4 * (ticket_count - index)))
-        ticket_id = driver.add_walk_in(name, random.choice(driver.service_ids[:3]))
-        if index == 0:
-            driver.call_ticket(ticket_id, driver.get_queue().stylists[-1].id)
-            driver.serve_ticket(ticket_id)
 
 
 def _list_visit_times(day: date, visit_count: int, now: datetime) -> list[datetime]:
@@ -97,7 +74,7 @@ def _create_visit(
 
 
 @read_only
-def _list_member_ids(work: UnitOfWork) -> list[str]:
+def list_member_ids(work: UnitOfWork) -> list[str]:
     names = (definitions.CUSTOMER.display_name, *definitions.MEMBER_NAMES)
     statement = (
         select(User.id).where(User.display_name.in_(names)).order_by(User.id).limit(len(names))

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from dev import databases
 from dev.context import DevContext
-from dev.demo import history, setup
+from dev.demo import history, queues, setup
 
 
 def seed_demo(context: DevContext) -> None:
@@ -16,5 +16,5 @@ def seed_demo(context: DevContext) -> None:
         context.mailer.emails.clear()
         databases.mark_seeded(context.database)
     history.create_missing_history(context, now)
-    history.fill_empty_queues(context, now)
+    queues.fill_empty_queues(context, now)
     context.clock.reset_time()

@@ -9,18 +9,18 @@ from dev.demo import definitions
 from dev.demo.definitions import DEMO_PIN, DemoBranch
 from dev.demo.visits import create_idempotency_key
 from plait.context import AppContext
-from plait.enums import CouponKind
+from plait.enums import CouponKind, ServiceCategory
 from plait.schemas.branches import BranchRequest, OpeningHoursInterval
 from plait.schemas.coupons import CouponRequest
 from plait.schemas.pins import SetPinRequest
 from plait.schemas.salons import ApplicationRequest
 from plait.schemas.services import CreateServiceRequest
-from plait.schemas.staff import InvitationRequest
+from plait.schemas.staff import InvitationRequest, UpdateStaffRequest
 from plait.schemas.users import UpdateProfileRequest
 from plait.services.accounts import auth, users
 from plait.services.coupons import coupons, user_coupons
 from plait.services.operator import approvals
-from plait.services.salons import applications, branches, catalog, invitations, photos, salons
+from plait.services.salons import applications, branches, catalog, invitations, photos, salons, staff
 from plait.services.wallet import pins, topups
 
 COVER_PATHS = sorted((Path(__file__).parent.parent / "covers").glob("*.jpg"))
@@ -180,7 +180,14 @@ def _create_staff(context: AppContext, owner_id: str, salon_id: str, branch_ids:
             context, actor_id=owner_id, salon_id=salon_id, request=request
         )
         user_id = _create_account(context, account.display_name, account.email)
-        invitations.accept_invitation(context, user_id=user_id, invitation_id=invitation.id)
+        stylist = invitations.accept_invitation(
+            context, user_id=user_id, invitation_id=invitation.id
+        )
+        if not is_cashier:
+            changes = UpdateStaffRequest(
+                categories={ServiceCategory.WASH_CUT_BLOWDRY, ServiceCategory.CARE}
+            )
+            staff.update_staff(context, actor_id=owner_id, staff_id=stylist.id, request=changes)
 
 
 def _create_coupon(context: AppContext, owner_id: str, salon_id: str, percent: int) -> str:

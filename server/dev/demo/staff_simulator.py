@@ -6,10 +6,13 @@ from contextlib import suppress
 from threading import Thread
 
 from dev.demo import definitions
+from dev.demo.queues import start_shift
 from dev.demo.visits import BranchDriver, list_branch_drivers
 from plait.context import AppContext
 from plait.enums import TicketStatus
 from plait.errors.base import AppError
+from plait.schemas.queue import QueueEntryResponse
+from plait.services.queue import actions
 
 STEP_INTERVAL_SECONDS = 5
 IDLE_TICKET_COUNT = 3
@@ -31,18 +34,27 @@ def _run_steps(context: AppContext) -> None:
 def perform_next_step(driver: BranchDriver) -> None:
     """Advance the first ticket while an account holder is queued; otherwise refill the queue."""
     queue = driver.get_queue()
-    if all(entry.is_guest for entry in queue.entries):
+    staff_id = queue.stylists[0].id
+    if not queue.stylists[0].is_on_shift:
+        start_shift(driver, staff_id)
+    if all(_is_walk_in(entry) for entry in queue.entries):
         if len(queue.entries) < IDLE_TICKET_COUNT:
             driver.add_walk_in(random.choice(definitions.WALK_IN_NAMES), driver.service_ids[0])
         return
 
     entry = queue.entries[0]
-    staff_id = queue.stylists[0].id
     if entry.status is TicketStatus.WAITING:
         driver.call_ticket(entry.id, staff_id)
-    elif entry.is_guest:
+    elif _is_walk_in(entry):
         driver.pay_at_counter(driver.complete_and_bill_ticket(entry.id, staff_id))
     elif entry.status is TicketStatus.CALLED:
         driver.serve_ticket(entry.id)
+    elif any(other.holder_user_id == entry.holder_user_id for other in queue.entries[1:]):
+        # The party gets one order, after its last ticket.
+        actions.complete_ticket(driver.context, actor_id=driver.owner_id, ticket_id=entry.id)
     else:
         driver.complete_and_bill_ticket(entry.id, staff_id)
+
+
+def _is_walk_in(entry: QueueEntryResponse) -> bool:
+    return entry.is_guest and entry.holder_number is None
