@@ -1,4 +1,4 @@
-"""Brings the demo up to the present: past visits at the main salon, and a queue everywhere."""
+"""Brings the demo up to the present with past visits at the main salon."""
 
 import random
 from contextlib import suppress

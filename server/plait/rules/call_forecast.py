@@ -8,7 +8,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from itertools import cycle
 from random import Random
-from statistics import NormalDist, median
+from statistics import NormalDist, fmean, median, quantiles
 
 from plait.enums import ServiceCategory
 
@@ -27,8 +27,7 @@ OVERRUN_SHARE = 0.15
 
 # Odd, so that one run uses every expected duration unchanged.
 RUN_COUNT = 25
-# The window omits this many runs at each end, and adds the margin.
-OUTLIER_RUN_COUNT = 1
+# The window spans the first to the last decile of the runs, plus this margin on each side.
 WINDOW_MARGIN_MIN = 1
 # The number of distinct rows in the table of duration factors.
 FACTOR_ROW_COUNT = 64
@@ -87,7 +86,7 @@ _RUN_FACTORS = list(zip(*map(_build_duration_factors, range(FACTOR_ROW_COUNT)), 
 
 
 def estimate_duration(listed_min: float, measured_mins: Iterable[float]) -> float:
-    """Move `listed_min` towards the median of the plausible `measured_mins`."""
+    """Move `listed_min` towards the mean of the plausible `measured_mins`."""
     samples = [
         measured_min
         for measured_min in measured_mins
@@ -96,7 +95,7 @@ def estimate_duration(listed_min: float, measured_mins: Iterable[float]) -> floa
     if not samples:
         return listed_min
     sample_weight = len(samples) / (len(samples) + LISTED_DURATION_WEIGHT)
-    return listed_min + sample_weight * (median(samples) - listed_min)
+    return listed_min + sample_weight * (fmean(samples) - listed_min)
 
 
 def estimate_remaining_time(visit: VisitInProgress, factor: float) -> float:
@@ -192,9 +191,9 @@ def _simulate_run(
 
 
 def _build_forecast(ticket: WaitingTicket, run_waits: Sequence[float]) -> CallForecast:
-    waits = sorted(run_waits)
+    deciles = quantiles(run_waits, n=10)
     return CallForecast(
-        wait_min=median(waits),
-        earliest_min=max(ticket.absence_min, waits[OUTLIER_RUN_COUNT] - WINDOW_MARGIN_MIN),
-        latest_min=waits[-1 - OUTLIER_RUN_COUNT] + WINDOW_MARGIN_MIN,
+        wait_min=median(run_waits),
+        earliest_min=max(ticket.absence_min, deciles[0] - WINDOW_MARGIN_MIN),
+        latest_min=deciles[-1] + WINDOW_MARGIN_MIN,
     )
