@@ -8,7 +8,7 @@ import { useAcceptInvitation, useReceivedInvitations } from '../../hooks/queries
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { QueryContent } from '../states/QueryContent';
-import { Badge, Button, Column, GradientCard, SkeletonRows, StatusMessage, Text } from '../ui';
+import { Badge, Button, Card, Column, SkeletonRows, StatusMessage, Text } from '../ui';
 
 export function ReceivedInvitations() {
   const { t } = useTranslation();
@@ -45,29 +45,28 @@ export function ReceivedInvitations() {
 function InvitationCard({ invitation }: { invitation: InvitationResponse }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const acceptance = useAcceptInvitation(invitation.id);
+  const acceptance = useAcceptInvitation(invitation);
   const { salonName, title, isCashier, expiresAt } = invitation;
 
   return (
-    <GradientCard>
+    <Card>
       <Column>
-        <Text color="onGradientMuted">{t('salonSetup.join.invited')}</Text>
-        <Text role="heading" variant="title" color="onPrimary">
+        <Text color="textMuted">{t('salonSetup.join.invited')}</Text>
+        <Text role="heading" variant="title">
           {salonName}
         </Text>
       </Column>
-      <Badge tone="onGradient" label={joinDetails(title, isCashier && t('staff.cashier'))} />
-      <Text variant="secondary" color="onGradientMuted">
+      <Badge tone="accent" label={joinDetails(title, isCashier && t('staff.cashier'))} />
+      <Text variant="secondary">
         {t('staff.invitations.validUntil', { time: formatDateTime(expiresAt) })}
       </Text>
       <Button
-        variant="onGradient"
         label={t('salonSetup.join.accept')}
         aria-label={t('salonSetup.join.acceptLabel', { salonName })}
         disabled={!isOnline}
         isLoading={acceptance.isPending}
         onPress={acceptance.mutate}
       />
-    </GradientCard>
+    </Card>
   );
 }

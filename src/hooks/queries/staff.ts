@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useProfile } from './profile';
 import { type SalonRecordOptions, useSalonRecords } from './salonRecords';
-import type { InvitationRequest, UpdateStaffRequest } from '../../api/generated';
+import type { InvitationRequest, InvitationResponse, UpdateStaffRequest } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 
@@ -56,11 +56,19 @@ export function useReceivedInvitations() {
 }
 
 /** Stays pending until the profile has the new employment. */
-export function useAcceptInvitation(invitationId: string) {
+export function useAcceptInvitation({ id, salonId }: InvitationResponse) {
   const { api } = useDependencies();
   const profile = useProfile();
   return useMutation({
-    mutationFn: () => api.acceptInvitation(invitationId),
+    mutationFn: async () => {
+      try {
+        await api.acceptInvitation(id);
+      } catch (error) {
+        // After a double tap or a lost response, the invitation is already accepted.
+        const { data: user } = await profile.refetch();
+        if (user?.employment?.salonId !== salonId) throw error;
+      }
+    },
     onSuccess: () => profile.refetch(),
     meta: { showsErrorToast: true },
   });

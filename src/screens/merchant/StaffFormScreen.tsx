@@ -8,7 +8,7 @@ import { RecordFormScreen } from '../../components/salon/RecordFormScreen';
 import { RecordLoader } from '../../components/salon/RecordLoader';
 import { StaffAccessFields, staffSchema } from '../../components/salon/staff/StaffAccessFields';
 import { StaffCategoriesField } from '../../components/salon/staff/StaffCategoriesField';
-import { Banner, InitialsCircle, ListRow, RowGroup } from '../../components/ui';
+import { Avatar, Banner, ListRow, RowGroup } from '../../components/ui';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useSalonStaff, useUpdateStaff } from '../../hooks/queries/staff';
 import { showSuccessToast } from '../../services/toasts';
@@ -49,7 +49,7 @@ function StaffForm({ staff }: { staff: StaffResponse }) {
     >
       <RowGroup>
         <ListRow
-          leading={<InitialsCircle name={displayName} tone="primary" />}
+          leading={<Avatar personId={staff.id} name={displayName} />}
           title={displayName}
           subtitle={email}
         />

@@ -52,6 +52,42 @@ it('opens the dashboard when the salon was created but the response was lost', a
   await waitFor(() => expect(getCurrentRoute().name).toBe('Dashboard'));
 });
 
+it('shows no error for an invitation that an earlier request accepted', async () => {
+  const invitation = {
+    id: 'invitation-1',
+    salonId: 'salon-1',
+    salonName: 'Atelier Lune',
+    title: 'Stylist',
+    expiresAt: '2027-01-18T10:00:00Z',
+  };
+  const { server } = await renderApp({
+    route: ['SalonSetup', { mode: 'join' }],
+    replies: {
+      'GET /me/invitations': [invitation],
+      'POST /invitations/invitation-1/accept': createErrorReply(404, 'not_found', 'Not found'),
+    },
+  });
+  await screen.findByText('Atelier Lune');
+  server.replies['GET /me'] = stylistUser;
+
+  await pressButton('Join the team at Atelier Lune');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('QueueConsole'));
+  expect(screen.queryByText('Not found')).toBeNull();
+});
+
+it('marks an invitation whose email was refused', async () => {
+  const invitation = { id: 'invitation-1', email: 'lou@example.com', title: 'Stylist' };
+  await renderAsOwner(['Staff'], {
+    replies: {
+      'GET /salons/salon-1/staff': [],
+      'GET /salons/salon-1/invitations': [{ ...invitation, hasDeliveryFailed: true }],
+    },
+  });
+
+  expect(await screen.findByText('Email not sent')).toBeVisible();
+});
+
 it('asks before discarding changed opening hours', async () => {
   await renderAsOwner(['BranchForm', { branchId: 'branch-1' }], {
     replies: {

@@ -4,7 +4,7 @@ import type { BranchResponse, StaffResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../utils/text';
-import { Badge, InitialsCircle, ListRow } from '../../ui';
+import { Avatar, Badge, ListRow } from '../../ui';
 
 interface StaffRowProps {
   staff: StaffResponse;
@@ -18,7 +18,7 @@ export function StaffRow({ staff, branches }: StaffRowProps) {
   return (
     <ListRow
       leading={
-        <InitialsCircle name={staff.displayName} tone={staff.active ? 'accent' : 'neutral'} />
+        <Avatar personId={staff.id} name={staff.displayName} />
       }
       title={staff.displayName}
       subtitle={joinDetails(staff.title, branches && formatAssignments(staff, branches))}
