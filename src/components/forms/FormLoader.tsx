@@ -14,12 +14,14 @@ interface FormLoaderProps<Data> {
 
 /** Reloads `query` before an edit form opens. If it cannot, the form opens on the cached data. */
 export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>) {
-  const { data, isPaused, refetch } = query;
+  const { data, dataUpdatedAt, isPaused, refetch } = query;
+  const [reloadedAt, setReloadedAt] = useState(Infinity);
   const [isReady, setIsReady] = useState(false);
-  if (isPaused && !isReady) setIsReady(true);
+  // `refetch` resolves before the parent renders its result, so `query` can still be the old one.
+  if (!isReady && (isPaused || dataUpdatedAt >= reloadedAt)) setIsReady(true);
 
   useEffect(() => {
-    void refetch({ cancelRefetch: false }).then(() => setIsReady(true));
+    void refetch({ cancelRefetch: false }).then((result) => setReloadedAt(result.dataUpdatedAt));
   }, [refetch]);
 
   if (isReady && data !== undefined) return children(data);

@@ -2,7 +2,11 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useProfile } from './profile';
 import { type SalonRecordOptions, useSalonRecords } from './salonRecords';
-import type { InvitationRequest, InvitationResponse, UpdateStaffRequest } from '../../api/generated';
+import type {
+  InvitationRequest,
+  InvitationResponse,
+  UpdateStaffRequest,
+} from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 

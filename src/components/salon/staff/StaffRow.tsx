@@ -17,9 +17,7 @@ export function StaffRow({ staff, branches }: StaffRowProps) {
   const navigation = useRootNavigation();
   return (
     <ListRow
-      leading={
-        <Avatar personId={staff.id} name={staff.displayName} />
-      }
+      leading={<Avatar personId={staff.id} name={staff.displayName} />}
       title={staff.displayName}
       subtitle={joinDetails(staff.title, branches && formatAssignments(staff, branches))}
       trailing={
