@@ -8,6 +8,7 @@ import {
   signInByEmail,
 } from './support/actions';
 import {
+  callApi,
   createCustomer,
   createSalon,
   createService,
@@ -88,11 +89,16 @@ test('typing the salon’s code enables Join queue', async ({ openApp }) => {
 });
 
 test('Nearby sorts and filters the salons around the user', async ({ openApp }) => {
-  const createSalonAt = (name, lat) =>
-    createSalon({ name, branch: { city: 'Brest', lat, lng: -4.48 } });
+  const createSalonAt = async (name, lat) => {
+    const salon = await createSalon({ name, branch: { city: 'Brest', lat, lng: -4.48 } });
+    const { owner, branch } = salon;
+    await callApi(owner, `PUT /branches/${branch.id}/shifts/${owner.staffId}`, { isOnShift: true });
+    return salon;
+  };
   await joinQueue(await createSalonAt('Busy', 48.391), await createCustomer());
   await createSalonAt('Idle', 48.394);
   await createService(await createSalonAt('Cheap', 48.399), {
+    name: 'Scalp care',
     category: 'care',
     memberPriceCents: 2000,
   });
