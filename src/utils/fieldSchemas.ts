@@ -18,10 +18,6 @@ export function createRequiredTextSchema(requiredMessage: string, maxLength = 80
   );
 }
 
-export const nameSchema = createRequiredTextSchema(i18n.t('common.validation.required'));
-
-export const shortTextSchema = createRequiredTextSchema(i18n.t('common.validation.required'), 200);
-
 const numericTextSchema = z.string().overwrite(normalizeNumericText);
 
 export const emailSchema = z

@@ -58,7 +58,6 @@ export const common = {
     cancel: 'Keep editing',
   },
   validation: {
-    required: 'Please fill this in.',
     tooLong: 'Use at most {{maxLength}} characters.',
     email: 'Enter an email address like name@example.com.',
     sixDigits: 'Enter the 6-digit code.',
