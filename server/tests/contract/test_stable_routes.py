@@ -56,6 +56,7 @@ IDEMPOTENT_OPERATION_IDS = """
     join_queue add_walk_in create_order issue_service_card pay_order record_counter_payment
     redeem_guest_card refund_order create_topup confirm_counter_topup request_withdrawal
     record_transfer complete_withdrawal merge_guests link_guest
+    start_settlement_run mark_settlement_run_paid reverse_transfer reverse_withdrawal_completion
 """
 
 

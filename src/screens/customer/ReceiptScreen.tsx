@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { OrderResponse } from '../../api/generated';
+import { SupportEmailLink } from '../../components/domain/OperatorLinks';
 import { OrderReceipt } from '../../components/orders/receipt/OrderReceipt';
 import { PaperSkeleton } from '../../components/orders/receipt/Paper';
 import { ShareReceiptButton } from '../../components/orders/receipt/ShareReceiptButton';
@@ -67,6 +68,16 @@ function ReceiptContent({ order, isNewPayment }: { order: OrderResponse; isNewPa
         }
       />
       <SplitOrderLinks order={order} routeName="Receipt" />
+      {order.receiptNumber !== null && (
+        <SupportEmailLink
+          label={t('support.order.label')}
+          subject={t('support.order.subject', {
+            receiptNumber: order.receiptNumber,
+            salonName: order.salonName,
+          })}
+          reference={order.id}
+        />
+      )}
     </>
   );
 }
