@@ -1,17 +1,34 @@
 """Nothing that a salon receives holds a customer's balance, email address or full phone number."""
 
+from dataclasses import replace
+
 import pytest
 
 from plait.models.staff import StaffInvitation
 from plait.models.wallets import Wallet
 from tests.contract.access_policies import POLICIES_BY_OPERATION_ID
 from tests.contract.operations import OPERATIONS
+from tests.contract.preconditions import PRECONDITIONS
 from tests.support.orders import pay_order
 from tests.support.sockets import open_socket
 
 SALON_ACTORS = ("stylist", "cashier", "owner")
+SALON_OPERATION_IDS = [
+    operation_id
+    for operation_id, policy in POLICIES_BY_OPERATION_ID.items()
+    if policy.permitted_actor in SALON_ACTORS or policy.also_permitted == ("stylist",)
+]
+READ_IDS = [name for name in SALON_OPERATION_IDS if OPERATIONS[name].method == "GET"]
+WRITE_IDS = [name for name in SALON_OPERATION_IDS if name not in READ_IDS]
 BALANCE_CENTS = 987_654_321
 PHONE_PREFIX = "+33 7 91 82"
+
+
+@pytest.fixture
+def context(context):
+    """Leave room for a top-up above `BALANCE_CENTS`."""
+    settings = context.settings.model_copy(update={"max_balance_cents": 2 * BALANCE_CENTS})
+    return replace(context, settings=settings)
 
 
 @pytest.fixture
@@ -27,21 +44,26 @@ def private_values(api, factory, scenario):
     return [str(BALANCE_CENTS), f"{BALANCE_CENTS / 100:.2f}", PHONE_PREFIX, customer.email]
 
 
-def list_salon_operations():
-    """Return the operations that staff may call, with those that remove a record last."""
-    operations = [
-        OPERATIONS[operation_id]
-        for operation_id, policy in POLICIES_BY_OPERATION_ID.items()
-        if policy.permitted_actor in SALON_ACTORS or policy.also_permitted == ("stylist",)
-    ]
-    return sorted(operations, key=lambda operation: operation.method == "DELETE")
+def assert_success_without_private_values(api, scenario, private_values, operation_id):
+    response = OPERATIONS[operation_id].send_request(api, scenario, scenario.owner)
+
+    assert response.is_success, (operation_id, response.text)
+    assert [value for value in private_values if value in response.text] == [], operation_id
 
 
-def test_no_response_to_a_salon_holds_a_private_value(api, scenario, private_values):
-    for operation in list_salon_operations():
-        text = operation.send_request(api, scenario, scenario.owner).text
+def test_salon_read_succeeds_without_a_private_value(api, scenario, private_values):
+    for operation_id in READ_IDS:
+        assert_success_without_private_values(api, scenario, private_values, operation_id)
 
-        assert [value for value in private_values if value in text] == [], operation.id
+
+@pytest.mark.parametrize("operation_id", WRITE_IDS)
+def test_salon_write_succeeds_without_a_private_value(
+    api, factory, scenario, private_values, operation_id
+):
+    for prepare_scenario in PRECONDITIONS.get(operation_id, []):
+        prepare_scenario(factory, scenario)
+
+    assert_success_without_private_values(api, scenario, private_values, operation_id)
 
 
 @pytest.mark.parametrize("id_field", ["ticketId", "branchId", "orderId"])
