@@ -145,7 +145,6 @@ module.exports = {
   extra: {
     apiClientHash: hashApiClient(),
     apiUrl,
-    currencyCode: env.CURRENCY_CODE || 'EUR',
     privacyPolicyUrl: readUrlSetting('PRIVACY_POLICY_URL', ''),
     yandexMapsApiKey: env.YANDEX_MAPS_API_KEY || '',
     yandexMapsBaseUrl: env.YANDEX_MAPS_BASE_URL || '',

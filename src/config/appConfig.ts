@@ -4,7 +4,6 @@ import Constants from 'expo-constants';
 interface ExtraConfig {
   apiClientHash: string;
   apiUrl: string;
-  currencyCode: string;
   privacyPolicyUrl: string;
   yandexMapsApiKey: string;
   yandexMapsBaseUrl: string;

@@ -2,6 +2,7 @@ import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-q
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
+import { CurrencySetting } from './CurrencySetting';
 import { setSocketQueryDefaults } from './invalidation';
 import { createQueryClient } from './queryCache';
 import { RealtimeClient } from './RealtimeClient';
@@ -25,6 +26,7 @@ export interface Dependencies extends PlatformAdapters {
   queryClient: QueryClient;
   savedRoutes: SavedRoutes;
   serverClock: ServerClock;
+  currencySetting: CurrencySetting;
   storedValues: StoredValues;
   deviceState: StoreApi<DeviceState>;
 }
@@ -52,9 +54,14 @@ export function createDependencies(adapters: PlatformAdapters): Dependencies {
   });
 
   const serverClock = new ServerClock();
+  const currencySetting = new CurrencySetting(storage, () =>
+    api.getPublicSettings({ client: unauthenticatedClient }),
+  );
   const httpClient = createHttpClient({ ...httpOptions, tokenSource: session });
-  httpClient.interceptors.response.use((response) => {
+  httpClient.interceptors.response.use(async (response) => {
     serverClock.updateOffset(response.headers.date);
+    // Any response can hold amounts, which a screen formats as soon as it arrives.
+    await currencySetting.ensureCurrency();
     return response;
   });
   setDefaultClient(httpClient);
@@ -72,6 +79,7 @@ export function createDependencies(adapters: PlatformAdapters): Dependencies {
     queryClient,
     savedRoutes: new SavedRoutes(storage),
     serverClock,
+    currencySetting,
     storedValues: createStoredValues(storage),
     deviceState: createStore<DeviceState>(() => ({})),
   };

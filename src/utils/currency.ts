@@ -1,10 +1,16 @@
 import { normalizeNumericText } from './text';
-import { appConfig } from '../config/appConfig';
+// Until the server's currency is known, an amount has no symbol rather than a wrong one.
+let currencyFormat = new Intl.NumberFormat('en', { minimumFractionDigits: 2 });
+let currencyCode = '';
 
-const currencyFormat = new Intl.NumberFormat('en', {
-  style: 'currency',
-  currency: appConfig.currencyCode,
-});
+export function setCurrencyCode(code: string): void {
+  currencyFormat = new Intl.NumberFormat('en', { style: 'currency', currency: code });
+  currencyCode = code;
+}
+
+export function getCurrencyCode(): string {
+  return currencyCode;
+}
 
 /** Formats 6000 as "€60.00" and -6000 as "−€60.00". */
 export function formatMoney(cents: number): string {

@@ -49,12 +49,10 @@ export const amountCentsSchema = z
     return z.NEVER;
   })
   .pipe(
-    z
-      .number()
-      .max(
-        MAX_PRICE_CENTS,
+    z.number().max(MAX_PRICE_CENTS, {
+      error: () =>
         i18n.t('common.validation.amountTooLarge', { maximum: formatMoney(MAX_PRICE_CENTS) }),
-      ),
+    }),
   );
 
 export function createIntegerSchema(minimum: number, maximum: number) {

@@ -15,6 +15,7 @@ import { createFakePush } from '../fakes/push';
 /** Returns fake `PlatformAdapters`, signed in as `user` unless it is null, plus their fake servers. */
 export function createFakeAdapters({ user = customerUser, replies = {}, ...overrides } = {}) {
   const server = new FakeHttpServer({
+    'GET /settings': { currencyCode: 'EUR' },
     'GET /me': user,
     'GET /me/idempotency-key': { isCommitted: false },
     ...replies,

@@ -1,4 +1,4 @@
-import { formatSignedMoney, parseAmount } from '../../src/utils/currency';
+import { formatSignedMoney, parseAmount, setCurrencyCode } from '../../src/utils/currency';
 
 it.each([
   ['80', 8000],
@@ -23,5 +23,7 @@ it.each([
   [-172450, '−€1,724.50'],
   [0, '€0.00'],
 ])('formats %i cents as %s', (cents, expected) => {
+  setCurrencyCode('EUR');
+
   expect(formatSignedMoney(cents)).toBe(expected);
 });

@@ -5,7 +5,7 @@ import {
   useController,
 } from 'react-hook-form';
 
-import { appConfig } from '../../config/appConfig';
+import { getCurrencyCode } from '../../utils/currency';
 import { Text, TextField, type TextFieldProps } from '../ui';
 
 export interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
@@ -37,7 +37,7 @@ export function FormTextField<Input extends FieldValues, Output>({
 
 /** A decimal field followed by its `unit`, which defaults to the currency code. */
 export function FormAmountField<Input extends FieldValues, Output>({
-  unit = appConfig.currencyCode,
+  unit = getCurrencyCode(),
   ...fieldProps
 }: FormTextFieldProps<Input, Output> & { unit?: string }) {
   return (

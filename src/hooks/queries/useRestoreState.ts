@@ -30,6 +30,7 @@ async function restoreState(dependencies: Dependencies): Promise<void> {
   await Promise.all([
     session.restoreCredentials(),
     savedRoutes.restoreRoutes(),
+    dependencies.currencySetting.restoreCurrency(),
     restoreStoredValues(storedValues, storage),
   ]);
   await startCachePersistence(queryClient, storage, session);
