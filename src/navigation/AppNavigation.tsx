@@ -21,7 +21,7 @@ export function AppNavigation() {
   const { background } = useColors();
   const profile = useProfile();
   const userId = useUserId();
-  const isSignInPending = userId === null && savedRoutes.hasRoutes();
+  const isSignInPending = userId === null && savedRoutes.isSignInPending();
   const signOutCount = useStore(session.state, (state) => state.signOutCount);
   const [isReady, setIsReady] = useState(false);
   useJoinLinks(isReady);

@@ -10,7 +10,7 @@ export type RouteStack = PartialState<NavigationState>['routes'];
 
 const entrySchema = z.object({
   // React Navigation itself drops the names that this version of the app does not define.
-  routes: z.array(z.looseObject({ name: z.string() })).min(1),
+  routes: z.array(z.looseObject({ name: z.string() })).min(1).optional(),
   forcedSignOut: z.object({ userId: z.string(), message: z.string() }).optional(),
 });
 
@@ -25,8 +25,14 @@ export class SavedRoutes {
     this.entry = entrySchema.safeParse(JSON.parse(json ?? 'null')).data ?? null;
   }
 
-  hasRoutes(): boolean {
+  isSignInPending(): boolean {
     return this.entry !== null;
+  }
+
+  /** Makes `isSignInPending` true until `clearRoutes`, also when no routes were saved. */
+  markSignInPending(): void {
+    this.entry ??= {};
+    void this.storage.setItem(STORAGE_KEY, JSON.stringify(this.entry));
   }
 
   /** The routes of a forced sign-out are returned only for the user who was signed out. */

@@ -36,7 +36,8 @@ def private_values(api, factory, scenario):
     customer = scenario.customer
     api.patch(customer, "/me", {"phone": f"{PHONE_PREFIX} 01 42"}).raise_for_status()
     order = factory.create_order(scenario.salon, customer)
-    factory.update_row(Wallet, customer.id, balance_cents=BALANCE_CENTS + order.total_cents)
+    balance_cents = BALANCE_CENTS + order.member_total_cents
+    factory.update_row(Wallet, customer.id, balance_cents=balance_cents)
     pay_order(api, customer, order.id).raise_for_status()
     # An owner sees the addresses that they typed into invitations.
     scenario.values["email"] = "maya@example.com"

@@ -17,7 +17,7 @@ def assert_deletion_blocked(api, account, expected_reason, pin=PIN):
     assert delete_account(api, account, pin).json()["details"] == {"reason": expected_reason}
 
 
-def create_pending_refund(api, factory, salon, customer):
+def refund_past_credit_limit(api, factory, salon, customer):
     """Refund a payment of 60.00 that the operator has paid out to a salon without credit."""
     order = factory.create_order(salon, customer)
     pay_order(api, customer, order.id)

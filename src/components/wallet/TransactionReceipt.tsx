@@ -1,13 +1,16 @@
+import { StyleSheet } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
 import type { TransactionStatus } from '../../api/generated';
+import { durations, sizes, spacing } from '../../theme';
 import { formatMoney } from '../../utils/currency';
-import { ResultCard } from '../domain/ResultCard';
 import { SummaryRow } from '../domain/SummaryRow';
-import { type IconName, RowGroup } from '../ui';
+import { Column, IconCircle, type IconName, RowGroup, Text } from '../ui';
 
 const STATUS_APPEARANCES = {
-  succeeded: { gradient: 'called', icon: 'checkmark' },
-  pending: { gradient: 'card', icon: 'time-outline' },
-  failed: { gradient: 'inactive', icon: 'close' },
+  succeeded: { tone: 'success', icon: 'checkmark' },
+  pending: { tone: 'warning', icon: 'time-outline' },
+  failed: { tone: 'neutral', icon: 'close' },
 } as const;
 
 interface TransactionReceiptProps {
@@ -28,21 +31,32 @@ export function TransactionReceipt({
   message,
   details,
 }: TransactionReceiptProps) {
-  const { gradient } = STATUS_APPEARANCES[status];
   return (
-    <>
-      <ResultCard
-        gradient={gradient}
-        icon={icon}
-        title={title}
-        amount={formatMoney(Math.abs(amountCents))}
-        caption={message}
-      />
-      <RowGroup>
-        {details.map(
-          ({ label, value }) => value && <SummaryRow key={label} label={label} value={value} />,
-        )}
-      </RowGroup>
-    </>
+    <RowGroup>
+      <Column accessible align="center" gap="sm" style={styles.result}>
+        {/* The key replays the animation when the result changes. */}
+        <Animated.View key={icon} entering={ZoomIn.delay(durations.short).springify()}>
+          <IconCircle icon={icon} tone={STATUS_APPEARANCES[status].tone} size={sizes.header} />
+        </Animated.View>
+        <Column>
+          <Text variant="section" align="center">
+            {title}
+          </Text>
+          <Text variant="amount" align="center">
+            {formatMoney(Math.abs(amountCents))}
+          </Text>
+          <Text color="textMuted" align="center">
+            {message}
+          </Text>
+        </Column>
+      </Column>
+      {details.map(
+        ({ label, value }) => value && <SummaryRow key={label} label={label} value={value} />,
+      )}
+    </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  result: { paddingVertical: spacing.xxl },
+});

@@ -5,6 +5,9 @@ import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
 
+// The customer is waiting at the counter, so a lost socket event must not delay the result.
+const PENDING_POLL_INTERVAL_MS = 10_000;
+
 function getTopupQueryKey(topupId: string) {
   return ['topup', topupId];
 }
@@ -15,6 +18,7 @@ export function useTopup(topupId: string) {
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: getTopupQueryKey(topupId),
     queryFn: () => api.getTopup(topupId),
+    refetchInterval: ({ state }) => state.data?.status === 'pending' && PENDING_POLL_INTERVAL_MS,
   });
 }
 

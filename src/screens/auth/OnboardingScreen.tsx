@@ -84,7 +84,7 @@ export function OnboardingScreen() {
   );
 }
 
-/** Both buttons sign out. With saved routes the app then opens Sign-in, and otherwise Home. */
+/** Both buttons sign out. The app then opens Sign-in if that is still pending, or else Home. */
 function OnboardingHeader() {
   const { t } = useTranslation();
   const { savedRoutes } = useDependencies();

@@ -33,6 +33,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
       if (!codeRecipient) {
         await sendCode.mutateAsync(values.email);
         setCodeRecipient(values.email);
+        savedRoutes.markSignInPending();
         return;
       }
       const user = await signIn.mutateAsync(values);

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply } from '../../fakes/FakeHttpServer';
 import { salonDetail, welcomeCoupon } from '../../support/discovery';
 import {
+  advanceTime,
   fillField,
   getCurrentRoute,
   pressButton,

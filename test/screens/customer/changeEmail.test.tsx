@@ -42,7 +42,7 @@ it('asks for no PIN when the account has none', async () => {
 
   await submitEmailAndCode();
 
-  expect(await screen.findByText('Your email address is changed.')).toBeVisible();
+  expect(await screen.findByText('Your email address is changed.')).toBeOnTheScreen();
 });
 
 it('closes the PIN sheet and shows invalid_code in the form', async () => {

@@ -46,7 +46,7 @@ it('asks only for confirmation when the account has no PIN', async () => {
   await pressButton('Delete my account');
   await userEvent.press(screen.getAllByRole('button', { name: 'Delete my account' }).at(-1));
 
-  expect(await screen.findByText('Your account has been deleted.')).toBeVisible();
+  expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
 });
 
 it('sends the PIN and the amount that it showed', async () => {
@@ -95,5 +95,5 @@ it('confirms a deletion whose response was lost', async () => {
 
   await deleteWithPin();
 
-  expect(await screen.findByText('Your account has been deleted.')).toBeVisible();
+  expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
 });

@@ -178,7 +178,7 @@ describe('PIN entry', () => {
 
     await enterPin('046810046810');
 
-    expect(await screen.findByText('Your payment password is set.')).toBeVisible();
+    expect(await screen.findByText('Your payment password is set.')).toBeOnTheScreen();
   });
 
   it('refuses one repeated digit', async () => {

@@ -6,7 +6,7 @@ from plait.enums import TransactionStatus, TransactionType
 from plait.models.wallets import Transaction, Wallet, Withdrawal
 from plait.services.accounts import auth
 from plait.services.ledger.verification import find_ledger_mismatches
-from tests.support.accounts import assert_deletion_blocked, create_pending_refund, delete_account
+from tests.support.accounts import assert_deletion_blocked, refund_past_credit_limit, delete_account
 from tests.support.factory import PIN, WRONG_PIN
 from tests.support.orders import pay_order, refund_order
 from tests.support.wallet import request_withdrawal
@@ -126,7 +126,7 @@ def test_nothing_is_refunded_to_a_deleted_wallet(api, factory, salon):
 
 def test_pending_order_refund_is_withdrawn_with_the_balance(api, database, factory, salon):
     customer = factory.create_customer(balance_cents=7000)
-    create_pending_refund(api, factory, salon, customer)
+    refund_past_credit_limit(api, factory, salon, customer)
     preview = api.get(customer, "/me/deletion").json()
 
     delete_account(api, customer, expectedAmountCents=preview["withdrawalCents"])

@@ -3,7 +3,7 @@ import pytest
 from plait.models.imports import MemberImport
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount
-from tests.support.accounts import assert_deletion_blocked, create_pending_refund, delete_account
+from tests.support.accounts import assert_deletion_blocked, refund_past_credit_limit, delete_account
 from tests.support.orders import issue_card, refund_order
 from tests.support.reports import sell_card
 from tests.support.salons import remove_branch
@@ -69,7 +69,7 @@ def test_card_of_a_deleted_account_does_not_block_the_owner(api, factory, salon,
 
 
 def test_pending_refund_blocks_the_owner(api, factory, salon):
-    create_pending_refund(api, factory, salon, factory.create_customer(balance_cents=6000))
+    refund_past_credit_limit(api, factory, salon, factory.create_customer(balance_cents=6000))
     remove_branch(api, salon)
 
     assert_deletion_blocked(api, salon.owner, "pending_salon_refund")
