@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from plait.routes.dependencies import HASHING_SLOT, AppContextDep, CurrentUser, IpAddress
+from plait.routes.dependencies import HASHING_THREAD, AppContextDep, CurrentUser, IpAddress
 from plait.schemas.account import DeleteAccountRequest, DeletionPreviewResponse
 from plait.schemas.auth import ChangeEmailRequest, EmailChangeCodeRequest
 from plait.schemas.users import UserResponse
@@ -22,7 +22,7 @@ def send_email_change_code(
     )
 
 
-@router.put("/me/email", dependencies=[HASHING_SLOT])
+@router.put("/me/email", dependencies=[HASHING_THREAD])
 def change_own_email(
     request: ChangeEmailRequest, user: CurrentUser, ip_address: IpAddress, context: AppContextDep
 ) -> UserResponse:
@@ -36,7 +36,7 @@ def preview_account_deletion(user: CurrentUser, context: AppContextDep) -> Delet
     return account_deletion.preview_deletion(context, user_id=user.id)
 
 
-@router.post("/me/deletion", status_code=204, dependencies=[HASHING_SLOT])
+@router.post("/me/deletion", status_code=204, dependencies=[HASHING_THREAD])
 def delete_account(
     request: DeleteAccountRequest, user: CurrentUser, context: AppContextDep
 ) -> None:

@@ -93,7 +93,7 @@ async def add_pool_thread() -> AsyncIterator[None]:
 
 # For routes that hash a PIN. Such a request blocks its thread while it waits for a hashing slot, so
 # it adds one to the pool and takes none from other routes. Further requests wait without a thread.
-HASHING_SLOT = Depends(add_pool_thread, scope="function", max_concurrency=MAX_HASHING_THREADS)
+HASHING_THREAD = Depends(add_pool_thread, scope="function", max_concurrency=MAX_HASHING_THREADS)
 # The same for routes that wait for the file decoder.
 DECODING_SLOT = Depends(add_pool_thread, scope="function", max_concurrency=MAX_DECODING_THREADS)
 

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from plait.routes.dependencies import HASHING_SLOT, AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.routes.dependencies import HASHING_THREAD, AppContextDep, CurrentUser, IdempotencyKeyDep
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.checkout import (
     CreateOrderRequest,
@@ -141,7 +141,7 @@ def list_payment_options(
     return payment_options.list_payment_options(context, user_id=user.id, order_id=order_id)
 
 
-@router.post("/orders/{order_id}/pay", dependencies=[HASHING_SLOT])
+@router.post("/orders/{order_id}/pay", dependencies=[HASHING_THREAD])
 def pay_order(
     order_id: str,
     request: PayOrderRequest,

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import (
-    HASHING_SLOT,
+    HASHING_THREAD,
     AppContextDep,
     CurrentUser,
     IpAddress,
@@ -13,7 +13,7 @@ from plait.services.wallet import pin_verification, pins
 router = APIRouter()
 
 
-@router.put("/wallet/pin", status_code=204, dependencies=[HASHING_SLOT])
+@router.put("/wallet/pin", status_code=204, dependencies=[HASHING_THREAD])
 def set_pin(
     request: SetPinRequest,
     key: OptionalIdempotencyKeyDep,
@@ -23,7 +23,7 @@ def set_pin(
     pins.set_pin(context, key, user_id=user.id, request=request)
 
 
-@router.post("/wallet/pin/verify", status_code=204, dependencies=[HASHING_SLOT])
+@router.post("/wallet/pin/verify", status_code=204, dependencies=[HASHING_THREAD])
 def verify_pin(request: PinConfirmationRequest, user: CurrentUser, context: AppContextDep) -> None:
     pin_verification.verify_pin(context, user_id=user.id, pin=request.pin)
 
@@ -33,7 +33,7 @@ def send_pin_reset_code(user: CurrentUser, ip_address: IpAddress, context: AppCo
     pins.send_reset_code(context, user_id=user.id, ip_address=ip_address)
 
 
-@router.post("/wallet/pin/reset", status_code=204, dependencies=[HASHING_SLOT])
+@router.post("/wallet/pin/reset", status_code=204, dependencies=[HASHING_THREAD])
 def reset_pin(
     request: ResetPinRequest,
     key: OptionalIdempotencyKeyDep,

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from plait.routes.dependencies import HASHING_SLOT, AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.routes.dependencies import HASHING_THREAD, AppContextDep, CurrentUser, IdempotencyKeyDep
 from plait.schemas.base import Page
 from plait.schemas.wallet import (
     WalletEntryResponse,
@@ -29,7 +29,7 @@ def list_wallet_entries(
     return wallet_history.list_entries(context, user_id=user.id, query=query)
 
 
-@router.post("/wallet/refund-requests", dependencies=[HASHING_SLOT])
+@router.post("/wallet/refund-requests", dependencies=[HASHING_THREAD])
 def request_withdrawal(
     request: WithdrawalRequest,
     key: IdempotencyKeyDep,

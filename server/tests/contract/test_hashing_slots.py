@@ -4,7 +4,7 @@ from threading import Barrier, Event
 from fastapi.routing import APIRoute
 
 from plait.routes import ROUTERS
-from plait.routes.dependencies import HASHING_SLOT
+from plait.routes.dependencies import HASHING_THREAD
 from plait.services.common.channels import get_access_channel
 from tests.support.accounts import delete_account
 from tests.support.factory import PIN
@@ -19,7 +19,7 @@ def accepts_pin(route):
 
 
 def test_exactly_the_routes_that_accept_a_pin_get_a_thread_of_their_own():
-    limited_names = {route.name for route in ROUTES if HASHING_SLOT in route.dependencies}
+    limited_names = {route.name for route in ROUTES if HASHING_THREAD in route.dependencies}
 
     assert "pay_order" in limited_names
     assert limited_names == {route.name for route in ROUTES if accepts_pin(route)}

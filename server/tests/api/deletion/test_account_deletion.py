@@ -6,7 +6,7 @@ from plait.enums import TransactionStatus, TransactionType
 from plait.models.wallets import Transaction, Wallet, Withdrawal
 from plait.services.accounts import auth
 from plait.services.ledger.verification import find_ledger_mismatches
-from tests.support.accounts import assert_deletion_blocked, refund_past_credit_limit, delete_account
+from tests.support.accounts import assert_deletion_blocked, delete_account, refund_past_credit_limit
 from tests.support.factory import PIN, WRONG_PIN
 from tests.support.orders import pay_order, refund_order
 from tests.support.wallet import request_withdrawal

@@ -3,7 +3,7 @@ import pytest
 from plait.models.imports import MemberImport
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount
-from tests.support.accounts import assert_deletion_blocked, refund_past_credit_limit, delete_account
+from tests.support.accounts import assert_deletion_blocked, delete_account, refund_past_credit_limit
 from tests.support.orders import issue_card, refund_order
 from tests.support.reports import sell_card
 from tests.support.salons import remove_branch
