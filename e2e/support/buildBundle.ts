@@ -1,10 +1,13 @@
-import { APP_URL } from './environment';
+import { writeFile } from 'node:fs/promises';
 
-/** Requests the bundle once, so that no test's timeout includes the first build. */
+import { APP_URL, BUNDLE_PATH } from './environment';
+
+/** Saves the bundle once, because Metro takes seconds to serialize it for each request. */
 export default async function buildBundle() {
   const html = await (await fetch(APP_URL)).text();
   const [, bundlePath] = /<script src="([^"]+)"/.exec(html);
   const response = await fetch(APP_URL + bundlePath);
   const body = await response.text();
   if (!response.ok) throw new Error(`The bundle failed to build: ${body.slice(0, 2000)}`);
+  await writeFile(BUNDLE_PATH, body);
 }

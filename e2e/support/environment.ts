@@ -8,6 +8,7 @@ export const API_PORT = Number(process.env.E2E_PORT || 8100);
 export const COUNTER_API_PORT = API_PORT + 1;
 export const APP_PORT = API_PORT + 2;
 export const APP_URL = `http://localhost:${APP_PORT}`;
+export const BUNDLE_PATH = 'dev/.expo/e2e-bundle.js';
 
 /** A test tagged `@counter` runs against the server that has no stand-in gateway or operator. */
 export function getApiUrl() {

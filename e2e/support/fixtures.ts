@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { APP_URL, getApiUrl, LAUNCH_OPTIONS } from './environment';
+import { APP_URL, BUNDLE_PATH, getApiUrl, LAUNCH_OPTIONS } from './environment';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -35,6 +35,7 @@ export const test = base.extend({
       });
       resources.unshift(context);
       await blockExternalRequests(context);
+      await context.route(/\/index\.ts\.bundle\?/, (route) => route.fulfill({ path: BUNDLE_PATH }));
       await seedTabStorage(context, account);
 
       const page = await context.newPage();
