@@ -30,7 +30,7 @@ export function MemberCard({ member }: { member: MemberResponse }) {
       <Row wrap gap="sm">
         {member.isGuest && <Badge tone="neutral" label={t('members.guest')} />}
         <Badge
-          label={t(member.isGuest ? 'members.detail.guestSince' : 'members.detail.memberSince', {
+          label={t('members.detail.memberSince', {
             month: formatDate(member.joinedAt, 'MMM yyyy'),
           })}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatMemberDetails } from './memberText';
 import type { MemberSummaryResponse } from '../../api/generated';
 import { joinDetails } from '../../utils/text';
-import { Avatar, Badge, Icon, ListRow, Row } from '../ui';
+import { Avatar, Badge, ListRow } from '../ui';
 
 interface MemberRowProps {
   member: MemberSummaryResponse;
@@ -21,12 +21,7 @@ export function MemberRow({ member, onPress }: MemberRowProps) {
         formatMemberDetails(member),
         isPossibleDuplicate && t('members.possibleDuplicate'),
       )}
-      trailing={
-        <Row gap="xs">
-          {isGuest && <Badge tone="neutral" label={t('members.guest')} />}
-          <Icon name="chevron-forward" color="text" />
-        </Row>
-      }
+      trailing={isGuest && <Badge tone="neutral" label={t('members.guest')} />}
       onPress={onPress}
     />
   );

@@ -1,6 +1,5 @@
 export const members = {
   guest: 'No app',
-  accountHolder: 'Member',
   visitedOn: 'visited {{date}}',
   possibleDuplicate: 'possible duplicate',
   search: {
@@ -24,7 +23,6 @@ export const members = {
     noPhone: 'No phone number',
     title: 'Member',
     edit: 'Edit',
-    guestSince: 'Guest since {{month}}',
     memberSince: 'Member since {{month}}',
     lastVisit: 'Last visit {{date}}',
     newOrder: 'New bill',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ImportPreviewResponse } from '../../../api/generated';
-import { Banner } from '../../ui';
+import { Banner, Card, Column, Icon, type IconName, Row, Text } from '../../ui';
 
 export function ImportNotices({
   preview: { columns, possibleDuplicateCount, unreadablePhoneCount, cardDifferenceCount },
@@ -30,24 +30,6 @@ export function ImportNotices({
           )}
         />
       )}
-      {ignoredHeaders.length > 0 && (
-        <Banner
-          icon="eye-off-outline"
-          message={t('imports.preview.ignored', { headers: ignoredHeaders.join(', ') })}
-        />
-      )}
-      {possibleDuplicateCount > 0 && (
-        <Banner
-          icon="git-merge-outline"
-          message={t('imports.preview.duplicates', { count: possibleDuplicateCount })}
-        />
-      )}
-      {unreadablePhoneCount > 0 && (
-        <Banner
-          icon="call-outline"
-          message={t('imports.preview.unreadablePhones', { count: unreadablePhoneCount })}
-        />
-      )}
       {cardDifferenceCount > 0 && (
         <Banner
           tone="warning"
@@ -55,6 +37,39 @@ export function ImportNotices({
           message={t('imports.preview.differences', { count: cardDifferenceCount })}
         />
       )}
+      {ignoredHeaders.length + possibleDuplicateCount + unreadablePhoneCount > 0 && (
+        <Card>
+          {ignoredHeaders.length > 0 && (
+            <Notice
+              icon="eye-off-outline"
+              message={t('imports.preview.ignored', { headers: ignoredHeaders.join(', ') })}
+            />
+          )}
+          {possibleDuplicateCount > 0 && (
+            <Notice
+              icon="git-merge-outline"
+              message={t('imports.preview.duplicates', { count: possibleDuplicateCount })}
+            />
+          )}
+          {unreadablePhoneCount > 0 && (
+            <Notice
+              icon="call-outline"
+              message={t('imports.preview.unreadablePhones', { count: unreadablePhoneCount })}
+            />
+          )}
+        </Card>
+      )}
     </>
+  );
+}
+
+function Notice({ icon, message }: { icon: IconName; message: string }) {
+  return (
+    <Row align="flex-start">
+      <Icon name={icon} color="accent" />
+      <Column grow>
+        <Text variant="secondary">{message}</Text>
+      </Column>
+    </Row>
   );
 }
