@@ -3,8 +3,10 @@
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 
+import structlog
 from sqlalchemy import select
 
+from plait.context import AppContext
 from plait.enums import SettlementKind
 from plait.models.settlement import SettlementEntry, SettlementRun, SettlementRunItem
 from plait.rules.ibans import format_iban
@@ -15,8 +17,17 @@ from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.settlement.run_queries import build_remittance_text, load_items
 
 
+def send_statement_emails(context: AppContext, run_id: str) -> None:
+    """Background task."""
+    try:
+        _send_emails(context, run_id)
+    except Exception:
+        # The executor would store the exception in a future that no caller reads.
+        structlog.get_logger().exception("statement_emails_failed", run_id=run_id)
+
+
 @transactional
-def send_statement_emails(work: UnitOfWork, run_id: str) -> None:
+def _send_emails(work: UnitOfWork, run_id: str) -> None:
     run = work.get_row(SettlementRun, run_id)
     items = load_items(work, run_id)
     totals_by_salon_id = _sum_period_entries(work, run, items)
