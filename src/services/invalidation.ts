@@ -14,13 +14,13 @@ const RESOURCE_QUERIES: Record<Resource, string[]> = {
   service_cards: ['myServiceCards', 'paymentOptions'],
   coupons: ['ownCoupons', 'paymentOptions'],
   salon: ['profile'],
-  branches: ['branches'],
+  branches: ['branches', 'calendar'],
   services: ['salonServices'],
   staff: ['salonStaff', 'sentInvitations', 'branches'],
   salon_orders: ['salonOrders', 'checkoutOverview'],
 };
 
-/** No write is sent from these queries' screens, and each reloads when its screen is focused. */
+/** No write is sent from these queries' screens, so each reloads when it is shown again. */
 const FOCUS_ONLY_QUERIES = [
   'cities',
   'dashboard',
@@ -28,6 +28,7 @@ const FOCUS_ONLY_QUERIES = [
   'members',
   'nearbySalons',
   'nearestSalon',
+  'publicSettings',
   'setupProgress',
   'timeZones',
 ];

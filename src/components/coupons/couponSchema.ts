@@ -10,9 +10,9 @@ import {
   createIntegerSchema,
   createRequiredTextSchema,
 } from '../../utils/fieldSchemas';
+import { MAX_ISSUE_LIMIT } from '../../config/generatedLimits';
 
 const MAX_DISCOUNT_PERCENT = 90;
-const MAX_ISSUE_LIMIT = 1_000_000;
 const DEFAULT_VALIDITY_DAYS = 30;
 
 const commonFields = {

@@ -16,8 +16,9 @@ import {
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { Text } from '../ui';
+import { MAX_NOTE_LENGTH } from '../../config/generatedLimits';
 
-const noteFormSchema = z.object({ note: createTextSchema(500) });
+const noteFormSchema = z.object({ note: createTextSchema(MAX_NOTE_LENGTH) });
 const guestFormSchema = noteFormSchema.extend({
   displayName: createRequiredTextSchema(i18n.t('members.form.nameRequired')),
   phone: optionalPhoneSchema,

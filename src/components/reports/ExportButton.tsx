@@ -26,7 +26,7 @@ export function ExportButton({ request }: { request: ExportRequest }) {
       icon="share-outline"
       variant="tinted"
       label={t('reports.export.button')}
-      onPress={() => shareExport.mutate(request)}
+      onPress={() => shareExport.runAction(request)}
     />
   );
 }

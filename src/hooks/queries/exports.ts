@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
 
 import type { ExportTransactionsParams } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
+import { useAction } from '../common/useAction';
 import { XLSX_MEDIA_TYPE } from '../../types/files';
 import type { DateRange } from '../../utils/dateRanges';
 
@@ -53,11 +53,8 @@ export function useExportRequests() {
 /** Downloads an XLSX file and opens the share sheet with it, under the server's file name. */
 export function useShareExport() {
   const { fileSharer } = useDependencies();
-  return useMutation({
-    mutationFn: async (requestExport: ExportRequest) => {
+  return useAction(async (requestExport: ExportRequest) => {
       const { name, content } = (await requestExport(XLSX_REQUEST_OPTIONS)) as ExportedFile;
       await fileSharer.shareXlsx(name, content);
-    },
-    meta: { showsErrorToast: true },
   });
 }

@@ -40,8 +40,8 @@ export function useImportFile() {
 export function useShareImportTemplate() {
   const { api } = useDependencies();
   const { salonId } = useEmployment();
-  const { mutate, isPending } = useShareExport();
-  const shareTemplate = () => mutate((options) => api.getImportTemplate(salonId, options));
+  const { runAction, isPending } = useShareExport();
+  const shareTemplate = () => runAction((options) => api.getImportTemplate(salonId, options));
   return { shareTemplate, isPending };
 }
 

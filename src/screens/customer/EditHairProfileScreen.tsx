@@ -12,6 +12,7 @@ import { useHairProfile, useSaveHairProfile } from '../../hooks/queries/hairProf
 import { i18n } from '../../i18n';
 import { showSuccessToast } from '../../services/toasts';
 import { createTextSchema } from '../../utils/fieldSchemas';
+import { MAX_NOTE_LENGTH } from '../../config/generatedLimits';
 
 const CHOICE_FIELDS = [
   { name: 'length', values: Object.values(HairLength) },
@@ -21,7 +22,7 @@ const CHOICE_FIELDS = [
 const hairProfileSchema = z.object({
   length: z.enum(HairLength, i18n.t('account.hairProfile.choiceRequired')),
   scalp: z.enum(ScalpType, i18n.t('account.hairProfile.choiceRequired')),
-  notes: createTextSchema(500),
+  notes: createTextSchema(MAX_NOTE_LENGTH),
 });
 
 export function EditHairProfileScreen() {

@@ -49,7 +49,7 @@ function OpenRunActions({ run }: { run: SettlementRunResponse }) {
           icon="share-outline"
           label={t('operator.run.export')}
           isLoading={shareExport.isPending}
-          onPress={() => shareExport.mutate((options) => api.exportPaymentList(run.id, options))}
+          onPress={() => shareExport.runAction((options) => api.exportPaymentList(run.id, options))}
         />
       )}
       <ConfirmedActionButton
