@@ -59,7 +59,7 @@ PRECONDITIONS = {
     "seat_ticket": [requeue_ticket],
     "waive_ticket_charge": [complete_ticket],
     "refund_order": [pay_at_counter],
-    "remove_branch": [complete_ticket, pay_at_counter],
+    "remove_branch": [mark_no_show, pay_at_counter],
     "preview_counter_topup": [make_topup_pending],
     "confirm_counter_topup": [make_topup_pending],
     "redeem_guest_card": [create_guest_order_and_card],
