@@ -103,7 +103,6 @@ class UnbilledTicketResponse(DraftTicket):
     """`earlierDay` is the ticket's branch day, unless that is the current one."""
 
     status: TicketStatus
-    is_guest: bool
     earlier_day: date | None
     service_id: str
     service_name: str

@@ -46,6 +46,7 @@ class MemberResponse(MemberSummaryResponse):
     coupons: list[UserCouponResponse]
     possible_duplicates: list[MemberSummaryResponse]
     can_transfer: bool
+    can_issue_card: bool
     can_delete: bool
     correctable_card_ids: list[str]
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { formatMemberPhone } from './memberText';
 import type { MemberResponse } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
-import { useIsCashierFor } from '../../hooks/queries/profile';
 import { sizes } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { Avatar, Badge, Button, Card, Column, ListRow, Row, RowGroup, Text } from '../ui';
@@ -11,7 +10,6 @@ import { Avatar, Badge, Button, Card, Column, ListRow, Row, RowGroup, Text } fro
 export function MemberCard({ member }: { member: MemberResponse }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const isCashier = useIsCashierFor(member.userId);
   const { userId, displayName, lastVisitAt } = member;
 
   return (
@@ -46,7 +44,7 @@ export function MemberCard({ member }: { member: MemberResponse }) {
           label={t('members.detail.newOrder')}
           onPress={() => navigation.navigate('NewOrder', { userId })}
         />
-        {isCashier && (
+        {member.canIssueCard && (
           <Button
             grow
             isCompact

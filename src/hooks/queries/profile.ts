@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 
 import type { UpdateProfileRequest, UserResponse } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
-import { useEmployment } from '../../contexts/EmploymentContext';
 import type { Api } from '../../services/createDependencies';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 
@@ -32,11 +31,4 @@ export function useUpdateProfile() {
     mutationFn: (request: UpdateProfileRequest) => api.updateProfile(request),
     onSuccess: (user) => queryClient.setQueryData(getProfileQueryOptions(api).queryKey, user),
   });
-}
-
-/** True for the owner, and for a cashier unless `customerId` is their own account. */
-export function useIsCashierFor(customerId: string): boolean {
-  const { isOwner, isCashier } = useEmployment();
-  const isOwnAccount = useUserId() === customerId;
-  return isOwner || (isCashier && !isOwnAccount);
 }

@@ -75,7 +75,7 @@ export const checkout = {
   },
   source: {
     title: 'Coupon or service card',
-    detail: 'Their phone opens with your choice, and they confirm it.',
+    detail: 'They confirm your choice on their phone.',
     chosenOnPhone: 'They choose on their phone',
     none: 'They have none for this salon',
     letThemChoose: 'Let them choose',

@@ -79,7 +79,7 @@ export const orders = {
     usesLeft: 'Left on the card now',
     refund: 'Refund',
     pendingRefund:
-      'A refund of {{amount}} is on its way to the Plait balance. It’s waiting for approval.',
+      'A refund of {{amount}} is on its way to the Plait balance. It’s waiting for {{operatorName}}.',
     declinedRefund: 'A refund of {{amount}} wasn’t approved: “{{reason}}”',
     share: 'Print or share',
     sharePdf: 'Share as PDF',

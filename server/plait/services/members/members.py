@@ -5,7 +5,7 @@ from typing import Any
 
 from sqlalchemy import select
 
-from plait.enums import OrderStatus
+from plait.enums import OrderKind, OrderStatus
 from plait.errors.base import NotFoundError
 from plait.models.members import Member
 from plait.models.orders import Order, ServiceCard
@@ -19,7 +19,7 @@ from plait.services.common.salon_dates import load_salon_date
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 from plait.services.coupons import user_coupons
 from plait.services.members import search
-from plait.services.orders import service_cards
+from plait.services.orders import permissions, service_cards
 
 
 @read_only
@@ -83,7 +83,7 @@ def publish_guest_change(work: UnitOfWork, guest_id: str) -> None:
 
 def can_transfer_cards(work: UnitOfWork, staff: Staff, cards: list[ServiceCard]) -> bool:
     """Only a cashier or the owner may move a usable card to another guest or an account."""
-    if staff.is_owner or staff.is_cashier:
+    if staff.is_cashier:
         return True
     local_date = load_salon_date(work, staff.salon_id)
     return all(card.get_status(local_date) is not ServiceCardStatus.ACTIVE for card in cards)
@@ -100,6 +100,7 @@ def build_member_response(work: UnitOfWork, staff: Staff, member: Member) -> Mem
         coupons=user_coupons.list_coupon_responses(work, member.user_id, member.salon_id),
         possible_duplicates=duplicates,
         can_transfer=not member.has_account and can_transfer_cards(work, staff, cards),
+        can_issue_card=permissions.can_take_payment(staff, OrderKind.CARD_SALE, member.user_id),
         can_delete=not member.has_account and staff.is_owner,
         correctable_card_ids=[card.id for card in cards if staff.is_owner and card.is_correctable],
     )

@@ -127,7 +127,6 @@ def _build_unbilled_ticket(ticket: QueueTicket, *, is_today: bool) -> UnbilledTi
         status=ticket.status,
         user_id=ticket.user_id,
         customer_name=ticket.user.display_name,
-        is_guest=ticket.user.is_guest,
         earlier_day=None if is_today else ticket.branch_day,
         service_id=ticket.service_id,
         service_name=lines[0].name,

@@ -144,3 +144,15 @@ def test_free_card_is_audited_with_its_visits_and_listed_price(api, factory, sal
         600_000,
     )
     assert (line["listedPriceCents"], line["priceCents"]) == (600_000, 0)
+
+
+def test_can_issue_card_needs_a_cashier_and_another_customer(api, factory, salon, member):
+    stylist, cashier = factory.create_staff(salon), factory.create_staff(salon, is_cashier=True)
+    factory.create_member(salon, cashier)
+
+    flags = [
+        api.get(staff, f"/salons/{salon.id}/members/{customer.id}").json()["canIssueCard"]
+        for staff, customer in [(cashier, member), (stylist, member), (cashier, cashier)]
+    ]
+
+    assert flags == [True, False, False]

@@ -50,16 +50,18 @@ export function CounterButtons({
         <Text variant="secondary">{t('checkout.counter.total')}</Text>
         <Text variant="section">{formatOptionalMoney(totalCents)}</Text>
       </Column>
-      {Object.values(CounterMethod).map((method) => (
-        <ToolbarButton
-          key={method}
-          variant={isMainAction ? 'primary' : 'secondary'}
-          icon={SOURCE_ICONS[method]}
-          label={t(`common.counterMethod.${method}`)}
-          disabled={disabled || totalCents === undefined || mutation.isPending}
-          onPress={() => selectMethod(method)}
-        />
-      ))}
+      <Row gap="sm" style={styles.buttons}>
+        {Object.values(CounterMethod).map((method) => (
+          <ToolbarButton
+            key={method}
+            variant={isMainAction ? 'primary' : 'secondary'}
+            icon={SOURCE_ICONS[method]}
+            label={t(`common.counterMethod.${method}`)}
+            disabled={disabled || totalCents === undefined || mutation.isPending}
+            onPress={() => selectMethod(method)}
+          />
+        ))}
+      </Row>
       {selectedMethod && totalCents !== undefined && (
         <CounterPaymentSheet
           method={selectedMethod}
@@ -119,4 +121,5 @@ function CounterPaymentSheet({
 
 const styles = StyleSheet.create({
   total: { minWidth: MIN_TOTAL_WIDTH },
+  buttons: { flexGrow: 1, flexShrink: 1 },
 });

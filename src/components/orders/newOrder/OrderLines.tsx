@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ProductLineSheet } from './ProductLineSheet';
 import { ServiceLineSheet } from './ServiceLineSheet';
@@ -73,13 +74,18 @@ function LineRow({ form: { draft, tickets, quoteQuery }, line, prices, onPress }
         service?.isFromPrice && line.priceCents === null && t('checkout.line.startingPrice'),
       )}
       trailing={
-        <Row gap="xs">
+        <Row gap="xs" style={styles.trailing}>
           {prices && <PricePair {...prices} isStandardOnly={draft.isGuest || !line.serviceId} />}
           {quoteQuery.isLoading && <Skeleton width={sizes.control} height={spacing.lg} />}
-          <Icon name="chevron-forward" color="textMuted" />
+          <Icon name="chevron-forward" color="textMuted" size={sizes.iconSmall} />
         </Row>
       }
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a three-digit price beside the name on a 320 dp screen.
+  trailing: { marginRight: -spacing.xs },
+});

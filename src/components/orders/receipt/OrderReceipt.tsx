@@ -9,8 +9,9 @@ import {
   listRefundRows,
   listTotalRows,
 } from './receiptContent';
-import type { OrderResponse } from '../../../api/generated';
+import type { OrderRefundResponse, OrderResponse } from '../../../api/generated';
 import { useSuccessFeedback } from '../../../hooks/device/useSuccessFeedback';
+import { useOperatorName } from '../../../hooks/queries/settings';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/currency';
 import { Badge, Banner, Column, IconCircle, Text } from '../../ui';
@@ -50,14 +51,15 @@ export function OrderReceipt({
 }: OrderReceiptProps) {
   const { t } = useTranslation();
   const amount = formatOrderAmount(order);
+  const latestRefund = order.refunds.at(-1);
   const refundRows = listRefundRows(order);
   useSuccessFeedback(isNewPayment, t('orders.receipt.announcement', { amount }));
 
   return (
     <>
-      <RefundBanner order={order} />
+      {latestRefund && <RefundBanner refund={latestRefund} />}
       <Paper>
-        <Column align="center" gap="xs" style={styles.status}>
+        <Column align="center" gap="xs" style={styles.section}>
           <IconCircle {...STATUS_APPEARANCES[order.status]} />
           <Text variant="amount" align="center">
             {amount}
@@ -71,6 +73,11 @@ export function OrderReceipt({
         <PaperRows rows={listLineRows(order)} />
         <PaperRows rows={listTotalRows(order)} />
         {refundRows.length > 0 && <PaperRows rows={refundRows} />}
+        {order.branchAddress && (
+          <Text variant="secondary" align="center" style={styles.section}>
+            {order.branchAddress}
+          </Text>
+        )}
       </Paper>
     </>
   );
@@ -81,12 +88,16 @@ function StatusBadge({ order }: { order: OrderResponse }) {
   return <Badge tone={STATUS_APPEARANCES[order.status].tone} label={formatOrderStatus(order)} />;
 }
 
-/** Explains the latest refund, unless it is completed. */
-function RefundBanner({ order }: { order: OrderResponse }) {
+/** Explains a refund that is pending or declined. */
+function RefundBanner({ refund }: { refund: OrderRefundResponse }) {
   const { t } = useTranslation();
-  const refund = order.refunds.at(-1);
-  if (!refund || refund.status === 'completed') return null;
-  const values = { amount: formatMoney(refund.amountCents), reason: refund.declineReason ?? '' };
+  const operatorName = useOperatorName();
+  if (refund.status === 'completed') return null;
+  const values = {
+    amount: formatMoney(refund.amountCents),
+    reason: refund.declineReason ?? '',
+    operatorName,
+  };
   return (
     <Banner
       tone="warning"
@@ -97,5 +108,5 @@ function RefundBanner({ order }: { order: OrderResponse }) {
 }
 
 const styles = StyleSheet.create({
-  status: { paddingVertical: spacing.md },
+  section: { paddingVertical: spacing.md },
 });

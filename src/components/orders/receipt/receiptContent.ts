@@ -38,7 +38,10 @@ export function formatPaymentCaption({
 }
 
 export function listLineRows(order: OrderResponse): ReceiptRow[] {
-  const rows = order.lines.map((line) => buildLineRow(order, line));
+  const tipLine = order.lines.find(({ kind }) => kind === 'tip');
+  const rows = order.lines
+    .filter((line) => line !== tipLine)
+    .map((line) => buildLineRow(order, line));
   const [firstLine] = order.lines;
   if (order.couponTitle) {
     rows.push({
@@ -52,6 +55,7 @@ export function listLineRows(order: OrderResponse): ReceiptRow[] {
     const label = i18n.t('orders.cardVisits', { count: 1 });
     rows.push({ variant: 'deduction', label, value: formatMoney(-firstLine.memberPriceCents) });
   }
+  if (tipLine) rows.push(buildLineRow(order, tipLine));
   return rows;
 }
 
