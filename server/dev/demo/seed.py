@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from dev import databases
 from dev.context import DevContext
-from dev.demo import history, queues, setup
+from dev.demo import accounting, history, queues, setup
 
 
 def seed_demo(context: DevContext) -> None:
@@ -12,9 +12,11 @@ def seed_demo(context: DevContext) -> None:
         print("Creating the demo data. This takes about half a minute, once.", flush=True)
         context.clock.set_time(now - timedelta(days=history.HISTORY_DAY_COUNT + 1))
         setup.create_accounts_and_salons(context)
+        accounting.set_price_list_and_tax(context)
         history.sell_service_cards(context)
         context.mailer.emails.clear()
         databases.mark_seeded(context.database)
     history.create_missing_history(context, now)
+    accounting.close_past_days(context, now)
     queues.fill_empty_queues(context, now)
     context.clock.reset_time()

@@ -20,7 +20,15 @@ from plait.schemas.users import UpdateProfileRequest
 from plait.services.accounts import auth, users
 from plait.services.coupons import coupons, user_coupons
 from plait.services.operator import approvals
-from plait.services.salons import applications, branches, catalog, invitations, photos, salons, staff
+from plait.services.salons import (
+    applications,
+    branches,
+    catalog,
+    invitations,
+    photos,
+    salons,
+    staff,
+)
 from plait.services.wallet import pins, topups
 
 COVER_PATHS = sorted((Path(__file__).parent.parent / "covers").glob("*.jpg"))
