@@ -80,8 +80,8 @@ test('the exported statement is an XLSX file named after the salon', async ({ op
 
 async function openDayClose(openApp, account) {
   const page = await openApp(account);
-  await openTab(page, 'Me');
-  await pressRow(page, 'Day close');
+  await openTab(page, 'Checkout');
+  await pressButton(page, 'Day close');
   return page;
 }
 

@@ -16,7 +16,7 @@ test('taking a top-up', { tag: '@counter' }, async ({ openApp }) => {
   await page.context().grantPermissions(['camera']);
   await openCounterTopup(page);
   await submitTopupCode(page, largeTopup.code);
-  await captureAfterText(page, /credit limit/, 'counter/refused');
+  await captureAfterText(page, /more than the salon can still take/, 'counter/refused');
   await submitTopupCode(page, topup.code);
   await captureAfterText(page, 'Take payment', 'counter/review');
   await pressButton(page, 'Confirm €100.00 by bank card');

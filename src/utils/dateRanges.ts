@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { convertToWallClock, formatDate, formatIsoDate } from './dates';
+import { formatDate, formatIsoDate } from './dates';
 
 /** Inclusive branch days as 'yyyy-MM-dd'. An omitted bound leaves that end open. */
 export interface DateRange {
@@ -46,9 +46,4 @@ export function formatDateRange({ fromDate, toDate }: Required<DateRange>): stri
 
 function getMonthStart(isoDate: string): string {
   return formatIsoDate(startOfMonth(parseISO(isoDate)));
-}
-
-export function getBranchDay(instant: number, timeZone?: string): string {
-  const time = convertToWallClock(new Date(instant), timeZone);
-  return shiftDate(formatIsoDate(time), time.getHours() < 4 ? -1 : 0);
 }

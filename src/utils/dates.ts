@@ -24,7 +24,7 @@ export function formatDateTime(instant: string | number, timeZone?: string): str
 }
 
 /** Returns a `Date` whose local fields are those that `instant` has in `timeZone`. */
-export function convertToWallClock(instant: Date, timeZone: string | undefined): Date {
+function convertToWallClock(instant: Date, timeZone: string | undefined): Date {
   if (!timeZone) return instant;
   try {
     const parts = new Intl.DateTimeFormat('en-GB', {

@@ -18,7 +18,7 @@ class SalonSuspendedError(RefusalError):
 
 class TopupCreditLimitError(RefusalError):
     code = "credit_limit_exceeded"
-    message = "This top-up would take the salon past its credit limit. Don’t take the money."
+    message = "This top-up is more than the salon can still take. Don’t take the money."
 
 
 class RefundCreditLimitError(RefusalError):

@@ -54,7 +54,7 @@ export function useExportRequests() {
 export function useShareExport() {
   const { fileSharer } = useDependencies();
   return useAction(async (requestExport: ExportRequest) => {
-      const { name, content } = (await requestExport(XLSX_REQUEST_OPTIONS)) as ExportedFile;
-      await fileSharer.shareXlsx(name, content);
+    const { name, content } = (await requestExport(XLSX_REQUEST_OPTIONS)) as ExportedFile;
+    await fileSharer.shareXlsx(name, content);
   });
 }

@@ -61,9 +61,13 @@ export function useCalendar(branchId?: string): { today: string; timeZone: strin
       return Math.max(endTime - serverClock.getCurrentTime(), MIN_REFETCH_INTERVAL_MS);
     },
   });
-  // Used until the first response.
-  const [phoneDate] = useState(() => formatIsoDate(new Date()));
-  return { today: calendar?.branchDay ?? phoneDate, timeZone: calendar?.timeZone };
+  const [mountTime] = useState(() => serverClock.getCurrentTime());
+  // Until the response arrives, the phone's date replaces a missing or outdated stored calendar.
+  const isCurrent = calendar && Date.parse(calendar.branchDayEndsAt) > mountTime;
+  return {
+    today: isCurrent ? calendar.branchDay : formatIsoDate(new Date(mountTime)),
+    timeZone: calendar?.timeZone,
+  };
 }
 
 /** A list's branch id, or undefined for all. It follows the branch switcher until it is set. */

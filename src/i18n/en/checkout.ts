@@ -133,15 +133,4 @@ export const checkout = {
     confirm: 'Refund {{amount}}',
     done: '{{amount}} refunded',
   },
-  transactions: {
-    title: 'Transactions',
-    source: 'Payment source',
-    allSources: 'All sources',
-    emptyTitle: 'No transactions yet',
-    emptyMessage: 'Each paid bill and card sale will appear here.',
-    openCheckout: 'Go to Checkout',
-    noResultsTitle: 'Nothing matches',
-    noResultsMessage: 'Try other dates or another payment source.',
-    clearFilters: 'Clear filters',
-  },
 } as const;

@@ -61,7 +61,6 @@ export const reports = {
   },
   transactions: {
     title: 'Transactions',
-    summary: 'Payments, refunds and top-ups',
     total: 'Total taken',
     afterRefunds: 'After {{amount}} of refunds',
     paidBy: {

@@ -20,22 +20,6 @@ export function MerchantMeScreen() {
       <ProfileCard jobTitle={employment.title} />
       <GroupHeading title={t('account.groups.work')} />
       <RowGroup>
-        {employment.isCashier && (
-          <ListRow
-            icon="cash-outline"
-            title={t('reports.dayClose.title')}
-            subtitle={t('reports.dayClose.summary')}
-            onPress={() => navigation.navigate('DayClose')}
-          />
-        )}
-        {employment.isCashier && (
-          <ListRow
-            icon="receipt-outline"
-            title={t('reports.transactions.title')}
-            subtitle={t('reports.transactions.summary')}
-            onPress={() => navigation.navigate('Transactions')}
-          />
-        )}
         <ListRow
           icon="trending-up-outline"
           title={t('reports.ownMetrics.title')}

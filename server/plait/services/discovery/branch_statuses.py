@@ -1,24 +1,10 @@
 from collections.abc import Sequence
 
-from plait.models.salons import Branch
 from plait.rules.branch_time import get_local_date
 from plait.rules.queue_snapshot import QueueSnapshot
 from plait.schemas.discovery import BranchStatusResponse
 from plait.services.common.unit_of_work import UnitOfWork
 from plait.services.queue.snapshots import QueueBranch, load_snapshots
-
-PUBLIC_BRANCH_COLUMNS = (
-    Branch.id,
-    Branch.name,
-    Branch.lat,
-    Branch.lng,
-    Branch.photo_keys,
-    Branch.time_zone,
-    Branch.hours,
-    Branch.closed_dates,
-    Branch.paused,
-    Branch.avg_service_min,
-)
 
 
 def load_branch_statuses(

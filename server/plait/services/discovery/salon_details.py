@@ -3,13 +3,13 @@
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from plait.enums import ServiceCategory
 from plait.errors.base import NotFoundError
 from plait.models.coupons import Coupon
-from plait.models.salons import Branch, Salon
+from plait.models.salons import Branch
 from plait.models.settlement import SalonAccount
 from plait.rules.coupon_issuance import ISSUABLE_STATUSES, MAX_CURRENT_COUPONS, get_coupon_status
 from plait.rules.topups import MIN_TOPUP_CENTS
@@ -21,19 +21,17 @@ from plait.schemas.discovery import (
     SalonDetailResponse,
 )
 from plait.schemas.photos import build_photo_url
-from plait.services.common.unit_of_work import ColumnRow, UnitOfWork, read_only
-from plait.services.discovery.branch_statuses import PUBLIC_BRANCH_COLUMNS, load_branch_statuses
+from plait.services.common.unit_of_work import UnitOfWork, read_only
+from plait.services.discovery.branch_statuses import load_branch_statuses
 from plait.services.salons import catalog
 
-_SELECT_SALON_WITH_BRANCHES = (
-    select(*PUBLIC_BRANCH_COLUMNS, Branch.address, Branch.city, Branch.phone)
-    .add_columns(exists().where(Coupon.salon_id == Salon.id, Coupon.active).label("has_coupons"))
-    .outerjoin_from(Salon, Branch, (Branch.salon_id == Salon.id) & Branch.active)
-    .where(Salon.id == bindparam("salon_id"))
+_SELECT_ACTIVE_BRANCHES = (
+    select(Branch)
+    .where(Branch.salon_id == bindparam("salon_id"), Branch.active)
     .order_by(Branch.id)
 )
 _SELECT_UNEXPIRED_COUPONS = (
-    select(Coupon.__table__)
+    select(Coupon)
     .where(Coupon.salon_id == bindparam("salon_id"), Coupon.valid_to >= bindparam("local_date"))
     .where(Coupon.active)
     .order_by(Coupon.valid_to, Coupon.id)
@@ -55,8 +53,7 @@ def get_salon_detail(
         participating=account.salon.participating,
         takes_topups=account.available_credit_cents >= MIN_TOPUP_CENTS,
     )
-    rows = work.fetch_rows(_SELECT_SALON_WITH_BRANCHES, {"salon_id": salon_id})
-    branches = [row for row in rows if row.id is not None]
+    branches = work.session.scalars(_SELECT_ACTIVE_BRANCHES, {"salon_id": salon_id}).all()
     branch = _load_selected_branch(work, branches, branch_id)
     services = catalog.load_price_list(work, salon_id, branch.id if branch else None)
     return SalonDetailResponse(
@@ -70,12 +67,12 @@ def get_salon_detail(
         services=sorted(
             services, key=lambda service: list(ServiceCategory).index(service.category)
         ),
-        coupons=_load_offers(work, salon, branch) if rows[0].has_coupons else [],
+        coupons=_load_offers(work, salon, branch),
     )
 
 
 def _load_selected_branch(
-    work: UnitOfWork, branches: Sequence[ColumnRow], branch_id: str | None
+    work: UnitOfWork, branches: Sequence[Branch], branch_id: str | None
 ) -> PublicBranchResponse | None:
     branch = next((row for row in branches if branch_id in (None, row.id)), None)
     if branch is None:
@@ -101,7 +98,7 @@ def _load_offers(
     if branch is None or not salon.participating:
         return []
     local_date = branch.status.local_date
-    coupons = work.fetch_rows(
+    coupons = work.session.scalars(
         _SELECT_UNEXPIRED_COUPONS, {"salon_id": salon.id, "local_date": local_date}
     )
     return [

@@ -1,5 +1,5 @@
 from plait.enums import SettlementKind
-from plait.rules.branch_time import convert_to_local_time
+from plait.rules.branch_time import convert_to_local_time, get_branch_day
 from plait.rules.spreadsheets import Cell, Spreadsheet, convert_to_units
 from plait.schemas.settlement import SettlementPeriod
 from plait.services.common import access
@@ -45,7 +45,7 @@ def export_settlement_statement(
         rows.append(
             [
                 convert_to_local_time(line.created_at, time_zone),
-                _KIND_LABELS[line.kind],
+                "Reversal" if line.is_reversal else _KIND_LABELS[line.kind],
                 convert_to_units(line.amount_cents),
                 convert_to_units(owed_cents),
                 f"Reference {line.reference}" if line.reference else line.customer_name,
@@ -53,5 +53,7 @@ def export_settlement_statement(
                 line.order_id,
             ]
         )
-    name_parts = (owner.salon.name, "statement", period.from_date, period.to_date)
+    to_date = period.to_date or get_branch_day(work.now, time_zone)
+    first_day = get_branch_day(lines[-1].created_at, time_zone) if lines else to_date
+    name_parts = (owner.salon.name, "statement", period.from_date or first_day, to_date)
     return Spreadsheet(name_parts, _SETTLEMENT_STATEMENT_HEADER, rows)

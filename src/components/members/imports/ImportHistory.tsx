@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { describeUndo, formatGuestsAndCards, UndoImportButton } from './UndoImportButton';
 import type { ImportResponse } from '../../../api/generated';
 import { useImports } from '../../../hooks/queries/imports';
+import { useCalendar } from '../../../hooks/queries/selectedBranch';
 import { i18n } from '../../../i18n';
 import { formatDateTime } from '../../../utils/dates';
 import { Banner, Button, GroupHeading, ListRow, RowGroup } from '../../ui';
@@ -10,6 +11,7 @@ import { Banner, Button, GroupHeading, ListRow, RowGroup } from '../../ui';
 /** Renders nothing while it loads, because most salons have no earlier import. */
 export function ImportHistory() {
   const { t } = useTranslation();
+  const { timeZone } = useCalendar();
   const importsQuery = useImports();
   const memberImports = importsQuery.data ?? [];
 
@@ -23,7 +25,7 @@ export function ImportHistory() {
               <ListRow
                 key={memberImport.id}
                 title={memberImport.fileName}
-                subtitle={`${formatDateTime(memberImport.updatedAt)}\n${describeImport(memberImport)}`}
+                subtitle={`${formatDateTime(memberImport.updatedAt, timeZone)}\n${describeImport(memberImport)}`}
                 trailing={
                   memberImport.canUndo && (
                     <UndoImportButton memberImport={memberImport} label={t('imports.undo.short')} />

@@ -43,6 +43,20 @@ export function CheckoutOverview({ branchId }: { branchId: string }) {
           />
         )}
       </Row>
+      {isCashier && (
+        <Row wrap gap="sm">
+          <ToolbarButton
+            icon="receipt-outline"
+            label={t('reports.transactions.title')}
+            onPress={() => navigation.navigate('Transactions')}
+          />
+          <ToolbarButton
+            icon="calculator-outline"
+            label={t('reports.dayClose.title')}
+            onPress={() => navigation.navigate('DayClose')}
+          />
+        </Row>
+      )}
       {overviewQuery.isLoading && <SkeletonRows rowCount={1} />}
       {overviewQuery.error && <StaleDataBanner query={overviewQuery} />}
       {overview && <UnbilledTickets tickets={overview.tickets} />}
