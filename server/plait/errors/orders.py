@@ -144,6 +144,11 @@ class TicketNotServedError(RefusalError):
     message = "This customer hasn’t been served."
 
 
+class TicketLeftQueueError(RefusalError):
+    code = "ticket_left_queue"
+    message = "{customer_name} has left the queue. Take them off this bill under Add a ticket."
+
+
 class OpenOrderLimitError(RefusalError):
     code = "open_order_limit"
     message = "This customer already has {limit} unpaid bills here. Settle or cancel one first."

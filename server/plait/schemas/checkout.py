@@ -38,7 +38,7 @@ class OrderLineRequest(ApiModel):
 
 
 class QuoteOrderRequest(ApiModel):
-    """`ticketId` must be a ticket of `userId`. `ticketIds` may be anyone's at the branch.
+    """`ticketId` must be held by `userId`. `ticketIds` may be anyone's at the branch.
 
     Without either, an order with a service gets the customer's unbilled ticket of the branch day.
     """

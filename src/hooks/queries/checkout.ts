@@ -66,10 +66,8 @@ export function useCancelOrder(orderId: string) {
 }
 
 export function useWaiveTicketCharge(ticketId: string) {
-  const { api, queryClient } = useDependencies();
+  const { api } = useDependencies();
   return useMutation({
     mutationFn: (request: NoChargeRequest) => api.waiveTicketCharge(ticketId, request),
-    // The socket reports nothing, because neither an order nor the queue changes.
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['checkoutOverview'] }),
   });
 }

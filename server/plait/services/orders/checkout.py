@@ -180,9 +180,11 @@ def _build_draft_lines(
     """Return `copied_lines` without those of billed tickets, then each other ticket's services."""
     ticket_ids = {None, *(ticket.id for ticket in tickets)}
     lines = [_copy_line(line) for line in copied_lines if line.ticket_id in ticket_ids]
+    default_stylist = next((row.called_staff for row in tickets if row.called_staff), staff)
     for ticket in tickets:
         if all(line.ticket_id != ticket.id for line in copied_lines):
-            lines += order_tickets.build_ticket_lines(ticket, ticket.called_staff or staff)
+            stylist = ticket.called_staff or ticket.preferred_staff or default_stylist
+            lines += order_tickets.build_ticket_lines(ticket, stylist)
     return lines
 
 

@@ -55,7 +55,9 @@ def _check_order_limits(work: UnitOfWork, order: Order) -> None:
 
 def require_price_permission(order: Order, actor_id: str) -> None:
     """Refuse a changed price if `order` or one of its tickets is that of `actor_id`."""
-    customer_ids = {order.user_id, *(ticket.user_id for ticket in order.tickets)}
+    customer_ids = {order.user_id}
+    for ticket in order.tickets:
+        customer_ids |= {ticket.user_id, ticket.holder_user_id}
     has_changed_price = any(line.price_cents != line.listed_price_cents for line in order.lines)
     if has_changed_price and actor_id in customer_ids:
         raise errors.OwnPriceChangeError
@@ -80,6 +82,8 @@ def send_order_notification(work: UnitOfWork, order: Order) -> None:
 
 
 def publish_order(work: UnitOfWork, order: Order) -> None:
+    record_change(work.session, order)
+    # A refund can change what `order` shows without writing its row.
     record_change(work.session, order)
     work.publish_after_commit(get_order_channel(order.id))
     work.publish_after_commit(get_summary_channel(order.user_id))

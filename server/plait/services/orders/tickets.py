@@ -7,22 +7,27 @@ from sqlalchemy.orm import joinedload, selectinload
 
 from plait.enums import AuditAction, TicketStatus
 from plait.errors.base import NotFoundError
-from plait.errors.orders import OwnPriceChangeError, TicketAlreadyBilledError, TicketNotServedError
+from plait.errors.orders import (
+    OwnPriceChangeError,
+    TicketAlreadyBilledError,
+    TicketLeftQueueError,
+    TicketNotServedError,
+)
 from plait.models.queue import QueueTicket, TicketService
 from plait.models.salons import Branch
 from plait.models.staff import Staff
 from plait.rules.branch_time import get_branch_day
 from plait.schemas.checkout import DraftLine, QuoteOrderRequest, UnbilledTicketResponse
+from plait.schemas.realtime import Resource
 from plait.services.common import access, audit
-from plait.services.common.channels import get_branch_channel
+from plait.services.common.channels import get_resource_channel
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 
 MAX_UNBILLED_TICKETS = 100
 
+UNSERVED_STATUSES = (TicketStatus.CANCELLED, TicketStatus.NO_SHOW)
 # Unlike `is_ready_to_bill`, this includes `waiting` and `called`: a customer can pay in advance.
-IS_BILLABLE = QueueTicket.needs_order() & QueueTicket.status.not_in(
-    [TicketStatus.CANCELLED, TicketStatus.NO_SHOW]
-)
+IS_BILLABLE = QueueTicket.needs_order() & QueueTicket.status.not_in(UNSERVED_STATUSES)
 
 _SELECT_TICKETS = select(QueueTicket).options(
     joinedload(QueueTicket.user),
@@ -71,9 +76,12 @@ def list_request_tickets(
         return [ticket] if ticket else []
 
     tickets = require_tickets(work, branch, ticket_ids)
-    if request.ticket_id and tickets[0].user_id != request.user_id:
-        raise NotFoundError
     for ticket in tickets:
+        is_own = request.user_id in (ticket.user_id, ticket.holder_user_id)
+        if ticket.id == request.ticket_id and not is_own:
+            raise NotFoundError
+        if ticket.user_id != request.user_id and ticket.status in UNSERVED_STATUSES:
+            raise TicketLeftQueueError(customer_name=ticket.user.display_name)
         _check_ticket_is_unbilled(ticket)
     return tickets
 
@@ -144,7 +152,7 @@ def waive_charge(work: UnitOfWork, *, actor_id: str, ticket_id: str, reason: str
     work.lock_row(Branch, branch_id)
     ticket = work.lock_row(QueueTicket, ticket_id)
     _check_ticket_is_unbilled(ticket)
-    if ticket.user_id == actor_id:
+    if actor_id in (ticket.user_id, ticket.holder_user_id):
         raise OwnPriceChangeError
     if ticket.status not in (TicketStatus.SERVING, TicketStatus.DONE):
         raise TicketNotServedError
@@ -162,4 +170,4 @@ def waive_charge(work: UnitOfWork, *, actor_id: str, ticket_id: str, reason: str
         detail=reason,
         amount_cents=sum(pair.price_cents for pair in prices),
     )
-    work.publish_after_commit(get_branch_channel(branch_id))
+    work.publish_after_commit(get_resource_channel(Resource.SALON_ORDERS, staff.salon_id))

@@ -1,4 +1,3 @@
-from plait.models.queue import QueueTicket
 from tests.support.api_client import select_fields
 from tests.support.orders import (
     SHAMPOO_LINE,
@@ -85,15 +84,22 @@ def test_draft_from_a_refunded_order_has_its_ticket_and_no_tip(api, salon, custo
     ]
 
 
-def test_draft_of_a_companion_bills_the_party_to_its_holder(api, factory, salon, queue, customer):
+def test_draft_of_a_companion_bills_the_party_to_its_holder(api, salon, customer, add_companion):
     holder_ticket_id = complete_visit(api, salon, customer)
-    companion_ticket_id = queue.add_walk_in(displayName="Tom").json()["id"]
-    factory.update_row(QueueTicket, companion_ticket_id, holder_ticket_id=holder_ticket_id)
+    companion_ticket_id = add_companion(holder_ticket_id)["id"]
 
     draft = get_order_draft(api, salon, customer, ticketId=companion_ticket_id)
 
     assert draft["userId"] == customer.id
     assert [line["ticketId"] for line in draft["lines"]] == [holder_ticket_id, companion_ticket_id]
+
+
+def test_waiting_companion_defaults_to_the_holders_stylist(
+    api, factory, salon, queue, customer, add_companion
+):
+    add_companion(queue.create_serving_ticket(customer, stylist=factory.create_staff(salon))["id"])
+
+    assert describe_lines(get_order_draft(api, salon, customer)) == [("Cut", "Maya", None)] * 2
 
 
 def test_own_draft_allows_no_price_change_or_counter_payment(api, factory, salon):

@@ -128,3 +128,12 @@ def test_visit_is_billed_with_its_removed_service_and_stylist(api, factory, salo
     [line] = pay_in_cash(api, salon, customer, staffId=stylist.staff_id)["lines"]
 
     assert select_fields(line, "serviceName", "staffName", "paidCents") == ("Cut", "Maya", 8000)
+
+
+def test_cancelled_ticket_of_a_companion_is_refused(api, salon, customer, add_companion):
+    ticket_id = add_companion(complete_visit(api, salon, customer))["id"]
+    api.post(customer, f"/tickets/{ticket_id}/cancel").raise_for_status()
+
+    response = send_order(api, salon, customer, ticketId=ticket_id)
+
+    assert response.json()["code"] == "ticket_left_queue"

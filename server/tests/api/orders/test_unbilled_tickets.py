@@ -1,4 +1,6 @@
 from plait.models.audit import AuditEntry
+from plait.schemas.realtime import Resource
+from plait.services.common.channels import get_resource_channel
 from tests.support.accounts import delete_account
 from tests.support.orders import complete_visit, list_unbilled_tickets, refund_order, send_order
 
@@ -88,3 +90,19 @@ def test_branch_removal_is_refused_and_names_the_unbilled_visit(api, salon, cust
 
     assert error["code"] == "branch_has_unbilled_ticket"
     assert error["message"].startswith("Inès Morel’s visit (number 1) has no bill.")
+
+
+def test_no_charge_on_the_callers_companion_is_forbidden(api, factory, salon, add_companion):
+    stylist = factory.create_staff(salon)
+    ticket = add_companion(complete_visit(api, salon, stylist))
+
+    assert waive_charge(api, stylist, ticket["id"]).json()["code"] == "own_price_change"
+
+
+def test_no_charge_is_published_to_the_salons_staff(api, context, salon, customer):
+    ticket_id, channels = complete_visit(api, salon, customer), []
+
+    with context.event_broker.register_listener(channels.append):
+        waive_charge(api, salon.owner, ticket_id)
+
+    assert get_resource_channel(Resource.SALON_ORDERS, salon.id) in channels
