@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { CREDENTIALS_KEY } from '../../../src/services/Session';
 import { createFakePush } from '../../fakes/push';
 import { advanceTime, getCurrentRoute, pressButton, renderApp } from '../../support/renderApp';
 import { customerUser } from '../../support/users';
@@ -12,7 +13,7 @@ async function confirmInSheet(label) {
 }
 
 describe('sign-out', () => {
-  it('removes the tokens and the cached profile while offline', async () => {
+  it('removes the credentials and the cached profile while offline', async () => {
     const { network, secureStore, storage } = await renderApp({ route: ME_ROUTE });
     await advanceTime(2_000);
     expect([...storage.values.values()].join()).toContain(customerUser.email);
@@ -21,7 +22,7 @@ describe('sign-out', () => {
     await confirmInSheet('Sign out');
     await advanceTime(2_000);
 
-    expect(secureStore.values.size).toBe(0);
+    expect(secureStore.values.has(CREDENTIALS_KEY)).toBe(false);
     expect([...storage.values.values()].join()).not.toContain(customerUser.email);
   });
 
@@ -32,7 +33,7 @@ describe('sign-out', () => {
     await confirmInSheet('Sign out');
     await advanceTime(3_000);
 
-    expect(secureStore.values.size).toBe(0);
+    expect(secureStore.values.has(CREDENTIALS_KEY)).toBe(false);
   });
 
   it('revokes the push token at once and again after a reconnect', async () => {

@@ -7,6 +7,7 @@ from plait.interfaces import Email
 from plait.models.users import User
 from plait.models.wallets import Transaction, Withdrawal
 from plait.services.accounts import auth, email_codes, users
+from plait.services.common.operator_emails import send_signed_email
 from plait.services.common.unit_of_work import UnitOfWork
 
 _SUBJECT = "Your Plait email address was changed"
@@ -38,7 +39,7 @@ def change_email(
     body = (
         f"Your Plait account now uses {new_email} instead of {old_email}. "
         "Use the new address the next time you sign in.\n\n"
-        "If you did not ask for this change, contact support straight away.\n"
+        "If you did not ask for this change, contact us straight away."
     )
     for recipient in (old_email, new_email):
-        work.send_email_after_commit(Email(recipient, _SUBJECT, body))
+        send_signed_email(work, Email(recipient, _SUBJECT, body))

@@ -8,6 +8,7 @@ from plait.schemas.pins import ResetPinRequest, SetPinRequest
 from plait.services.accounts import email_codes, users
 from plait.services.common.channels import get_summary_channel
 from plait.services.common.idempotency import IdempotencyKey, idempotent, is_key_committed
+from plait.services.common.operator_emails import send_signed_email
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.wallet import pin_reset_limits, wallets
 from plait.services.wallet.pin_verification import hash_pin, verify_pin
@@ -76,10 +77,10 @@ def _load_empty_response(work: UnitOfWork, actor_id: str, result_id: str) -> Non
 @idempotent(_load_empty_response)
 def _store_pin(work: UnitOfWork, user_id: str, pin_hash: str, *, can_replace: bool) -> str:
     wallet = wallets.lock_open_wallet(work, user_id)
-    if wallet.pin_hash:
-        if not can_replace:
-            raise CurrentPinRequiredError
-        _notify_holder(work, user_id, "Your Plait payment password was changed")
+    if wallet.pin_hash and not can_replace:
+        raise CurrentPinRequiredError
+    action = "changed" if wallet.pin_hash else "set"
+    _notify_holder(work, user_id, f"Your Plait payment password was {action}")
     wallet.pin_hash = pin_hash
     work.publish_after_commit(get_summary_channel(user_id))
     return user_id
@@ -100,6 +101,6 @@ def _notify_holder(work: UnitOfWork, user_id: str, subject: str) -> None:
     body = (
         f"{subject}.\n\n"
         "If this wasn’t you, change the password of this mailbox first. Then sign in to Plait, "
-        "choose “Sign out other devices” under Me, and reset your payment password.\n"
+        "choose “Sign out other devices” under Me, and reset your payment password."
     )
-    work.send_email_after_commit(Email(users.get_account_email(work, user_id), subject, body))
+    send_signed_email(work, Email(users.get_account_email(work, user_id), subject, body))

@@ -82,12 +82,15 @@ def test_end_of_the_lock_resets_the_failure_count(api, clock, customer):
     assert verify_pin(api, customer, WRONG_PIN).json()["details"] == {"attemptsLeft": 4}
 
 
-def test_change_is_emailed_to_the_holder(api, context, customer):
-    change_pin(api, customer, PIN)
+@pytest.mark.parametrize(("current_pin", "action"), [(PIN, "changed"), (None, "set")])
+def test_new_pin_is_reported_to_the_holder(api, context, factory, current_pin, action):
+    customer = factory.create_customer(has_pin=current_pin is not None)
+
+    change_pin(api, customer, current_pin)
 
     [email] = context.mailer.emails
     assert email.recipient == customer.email
-    assert email.subject == "Your Plait payment password was changed"
+    assert email.subject == f"Your Plait payment password was {action}"
 
 
 @pytest.mark.parametrize("current_pin", [PIN, None], ids=["change", "first PIN"])
