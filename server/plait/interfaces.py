@@ -55,7 +55,7 @@ class PushSender(Protocol):
 
 
 class PaymentGateway(Protocol):
-    # True when a salon's cashier takes the money for a charge.
+    # True when a salon's cashier takes the money. `start_charge` then always returns `PENDING`.
     requires_counter: bool
 
     def start_charge(self, transaction_id: str, amount_cents: int) -> TransactionStatus:

@@ -32,6 +32,10 @@ class LedgerMachine(OrderRules, SettlementRules):
 class SwitchableGateway:
     status = TransactionStatus.SUCCEEDED
 
+    @property
+    def requires_counter(self):
+        return self.status is TransactionStatus.PENDING
+
     def start_charge(self, transaction_id, amount_cents):
         return self.status
 

@@ -41,7 +41,7 @@ IS_OPEN_TOPUP = and_(
 def create_topup(
     context: AppContext, key: IdempotencyKey, *, user_id: str, amount_cents: int
 ) -> TopupResponse:
-    """Commit a pending top-up, charge it outside any transaction, then record the outcome."""
+    """Commit a pending top-up, charge it outside any transaction, then record any outcome."""
     topup_id = generate_id()
     topup = _insert_pending_topup(context, key, topup_id, user_id, amount_cents)
     is_replay = topup.id != topup_id
@@ -51,8 +51,10 @@ def create_topup(
     try:
         charge_status = context.payment_gateway.start_charge(topup_id, amount_cents)
     except Exception:
-        # The gateway may have taken the money, so the top-up is not failed and gets no code.
+        # The gateway may have taken the money, so the top-up is not failed.
         logger.exception("topup_outcome_unknown", transaction_id=topup_id)
+        return topup
+    if charge_status is TransactionStatus.PENDING:
         return topup
     return _record_charge_status(context, topup_id, charge_status)
 
@@ -79,6 +81,10 @@ def _insert_pending_topup(work: UnitOfWork, topup_id: str, user_id: str, amount_
         created_at=now,
         posted_at=now,
     )
+    if work.context.payment_gateway.requires_counter:
+        work.retry_on_key_violation()
+        topup.topup_code = generate_short_code()
+        work.publish_after_commit(get_summary_channel(user_id))
     work.insert_row(topup)
     return topup_id
 
@@ -113,17 +119,13 @@ def _check_balance_limit(work: UnitOfWork, wallet: Wallet, amount_cents: int) ->
 def _record_charge_status(
     work: UnitOfWork, topup_id: str, charge_status: TransactionStatus
 ) -> TopupResponse:
-    # No row lock: until the top-up has a code, no other request can credit it.
+    # No row lock: the top-up has no code, so no other request can credit it.
     topup = work.get_row(Transaction, topup_id)
     if charge_status is TransactionStatus.SUCCEEDED:
         topup.failure_reason = None
         ledger.record_gateway_topup(work, topup)
-    elif charge_status is TransactionStatus.FAILED:
-        _fail_topup(work, topup, TopupFailureReason.DECLINED)
     else:
-        work.retry_on_key_violation()
-        topup.topup_code = generate_short_code()
-        work.publish_after_commit(get_summary_channel(topup.user_id))
+        _fail_topup(work, topup, TopupFailureReason.DECLINED)
     return build_topup_response(work, topup)
 
 

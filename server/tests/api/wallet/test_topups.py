@@ -4,11 +4,14 @@ import pytest
 
 from plait.enums import TransactionStatus
 from plait.models.settlement import SettlementEntry
+from tests.support.statements import listen_to_engine
 from tests.support.wallet import cancel_topup, create_topup, get_topup, list_entries
 
 
 class ScriptedGateway:
     """Records every call, and answers with the result of `run_charge`."""
+
+    requires_counter = False
 
     def __init__(self):
         self.charged_ids = []
@@ -76,6 +79,27 @@ def test_gateway_timeout_leaves_a_pending_row_without_a_code(api, factory, gatew
 
     assert (topup["status"], topup["code"]) == ("pending", None)
     assert factory.get_balance(customer) == 0
+
+
+def test_pending_online_charge_has_no_code(api, gateway, customer):
+    gateway.run_charge = lambda: TransactionStatus.PENDING
+
+    topup = create_topup(api, customer).json()
+
+    assert (topup["status"], topup["code"]) == ("pending", None)
+
+
+def test_counter_topup_stores_its_code_in_one_transaction(api, database, gateway, customer):
+    gateway.requires_counter = True
+    gateway.run_charge = lambda: TransactionStatus.PENDING
+    commits = []
+
+    with listen_to_engine(database.write_engine, "commit", commits.append):
+        topup = create_topup(api, customer, idempotency_key="key").json()
+
+    assert len(commits) == 1
+    assert topup["code"]
+    assert create_topup(api, customer, idempotency_key="key").json() == topup
 
 
 def test_retry_after_a_gateway_timeout_does_not_charge_again(api, gateway, customer):
