@@ -18,7 +18,11 @@ export const test = base.extend({
     const pageErrors = [];
 
     async function launchBrowserWithCamera(cameraFramePath) {
-      const args = [...LAUNCH_OPTIONS.args, `--use-file-for-fake-video-capture=${cameraFramePath}`];
+      const args = [
+        ...LAUNCH_OPTIONS.args,
+        '--use-fake-ui-for-media-stream',
+        `--use-file-for-fake-video-capture=${cameraFramePath}`,
+      ];
       resources.unshift(await playwright.chromium.launch({ ...LAUNCH_OPTIONS, args }));
       return resources[0];
     }
