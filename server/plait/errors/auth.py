@@ -1,8 +1,9 @@
 from plait.errors.base import ForbiddenError, RefusalError, UnauthenticatedError
+from plait.errors.codes import ErrorCode
 
 
 class InvalidEmailCodeError(RefusalError):
-    code = "invalid_code"
+    code = ErrorCode.INVALID_CODE
     message = "That code is wrong or has expired."
     field_name = "code"
 
@@ -14,15 +15,15 @@ class DeletedAccountTokenError(UnauthenticatedError):
 
 
 class OwnerRequiredError(ForbiddenError):
-    code = "owner_required"
+    code = ErrorCode.OWNER_REQUIRED
     message = "Only the salon’s owner can do this."
 
 
 class CashierRequiredError(ForbiddenError):
-    code = "cashier_required"
+    code = ErrorCode.CASHIER_REQUIRED
     message = "Only a cashier or the owner can do this."
 
 
 class OwnAccountError(ForbiddenError):
-    code = "own_account"
+    code = ErrorCode.OWN_ACCOUNT
     message = "Ask a colleague to do this for your own account."

@@ -2,7 +2,9 @@
 
 from collections.abc import Callable
 from functools import partial
-from typing import ClassVar, Self
+from typing import ClassVar, Self, Unpack
+
+from plait.errors.codes import ErrorCode, ErrorDetails
 
 
 class AppError(Exception):
@@ -14,11 +16,11 @@ class AppError(Exception):
     """
 
     http_status: ClassVar[int]
-    code: ClassVar[str]
+    code: ClassVar[ErrorCode]
     message: ClassVar[str]
     field_name: ClassVar[str | None] = None
 
-    def __init__(self, **details: str | int) -> None:
+    def __init__(self, **details: Unpack[ErrorDetails]) -> None:
         super().__init__(self.message.format(**details))
         self.details = details
 
@@ -35,13 +37,13 @@ class RefusalError(AppError):
 
 class UnauthenticatedError(AppError):
     http_status = 401
-    code = "unauthenticated"
+    code = ErrorCode.UNAUTHENTICATED
     message = "Please sign in again."
 
 
 class ForbiddenError(AppError):
     http_status = 403
-    code = "forbidden"
+    code = ErrorCode.FORBIDDEN
     message = "Your role doesn’t allow this."
 
 
@@ -49,65 +51,57 @@ class NotFoundError(AppError):
     """The record does not exist, or belongs to another customer or salon."""
 
     http_status = 404
-    code = "not_found"
+    code = ErrorCode.NOT_FOUND
     message = "We couldn’t find that."
 
 
 class MethodNotAllowedError(AppError):
     http_status = 405
-    code = "method_not_allowed"
+    code = ErrorCode.METHOD_NOT_ALLOWED
     message = "That action isn’t available here."
 
 
 class RequestTooLargeError(AppError):
     http_status = 413
-    code = "request_too_large"
+    code = ErrorCode.REQUEST_TOO_LARGE
     message = "That’s too large to send. A file can be at most 10 MB."
 
 
 class InvalidInputError(AppError):
     http_status = 422
-    code = "invalid_input"
+    code = ErrorCode.INVALID_INPUT
     message = "Please check what you entered."
 
 
 class InvalidCursorError(InvalidInputError):
-    code = "invalid_cursor"
+    code = ErrorCode.INVALID_CURSOR
     message = "This list is out of date. Please reload it."
     field_name = "cursor"
 
 
 class FileTooComplexError(InvalidInputError):
-    code = "file_too_complex"
+    code = ErrorCode.FILE_TOO_COMPLEX
     message = "This file is too large or complex once opened. Try a smaller or simpler one."
 
 
 class IdempotencyKeyReusedError(RefusalError):
-    code = "idempotency_key_reused"
+    code = ErrorCode.IDEMPOTENCY_KEY_REUSED
     message = "Your first attempt went through, without these changes. Go back to check it."
 
 
 class RateLimitedError(AppError):
     http_status = 429
-    code = "rate_limited"
+    code = ErrorCode.RATE_LIMITED
     message = "Too many attempts. Please try again later."
 
 
 class ServiceUnavailableError(AppError):
     http_status = 503
-    code = "service_unavailable"
+    code = ErrorCode.SERVICE_UNAVAILABLE
     message = "Plait is busy right now. Please try again."
 
 
 class InternalError(AppError):
     http_status = 500
-    code = "internal_error"
+    code = ErrorCode.INTERNAL_ERROR
     message = "Something went wrong on our side. Please try again."
-
-
-def collect_error_codes(error_type: type[AppError] = AppError) -> set[str]:
-    """Return the `code` of `error_type` and of all its imported subclasses."""
-    codes = {error_type.code} if hasattr(error_type, "code") else set()
-    for subclass in error_type.__subclasses__():
-        codes |= collect_error_codes(subclass)
-    return codes

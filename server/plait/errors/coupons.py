@@ -1,23 +1,24 @@
 from plait.errors.base import InvalidInputError, RefusalError
+from plait.errors.codes import ErrorCode
 
 
 class CouponAlreadyClaimedError(RefusalError):
-    code = "coupon_already_claimed"
+    code = ErrorCode.COUPON_ALREADY_CLAIMED
     message = "You’ve already claimed this coupon."
 
 
 class CouponNotOfferedError(RefusalError):
-    code = "coupon_not_offered"
+    code = ErrorCode.COUPON_NOT_OFFERED
     message = "This coupon is no longer on offer."
 
 
 class CouponLimitReachedError(RefusalError):
-    code = "coupon_limit_reached"
+    code = ErrorCode.COUPON_LIMIT_REACHED
     message = "All of these coupons have been claimed."
 
 
 class CampaignExceedsLimitError(RefusalError):
-    code = "campaign_exceeds_limit"
+    code = ErrorCode.CAMPAIGN_EXCEEDS_LIMIT
     message = (
         "This would go to {recipient_count} members, but the issue limit leaves "
         "{remaining_count}. Raise the limit first."
@@ -25,12 +26,12 @@ class CampaignExceedsLimitError(RefusalError):
 
 
 class CouponTermsFrozenError(RefusalError):
-    code = "coupon_terms_frozen"
+    code = ErrorCode.COUPON_TERMS_FROZEN
     message = "Customers already hold this coupon, so its discount and dates can’t change."
 
 
 class IssueLimitTooLowError(RefusalError):
-    code = "issue_limit_too_low"
+    code = ErrorCode.ISSUE_LIMIT_TOO_LOW
     message = "Enter at least {issued_count}, the number already issued."
     field_name = "issueLimit"
 
@@ -46,11 +47,11 @@ class CouponDatesReversedError(InvalidInputError):
 
 
 class CouponEndInPastError(InvalidInputError):
-    code = "coupon_end_in_past"
+    code = ErrorCode.COUPON_END_IN_PAST
     message = "The last day has already passed. Choose today or later."
     field_name = "validTo"
 
 
 class TooManyCouponsError(RefusalError):
-    code = "too_many_coupons"
+    code = ErrorCode.TOO_MANY_COUPONS
     message = "A salon can run {max_count} coupons at a time. Remove one, or wait until one ends."

@@ -1,73 +1,74 @@
 from plait.errors.base import ForbiddenError, NotFoundError, RefusalError
+from plait.errors.codes import ErrorCode
 
 
 class OwnSalonError(ForbiddenError):
-    code = "own_salon"
+    code = ErrorCode.OWN_SALON
     message = "You work at this salon, so another operator has to do this."
 
 
 class SalonClosedError(RefusalError):
-    code = "salon_closed"
+    code = ErrorCode.SALON_CLOSED
     message = "This salon closed when its owner deleted their account. It can’t be reopened."
 
 
 class BankAccountCodeRequiredError(RefusalError):
-    code = "bank_account_code_required"
+    code = ErrorCode.BANK_ACCOUNT_CODE_REQUIRED
     message = "To change the bank account, enter the code that we email you."
 
 
 class ApplicationNotPendingError(RefusalError):
-    code = "application_not_pending"
+    code = ErrorCode.APPLICATION_NOT_PENDING
     message = "These details have been changed or reviewed since you opened them. Check them again."
 
 
 class DuplicateReferenceError(RefusalError):
-    code = "duplicate_reference"
+    code = ErrorCode.DUPLICATE_REFERENCE
     message = "A transfer or payout with this reference is already recorded."
     field_name = "reference"
 
 
 class EntryAlreadyReversedError(RefusalError):
-    code = "entry_already_reversed"
+    code = ErrorCode.ENTRY_ALREADY_REVERSED
     message = "This has already been reversed."
 
 
 class WithdrawalCompletedError(RefusalError):
-    code = "refund_request_paid"
+    code = ErrorCode.REFUND_REQUEST_PAID
     message = "This refund has already been paid out."
 
 
 class WithdrawalContactErasedError(RefusalError):
-    code = "withdrawal_contact_erased"
+    code = ErrorCode.WITHDRAWAL_CONTACT_ERASED
     message = "This payout can’t be reversed: the customer has left and their address is erased."
 
 
 class SettlementRunOpenError(RefusalError):
-    code = "settlement_run_open"
+    code = ErrorCode.SETTLEMENT_RUN_OPEN
     message = "A settlement run is already open. Finish or close it first."
 
 
 class SettlementRunClosedError(RefusalError):
-    code = "settlement_run_closed"
+    code = ErrorCode.SETTLEMENT_RUN_CLOSED
     message = "This settlement run is closed."
 
 
 class NothingToSettleError(RefusalError):
-    code = "nothing_to_settle"
+    code = ErrorCode.NOTHING_TO_SETTLE
     message = "There is nothing to settle."
 
 
 class SettlementItemNotDueError(RefusalError):
-    code = "settlement_item_not_due"
+    code = ErrorCode.SETTLEMENT_ITEM_NOT_DUE
     message = "{salon_name} has nothing to settle in this run any more. Check the list again."
 
 
 class CustomerNotFoundError(NotFoundError):
-    code = "customer_not_found"
+    code = ErrorCode.CUSTOMER_NOT_FOUND
     message = "No account uses this address. Check the spelling."
     field_name = "email"
 
 
 class RefundNotPendingError(RefusalError):
-    code = "refund_not_pending"
+    code = ErrorCode.REFUND_NOT_PENDING
     message = "This refund has already been made."

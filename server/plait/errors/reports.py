@@ -1,17 +1,18 @@
 from plait.errors.base import ForbiddenError, InvalidInputError, RefusalError
+from plait.errors.codes import ErrorCode
 
 
 class InvalidReportRangeError(InvalidInputError):
-    code = "invalid_report_range"
+    code = ErrorCode.INVALID_REPORT_RANGE
     message = "Choose a period of 1 to {max_day_count} days."
     field_name = "toDate"
 
 
 class DayRequiresOwnerError(ForbiddenError):
-    code = "day_requires_owner"
+    code = ErrorCode.DAY_REQUIRES_OWNER
     message = "Only the salon’s owner can see that day."
 
 
 class DayNotStartedError(RefusalError):
-    code = "day_not_started"
+    code = ErrorCode.DAY_NOT_STARTED
     message = "That day hasn’t started yet, so it can’t be closed."

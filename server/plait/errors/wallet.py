@@ -1,19 +1,20 @@
 from plait.errors.base import NotFoundError, RefusalError
+from plait.errors.codes import ErrorCode
 from plait.errors.ledger import BalanceLimitExceededError
 
 
 class TopupCodeNotFoundError(NotFoundError):
-    code = "topup_code_not_found"
+    code = ErrorCode.TOPUP_CODE_NOT_FOUND
     message = "No top-up has that code. Check it on the customer’s phone."
 
 
 class TopupExpiredError(RefusalError):
-    code = "topup_expired"
+    code = ErrorCode.TOPUP_EXPIRED
     message = "This top-up has expired or was cancelled. Ask the customer to start a new one."
 
 
 class TopupAlreadyConfirmedError(RefusalError):
-    code = "topup_already_confirmed"
+    code = ErrorCode.TOPUP_ALREADY_CONFIRMED
     message = "This top-up has already been confirmed, and the money is on the card."
 
 
@@ -31,5 +32,5 @@ class OpenTopupsAtLimitError(TopupAboveLimitError):
 
 
 class ZeroBalanceError(RefusalError):
-    code = "zero_balance"
+    code = ErrorCode.ZERO_BALANCE
     message = "There is no balance on your card to refund."

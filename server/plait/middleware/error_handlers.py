@@ -6,7 +6,6 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from pydantic.alias_generators import to_camel
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
@@ -21,7 +20,7 @@ from plait.errors.base import (
     ServiceUnavailableError,
 )
 from plait.middleware.validation_messages import get_validation_message
-from plait.schemas.errors import ErrorCode, ErrorResponse
+from plait.schemas.errors import ErrorResponse
 from plait.services.common.database_errors import is_transient_error
 
 logger = structlog.get_logger()
@@ -39,10 +38,10 @@ def build_error_response(
     headers: Mapping[str, str] | None = None,
 ) -> JSONResponse:
     body = ErrorResponse(
-        code=ErrorCode(error.code),
+        code=error.code,
         message=str(error),
         field_errors={error.field_name: str(error)} if error.field_name else field_errors or {},
-        details={to_camel(name): value for name, value in error.details.items()},
+        details=error.details,
     )
     return JSONResponse(body.model_dump(), error.http_status, headers)
 

@@ -4,8 +4,8 @@ from typing import Annotated, Literal, Self
 from pydantic import Field, model_validator
 
 from plait.enums import CounterMethod, CouponKind, PaymentSource
+from plait.errors.codes import ErrorCode
 from plait.schemas.base import ApiModel
-from plait.schemas.errors import ErrorCode
 from plait.schemas.fields import EntityId, PriceCents, ShortText, SixDigits
 
 MAX_ORDER_LINES = 20

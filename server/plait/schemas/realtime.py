@@ -5,6 +5,7 @@ from typing import Literal, Self
 
 from pydantic import model_validator
 
+from plait.errors.codes import ErrorCode
 from plait.schemas.base import ApiModel
 from plait.schemas.fields import EntityId
 
@@ -75,7 +76,7 @@ class StateMessage(ApiModel):
 class RefusalMessage(ApiModel):
     type: Literal["error"]
     topic_id: str
-    code: str
+    code: ErrorCode
     message: str
 
 

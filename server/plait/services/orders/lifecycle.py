@@ -48,9 +48,9 @@ def _check_order_limits(work: UnitOfWork, order: Order) -> None:
     open_count = count.where(Order.status == OrderStatus.OPEN)
     daily_count = count.where(Order.created_at >= day_start, Order.parent_order_id.is_(None))
     if work.session.scalars(open_count).one() >= MAX_OPEN_ORDERS:
-        raise errors.OpenOrderLimitError(limit=MAX_OPEN_ORDERS)
+        raise errors.OpenOrderLimitError(max_count=MAX_OPEN_ORDERS)
     if work.session.scalars(daily_count).one() >= MAX_DAILY_ORDERS:
-        raise errors.DailyOrderLimitError(limit=MAX_DAILY_ORDERS)
+        raise errors.DailyOrderLimitError(max_count=MAX_DAILY_ORDERS)
 
 
 def require_price_permission(order: Order, actor_id: str) -> None:

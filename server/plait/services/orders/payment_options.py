@@ -16,7 +16,6 @@ from plait.models.settlement import SalonAccount
 from plait.models.wallets import Wallet
 from plait.rules.service_cards import ServiceCardStatus
 from plait.rules.topups import MAX_TOPUP_CENTS, MIN_TOPUP_CENTS, TOPUP_STEP_CENTS
-from plait.schemas.errors import ErrorCode
 from plait.schemas.payments import (
     CustomerPaymentSource,
     PaymentOption,
@@ -179,4 +178,4 @@ def _capture_refusal(option: PaymentOption) -> Iterator[None]:
     try:
         yield
     except RefusalError as error:
-        option.refusal = PaymentRefusal(code=ErrorCode(error.code), message=str(error))
+        option.refusal = PaymentRefusal(code=error.code, message=str(error))

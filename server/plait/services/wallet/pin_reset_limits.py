@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from plait.enums import PaymentSource, TransactionType
 from plait.errors.base import RefusalError
+from plait.errors.codes import ErrorDetails
 from plait.errors.pins import PinResetPaymentLimitError
 from plait.models.orders import Order
 from plait.models.wallets import Transaction, Wallet
@@ -43,12 +44,12 @@ def check_payment_limit(work: UnitOfWork, wallet: Wallet, amount_cents: int) -> 
         return
     remaining_cents = calculate_remaining_cents(work, wallet)
     if amount_cents > remaining_cents:
-        raise PinResetPaymentLimitError(
-            limit=format_money(work, PAYMENT_LIMIT_CENTS),
-            remaining=format_money(work, remaining_cents),
-            remaining_cents=remaining_cents,
-            **_describe_limit_end(limit_end, work.now),
-        )
+        details: ErrorDetails = {
+            "limit": format_money(work, PAYMENT_LIMIT_CENTS),
+            "remaining": format_money(work, remaining_cents),
+            "remaining_cents": remaining_cents,
+        }
+        raise PinResetPaymentLimitError(**details | _describe_limit_end(limit_end, work.now))
 
 
 def check_no_recent_reset(wallet: Wallet, now: datetime, error_type: type[RefusalError]) -> None:
@@ -56,7 +57,7 @@ def check_no_recent_reset(wallet: Wallet, now: datetime, error_type: type[Refusa
         raise error_type(**_describe_limit_end(limit_end, now))
 
 
-def _describe_limit_end(limit_end: datetime, now: datetime) -> dict[str, str | int]:
+def _describe_limit_end(limit_end: datetime, now: datetime) -> ErrorDetails:
     hours_left = math.ceil((limit_end - now) / timedelta(hours=1))
     return {"limited_until": limit_end.isoformat(), "hours_left": hours_left}
 

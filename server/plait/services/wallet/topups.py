@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, and_, bindparam, select
 
 from plait.context import AppContext
 from plait.enums import TopupFailureReason, TransactionStatus, TransactionType
+from plait.errors.codes import ErrorDetails
 from plait.errors.wallet import (
     OpenTopupsAtLimitError,
     TopupAboveLimitError,
@@ -101,7 +102,7 @@ def _check_balance_limit(work: UnitOfWork, wallet: Wallet, amount_cents: int) ->
 
     max_balance_cents = work.context.settings.max_balance_cents
     remaining_cents -= remaining_cents % TOPUP_STEP_CENTS
-    details: dict[str, str | int] = {
+    details: ErrorDetails = {
         "max_balance_cents": max_balance_cents,
         "max_balance": format_money(work, max_balance_cents),
         "remaining_cents": remaining_cents,
@@ -110,9 +111,8 @@ def _check_balance_limit(work: UnitOfWork, wallet: Wallet, amount_cents: int) ->
     if not open_topups:
         raise TopupAboveLimitError(**details)
     time_left = max(topup.posted_at for topup in open_topups) + TOPUP_LIFETIME - work.now
-    raise OpenTopupsAtLimitError(
-        **details, minutes_left=math.ceil(time_left / timedelta(minutes=1))
-    )
+    details["minutes_left"] = math.ceil(time_left / timedelta(minutes=1))
+    raise OpenTopupsAtLimitError(**details)
 
 
 @transactional

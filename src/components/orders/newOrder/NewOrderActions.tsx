@@ -78,7 +78,7 @@ function ProblemBanner({ form: { quoteQuery }, createOrder, onOpenOrder }: NewOr
   if (!error) return null;
 
   const { orderId } = error.details;
-  if (typeof orderId === 'string') {
+  if (orderId) {
     const action = {
       label: t('checkout.newOrder.openExisting'),
       onPress: () => onOpenOrder(orderId),

@@ -77,13 +77,16 @@ export function JoinFooter({ preview, params }: JoinFooterProps) {
 function ExistingTicketLink({ error }: { error: ApiError }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { ticketId } = error.details;
   return (
     <>
       <Banner tone="warning" message={error.message} />
-      <Button
-        label={t('ticket.join.viewTicket')}
-        onPress={() => navigation.replace('Ticket', { ticketId: String(error.details.ticketId) })}
-      />
+      {ticketId && (
+        <Button
+          label={t('ticket.join.viewTicket')}
+          onPress={() => navigation.replace('Ticket', { ticketId })}
+        />
+      )}
     </>
   );
 }

@@ -28,10 +28,10 @@ export function CurrentPinPad({ heading, onSubmit, onError, onForgot }: CurrentP
 
   function handleFailure(error: ApiError): string | null {
     if (error.code === 'wrong_pin') {
-      return t('pin.attemptsLeft', { count: Number(error.details.attemptsLeft) });
+      return t('pin.attemptsLeft', { count: error.details.attemptsLeft });
     }
     if (error.code === 'pin_locked') {
-      setLockedUntil(String(error.details.lockedUntil));
+      setLockedUntil(error.details.lockedUntil);
       return t('pin.tooManyAttempts');
     }
     onError?.(error);
