@@ -7,6 +7,11 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ['web'],
-  // The dev server serves the files in dev/public/.
-  extra: { ...extra, privacyPolicyUrl: extra.privacyPolicyUrl || '/privacy.html' },
+  extra: {
+    ...extra,
+    // Metro's cache depends on this config, so a real hash would clear it at each API change.
+    apiClientHash: '',
+    // The dev server serves the files in dev/public/.
+    privacyPolicyUrl: extra.privacyPolicyUrl || '/privacy.html',
+  },
 };

@@ -1,7 +1,7 @@
 import { findText } from './support/actions';
 import { createCustomer, createOperator, createSalon } from './support/api';
-import { getApiUrl } from './support/environment';
 import { generateName } from './support/discovery';
+import { getApiUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { KEYED_WRITES } from './support/keyedWrites';
 
@@ -18,7 +18,11 @@ async function interceptNetwork(page) {
     }
     if (network.writes.length === 0) network.isDropping = true;
     const response = await route.fetch();
-    network.writes.push({ key, isOk: response.ok(), body: await response.json() });
+    network.writes.push({
+      key,
+      isOk: response.ok(),
+      body: JSON.parse((await response.text()) || 'null'),
+    });
     return network.isDropping ? route.abort() : route.fulfill({ response });
   });
   await page.routeWebSocket('**/ws', (socket) =>
@@ -40,28 +44,34 @@ async function returnToTabs(page) {
 for (const [name, write] of Object.entries(KEYED_WRITES)) {
   const { role, tag, fillForm, submitForm, getEffect = (body) => body.id } = write;
 
-  test(`${name}: a retry has no second effect, and a later repeat has`, { tag }, async ({ openApp }) => {
-    const salon = await createSalon({ name: generateName('Lune') });
-    const customer = await createCustomer();
-    const data = { salon, owner: salon.owner, customer, operator: await createOperator() };
-    const page = await openApp(data[role]);
-    const network = await interceptNetwork(page);
-    async function sendWrite() {
-      const index = network.writes.length;
-      await submitForm(page);
-      await expect.poll(() => network.writes[index]).toMatchObject({ isOk: true });
-      return { key: network.writes[index].key, effect: getEffect(network.writes[index].body) };
-    }
+  test(
+    `${name}: a retry has no second effect, and a later repeat has`,
+    { tag },
+    async ({ openApp }) => {
+      const salon = await createSalon({ name: generateName('Lune') });
+      const customer = await createCustomer();
+      const data = { salon, owner: salon.owner, customer, operator: await createOperator() };
+      const page = await openApp(data[role]);
+      const network = await interceptNetwork(page);
+      async function sendWrite() {
+        const index = network.writes.length;
+        await submitForm(page);
+        await expect.poll(() => network.writes[index]).toMatchObject({ isOk: true });
+        const { key, body } = network.writes[index];
+        // A write without a response body is refused unless it replays, so its key identifies it.
+        return { key, effect: body ? getEffect(body) : key };
+      }
 
-    await fillForm(page, data);
-    const first = await sendWrite();
-    await expect(findText(page, /^We couldn’t confirm/)).toBeVisible();
-    expect(await sendWrite()).toEqual(first);
-    await expect(findText(page, /^We couldn’t confirm/)).toBeVisible();
+      await fillForm(page, data);
+      const first = await sendWrite();
+      await expect(findText(page, /^We couldn’t confirm/)).toBeVisible();
+      expect(await sendWrite()).toEqual(first);
+      await expect(findText(page, /^We couldn’t confirm/)).toBeVisible();
 
-    await returnToTabs(page);
-    network.isDropping = false;
-    await fillForm(page, data);
-    expect((await sendWrite()).effect).not.toEqual(first.effect);
-  });
+      await returnToTabs(page);
+      network.isDropping = false;
+      await fillForm(page, { ...data, isRepeat: true });
+      expect((await sendWrite()).effect).not.toEqual(first.effect);
+    },
+  );
 }

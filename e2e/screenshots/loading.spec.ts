@@ -1,5 +1,5 @@
 import { findText, openTab, pressButton } from '../support/actions';
-import { createCustomer } from '../support/api';
+import { callApi, createCustomer, createOrder, createSalon } from '../support/api';
 import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
@@ -40,4 +40,22 @@ test('the customer’s screens when the server is unreachable', async ({ openApp
   await page.context().setOffline(true);
   await openTab(page, 'Member');
   await captureAfterText(page, 'You’re offline', 'loading/balance-offline');
+});
+
+test('an arriving order, stale data and a forced sign-out', async ({ openApp }) => {
+  const customer = await createCustomer();
+  const page = await openApp(customer);
+  await pressButton(page, 'Show member code');
+  await createOrder(await createSalon(), customer);
+  await captureAfterText(page, '€60.00 to pay', 'loading/member-code-order');
+
+  await page.route('**/me/coupons', (route) => route.abort());
+  await pressButton(page, 'Back');
+  await openTab(page, 'Member');
+  await openTab(page, 'Coupons');
+  await captureAfterText(page, /Last updated/, 'loading/coupons-stale');
+
+  const otherDevice = await callApi(null, 'POST /dev/login', { email: customer.email });
+  await callApi(otherDevice, 'POST /auth/logout-others');
+  await captureAfterText(page, 'Email address', 'loading/forced-sign-out');
 });

@@ -1,13 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
-import { fillField, findText, openTab, pressButton, pressRow, selectOption } from './actions';
-import { callApi, createCustomer, createOrder, PIN } from './api';
+import {
+  enterPin,
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  pressRow,
+  selectOption,
+} from './actions';
+import { callApi, createCustomer, createOrder, joinQueue, PIN } from './api';
 import { createGuest, issueMemberCode } from './members';
 import { confirmPayment, issueCard, payOrder } from './orders';
 import { submitQueueCode } from './queue';
 import { createPaidOrder, openOperatorScreen } from './reports';
 import { fillBranchAddress, fillServiceForm } from './salons';
 import { openCounterTopup, openWallet, submitTopupCode } from './wallet';
+
+const NEW_PIN = '975310';
 
 const submitWith = (label) => (page) => pressButton(page, label);
 
@@ -40,7 +50,7 @@ async function openSalonAsOperator(page, salon) {
 }
 
 /**
- * The writes that carry an `Idempotency-Key`. `fillForm` starts on a tab, and runs twice.
+ * The writes that carry an `Idempotency-Key`. `fillForm` starts on a tab, and runs again with `isRepeat`.
  * `getEffect` returns what identifies the effect in a response body, by default its `id`.
  */
 export const KEYED_WRITES = {
@@ -53,6 +63,25 @@ export const KEYED_WRITES = {
       await submitQueueCode(page, salon.branch.queueCode);
     },
     submitForm: submitWith('Join queue'),
+  },
+  postponeTicket: {
+    role: 'customer',
+    async fillForm(page, { salon, customer, isRepeat }) {
+      if (!isRepeat) await joinQueue(salon, customer);
+      await pressRow(page, 'Ticket \\d+ at');
+    },
+    submitForm: submitWith('I need 10 more minutes'),
+    getEffect: (ticket) => ticket.returnsAt,
+  },
+  setPin: {
+    role: 'customer',
+    async fillForm(page, { customer, isRepeat }) {
+      if (isRepeat) await callApi(customer, 'PUT /wallet/pin', { pin: PIN, currentPin: NEW_PIN });
+      await openWallet(page);
+      await pressRow(page, 'Payment password');
+      await enterPin(page, PIN + NEW_PIN);
+    },
+    submitForm: (page) => enterPin(page, NEW_PIN),
   },
   createTopup: {
     role: 'customer',
@@ -92,9 +121,9 @@ export const KEYED_WRITES = {
     role: 'owner',
     async fillForm(page, { salon }) {
       await openNewGuest(page, salon);
-await pressButton(page, 'New bill');
-await pressButton(page, 'Add a service');
-await pressRow(page, salon.service.name);
+      await pressButton(page, 'New bill');
+      await pressButton(page, 'Add a service');
+      await pressRow(page, salon.service.name);
       await pressButton(page, 'Cash');
     },
     submitForm: submitWith('Record €80.00 as paid'),
@@ -257,5 +286,21 @@ await pressRow(page, salon.service.name);
     },
     submitForm: submitWith('Record payout'),
     getEffect: (withdrawal) => withdrawal.transactionId,
+  },
+  reverseWithdrawalCompletion: {
+    role: 'operator',
+    async fillForm(page, { operator }) {
+      const customer = await createCustomer({ balanceCents: 5_000 });
+      const { id } = await callApi(customer, 'POST /wallet/refund-requests', { pin: PIN });
+      await callApi(operator, `POST /operator/refund-requests/${id}/payout`, {
+        reference: randomUUID(),
+      });
+      await openOperatorScreen(page);
+      await pressRow(page, 'Payouts');
+      await selectOption(page, 'Paid');
+      await page.getByRole('button', { name: customer.email }).click();
+      await selectOption(page, 'Wrong customer');
+    },
+    submitForm: submitWith('Reverse €50.00'),
   },
 };

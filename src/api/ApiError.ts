@@ -3,7 +3,8 @@ import { type AxiosError, isAxiosError } from 'axios';
 import { i18n } from '../i18n';
 import type { ErrorCode, ErrorResponse } from './generated';
 
-type ClientErrorCode = 'offline' | 'timeout' | 'network' | 'unconfirmed' | 'unexpected';
+type ClientErrorCode =
+  'offline' | 'timeout' | 'network' | 'unconfirmed' | 'alreadyCommitted' | 'unexpected';
 
 /** A failed request. It holds no request data, so it is safe to log or report. */
 export class ApiError extends Error {

@@ -14,6 +14,10 @@ class DeletedAccountTokenError(UnauthenticatedError):
     message = "Your account has been deleted."
 
 
+class RevokedSessionError(UnauthenticatedError):
+    message = "This phone was signed out, from another device or to protect your account."
+
+
 class OwnerRequiredError(ForbiddenError):
     code = ErrorCode.OWNER_REQUIRED
     message = "Only the salon’s owner can do this."

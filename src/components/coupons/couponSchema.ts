@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 
 import type { CouponRequest, CouponResponse } from '../../api/generated';
+import { MAX_ISSUE_LIMIT } from '../../config/generatedLimits';
 import { i18n } from '../../i18n';
 import { formatAmountInput } from '../../utils/currency';
 import { formatIsoDate } from '../../utils/dates';
@@ -10,7 +11,6 @@ import {
   createIntegerSchema,
   createRequiredTextSchema,
 } from '../../utils/fieldSchemas';
-import { MAX_ISSUE_LIMIT } from '../../config/generatedLimits';
 
 const MAX_DISCOUNT_PERCENT = 90;
 const DEFAULT_VALIDITY_DAYS = 30;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { MemberResponse } from '../../api/generated';
+import { MAX_NOTE_LENGTH } from '../../config/generatedLimits';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useSaveGuest, useUpdateMemberNote } from '../../hooks/queries/members';
@@ -16,7 +17,6 @@ import {
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
 import { Text } from '../ui';
-import { MAX_NOTE_LENGTH } from '../../config/generatedLimits';
 
 const noteFormSchema = z.object({ note: createTextSchema(MAX_NOTE_LENGTH) });
 const guestFormSchema = noteFormSchema.extend({

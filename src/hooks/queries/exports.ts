@@ -3,9 +3,9 @@ import type { AxiosRequestConfig } from 'axios';
 import type { ExportTransactionsParams } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
-import { useAction } from '../common/useAction';
 import { XLSX_MEDIA_TYPE } from '../../types/files';
 import type { DateRange } from '../../utils/dateRanges';
+import { useAction } from '../common/useAction';
 
 /** Calls the generated function of a spreadsheet route with `options`. */
 export type ExportRequest = (options: AxiosRequestConfig) => Promise<unknown>;

@@ -43,6 +43,7 @@ export const common = {
     network: 'We couldn’t reach Plait. Check your connection and try again.',
     unconfirmed:
       'We couldn’t confirm whether this went through. Check your connection, then try again to find out.',
+    alreadyCommitted: 'Your earlier attempt went through. Continue only to do it a second time.',
     lastUpdated: '{{message}} Last updated {{time}}.',
     unexpected: 'Something went wrong. Please try again.',
   },

@@ -7,12 +7,12 @@ import { FormLoader } from '../../components/forms/FormLoader';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Banner, ChipGroup, Field } from '../../components/ui';
+import { MAX_NOTE_LENGTH } from '../../config/generatedLimits';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useHairProfile, useSaveHairProfile } from '../../hooks/queries/hairProfiles';
 import { i18n } from '../../i18n';
 import { showSuccessToast } from '../../services/toasts';
 import { createTextSchema } from '../../utils/fieldSchemas';
-import { MAX_NOTE_LENGTH } from '../../config/generatedLimits';
 
 const CHOICE_FIELDS = [
   { name: 'length', values: Object.values(HairLength) },

@@ -8,6 +8,7 @@ import { useIdempotentRequest } from '../../../src/hooks/common/useIdempotentReq
 
 const TIMEOUT = createClientError('timeout');
 const RATE_LIMITED = new ApiError('rate_limited', 'Too many attempts', 429);
+const KEY_REUSED = new ApiError('idempotency_key_reused', 'Already sent', 409);
 
 /** `submit` answers the write's successive requests with `replies`, and returns its outcome. */
 async function mountHook(getIdempotencyKeyStatus = async () => ({ isCommitted: false })) {
@@ -34,10 +35,10 @@ async function mountHook(getIdempotencyKeyStatus = async () => ({ isCommitted: f
   return { keys, submit, leaveScreen: () => listeners.blur() };
 }
 
-it('keeps the key through a timeout and a rejected retry', async () => {
+it('keeps the key through a timeout and rejected retries', async () => {
   const { keys, submit } = await mountHook();
 
-  for (const reply of [TIMEOUT, RATE_LIMITED, 'ticket']) await submit(reply);
+  for (const reply of [TIMEOUT, RATE_LIMITED, KEY_REUSED, 'ticket']) await submit(reply);
 
   expect(keys.size).toBe(1);
 });
@@ -51,13 +52,15 @@ it('creates a new key after a success', async () => {
   expect(keys.size).toBe(2);
 });
 
-it('creates a new key after its mounted screen was left', async () => {
-  const { keys, submit, leaveScreen } = await mountHook();
+it('reports the committed write of a screen that was left, then creates a new key', async () => {
+  const getStatus = jest.fn(async () => ({ isCommitted: true })).mockRejectedValueOnce(TIMEOUT);
+  const { keys, submit, leaveScreen } = await mountHook(getStatus);
   await submit(TIMEOUT);
 
   leaveScreen();
-  await submit('ticket');
 
+  expect(await submit('ticket')).toMatchObject({ code: 'alreadyCommitted' });
+  expect(await submit('ticket')).toBe('ticket');
   expect(keys.size).toBe(2);
 });
 

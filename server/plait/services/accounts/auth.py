@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, select, update
 
 from plait.context import AppContext
 from plait.enums import EmailCodePurpose
-from plait.errors.auth import DeletedAccountTokenError
+from plait.errors.auth import DeletedAccountTokenError, RevokedSessionError
 from plait.errors.base import UnauthenticatedError
 from plait.models.auth import AuthSession
 from plait.models.users import User
@@ -76,7 +76,7 @@ def refresh_tokens(context: AppContext, *, refresh_token: str) -> TokenPairRespo
     tokens = _rotate_tokens(context, decode_token(context, refresh_token, TokenAudience.REFRESH))
     # Raised outside the transaction, so that a revocation is committed.
     if tokens is None:
-        raise UnauthenticatedError
+        raise RevokedSessionError
     return tokens
 
 

@@ -79,3 +79,9 @@ def test_sign_out_of_other_devices_keeps_only_the_current_one(api, factory, cust
 
     assert api.get(customer, "/me").status_code == 200
     assert api.get(other_device, "/me").status_code == 401
+
+
+def test_refresh_of_a_revoked_session_gives_the_reason(api, tokens):
+    api.post(None, "/auth/logout", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
+
+    assert "was signed out" in refresh_tokens(api, tokens).json()["message"]

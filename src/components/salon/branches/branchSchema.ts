@@ -2,7 +2,7 @@ import { getCalendars } from 'expo-localization';
 import { z } from 'zod';
 
 import type { BranchResponse } from '../../../api/generated';
-import { MAX_WAITING_COUNT } from '../../../config/generatedLimits';
+import { MAX_DURATION_MINUTES, MAX_WAITING_COUNT } from '../../../config/generatedLimits';
 import { i18n } from '../../../i18n';
 import { removePastDates } from '../../../utils/closedDates';
 import { formatCoordinate, parseCoordinate } from '../../../utils/coordinates';
@@ -32,7 +32,7 @@ export const branchSchema = z.object({
   timeZone: z.string(),
   hours: z.array(z.object({ weekday: z.number(), opensAt: z.string(), closesAt: z.string() })),
   closedDates: z.array(z.string()),
-  avgServiceMin: createIntegerSchema(1, 720),
+  avgServiceMin: createIntegerSchema(1, MAX_DURATION_MINUTES),
   maxWaitingCount: createIntegerSchema(1, MAX_WAITING_COUNT),
 });
 
