@@ -93,7 +93,7 @@ test('a waiting member has a bill after 6 staff taps', async ({ openApp }) => {
   await pressButton(staffPage, 'Call with Camille');
   await pressButton(staffPage, 'Serve');
   await pressButton(staffPage, 'Complete');
-  await pressButton(staffPage, 'Send bill');
+  await pressButton(staffPage, 'Send bill · €60.00');
 
   await expect(findText(customerPage, 'All done')).toBeVisible();
   await expect(customerPage.getByRole('button', { name: /€60\.00.*Pay/ })).toBeVisible();

@@ -13,7 +13,7 @@ import type {
 import { spacing } from '../../../theme';
 import { ListRow, RowGroup } from '../../ui';
 
-const TILE_WIDTH = 156;
+const TILE_WIDTH = 168;
 const MAX_TILE_SCALE = 1.6;
 
 type Tile = { key: string } & ({ entry: QueueEntryResponse } | { stylist: QueueStylistResponse });
