@@ -69,7 +69,7 @@ test('a removal and a break are undone from the small console', async ({ openApp
   await pressButton(desk, '30 min');
   await pressRow(phone, '1 Guest A');
   await pressButton(phone, 'Remove from the queue');
-  await selectOption(phone, 'Asked to leave');
+  await selectOption(phone, 'At your request');
   await pressButton(phone, 'Remove ticket');
   await expectWaitingCount([desk], 11);
 

@@ -28,7 +28,7 @@ test('queue console', async ({ openApp }) => {
   const { customer, ticket } = await createQueuedCustomer(salon, LONG_DISPLAY_NAME);
   await callApi(customer, `POST /tickets/${ticket.id}/postpone`);
   await sendTicketAction(salon, await addWalkIn(salon, 'Paul'), 'remove', {
-    reason: 'Asked to leave',
+    reason: 'At your request',
   });
   await startShift(salon, maya);
   await callApi(maya, `PUT /branches/${salon.branch.id}/breaks/${maya.staffId}`, { breakMin: 15 });

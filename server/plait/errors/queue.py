@@ -103,6 +103,11 @@ class TicketHasOrderError(RefusalError):
     message = "Number {number} has been billed, so it can’t go back to waiting."
 
 
+class TicketServicesBilledError(RefusalError):
+    code = "ticket_services_billed"
+    message = "Number {number} has been billed. Put another service on a new bill in Checkout."
+
+
 class TicketDayEndedError(RefusalError):
     code = ErrorCode.TICKET_DAY_ENDED
     message = "Number {number} is from an earlier day. Add them as a walk-in instead."

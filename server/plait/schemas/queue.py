@@ -100,6 +100,7 @@ class QueueEntryResponse(TicketSummaryResponse):
     service_id: str
     service_name: str
     duration_min: int
+    is_billed: bool
     preferred_staff_id: str | None
     preferred_staff_name: str | None
     expected_call_at: datetime | None

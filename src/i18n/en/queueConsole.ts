@@ -66,6 +66,7 @@ export const queueConsole = {
   edit: {
     action: 'Edit ticket',
     title: 'Edit number {{number}}',
+    billed: 'This ticket has a bill. Put another service on a new bill in Checkout.',
     success: 'Number {{number}} updated',
   },
   requeue: {
@@ -110,7 +111,8 @@ export const queueConsole = {
     message: '{{name}} will lose their place in the queue.',
     reason: 'Why? Shown on their ticket',
     reasonRequired: 'Choose a reason, or write one.',
-    presets: ['Asked to leave', 'Joined by mistake', 'No time today'],
+    presets: ['At your request', 'No time today'],
+    billed: 'This ticket has a bill. Cancel or refund it in Checkout.',
     refuse: 'Refuse them for today',
     refuseHint: 'They can’t join by themselves again until tomorrow.',
     confirm: 'Remove ticket',

@@ -1,6 +1,7 @@
 """What must be finished before an account can be deleted."""
 
 from sqlalchemy import select
+from sqlalchemy.orm import aliased
 
 from plait.enums import OrderKind, OrderStatus, RefundStatus
 from plait.models.imports import MemberImport
@@ -39,8 +40,12 @@ def _find_customer_blockers(
     work: UnitOfWork, wallet: Wallet, withdrawal_cents: int
 ) -> _RecordIdsByReason:
     user_id = wallet.user_id
-    tickets = select(QueueTicket.id).where(
-        QueueTicket.user_id == user_id, QueueTicket.is_active_at(work.now)
+    own_ticket = aliased(QueueTicket)
+    is_held = (QueueTicket.id == own_ticket.id) | (QueueTicket.holder_ticket_id == own_ticket.id)
+    tickets = (
+        select(QueueTicket.id)
+        .join(own_ticket, is_held)
+        .where(own_ticket.user_id == user_id, QueueTicket.is_active_at(work.now))
     )
     orders = select(Order.id).where(Order.user_id == user_id, Order.status == OrderStatus.OPEN)
     record_ids = {

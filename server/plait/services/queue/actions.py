@@ -1,9 +1,11 @@
 """What staff do on the queue console."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import select
 
 from plait.enums import TicketStatus
-from plait.errors.queue import NoShowTooEarlyError
+from plait.errors.queue import NoShowTooEarlyError, TicketServicesBilledError
 from plait.models.members import Member
 from plait.models.queue import QueueTicket
 from plait.models.staff import Staff
@@ -96,6 +98,8 @@ def update_ticket(
     ticket, _ = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
     require_status(work, ticket, *ACTIVE_STATUSES)
     if request.service_ids:
+        if ticket.is_billed:
+            raise TicketServicesBilledError(number=ticket.number)
         ticket.services = choices.build_services(work, ticket.branch, request.service_ids, ticket)
         ticket.service_id = request.service_ids[0]
     if request.colleague_staff_id:
@@ -120,7 +124,7 @@ def remove_ticket(
     ticket, _ = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
     require_status(work, ticket, *QUEUED_STATUSES)
     ticket.is_rejoin_refused = request.is_rejoin_refused
-    _remove_ticket(work, ticket, request.reason)
+    _remove_tickets(work, [ticket], request.reason)
     return publish_and_load_ticket(work, ticket)
 
 
@@ -130,10 +134,11 @@ def clear_queue(work: UnitOfWork, *, actor_id: str, branch_id: str, reason: str)
     branch = changes.lock_branch_as_staff(work, actor_id, branch_id)
     is_queued = QueueTicket.has_status_at(work.now, *QUEUED_STATUSES)
     tickets = work.session.scalars(
-        select(QueueTicket).where(QueueTicket.branch_id == branch.id, is_queued)
+        select(QueueTicket)
+        .where(QueueTicket.branch_id == branch.id, is_queued)
+        .order_by(QueueTicket.id)
     ).all()
-    for ticket in tickets:
-        _remove_ticket(work, ticket, reason)
+    _remove_tickets(work, tickets, reason)
     stylists.start_pending_breaks(work, branch.id)
     changes.publish_queue_change(work, branch.id, tickets)
 
@@ -144,13 +149,17 @@ def set_queue_pause(work: UnitOfWork, *, actor_id: str, branch_id: str, paused: 
     changes.publish_queue_change(work, branch_id)
 
 
-def _remove_ticket(work: UnitOfWork, ticket: QueueTicket, reason: str) -> None:
-    close_ticket(work, ticket, TicketStatus.CANCELLED)
-    ticket.removal_reason = reason
-    ticket.has_unread_outcome = True
-    possessive = _format_possessive(ticket)
-    title = f"{ticket.branch.salon.name} removed {possessive} ticket"
-    changes.notify_holder(work, ticket, title=title, body=reason)
+def _remove_tickets(work: UnitOfWork, tickets: Sequence[QueueTicket], reason: str) -> None:
+    """Each holder gets one notification, for the first of their `tickets`."""
+    notified_tickets: dict[str, QueueTicket] = {}
+    for ticket in tickets:
+        close_ticket(work, ticket, TicketStatus.CANCELLED)
+        ticket.removal_reason = reason
+        ticket.has_unread_outcome = True
+        notified_tickets.setdefault(ticket.holder_user_id, ticket)
+    for ticket in notified_tickets.values():
+        title = f"{ticket.branch.salon.name} removed {_format_possessive(ticket)} ticket"
+        changes.notify_holder(work, ticket, title=title, body=reason)
 
 
 def _send_call(

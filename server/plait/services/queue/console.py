@@ -121,6 +121,7 @@ def _build_entry(queue: BranchQueue, ticket: QueueTicket) -> QueueEntryResponse:
         service_id=summary.services[0].id,
         service_name=summary.services[0].name,
         duration_min=round(snapshot.tickets[ticket.id].expected_min),
+        is_billed=ticket.is_billed,
         preferred_staff_id=ticket.preferred_staff_id,
         preferred_staff_name=stylists.get_stylist_name(ticket.preferred_staff),
         expected_call_at=queue.localize_time(call_at),

@@ -8,6 +8,7 @@ from plait.enums import TicketStatus
 from plait.errors.base import RefusalError
 from plait.errors.ledger import AccountDeletedError
 from plait.errors.queue import (
+    MemberMustJoinError,
     TicketAlreadyWaitingError,
     TicketCancelledByHolderError,
     TicketDayEndedError,
@@ -66,6 +67,9 @@ def _readmit_member(work: UnitOfWork, ticket: QueueTicket) -> None:
     if member is None or work.lock_row(User, ticket.user_id).deleted_at:
         raise AccountDeletedError
     admission.check_staff_addition(work, ticket.branch, member)
+    holder = work.session.get(Member, (member.salon_id, ticket.holder_user_id))
+    if holder and holder.is_salon_blocked:
+        raise MemberMustJoinError(member_name=holder.display_name)
     if serving_ticket := work.session.scalar(
         select(QueueTicket).where(
             QueueTicket.user_id == ticket.user_id,

@@ -43,13 +43,13 @@ def cancel_ticket(work: UnitOfWork, *, user_id: str, ticket_id: str) -> TicketRe
 
 @idempotent(load_ticket)
 def postpone_ticket(work: UnitOfWork, *, user_id: str, ticket_id: str) -> str:
-    """Postpone every waiting ticket of the party, whose members leave and return together."""
+    """The holder postpones the party's waiting tickets, because they leave together."""
     ticket = _lock_own_ticket(work, user_id, ticket_id)
     transitions.require_status(work, ticket, TicketStatus.WAITING)
     if not ticket.has_postponement_left:
         raise PostponementLimitError
     returns_at = max(work.now, ticket.returns_at or work.now) + POSTPONEMENT_DURATION
-    for party_ticket in ticket.party:
+    for party_ticket in ticket.party if user_id == ticket.holder_user_id else [ticket]:
         if party_ticket.status is TicketStatus.WAITING:
             party_ticket.returns_at = returns_at
             party_ticket.postponement_count += 1

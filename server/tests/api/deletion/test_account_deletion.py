@@ -30,6 +30,13 @@ def test_active_ticket_blocks_deletion(api, queue, customer):
     assert_deletion_blocked(api, customer, "active_ticket")
 
 
+def test_companions_active_ticket_blocks_deletion(api, queue, salon, customer):
+    companion = {"displayName": "Tom", "serviceId": salon.service.id}
+    queue.send_action(queue.create_called_ticket(customer, companions=[companion]), "complete")
+
+    assert_deletion_blocked(api, customer, "active_ticket")
+
+
 def test_open_order_blocks_deletion(api, factory, salon, customer):
     factory.create_order(salon, customer)
 

@@ -5,6 +5,7 @@ import pytest
 from plait.enums import ServiceCategory
 from plait.models.salons import Service, StaffPrice
 from tests.support.api_client import select_fields
+from tests.support.orders import send_order
 
 
 @pytest.fixture
@@ -110,6 +111,16 @@ def test_edit_moves_a_serving_ticket_to_another_stylist(queue, barber):
     response = queue.update_ticket(queue.create_serving_ticket(), colleagueStaffId=barber.staff_id)
 
     assert select_fields(response.json(), "status", "calledStaffName") == ("serving", "Maya")
+
+
+def test_services_of_a_billed_ticket_cannot_be_edited(api, queue, salon, customer, colour):
+    ticket = queue.create_serving_ticket(customer)
+    send_order(api, salon, customer).raise_for_status()
+
+    response = queue.update_ticket(ticket, serviceIds=[colour.id])
+
+    assert response.json()["code"] == "ticket_services_billed"
+    assert queue.get_console()["entries"][0]["isBilled"]
 
 
 def test_closed_ticket_cannot_be_edited(queue, colour):

@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import update
 
 from plait.models.members import Member
 from plait.models.queue import QueueTicket
@@ -107,3 +108,24 @@ def test_leaving_cancels_the_companions_who_are_not_being_served(
 
     statuses = [row.status for row in factory.list_rows(QueueTicket)]
     assert statuses == ["cancelled", "serving", "cancelled"]
+
+
+def test_clearing_the_queue_sends_the_holder_one_push(api, context, salon, customer, join_with):
+    register_push_token(api, customer)
+    join_with("Tom", "Léa")
+
+    api.post(salon.owner, f"/branches/{salon.branch.id}/queue/clear", {"reason": "Power cut"})
+
+    [push] = context.push_sender.messages
+    assert push.title == "Atelier Lune removed your ticket"
+
+
+def test_companion_of_a_holder_who_blocked_the_salon_cannot_be_requeued(
+    queue, factory, customer, join_with
+):
+    [ticket] = join_with("Tom").json()["partyTickets"]
+    queue.send_action(ticket, "remove", reason="Mistake")
+    statement = update(Member).filter_by(user_id=customer.id).values(is_salon_blocked=True)
+    factory.run_transaction(lambda work: work.session.execute(statement))
+
+    assert queue.send_action(ticket, "requeue").json()["code"] == "member_must_join"

@@ -8,7 +8,7 @@ import { showSuccessToast } from '../../../services/toasts';
 import { doesServices } from '../../../utils/tickets';
 import { SubmitButton } from '../../forms/SubmitButton';
 import { QueryFallback } from '../../states/QueryStatus';
-import { ChipGroup, GroupHeading, Sheet } from '../../ui';
+import { Banner, ChipGroup, GroupHeading, Sheet } from '../../ui';
 import { ServiceOptions } from '../join/ServiceOptions';
 
 interface EditTicketSheetProps {
@@ -80,7 +80,9 @@ export function EditTicketSheet({ entry, queue, onClose }: EditTicketSheetProps)
         value={staffId}
         onChange={setChosenStaffId}
       />
-      {services ? (
+      {entry.isBilled ? (
+        <Banner message={t('queueConsole.edit.billed')} />
+      ) : services ? (
         <ServiceOptions
           title={t('queueConsole.walkIn.serviceHeading')}
           services={services}

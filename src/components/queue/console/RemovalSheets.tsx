@@ -12,7 +12,7 @@ import { showSuccessToast } from '../../../services/toasts';
 import { createRequiredTextSchema } from '../../../utils/fieldSchemas';
 import { type Confirmation, ConfirmSheet } from '../../forms/ConfirmSheet';
 import { ReasonField } from '../../forms/ReasonField';
-import { RowGroup, SwitchRow } from '../../ui';
+import { Banner, RowGroup, SwitchRow } from '../../ui';
 
 const removalSchema = z.object({
   reason: createRequiredTextSchema(
@@ -49,6 +49,7 @@ export function RemoveTicketSheet({
       onSubmit={submitRemoval}
       onClose={onClose}
     >
+      {entry.isBilled && <Banner tone="warning" message={t('queueConsole.remove.billed')} />}
       {!entry.isGuest && (
         <RowGroup>
           <SwitchRow

@@ -23,9 +23,9 @@ export function TicketSummary({ ticket, detail, badge, trailing }: TicketSummary
       <Text variant="title" align="center" style={styles.number}>
         {ticket.number}
       </Text>
-      <Row grow wrap gap="none" style={styles.wrapping}>
+      <Row grow wrap gap="sm">
         <Column style={styles.text}>
-          <Row wrap gap="none" style={styles.wrapping}>
+          <Row wrap gap="xs">
             <Text variant="cardTitle" numberOfLines={2}>
               {ticket.displayName}
             </Text>
@@ -50,7 +50,6 @@ export function TicketSummary({ ticket, detail, badge, trailing }: TicketSummary
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm + 2 },
   number: { minWidth: spacing.xxl, marginLeft: -spacing.xs, flexShrink: 0 },
-  wrapping: { columnGap: spacing.sm },
   // A trailing element that needs more than the rest moves below the text.
-  text: { flexBasis: '58%', flexGrow: 1 },
+  text: { flexBasis: '66%', flexGrow: 1 },
 });

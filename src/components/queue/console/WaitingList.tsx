@@ -42,7 +42,7 @@ export function WaitingList({ queue, notices, onOpenSheet }: WaitingListProps) {
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
           {notices}
-          <Row wrap gap="none" justify="space-between" style={styles.heading}>
+          <Row wrap gap="xs" justify="space-between">
             <Text role="heading" variant="overline" color="accent">
               {joinDetails(t('ticket.steps.waiting'), String(entries.length))}
             </Text>
@@ -94,6 +94,5 @@ const styles = StyleSheet.create({
     paddingBottom: sizes.control + spacing.gutter,
   },
   header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  heading: { columnGap: spacing.md },
   footer: { paddingTop: spacing.md },
 });

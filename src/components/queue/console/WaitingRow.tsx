@@ -37,7 +37,7 @@ export const WaitingRow = memo(function WaitingRow({
       <Touchable onPress={() => onOpenSheet({ name: 'actions', entry })} style={styles.summary}>
         <TicketSummary
           ticket={entry}
-          detail={joinDetails(describeEntryServices(entry), waitedTime)}
+          detail={joinDetails(describeEntryServices(entry), !entry.preferredStaffId && waitedTime)}
           badge={
             returnTime && (
               <Badge

@@ -6,6 +6,8 @@ import { doesServices, formatServiceNames } from '../../../utils/tickets';
 
 export const ELAPSED_TIME_REFRESH_MS = 15_000;
 
+const WAIT_STEP_MIN = 5;
+
 /** Names the services and the called stylist or, before the call, the preferred one. */
 export function describeEntryServices(entry: QueueEntryResponse): string {
   const name = entry.calledStaffName ?? entry.preferredStaffName;
@@ -65,7 +67,8 @@ export function listColleagueOptions(
 export function describeArrivalWait(waitMin: number | null): string {
   if (waitMin === null) return i18n.t('queueConsole.arrivalWait.unknown');
   if (waitMin === 0) return i18n.t('queueConsole.arrivalWait.none');
-  return i18n.t('queueConsole.arrivalWait.duration', { duration: formatDuration(waitMin) });
+  const duration = formatDuration(Math.ceil(waitMin / WAIT_STEP_MIN) * WAIT_STEP_MIN);
+  return i18n.t('queueConsole.arrivalWait.duration', { duration });
 }
 
 function describeVisit(entry: QueueEntryResponse, now: number): string {
