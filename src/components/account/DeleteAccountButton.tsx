@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { DeletionPreviewResponse } from '../../api/generated';
 import { useDeleteAccount } from '../../hooks/queries/accountDeletion';
+import { useOperatorName } from '../../hooks/queries/settings';
+import { useWalletOverview } from '../../hooks/queries/wallet';
 import { formatMoney } from '../../utils/currency';
 import { ConfirmSheet } from '../forms/ConfirmSheet';
 import { SubmitButton } from '../forms/SubmitButton';
@@ -12,6 +14,8 @@ import { useAmountConfirmation } from '../wallet/useAmountConfirmation';
 export function DeleteAccountButton({ preview }: { preview: DeletionPreviewResponse }) {
   const { t } = useTranslation();
   const deleteAccount = useDeleteAccount();
+  const operatorName = useOperatorName();
+  const isFrozen = useWalletOverview().data?.isFrozen;
   const { withdrawalCents, hasPin, blockers } = preview;
   const { expectedAmountCents, errorMessage, openSheet, closeSheet, showError } =
     useAmountConfirmation(withdrawalCents);
@@ -24,8 +28,8 @@ export function DeleteAccountButton({ preview }: { preview: DeletionPreviewRespo
         label={t(
           withdrawalCents ? 'account.deletion.confirmWithRefund' : 'account.deletion.confirm',
         )}
-        disabled={blockers.length > 0}
-        errorMessage={errorMessage}
+        disabled={isFrozen || blockers.length > 0}
+        errorMessage={isFrozen ? t('support.frozen', { operatorName }) : errorMessage}
         onPress={openSheet}
       />
       {isConfirming && hasPin && (

@@ -23,8 +23,9 @@ it('shows an arriving order on Member code', async () => {
   expect(await screen.findByRole('button', { name: /to pay/ })).toBeVisible();
 });
 
-it('reloads a top-up when its code expires', async () => {
-  const pendingTopup = { ...succeededTopup, status: 'pending', expiresAt: DEADLINE };
+it('reloads a top-up when its code expires, before the next poll', async () => {
+  const expiresAt = '2027-01-11T11:00:04Z';
+  const pendingTopup = { ...succeededTopup, status: 'pending', expiresAt };
   const app = await renderApp({
     route: ['TopupStatus', { topupId: 'topup-1' }],
     replies: { ...walletReplies, 'GET /wallet/topups/topup-1': pendingTopup },
@@ -32,7 +33,7 @@ it('reloads a top-up when its code expires', async () => {
   await sendSummary(app, { pendingTopup });
   await advanceTime(1_000);
 
-  await advanceTime(25_000);
+  await advanceTime(7_000);
 
   expect(app.server.getRequests('GET /wallet/topups/topup-1')).toHaveLength(2);
 });

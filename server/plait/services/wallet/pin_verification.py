@@ -13,6 +13,7 @@ from plait.context import AppContext
 from plait.errors.base import RefusalError
 from plait.errors.pins import PinLockedError, PinNotSetError, PinRequiredError, WrongPinError
 from plait.models.wallets import Wallet
+from plait.services.common.channels import get_summary_channel
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 
 MAX_PIN_ATTEMPTS = 5
@@ -81,6 +82,7 @@ def _record_attempt(work: UnitOfWork, user_id: str, *, is_correct: bool) -> Refu
         return WrongPinError(attempts_left=MAX_PIN_ATTEMPTS - wallet.pin_fail_count)
     wallet.pin_fail_count = 0
     wallet.pin_locked_until = work.now + PIN_LOCK_DURATION
+    work.publish_after_commit(get_summary_channel(user_id))
     return _get_lock_error(wallet, work.now)
 
 

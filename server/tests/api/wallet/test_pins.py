@@ -2,6 +2,7 @@ import pytest
 
 from plait.models.idempotency import IdempotencyRecord
 from plait.models.wallets import Wallet
+from plait.services.common.channels import get_summary_channel
 from tests.support.factory import PIN, WRONG_PIN
 from tests.support.orders import pay_order
 from tests.support.wallet import NEW_PIN, get_summary, lock_pin, verify_pin
@@ -71,6 +72,12 @@ def test_locked_pin_cannot_be_changed(api, customer):
 
     assert change_pin(api, customer, PIN).json()["code"] == "pin_locked"
     assert get_summary(api, customer)["pinLockedUntil"] == "2027-01-11T11:30:00Z"
+
+
+def test_lock_publishes_the_summary(api, customer, published_channels):
+    lock_pin(api, customer)
+
+    assert get_summary_channel(customer.id) in published_channels
 
 
 def test_end_of_the_lock_resets_the_failure_count(api, clock, customer):
