@@ -97,13 +97,10 @@ POLICIES = (
     AccessPolicy(
         "cashier", (), "refund_order issue_service_card preview_counter_topup confirm_counter_topup"
     ),
+    AccessPolicy("cashier", (), "get_topup_allowance get_day_close close_day export_day_close"),
+    # The salon's cashiers, who each get the rows of their own branches.
     AccessPolicy(
-        "cashier",
-        (),
-        """
-        get_topup_allowance get_day_close close_day export_day_close list_salon_transactions
-        get_transaction_totals
-        """,
+        "cashier", ("other_branch_staff",), "list_salon_transactions get_transaction_totals"
     ),
     AccessPolicy(
         "owner",

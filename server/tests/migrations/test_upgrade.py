@@ -1,5 +1,9 @@
 """The dump of schema 0005, migrated to the current schema. No test here changes its rows."""
 
+import csv
+from decimal import Decimal
+from io import StringIO
+
 import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
@@ -90,3 +94,16 @@ def test_imported_file_adds_nothing_again(api):
 
     assert (preview["createdCount"], preview["cardDifferenceCount"]) == (0, 0)
     assert preview["skippedCount"] == 6
+
+
+@pytest.mark.parametrize("export_name", ["transactions", "order-lines"])
+@pytest.mark.parametrize("day", ["2027-01-11", "2027-01-12"])
+def test_export_adds_up_to_the_revenue_of_its_day(api, export_name, day):
+    owner, period = ACCOUNTS["owner"], {"fromDate": day, "toDate": day}
+    salon_id = api.get(owner, "/me").json()["employment"]["salonId"]
+    report = api.get(owner, f"/salons/{salon_id}/reports/revenue", params=period).json()
+
+    response = api.get(owner, f"/salons/{salon_id}/exports/{export_name}", params=period)
+
+    rows = csv.DictReader(StringIO(response.content.decode("utf-8-sig")))
+    assert sum(Decimal(row["Revenue"]) for row in rows) * 100 == report["revenueCents"]

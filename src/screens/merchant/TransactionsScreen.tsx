@@ -81,7 +81,7 @@ export function TransactionsScreen() {
             )}
           </>
         }
-        getKey={(transaction) => transaction.id}
+        getKey={({ kind, id }) => `${kind}/${id}`}
         renderItem={(transaction) => <TransactionRow transaction={transaction} />}
         emptyState={
           source !== 'all' || (fromDate && period !== DEFAULT_PERIOD) ? (

@@ -44,7 +44,7 @@ class _LineSum(NamedTuple):
     order_kind: OrderKind
     paid_by: PaymentSource
     line_count: int
-    cents: int
+    amount_cents: int
     prepaid_value_cents: int
 
 
@@ -180,7 +180,7 @@ def _rank_metrics(metrics: Iterable[MetricsT]) -> list[MetricsT]:
 
 
 def _sum_cents(sums: Iterable[_LineSum]) -> int:
-    return sum(row.cents for row in sums)
+    return sum(row.amount_cents for row in sums)
 
 
 def _count_lines(sums: Iterable[_LineSum]) -> int:

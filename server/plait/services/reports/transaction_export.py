@@ -21,7 +21,7 @@ from plait.services.reports.scope import (
     load_staff_names,
     require_branch_ids,
 )
-from plait.services.reports.transaction_rows import TransactionRow
+from plait.services.reports.transaction_rows import TransactionKey, TransactionRow
 from plait.services.reports.transactions import TransactionLine, load_lines
 
 _COMMON_HEADER = ("Business day", "Paid at", "Branch", "Customer", "Type")
@@ -53,7 +53,7 @@ _LINE_KIND_LABELS = {
 class _ExportData(NamedTuple):
     name_parts: tuple[str | date, ...]
     rows: list[TransactionRow]
-    lines: dict[str, list[TransactionLine]]
+    lines: dict[TransactionKey, list[TransactionLine]]
 
 
 @read_only
@@ -62,7 +62,7 @@ def export_transactions(
 ) -> Spreadsheet:
     data = _load_export_data(work, actor_id, salon_id, filters, "transactions")
     staff_names = load_staff_names(work, salon_id)
-    rows = [_build_transaction_cells(row, data.lines[row.id], staff_names) for row in data.rows]
+    rows = [_build_transaction_cells(row, data.lines[row.key], staff_names) for row in data.rows]
     return Spreadsheet(data.name_parts, _TRANSACTION_HEADER, rows)
 
 
@@ -76,7 +76,7 @@ def export_order_lines(
     rows = [
         cells
         for row in data.rows
-        for cells in _build_line_cells(row, data.lines[row.id], staff_names)
+        for cells in _build_line_cells(row, data.lines[row.key], staff_names)
     ]
     return Spreadsheet(data.name_parts, _LINE_HEADER, rows)
 

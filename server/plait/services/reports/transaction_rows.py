@@ -22,6 +22,8 @@ from plait.services.reports.activity_queries import IS_PAID_IN_SCOPE, IS_REFUNDE
 from plait.services.reports.scope import ReportScope, build_scope_filter
 
 TransactionSelect = Select[*tuple[Any, ...]]
+# The id alone is not unique: a refund migrated from schema 0005 has the id of its order.
+TransactionKey = tuple[SalonTransactionKind, str]
 
 
 def _select_columns(**columns: SQLColumnExpression[Any]) -> TransactionSelect:
@@ -110,6 +112,10 @@ class TransactionRow(NamedTuple):
     tax_rate_basis_points: int | None
     refund_reason: str | None
 
+    @property
+    def key(self) -> TransactionKey:
+        return (self.kind, self.id)
+
 
 class TransactionSum(NamedTuple):
     """The sum of the rows that share the first five fields."""
@@ -137,6 +143,7 @@ def select_transactions(filters: TransactionFilters) -> list[TransactionSelect]:
 
 def load_rows(work: UnitOfWork, scope: ReportScope, rows: Subquery) -> list[TransactionRow]:
     """Return `rows`, a union of `select_transactions`, oldest first."""
+    is_refund = rows.c.kind == SalonTransactionKind.REFUND.value
     statement = (
         select(
             rows,
@@ -152,7 +159,7 @@ def load_rows(work: UnitOfWork, scope: ReportScope, rows: Subquery) -> list[Tran
         .join_from(rows, User, User.id == rows.c.user_id)
         .join(Branch, Branch.id == rows.c.branch_id)
         .outerjoin(Order, Order.id == rows.c.order_id)
-        .outerjoin(Refund, Refund.id == rows.c.id)
+        .outerjoin(Refund, is_refund & (Refund.id == rows.c.id))
         .order_by(rows.c.occurred_at, rows.c.id)
     )
     return list(map(TransactionRow._make, work.session.execute(statement, scope.parameters)))

@@ -21,6 +21,7 @@ from plait.services.common.pagination import NEWEST_FIRST, encode_cursor, limit_
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.reports import transaction_rows
 from plait.services.reports.scope import ReportScope, load_calendar, require_branch_ids
+from plait.services.reports.transaction_rows import TransactionKey
 
 
 class TransactionLine(NamedTuple):
@@ -47,7 +48,7 @@ def list_transactions(
     lines = load_lines(work, scope, {row.order_id for row in page_rows})
     items = [
         SalonTransactionResponse(
-            **row._asdict(), line_names=[line.order_line.name for line in lines[row.id]]
+            **row._asdict(), line_names=[line.order_line.name for line in lines[row.key]]
         )
         for row in page_rows
     ]
@@ -75,8 +76,8 @@ def get_totals(
 
 def load_lines(
     work: UnitOfWork, scope: ReportScope, order_ids: Collection[str | None] | Select[str]
-) -> dict[str, list[TransactionLine]]:
-    """Return the lines of the payments and refunds of `order_ids`, by `TransactionRow.id`."""
+) -> dict[TransactionKey, list[TransactionLine]]:
+    """Return the lines of the payments and refunds of `order_ids`, by `TransactionRow.key`."""
     statement = (
         select(OrderLine, RefundLine.refund_id, RefundLine.amount_cents)
         .outerjoin(RefundLine)
@@ -85,9 +86,11 @@ def load_lines(
     )
     lines = defaultdict(list)
     for line, refund_id, refunded_cents in work.session.execute(statement, scope.parameters):
-        lines[line.order_id].append(TransactionLine(line, line.paid_cents))
+        payment_key = (SalonTransactionKind.PAYMENT, line.order_id)
+        lines[payment_key].append(TransactionLine(line, line.paid_cents))
         if refund_id:
-            lines[refund_id].append(TransactionLine(line, -refunded_cents))
+            refund_key = (SalonTransactionKind.REFUND, refund_id)
+            lines[refund_key].append(TransactionLine(line, -refunded_cents))
     return lines
 
 
@@ -99,7 +102,7 @@ def _require_scope(
     branch_ids = require_branch_ids(staff, filters.branch_id)
     if staff.is_owner:
         return ReportScope(branch_ids, filters.from_date, filters.to_date)
-    today = load_calendar(work, salon_id, filters.branch_id).branch_day
+    today = load_calendar(work, salon_id, min(branch_ids, default=None)).branch_day
     if not {filters.from_date, filters.to_date} <= {None, today}:
         raise DayRequiresOwnerError
     return ReportScope(branch_ids, today, today)
