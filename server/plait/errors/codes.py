@@ -152,6 +152,7 @@ class ErrorCode(StrEnum):
     TICKET_LEFT_QUEUE = auto()
     TICKET_NOT_CALLED = auto()
     TICKET_NOT_SERVED = auto()
+    TICKET_SERVICES_BILLED = auto()
     TIP_STYLIST_NOT_ON_ORDER = auto()
     TIP_TOO_LARGE = auto()
     TOO_MANY_COMPANIONS = auto()

@@ -104,7 +104,7 @@ class TicketHasOrderError(RefusalError):
 
 
 class TicketServicesBilledError(RefusalError):
-    code = "ticket_services_billed"
+    code = ErrorCode.TICKET_SERVICES_BILLED
     message = "Number {number} has been billed. Put another service on a new bill in Checkout."
 
 
