@@ -5,14 +5,13 @@ parameter and is called with an `AppContext`. An undecorated function that takes
 runs inside its caller's transaction.
 """
 
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import partial, wraps
-from typing import Any, Concatenate, ParamSpec, TypeVar
+from typing import Concatenate, ParamSpec, TypeVar
 
 from pymysql.constants import ER
-from sqlalchemy import Executable, Row
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
@@ -30,7 +29,6 @@ Params = ParamSpec("Params")
 ResultT = TypeVar("ResultT")
 RowT = TypeVar("RowT", bound=Base)
 PrimaryKey = str | tuple[str, ...]
-ColumnRow = Row[*tuple[Any, ...]]
 
 
 @dataclass
@@ -65,14 +63,6 @@ class UnitOfWork:
 
     def lock_optional_row(self, model: type[RowT], primary_key: PrimaryKey) -> RowT | None:
         return self.session.get(model, primary_key, with_for_update=True, populate_existing=True)
-
-    def fetch_rows(
-        self, statement: Executable, parameters: Mapping[str, object] | None = None
-    ) -> Sequence[ColumnRow]:
-        """Run a select of columns on the connection, which skips the ORM's result processing."""
-        if self.session.autoflush:
-            self.session.flush()
-        return self.session.connection().execute(statement, parameters).all()
 
     def insert_row(self, row: RowT) -> RowT:
         """Insert `row` immediately, which assigns its id and defaults."""

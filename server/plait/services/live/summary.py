@@ -1,5 +1,8 @@
 """The state that Home shows. Every app start and every summary event reads it."""
 
+from datetime import datetime
+from typing import NamedTuple
+
 from sqlalchemy import bindparam, exists, select
 
 from plait.enums import OrderStatus
@@ -30,10 +33,19 @@ _SELECT_SUMMARY = select(
 ).where(Wallet.user_id == bindparam("user_id"))
 
 
+class _SummaryRow(NamedTuple):
+    balance_cents: int
+    has_pin: bool
+    pin_locked_until: datetime | None
+    has_tickets: bool
+    has_open_orders: bool
+    topup_id: str | None
+
+
 @read_only
 def get_summary(work: UnitOfWork, *, user_id: str) -> SummaryResponse:
     parameters = topups.build_open_topup_parameters(work, user_id) | {"now": work.now}
-    row = work.session.execute(_SELECT_SUMMARY, parameters).one()
+    row = _SummaryRow(*work.session.execute(_SELECT_SUMMARY, parameters).one())
     tickets = queue_state.list_home_tickets(work, user_id) if row.has_tickets else []
     active_ticket = next(filter(_is_own_active_ticket, reversed(tickets)), None)
     is_locked = row.pin_locked_until and row.pin_locked_until > work.now
