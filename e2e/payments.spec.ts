@@ -59,7 +59,13 @@ test('acceptance check 10: the last use is redeemed and the next is refused', as
   await confirmPayment(page, 'Use 1 visit');
   await expect(findText(page, '0 visits')).toBeVisible();
 
-  const nextOrder = await createOrder(salon, customer);
+  // Without a ticket, whose call would open the Ticket screen in a race with the next press.
+  const nextOrder = await callApi(salon.owner, 'POST /orders', {
+    branchId: salon.branch.id,
+    userId: customer.id,
+    staffId: salon.owner.staffId,
+    lines: [{ serviceId: salon.service.id }],
+  });
   await pressButton(page, 'Done');
   await pressButton(page, /to pay/);
   await expect(page.getByRole('radio', { name: 'has no visits left' })).toBeDisabled();
