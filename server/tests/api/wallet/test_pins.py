@@ -26,11 +26,19 @@ def test_pin_is_stored_as_a_bcrypt_hash(api, factory, customer):
     assert factory.get_row(Wallet, customer.id).pin_hash.startswith("$2b$10$")
 
 
-@pytest.mark.parametrize("pin", ["777777", "12345", "1234567", "12345a", "١٢٣٤٥٦", 123456])
+@pytest.mark.parametrize("pin", ["777777", "12345", "1234567", "12345a", 123456])
 def test_pin_must_be_six_digits_that_are_not_all_equal(api, factory, pin):
     response = api.put(factory.create_customer(has_pin=False), "/wallet/pin", {"pin": pin})
 
     assert list(response.json()["fieldErrors"]) == ["pin"]
+
+
+def test_pin_in_arabic_indic_digits_equals_the_same_ascii_digits(api, factory):
+    customer = factory.create_customer(has_pin=False)
+
+    api.put(customer, "/wallet/pin", {"pin": "١٢٣٤٥٦"})
+
+    assert verify_pin(api, customer, "123456").is_success
 
 
 def test_change_replaces_the_current_pin(api, customer):
