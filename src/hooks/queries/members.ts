@@ -1,6 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { convertToApiError } from '../../api/ApiError';
 import type {
   CardCorrectionRequest,
   GuestRequest,
@@ -95,13 +94,7 @@ export function useLinkGuest(guestId: string) {
 export function useDeleteGuest(guestId: string) {
   const { api } = useDependencies();
   const { salonId } = useEmployment();
-  return useMutation({
-    mutationFn: () =>
-      api.deleteGuest(salonId, guestId).catch((error: unknown) => {
-        // An earlier attempt whose reply was lost has already deleted the guest.
-        if (convertToApiError(error).code !== 'not_found') throw error;
-      }),
-  });
+  return useMutation({ mutationFn: () => api.deleteGuest(salonId, guestId) });
 }
 
 export function useCorrectImportedCard(cardId: string) {

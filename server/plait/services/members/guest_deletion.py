@@ -4,6 +4,7 @@ from sqlalchemy import delete, exists, select, update
 
 from plait.enums import AuditAction, OrderStatus
 from plait.errors.members import GuestHasOpenOrderError, GuestHasSoldCardError, GuestQueuedError
+from plait.models.audit import AuditEntry
 from plait.models.imports import ImportedRecord
 from plait.models.orders import Order, ServiceCard
 from plait.models.queue import QueueTicket
@@ -18,7 +19,10 @@ ANONYMOUS_GUEST_NAME = "Deleted guest"
 
 @transactional
 def delete_guest(work: UnitOfWork, *, actor_id: str, salon_id: str, guest_id: str) -> None:
+    """A repeat has no effect. A guest that was merged or linked gives `not_found`."""
     access.require_salon_owner(work, actor_id, salon_id)
+    if _is_deleted(work, salon_id, guest_id):
+        return
     guest = memberships.lock_guest(work, salon_id, guest_id)
     _check_no_visit_in_progress(work, guest_id)
     _close_usable_cards(work, salon_id, guest_id, actor_id)
@@ -38,6 +42,13 @@ def delete_guest(work: UnitOfWork, *, actor_id: str, salon_id: str, guest_id: st
         actor_id=actor_id,
         subject_user_id=guest_id,
     )
+
+
+def _is_deleted(work: UnitOfWork, salon_id: str, guest_id: str) -> bool:
+    statement = select(AuditEntry.id).filter_by(
+        subject_user_id=guest_id, salon_id=salon_id, action=AuditAction.GUEST_DELETED
+    )
+    return work.session.scalar(statement) is not None
 
 
 def _check_no_visit_in_progress(work: UnitOfWork, guest_id: str) -> None:
