@@ -4,7 +4,7 @@ from urllib.parse import unquote
 from fastapi import APIRouter, Depends, Form, Query, Request, Response, UploadFile
 from pydantic import Json
 
-from plait.routes.dependencies import DECODING_SLOT, AppContextDep, CurrentUser
+from plait.routes.dependencies import DECODING_SLOT, IDEMPOTENCY_HEADER, AppContextDep, CurrentUser
 from plait.routes.spreadsheets import SPREADSHEET_ROUTE, build_spreadsheet_response
 from plait.rules.imports.limits import MAX_FILE_BYTES
 from plait.schemas.base import Page, PageQuery
@@ -47,9 +47,15 @@ def preview_import(
 
 @router.post("/salons/{salon_id}/imports", status_code=202, dependencies=[DECODING_SLOT])
 def start_import(
-    salon_id: str, user: CurrentUser, upload: ImportUploadDep, context: AppContextDep
+    salon_id: str,
+    user: CurrentUser,
+    upload: ImportUploadDep,
+    context: AppContextDep,
+    key_value: Annotated[str | None, IDEMPOTENCY_HEADER] = None,
 ) -> ImportResponse:
-    return imports.start_import(context, actor_id=user.id, salon_id=salon_id, upload=upload)
+    return imports.start_import(
+        context, actor_id=user.id, salon_id=salon_id, upload=upload, key_value=key_value
+    )
 
 
 @router.get("/salons/{salon_id}/imports/{import_id}")

@@ -9,6 +9,7 @@ import { useEmployment } from '../../contexts/EmploymentContext';
 import { i18n } from '../../i18n';
 import type { PickedDocument } from '../../types/files';
 import { useAction } from '../common/useAction';
+import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { usePagedQuery } from '../common/usePagedQuery';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
@@ -62,9 +63,12 @@ export function useImportPreview(file: PickedDocument, options: ImportOptions) {
 export function useStartImport(file: PickedDocument) {
   const { api } = useDependencies();
   const { salonId } = useEmployment();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
     mutationFn: (options: ImportOptions) =>
-      api.startImport(salonId, buildUpload(file, options), SLOW_REQUEST_OPTIONS),
+      sendOnce(({ headers }) =>
+        api.startImport(salonId, buildUpload(file, options), { ...SLOW_REQUEST_OPTIONS, headers }),
+      ),
   });
 }
 

@@ -3,6 +3,7 @@
 import hashlib
 from datetime import timedelta
 from functools import partial
+from uuid import uuid4
 
 from sqlalchemy import select
 
@@ -16,8 +17,9 @@ from plait.rules.spreadsheets import Spreadsheet
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.imports import ImportResponse
 from plait.services.common import access
+from plait.services.common.idempotency import IdempotencyKey, idempotent
 from plait.services.common.pagination import NEWEST_FIRST, fetch_page
-from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
+from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.imports import files, jobs
 from plait.services.imports.files import ImportUpload, ParsedRows, ParserSettings
 
@@ -35,13 +37,23 @@ def get_template(work: UnitOfWork, *, actor_id: str, salon_id: str) -> Spreadshe
 
 
 def start_import(
-    context: AppContext, *, actor_id: str, salon_id: str, upload: ImportUpload
+    context: AppContext,
+    *,
+    actor_id: str,
+    salon_id: str,
+    upload: ImportUpload,
+    key_value: str | None,
 ) -> ImportResponse:
-    """Parse the file, then import it in the background. A repeat returns the running import."""
+    """Parse the file, then import it in the background.
+
+    A repeat returns the import created with `key_value`, or the running import of `upload`.
+    """
     settings = files.load_parser_settings(context, actor_id, salon_id)
     parse_upload = partial(_parse_confirmed_upload, upload, settings)
     rows, row_count = context.file_decoder.decode_file("spreadsheet", actor_id, parse_upload)
-    return _create_import(context, actor_id, salon_id, upload, rows, row_count)
+    digest = hashlib.sha256(upload.options.model_dump_json().encode() + upload.content).hexdigest()
+    key = IdempotencyKey(actor_id, key_value or str(uuid4()), digest)
+    return _create_import(context, key, actor_id, salon_id, upload, digest, rows, row_count)
 
 
 def _parse_confirmed_upload(
@@ -56,20 +68,26 @@ def _parse_confirmed_upload(
     return file.parsed_rows, len(file.table.rows)
 
 
-@transactional
+def _load_import(work: UnitOfWork, actor_id: str, import_id: str) -> ImportResponse:
+    member_import = work.get_row(MemberImport, import_id)
+    access.require_salon_owner(work, actor_id, member_import.salon_id)
+    return _build_response(work, member_import)
+
+
+@idempotent(_load_import)
 def _create_import(
     work: UnitOfWork,
     actor_id: str,
     salon_id: str,
     upload: ImportUpload,
+    digest: str,
     rows: ParsedRows,
     row_count: int,
-) -> ImportResponse:
-    digest = hashlib.sha256(upload.options.model_dump_json().encode() + upload.content).hexdigest()
+) -> str:
     if running_import := find_running_import(work, salon_id):
         if running_import.request_digest != digest:
             raise ImportRunningError
-        return ImportResponse.model_validate(running_import)
+        return running_import.id
 
     work.retry_on_key_violation()
     member_import = work.insert_row(
@@ -87,7 +105,7 @@ def _create_import(
     work.run_after_commit(
         lambda: context.background_executor.submit(jobs.run_import, context, member_import.id, rows)
     )
-    return ImportResponse.model_validate(member_import)
+    return member_import.id
 
 
 def find_running_import(work: UnitOfWork, salon_id: str) -> MemberImport | None:

@@ -79,6 +79,15 @@ def test_second_import_creates_nothing(members):
     assert get_created_counts(members.import_file(CONTENT)) == (0, 0)
 
 
+def test_repeated_idempotency_key_returns_the_finished_import(members):
+    options = {"files": {"file": ("clients.csv", CONTENT.encode())}, "idempotency_key": "key-1"}
+    started = members.send_request("POST", "/imports", **options).json()
+
+    repeated = members.send_request("POST", "/imports", **options).json()
+
+    assert (repeated["id"], get_created_counts(repeated)) == (started["id"], (2, 1))
+
+
 def test_retyped_apostrophe_does_not_create_a_second_guest(members):
     members.import_file("Name\nAnna O'Neil")
 
