@@ -1,8 +1,9 @@
 import { fillField, openTab, pressButton, pressRow, selectOption } from './support/actions';
-import { callApi, createCustomer, createSalon, createStylist, joinQueue } from './support/api';
+import { callApi, createCustomer, createSalon, createStylist, getEmailedCode, joinQueue } from './support/api';
 import { createCoupon } from './support/discovery';
 import { expect, test } from './support/fixtures';
 import { createGuest } from './support/members';
+import { APPLICATION } from './support/operator';
 
 function createTextEdit(name, text) {
   return {
@@ -115,10 +116,22 @@ const FORMS = {
     firstEdit: createTextEdit('Colouring notes (optional)', 'No ammonia'),
     secondEdit: createChoiceEdit('Short'),
   },
+  'business details': {
+    createAccount: () =>
+      createOwner(async ({ id, owner }) => {
+        await callApi(owner, `POST /salons/${id}/application/code`);
+        const code = await getEmailedCode(owner.email);
+        await callApi(owner, `PATCH /salons/${id}/application`, { ...APPLICATION, code });
+      }),
+    openParent: (page) => openTab(page, 'Me'),
+    openForm: (page) => pressRow(page, 'Business details'),
+    firstEdit: createTextEdit('Legal name', 'Lune SAS'),
+    secondEdit: createTextEdit('Registration number', '900 100 200'),
+  },
 };
 
 function getSaveButton(page) {
-  return page.getByRole('button', { name: 'Save', exact: true });
+  return page.getByRole('button', { name: /^(Save|Send for approval)$/ });
 }
 
 async function openFormOnDevice(page, form) {

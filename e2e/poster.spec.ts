@@ -7,13 +7,17 @@ import { getApiUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { printPoster } from './support/salons';
 
+const A4_VIEWPORT = { width: 794, height: 1123 };
+
 /** Reads the QR code `locator` as a phone's own camera app would. */
 async function decodeQrCode(locator) {
   // Without `wasmBinary`, the decoder would be downloaded from a CDN.
   const wasmBinary = await readFile(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
   prepareZXingModule({ overrides: { wasmBinary } });
-  const [{ text }] = await readBarcodes(await locator.screenshot());
-  return text;
+  await locator.evaluate((image) => image.decode());
+  const png = await locator.screenshot({ path: test.info().outputPath('qr-code.png') });
+  const [barcode] = await readBarcodes(png);
+  return barcode?.text;
 }
 
 test('the printed poster opens the salon’s web page without the app', async ({ openApp, page }) => {
@@ -21,6 +25,7 @@ test('the printed poster opens the salon’s web page without the app', async ({
   const ownerPage = await openApp(salon.owner);
   await pressButton(ownerPage, 'Queue code');
   const poster = await printPoster(ownerPage);
+  await poster.setViewportSize(A4_VIEWPORT);
 
   const url = await decodeQrCode(poster.getByRole('img'));
 

@@ -17,7 +17,7 @@ import { createPaidOrder, openOperatorScreen } from './support/reports';
 async function createUnsettledSalon(operator, index) {
   const owner = await createAccount('Camille');
   const { id } = await callApi(owner, 'POST /salons', { name: `Salon ${index}` });
-  await callApi(owner, `PUT /salons/${id}/application`, APPLICATION);
+  await callApi(owner, `PATCH /salons/${id}/application`, APPLICATION);
   await callApi(operator, `PATCH /operator/salons/${id}`, { participating: true });
   await callApi(operator, `POST /operator/salons/${id}/transfers`, {
     direction: index % 2 ? 'from_salon' : 'to_salon',

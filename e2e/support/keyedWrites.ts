@@ -49,6 +49,14 @@ async function openSalonAsOperator(page, salon) {
   await pressRow(page, salon.name);
 }
 
+/** Makes `salon` owe 10.00, and closes any open run. */
+async function prepareSettlement({ salon, operator }) {
+  const transfer = { direction: 'to_salon', amountCents: 1_000, reference: randomUUID() };
+  await callApi(operator, `POST /operator/salons/${salon.id}/transfers`, transfer);
+  const { openRunId } = await callApi(operator, 'GET /operator/overview');
+  if (openRunId) await callApi(operator, `POST /operator/settlement-runs/${openRunId}/close`);
+}
+
 /**
  * The writes that carry an `Idempotency-Key`. `fillForm` starts on a tab, and runs again with `isRepeat`.
  * `getEffect` returns what identifies the effect in a response body, by default its `id`.
@@ -273,6 +281,30 @@ export const KEYED_WRITES = {
     },
     submitForm: submitWith('Reverse €10.00'),
     getEffect: (balance) => balance.owedCents,
+  },
+  startSettlementRun: {
+    role: 'operator',
+    async fillForm(page, data) {
+      await prepareSettlement(data);
+      await openOperatorScreen(page);
+      await pressRow(page, 'Settlement');
+      await pressButton(page, 'Start a run');
+    },
+    submitForm: submitWith('Start and email statements'),
+  },
+  markSettlementRunPaid: {
+    role: 'operator',
+    async fillForm(page, data) {
+      await prepareSettlement(data);
+      const { number } = await callApi(data.operator, 'POST /operator/settlement-runs');
+      await openOperatorScreen(page);
+      await pressRow(page, 'Settlement');
+      await pressRow(page, `Run ${number} `);
+      await page.getByRole('checkbox', { name: data.salon.name }).click();
+      await pressRow(page, 'Mark \\d+ salons? paid');
+      await fillField(page, 'Bank reference', randomUUID());
+    },
+    submitForm: submitWith('Mark paid'),
   },
   completeWithdrawal: {
     role: 'operator',

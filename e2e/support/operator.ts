@@ -31,7 +31,7 @@ export async function findCustomer(page, email) {
 /** Returns a salon with an approved bank account. For a test tagged `@counter`. */
 export async function createApprovedSalon(operator, name) {
   const salon = await createSalon({ name });
-  const approval = await callApi(salon.owner, `PUT /salons/${salon.id}/application`, APPLICATION);
+  const approval = await callApi(salon.owner, `PATCH /salons/${salon.id}/application`, APPLICATION);
   const route = `POST /operator/applications/${approval.unapprovedApplication.id}/approve`;
   await callApi(operator, route, { creditLimitCents: 100_000 });
   return salon;

@@ -12,6 +12,7 @@ class ErrorCode(StrEnum):
     ALREADY_ON_TEAM = auto()
     ALREADY_QUEUED = auto()
     AMOUNT_CHANGED = auto()
+    APPLICATION_INCOMPLETE = auto()
     APPLICATION_NOT_PENDING = auto()
     BALANCE_LIMIT_EXCEEDED = auto()
     BALANCE_REMAINING = auto()

@@ -1,4 +1,4 @@
-from plait.errors.base import ForbiddenError, NotFoundError, RefusalError
+from plait.errors.base import ForbiddenError, InvalidInputError, NotFoundError, RefusalError
 from plait.errors.codes import ErrorCode
 
 
@@ -15,6 +15,11 @@ class SalonClosedError(RefusalError):
 class BankAccountCodeRequiredError(RefusalError):
     code = ErrorCode.BANK_ACCOUNT_CODE_REQUIRED
     message = "To change the bank account, enter the code that we email you."
+
+
+class ApplicationIncompleteError(InvalidInputError):
+    code = ErrorCode.APPLICATION_INCOMPLETE
+    message = "Enter the legal name, registration number, phone and IBAN."
 
 
 class ApplicationNotPendingError(RefusalError):

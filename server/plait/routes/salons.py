@@ -31,7 +31,7 @@ def get_salon_approval(
     return applications.get_approval(context, actor_id=user.id, salon_id=salon_id)
 
 
-@router.put("/salons/{salon_id}/application")
+@router.patch("/salons/{salon_id}/application")
 def submit_salon_application(
     salon_id: str,
     request: ApplicationRequest,

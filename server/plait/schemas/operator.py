@@ -103,8 +103,10 @@ class CompletedWithdrawalResponse(ApiModel):
 
 class PendingWithdrawalResponse(ApiModel):
     transaction_id: str
+    user_id: str
     contact_email: str
     amount_cents: int
+    is_wallet_frozen: bool
     created_at: datetime
 
 

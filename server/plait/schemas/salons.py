@@ -23,25 +23,28 @@ class SalonResponse(ApiModel):
 
 
 class ApplicationDetails(ApiModel):
-    legal_name: Name
-    registration_number: Name
-    phone: PhoneNumber
-    iban: Annotated[Name, AfterValidator(normalize_iban)]
-
-
-class ApplicationRequest(ApplicationDetails):
-    """Send `code` after the refusal `bank_account_code_required`."""
-
-    code: EmailedCode | None = None
-
-
-class ApplicationResponse(ApiModel):
-    id: str
-    status: ApplicationStatus
     legal_name: str
     registration_number: str
     phone: str
     iban: str
+
+
+class ApplicationRequest(ApiModel):
+    """An omitted detail keeps its latest value, so the first request needs all four.
+
+    Send `code` after the refusal `bank_account_code_required`.
+    """
+
+    legal_name: Name | None = None
+    registration_number: Name | None = None
+    phone: PhoneNumber | None = None
+    iban: Annotated[Name, AfterValidator(normalize_iban)] | None = None
+    code: EmailedCode | None = None
+
+
+class ApplicationResponse(ApplicationDetails):
+    id: str
+    status: ApplicationStatus
     decline_reason: str | None
     created_at: datetime
 

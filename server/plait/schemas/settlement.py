@@ -74,7 +74,11 @@ class RunItemStatus(StrEnum):
 
 
 class RunItemResponse(ApiModel):
-    """`amountCents` is positive from the operator to the salon."""
+    """`amountCents` is positive from the operator to the salon.
+
+    `isWithheld` keeps a due item out of the payment list: since the cut-off, its salon has been
+    suspended or has had another bank account approved.
+    """
 
     salon_id: str
     salon_name: str
@@ -84,6 +88,7 @@ class RunItemResponse(ApiModel):
     status: RunItemStatus
     amount_cents: int
     reference: str | None
+    is_withheld: bool
     can_mark_paid: bool
 
 
@@ -99,7 +104,7 @@ class SettlementRunResponse(SettlementRunSummary):
 
 
 class RunPaymentRequest(ApiModel):
-    """Without `salonIds`, selects every item with `canMarkPaid`.
+    """Without `salonIds`, selects every item with `canMarkPaid` and without `isWithheld`.
 
     `expectedAmountCents` is the sum of the selected amounts, each without its sign.
     """

@@ -19,7 +19,7 @@ APPLICATION_REQUEST = {
 
 
 def submit_application(api, salon, **fields):
-    return api.put(salon.owner, f"/salons/{salon.id}/application", APPLICATION_REQUEST | fields)
+    return api.patch(salon.owner, f"/salons/{salon.id}/application", APPLICATION_REQUEST | fields)
 
 
 def insert_application(factory, salon, status):

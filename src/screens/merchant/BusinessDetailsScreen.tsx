@@ -63,14 +63,14 @@ function ApplicationForm({ approval }: { approval: SalonApprovalResponse }) {
       phone: application?.phone ?? '',
       iban: formatIban(application?.iban ?? ''),
     },
-    onSubmit: async (request) => {
+    onSubmit: async (_values, changes) => {
       try {
-        await submitApplication.mutateAsync(request);
+        await submitApplication.mutateAsync(changes);
         handleSuccess();
       } catch (error) {
         if (convertToApiError(error).code !== 'bank_account_code_required') throw error;
         await sendCode.mutateAsync();
-        setUnconfirmedRequest(request);
+        setUnconfirmedRequest(changes);
       }
     },
   });

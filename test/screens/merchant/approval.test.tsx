@@ -5,7 +5,7 @@ import { application, approval, publicSettings } from '../../support/operator';
 import { fillField, pressButton, renderApp } from '../../support/renderApp';
 import { ownerUser } from '../../support/users';
 
-const APPLICATION_ROUTE = 'PUT /salons/salon-1/application';
+const APPLICATION_ROUTE = 'PATCH /salons/salon-1/application';
 
 function renderDetails(fields, replies = {}) {
   return renderApp({
@@ -29,6 +29,16 @@ it.each([
   await renderDetails({ status, unapprovedApplication });
 
   expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+it('sends only the changed field', async () => {
+  const { server } = await renderDetails({}, { [APPLICATION_ROUTE]: approval });
+
+  await fillField('Legal name', 'Lune SAS');
+  await pressButton('Send for approval');
+
+  await screen.findByText('Details saved');
+  expect(server.getRequests(APPLICATION_ROUTE)[0].body).toEqual({ legalName: 'Lune SAS' });
 });
 
 it('keeps the input when the server refuses the IBAN', async () => {

@@ -10,7 +10,7 @@ from plait.rules.branch_time import convert_to_local_time, get_local_date
 from plait.services.common.unit_of_work import UnitOfWork
 
 
-def _load_salon_time_zones(work: UnitOfWork, salon_ids: Collection[str]) -> dict[str, str]:
+def load_salon_time_zones(work: UnitOfWork, salon_ids: Collection[str]) -> dict[str, str]:
     """Return the zone of each salon's branch with the earliest local time, or UTC without any.
 
     A coupon or card therefore reads as expired only once no branch accepts it.
@@ -31,11 +31,11 @@ def _load_salon_time_zones(work: UnitOfWork, salon_ids: Collection[str]) -> dict
 
 
 def get_salon_time_zone(work: UnitOfWork, salon_id: str) -> str:
-    return _load_salon_time_zones(work, [salon_id])[salon_id]
+    return load_salon_time_zones(work, [salon_id])[salon_id]
 
 
 def load_salon_dates(work: UnitOfWork, salon_ids: Collection[str]) -> dict[str, date]:
-    time_zones = _load_salon_time_zones(work, salon_ids)
+    time_zones = load_salon_time_zones(work, salon_ids)
     return {salon_id: get_local_date(work.now, zone) for salon_id, zone in time_zones.items()}
 
 

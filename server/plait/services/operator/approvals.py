@@ -21,7 +21,9 @@ def approve_application(
 ) -> OperatorSalonResponse:
     """Approve the details, and with them a new salon. A suspended salon stays suspended."""
     account, application = _lock_application(work, actor_id, application_id)
-    if application.status is ApplicationStatus.DECLINED:
+    has_same_limit = credit_limit_cents in (None, account.credit_limit_cents)
+    is_repeat = application.status is ApplicationStatus.APPROVED and has_same_limit
+    if application.status is not ApplicationStatus.PENDING and not is_repeat:
         raise ApplicationNotPendingError
     if credit_limit_cents is not None:
         _set_credit_limit(work, actor_id, account, credit_limit_cents)

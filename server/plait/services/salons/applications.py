@@ -4,7 +4,11 @@ from sqlalchemy import delete, select
 
 from plait.context import AppContext
 from plait.enums import ApplicationStatus, AuditAction, EmailCodePurpose, SalonStatus
-from plait.errors.operator import BankAccountCodeRequiredError, SalonClosedError
+from plait.errors.operator import (
+    ApplicationIncompleteError,
+    BankAccountCodeRequiredError,
+    SalonClosedError,
+)
 from plait.interfaces import Email
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount, SalonApplication
@@ -91,7 +95,7 @@ def _store_application(
     work: UnitOfWork,
     actor_id: str,
     salon_id: str,
-    request: ApplicationDetails,
+    request: ApplicationRequest,
     *,
     is_code_verified: bool,
 ) -> SalonApprovalResponse:
@@ -101,12 +105,13 @@ def _store_application(
     if salon.status is SalonStatus.CLOSED:
         raise SalonClosedError
     applications = load_applications(work, salon_id)
+    details = _merge_details(applications, request)
     is_first_submission = not applications and salon.status is SalonStatus.PENDING
-    is_known_iban = any(request.iban == application.iban for application in applications.values())
+    is_known_iban = any(details.iban == application.iban for application in applications.values())
     if not (is_first_submission or is_known_iban or is_code_verified):
         raise BankAccountCodeRequiredError
 
-    if not _has_details(applications.get(ApplicationStatus.PENDING), request):
+    if not _has_details(applications.get(ApplicationStatus.PENDING), details):
         work.session.execute(
             delete(SalonApplication).where(
                 SalonApplication.salon_id == salon_id,
@@ -114,18 +119,28 @@ def _store_application(
             )
         )
         # Submitting the approved details only withdraws the requested change.
-        if not _has_details(applications.get(ApplicationStatus.APPROVED), request):
-            _insert_application(work, salon, request)
+        if not _has_details(applications.get(ApplicationStatus.APPROVED), details):
+            _insert_application(work, salon, details)
             if ApplicationStatus.PENDING not in applications:
                 _send_operator_emails(work, salon)
     return load_approval(work, salon)
 
 
+def _merge_details(
+    applications: dict[ApplicationStatus, SalonApplication], request: ApplicationRequest
+) -> ApplicationDetails:
+    """Return the details of the latest of `applications`, with the changes of `request`."""
+    values = {name: value for name, value in request if value is not None}
+    if applications:
+        latest_application = max(applications.values(), key=lambda row: (row.created_at, row.id))
+        values = dict(ApplicationDetails.model_validate(latest_application)) | values
+    if not ApplicationDetails.model_fields.keys() <= values.keys():
+        raise ApplicationIncompleteError
+    return ApplicationDetails.model_validate(values)
+
+
 def _has_details(application: SalonApplication | None, details: ApplicationDetails) -> bool:
-    return application is not None and all(
-        getattr(application, name) == getattr(details, name)
-        for name in ApplicationDetails.model_fields
-    )
+    return application is not None and ApplicationDetails.model_validate(application) == details
 
 
 def _insert_application(work: UnitOfWork, salon: Salon, details: ApplicationDetails) -> None:

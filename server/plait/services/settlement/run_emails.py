@@ -9,10 +9,12 @@ from sqlalchemy import select
 from plait.context import AppContext
 from plait.enums import SettlementKind
 from plait.models.settlement import SettlementEntry, SettlementRun, SettlementRunItem
+from plait.rules.branch_time import convert_to_local_time
 from plait.rules.ibans import format_iban
 from plait.services.common.aggregates import build_integer_sum
 from plait.services.common.amounts import format_money
 from plait.services.common.operator_emails import send_owner_email
+from plait.services.common.salon_dates import load_salon_time_zones
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.settlement.run_queries import build_remittance_text, load_items
 
@@ -31,10 +33,12 @@ def _send_emails(work: UnitOfWork, run_id: str) -> None:
     run = work.get_row(SettlementRun, run_id)
     items = load_items(work, run_id)
     totals_by_salon_id = _sum_period_entries(work, run, items)
+    time_zones = load_salon_time_zones(work, [item.salon_id for item in items])
     for item in items:
         salon = item.account.salon
+        cutoff_at = convert_to_local_time(run.cutoff_at, time_zones[salon.id])
         paragraphs = [
-            f"Statement for {salon.name}, up to {run.cutoff_at:%d %B %Y, %H:%M} UTC.",
+            f"Statement for {salon.name}, up to {cutoff_at:%d %B %Y at %H:%M}.",
             _format_totals(work, item.owed_cents, totals_by_salon_id[item.salon_id]),
             _describe_transfer(work, run, item),
             "You will find every line in the app, under Reports, then Statement.",

@@ -5,8 +5,15 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.orm import contains_eager, joinedload
 
+from plait.enums import ApplicationStatus
 from plait.models.salons import Salon
-from plait.models.settlement import SalonAccount, SettlementEntry, SettlementRun, SettlementRunItem
+from plait.models.settlement import (
+    SalonAccount,
+    SalonApplication,
+    SettlementEntry,
+    SettlementRun,
+    SettlementRunItem,
+)
 from plait.rules.spreadsheets import Cell, Spreadsheet, convert_to_units
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.settlement import (
@@ -56,7 +63,7 @@ def export_payment_list(work: UnitOfWork, *, actor_id: str, run_id: str) -> Spre
             item.salon_name,
         ]
         for item in run.items
-        if item.can_mark_paid and item.amount_cents > 0
+        if item.can_mark_paid and item.amount_cents > 0 and not item.is_withheld
     ]
     return Spreadsheet(("payment-list", str(run.number)), _PAYMENT_LIST_HEADER, rows)
 
@@ -65,9 +72,13 @@ def load_run_response(work: UnitOfWork, actor_id: str, run_id: str) -> Settlemen
     access.require_operator(work, actor_id)
     run = work.get_row(SettlementRun, run_id)
     own_salon_id = access.find_employer_id(work, actor_id)
+    applications = load_payable_applications(work)
     return SettlementRunResponse(
         **dict(SettlementRunSummary.model_validate(run)),
-        items=[_build_item_response(run, item, own_salon_id) for item in load_items(work, run_id)],
+        items=[
+            _build_item_response(run, item, own_salon_id, applications)
+            for item in load_items(work, run_id)
+        ],
     )
 
 
@@ -89,6 +100,25 @@ def load_items(work: UnitOfWork, run_id: str) -> Sequence[SettlementRunItem]:
     ).all()
 
 
+def load_payable_applications(work: UnitOfWork) -> dict[str, SalonApplication]:
+    """Return the approved application of each participating salon, by salon id."""
+    statement = (
+        select(SalonApplication)
+        .join(Salon)
+        .where(SalonApplication.status == ApplicationStatus.APPROVED, Salon.participating)
+    )
+    return {application.salon_id: application for application in work.session.scalars(statement)}
+
+
+def is_withheld(item: SettlementRunItem, applications: dict[str, SalonApplication]) -> bool:
+    """Return whether the item's bank account is no longer payable.
+
+    Such an item stays due, because the bank may have paid an earlier export of the list.
+    """
+    application = applications.get(item.salon_id)
+    return item.owed_cents > 0 and (application is None or application.iban != item.iban)
+
+
 def get_item_status(run: SettlementRun, item: SettlementRunItem) -> RunItemStatus:
     is_on_hold = item.owed_cents > 0 and item.iban is None
     if run.closed_at is None and item.outstanding_cents:
@@ -102,7 +132,10 @@ def build_remittance_text(run: SettlementRun, salon_id: str) -> str:
 
 
 def _build_item_response(
-    run: SettlementRun, item: SettlementRunItem, own_salon_id: str | None
+    run: SettlementRun,
+    item: SettlementRunItem,
+    own_salon_id: str | None,
+    applications: dict[str, SalonApplication],
 ) -> RunItemResponse:
     status = get_item_status(run, item)
     amount_cents, reference = item.owed_cents, None
@@ -119,5 +152,6 @@ def _build_item_response(
         status=status,
         amount_cents=amount_cents,
         reference=reference,
+        is_withheld=status is RunItemStatus.DUE and is_withheld(item, applications),
         can_mark_paid=status is RunItemStatus.DUE and item.salon_id != own_salon_id,
     )

@@ -8,7 +8,7 @@ from collections.abc import Sequence
 
 from sqlalchemy import select
 
-from plait.enums import ApplicationStatus, AuditAction
+from plait.enums import AuditAction
 from plait.errors.base import NotFoundError
 from plait.errors.operator import (
     NothingToSettleError,
@@ -17,8 +17,7 @@ from plait.errors.operator import (
     SettlementRunClosedError,
     SettlementRunOpenError,
 )
-from plait.models.salons import Salon
-from plait.models.settlement import SalonAccount, SalonApplication, SettlementRun, SettlementRunItem
+from plait.models.settlement import SalonAccount, SettlementRun, SettlementRunItem
 from plait.schemas.settlement import RunItemStatus, RunPaymentRequest, SettlementRunResponse
 from plait.services.common import access, audit
 from plait.services.common.amounts import check_expected_amount
@@ -27,7 +26,13 @@ from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.ledger import bank_entries
 from plait.services.settlement import transfers
 from plait.services.settlement.run_emails import send_statement_emails
-from plait.services.settlement.run_queries import get_item_status, load_items, load_run_response
+from plait.services.settlement.run_queries import (
+    get_item_status,
+    is_withheld,
+    load_items,
+    load_payable_applications,
+    load_run_response,
+)
 
 
 @idempotent(load_run_response)
@@ -66,8 +71,7 @@ def mark_paid(work: UnitOfWork, *, actor_id: str, run_id: str, request: RunPayme
     if run.closed_at:
         raise SettlementRunClosedError
     items = _lock_items(work, run_id)
-    own_salon_id = access.find_employer_id(work, actor_id)
-    selected_items = _select_items(run, items, request.salon_ids, own_salon_id)
+    selected_items = _select_items(work, actor_id, run, items, request.salon_ids)
     total_cents = sum(abs(item.outstanding_cents) for item in selected_items)
     check_expected_amount(request.expected_amount_cents, total_cents)
     bank_entries.reserve_reference(work, request.reference, run_id=run_id)
@@ -93,12 +97,7 @@ def close_run(work: UnitOfWork, *, actor_id: str, run_id: str) -> SettlementRunR
 
 
 def _insert_items(work: UnitOfWork, run: SettlementRun, accounts: list[SalonAccount]) -> None:
-    statement = (
-        select(SalonApplication)
-        .join(Salon)
-        .where(SalonApplication.status == ApplicationStatus.APPROVED, Salon.participating)
-    )
-    applications = {row.salon_id: row for row in work.session.scalars(statement)}
+    applications = load_payable_applications(work)
     for account in accounts:
         application = applications.get(account.salon_id)
         work.session.add(
@@ -132,13 +131,20 @@ def _filter_due_items(
 
 
 def _select_items(
+    work: UnitOfWork,
+    actor_id: str,
     run: SettlementRun,
     items: Sequence[SettlementRunItem],
     salon_ids: set[str] | None,
-    own_salon_id: str | None,
 ) -> list[SettlementRunItem]:
+    own_salon_id = access.find_employer_id(work, actor_id)
     if salon_ids is None:
-        salon_ids = {item.salon_id for item in _filter_due_items(run, items)} - {own_salon_id}
+        applications = load_payable_applications(work)
+        salon_ids = {
+            item.salon_id
+            for item in _filter_due_items(run, items)
+            if item.salon_id != own_salon_id and not is_withheld(item, applications)
+        }
     if not salon_ids:
         raise NothingToSettleError
     if own_salon_id in salon_ids:

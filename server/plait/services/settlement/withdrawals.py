@@ -8,7 +8,7 @@ from plait.errors.base import NotFoundError
 from plait.errors.operator import WithdrawalCompletedError, WithdrawalContactErasedError
 from plait.models.settlement import SettlementEntry
 from plait.models.users import User
-from plait.models.wallets import Transaction, Withdrawal
+from plait.models.wallets import Transaction, Wallet, Withdrawal
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.operator import (
     CompletedWithdrawalResponse,
@@ -30,6 +30,27 @@ def list_pending_withdrawals(
     work: UnitOfWork, *, actor_id: str, query: PageQuery
 ) -> Page[PendingWithdrawalResponse]:
     access.require_operator(work, actor_id)
+    frozen_user_ids = set(
+        work.session.scalars(
+            select(Wallet.user_id)
+            .join(Transaction, Transaction.user_id == Wallet.user_id)
+            .join(Withdrawal, Withdrawal.transaction_id == Transaction.id)
+            .where(Withdrawal.completed_at.is_(None), Wallet.frozen_at.is_not(None))
+        )
+    )
+
+    def build_item(withdrawal: Withdrawal) -> PendingWithdrawalResponse:
+        assert withdrawal.contact_email is not None
+        user_id = withdrawal.transaction.user_id
+        return PendingWithdrawalResponse(
+            transaction_id=withdrawal.transaction_id,
+            user_id=user_id,
+            contact_email=withdrawal.contact_email,
+            amount_cents=withdrawal.amount_cents,
+            is_wallet_frozen=user_id in frozen_user_ids,
+            created_at=withdrawal.created_at,
+        )
+
     return fetch_page(
         work,
         _SELECT_WITHDRAWALS.where(Withdrawal.completed_at.is_(None)),
@@ -37,7 +58,7 @@ def list_pending_withdrawals(
         sort_column=Withdrawal.created_at,
         sort_order=NEWEST_FIRST,
         id_column=Withdrawal.transaction_id,
-        build_item=PendingWithdrawalResponse.model_validate,
+        build_item=build_item,
     )
 
 

@@ -98,6 +98,19 @@ def test_iban_with_a_wrong_digit_is_422(api, salon):
     assert response.json()["fieldErrors"]["iban"].startswith("That isn’t a valid IBAN")
 
 
+def test_first_submission_without_an_iban_is_application_incomplete(api, salon):
+    assert submit_application(api, salon, iban=None).json()["code"] == "application_incomplete"
+
+
+@pytest.mark.usefixtures("application_id")
+def test_change_keeps_the_other_fields_of_the_latest_application(api, salon):
+    for change in ({"legalName": "Lune SAS"}, {"registrationNumber": "42"}):
+        approval = api.patch(salon.owner, f"/salons/{salon.id}/application", change).json()
+
+    fields = select_fields(approval["unapprovedApplication"], "legalName", "registrationNumber")
+    assert fields == ("Lune SAS", "42")
+
+
 def test_owner_reads_the_decline_reason(api, operator, salon, application_id):
     decline_application(api, operator, application_id, "Unknown company")
 
@@ -133,6 +146,16 @@ def test_repeated_approval_sends_one_email(api, context, operator, salon, applic
 
     recipients = [email.recipient for email in context.mailer.emails]
     assert recipients.count(salon.owner.email) == 1
+
+
+def test_second_approval_with_another_limit_is_refused_with_application_not_pending(
+    api, operator, application_id
+):
+    approve_application(api, operator, application_id, creditLimitCents=10_000)
+
+    response = approve_application(api, operator, application_id, creditLimitCents=90_000)
+
+    assert response.json()["code"] == "application_not_pending"
 
 
 def test_participating_true_approves_the_salon_and_its_application(

@@ -73,6 +73,15 @@ def test_approved_iban_replaces_the_previous_one(api, operator, application_id):
     assert get_payable_iban(api, operator) == OTHER_IBAN
 
 
+def test_iban_replaced_during_a_run_is_withheld(api, operator, application_id):
+    run_id = start_run(api, operator).json()["id"]
+
+    approve_application(api, operator, application_id)
+
+    [item] = api.get(operator, f"/operator/settlement-runs/{run_id}").json()["items"]
+    assert item["isWithheld"] is True
+
+
 def test_declined_change_keeps_the_salon_and_its_iban(api, operator, application_id):
     assert decline_application(api, operator, application_id).json()["status"] == "approved"
     assert get_payable_iban(api, operator) == IBAN

@@ -161,6 +161,16 @@ def test_frozen_wallet_receives_a_refund(api, factory, operator, salon, customer
     assert factory.get_balance(customer) == 10_000
 
 
+def test_pending_withdrawal_of_a_frozen_wallet_is_flagged(api, factory, operator, customer):
+    for holder in (factory.create_customer(balance_cents=100), customer):
+        request_withdrawal(api, holder)
+
+    set_freeze(api, operator, customer, True)
+
+    withdrawals = api.get(operator, "/operator/refund-requests").json()["items"]
+    assert [withdrawal["isWalletFrozen"] for withdrawal in withdrawals] == [True, False]
+
+
 def test_released_wallet_pays(api, operator, customer, order):
     for is_frozen in (True, False):
         set_freeze(api, operator, customer, is_frozen)

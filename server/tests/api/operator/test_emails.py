@@ -132,6 +132,7 @@ def test_debtors_statement_has_the_operators_bank_account(api, factory, inbox, o
     [(subject, body)] = read_emails(inbox, salon.owner)
     assert subject == "Statement 1 for Boucle d’Or"
     assert {
+        "Statement for Boucle d’Or, up to 11 January 2027 at 12:00.",
         "You owe 200.00 EUR. Please pay it by bank transfer to Coiffeurs de Paris.",
         "IBAN: DE89 3704 0044 0532 0130 00",
         f"Reference: {item['remittanceText']}",

@@ -208,6 +208,17 @@ def test_suspended_creditor_is_not_in_the_payment_list(api, factory, operator, c
     assert export_rows(api, operator, start_run(api, operator).json()) == []
 
 
+def test_creditor_suspended_during_a_run_is_paid_only_when_named(
+    api, factory, operator, creditor, run
+):
+    factory.update_row(Salon, creditor.id, status=SalonStatus.SUSPENDED)
+
+    mark_run_paid(api, operator, run)
+
+    assert (export_rows(api, operator, run), get_owed_cents(api, creditor)) == ([], 6000)
+    assert mark_run_paid(api, operator, run, salonIds=[creditor.id]).is_success
+
+
 def test_operators_own_salon_stays_due(api, factory, operator, creditor, run):
     factory.update_row(User, creditor.owner.id, is_operator=True)
 

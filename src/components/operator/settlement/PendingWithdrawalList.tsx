@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { REFERENCE_FIELD_PROPS, referenceSchema } from './referenceField';
 import type { PendingWithdrawalResponse } from '../../../api/generated';
+import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { useCompleteWithdrawal, usePendingWithdrawals } from '../../../hooks/queries/settlement';
 import { formatMoney } from '../../../utils/currency';
 import { formatDateTime } from '../../../utils/dates';
 import { ConfirmWithTextSheet } from '../../forms/ConfirmWithTextSheet';
 import { PagedList } from '../../states/PagedList';
-import { ListRow, StatusMessage } from '../../ui';
+import { Badge, ListRow, StatusMessage } from '../../ui';
 
 export function PendingWithdrawalList({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const withdrawalsQuery = usePendingWithdrawals();
   const [selection, setSelection] = useState<PendingWithdrawalResponse | null>(null);
 
@@ -28,7 +30,14 @@ export function PendingWithdrawalList({ header }: { header: ReactNode }) {
             iconTone="warning"
             title={formatMoney(withdrawal.amountCents)}
             subtitle={`${withdrawal.contactEmail}\n${formatDateTime(withdrawal.createdAt)}`}
-            onPress={() => setSelection(withdrawal)}
+            trailing={
+              withdrawal.isWalletFrozen && <Badge tone="danger" label={t('operator.withdrawals.frozen')} />
+            }
+            onPress={() =>
+              withdrawal.isWalletFrozen
+                ? navigation.navigate('OperatorCustomer', { userId: withdrawal.userId })
+                : setSelection(withdrawal)
+            }
           />
         )}
         emptyState={

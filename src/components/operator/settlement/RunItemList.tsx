@@ -95,7 +95,7 @@ function RunItemRow({ item, selection }: { item: RunItemResponse; selection: Run
   };
   const rowProps = {
     title: salonName,
-    subtitle: subtitles[item.status],
+    subtitle: item.isWithheld ? t('operator.run.withheld') : subtitles[item.status],
     trailing: <Text variant="cardTitle">{formatMoney(Math.abs(item.amountCents))}</Text>,
   };
 

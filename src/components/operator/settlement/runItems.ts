@@ -9,7 +9,7 @@ export function useRunSelection() {
   const [choices, setChoices] = useState<Record<string, boolean>>({});
   return {
     isSelected: (item: RunItemResponse) =>
-      item.canMarkPaid && (choices[item.salonId] ?? item.amountCents > 0),
+      item.canMarkPaid && (choices[item.salonId] ?? (item.amountCents > 0 && !item.isWithheld)),
     setSelected: (items: readonly RunItemResponse[], isSelected: boolean) =>
       setChoices((previousChoices) => ({
         ...previousChoices,

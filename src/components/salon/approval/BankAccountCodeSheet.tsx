@@ -33,7 +33,7 @@ export function BankAccountCodeSheet({ request, onSuccess, onClose }: BankAccoun
     <ConfirmSheet
       variant="primary"
       title={t('approval.details.codeTitle')}
-      message={t('approval.details.codeMessage', { iban: request.iban })}
+      message={t('approval.details.codeMessage', { iban: request.iban ?? '' })}
       confirmLabel={t('approval.details.codeConfirm')}
       isLoading={form.isSubmitting}
       errorMessage={form.errorMessage}
