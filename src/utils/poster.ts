@@ -10,7 +10,8 @@ interface Poster {
   qrCodePngBase64: string;
 }
 
-// Fits both A4 and US Letter. Printers omit backgrounds, so only text and borders have a color.
+// Fits both A4 and US Letter. Printers omit backgrounds, so only text has a color.
+// The QR code has no frame, because one can keep a scanner from finding it.
 const POSTER_CSS = `
   @page { margin: 12mm; }
   body { max-width: 170mm; margin: 0 auto; padding: 8mm; text-align: center;
@@ -18,8 +19,7 @@ const POSTER_CSS = `
   h1 { margin: 9mm 0 2mm; font-size: 32pt; }
   h2 { margin: 0; font-size: 20pt; color: ${lightColors.accent}; }
   p { margin: 0; font-size: 13pt; color: ${lightColors.textMuted}; }
-  img { display: block; width: 95mm; margin: 9mm auto; padding: 15mm; image-rendering: pixelated;
-    border: 1.5mm solid ${lightColors.accent}; border-radius: 10mm; }
+  img { display: block; width: 95mm; margin: 9mm auto; padding: 15mm; }
   strong { font-size: 40pt; letter-spacing: 2mm; }
 `;
 
