@@ -1,4 +1,4 @@
-import { fillField, findText, pressButton, selectOption } from './support/actions';
+import { findText, pressButton, selectOption } from './support/actions';
 import { callApi, createCustomer, createSalon } from './support/api';
 import { expect, test } from './support/fixtures';
 import { createGuest } from './support/members';
@@ -14,7 +14,7 @@ test('the owner refunds a transaction with a reason', async ({ openApp }) => {
   await pressButton(page, 'Transactions');
   await pressButton(page, /Inès Morel/);
   await pressButton(page, 'Refund');
-  await fillField(page, 'Reason', 'Uneven fringe');
+  await selectOption(page, 'Not happy');
   await pressButton(page, 'Refund €60.00');
 
   await expect(findText(page, 'Refunded')).toBeVisible();
