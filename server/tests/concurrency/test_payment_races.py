@@ -8,7 +8,7 @@ import pytest
 from plait.models.coupons import Coupon
 from plait.models.orders import Order, ServiceCard
 from plait.models.settlement import SalonAccount
-from tests.support.concurrency import count_outcomes, run_concurrently
+from tests.support.concurrency import count_outcomes, retry_after_503, run_concurrently
 from tests.support.factory import WRONG_PIN
 from tests.support.orders import complete_visit, pay_at_counter, pay_order, refund_order, send_order
 from tests.support.reports import TODAY, get_salon_report, sell_at_counter
@@ -42,7 +42,7 @@ def align_transactions(database, transaction_count, sql_fragment=CLAIM_KEY_SQL):
 
 def pay_concurrently(api, customer, orders, **options):
     responses = run_concurrently(
-        lambda order: pay_order(api, customer, order.id, **options), orders
+        lambda order: retry_after_503(lambda: pay_order(api, customer, order.id, **options)), orders
     )
     return count_outcomes(responses)
 

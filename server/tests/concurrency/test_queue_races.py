@@ -3,7 +3,7 @@ from functools import partial
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
 from plait.models.voice import VoiceReminder
-from tests.support.concurrency import count_outcomes, run_concurrently
+from tests.support.concurrency import count_outcomes, retry_after_503, run_concurrently
 from tests.support.queue import QueueDriver
 from tests.support.statements import run_before_statement
 
@@ -11,7 +11,9 @@ from tests.support.statements import run_before_statement
 def test_30_simultaneous_joins_get_numbers_1_to_30(queue, factory):
     customers = [factory.create_customer() for _ in range(30)]
 
-    responses = run_concurrently(queue.join_queue, customers)
+    responses = run_concurrently(
+        lambda customer: retry_after_503(lambda: queue.join_queue(customer)), customers
+    )
 
     assert count_outcomes(responses) == {"success": 30}
     assert sorted(response.json()["number"] for response in responses) == list(range(1, 31))

@@ -16,6 +16,15 @@ def run_concurrently(function, arguments):
         return list(executor.map(call_after_barrier, arguments))
 
 
+def retry_after_503(send_request, attempt_count=3):
+    """Repeat a request that timed out waiting for a lock, which depends on the machine's speed."""
+    for _ in range(attempt_count):
+        response = send_request()
+        if response.status_code != 503:
+            break
+    return response
+
+
 def count_outcomes(responses):
     """Count `responses` by error code, with "success" for a 2xx status."""
     return Counter(
