@@ -13,6 +13,7 @@ from plait.models.salons import Branch
 from plait.models.settlement import SalonAccount
 from plait.rules.coupon_issuance import ISSUABLE_STATUSES, MAX_CURRENT_COUPONS, get_coupon_status
 from plait.rules.topups import MIN_TOPUP_CENTS
+from plait.schemas.branches import OpeningHoursInterval
 from plait.schemas.coupons import CouponOfferResponse
 from plait.schemas.discovery import (
     BranchLocationResponse,
@@ -86,7 +87,7 @@ def _load_selected_branch(
         **dict(BranchLocationResponse.model_validate(branch)),
         phone=branch.phone,
         photo_urls=[build_photo_url(key) for key in branch.photo_keys],
-        hours=branch.hours,
+        hours=[OpeningHoursInterval(**interval) for interval in branch.hours],
         upcoming_closed_dates=sorted(day for day in closed_dates if day >= status.local_date),
         status=status,
     )
