@@ -43,6 +43,7 @@ class ErrorCode(StrEnum):
     CUSTOMER_NOT_FOUND = auto()
     DAILY_ORDER_LIMIT = auto()
     DATE_ORDER_REQUIRED = auto()
+    DAY_ALREADY_CLOSED = auto()
     DAY_NOT_STARTED = auto()
     DAY_REQUIRES_OWNER = auto()
     DELETION_BLOCKED = auto()

@@ -16,3 +16,8 @@ class DayRequiresOwnerError(ForbiddenError):
 class DayNotStartedError(RefusalError):
     code = ErrorCode.DAY_NOT_STARTED
     message = "That day hasn’t started yet, so it can’t be closed."
+
+
+class DayAlreadyClosedError(RefusalError):
+    code = ErrorCode.DAY_ALREADY_CLOSED
+    message = "This day was just closed on another device. Check that count before replacing it."

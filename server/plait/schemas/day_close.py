@@ -78,9 +78,13 @@ class DayCloseResponse(CounterTotals):
 
 
 class CloseDayRequest(ApiModel):
-    """`expectedAmountCents` is compared with `openingCents` plus the day's cash total."""
+    """`expectedAmountCents` is compared with `openingCents` plus the day's cash total.
+
+    To replace a stored count, send its `closedAt` as `previousClosedAt`.
+    """
 
     day: CalendarDate | None = None
+    previous_closed_at: datetime | None = None
     opening_cents: PriceCents
     counted_cents: PriceCents
     expected_amount_cents: int | None = Field(default=None, strict=True)

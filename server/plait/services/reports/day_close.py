@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from sqlalchemy import select
 
 from plait.enums import AuditAction, CounterMethod, OrderKind, PaymentSource
-from plait.errors.reports import DayNotStartedError, DayRequiresOwnerError
+from plait.errors.reports import DayAlreadyClosedError, DayNotStartedError, DayRequiresOwnerError
 from plait.models.day_closes import DayClose
 from plait.models.orders import Order, OrderLine
 from plait.models.salons import Branch
@@ -62,6 +62,8 @@ def close_day(
     check_expected_amount(request.expected_amount_cents, expected_cents)
     if _is_stored(request, report):
         return report
+    if report.cash_count and report.cash_count.closed_at != request.previous_closed_at:
+        raise DayAlreadyClosedError
 
     day_close = DayClose(
         branch_id=branch_id,

@@ -132,12 +132,18 @@ def test_sale_after_closing_marks_the_unchanged_count_outdated(api, factory, sal
     assert select_fields(cash_count, "expectedCents", "isOutdated") == (10_000, True)
 
 
-def test_second_close_replaces_the_count_and_a_repeat_is_not_audited(api, factory, salon):
+def test_close_over_an_unseen_count_answers_day_already_closed(api, salon):
     close_day(api, salon)
+
+    assert close_day(api, salon, countedCents=9000).json()["code"] == "day_already_closed"
+
+
+def test_second_close_replaces_the_count_and_a_repeat_is_not_audited(api, factory, salon):
+    closed_at = close_day(api, salon).json()["cashCount"]["closedAt"]
     sell_cut(api, factory, salon, method="cash")
 
     for _ in range(2):
-        close_day(api, salon, countedCents=18_000)
+        close_day(api, salon, countedCents=18_000, previousClosedAt=closed_at)
 
     cash_count = get_day_close(api, salon)["cashCount"]
     entries = factory.list_rows(AuditEntry, action="day_closed")

@@ -58,6 +58,7 @@ export function useCashCountForm(
     if (opening.cents === undefined || counted.cents === undefined) return;
     const request = {
       day: dayClose.day,
+      previousClosedAt: dayClose.cashCount?.closedAt,
       openingCents: opening.cents,
       countedCents: counted.cents,
       expectedAmountCents: expectedCents,
