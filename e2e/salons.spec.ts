@@ -153,7 +153,7 @@ test('the selected branch is remembered after a restart', async ({ openApp }) =>
 
   await pressRow(page, 'Switch branch');
   await selectOption(page, 'Bastille');
-  await page.waitForFunction(() => sessionStorage['plait.queryCache'].includes('branchSelection'));
+  await page.waitForFunction(() => JSON.stringify(sessionStorage).includes('branchSelection'));
   await page.reload();
 
   await expect(page.getByRole('button', { name: 'Switch branch' })).toContainText('Bastille');

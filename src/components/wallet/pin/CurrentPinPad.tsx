@@ -28,7 +28,7 @@ export function CurrentPinPad({ heading, onSubmit, onError, onForgot }: CurrentP
 
   function handleFailure(error: ApiError): string | null {
     if (error.code === 'wrong_pin') {
-      return t('pin.attemptsLeft', { count: error.details.attemptsLeft });
+      return t('pin.attemptsLeft', { count: error.details.attemptsLeft ?? 0 });
     }
     if (error.code === 'pin_locked') {
       setLockedUntil(error.details.lockedUntil);
