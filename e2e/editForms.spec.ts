@@ -1,5 +1,12 @@
 import { fillField, openTab, pressButton, pressRow, selectOption } from './support/actions';
-import { callApi, createCustomer, createSalon, createStylist, getEmailedCode, joinQueue } from './support/api';
+import {
+  callApi,
+  createCustomer,
+  createSalon,
+  createStylist,
+  getEmailedCode,
+  joinQueue,
+} from './support/api';
 import { createCoupon } from './support/discovery';
 import { expect, test } from './support/fixtures';
 import { createGuest } from './support/members';

@@ -166,12 +166,12 @@ test(
     await completeVisit(salon, await createCustomer({ displayName: 'Paul Girard' }));
     const page = await openApp(salon.cashier);
     await openTab(page, 'Me');
-      await pressRow(page, 'My figures');
+    await pressRow(page, 'My figures');
     await captureAfterText(page, 'Your sales', 'reports/own-metrics');
     await pressButton(page, 'Back');
     await openTab(page, 'Checkout');
-  await captureAfterText(page, 'Paul Girard', 'reports/cashier-checkout');
-  await pressRow(page, 'Transactions');
+    await captureAfterText(page, 'Paul Girard', 'reports/cashier-checkout');
+    await pressRow(page, 'Transactions');
     await captureAfterText(page, 'Total taken', 'reports/transactions');
     await pressButton(page, 'Back');
 

@@ -10,7 +10,10 @@ export type RouteStack = PartialState<NavigationState>['routes'];
 
 const entrySchema = z.object({
   // React Navigation itself drops the names that this version of the app does not define.
-  routes: z.array(z.looseObject({ name: z.string() })).min(1).optional(),
+  routes: z
+    .array(z.looseObject({ name: z.string() }))
+    .min(1)
+    .optional(),
   forcedSignOut: z.object({ userId: z.string(), message: z.string() }).optional(),
 });
 

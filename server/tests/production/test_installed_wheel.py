@@ -122,7 +122,8 @@ def test_visit_runs_from_an_emailed_code_and_a_counter_topup_to_payment(installa
     branch = as_owner("POST", f"{salon_path}/branches", BRANCH_REQUEST | {"hours": ALWAYS_OPEN})
     line = {"serviceId": as_owner("POST", f"{salon_path}/services", SERVICE_REQUEST)["id"]}
     [staff] = as_owner("GET", f"{salon_path}/staff")
-    as_operator("PATCH", f"/operator{salon_path}", {"creditLimitCents": 50000})
+    terms = {"participating": True, "creditLimitCents": 50000}
+    as_operator("PATCH", f"/operator{salon_path}", terms)
 
     as_customer("PUT", "/wallet/pin", {"pin": PIN})
     topup = as_customer("POST", "/wallet/topup", {"amountCents": 10000})

@@ -31,7 +31,9 @@ export function PendingWithdrawalList({ header }: { header: ReactNode }) {
             title={formatMoney(withdrawal.amountCents)}
             subtitle={`${withdrawal.contactEmail}\n${formatDateTime(withdrawal.createdAt)}`}
             trailing={
-              withdrawal.isWalletFrozen && <Badge tone="danger" label={t('operator.withdrawals.frozen')} />
+              withdrawal.isWalletFrozen && (
+                <Badge tone="danger" label={t('operator.withdrawals.frozen')} />
+              )
             }
             onPress={() =>
               withdrawal.isWalletFrozen
