@@ -191,7 +191,7 @@ test('the poster printed after a replacement opens the join confirmation', async
   const page = await openApp(await createCustomer(), { cameraFramePath });
   await pressButton(page, 'Scan to queue');
 
-  await expect(page.getByRole('radio', { name: 'Cut and blow-dry' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Cut and blow-dry' })).toBeVisible();
 });
 
 test('a revoked invitation leaves the staff list', async ({ openApp }) => {
