@@ -32,5 +32,6 @@ def list_audit_entries(
 
 
 def _build_entry_response(entry: AuditEntry, staff_user_ids: set[str]) -> AuditEntryResponse:
-    is_by_operator = entry.actor.is_operator and entry.actor_id not in staff_user_ids
+    # Not `User.is_operator`, which can have been revoked since.
+    is_by_operator = entry.actor_id not in staff_user_ids | {entry.subject_user_id}
     return audit.build_entry_response(entry, None if is_by_operator else entry.actor.display_name)

@@ -1,5 +1,6 @@
 import pytest
 
+from plait.models.users import User
 from plait.models.wallets import Wallet
 from plait.services.accounts import users
 from tests.support.operator import get_totals, record_transfer, update_terms
@@ -72,6 +73,15 @@ def test_owner_reads_each_operator_change_once_in_the_audit_log(api, factory, sa
         ("salon_suspended", None),
     ]
     assert {entry["actorName"] for entry in entries} == {None}
+
+
+def test_audit_log_omits_the_name_of_a_revoked_operator(api, factory, salon, operator):
+    update_terms(api, operator, salon, creditLimitCents=1)
+    factory.update_row(User, operator.id, is_operator=False)
+
+    [entry] = get_salon_report(api, salon, "audit-log")["items"]
+
+    assert entry["actorName"] is None
 
 
 def test_reference_of_another_salons_transfer_is_refused(api, factory, salon, operator):
