@@ -9,8 +9,8 @@ import {
   pressRow,
   selectOption,
 } from './actions';
-import { callApi, createCustomer, createOrder, joinQueue, PIN } from './api';
-import { createGuest, issueMemberCode } from './members';
+import { callApi, createCustomer, createOrder, getEmailedCode, joinQueue, PIN } from './api';
+import { chooseImportFile, createGuest, issueMemberCode } from './members';
 import { confirmPayment, issueCard, payOrder } from './orders';
 import { submitQueueCode } from './queue';
 import { createPaidOrder, openOperatorScreen } from './reports';
@@ -90,6 +90,28 @@ export const KEYED_WRITES = {
       await enterPin(page, PIN + NEW_PIN);
     },
     submitForm: (page) => enterPin(page, NEW_PIN),
+  },
+  resetPin: {
+    role: 'customer',
+    async fillForm(page, { customer }) {
+      await openWallet(page);
+      await pressRow(page, 'Payment password');
+      await pressButton(page, 'Forgot it?');
+      await enterPin(page, NEW_PIN + NEW_PIN);
+      await page.getByLabel('6-digit code').waitFor();
+      await fillField(page, '6-digit code', await getEmailedCode(customer.email));
+    },
+    submitForm: submitWith('Reset password'),
+  },
+  startImport: {
+    role: 'owner',
+    async fillForm(page) {
+      await openTab(page, 'Members');
+      await pressButton(page, 'Import');
+      await chooseImportFile(page, ['Name,Note', `Odile ${randomUUID()},Mornings`]);
+      await pressButton(page, 'Continue');
+    },
+    submitForm: submitWith('Confirm import'),
   },
   createTopup: {
     role: 'customer',
