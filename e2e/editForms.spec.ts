@@ -3,6 +3,7 @@ import {
   callApi,
   createCustomer,
   createSalon,
+  createService,
   createStylist,
   getEmailedCode,
   joinQueue,
@@ -20,10 +21,10 @@ function createTextEdit(name, text) {
   };
 }
 
-function createChoiceEdit(name) {
+function createChoiceEdit(name, role = 'radio') {
   return {
     applyEdit: (page) => selectOption(page, name),
-    expectEdit: (page) => expect(page.getByRole('radio', { name })).toBeChecked(),
+    expectEdit: (page) => expect(page.getByRole(role, { name })).toBeChecked(),
   };
 }
 
@@ -39,6 +40,16 @@ async function createOwner(addRecord) {
   const salon = await createSalon();
   await addRecord?.(salon);
   return salon.owner;
+}
+
+async function importCardHolder({ id, owner }) {
+  const csv = 'Name,Service,Visits Left,Expire On\nOdile,Cut and blow-dry,4,2037-04-03\n';
+  const body = new FormData();
+  body.append('file', new Blob([csv]), 'clients.csv');
+  const { id: importId } = await callApi(owner, `POST /salons/${id}/imports`, body);
+  await expect
+    .poll(() => callApi(owner, `GET /salons/${id}/imports/${importId}`))
+    .toMatchObject({ status: 'succeeded' });
 }
 
 async function openMember(page, name) {
@@ -122,6 +133,27 @@ const FORMS = {
     openForm: (page) => pressButton(page, 'Edit hair profile'),
     firstEdit: createTextEdit('Colouring notes (optional)', 'No ammonia'),
     secondEdit: createChoiceEdit('Short'),
+  },
+  ticket: {
+    createAccount: () =>
+      createOwner(async (salon) => {
+        await createService(salon, { name: 'Fringe trim' });
+        await joinQueue(salon, await createCustomer());
+      }),
+    openParent: (page) => openTab(page, 'Queue'),
+    openForm: async (page) => {
+      await pressRow(page, '1 Inès Morel');
+      await pressButton(page, 'Edit ticket');
+    },
+    firstEdit: createChoiceEdit('Fringe trim', 'checkbox'),
+    secondEdit: createChoiceEdit('Camille'),
+  },
+  'imported card': {
+    createAccount: () => createOwner(importCardHolder),
+    openParent: (page) => openMember(page, 'Odile'),
+    openForm: (page) => pressButton(page, 'Correct this imported card'),
+    firstEdit: createSwitchOffEdit('Set an expiry date'),
+    secondEdit: createTextEdit('Visits left', '7'),
   },
   'business details': {
     createAccount: () =>

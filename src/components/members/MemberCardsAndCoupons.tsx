@@ -3,25 +3,34 @@ import { useTranslation } from 'react-i18next';
 
 import { ImportedCardSheet } from './ImportedCardSheet';
 import type { MemberResponse, ServiceCardResponse, UserCouponResponse } from '../../api/generated';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useMember } from '../../hooks/queries/members';
 import { UserCouponItem } from '../coupons/UserCouponItem';
 import { CollapsibleSection } from '../domain/CollapsibleSection';
 import { ServiceCardItem } from '../orders/serviceCards/ServiceCardItem';
 import { Button, Column, GroupHeading } from '../ui';
 
 export function MemberCardsAndCoupons({
-  member: { serviceCards, coupons, correctableCardIds },
+  member: { userId, serviceCards, coupons, correctableCardIds },
 }: {
   member: MemberResponse;
 }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const memberQuery = useMember(userId);
   const [editedCardId, setEditedCardId] = useState<string>();
-  const editedCard = serviceCards.find(({ id }) => id === editedCardId);
+  const editedCard = memberQuery.data?.serviceCards.find(({ id }) => id === editedCardId);
   const activeCards = serviceCards.filter(({ status }) => status === 'active');
   const unusedCoupons = coupons.filter(({ status }) => status === 'unused');
   const inactiveItems = [
     ...serviceCards.filter(({ status }) => status !== 'active').map(renderCard),
     ...coupons.filter(({ status }) => status !== 'unused').map(renderCoupon),
   ];
+
+  async function reloadAndEditCard(cardId: string) {
+    if (isOnline) await memberQuery.refetch();
+    setEditedCardId(cardId);
+  }
 
   function renderCard(card: ServiceCardResponse) {
     return (
@@ -31,7 +40,7 @@ export function MemberCardsAndCoupons({
           <Button
             variant="link"
             label={t('members.importedCard.correct')}
-            onPress={() => setEditedCardId(card.id)}
+            onPress={() => void reloadAndEditCard(card.id)}
           />
         )}
       </Column>
