@@ -24,8 +24,6 @@ export default defineConfig({
   ],
   globalSetup: './e2e/support/buildBundle.ts',
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes on its retry is still reported, as flaky.
-  retries: process.env.CI ? 1 : 0,
   workers: 2,
   timeout: 120_000,
   expect: { timeout: 15_000 },
