@@ -18,7 +18,7 @@ export function AccessGuard({ access, children }: PropsWithChildren<{ access: Sc
     return (
       <Screen header={<StackHeader title={t('common.appName')} />}>
         <SignedOutMessage
-          icon="lock-closed-outline"
+          illustration="wallet"
           title={t('auth.signedOutTitle')}
           message={t('auth.signedOutMessage')}
         />

@@ -13,11 +13,11 @@ import type { MemberCenterRoutes } from '../types/navigation';
 
 const Tabs = createBottomTabNavigator<MemberCenterRoutes>();
 
-const SIGNED_OUT_ICONS = {
-  Balance: 'wallet-outline',
-  Orders: 'receipt-outline',
-  ServiceCards: 'albums-outline',
-  Coupons: 'pricetag-outline',
+const SIGNED_OUT_ILLUSTRATIONS = {
+  Balance: 'wallet',
+  Orders: 'receipt',
+  ServiceCards: 'serviceCard',
+  Coupons: 'coupon',
 } as const;
 
 export function MemberCenterTabs() {
@@ -47,7 +47,7 @@ function SignedOutTab({ name }: { name: keyof MemberCenterRoutes }) {
   return (
     <Screen>
       <SignedOutMessage
-        icon={SIGNED_OUT_ICONS[name]}
+        illustration={SIGNED_OUT_ILLUSTRATIONS[name]}
         title={t(`wallet.memberCenter.${name}.signedOutTitle`)}
         message={t(`wallet.memberCenter.${name}.signedOutMessage`)}
       />

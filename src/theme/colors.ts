@@ -79,6 +79,15 @@ export const gradients = {
   inactive: ['#5B5573', '#2B2545'],
 } as const;
 
+/** The fills of illustrations, the same in both themes. */
+export const illustrationColors = {
+  base: '#FFFFFF',
+  light: '#E7DDFC',
+  medium: '#C4A8F5',
+  dark: '#A379E2',
+  sparkle: '#E9B04B',
+} as const;
+
 /** Text and fill pairs for badges, banners and icon circles. */
 export const tones = {
   accent: { text: 'accent', fill: 'tint' },

@@ -8,7 +8,7 @@ import { formatCouponValue, getRemainingCount } from '../../utils/coupons';
 import { joinDetails } from '../../utils/text';
 import { SubmitButton } from '../forms/SubmitButton';
 import { QueryContent } from '../states/QueryContent';
-import { Banner, OptionRow, Sheet, SkeletonRows, Text } from '../ui';
+import { Banner, OptionList, OptionRow, Sheet, SkeletonRows, Text } from '../ui';
 
 const AUDIENCE_ICONS = { all_members: 'people-outline', lapsed_members: 'time-outline' } as const;
 
@@ -51,18 +51,20 @@ export function CampaignSheet({ coupon, onClose }: CampaignSheetProps) {
       }
     >
       <QueryContent query={previewsQuery} skeleton={<SkeletonRows rowCount={2} />}>
-        {(previews) =>
-          previews.map(({ audience, recipientCount }) => (
-            <OptionRow
-              key={audience}
-              icon={AUDIENCE_ICONS[audience]}
-              title={t(`coupons.campaign.audiences.${audience}`)}
-              subtitle={t('coupons.campaign.recipientCount', { count: recipientCount })}
-              isSelected={audience === selectedAudience}
-              onPress={() => setSelectedAudience(audience)}
-            />
-          ))
-        }
+        {(previews) => (
+          <OptionList label={t('coupons.campaign.title')}>
+            {previews.map(({ audience, recipientCount }) => (
+              <OptionRow
+                key={audience}
+                icon={AUDIENCE_ICONS[audience]}
+                title={t(`coupons.campaign.audiences.${audience}`)}
+                subtitle={t('coupons.campaign.recipientCount', { count: recipientCount })}
+                isSelected={audience === selectedAudience}
+                onPress={() => setSelectedAudience(audience)}
+              />
+            ))}
+          </OptionList>
+        )}
       </QueryContent>
       {isOverLimit && (
         <Banner tone="warning" message={t('coupons.campaign.overLimit', { remainingCount })} />

@@ -46,7 +46,7 @@ export function OptionPicker<Value extends string | undefined>({
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <Column role="radiogroup" aria-label={title} gap="sm">
+          <OptionList label={title}>
             {options.map(({ value: optionValue, ...rowProps }) => (
               <OptionRow
                 key={String(optionValue)}
@@ -55,7 +55,7 @@ export function OptionPicker<Value extends string | undefined>({
                 {...rowProps}
               />
             ))}
-          </Column>
+          </OptionList>
         </Sheet>
       )}
     </>
@@ -64,16 +64,17 @@ export function OptionPicker<Value extends string | undefined>({
 
 interface OptionGroupProps {
   title: string;
-  /** For checkboxes, of which several can be selected. */
   isMultiple?: boolean;
 }
 
 /** A heading above one list of `OptionRow`s. */
 export function OptionGroup({ title, isMultiple, children }: PropsWithChildren<OptionGroupProps>) {
   return (
-    <Column role={isMultiple ? 'group' : 'radiogroup'} aria-label={title} gap="sm">
+    <Column gap="sm">
       <GroupHeading title={title} />
-      <OptionList>{children}</OptionList>
+      <OptionList label={title} isMultiple={isMultiple}>
+        {children}
+      </OptionList>
     </Column>
   );
 }

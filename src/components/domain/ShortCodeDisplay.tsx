@@ -14,13 +14,13 @@ interface ShortCodeDisplayProps {
   onSvgRef?: (svg: Svg | null) => void;
 }
 
-/** A QR code above its typed form, for use inside a `GradientCard`. */
+/** A QR code above its typed form. */
 export function ShortCodeDisplay({ kind, code, label, onSvgRef }: ShortCodeDisplayProps) {
   const styles = useStyles();
   const { apiUrl } = useDependencies();
   const colors = useColors();
   return (
-    <Column gap="md" align="center">
+    <Column gap="sm" align="center">
       {/* Dark on light in both themes, because many scanners cannot read an inverted code. */}
       <View accessible role="img" aria-label={label} style={styles.quietZone}>
         <QRCode
@@ -31,7 +31,7 @@ export function ShortCodeDisplay({ kind, code, label, onSvgRef }: ShortCodeDispl
           getRef={onSvgRef}
         />
       </View>
-      <Text selectable testID="short-code" variant="amount" color="onPrimary" align="center">
+      <Text selectable testID="short-code" variant="amount" align="center">
         {formatShortCode(code)}
       </Text>
     </Column>
@@ -42,6 +42,8 @@ const useStyles = createThemedStyles((colors) => ({
   quietZone: {
     padding: spacing.gutter,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.onPrimary,
   },
 }));

@@ -6,7 +6,7 @@ import { useSecondsUntil } from '../../hooks/common/useServerTime';
 import { durations } from '../../theme';
 import { formatCountdown } from '../../utils/dates';
 import { ShortCodeDisplay } from '../domain/ShortCodeDisplay';
-import { Badge, Card, Column, GradientCard, StatusMessage, Text } from '../ui';
+import { Badge, Card, Column, StatusMessage, Text } from '../ui';
 
 export function MemberCodeCard({ memberCode }: { memberCode: MemberCodeResponse }) {
   const { t } = useTranslation();
@@ -26,8 +26,8 @@ export function MemberCodeCard({ memberCode }: { memberCode: MemberCodeResponse 
     );
   }
   return (
-    <GradientCard>
-      <Text variant="section" color="onPrimary" align="center">
+    <Card>
+      <Text variant="section" align="center">
         {t('members.code.instruction')}
       </Text>
       <Animated.View key={memberCode.shortCode} entering={FadeIn.duration(durations.medium)}>
@@ -39,7 +39,6 @@ export function MemberCodeCard({ memberCode }: { memberCode: MemberCodeResponse 
       </Animated.View>
       <Column align="center">
         <Badge
-          tone="onGradient"
           label={
             secondsUntilRenewal > 0
               ? t('members.code.renewsIn', { time: formatCountdown(secondsUntilRenewal) })
@@ -47,6 +46,6 @@ export function MemberCodeCard({ memberCode }: { memberCode: MemberCodeResponse 
           }
         />
       </Column>
-    </GradientCard>
+    </Card>
   );
 }

@@ -48,7 +48,7 @@ export function MemberSearchList({
   );
   const noMembers = emptyState ?? (
     <StatusMessage
-      icon="people-outline"
+      illustration="people"
       title={t('members.search.empty')}
       message={t('members.search.emptyHint')}
       action={addGuestAction}

@@ -36,7 +36,7 @@ export function MemberOrderList({ userId, header }: { userId: string; header: Re
       )}
       emptyState={
         <StatusMessage
-          icon="receipt-outline"
+          illustration="receipt"
           title={t('orders.memberEmpty.title')}
           message={t('orders.memberEmpty.message')}
         />

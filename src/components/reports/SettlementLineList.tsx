@@ -58,7 +58,7 @@ export function SettlementLineList<Summary>({
       renderItem={(line) => <SettlementLineRow line={line} {...rowProps} />}
       emptyState={
         <StatusMessage
-          icon="document-text-outline"
+          illustration="receipt"
           title={t('reports.settlementStatement.emptyTitle')}
           message={t('reports.settlementStatement.emptyMessage')}
         />

@@ -4,7 +4,7 @@ import { useEmployment } from '../../contexts/EmploymentContext';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useSelectedBranch } from '../../hooks/queries/selectedBranch';
 import { SalonPhoto } from '../domain/SalonPhoto';
-import { Button, OptionRow, Sheet } from '../ui';
+import { Button, OptionList, OptionRow, Sheet } from '../ui';
 
 interface BranchSwitcherSheetProps {
   allowsAllBranches: boolean;
@@ -31,25 +31,27 @@ export function BranchSwitcherSheet({
 
   return (
     <Sheet title={t('branches.switcher.title')} subtitle={salonName} onClose={onClose}>
-      {allowsAllBranches && canSelectAllBranches && (
-        <OptionRow
-          icon="albums-outline"
-          title={t('branches.switcher.allBranches')}
-          subtitle={t('branches.switcher.allBranchesDetail')}
-          isSelected={selectedBranchId === undefined}
-          onPress={() => closeAndRun(selectAllBranches)}
-        />
-      )}
-      {branchesQuery.data?.map((branch) => (
-        <OptionRow
-          key={branch.id}
-          leading={<SalonPhoto salonName={salonName} photoUrl={branch.photos[0]?.url} />}
-          title={branch.name}
-          subtitle={branch.address}
-          isSelected={branch.id === selectedBranchId}
-          onPress={() => closeAndRun(() => selectBranch(branch.id))}
-        />
-      ))}
+      <OptionList label={t('branches.switcher.title')}>
+        {allowsAllBranches && canSelectAllBranches && (
+          <OptionRow
+            icon="albums-outline"
+            title={t('branches.switcher.allBranches')}
+            subtitle={t('branches.switcher.allBranchesDetail')}
+            isSelected={selectedBranchId === undefined}
+            onPress={() => closeAndRun(selectAllBranches)}
+          />
+        )}
+        {branchesQuery.data?.map((branch) => (
+          <OptionRow
+            key={branch.id}
+            leading={<SalonPhoto salonName={salonName} photoUrl={branch.photos[0]?.url} />}
+            title={branch.name}
+            subtitle={branch.address}
+            isSelected={branch.id === selectedBranchId}
+            onPress={() => closeAndRun(() => selectBranch(branch.id))}
+          />
+        ))}
+      </OptionList>
       {isOwner && (
         <Button
           variant="link"

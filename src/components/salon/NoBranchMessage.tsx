@@ -11,14 +11,14 @@ export function NoBranchMessage() {
 
   return isOwner ? (
     <StatusMessage
-      icon="storefront-outline"
+      illustration="salon"
       title={t('branches.empty.title')}
       message={t('branches.empty.message')}
       action={{ label: t('branches.add'), onPress: () => navigation.navigate('BranchForm', {}) }}
     />
   ) : (
     <StatusMessage
-      icon="storefront-outline"
+      illustration="salon"
       title={t('branches.unassigned.title')}
       message={t('branches.unassigned.message')}
     />

@@ -23,7 +23,7 @@ export function ReceivedInvitations() {
           invitations.map((item) => <InvitationCard key={item.id} invitation={item} />)
         ) : (
           <StatusMessage
-            icon="mail-outline"
+            illustration="people"
             title={t('salonSetup.join.emptyTitle')}
             message={t('salonSetup.join.emptyMessage', { email })}
             action={{ label: t('auth.continueAsCustomer'), onPress: navigation.goBack }}

@@ -1,25 +1,31 @@
-import { createContext, type PropsWithChildren, use } from 'react';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 
 import { RowGroup } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { sizes } from '../../theme';
 
 const INDICATOR_ICONS = {
   radio: { selected: 'checkmark-circle', unselected: 'ellipse-outline' },
   checkbox: { selected: 'checkbox', unselected: 'square-outline' },
 } as const;
 
-const IsInOptionListContext = createContext(false);
+interface OptionListProps {
+  /** The accessible name of the group. */
+  label: string;
+  /** For checkboxes, of which several can be selected. */
+  isMultiple?: boolean;
+}
 
 /** Draws its `OptionRow`s as one card with dividers. */
-export function OptionList({ children }: PropsWithChildren) {
+export function OptionList({ label, isMultiple, children }: PropsWithChildren<OptionListProps>) {
   return (
-    <IsInOptionListContext value>
+    <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
       <RowGroup>{children}</RowGroup>
-    </IsInOptionListContext>
+    </View>
   );
 }
 
@@ -30,6 +36,7 @@ interface OptionRowProps extends ListRowProps {
   disabled?: boolean;
 }
 
+/** A radio button or checkbox, as a child of `OptionList`. */
 export function OptionRow({
   isSelected,
   onPress,
@@ -38,19 +45,10 @@ export function OptionRow({
   trailing,
   ...rowProps
 }: OptionRowProps) {
-  const styles = useStyles();
-  const isCard = !use(IsInOptionListContext);
-  const enabledIconTone = isCard && isSelected ? 'surface' : 'accent';
   return (
-    <Touchable
-      role={role}
-      aria-checked={isSelected}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={isCard && [styles.option, isSelected && styles.selected, disabled && styles.disabled]}
-    >
+    <Touchable role={role} aria-checked={isSelected} disabled={disabled} onPress={() => onPress()}>
       <ListRow
-        iconTone={disabled ? 'neutral' : enabledIconTone}
+        iconTone={disabled ? 'neutral' : 'accent'}
         {...rowProps}
         trailing={
           <Row>
@@ -68,15 +66,3 @@ export function OptionRow({
     </Touchable>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  option: {
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  selected: { borderColor: colors.accent, backgroundColor: colors.tint },
-  disabled: { backgroundColor: colors.background },
-}));

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { DimensionValue } from 'react-native';
 import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
-import { Card } from './Card';
+import { RowGroup } from './Card';
 import { Column, Row } from './Layout';
 import { type ColorName, durations, radii, sizes, spacing, useColors } from '../../theme';
 
@@ -31,22 +31,20 @@ export function Skeleton({
 
 export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
   return (
-    <Column gap="md">
+    <RowGroup>
       {Array.from({ length: rowCount }, (_, index) => (
-        <Card key={index}>
-          <Row>
-            <Skeleton
-              height={sizes.touchTarget}
-              width={sizes.touchTarget}
-              borderRadius={radii.full}
-            />
-            <Column grow gap="sm">
-              <Skeleton height={spacing.lg} width="65%" />
-              <Skeleton height={spacing.md} width="40%" />
-            </Column>
-          </Row>
-        </Card>
+        <Row key={index} style={{ paddingVertical: spacing.md }}>
+          <Skeleton
+            height={sizes.touchTarget}
+            width={sizes.touchTarget}
+            borderRadius={radii.full}
+          />
+          <Column grow gap="sm">
+            <Skeleton height={spacing.lg} width="65%" />
+            <Skeleton height={spacing.md} width="40%" />
+          </Column>
+        </Row>
       ))}
-    </Column>
+    </RowGroup>
   );
 }

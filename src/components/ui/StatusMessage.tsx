@@ -4,30 +4,35 @@ import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { IconCircle } from './Circle';
 import type { IconName } from './Icon';
+import { Illustration, type IllustrationName } from './Illustration';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { sizes, spacing, type Tone } from '../../theme';
 
-export interface StatusMessageProps {
-  icon: IconName;
-  tone?: Tone;
+/** A first-use empty state has an `illustration`. No results and failures have an `icon`. */
+type Graphic = { illustration: IllustrationName } | { icon: IconName; tone?: Tone };
+
+export type StatusMessageProps = Graphic & {
   title: string;
   message?: string;
   action?: ButtonProps;
-}
+};
 
 /** Replaces content that is empty, failed or unavailable, and offers the next step. */
 export function StatusMessage({
-  icon,
-  tone,
   title,
   message,
   action,
   children,
+  ...graphic
 }: PropsWithChildren<StatusMessageProps>) {
   return (
     <Column gap="lg" align="center" justify="center" style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size={sizes.illustration} />
+      {'illustration' in graphic ? (
+        <Illustration name={graphic.illustration} />
+      ) : (
+        <IconCircle {...graphic} size={sizes.illustration} />
+      )}
       <Column gap="xs" style={styles.text}>
         <Text role="heading" variant="section" align="center">
           {title}

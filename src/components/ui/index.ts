@@ -10,6 +10,7 @@ export * from './Headers';
 export * from './Headings';
 export * from './Icon';
 export * from './IconButton';
+export * from './Illustration';
 export * from './Layout';
 export * from './ListRow';
 export * from './OptionRow';

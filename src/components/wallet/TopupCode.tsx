@@ -5,7 +5,7 @@ import { useSecondsUntil } from '../../hooks/common/useServerTime';
 import { formatMoney } from '../../utils/currency';
 import { formatCountdown } from '../../utils/dates';
 import { ShortCodeDisplay } from '../domain/ShortCodeDisplay';
-import { Badge, GradientCard, ListRow, RowGroup, Text } from '../ui';
+import { Badge, Card, ListRow, RowGroup, Text } from '../ui';
 
 interface TopupCodeProps {
   code: string;
@@ -18,13 +18,13 @@ export function TopupCode({ code, amountCents, expiresAt }: TopupCodeProps) {
   const { t } = useTranslation();
   return (
     <>
-      <GradientCard style={styles.card}>
-        <Text role="heading" variant="section" color="onPrimary" align="center">
+      <Card style={styles.card}>
+        <Text role="heading" variant="section" align="center">
           {t('topups.code.title', { amount: formatMoney(amountCents) })}
         </Text>
         <ShortCodeDisplay kind="topup" code={code} label={t('topups.code.qrLabel')} />
         <ExpiryBadge expiresAt={expiresAt} />
-      </GradientCard>
+      </Card>
       <RowGroup>
         <ListRow
           icon="storefront-outline"
@@ -46,7 +46,7 @@ function ExpiryBadge({ expiresAt }: { expiresAt: string }) {
   const secondsLeft = useSecondsUntil(expiresAt);
   if (secondsLeft === 0) return <Badge tone="danger" label={t('topups.code.expired')} />;
   const countdown = formatCountdown(secondsLeft);
-  return <Badge tone="onGradient" label={t('topups.code.expiresIn', { countdown })} />;
+  return <Badge label={t('topups.code.expiresIn', { countdown })} />;
 }
 
 const styles = StyleSheet.create({

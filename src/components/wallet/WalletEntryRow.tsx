@@ -108,7 +108,7 @@ export function NoEntriesMessage() {
   const { t } = useTranslation();
   return (
     <StatusMessage
-      icon="swap-vertical-outline"
+      illustration="wallet"
       title={t('wallet.history.emptyTitle')}
       message={t('wallet.history.emptyMessage')}
     />

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { OptionGroup } from '../../components/domain/Options';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { FormSubmitButton } from '../../components/forms/SubmitButton';
 import {
   Button,
   Column,
-  GroupHeading,
   HeaderBar,
   IconButton,
   OptionRow,
@@ -67,8 +67,7 @@ export function OnboardingScreen() {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <Column role="radiogroup" aria-label={t('auth.onboarding.role')} gap="sm">
-        <GroupHeading title={t('auth.onboarding.role')} />
+      <OptionGroup title={t('auth.onboarding.role')}>
         {ROLE_OPTIONS.map((option) => (
           <OptionRow
             key={option.name}
@@ -79,7 +78,7 @@ export function OnboardingScreen() {
             onPress={() => setSelectedRole(option)}
           />
         ))}
-      </Column>
+      </OptionGroup>
     </Screen>
   );
 }

@@ -36,7 +36,7 @@ function CouponList({ userCoupons }: { userCoupons: UserCouponResponse[] }) {
       ))}
       {unusedCoupons.length === 0 && (
         <StatusMessage
-          icon="pricetag-outline"
+          illustration="coupon"
           title={t('coupons.own.emptyTitle')}
           message={t('coupons.own.emptyMessage')}
           action={{

@@ -6,8 +6,8 @@ import { HairProfileSalons } from '../../components/members/hairProfile/HairProf
 import { QueryContent } from '../../components/states/QueryContent';
 import {
   Button,
+  Card,
   Column,
-  GradientCard,
   Row,
   Screen,
   StackHeader,
@@ -37,7 +37,7 @@ export function HairProfileScreen({ navigation }: RootScreenProps<'HairProfile'>
             </>
           ) : (
             <StatusMessage
-              icon="sparkles-outline"
+              illustration="hair"
               title={t('account.hairProfile.emptyTitle')}
               message={t('account.hairProfile.emptyMessage')}
               action={{ label: t('account.hairProfile.create'), onPress: openForm }}
@@ -58,7 +58,7 @@ function HairProfileCard({
 }) {
   const { t } = useTranslation();
   return (
-    <GradientCard>
+    <Card>
       <Row align="flex-start">
         <Attribute
           label={t('account.hairProfile.length')}
@@ -69,26 +69,22 @@ function HairProfileCard({
           value={t(`account.hairProfile.choices.${profile.scalp}`)}
         />
       </Row>
-      {profile.notes ? <Text color="onGradientMuted">{profile.notes}</Text> : null}
+      {profile.notes ? <Text>{profile.notes}</Text> : null}
       <Button
-        variant="onGradient"
+        variant="secondary"
         icon="create-outline"
         label={t('account.hairProfile.edit')}
         onPress={onEdit}
       />
-    </GradientCard>
+    </Card>
   );
 }
 
 function Attribute({ label, value }: { label: string; value: string }) {
   return (
     <Column grow>
-      <Text variant="secondary" color="onGradientMuted">
-        {label}
-      </Text>
-      <Text variant="title" color="onPrimary">
-        {value}
-      </Text>
+      <Text variant="secondary">{label}</Text>
+      <Text variant="title">{value}</Text>
     </Column>
   );
 }

@@ -26,7 +26,7 @@ export function MeScreen() {
         </>
       ) : (
         <SignedOutMessage
-          icon="person-outline"
+          illustration="people"
           title={t('account.signedOut.title')}
           message={t('account.signedOut.message')}
         />

@@ -32,7 +32,7 @@ export function OrdersScreen() {
         )}
         emptyState={
           <StatusMessage
-            icon="receipt-outline"
+            illustration="receipt"
             title={t('orders.empty.title')}
             message={t('orders.empty.message')}
             action={{

@@ -30,7 +30,7 @@ function CardList({ cards }: { cards: ServiceCardResponse[] }) {
       ))}
       {activeCards.length === 0 && (
         <StatusMessage
-          icon="albums-outline"
+          illustration="serviceCard"
           title={t('serviceCards.empty.title')}
           message={t('serviceCards.empty.message')}
           action={{

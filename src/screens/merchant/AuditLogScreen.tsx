@@ -20,7 +20,7 @@ export function AuditLogScreen() {
         renderItem={(entry) => <AuditEntryRow entry={entry} timeZone={timeZone} />}
         emptyState={
           <StatusMessage
-            icon="shield-checkmark-outline"
+            illustration="receipt"
             title={t('reports.audit.emptyTitle')}
             message={t('reports.audit.emptyMessage')}
           />

@@ -7,7 +7,7 @@ import { ConfirmedActionButton } from '../../components/forms/ConfirmedActionBut
 import { usePrintPoster } from '../../components/salon/branches/usePrintPoster';
 import { RecordLoader } from '../../components/salon/RecordLoader';
 import { StaleDataBanner } from '../../components/states/QueryStatus';
-import { Button, Column, GradientCard, Screen, StackHeader, Text } from '../../components/ui';
+import { Button, Card, Column, Screen, StackHeader, Text } from '../../components/ui';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { useBranches, useReplaceQueueCode } from '../../hooks/queries/branches';
 import { showSuccessToast } from '../../services/toasts';
@@ -36,12 +36,12 @@ export function BranchCodeScreen({ route }: RootScreenProps<'BranchCode'>) {
           }
         >
           <StaleDataBanner query={query} />
-          <GradientCard>
+          <Card>
             <Column>
-              <Text color="onGradientMuted" align="center">
+              <Text color="textMuted" align="center">
                 {salonName}
               </Text>
-              <Text role="heading" variant="title" color="onPrimary" align="center">
+              <Text role="heading" variant="title" align="center">
                 {branch.name}
               </Text>
             </Column>
@@ -51,7 +51,7 @@ export function BranchCodeScreen({ route }: RootScreenProps<'BranchCode'>) {
               label={t('branches.code.imageLabel')}
               onSvgRef={setQrCode}
             />
-          </GradientCard>
+          </Card>
           <Text color="textMuted" align="center">
             {t('branches.code.hint')}
           </Text>

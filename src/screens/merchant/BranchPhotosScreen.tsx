@@ -59,7 +59,7 @@ function BranchPhotos({ branch }: { branch: BranchResponse }) {
         </>
       ) : (
         <StatusMessage
-          icon="images-outline"
+          illustration="salon"
           title={t('branches.photos.emptyTitle')}
           message={t('branches.photos.emptyMessage', { maximum: MAX_PHOTO_COUNT })}
         />

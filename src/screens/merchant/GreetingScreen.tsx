@@ -8,8 +8,8 @@ import { useVoiceRecording } from '../../components/queue/voice/useVoiceRecordin
 import { QueryContent } from '../../components/states/QueryContent';
 import {
   Banner,
+  Card,
   Column,
-  GradientCard,
   IconCircle,
   Screen,
   SkeletonRows,
@@ -59,15 +59,13 @@ export function GreetingScreen() {
 function IntroductionCard() {
   const { t } = useTranslation();
   return (
-    <GradientCard>
-      <IconCircle icon="mic-outline" tone="onGradient" />
+    <Card>
+      <IconCircle icon="mic-outline" />
       <Column gap="xs">
-        <Text variant="title" color="onPrimary">
-          {t('queueConsole.greeting.headline')}
-        </Text>
-        <Text color="onGradientMuted">{t('queueConsole.greeting.explanation')}</Text>
+        <Text variant="title">{t('queueConsole.greeting.headline')}</Text>
+        <Text color="textMuted">{t('queueConsole.greeting.explanation')}</Text>
       </Column>
-    </GradientCard>
+    </Card>
   );
 }
 

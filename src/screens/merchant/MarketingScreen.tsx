@@ -26,7 +26,7 @@ export function MarketingScreen({ navigation }: RootScreenProps<'Marketing'>) {
         renderItem={(coupon) => <CouponSummaryCard coupon={coupon} />}
         emptyState={
           <StatusMessage
-            icon="pricetags-outline"
+            illustration="coupon"
             title={t('coupons.marketing.emptyTitle')}
             message={t('coupons.marketing.emptyMessage')}
             action={createAction}

@@ -24,7 +24,7 @@ export function QueueReportScreen() {
       {(report) =>
         report.ticketCount === 0 ? (
           <StatusMessage
-            icon="time-outline"
+            illustration="queue"
             title={t('reports.queue.emptyTitle')}
             message={t('reports.period.tryLonger')}
           />

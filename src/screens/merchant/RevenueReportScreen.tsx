@@ -53,7 +53,7 @@ function RevenueBreakdown({ report }: { report: RevenueReportResponse }) {
   if (services.length === 0 && stylists.length === 0 && cardSaleCents === 0) {
     return (
       <StatusMessage
-        icon="trending-up-outline"
+        illustration="chart"
         title={t('reports.revenue.emptyTitle')}
         message={t('reports.period.tryLonger')}
       />

@@ -75,7 +75,7 @@ export function ServicesScreen({ navigation }: RootScreenProps<'Services'>) {
             />
           ) : (
             <StatusMessage
-              icon="cut-outline"
+              illustration="hair"
               title={t('services.empty.title')}
               message={t('services.empty.message')}
               action={addAction}

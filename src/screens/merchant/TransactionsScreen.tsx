@@ -146,7 +146,7 @@ function NoTransactions({ isAllTime }: { isAllTime: boolean }) {
   const navigation = useRootNavigation();
   return (
     <StatusMessage
-      icon="swap-horizontal-outline"
+      illustration="receipt"
       title={t(`reports.transactions.${isAllTime ? 'emptyTitle' : 'emptyPeriodTitle'}`)}
       message={t('reports.transactions.emptyMessage')}
       action={{

@@ -33,7 +33,7 @@ export function UnusedVisitsScreen({ navigation }: RootScreenProps<'UnusedVisits
             <UnusedVisitsReport report={report} />
           ) : (
             <StatusMessage
-              icon="albums-outline"
+              illustration="serviceCard"
               title={t('reports.unusedVisits.emptyTitle')}
               message={t('reports.unusedVisits.emptyMessage')}
               action={{

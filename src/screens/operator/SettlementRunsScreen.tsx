@@ -42,7 +42,7 @@ export function SettlementRunsScreen({ navigation }: RootScreenProps<'Settlement
         )}
         emptyState={
           <StatusMessage
-            icon="layers-outline"
+            illustration="chart"
             title={t('operator.runs.emptyTitle')}
             message={t('operator.runs.emptyMessage')}
           />

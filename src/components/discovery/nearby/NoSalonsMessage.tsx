@@ -12,7 +12,7 @@ export function NoSalonsMessage() {
     <QueryContent query={citiesQuery}>
       {() => (
         <StatusMessage
-          icon="storefront-outline"
+          illustration="salon"
           title={t('discovery.empty.title')}
           message={t('discovery.empty.message')}
           action={{

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Column, Icon, ListRow, Row, RowGroup, Sheet, Touchable } from '../../ui';
+import { Badge, Column, Icon, ListRow, OptionList, OptionRow, Row, Sheet } from '../../ui';
 
 interface ChoiceRowProps<Value> {
   title: string;
@@ -48,47 +48,21 @@ export function ChoiceRow<Value extends string | number | null>({
       />
       {isOpen && (
         <Sheet title={title} subtitle={question} onClose={() => setIsOpen(false)}>
-          <ChoiceList question={question} options={options} value={value} onChange={selectValue} />
-        </Sheet>
-      )}
-    </>
-  );
-}
-
-export function ChoiceList<Value extends string | number | null>({
-  question,
-  options,
-  value,
-  onChange,
-}: Omit<ChoiceRowProps<Value>, 'title' | 'subtitle'>) {
-  return (
-    <Column role="radiogroup" aria-label={question}>
-      <RowGroup>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={JSON.stringify(option.value)}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
-            >
-              <ListRow
+          <OptionList label={question}>
+            {options.map((option) => (
+              <OptionRow
+                key={JSON.stringify(option.value)}
                 title={option.label}
                 subtitle={option.detail}
                 subtitleLineCount={2}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                    color={isSelected ? 'accent' : 'controlBorder'}
-                  />
-                }
+                isSelected={option.value === value}
+                onPress={() => selectValue(option.value)}
               />
-            </Touchable>
-          );
-        })}
-      </RowGroup>
-    </Column>
+            ))}
+          </OptionList>
+        </Sheet>
+      )}
+    </>
   );
 }
 

@@ -1,36 +1,34 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceList, ChoiceRow } from './ChoiceRow';
+import { ChoiceRow } from './ChoiceRow';
 import type { ImportOptions, ImportPreviewResponse } from '../../../api/generated';
 import { useSalonServices } from '../../../hooks/queries/services';
 import type { PickedDocument } from '../../../types/files';
 import { formatDate } from '../../../utils/dates';
-import { GroupHeading, RowGroup } from '../../ui';
+import { OptionGroup } from '../../domain/Options';
+import { GroupHeading, OptionRow, RowGroup } from '../../ui';
 
 export function DateOrderQuestion({ draft }: { draft: ImportDraft }) {
   const { t } = useTranslation();
   const { ambiguousDate } = draft.preview;
   if (!ambiguousDate) return null;
 
-  const question = t('imports.dates.question', { text: ambiguousDate.text });
   const readings = [
     { dateOrder: 'day_first', date: ambiguousDate.dayFirst },
     { dateOrder: 'month_first', date: ambiguousDate.monthFirst },
   ] as const;
   return (
-    <>
-      <GroupHeading title={question} />
-      <ChoiceList
-        question={question}
-        options={readings.map(({ dateOrder, date }) => ({
-          value: dateOrder,
-          label: formatDate(date, 'd MMMM yyyy'),
-          detail: t(`imports.dates.${dateOrder}`),
-        }))}
-        value={draft.options.dateOrder ?? null}
-        onChange={(dateOrder) => draft.updateOptions({ dateOrder })}
-      />
-    </>
+    <OptionGroup title={t('imports.dates.question', { text: ambiguousDate.text })}>
+      {readings.map(({ dateOrder, date }) => (
+        <OptionRow
+          key={dateOrder}
+          title={formatDate(date, 'd MMMM yyyy')}
+          subtitle={t(`imports.dates.${dateOrder}`)}
+          isSelected={dateOrder === draft.options.dateOrder}
+          onPress={() => draft.updateOptions({ dateOrder })}
+        />
+      ))}
+    </OptionGroup>
   );
 }
 

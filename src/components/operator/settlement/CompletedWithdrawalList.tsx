@@ -39,7 +39,7 @@ export function CompletedWithdrawalList({ header }: { header: ReactNode }) {
         )}
         emptyState={
           <StatusMessage
-            icon="wallet-outline"
+            illustration="wallet"
             title={t('operator.withdrawals.noneCompletedTitle')}
             message={t('operator.withdrawals.noneCompletedMessage')}
           />

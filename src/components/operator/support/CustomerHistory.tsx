@@ -66,7 +66,7 @@ function EmptyHistoryMessage() {
   const { t } = useTranslation();
   return (
     <StatusMessage
-      icon="receipt-outline"
+      illustration="receipt"
       title={t('operatorSupport.history.emptyTitle')}
       message={t('operatorSupport.history.emptyMessage')}
     />

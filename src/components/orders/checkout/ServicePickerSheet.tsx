@@ -56,7 +56,7 @@ function ServiceList({
   if (services.length === 0) {
     return (
       <StatusMessage
-        icon="cut-outline"
+        illustration="hair"
         title={t('checkout.servicePicker.emptyTitle')}
         message={t('checkout.servicePicker.emptyMessage')}
       />

@@ -74,7 +74,7 @@ function EmptyQueueMessage({ branchId }: { branchId: string }) {
   const navigation = useRootNavigation();
   return (
     <StatusMessage
-      icon="list-outline"
+      illustration="queue"
       title={t('queueConsole.empty.title')}
       message={t('queueConsole.empty.message')}
       action={{

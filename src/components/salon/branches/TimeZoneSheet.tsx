@@ -8,7 +8,7 @@ import { formatBranchTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { formatZoneCity, getRegionPrefix, searchTimeZones } from '../../../utils/timeZones';
 import { QueryContent } from '../../states/QueryContent';
-import { Banner, Column, OptionRow, SearchField, Sheet, StatusMessage } from '../../ui';
+import { Banner, Column, OptionList, OptionRow, SearchField, Sheet, StatusMessage } from '../../ui';
 
 const MAX_VISIBLE_ZONES = 40;
 
@@ -62,15 +62,17 @@ function ZoneOptions({
   ];
   return (
     <>
-      {sortedZones.slice(0, MAX_VISIBLE_ZONES).map(({ name, country, localTime }) => (
-        <OptionRow
-          key={name}
-          title={formatZoneCity(name)}
-          subtitle={joinDetails(country, formatBranchTime(localTime))}
-          isSelected={name === selectedName}
-          onPress={() => onSelect(name)}
-        />
-      ))}
+      <OptionList label={t('branches.timeZone.title')}>
+        {sortedZones.slice(0, MAX_VISIBLE_ZONES).map(({ name, country, localTime }) => (
+          <OptionRow
+            key={name}
+            title={formatZoneCity(name)}
+            subtitle={joinDetails(country, formatBranchTime(localTime))}
+            isSelected={name === selectedName}
+            onPress={() => onSelect(name)}
+          />
+        ))}
+      </OptionList>
       {zones.length > MAX_VISIBLE_ZONES && <Banner message={t('branches.timeZone.moreResults')} />}
     </>
   );

@@ -6,7 +6,7 @@ import { useBranches } from '../../../hooks/queries/branches';
 import { i18n } from '../../../i18n';
 import { createRequiredTextSchema } from '../../../utils/fieldSchemas';
 import { QueryFallback } from '../../states/QueryStatus';
-import { Column, Field, OptionRow, RowGroup, SwitchRow } from '../../ui';
+import { Field, OptionList, OptionRow, RowGroup, SwitchRow } from '../../ui';
 
 export const staffSchema = z.object({
   title: createRequiredTextSchema(i18n.t('staff.form.jobTitleRequired')),
@@ -32,18 +32,22 @@ export function StaffAccessFields() {
   return (
     <>
       <Field label={t('staff.form.branches')} error={fieldState.error?.message}>
-        <Column gap="sm">
-          {branchesQuery.data?.map(({ id, name, address }) => (
-            <OptionRow
-              key={id}
-              role="checkbox"
-              title={name}
-              subtitle={address}
-              isSelected={branchIds.includes(id)}
-              onPress={() => toggleBranch(id)}
-            />
-          )) ?? <QueryFallback query={branchesQuery} />}
-        </Column>
+        {branchesQuery.data ? (
+          <OptionList isMultiple label={t('staff.form.branches')}>
+            {branchesQuery.data.map(({ id, name, address }) => (
+              <OptionRow
+                key={id}
+                role="checkbox"
+                title={name}
+                subtitle={address}
+                isSelected={branchIds.includes(id)}
+                onPress={() => toggleBranch(id)}
+              />
+            ))}
+          </OptionList>
+        ) : (
+          <QueryFallback query={branchesQuery} />
+        )}
       </Field>
       <Field label={t('staff.form.permissions')}>
         <RowGroup>
