@@ -59,7 +59,7 @@ async def _run_background_services(app: FastAPI) -> AsyncIterator[None]:
     hub = app.state.hub = Hub(context)
     loop = asyncio.get_running_loop()
 
-    def forward_event(channel: str) -> None:
+    def forward_event(channel: str, payload: str | None) -> None:
         loop.call_soon_threadsafe(hub.handle_event, channel)
 
     with context.event_broker.register_listener(forward_event), run_scheduler(context):

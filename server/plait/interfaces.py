@@ -93,18 +93,25 @@ class FileDecoder(Protocol):
         """Stop the processes."""
 
 
-EventListener = Callable[[str], None]
+# Receives the channel and the payload of an event.
+EventListener = Callable[[str, str | None], None]
 
 # The channel that a listener receives when events may have been lost.
 ALL_CHANNELS = "*"
 
 
 class EventBroker(Protocol):
-    def publish_event(self, channel: str) -> None:
-        """Tell every listener that the state behind `channel` changed. Does not block or raise."""
+    def publish_event(self, channel: str, payload: str | None = None) -> None:
+        """Tell every listener that the state behind `channel` changed. Does not block or raise.
+
+        The listeners of this process are called before it returns.
+        """
 
     def register_listener(self, listener: EventListener) -> AbstractContextManager[None]:
-        """Call `listener` with each published channel, on any thread, until the context exits."""
+        """Call `listener` with each event, on any thread, until the context exits."""
+
+    def is_connected(self) -> bool:
+        """Return whether the listeners are receiving the events of every other process."""
 
 
 RateLimitName = Literal["request", "invitation", "upload", "socket_message"]

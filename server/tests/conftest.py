@@ -111,7 +111,7 @@ def published_channels(context):
     """The published channels other than resource channels, which nearly every write adds."""
     channels = []
 
-    def record_channel(channel):
+    def record_channel(channel, payload):
         if not channel.startswith("resource:"):
             channels.append(channel)
 

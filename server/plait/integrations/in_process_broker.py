@@ -10,9 +10,9 @@ class InProcessEventBroker:
     def __init__(self) -> None:
         self._listeners: list[EventListener] = []
 
-    def publish_event(self, channel: str) -> None:
+    def publish_event(self, channel: str, payload: str | None = None) -> None:
         for listener in tuple(self._listeners):
-            listener(channel)
+            listener(channel, payload)
 
     @contextmanager
     def register_listener(self, listener: EventListener) -> Iterator[None]:
@@ -21,3 +21,6 @@ class InProcessEventBroker:
             yield
         finally:
             self._listeners.remove(listener)
+
+    def is_connected(self) -> bool:
+        return True

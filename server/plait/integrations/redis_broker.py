@@ -1,22 +1,28 @@
+import time
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from threading import Event, Thread
+from uuid import uuid4
 
 import structlog
 from redis import Redis, RedisError
 
 from plait.integrations.bounded_executor import BoundedExecutor
+from plait.integrations.in_process_broker import InProcessEventBroker
 from plait.interfaces import ALL_CHANNELS, EventListener
 
 REDIS_CHANNEL = "plait:events"
 SOCKET_TIMEOUT_SECONDS = 2
-POLL_INTERVAL_SECONDS = 0.5
+RECONNECT_DELAY_SECONDS = 0.5
+PING_INTERVAL_SECONDS = 0.25
+# A subscription that has received nothing for this long counts as disconnected.
+SILENCE_TIMEOUT_SECONDS = 1
 
 logger = structlog.get_logger()
 
 
 class RedisEventBroker:
-    """Delivers events to every worker through Redis pub/sub."""
+    """Delivers an event to this process directly, and to the others through Redis pub/sub."""
 
     def __init__(self, redis_url: str) -> None:
         self._client = Redis.from_url(
@@ -24,55 +30,81 @@ class RedisEventBroker:
             decode_responses=True,
             socket_timeout=SOCKET_TIMEOUT_SECONDS,
             socket_connect_timeout=SOCKET_TIMEOUT_SECONDS,
-            health_check_interval=10,
         )
-        # One thread keeps the events in commit order and off the request's thread.
+        self._local_broker = InProcessEventBroker()
+        self._sender_id = uuid4().hex
+        # One thread keeps the events in order and off the request's thread.
         self._publisher = BoundedExecutor("events", thread_count=1)
+        self._subscriber: Thread | None = None
         self._has_lost_events = False
+        self._connected_until = 0.0
 
-    def publish_event(self, channel: str) -> None:
-        if self._publisher.submit(self._send_event, channel).cancelled():
+    def publish_event(self, channel: str, payload: str | None = None) -> None:
+        if self._publisher.submit(self._send_event, channel, payload).cancelled():
             self._has_lost_events = True
+        self._local_broker.publish_event(channel, payload)
 
-    def _send_event(self, channel: str) -> None:
+    @contextmanager
+    def register_listener(self, listener: EventListener) -> Iterator[None]:
+        """A nested registration shares the Redis subscription of the outermost one."""
+        with self._local_broker.register_listener(listener), ExitStack() as stack:
+            if self._subscriber is None:
+                stack.enter_context(self._run_subscriber())
+            yield
+
+    def is_connected(self) -> bool:
+        return time.monotonic() < self._connected_until
+
+    def _send_event(self, channel: str, payload: str | None = None) -> None:
         try:
-            self._client.publish(REDIS_CHANNEL, channel)
+            self._client.publish(REDIS_CHANNEL, f"{channel} {self._sender_id} {payload or ''}")
         except RedisError as error:
             logger.warning("event_publish_failed", error=str(error))
             self._has_lost_events = True
 
+    def _receive_event(self, data: str) -> None:
+        channel, _, remainder = data.partition(" ")
+        sender_id, _, payload = remainder.partition(" ")
+        if sender_id != self._sender_id:
+            self._local_broker.publish_event(channel, payload or None)
+
     @contextmanager
-    def register_listener(self, listener: EventListener) -> Iterator[None]:
+    def _run_subscriber(self) -> Iterator[None]:
         is_stopped = Event()
-        thread = Thread(
-            target=self._maintain_subscription, args=(listener, is_stopped), daemon=True
-        )
+        thread = Thread(target=self._maintain_subscription, args=(is_stopped,), daemon=True)
+        self._subscriber = thread
         thread.start()
         try:
             yield
         finally:
             is_stopped.set()
             thread.join()
+            self._subscriber = None
 
-    def _maintain_subscription(self, listener: EventListener, is_stopped: Event) -> None:
+    def _maintain_subscription(self, is_stopped: Event) -> None:
         while not is_stopped.is_set():
             try:
-                self._forward_events(listener, is_stopped)
+                self._forward_events(is_stopped)
             except RedisError as error:
+                self._connected_until = 0
                 logger.warning("event_subscription_failed", error=str(error))
-                is_stopped.wait(POLL_INTERVAL_SECONDS)
+                is_stopped.wait(RECONNECT_DELAY_SECONDS)
 
-    def _forward_events(self, listener: EventListener, is_stopped: Event) -> None:
+    def _forward_events(self, is_stopped: Event) -> None:
         with self._client.pubsub() as subscription:
             subscription.subscribe(REDIS_CHANNEL)
             while not is_stopped.is_set():
-                match subscription.get_message(timeout=POLL_INTERVAL_SECONDS):
-                    case {"type": "message", "data": str(channel)}:
-                        listener(channel)
+                match subscription.get_message(timeout=PING_INTERVAL_SECONDS):
+                    case None:
+                        subscription.ping()
+                        continue
+                    case {"type": "message", "data": str(data)}:
+                        self._receive_event(data)
                     case {"type": "subscribe"}:
                         # This worker was disconnected, or it replaces one that may have died
                         # between a commit and its event.
-                        self._has_lost_events = True
+                        self.publish_event(ALL_CHANNELS)
+                self._connected_until = time.monotonic() + SILENCE_TIMEOUT_SECONDS
                 if self._has_lost_events:
                     self._has_lost_events = False
                     self._send_event(ALL_CHANNELS)

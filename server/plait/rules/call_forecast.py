@@ -116,11 +116,11 @@ def list_eligible_stylists(
     if ticket.preferred_staff_id:
         return [stylist for stylist in stylists if stylist.staff_id == ticket.preferred_staff_id]
     stylists = [stylist for stylist in stylists if stylist.categories]
+    if qualified_stylists := [other for other in stylists if other.categories >= ticket.categories]:
+        return qualified_stylists
     if not all(any(name in other.categories for other in stylists) for name in ticket.categories):
         return []
-    return [stylist for stylist in stylists if stylist.categories >= ticket.categories] or [
-        stylist for stylist in stylists if stylist.categories & ticket.categories
-    ]
+    return [stylist for stylist in stylists if stylist.categories & ticket.categories]
 
 
 def forecast_calls(

@@ -33,7 +33,7 @@ def test_payment_succeeds_while_deletions_hang_after_their_hash(api, context, fa
     order = factory.create_order(salon, customer)
     all_hanging, is_released = Barrier(len(accounts) + 1, timeout=60), Event()
 
-    def block_deletion(channel):
+    def block_deletion(channel, payload):
         if channel in channels:
             channels.remove(channel)
             all_hanging.wait()

@@ -102,7 +102,7 @@ def test_no_charge_on_the_callers_companion_is_forbidden(api, factory, salon, ad
 def test_no_charge_is_published_to_the_salons_staff(api, context, salon, customer):
     ticket_id, channels = complete_visit(api, salon, customer), []
 
-    with context.event_broker.register_listener(channels.append):
+    with context.event_broker.register_listener(lambda channel, _: channels.append(channel)):
         waive_charge(api, salon.owner, ticket_id)
 
     assert get_resource_channel(Resource.SALON_ORDERS, salon.id) in channels
