@@ -29,7 +29,7 @@ class RequestLimitMiddleware:
         if not await self._rate_limiter.acquire_slot(
             _get_limit_name(scope), get_network(ip_address)
         ):
-            await build_error_response(RateLimitedError())(scope, receive, send)
+            await build_error_response(scope, RateLimitedError())(scope, receive, send)
             return
 
         if scope["type"] == "http":

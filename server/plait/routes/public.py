@@ -2,33 +2,17 @@
 
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
-from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from plait.errors.base import NotFoundError
 from plait.errors.queue import UnknownQueueCodeError
+from plait.pages import render_page
 from plait.routes.dependencies import AppContextDep
 from plait.rules.short_codes import normalize_short_code
-from plait.rules.spreadsheets import convert_to_units
 from plait.schemas.operator import PublicSettingsResponse
 from plait.schemas.tickets import JoinPreviewQuery
 from plait.services.queue import join_preview
 
 router = APIRouter()
-
-_PAGE_HEADERS = {
-    "Content-Security-Policy": "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'",
-    # The address holds a queue code, which a store link must not pass on.
-    "Referrer-Policy": "no-referrer",
-}
-
-_templates = Environment(
-    loader=PackageLoader("plait"),
-    autoescape=True,
-    undefined=StrictUndefined,
-    trim_blocks=True,
-    lstrip_blocks=True,
-)
-_templates.filters["units"] = convert_to_units
 
 
 @router.get("/settings")
@@ -44,13 +28,13 @@ def get_poster_page(code: str, context: AppContextDep) -> HTMLResponse:
             context, queue_code=queue_code, query=JoinPreviewQuery()
         )
     except UnknownQueueCodeError:
-        return _render_page(context, "unknown_code.html", status_code=404)
-    return _render_page(context, "poster.html", preview=preview, queue_code=queue_code)
+        return render_page(context, "unknown_code.html", status_code=404)
+    return render_page(context, "poster.html", preview=preview, queue_code=queue_code)
 
 
 @router.get("/account-deletion", include_in_schema=False)
 def get_account_deletion_page(context: AppContextDep) -> HTMLResponse:
-    return _render_page(context, "account_deletion.html")
+    return render_page(context, "account_deletion.html")
 
 
 @router.get("/.well-known/apple-app-site-association", include_in_schema=False)
@@ -73,11 +57,3 @@ async def get_android_association(context: AppContextDep) -> list[dict[str, obje
         "sha256_cert_fingerprints": fingerprints.split(","),
     }
     return [{"relation": ["delegate_permission/common.handle_all_urls"], "target": target}]
-
-
-def _render_page(
-    context: AppContextDep, template_name: str, *, status_code: int = 200, **values: object
-) -> HTMLResponse:
-    settings = PublicSettingsResponse.model_validate(context.settings)
-    content = _templates.get_template(template_name).render(settings=settings, **values)
-    return HTMLResponse(content, status_code, _PAGE_HEADERS)

@@ -2,8 +2,12 @@ import re
 from dataclasses import replace
 
 import pytest
+from fastapi.testclient import TestClient
 
+from dev.processes import find_free_port
+from plait.app import create_app
 from plait.config import OperatorSettings
+from plait.database import connect_database
 from plait.enums import SalonStatus
 from plait.models.salons import Branch, Salon
 
@@ -78,6 +82,32 @@ def test_unknown_code_is_a_404_page_with_the_store_links(api):
 
     assert response.status_code == 404
     assert "https://example.com/google-play" in list_links(response)
+
+
+class ExhaustedRateLimiter:
+    async def acquire_slot(self, limit_name, key):
+        return False
+
+
+def create_client(context, **dependencies):
+    return TestClient(create_app(replace(context, **dependencies)))
+
+
+@pytest.mark.parametrize("path", ["/q/ABCD2345", "/account-deletion"])
+def test_rate_limited_page_answers_429_in_html(context, path):
+    response = create_client(context, rate_limiter=ExhaustedRateLimiter()).get(path)
+
+    assert response.status_code == 429
+    assert "<p>Too many attempts. Please try again later.</p>" in response.text
+
+
+def test_poster_page_without_a_database_answers_503_in_html(context):
+    database = connect_database(f"mysql+pymysql://plait@127.0.0.1:{find_free_port()}/plait")
+
+    response = create_client(context, database=database).get("/q/ABCD2345")
+
+    assert (response.status_code, response.headers["Retry-After"]) == (503, "1")
+    assert "<p>Plait is busy right now. Please try again.</p>" in response.text
 
 
 @pytest.mark.parametrize("settings", [UNSET_OPERATOR_SETTINGS])
