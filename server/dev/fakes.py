@@ -36,6 +36,10 @@ class Mailbox:
         elif on_failure:
             on_failure()
 
+    def send_emails(self, emails: Sequence[Email]) -> None:
+        for email in emails:
+            self.send_email(email)
+
     def close(self) -> None:
         """No email is ever queued."""
 

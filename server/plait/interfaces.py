@@ -26,6 +26,9 @@ class Mailer(Protocol):
     def send_email(self, email: Email, on_failure: Callable[[], object] | None = None) -> None:
         """Queue `email`. Does not block or raise. A failure calls `on_failure`, on any thread."""
 
+    def send_emails(self, emails: Sequence[Email]) -> None:
+        """Queue any number of `emails` as one task, which delays no other email."""
+
     def close(self) -> None:
         """Wait a bounded time for the queued emails."""
 

@@ -1,5 +1,5 @@
 import asyncio
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from concurrent.futures import Executor, Future
 from email.message import EmailMessage
 from email.utils import formataddr, formatdate, make_msgid
@@ -17,6 +17,7 @@ class SmtpMailer:
     def __init__(self, settings: SmtpSettings, executor: Executor) -> None:
         self._settings = settings
         self._executor = executor
+        self._is_closed = False
 
     def send_email(self, email: Email, on_failure: Callable[[], object] | None = None) -> None:
         def report_failure(delivery: Future[bool]) -> None:
@@ -25,8 +26,20 @@ class SmtpMailer:
 
         self._executor.submit(self._deliver_email, email).add_done_callback(report_failure)
 
+    def send_emails(self, emails: Sequence[Email]) -> None:
+        self._executor.submit(self._deliver_emails, emails)
+
     def close(self) -> None:
         self._executor.shutdown()
+        self._is_closed = True
+
+    def _deliver_emails(self, emails: Sequence[Email]) -> None:
+        for index, email in enumerate(emails):
+            # The process cannot exit while this thread runs.
+            if self._is_closed:
+                logger.error("email_delivery_failed", unsent_count=len(emails) - index)
+                return
+            self._deliver_email(email)
 
     def _deliver_email(self, email: Email) -> bool:
         """Return whether the SMTP server accepted `email`."""

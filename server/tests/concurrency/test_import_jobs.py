@@ -1,26 +1,14 @@
-from concurrent.futures import Executor
 from dataclasses import replace
-from functools import partial
 
 import pytest
 
 from plait.models.orders import ServiceCard
 from plait.models.staff import Staff
 from tests.support.concurrency import run_concurrently
+from tests.support.fakes import DeferredExecutor
 from tests.support.statements import run_before_statement
 
 CONTENT = "Name,Service,Visits Left\nOdile,Cut,4\nHugo,,\n"
-
-
-class DeferredExecutor(Executor):
-    def __init__(self):
-        self._tasks = []
-
-    def submit(self, function, /, *args, **kwargs):
-        self._tasks.append(partial(function, *args, **kwargs))
-
-    def run_tasks(self):
-        run_concurrently(lambda task: task(), self._tasks)
 
 
 @pytest.fixture

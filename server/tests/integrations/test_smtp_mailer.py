@@ -1,3 +1,4 @@
+from dataclasses import replace
 from threading import Event
 
 import pytest
@@ -5,21 +6,29 @@ from structlog.testing import capture_logs
 
 from dev.processes import find_free_port
 from plait.config import SmtpSettings
+from plait.integrations.bounded_executor import MAX_PENDING_TASK_COUNT, BoundedExecutor
 from plait.integrations.smtp_mailer import SmtpMailer
 from plait.interfaces import Email
-from tests.support.fakes import InlineExecutor
+from plait.services.common.unit_of_work import run_transaction
+from tests.support.fakes import DeferredExecutor, InlineExecutor
 from tests.support.smtp import run_smtp_server
 
+EMAILS = [Email(f"{index}@example.com", "Statement", "Body") for index in range(3)]
 
-def send_email(port, *, security="none", subject="Bienvenue, Inès", on_failure=None):
+
+def create_mailer(port, executor, security="none"):
     settings = SmtpSettings(
         smtp_host="127.0.0.1",
         smtp_port=port,
         smtp_security=security,
         smtp_sender="plait@example.com",
     )
+    return SmtpMailer(settings, executor)
+
+
+def send_email(port, *, security="none", subject="Bienvenue, Inès", on_failure=None):
     with capture_logs() as logs:
-        SmtpMailer(settings, InlineExecutor()).send_email(
+        create_mailer(port, InlineExecutor(), security).send_email(
             Email("ines@example.com", subject, "Body"), on_failure
         )
     return [(line["event"], line["reply_code"]) for line in logs]
@@ -64,3 +73,34 @@ def test_on_failure_is_called_only_after_a_refusal(reply, is_failure):
         send_email(inbox.port, on_failure=has_failed.set)
 
     assert has_failed.is_set() == is_failure
+
+
+def test_emails_of_one_transaction_need_one_free_queue_slot(context):
+    is_released = Event()
+    executor = BoundedExecutor("mail", thread_count=1, shutdown_timeout_seconds=60)
+    with run_smtp_server() as inbox:
+        mailer = create_mailer(inbox.port, executor)
+        executor.submit(is_released.wait, 60)
+        for _ in range(MAX_PENDING_TASK_COUNT - 2):
+            executor.submit(int)
+
+        run_transaction(
+            replace(context, mailer=mailer),
+            lambda work: [work.send_email_after_commit(email) for email in EMAILS],
+        )
+        is_released.set()
+        mailer.close()
+
+    assert len(inbox.list_messages()) == len(EMAILS)
+
+
+def test_batch_stops_and_is_logged_after_close():
+    executor = DeferredExecutor()
+    mailer = create_mailer(find_free_port(), executor)
+    mailer.send_emails(EMAILS)
+    mailer.close()
+
+    with capture_logs() as logs:
+        executor.run_tasks()
+
+    assert [line["unsent_count"] for line in logs] == [len(EMAILS)]

@@ -1,5 +1,8 @@
 from concurrent.futures import Executor, Future
 from datetime import UTC, datetime, timedelta
+from functools import partial
+
+from tests.support.concurrency import run_concurrently
 
 
 class FrozenClock:
@@ -25,3 +28,17 @@ class InlineExecutor(Executor):
         future = Future()
         future.set_result(function(*args, **kwargs))
         return future
+
+
+class DeferredExecutor(Executor):
+    """Holds background tasks until a test runs them."""
+
+    def __init__(self):
+        self.tasks = []
+
+    def submit(self, function, /, *args, **kwargs):
+        self.tasks.append(partial(function, *args, **kwargs))
+
+    def run_tasks(self):
+        tasks, self.tasks = self.tasks, []
+        run_concurrently(lambda task: task(), tasks)

@@ -36,6 +36,7 @@ class UnitOfWork:
     context: AppContext
     session: Session
     commit_callbacks: list[Callable[[], object]] = field(default_factory=list)
+    pending_emails: list[Email] = field(default_factory=list)
     retryable_error_numbers: tuple[int, ...] = (ER.LOCK_DEADLOCK,)
 
     @property
@@ -86,7 +87,10 @@ class UnitOfWork:
         self.run_after_commit(partial(self.context.event_broker.publish_event, channel))
 
     def send_email_after_commit(self, email: Email) -> None:
-        self.run_after_commit(partial(self.context.mailer.send_email, email))
+        """A transaction's emails form one batch, so that they cannot fill the mail queue."""
+        if not self.pending_emails:
+            self.run_after_commit(partial(self.context.mailer.send_emails, self.pending_emails))
+        self.pending_emails.append(email)
 
 
 def run_transaction(context: AppContext, operation: Callable[[UnitOfWork], ResultT]) -> ResultT:
