@@ -53,6 +53,7 @@ class ErrorCode(StrEnum):
     EMAIL_IN_USE = auto()
     EMPTY_FILE = auto()
     ENTRY_ALREADY_REVERSED = auto()
+    EXPORT_TOO_LARGE = auto()
     FILE_TOO_COMPLEX = auto()
     FORBIDDEN = auto()
     GUEST_ALREADY_QUEUED = auto()

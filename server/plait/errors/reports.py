@@ -8,6 +8,11 @@ class InvalidReportRangeError(InvalidInputError):
     field_name = "toDate"
 
 
+class ExportTooLargeError(RefusalError):
+    code = ErrorCode.EXPORT_TOO_LARGE
+    message = "That’s more than {max_row_count:,} lines for one file. Choose a shorter period."
+
+
 class DayRequiresOwnerError(ForbiddenError):
     code = ErrorCode.DAY_REQUIRES_OWNER
     message = "Only the salon’s owner can see that day."

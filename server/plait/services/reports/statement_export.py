@@ -1,10 +1,14 @@
+from sqlalchemy import select
+
 from plait.enums import SettlementKind
+from plait.models.settlement import SettlementEntry
 from plait.rules.branch_time import convert_to_local_time, get_branch_day
 from plait.rules.spreadsheets import Cell, Spreadsheet, convert_to_units
 from plait.schemas.settlement import SettlementPeriod
 from plait.services.common import access
 from plait.services.common.salon_dates import get_salon_time_zone
 from plait.services.common.unit_of_work import UnitOfWork, read_only
+from plait.services.reports.export_limits import check_export_size
 from plait.services.settlement import statements as settlement_statements
 
 _SETTLEMENT_STATEMENT_HEADER = (
@@ -32,9 +36,9 @@ def export_settlement_statement(
     owner = access.require_salon_owner(work, actor_id, salon_id)
     time_zone = get_salon_time_zone(work, salon_id)
     owed_cents = settlement_statements.get_opening_cents(work, salon_id, period, time_zone)
-    lines = settlement_statements.load_lines(
-        work, settlement_statements.build_period_filter(salon_id, period, time_zone)
-    )
+    is_in_period = settlement_statements.build_period_filter(salon_id, period, time_zone)
+    check_export_size(work, select(SettlementEntry.id).where(is_in_period))
+    lines = settlement_statements.load_lines(work, is_in_period)
 
     opening_amount = convert_to_units(owed_cents)
     rows: list[list[Cell]] = [

@@ -7,6 +7,7 @@ from typing import NamedTuple
 from sqlalchemy import select, union_all
 
 from plait.enums import CounterMethod, OrderKind, OrderLineKind, PaymentSource
+from plait.models.orders import OrderLine
 from plait.models.salons import Branch
 from plait.rules.branch_time import convert_to_local_time
 from plait.rules.pricing import allocate_discount, calculate_included_tax
@@ -15,6 +16,7 @@ from plait.schemas.reports import SalonTransactionKind, TransactionFilters
 from plait.services.common import access
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.reports import transaction_rows
+from plait.services.reports.export_limits import check_export_size
 from plait.services.reports.scope import (
     ReportScope,
     load_calendar,
@@ -87,7 +89,12 @@ def _load_export_data(
     owner = access.require_salon_owner(work, actor_id, salon_id)
     branch_ids = require_branch_ids(owner, filters.branch_id)
     scope = ReportScope(branch_ids, filters.from_date, filters.to_date)
-    union = union_all(*transaction_rows.select_transactions(filters)).subquery()
+    statements = transaction_rows.select_transactions(filters)
+    check_export_size(work, *statements, parameters=scope.parameters)
+    union = union_all(*statements).subquery()
+    order_ids = select(union.c.order_id)
+    line_ids = select(OrderLine.id).where(OrderLine.order_id.in_(order_ids))
+    check_export_size(work, line_ids, parameters=scope.parameters)
     rows = transaction_rows.load_rows(work, scope, union)
 
     to_date = filters.to_date or load_calendar(work, salon_id, filters.branch_id).branch_day
@@ -98,7 +105,7 @@ def _load_export_data(
     return _ExportData(
         name_parts=(owner.salon.name, branch_name, subject, from_date, to_date),
         rows=rows,
-        lines=load_lines(work, scope, select(union.c.order_id)),
+        lines=load_lines(work, scope, order_ids),
     )
 
 
