@@ -122,8 +122,8 @@ test('a customer changes their email address with a code and the PIN', async ({ 
   await findText(page, 'Change email address').click();
   await fillField(page, 'New email address', email);
   await pressButton(page, 'Send code');
-  await page.getByLabel('6-digit code').waitFor();
-  await fillField(page, '6-digit code', await getEmailedCode(email));
+  await page.getByLabel('Emailed code').waitFor();
+  await fillField(page, 'Emailed code', await getEmailedCode(email));
   await pressButton(page, 'Change address');
   await enterPin(page, PIN);
 

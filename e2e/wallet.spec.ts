@@ -78,8 +78,8 @@ test('a forgotten payment password is reset with an emailed code', async ({ open
 
   await pressButton(page, 'Forgot it?');
   await enterPin(page, NEW_PIN + NEW_PIN);
-  await page.getByLabel('6-digit code').waitFor();
-  await fillField(page, '6-digit code', await getEmailedCode(customer.email));
+  await page.getByLabel('Emailed code').waitFor();
+  await fillField(page, 'Emailed code', await getEmailedCode(customer.email));
   await pressButton(page, 'Reset password');
 
   await expect(page.getByRole('button', { name: 'Request €140.00' })).toBeDisabled();

@@ -57,7 +57,7 @@ test('change of email address', async ({ openApp }) => {
 
   await fillField(page, 'New email address', generateEmail());
   await pressButton(page, 'Send code');
-  await fillField(page, '6-digit code', '000000000000');
+  await fillField(page, 'Emailed code', '000000000000');
   await pressButton(page, 'Change address');
   await enterPin(page, PIN);
   await findText(page, 'That code is wrong or has expired.').waitFor();

@@ -12,12 +12,12 @@ test('sign-in and onboarding', async ({ openApp }) => {
 
   await fillField(page, 'Email address', email);
   await pressButton(page, 'Sign in');
-  await fillField(page, '6-digit code', '12');
+  await fillField(page, 'Emailed code', '12');
   await pressButton(page, 'Sign in');
-  await findText(page, 'Enter the 6-digit code.').waitFor();
+  await findText(page, 'Enter the code from the email.').waitFor();
   await captureScreen(page, 'auth/sign-in-invalid-code');
 
-  await fillField(page, '6-digit code', await getEmailedCode(email));
+  await fillField(page, 'Emailed code', await getEmailedCode(email));
   await pressButton(page, 'Sign in');
   await fillField(page, 'Your name', 'Inès Morel');
   await captureScreen(page, 'auth/onboarding');

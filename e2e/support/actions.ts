@@ -37,8 +37,8 @@ export async function fillField(page, name, text) {
 export async function signInByEmail(page, email) {
   await fillField(page, 'Email address', email);
   await pressButton(page, 'Sign in');
-  await page.getByLabel('6-digit code').waitFor();
-  await fillField(page, '6-digit code', await getEmailedCode(email));
+  await page.getByLabel('Emailed code').waitFor();
+  await fillField(page, 'Emailed code', await getEmailedCode(email));
   await pressButton(page, 'Sign in');
 }
 

@@ -98,8 +98,8 @@ export const KEYED_WRITES = {
       await pressRow(page, 'Payment password');
       await pressButton(page, 'Forgot it?');
       await enterPin(page, NEW_PIN + NEW_PIN);
-      await page.getByLabel('6-digit code').waitFor();
-      await fillField(page, '6-digit code', await getEmailedCode(customer.email));
+      await page.getByLabel('Emailed code').waitFor();
+      await fillField(page, 'Emailed code', await getEmailedCode(customer.email));
     },
     submitForm: submitWith('Reset password'),
   },

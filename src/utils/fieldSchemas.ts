@@ -30,7 +30,7 @@ export const emailSchema = z
 /** The server sends 12 digits to an address for which many codes were requested. */
 export const emailCodeSchema = numericTextSchema
   .overwrite((code) => code.replace(/\s/g, ''))
-  .regex(/^(\d{6}|\d{12})$/, i18n.t('common.validation.sixDigits'));
+  .regex(/^(\d{6}|\d{12})$/, i18n.t('common.validation.emailCode'));
 
 export const optionalPhoneSchema = numericTextSchema
   .regex(/^$|^[+(\s]*(\d[()./\s-]*){6,15}$/, i18n.t('common.validation.phone'))

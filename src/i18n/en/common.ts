@@ -61,7 +61,7 @@ export const common = {
   validation: {
     tooLong: 'Use at most {{maxLength}} characters.',
     email: 'Enter an email address like name@example.com.',
-    sixDigits: 'Enter the 6-digit code.',
+    emailCode: 'Enter the code from the email.',
     phone: 'Enter a phone number of 6 to 15 digits.',
     amount: 'Enter an amount like 80 or 80.50.',
     amountTooLarge: 'Enter at most {{maximum}}.',

@@ -30,7 +30,7 @@ function renderSignIn(replies) {
 async function submitEmailAndCode() {
   await fillField('Email address', 'ines@example.com');
   await pressButton('Sign in');
-  await fillField('6-digit code', '123456');
+  await fillField('Emailed code', '123456');
   await pressButton('Sign in');
 }
 
@@ -89,7 +89,7 @@ it('discards the typed code when the email address changes', async () => {
   await fillField('Email address', 'leo@example.com');
   await pressButton('Sign in');
 
-  expect(await screen.findByLabelText('6-digit code')).toHaveDisplayValue('');
+  expect(await screen.findByLabelText('Emailed code')).toHaveDisplayValue('');
 });
 
 it('shows the account’s data on the public screen that it returns to', async () => {
@@ -151,12 +151,12 @@ async function requestCodeFromHome(user = customerUser) {
   await pressButton('Sign in');
   await fillField('Email address', 'ines@example.com');
   await pressButton('Sign in');
-  await screen.findByLabelText('6-digit code');
+  await screen.findByLabelText('Emailed code');
   return app;
 }
 
 async function submitCode(code = '123456') {
-  await fillField('6-digit code', code);
+  await fillField('Emailed code', code);
   await pressButton('Sign in');
 }
 
@@ -177,6 +177,15 @@ it('removes the stored address when Sign-in is left', async () => {
   await advanceTime(2_000);
 
   expect([...storage.values.values()].join()).not.toContain('ines@example.com');
+});
+
+it('names no length for the code, which the server chooses', async () => {
+  await requestCodeFromHome();
+
+  await submitCode('1234567');
+
+  expect(screen.getByText('Enter the code from the email.')).toBeVisible();
+  expect(screen.queryByText(/digit/)).toBeNull();
 });
 
 it('accepts a 12-digit code', async () => {

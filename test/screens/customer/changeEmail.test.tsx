@@ -22,7 +22,7 @@ function renderChangeEmail(replies) {
 async function submitEmailAndCode() {
   await fillField('New email address', NEW_EMAIL);
   await pressButton('Send code');
-  await fillField('6-digit code', '123456');
+  await fillField('Emailed code', '123456');
   await pressButton('Change address');
 }
 

@@ -155,7 +155,7 @@ it('shows the next account nothing from the previous account’s cache', async (
   await navigateTo('SignIn');
   await fillField('Email address', otherUser.email);
   await pressButton('Sign in');
-  await fillField('6-digit code', '123456');
+  await fillField('Emailed code', '123456');
   await pressButton('Sign in');
   await navigateTo('Wallet');
 
