@@ -34,6 +34,7 @@ export const salonDetail = {
     status: openStatus,
   },
   otherBranches: [],
+  stylists: [],
   services: [],
   coupons: [welcomeCoupon],
 };

@@ -23,6 +23,9 @@ export const stylistUser = {
     title: 'Stylist',
     isOwner: false,
     isCashier: false,
+    isStylist: true,
+    isPublic: false,
+    photoUrl: null,
   },
 };
 

@@ -24,6 +24,7 @@ from plait.services.salons import (
     applications,
     branches,
     catalog,
+    employment,
     invitations,
     photos,
     salons,
@@ -126,6 +127,7 @@ def _create_salon(
     context: AppContext, owner_id: str, name: str, demo_branches: list[DemoBranch], salon_index: int
 ) -> str:
     salon_id = salons.create_salon(context, user_id=owner_id, name=name).id
+    employment.set_visibility(context, user_id=owner_id, is_public=True)
     branch_ids = [
         _create_branch(context, owner_id, salon_id, branch, cover_index=salon_index + 2 * index)
         for index, branch in enumerate(demo_branches)
@@ -191,6 +193,7 @@ def _create_staff(context: AppContext, owner_id: str, salon_id: str, branch_ids:
         stylist = invitations.accept_invitation(
             context, user_id=user_id, invitation_id=invitation.id
         )
+        employment.set_visibility(context, user_id=user_id, is_public=True)
         if not is_cashier:
             changes = UpdateStaffRequest(
                 categories={ServiceCategory.WASH_CUT_BLOWDRY, ServiceCategory.CARE}

@@ -16,6 +16,7 @@ from plait.models.base import (
     Name,
     PrimaryId,
     build_table_args,
+    create_binary_string,
 )
 from plait.models.salons import Salon
 from plait.models.users import User
@@ -52,6 +53,10 @@ class Staff(Base):
     categories: Mapped[list[ServiceCategory]] = mapped_column(
         JSON, default=lambda: list(ServiceCategory)
     )
+    # A `FileStore` key. Only this person sets `photo_key` and `is_public`.
+    photo_key: Mapped[str | None] = mapped_column(create_binary_string(64))
+    # Whether a response to a signed-out caller may include this person's name and photo.
+    is_public: Mapped[bool] = mapped_column(default=False, server_default="0")
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
     # The unique index limits a user to one active salon relationship.

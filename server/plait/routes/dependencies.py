@@ -32,20 +32,26 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 
 
 AppContextDep = Annotated[AppContext, Depends(get_context)]
+_Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-def get_current_user(
-    context: AppContextDep,
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
-) -> AuthenticatedUser:
+def get_current_user(context: AppContextDep, credentials: _Credentials) -> AuthenticatedUser:
     if credentials is None:
         raise UnauthenticatedError
     return auth.authenticate_user(context, credentials.credentials)
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]
+
+
+def get_optional_user(
+    context: AppContextDep, credentials: _Credentials
+) -> AuthenticatedUser | None:
+    """Return None without a token. An invalid token is refused, so that the client refreshes it."""
+    return get_current_user(context, credentials) if credentials else None
+
+
+OptionalUser = Annotated[AuthenticatedUser | None, Depends(get_optional_user)]
 
 
 async def get_ip_address(request: Request) -> str:

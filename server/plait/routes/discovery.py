@@ -2,14 +2,16 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from plait.routes.dependencies import AppContextDep
+from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.schemas.discovery import (
     CityResponse,
     NearbyPageResponse,
     NearbyQuery,
+    SalonCountResponse,
     SalonDetailResponse,
+    VisitedSalonResponse,
 )
-from plait.services.discovery import nearby, salon_details
+from plait.services.discovery import nearby, salon_details, visited_salons
 
 router = APIRouter()
 
@@ -17,6 +19,17 @@ router = APIRouter()
 @router.get("/cities")
 def list_cities(context: AppContextDep) -> list[CityResponse]:
     return nearby.list_cities(context)
+
+
+@router.get("/me/salons")
+def list_visited_salons(user: CurrentUser, context: AppContextDep) -> list[VisitedSalonResponse]:
+    """List the three salons that the caller visited last."""
+    return visited_salons.list_visited_salons(context, user_id=user.id)
+
+
+@router.get("/salons/count")
+def count_salons(context: AppContextDep) -> SalonCountResponse:
+    return nearby.count_salons(context)
 
 
 @router.get("/salons/nearby")

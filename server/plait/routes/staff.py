@@ -1,9 +1,10 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, UploadFile
 
-from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routes.dependencies import DECODING_SLOT, AppContextDep, CurrentUser
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.staff import StaffResponse, UpdateStaffRequest
-from plait.services.salons import staff
+from plait.schemas.users import UpdateEmploymentRequest, UserResponse
+from plait.services.salons import employment, staff
 
 router = APIRouter()
 
@@ -28,3 +29,20 @@ def remove_staff(staff_id: str, user: CurrentUser, context: AppContextDep) -> Re
 @router.post("/staff/{staff_id}/reactivate")
 def reactivate_staff(staff_id: str, user: CurrentUser, context: AppContextDep) -> StaffResponse:
     return staff.reactivate_staff(context, actor_id=user.id, staff_id=staff_id)
+
+
+@router.patch("/me/employment")
+def update_employment(
+    request: UpdateEmploymentRequest, user: CurrentUser, context: AppContextDep
+) -> UserResponse:
+    return employment.set_visibility(context, user_id=user.id, is_public=request.is_public)
+
+
+@router.put("/me/employment/photo", dependencies=[DECODING_SLOT])
+def save_staff_photo(file: UploadFile, user: CurrentUser, context: AppContextDep) -> UserResponse:
+    return employment.replace_photo(context, user_id=user.id, file=file.file)
+
+
+@router.delete("/me/employment/photo")
+def remove_staff_photo(user: CurrentUser, context: AppContextDep) -> UserResponse:
+    return employment.remove_photo(context, user_id=user.id)

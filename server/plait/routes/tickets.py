@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep, OptionalUser
 from plait.schemas.fields import ShortCode
 from plait.schemas.tickets import (
     CompanionResponse,
@@ -18,9 +18,14 @@ router = APIRouter()
 
 @router.get("/join/{queue_code}")
 def get_join_preview(
-    queue_code: ShortCode, query: Annotated[JoinPreviewQuery, Query()], context: AppContextDep
+    queue_code: ShortCode,
+    query: Annotated[JoinPreviewQuery, Query()],
+    user: OptionalUser,
+    context: AppContextDep,
 ) -> JoinPreviewResponse:
-    return join_preview.get_join_preview(context, queue_code=queue_code, query=query)
+    return join_preview.get_join_preview(
+        context, queue_code=queue_code, query=query, is_signed_in=user is not None
+    )
 
 
 @router.get("/me/salons/{salon_id}/companions")

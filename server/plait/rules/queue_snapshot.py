@@ -104,11 +104,16 @@ class QueueSnapshot:
         new_ticket = WaitingTicket(self.avg_service_min, preferred_staff_id, frozenset(categories))
         return self._forecast_windows([*self._waiting_tickets.values(), new_ticket])[-1]
 
-    def estimate_next_call_min(self) -> int | None:
+    def estimate_next_call_min(self, preferred_staff_id: str | None = None) -> int | None:
         """Return a new arrival's wait, at a fraction of the cost of `forecast_new_ticket`."""
-        tickets = [*self._waiting_tickets.values(), WaitingTicket(self.avg_service_min)]
+        new_ticket = WaitingTicket(self.avg_service_min, preferred_staff_id)
+        tickets = [*self._waiting_tickets.values(), new_ticket]
         wait_min = estimate_last_wait(self._working_stylists, self._visits, tickets)
         return None if wait_min is None else round(wait_min)
+
+    def is_stylist_available(self, staff_id: str) -> bool:
+        """Return whether the branch is open and the stylist is on shift."""
+        return self.opening.is_open and any(other.staff_id == staff_id for other in self.stylists)
 
     def find_next_ticket_id(self, staff_id: str) -> str | None:
         """Return the first waiting ticket that the stylist can take now."""

@@ -87,6 +87,7 @@ class DraftLine(ApiModel):
     category: ServiceCategory | None
     staff_id: str
     staff_name: str
+    staff_photo_url: str | None
     ticket_id: str | None
     price_cents: int | None = None
     price_reason: str | None = None

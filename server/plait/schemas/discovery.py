@@ -1,4 +1,4 @@
-"""Public responses. None of them may include a branch's `queue_code`."""
+"""Salon lists and pages. None of these responses may include a branch's `queue_code`."""
 
 from datetime import date, datetime
 from enum import StrEnum, auto
@@ -72,6 +72,35 @@ class CityResponse(ApiModel):
     salon_count: int
 
 
+class SalonCountResponse(ApiModel):
+    """`salonCount` counts a listed salon once, however many cities it is in."""
+
+    salon_count: int
+
+
+class LastStylistResponse(ApiModel):
+    display_name: str
+    is_available: bool = Field(description="Whether the branch is open and they are on shift.")
+
+
+class VisitedSalonResponse(ApiModel):
+    """A salon at the branch of the caller's last visit, or else at its oldest active branch.
+
+    `lastStylist` is null once that person has left the salon. `usesLeft` is the sum over the
+    caller's usable service cards of the salon.
+    """
+
+    salon_id: str
+    branch_id: str
+    name: str
+    branch_name: str
+    cover_url: str | None
+    status: BranchStatusResponse
+    last_visit_at: datetime
+    last_stylist: LastStylistResponse | None
+    uses_left: int
+
+
 class PublicSalonResponse(ApiModel):
     id: str
     name: str
@@ -96,11 +125,25 @@ class PublicBranchResponse(BranchLocationResponse):
     status: BranchStatusResponse
 
 
+class PublicStylistResponse(ApiModel):
+    id: str
+    display_name: str
+    title: str
+    photo_url: str | None
+    next_call_min: int | None = Field(
+        description="The expected wait for this stylist. Null when off shift or closed."
+    )
+
+
 class SalonDetailResponse(ApiModel):
-    """`branch` is null when the salon has no active branch."""
+    """`branch` is null when the salon has no active branch.
+
+    `stylists` are those of `branch` who chose to be public.
+    """
 
     salon: PublicSalonResponse
     branch: PublicBranchResponse | None
     other_branches: list[BranchLocationResponse]
+    stylists: list[PublicStylistResponse]
     services: list[ServiceResponse]
     coupons: list[CouponOfferResponse]

@@ -26,6 +26,7 @@ class OrderLineResponse(ApiModel):
     category: ServiceCategory | None
     staff_id: str
     staff_name: str
+    staff_photo_url: str | None
     visitor_name: str | None
     listed_price_cents: int
     price_cents: int

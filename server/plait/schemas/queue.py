@@ -121,6 +121,7 @@ class QueueStylistResponse(ApiModel):
 
     id: str
     display_name: str
+    photo_url: str | None
     categories: list[ServiceCategory]
     is_on_shift: bool
     pending_break_min: int | None

@@ -19,6 +19,7 @@ class StaffResponse(ApiModel):
     user_id: str
     salon_id: str
     display_name: str
+    photo_url: str | None
     email: str | None
     title: str
     is_owner: bool

@@ -53,6 +53,7 @@ class QuotedWindowResponse(ApiModel):
 class StylistOptionResponse(ApiModel):
     id: str
     display_name: str
+    photo_url: str | None
     categories: list[ServiceCategory]
     is_on_shift: bool
     call_window: QuotedWindowResponse | None
@@ -61,7 +62,8 @@ class StylistOptionResponse(ApiModel):
 class JoinPreviewResponse(ApiModel):
     """`callWindow` is for any stylist, and null when none on shift can take the ticket.
 
-    `openingChangesAt` is the next closing or opening.
+    `openingChangesAt` is the next closing or opening. For a signed-out caller, `stylists` omits
+    those who are not public, and `hasHiddenStylists` is true if there are any.
     """
 
     salon_id: str
@@ -80,6 +82,7 @@ class JoinPreviewResponse(ApiModel):
     call_window: QuotedWindowResponse | None
     services: list[ServiceResponse]
     stylists: list[StylistOptionResponse]
+    has_hidden_stylists: bool
 
 
 class CompanionResponse(ApiModel):
@@ -133,6 +136,7 @@ class TicketResponse(PartyTicketResponse):
     preferred_staff_name: str | None
     called_staff_id: str | None
     called_staff_name: str | None
+    called_staff_photo_url: str | None
     reminder_id: str | None
     audio_url: str | None
     audio_duration_ms: int | None

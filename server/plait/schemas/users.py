@@ -6,7 +6,10 @@ from plait.schemas.fields import Name, PhoneNumber
 
 
 class EmploymentResponse(ApiModel):
-    """The user's active relationship with a salon."""
+    """The user's active relationship with a salon.
+
+    The salon's public page lists them when both `isStylist` and `isPublic` are true.
+    """
 
     staff_id: str
     salon_id: str
@@ -14,6 +17,13 @@ class EmploymentResponse(ApiModel):
     title: str
     is_owner: bool
     is_cashier: bool
+    is_stylist: bool
+    is_public: bool
+    photo_url: str | None
+
+
+class UpdateEmploymentRequest(ApiModel):
+    is_public: bool
 
 
 class IdempotencyKeyResponse(ApiModel):

@@ -6,7 +6,7 @@ from plait.models.orders import Order
 from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.orders import issue_card, send_order
 from tests.support.reports import sell_at_counter
-from tests.support.salons import invite_staff, remove_branch, upload_photo
+from tests.support.salons import invite_staff, remove_branch, upload_photo, upload_staff_photo
 from tests.support.statements import run_before_statement
 
 
@@ -47,6 +47,18 @@ def test_parallel_uploads_stop_at_6_photos(api, salon):
     responses = run_concurrently(lambda _: upload_photo(api, salon), range(6))
 
     assert count_outcomes(responses) == {"success": 4, "photo_limit_reached": 2}
+
+
+def test_staff_member_removed_during_an_upload_leaves_no_file(
+    api, database, factory, salon, tmp_path
+):
+    stylist = factory.create_staff(salon)
+    remove_staff = partial(api.delete, salon.owner, f"/staff/{stylist.staff_id}")
+
+    with run_before_statement(database, "FOR UPDATE", remove_staff):
+        response = upload_staff_photo(api, stylist)
+
+    assert (response.status_code, list(tmp_path.rglob("*.jpg"))) == (403, [])
 
 
 @pytest.mark.parametrize(

@@ -29,7 +29,7 @@ POLICIES = (
         """
         send_sign_in_code sign_in refresh_tokens get_health check_reachability get_readiness
         list_cities list_nearby_salons get_salon_detail get_photo get_join_preview
-        get_public_settings
+        get_public_settings count_salons
         """,
     ),
     # Any account. These operations name no private record and act on the caller.
@@ -43,17 +43,20 @@ POLICIES = (
         get_idempotency_key_status
         update_hair_profile
         delete_hair_profile list_received_invitations issue_member_code list_time_zones
-        list_companions
+        list_companions list_visited_salons
         create_salon claim_coupon list_own_coupons list_my_orders list_my_service_cards
         set_pin verify_pin send_pin_reset_code reset_pin get_summary join_queue create_topup
         get_wallet_overview list_wallet_entries request_withdrawal
         """,
     ),
-    # Any active staff member, for their own recordings.
+    # Any active staff member, for their own recordings, photo and visibility.
     AccessPolicy(
         "stylist",
         ("other_branch_staff", "other_salon_owner"),
-        "upload_voice_clip get_greeting save_greeting delete_greeting",
+        """
+        upload_voice_clip get_greeting save_greeting delete_greeting
+        update_employment save_staff_photo remove_staff_photo
+        """,
     ),
     # The customer to whom the record belongs.
     AccessPolicy(

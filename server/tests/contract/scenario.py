@@ -30,6 +30,7 @@ FIELD_VALUES = {
     "fromDate": "2027-01-01",
     "isFrozen": False,
     "isOnShift": True,
+    "isPublic": True,
     "isShared": True,
     "kind": "amount_off",
     "length": "long",
@@ -66,6 +67,7 @@ class Scenario:
         self.operator = factory.create_customer(is_operator=True)
         self.files = {
             "add_branch_photo": encode_image(),
+            "save_staff_photo": encode_image(),
             "preview_import": MEMBER_CSV,
             "start_import": MEMBER_CSV,
             "save_greeting": AAC_CLIP,

@@ -1,4 +1,7 @@
-"""Nothing that a salon receives holds a customer's balance, email address or full phone number."""
+"""Nothing that a salon receives holds a customer's balance, email address or full phone number.
+
+Nothing that a signed-out caller receives holds the name or photo of a stylist who is not public.
+"""
 
 from dataclasses import replace
 
@@ -20,6 +23,11 @@ SALON_OPERATION_IDS = [
 ]
 READ_IDS = [name for name in SALON_OPERATION_IDS if OPERATIONS[name].method == "GET"]
 WRITE_IDS = [name for name in SALON_OPERATION_IDS if name not in READ_IDS]
+PUBLIC_READ_IDS = [
+    operation_id
+    for operation_id, policy in POLICIES_BY_OPERATION_ID.items()
+    if policy.permitted_actor == "signed_out" and OPERATIONS[operation_id].method == "GET"
+]
 BALANCE_CENTS = 987_654_321
 PHONE_PREFIX = "+33 7 91 82"
 
@@ -75,3 +83,18 @@ def test_no_socket_message_to_a_salon_holds_a_private_value(
         text = socket.receive_text()
 
     assert [value for value in private_values if value in text] == []
+
+
+def test_no_public_read_holds_the_name_or_photo_of_a_private_stylist(api, scenario):
+    stylist, salon = scenario.stylist, scenario.salon
+    api.patch(stylist, "/me", {"displayName": "Maya Private"}).raise_for_status()
+    profile = scenario.send_operation("save_staff_photo", stylist).json()
+    staff_prices = {stylist.staff_id: {"priceCents": 9000, "memberPriceCents": 7000}}
+    path = f"/services/{salon.service.id}"
+    api.patch(salon.owner, path, {"staffPrices": staff_prices}).raise_for_status()
+
+    responses = [scenario.send_operation(operation_id, None) for operation_id in PUBLIC_READ_IDS]
+    responses.append(api.get(None, f"/q/{salon.branch.queue_code}").raise_for_status())
+
+    for value in (profile["displayName"], profile["employment"]["photoUrl"]):
+        assert [response.url.path for response in responses if value in response.text] == []

@@ -37,7 +37,9 @@ def test_task_runs_in_a_process_of_lower_priority(decoder):
 
 def test_app_error_keeps_its_details(decoder):
     with pytest.raises(PhotoTooLargeError) as raised:
-        decoder.decode_file("photo", USER_ID, partial(encode_photo, bytes(MAX_UPLOAD_BYTES + 1)))
+        decoder.decode_file(
+            "photo", USER_ID, partial(encode_photo, bytes(MAX_UPLOAD_BYTES + 1), 1600)
+        )
 
     assert raised.value.details == {"max_megabytes": 8, "max_megapixels": 25}
 

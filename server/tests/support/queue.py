@@ -64,4 +64,5 @@ class QueueDriver:
         return self._api.get(self._salon.owner, f"/branches/{self._branch.id}/queue").json()
 
     def get_preview(self, **params):
-        return self._api.get(None, f"/join/{self._branch.queue_code}", params=params).json()
+        path = f"/join/{self._branch.queue_code}"
+        return self._api.get(self._salon.owner, path, params=params).json()

@@ -42,6 +42,11 @@ def upload_photo(api, salon, content=None):
     return api.post(salon.owner, f"/branches/{salon.branch.id}/photos", files=files)
 
 
+def upload_staff_photo(api, account, content=None):
+    files = {"file": ("photo.jpg", encode_image() if content is None else content, "image/jpeg")}
+    return api.put(account, "/me/employment/photo", files=files)
+
+
 def list_audit_actions(factory):
     return [entry.action for entry in factory.list_rows(AuditEntry)]
 

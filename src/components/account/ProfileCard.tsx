@@ -5,8 +5,9 @@ import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useProfile } from '../../hooks/queries/profile';
 import { radii, sizes } from '../../theme';
 import { formatDate } from '../../utils/dates';
+import { OwnAvatar } from '../domain/StaffAvatar';
 import { QueryContent } from '../states/QueryContent';
-import { Avatar, Badge, Button, Card, Column, Row, Skeleton, Text } from '../ui';
+import { Badge, Button, Card, Column, Row, Skeleton, Text } from '../ui';
 
 const SKELETON_HEIGHT = 152;
 
@@ -47,7 +48,7 @@ export function ProfileCard({ jobTitle }: { jobTitle?: string }) {
 function ContactDetails({ user }: { user: UserResponse }) {
   return (
     <Row>
-      <Avatar personId={user.id} name={user.displayName} size={sizes.header} />
+      <OwnAvatar user={user} size={sizes.header} />
       <Column grow>
         <Text variant="title" numberOfLines={2}>
           {user.displayName}

@@ -1,6 +1,7 @@
+import { StylistAvatar } from './StylistAvatar';
 import type { Stylist } from './useTip';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { Avatar, Column, GroupHeading, Row, Text, Touchable } from '../ui';
+import { Column, GroupHeading, Row, Text, Touchable } from '../ui';
 
 const AVATAR_SIZE = 34;
 
@@ -25,7 +26,7 @@ export function StylistChips({ label, stylists, staffId, onChange }: StylistChip
             onPress={() => onChange(stylist)}
             style={[styles.chip, stylist.staffId === staffId && styles.selected]}
           >
-            <Avatar personId={stylist.staffId} name={stylist.staffName} size={AVATAR_SIZE} />
+            <StylistAvatar stylist={stylist} size={AVATAR_SIZE} />
             <Text variant="label">{stylist.staffName}</Text>
           </Touchable>
         ))}

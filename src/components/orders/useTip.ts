@@ -7,6 +7,7 @@ import { amountCentsSchema } from '../../utils/fieldSchemas';
 export interface Stylist {
   staffId: string;
   staffName: string;
+  staffPhotoUrl: string | null;
 }
 
 export type Tip = ReturnType<typeof useTip>;

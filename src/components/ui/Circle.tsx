@@ -1,9 +1,11 @@
+import { Image } from 'expo-image';
 import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
-import { avatarTones, radii, sizes, type Tone, tones, useColors } from '../../theme';
+import { avatarTones, durations, radii, sizes, type Tone, tones, useColors } from '../../theme';
 import { getInitials } from '../../utils/text';
 
 interface CircleProps {
@@ -45,13 +47,21 @@ interface AvatarProps {
   /** Chooses the colour: the staff id of a stylist, or the user id of a customer. */
   personId: string;
   name: string;
+  /** An absolute URL. The initials show while it loads, and if it fails. */
+  photoUri?: string;
   size?: number;
 }
 
-export function Avatar({ personId, name, size }: AvatarProps) {
+export function Avatar({ personId, name, photoUri, size = sizes.touchTarget }: AvatarProps) {
   const checksum = [...personId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const tone = avatarTones[checksum % avatarTones.length];
   return (
-    <InitialsCircle name={name} size={size} tone={avatarTones[checksum % avatarTones.length]} />
+    <View aria-hidden style={{ width: size, height: size }}>
+      <InitialsCircle name={name} size={size} tone={tone} />
+      {photoUri ? (
+        <Image source={photoUri} alt="" transition={durations.short} style={styles.photo} />
+      ) : null}
+    </View>
   );
 }
 
@@ -68,3 +78,7 @@ function Circle({ tone, size, children }: PropsWithChildren<Required<CircleProps
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { position: 'absolute', inset: 0, borderRadius: radii.full },
+});

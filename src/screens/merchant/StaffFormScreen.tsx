@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ServiceCategory, type StaffResponse, type UpdateStaffRequest } from '../../api/generated';
+import { StaffAvatar } from '../../components/domain/StaffAvatar';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { RecordFormScreen } from '../../components/salon/RecordFormScreen';
 import { RecordLoader } from '../../components/salon/RecordLoader';
 import { StaffAccessFields, staffSchema } from '../../components/salon/staff/StaffAccessFields';
 import { StaffCategoriesField } from '../../components/salon/staff/StaffCategoriesField';
-import { Avatar, Banner, ListRow, RowGroup } from '../../components/ui';
+import { Banner, ListRow, RowGroup } from '../../components/ui';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useSalonStaff, useUpdateStaff } from '../../hooks/queries/staff';
 import { showSuccessToast } from '../../services/toasts';
@@ -48,11 +49,7 @@ function StaffForm({ staff }: { staff: StaffResponse }) {
       record={isOwner ? undefined : { ...staff, name: displayName }}
     >
       <RowGroup>
-        <ListRow
-          leading={<Avatar personId={staff.id} name={displayName} />}
-          title={displayName}
-          subtitle={email}
-        />
+        <ListRow leading={<StaffAvatar staff={staff} />} title={displayName} subtitle={email} />
       </RowGroup>
       <FormTextField control={form.control} name="title" label={t('staff.form.jobTitle')} />
       <FormProvider {...form}>

@@ -8,6 +8,7 @@ from plait.errors.ledger import AccountDeletedError
 from plait.models.staff import Staff
 from plait.models.users import User
 from plait.models.wallets import Wallet
+from plait.schemas.photos import build_optional_photo_url
 from plait.schemas.users import EmploymentResponse, UpdateProfileRequest, UserResponse
 from plait.services.common import access, memberships
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
@@ -96,4 +97,7 @@ def _build_employment_response(staff: Staff) -> EmploymentResponse:
         title=staff.title,
         is_owner=staff.is_owner,
         is_cashier=staff.is_cashier,
+        is_stylist=bool(staff.categories),
+        is_public=staff.is_public,
+        photo_url=build_optional_photo_url(staff.photo_key),
     )

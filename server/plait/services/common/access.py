@@ -24,6 +24,13 @@ def find_active_staff(work: UnitOfWork, user_id: str) -> Staff | None:
     return work.session.scalar(_SELECT_ACTIVE_STAFF, {"user_id": user_id})
 
 
+def require_active_staff(work: UnitOfWork, user_id: str) -> Staff:
+    staff = find_active_staff(work, user_id)
+    if staff is None:
+        raise ForbiddenError
+    return staff
+
+
 def require_salon_staff(work: UnitOfWork, actor_id: str, salon_id: str) -> Staff:
     staff = find_active_staff(work, actor_id)
     if staff is None or staff.salon_id != salon_id:

@@ -58,5 +58,6 @@ def erase_personal_data(work: UnitOfWork, user: User) -> None:
 
 
 def _deactivate_matching_staff(work: UnitOfWork, condition: ColumnElement[bool]) -> None:
-    for staff in work.session.scalars(select(Staff).where(condition, Staff.active)).all():
-        deactivate_staff(work, staff)
+    for staff_id in work.session.scalars(select(Staff.id).where(condition, Staff.active)).all():
+        if staff := work.lock_optional_row(Staff, staff_id):
+            deactivate_staff(work, staff)

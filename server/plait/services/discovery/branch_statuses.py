@@ -12,10 +12,10 @@ def load_branch_statuses(
 ) -> dict[str, BranchStatusResponse]:
     """Return the opening and queue status by branch id."""
     snapshots = load_snapshots(work, branches)
-    return {branch.id: _build_status(branch, snapshots[branch.id]) for branch in branches}
+    return {branch.id: build_branch_status(branch, snapshots[branch.id]) for branch in branches}
 
 
-def _build_status(branch: QueueBranch, snapshot: QueueSnapshot) -> BranchStatusResponse:
+def build_branch_status(branch: QueueBranch, snapshot: QueueSnapshot) -> BranchStatusResponse:
     return BranchStatusResponse(
         is_open=snapshot.opening.is_open,
         changes_at=snapshot.opening.changes_at,

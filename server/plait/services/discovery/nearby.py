@@ -14,6 +14,7 @@ from plait.schemas.discovery import (
     NearbyQuery,
     NearbySalonResponse,
     NearbySort,
+    SalonCountResponse,
 )
 from plait.schemas.photos import build_cover_url
 from plait.services.common.pagination import decode_cursor, encode_cursor
@@ -48,6 +49,16 @@ def list_cities(work: UnitOfWork) -> list[CityResponse]:
         .order_by(Branch.city_key)
     )
     return [CityResponse(name=name, salon_count=salon_count) for name, salon_count in rows]
+
+
+@read_only
+def count_salons(work: UnitOfWork) -> SalonCountResponse:
+    statement = (
+        select(func.count(Branch.salon_id.distinct()))
+        .join_from(Branch, Salon)
+        .where(branch_search.IS_LISTED)
+    )
+    return SalonCountResponse(salon_count=work.session.execute(statement).scalar_one())
 
 
 @read_only

@@ -12,6 +12,7 @@ from plait.models.coupons import Coupon
 from plait.models.salons import Branch
 from plait.models.settlement import SalonAccount
 from plait.rules.coupon_issuance import ISSUABLE_STATUSES, MAX_CURRENT_COUPONS, get_coupon_status
+from plait.rules.queue_snapshot import QueueSnapshot
 from plait.rules.topups import MIN_TOPUP_CENTS
 from plait.schemas.branches import OpeningHoursInterval
 from plait.schemas.coupons import CouponOfferResponse
@@ -23,7 +24,9 @@ from plait.schemas.discovery import (
 )
 from plait.schemas.photos import build_photo_url
 from plait.services.common.unit_of_work import UnitOfWork, read_only
-from plait.services.discovery.branch_statuses import load_branch_statuses
+from plait.services.discovery.branch_statuses import build_branch_status
+from plait.services.discovery.public_stylists import build_stylist_response, load_public_stylists
+from plait.services.queue.snapshots import load_snapshots
 from plait.services.salons import catalog
 
 _SELECT_ACTIVE_BRANCHES = (
@@ -55,7 +58,14 @@ def get_salon_detail(
         takes_topups=account.available_credit_cents >= MIN_TOPUP_CENTS,
     )
     branches = work.session.scalars(_SELECT_ACTIVE_BRANCHES, {"salon_id": salon_id}).all()
-    branch = _load_selected_branch(work, branches, branch_id)
+    branch, stylists = None, []
+    if selected_branch := _select_branch(branches, branch_id):
+        snapshot = load_snapshots(work, [selected_branch])[selected_branch.id]
+        branch = _build_branch_response(selected_branch, snapshot)
+        stylists = [
+            build_stylist_response(stylist, snapshot)
+            for stylist in load_public_stylists(work, selected_branch.id)
+        ]
     services = catalog.load_price_list(work, salon_id, branch.id if branch else None)
     return SalonDetailResponse(
         salon=salon,
@@ -65,6 +75,7 @@ def get_salon_detail(
             for row in branches
             if branch and row.id != branch.id
         ],
+        stylists=stylists,
         services=sorted(
             services, key=lambda service: list(ServiceCategory).index(service.category)
         ),
@@ -72,16 +83,15 @@ def get_salon_detail(
     )
 
 
-def _load_selected_branch(
-    work: UnitOfWork, branches: Sequence[Branch], branch_id: str | None
-) -> PublicBranchResponse | None:
+def _select_branch(branches: Sequence[Branch], branch_id: str | None) -> Branch | None:
     branch = next((row for row in branches if branch_id in (None, row.id)), None)
-    if branch is None:
-        if branch_id is not None:
-            raise NotFoundError
-        return None
+    if branch is None and branch_id is not None:
+        raise NotFoundError
+    return branch
 
-    status = load_branch_statuses(work, [branch])[branch.id]
+
+def _build_branch_response(branch: Branch, snapshot: QueueSnapshot) -> PublicBranchResponse:
+    status = build_branch_status(branch, snapshot)
     closed_dates = map(date.fromisoformat, branch.closed_dates)
     return PublicBranchResponse(
         **dict(BranchLocationResponse.model_validate(branch)),

@@ -20,6 +20,7 @@ from plait.schemas.checkout import (
     QuoteOrderRequest,
     SoldProductResponse,
 )
+from plait.schemas.photos import build_optional_photo_url
 from plait.services.common import access
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.orders import payment_options, permissions
@@ -196,6 +197,7 @@ def _copy_line(line: OrderLine) -> DraftLine:
         category=line.category,
         staff_id=line.staff_id,
         staff_name=line.staff.user.display_name,
+        staff_photo_url=build_optional_photo_url(line.staff.photo_key),
         ticket_id=line.ticket_id,
         price_cents=line.price_cents if has_own_price else None,
         price_reason=line.price_reason,

@@ -10,7 +10,7 @@ from plait.models.salons import Branch
 from plait.models.staff import Staff
 from plait.rules.pricing import calculate_included_tax
 from plait.schemas.orders import OrderLineResponse, OrderRefundResponse, OrderResponse
-from plait.schemas.photos import build_cover_url
+from plait.schemas.photos import build_cover_url, build_optional_photo_url
 from plait.services.common.unit_of_work import UnitOfWork
 
 # Loads every relationship that `build_order_response` reads.
@@ -108,6 +108,7 @@ def _build_line_responses(order: Order) -> list[OrderLineResponse]:
             category=line.category,
             staff_id=line.staff_id,
             staff_name=line.staff.user.display_name,
+            staff_photo_url=build_optional_photo_url(line.staff.photo_key),
             visitor_name=_get_visitor_name(order, line.ticket),
             listed_price_cents=line.listed_price_cents,
             price_cents=line.price_cents,

@@ -18,6 +18,7 @@ from plait.models.salons import Branch
 from plait.models.staff import Staff
 from plait.rules.branch_time import get_branch_day
 from plait.schemas.checkout import DraftLine, QuoteOrderRequest, UnbilledTicketResponse
+from plait.schemas.photos import build_optional_photo_url
 from plait.schemas.realtime import Resource
 from plait.services.common import access, audit
 from plait.services.common.channels import get_resource_channel
@@ -99,6 +100,7 @@ def build_ticket_lines(ticket: QueueTicket, stylist: Staff) -> list[DraftLine]:
             category=row.service.category,
             staff_id=stylist.id,
             staff_name=stylist.user.display_name,
+            staff_photo_url=build_optional_photo_url(stylist.photo_key),
             ticket_id=ticket.id,
         )
         for row in ticket.services

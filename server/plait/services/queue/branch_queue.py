@@ -24,7 +24,10 @@ TICKET_PEOPLE_OPTIONS = (
     joinedload(QueueTicket.user).load_only(User.display_name, User.is_guest),
     joinedload(QueueTicket.holder_ticket).load_only(QueueTicket.user_id, QueueTicket.number),
     *(
-        joinedload(staff).load_only(Staff.id).joinedload(Staff.user).load_only(User.display_name)
+        joinedload(staff)
+        .load_only(Staff.photo_key)
+        .joinedload(Staff.user)
+        .load_only(User.display_name)
         for staff in (QueueTicket.preferred_staff, QueueTicket.called_staff)
     ),
 )

@@ -12,6 +12,7 @@ from plait.rules.branch_time import convert_to_local_time, get_branch_day, get_b
 from plait.rules.queue_snapshot import MINUTE, truncate_to_minute
 from plait.rules.tickets import CLOSED_STATUSES
 from plait.schemas.base import Page, PageQuery
+from plait.schemas.photos import build_optional_photo_url
 from plait.schemas.queue import (
     FinishedTicketResponse,
     QueueEntryResponse,
@@ -137,6 +138,7 @@ def _build_stylist(
     return QueueStylistResponse(
         id=assignment.staff_id,
         display_name=assignment.staff.user.display_name,
+        photo_url=build_optional_photo_url(assignment.staff.photo_key),
         categories=assignment.staff.categories,
         is_on_shift=is_on_shift,
         pending_break_min=assignment.pending_break_min if is_on_shift else None,

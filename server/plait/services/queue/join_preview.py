@@ -1,7 +1,7 @@
 """What anyone who holds a branch's code sees before joining."""
 
 from plait.rules.branch_time import convert_to_local_time
-from plait.schemas.photos import build_cover_url
+from plait.schemas.photos import build_cover_url, build_optional_photo_url
 from plait.schemas.tickets import (
     JoinPreviewQuery,
     JoinPreviewResponse,
@@ -16,13 +16,15 @@ from plait.services.salons import catalog
 
 @read_only
 def get_join_preview(
-    work: UnitOfWork, *, queue_code: str, query: JoinPreviewQuery
+    work: UnitOfWork, *, queue_code: str, query: JoinPreviewQuery, is_signed_in: bool = False
 ) -> JoinPreviewResponse:
     branch = joins.get_branch_by_code(work, queue_code)
     queue = load_branch_queue(work, branch.id)
     snapshot, opening = queue.snapshot, queue.snapshot.opening
     services = catalog.load_price_list(work, branch.salon_id, branch.id)
     categories = [service.category for service in services if service.id in query.service_ids]
+    assignments = [row for row in queue.assignments if row.staff.categories]
+    visible_assignments = [row for row in assignments if is_signed_in or row.staff.is_public]
 
     def quote_window(preferred_staff_id: str | None) -> QuotedWindowResponse | None:
         window = snapshot.forecast_new_ticket(preferred_staff_id, categories)
@@ -56,11 +58,12 @@ def get_join_preview(
             StylistOptionResponse(
                 id=assignment.staff_id,
                 display_name=assignment.staff.user.display_name,
+                photo_url=build_optional_photo_url(assignment.staff.photo_key),
                 categories=assignment.staff.categories,
                 is_on_shift=stylists.is_on_shift(assignment, branch.time_zone, snapshot.now),
                 call_window=quote_window(assignment.staff_id),
             )
-            for assignment in queue.assignments
-            if assignment.staff.categories
+            for assignment in visible_assignments
         ],
+        has_hidden_stylists=len(visible_assignments) < len(assignments),
     )

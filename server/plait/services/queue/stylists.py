@@ -11,6 +11,7 @@ from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
 from plait.models.staff import Staff, StaffAssignment
 from plait.rules.branch_time import get_branch_day
+from plait.schemas.photos import build_optional_photo_url
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.queue.changes import lock_branch_as_staff, publish_queue_change
 
@@ -104,3 +105,7 @@ def get_assignment(work: UnitOfWork, branch_id: str, staff_id: str) -> StaffAssi
 
 def get_stylist_name(stylist: Staff | None) -> str | None:
     return stylist.user.display_name if stylist else None
+
+
+def get_stylist_photo_url(stylist: Staff | None) -> str | None:
+    return build_optional_photo_url(stylist.photo_key) if stylist else None

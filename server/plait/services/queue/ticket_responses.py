@@ -8,7 +8,7 @@ from plait.schemas.services import ServiceResponse
 from plait.schemas.tickets import PartyTicketResponse, TicketResponse, TicketServiceResponse
 from plait.services.common.unit_of_work import UnitOfWork
 from plait.services.queue.branch_queue import BranchQueue, load_branch_queue
-from plait.services.queue.stylists import get_stylist_name
+from plait.services.queue.stylists import get_stylist_name, get_stylist_photo_url
 from plait.services.queue.voice_clips import build_clip_response
 
 
@@ -49,6 +49,7 @@ def build_ticket_response(queue: BranchQueue, ticket_id: str) -> TicketResponse:
         preferred_staff_name=get_stylist_name(ticket.preferred_staff),
         called_staff_id=ticket.called_staff_id,
         called_staff_name=get_stylist_name(ticket.called_staff),
+        called_staff_photo_url=get_stylist_photo_url(ticket.called_staff),
         reminder_id=reminder.id if reminder else None,
         audio_url=clip.url if clip else None,
         audio_duration_ms=clip.duration_ms if clip else None,

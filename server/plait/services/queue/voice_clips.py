@@ -9,7 +9,7 @@ from typing import BinaryIO, NamedTuple
 from sqlalchemy import ColumnElement, select
 
 from plait.context import AppContext
-from plait.errors.base import ForbiddenError, NotFoundError
+from plait.errors.base import NotFoundError
 from plait.models.queue import QueueTicket
 from plait.models.staff import Staff
 from plait.models.voice import VoiceClip, VoiceReminder
@@ -36,7 +36,7 @@ def upload_clip(context: AppContext, *, user_id: str, file: BinaryIO) -> VoiceCl
 
 @read_only
 def get_greeting(work: UnitOfWork, *, user_id: str) -> GreetingResponse:
-    clip = _find_greeting(work, _require_staff(work, user_id).id)
+    clip = _find_greeting(work, access.require_active_staff(work, user_id).id)
     return GreetingResponse(clip=build_clip_response(clip) if clip else None)
 
 
@@ -103,13 +103,6 @@ def _is_greeting_of(staff_id: str) -> ColumnElement[bool]:
     return (VoiceClip.staff_id == staff_id) & VoiceClip.is_greeting
 
 
-def _require_staff(work: UnitOfWork, user_id: str) -> Staff:
-    staff = access.find_active_staff(work, user_id)
-    if staff is None:
-        raise ForbiddenError
-    return staff
-
-
 def _can_access_clip(work: UnitOfWork, user_id: str, clip: VoiceClip) -> bool:
     """Allow a clip's recipients and its author and, for a greeting, the author's colleagues."""
     is_recipient = work.session.scalar(
@@ -139,19 +132,19 @@ def _decode_upload(context: AppContext, user_id: str, file: BinaryIO) -> Uploade
 
 @read_only
 def _check_uploader(work: UnitOfWork, user_id: str) -> None:
-    _require_staff(work, user_id)
+    access.require_active_staff(work, user_id)
 
 
 @transactional
 def _save_call_clip(work: UnitOfWork, user_id: str, upload: UploadedClip) -> VoiceClipResponse:
-    return _store_clip(work, _require_staff(work, user_id), upload, is_greeting=False)
+    return _store_clip(work, access.require_active_staff(work, user_id), upload, is_greeting=False)
 
 
 @transactional
 def _save_greeting(work: UnitOfWork, user_id: str, upload: UploadedClip | None) -> GreetingResponse:
     """Replace the greeting of `user_id` with `upload`, or only delete it when `upload` is None."""
     users.lock_account(work, user_id)
-    staff = _require_staff(work, user_id)
+    staff = access.require_active_staff(work, user_id)
     delete_clips(work, _is_greeting_of(staff.id))
     for branch_id in staff.branch_ids:
         publish_queue_change(work, branch_id)

@@ -10,12 +10,11 @@ MAX_UPLOAD_MEGABYTES = 8
 MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024
 MAX_UPLOAD_MEGAPIXELS = 25
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_OUTPUT_SIZE = (1600, 1600)
 JPEG_QUALITY = 82
 
 
-def encode_photo(content: bytes) -> bytes:
-    """Return `content` as an upright JPEG that fits `MAX_OUTPUT_SIZE`."""
+def encode_photo(content: bytes, max_side_pixels: int) -> bytes:
+    """Return `content` as an upright JPEG whose longer side is at most `max_side_pixels`."""
     too_large_error = PhotoTooLargeError(
         max_megabytes=MAX_UPLOAD_MEGABYTES, max_megapixels=MAX_UPLOAD_MEGAPIXELS
     )
@@ -26,7 +25,7 @@ def encode_photo(content: bytes) -> bytes:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_UPLOAD_MEGAPIXELS * 1_000_000:
                 raise Image.DecompressionBombError
-            return _convert_to_jpeg(image)
+            return _convert_to_jpeg(image, (max_side_pixels, max_side_pixels))
     except (Image.DecompressionBombError, MemoryError) as error:
         raise too_large_error from error
     except Exception as error:
@@ -34,11 +33,11 @@ def encode_photo(content: bytes) -> bytes:
         raise UnsupportedPhotoError from error
 
 
-def _convert_to_jpeg(image: Image.Image) -> bytes:
-    image.draft("RGB", MAX_OUTPUT_SIZE)
+def _convert_to_jpeg(image: Image.Image, max_size: tuple[int, int]) -> bytes:
+    image.draft("RGB", max_size)
     ImageOps.exif_transpose(image, in_place=True)
     resized = image.convert("RGBA")
-    resized.thumbnail(MAX_OUTPUT_SIZE)
+    resized.thumbnail(max_size)
     # A new image inherits no EXIF, XMP, ICC profile or comment, and flattens transparency.
     canvas = Image.new("RGB", resized.size, "white")
     canvas.paste(resized, mask=resized)

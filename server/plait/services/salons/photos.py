@@ -1,5 +1,7 @@
-"""The photos of a branch. The first one is its cover."""
+"""Photo files, and the photos of a branch, the first of which is its cover."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from functools import partial
 from pathlib import Path
 from typing import BinaryIO
@@ -15,21 +17,31 @@ from plait.services.salons import branches
 from plait.services.salons.photo_encoding import MAX_UPLOAD_BYTES, encode_photo
 
 MAX_PHOTOS_PER_BRANCH = 6
+MAX_SIDE_PIXELS = 1600
 PHOTO_EXTENSION = "jpg"
+
+
+@contextmanager
+def store_upload(
+    context: AppContext, actor_id: str, file: BinaryIO, max_side_pixels: int
+) -> Iterator[str]:
+    """Encode and store `file`, and yield its key. An `AppError` in the block deletes the file."""
+    encode_upload = partial(encode_photo, file.read(MAX_UPLOAD_BYTES + 1), max_side_pixels)
+    content = context.file_decoder.decode_file("photo", actor_id, encode_upload)
+    photo_key = context.file_store.save_file(content, PHOTO_EXTENSION)
+    try:
+        yield photo_key
+    except AppError:
+        context.file_store.delete_file(photo_key)
+        raise
 
 
 def add_photo(
     context: AppContext, *, actor_id: str, branch_id: str, file: BinaryIO
 ) -> BranchResponse:
     _check_upload(context, actor_id, branch_id)
-    upload = file.read(MAX_UPLOAD_BYTES + 1)
-    content = context.file_decoder.decode_file("photo", actor_id, partial(encode_photo, upload))
-    photo_key = context.file_store.save_file(content, PHOTO_EXTENSION)
-    try:
+    with store_upload(context, actor_id, file, MAX_SIDE_PIXELS) as photo_key:
         return _append_photo_key(context, actor_id, branch_id, photo_key)
-    except AppError:
-        context.file_store.delete_file(photo_key)
-        raise
 
 
 @read_only

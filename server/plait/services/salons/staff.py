@@ -1,6 +1,7 @@
 """A salon's team. People join it through `invitations`."""
 
 from collections.abc import Collection
+from functools import partial
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import joinedload, selectinload
@@ -15,6 +16,7 @@ from plait.errors.salons import (
 from plait.models.salons import Branch
 from plait.models.staff import Staff, StaffAssignment, StaffInvitation
 from plait.models.users import User
+from plait.schemas.photos import build_optional_photo_url
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.staff import StaffResponse, UpdateStaffRequest
 from plait.services.accounts import users
@@ -91,7 +93,9 @@ def reactivate_staff(work: UnitOfWork, *, actor_id: str, staff_id: str) -> Staff
 
 
 def deactivate_staff(work: UnitOfWork, staff: Staff) -> None:
-    staff.active = False
+    """Deactivate the locked `staff`. A reactivation restores neither the photo nor `is_public`."""
+    staff.active = staff.is_public = False
+    set_photo_key(work, staff, None)
     for assignment in staff.assignments:
         assignment.shift_day = None
     # An unused invitation would let the person restore their own access.
@@ -99,6 +103,13 @@ def deactivate_staff(work: UnitOfWork, staff: Staff) -> None:
         delete(StaffInvitation).filter_by(salon_id=staff.salon_id, email=staff.user.email)
     )
     publish_staff_change(work, staff.user_id, staff.branch_ids)
+
+
+def set_photo_key(work: UnitOfWork, staff: Staff, photo_key: str | None) -> None:
+    """Set the photo of the locked `staff`, and delete the previous file after commit."""
+    if staff.photo_key:
+        work.run_after_commit(partial(work.context.file_store.delete_file, staff.photo_key))
+    staff.photo_key = photo_key
 
 
 def _lock_managed_staff(work: UnitOfWork, actor_id: str, staff_id: str) -> Staff:
@@ -156,6 +167,7 @@ def build_staff_response(staff: Staff, *, includes_email: bool = True) -> StaffR
         user_id=staff.user_id,
         salon_id=staff.salon_id,
         display_name=staff.user.display_name,
+        photo_url=build_optional_photo_url(staff.photo_key),
         email=staff.user.email if includes_email else None,
         title=staff.title,
         is_owner=staff.is_owner,

@@ -124,6 +124,14 @@ def test_cities_count_each_listed_salon_once(api, factory, salon):
     ]
 
 
+def test_salon_count_includes_a_listed_salon_of_two_cities_once(api, factory, salon):
+    factory.create_branch(salon, city="Lyon")
+    factory.create_salon(city="Lyon")
+    factory.update_row(Salon, factory.create_salon().id, status=SalonStatus.SUSPENDED)
+
+    assert api.get(None, "/salons/count").json() == {"salonCount": 2}
+
+
 @parametrize_by_area
 def test_statement_count_does_not_grow_with_the_salons(api, context, factory, salon, area):
     initial_count = count_statements(context, lambda: fetch_nearby_page(api, **area))

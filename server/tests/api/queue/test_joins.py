@@ -128,7 +128,7 @@ def test_preferred_stylist_must_work_at_the_branch(queue, factory, salon, custom
     assert response.json()["code"] == "stylist_not_at_branch"
 
 
-def test_preview_is_public_and_lists_only_active_services_and_stylists(queue, factory, salon):
+def test_preview_lists_only_active_services_and_stylists(queue, factory, salon):
     factory.create_service(salon, active=False)
     factory.create_staff(salon, active=False)
     queue.create_ticket()

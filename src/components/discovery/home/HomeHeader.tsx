@@ -3,22 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../../hooks/common/useServerTime';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { useProfile, useUserId } from '../../../hooks/queries/profile';
-import { Button, Column, HeaderBar, IconButton, InitialsCircle, Text } from '../../ui';
+import { OwnAvatar } from '../../domain/StaffAvatar';
+import { Button, Column, HeaderBar, IconButton, Text } from '../../ui';
 
 export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isSignedIn = useUserId() !== null;
-  const displayName = useProfile().data?.displayName;
+  const user = useProfile().data;
   const hour = new Date(useServerTime(60_000)).getHours();
 
   return (
     <HeaderBar>
-      {displayName ? <InitialsCircle name={displayName} tone="primary" /> : null}
+      {user?.displayName ? <OwnAvatar user={user} /> : null}
       <Column grow>
         <Text variant="secondary">{t(`home.greeting.${getDayPeriod(hour)}`)}</Text>
         <Text role="heading" variant="section" numberOfLines={1}>
-          {displayName || t('home.welcome')}
+          {user?.displayName || t('home.welcome')}
         </Text>
       </Column>
       {isSignedIn ? (

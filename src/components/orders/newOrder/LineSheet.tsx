@@ -57,11 +57,11 @@ interface LineStylistFieldProps extends Pick<LineEditorProps, 'form' | 'line'> {
 /** Offers the staff who do the line's category, and the line's own stylist even if removed. */
 export function LineStylistField({ form, line, ...chipProps }: LineStylistFieldProps) {
   const stylists = useStylists(form.branchId).listStylists(line.category);
-  const { staffId, staffName } = line;
+  const { staffId, staffName, staffPhotoUrl } = line;
   const isListed = stylists.some((stylist) => stylist.staffId === staffId);
   return (
     <StylistChips
-      stylists={isListed ? stylists : [{ staffId, staffName }, ...stylists]}
+      stylists={isListed ? stylists : [{ staffId, staffName, staffPhotoUrl }, ...stylists]}
       {...chipProps}
     />
   );

@@ -10,7 +10,8 @@ import { useSalonServices } from '../../../hooks/queries/services';
 import { sizes, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { PricePair } from '../../domain/PricePair';
-import { Avatar, Icon, ListRow, Row, RowGroup, Skeleton, StatusMessage } from '../../ui';
+import { Icon, ListRow, Row, RowGroup, Skeleton, StatusMessage } from '../../ui';
+import { StylistAvatar } from '../StylistAvatar';
 
 /** The lines of a new order. Each opens a sheet that changes or removes it. */
 export function OrderLines({ form }: { form: OrderForm }) {
@@ -64,7 +65,7 @@ function LineRow({ form: { draft, tickets, quoteQuery }, line, prices, onPress }
   const visitor = tickets.find(({ id, userId }) => id === line.ticketId && userId !== draft.userId);
   return (
     <ListRow
-      leading={<Avatar personId={line.staffId} name={line.staffName} />}
+      leading={<StylistAvatar stylist={line} />}
       title={line.name}
       subtitle={joinDetails(
         !line.serviceId && t('checkout.product.label'),

@@ -7,9 +7,11 @@ import type { Stylist } from '../useTip';
 /** Chooses among the staff of a branch. A `category` of null, for a product, allows anyone. */
 export function useStylists(branchId: string) {
   const staff = useSalonStaff().data ?? [];
+  const employment = useEmployment();
   const viewer = {
-    staffId: useEmployment().staffId,
+    staffId: employment.staffId,
     staffName: useProfile().data?.displayName ?? '',
+    staffPhotoUrl: employment.photoUrl,
   };
 
   function listStylists(category: ServiceCategory | null): Stylist[] {
@@ -18,7 +20,11 @@ export function useStylists(branchId: string) {
         ({ branchIds, categories }) =>
           branchIds.includes(branchId) && (!category || categories.includes(category)),
       )
-      .map(({ id, displayName }) => ({ staffId: id, staffName: displayName }));
+      .map(({ id, displayName, photoUrl }) => ({
+        staffId: id,
+        staffName: displayName,
+        staffPhotoUrl: photoUrl,
+      }));
   }
 
   /** Prefers the stylists of `lines`, then the viewer, then anyone else who does `category`. */
@@ -26,9 +32,9 @@ export function useStylists(branchId: string) {
     const stylists = listStylists(category);
     const isQualified = (candidate: Stylist) =>
       stylists.some(({ staffId }) => staffId === candidate.staffId);
-    const { staffId, staffName } =
+    const { staffId, staffName, staffPhotoUrl } =
       [...lines, viewer, ...stylists].find(isQualified) ?? lines[0] ?? viewer;
-    return { staffId, staffName };
+    return { staffId, staffName, staffPhotoUrl };
   }
 
   return { listStylists, suggestStylist };

@@ -18,8 +18,9 @@ import { showSuccessToast } from '../../../services/toasts';
 import { joinDetails } from '../../../utils/text';
 import { getCalledStylistName } from '../../../utils/tickets';
 import { OptionGroup } from '../../domain/Options';
+import { StaffAvatar } from '../../domain/StaffAvatar';
 import { SubmitButton } from '../../forms/SubmitButton';
-import { Avatar, Banner, Column, GroupHeading, OptionRow, Sheet } from '../../ui';
+import { Banner, Column, GroupHeading, OptionRow, Sheet } from '../../ui';
 import { RecorderCard } from '../voice/RecorderCard';
 import { useVoiceRecording, type VoiceRecording } from '../voice/useVoiceRecording';
 
@@ -86,7 +87,7 @@ export function CallSheet({ entry, queue, initialStylistId, onCalled, onClose }:
         {listColleagueOptions(entry, queue, now).map(({ stylist: option, detail }) => (
           <OptionRow
             key={option.id}
-            leading={<Avatar personId={option.id} name={option.displayName} />}
+            leading={<StaffAvatar staff={option} />}
             title={option.displayName}
             subtitle={detail}
             isSelected={option === stylist}

@@ -15,6 +15,7 @@ import type { QueueEntryResponse, QueueResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { useMember } from '../../../hooks/queries/members';
 import { joinDetails } from '../../../utils/text';
+import { StaffAvatar } from '../../domain/StaffAvatar';
 import { MemberHairProfile } from '../../members/hairProfile/MemberHairProfile';
 import { MemberNote } from '../../members/MemberCard';
 import { Avatar, ListRow, Row, RowGroup, Sheet } from '../../ui';
@@ -69,7 +70,7 @@ export function EntryActionsSheet({
         />
         {stylist && (
           <ListRow
-            leading={<Avatar personId={stylist.id} name={stylist.displayName} />}
+            leading={<StaffAvatar staff={stylist} />}
             title={t('queueConsole.breaks.open', { name: stylist.displayName })}
             onPress={() => onOpenSheet({ name: 'stylist', stylistId: stylist.id })}
           />

@@ -12,7 +12,8 @@ import { useSeatTicket, useUndoToast } from '../../../hooks/queries/queue';
 import { useColors } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { getCalledStylistName } from '../../../utils/tickets';
-import { Avatar, Banner, GroupHeading, ListRow, RowGroup, Sheet } from '../../ui';
+import { StaffAvatar } from '../../domain/StaffAvatar';
+import { Banner, GroupHeading, ListRow, RowGroup, Sheet } from '../../ui';
 
 interface SeatSheetProps {
   entry: QueueEntryResponse;
@@ -44,14 +45,16 @@ export function SeatSheet({ entry, queue, onSeated, onClose }: SeatSheetProps) {
     >
       <GroupHeading title={t('queueConsole.call.stylistHeading')} />
       <RowGroup>
-        {listColleagueOptions(entry, queue, now).map(({ stylist: { id, displayName }, detail }) => (
+        {listColleagueOptions(entry, queue, now).map(({ stylist, detail }) => (
           <ListRow
-            key={id}
-            leading={<Avatar personId={id} name={displayName} />}
-            title={displayName}
+            key={stylist.id}
+            leading={<StaffAvatar staff={stylist} />}
+            title={stylist.displayName}
             subtitle={detail}
-            trailing={isPending && variables === id && <ActivityIndicator color={colors.accent} />}
-            onPress={() => !isPending && mutate(id)}
+            trailing={
+              isPending && variables === stylist.id && <ActivityIndicator color={colors.accent} />
+            }
+            onPress={() => !isPending && mutate(stylist.id)}
           />
         ))}
       </RowGroup>

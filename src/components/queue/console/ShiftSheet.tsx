@@ -5,7 +5,8 @@ import type { QueueResponse, QueueStylistResponse } from '../../../api/generated
 import { useIsOnline } from '../../../hooks/common/useIsOnline';
 import { useServerTime } from '../../../hooks/common/useServerTime';
 import { useSetShift } from '../../../hooks/queries/queue';
-import { Avatar, RowGroup, Sheet, SwitchRow } from '../../ui';
+import { StaffAvatar } from '../../domain/StaffAvatar';
+import { RowGroup, Sheet, SwitchRow } from '../../ui';
 
 export function ShiftSheet({ queue, onClose }: { queue: QueueResponse; onClose: () => void }) {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ function ShiftRow({ queue, stylist }: { queue: QueueResponse; stylist: QueueStyl
   const isOnShift = setShift.isPending ? setShift.variables : stylist.isOnShift;
   return (
     <SwitchRow
-      leading={<Avatar personId={stylist.id} name={stylist.displayName} />}
+      leading={<StaffAvatar staff={stylist} />}
       title={stylist.displayName}
       subtitle={describeStylistActivity(stylist, queue.entries, now)}
       value={isOnShift}

@@ -16,17 +16,19 @@ import { spacing } from '../../../theme';
 import { formatBranchTime, formatCountdown, formatDuration } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { formatServiceNames, getCalledStylistName } from '../../../utils/tickets';
-import { Avatar, Badge, Card, Column, Row, Text, Touchable } from '../../ui';
+import { StaffAvatar } from '../../domain/StaffAvatar';
+import { Badge, Card, Column, Row, Text, Touchable } from '../../ui';
 
 const AVATAR_SIZE = 28;
 
 interface CustomerTileProps {
   entry: QueueEntryResponse;
+  queue: QueueResponse;
   onOpenSheet: OpenSheet;
 }
 
 /** A stylist with a called or serving ticket. */
-export function CustomerTile({ entry, onOpenSheet }: CustomerTileProps) {
+export function CustomerTile({ entry, queue, onOpenSheet }: CustomerTileProps) {
   const { t } = useTranslation();
   const isCalled = entry.status === 'called';
   const heldSeconds = useSecondsUntil(isCalled ? entry.heldUntil : null);
@@ -36,7 +38,11 @@ export function CustomerTile({ entry, onOpenSheet }: CustomerTileProps) {
 
   return (
     <TileLayout
-      stylist={{ id: entry.calledStaffId ?? '', displayName: getCalledStylistName(entry) }}
+      stylist={{
+        id: entry.calledStaffId ?? '',
+        displayName: getCalledStylistName(entry),
+        photoUrl: queue.stylists.find(({ id }) => id === entry.calledStaffId)?.photoUrl ?? null,
+      }}
       badge={
         isCalled ? (
           <Badge tone="success" label={t('ticket.steps.called')} />
@@ -126,7 +132,7 @@ export function IdleTile({ stylist, queue, onOpenSheet }: IdleTileProps) {
 }
 
 interface TileLayoutProps {
-  stylist: { id: string; displayName: string };
+  stylist: Pick<QueueStylistResponse, 'id' | 'displayName' | 'photoUrl'>;
   badge?: ReactNode;
   number?: number;
   title: string;
@@ -147,7 +153,7 @@ function TileLayout({
     <Card role="group" aria-label={stylist.displayName} style={styles.tile}>
       <Touchable onPress={() => onPress()} style={styles.summary}>
         <Row gap="xs">
-          <Avatar personId={stylist.id} name={stylist.displayName} size={AVATAR_SIZE} />
+          <StaffAvatar staff={stylist} size={AVATAR_SIZE} />
           <Text variant="button" numberOfLines={1} style={styles.truncated}>
             {stylist.displayName}
           </Text>

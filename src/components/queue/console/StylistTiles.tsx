@@ -79,7 +79,7 @@ export function StylistTiles({
           style={{ minWidth: tileWidth }}
         >
           {'entry' in tile ? (
-            <CustomerTile entry={tile.entry} onOpenSheet={onOpenSheet} />
+            <CustomerTile entry={tile.entry} queue={queue} onOpenSheet={onOpenSheet} />
           ) : (
             <IdleTile stylist={tile.stylist} queue={queue} onOpenSheet={onOpenSheet} />
           )}

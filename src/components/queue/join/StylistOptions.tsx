@@ -4,7 +4,8 @@ import type { JoinChoices } from './joinChoices';
 import type { JoinPreviewResponse, QuotedWindowResponse } from '../../../api/generated';
 import { formatCallWindow } from '../../../utils/tickets';
 import { OptionGroup } from '../../domain/Options';
-import { Avatar, OptionRow } from '../../ui';
+import { StaffAvatar } from '../../domain/StaffAvatar';
+import { OptionRow } from '../../ui';
 
 interface StylistOptionsProps {
   title: string;
@@ -29,10 +30,10 @@ export function StylistOptions({ title, preview, choices, onSelect }: StylistOpt
         isSelected={choices.preferredStaffId === null}
         onPress={() => onSelect(null)}
       />
-      {choices.stylists.map(({ id, displayName, isOnShift, callWindow }) => (
+      {choices.stylists.map(({ id, displayName, photoUrl, isOnShift, callWindow }) => (
         <OptionRow
           key={id}
-          leading={<Avatar personId={id} name={displayName} />}
+          leading={<StaffAvatar staff={{ id, displayName, photoUrl }} />}
           title={displayName}
           subtitle={isOnShift ? describeWindow(callWindow) : t('ticket.join.offShift')}
           isSelected={id === choices.preferredStaffId}

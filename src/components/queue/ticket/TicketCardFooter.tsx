@@ -9,7 +9,8 @@ import { sizes } from '../../../theme';
 import { assertNever } from '../../../utils/assertNever';
 import { formatCountdown } from '../../../utils/dates';
 import { getCalledStylistName } from '../../../utils/tickets';
-import { Avatar, Column, Row, Text } from '../../ui';
+import { StaffAvatar } from '../../domain/StaffAvatar';
+import { Column, Row, Text } from '../../ui';
 
 /** The lower part of `TicketCard`: the wait, the stylist, or how the ticket ended. */
 export function TicketCardFooter({ ticket }: { ticket: TicketResponse }) {
@@ -58,9 +59,12 @@ function StylistRow({
 }: PropsWithChildren<{ ticket: TicketResponse; title: string }>) {
   return (
     <Row>
-      <Avatar
-        personId={ticket.calledStaffId ?? ''}
-        name={getCalledStylistName(ticket)}
+      <StaffAvatar
+        staff={{
+          id: ticket.calledStaffId ?? '',
+          displayName: getCalledStylistName(ticket),
+          photoUrl: ticket.calledStaffPhotoUrl,
+        }}
         size={sizes.control}
       />
       <Column grow>

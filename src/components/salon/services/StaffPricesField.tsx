@@ -7,8 +7,9 @@ import { useValidatedForm } from '../../../hooks/common/useValidatedForm';
 import { useSalonStaff } from '../../../hooks/queries/staff';
 import { formatAmountInput } from '../../../utils/currency';
 import { PricePair } from '../../domain/PricePair';
+import { StaffAvatar } from '../../domain/StaffAvatar';
 import { FormAmountField } from '../../forms/FormTextField';
-import { Avatar, Button, Column, GroupHeading, ListRow, RowGroup, Sheet } from '../../ui';
+import { Button, Column, GroupHeading, ListRow, RowGroup, Sheet } from '../../ui';
 
 interface StaffPricesFieldProps {
   savedPrices: StaffPriceResponse[];
@@ -39,7 +40,7 @@ export function StaffPricesField({ savedPrices, value, onChange }: StaffPricesFi
           return (
             <ListRow
               key={stylist.id}
-              leading={<Avatar personId={stylist.id} name={stylist.displayName} />}
+              leading={<StaffAvatar staff={stylist} />}
               title={stylist.displayName}
               subtitle={t(prices ? 'services.staffPrices.own' : 'services.staffPrices.default')}
               trailing={prices && <PricePair {...prices} />}

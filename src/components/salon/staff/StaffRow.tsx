@@ -4,7 +4,8 @@ import type { BranchResponse, StaffResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../utils/text';
-import { Avatar, Badge, ListRow } from '../../ui';
+import { StaffAvatar } from '../../domain/StaffAvatar';
+import { Badge, ListRow } from '../../ui';
 
 interface StaffRowProps {
   staff: StaffResponse;
@@ -17,7 +18,7 @@ export function StaffRow({ staff, branches }: StaffRowProps) {
   const navigation = useRootNavigation();
   return (
     <ListRow
-      leading={<Avatar personId={staff.id} name={staff.displayName} />}
+      leading={<StaffAvatar staff={staff} />}
       title={staff.displayName}
       subtitle={joinDetails(staff.title, branches && formatAssignments(staff, branches))}
       trailing={
