@@ -1,13 +1,14 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import HASHING_THREAD, AppContextDep, CurrentUser, IpAddress
+from plait.routing import ThreadedRoute
 from plait.schemas.account import DeleteAccountRequest, DeletionPreviewResponse
 from plait.schemas.auth import ChangeEmailRequest, EmailChangeCodeRequest
 from plait.schemas.users import UserResponse
 from plait.services.deletion import account_deletion
 from plait.services.wallet import email_changes
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.post("/me/email/code", status_code=204)

@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from plait.enums import EmailCodePurpose
 from plait.routes.dependencies import AppContextDep, CurrentUser, IpAddress
+from plait.routing import ThreadedRoute
 from plait.schemas.auth import (
     RefreshRequest,
     SignInCodeRequest,
@@ -11,7 +12,7 @@ from plait.schemas.auth import (
 )
 from plait.services.accounts import auth, email_codes
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.post("/auth/code", status_code=204)

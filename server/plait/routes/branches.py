@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, OptionalIdempotencyKeyDep
+from plait.routing import ThreadedRoute
 from plait.schemas.branches import (
     BranchRequest,
     BranchResponse,
@@ -10,7 +11,7 @@ from plait.schemas.branches import (
 from plait.schemas.salons import RemovalResponse
 from plait.services.salons import branches
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/salons/{salon_id}/branches")

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, OptionalIdempotencyKeyDep
+from plait.routing import ThreadedRoute
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.coupons import (
     CampaignRequest,
@@ -15,7 +16,7 @@ from plait.schemas.coupons import (
 from plait.schemas.salons import RemovalResponse
 from plait.services.coupons import campaigns, coupons, user_coupons
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.post("/salons/{salon_id}/coupons")

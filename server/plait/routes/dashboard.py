@@ -1,11 +1,12 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routing import ThreadedRoute
 from plait.schemas.dashboard import DashboardResponse, SetupProgressResponse
 from plait.services.reports import dashboard
 from plait.services.salons import setup_progress
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/branches/{branch_id}/dashboard")

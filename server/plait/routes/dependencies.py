@@ -1,8 +1,9 @@
-"""Parameters that FastAPI injects into routes. Those without I/O are async to avoid a thread."""
+"""Parameters that FastAPI injects into routes. They are async, so that none needs a thread."""
 
 import hashlib
 import json
 from collections.abc import AsyncIterator
+from functools import partial
 from typing import Annotated
 from uuid import uuid4
 
@@ -15,6 +16,7 @@ from pydantic_core import from_json
 from plait.context import AppContext
 from plait.errors.base import InvalidInputError, RateLimitedError, UnauthenticatedError
 from plait.interfaces import RateLimitName
+from plait.routing import defer_check
 from plait.rules.networks import get_network
 from plait.services.accounts import auth
 from plait.services.accounts.auth import AuthenticatedUser
@@ -35,20 +37,23 @@ AppContextDep = Annotated[AppContext, Depends(get_context)]
 _Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-def get_current_user(context: AppContextDep, credentials: _Credentials) -> AuthenticatedUser:
+async def get_current_user(request: Request, credentials: _Credentials) -> AuthenticatedUser:
     if credentials is None:
         raise UnauthenticatedError
-    return auth.authenticate_user(context, credentials.credentials)
+    context = await get_context(request)
+    user = auth.decode_access_token(context, credentials.credentials)
+    defer_check(partial(auth.require_unrevoked_session, context, user.auth_session_id))
+    return user
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]
 
 
-def get_optional_user(
-    context: AppContextDep, credentials: _Credentials
+async def get_optional_user(
+    request: Request, credentials: _Credentials
 ) -> AuthenticatedUser | None:
     """Return None without a token. An invalid token is refused, so that the client refreshes it."""
-    return get_current_user(context, credentials) if credentials else None
+    return await get_current_user(request, credentials) if credentials else None
 
 
 OptionalUser = Annotated[AuthenticatedUser | None, Depends(get_optional_user)]

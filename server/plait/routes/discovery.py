@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routing import ThreadedRoute
 from plait.schemas.discovery import (
     CityResponse,
     NearbyPageResponse,
@@ -13,7 +14,7 @@ from plait.schemas.discovery import (
 )
 from plait.services.discovery import nearby, salon_details, visited_salons
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/cities")

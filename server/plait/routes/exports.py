@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query, Request, Response
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
 from plait.routes.spreadsheets import SPREADSHEET_ROUTE, build_spreadsheet_response
+from plait.routing import ThreadedRoute
 from plait.schemas.fields import CalendarDate
 from plait.schemas.reports import TransactionFilters
 from plait.schemas.settlement import SettlementPeriod
@@ -14,7 +15,7 @@ from plait.services.reports import (
     transaction_export,
 )
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/salons/{salon_id}/exports/members", **SPREADSHEET_ROUTE)

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routing import ThreadedRoute
 from plait.schemas.hair_profiles import (
     HairProfileRequest,
     HairProfileResponse,
@@ -10,7 +11,7 @@ from plait.schemas.hair_profiles import (
 )
 from plait.services.members import hair_profiles
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/me/hair-profile")

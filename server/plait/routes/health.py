@@ -10,8 +10,9 @@ from prometheus_client.multiprocess import MultiProcessCollector
 
 from plait.errors.base import NotFoundError
 from plait.routes.dependencies import AppContextDep
+from plait.routing import ThreadedRoute
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/health")

@@ -6,6 +6,7 @@ from pydantic import Json
 
 from plait.routes.dependencies import DECODING_SLOT, IDEMPOTENCY_HEADER, AppContextDep, CurrentUser
 from plait.routes.spreadsheets import SPREADSHEET_ROUTE, build_spreadsheet_response
+from plait.routing import ThreadedRoute
 from plait.rules.imports.limits import MAX_FILE_BYTES
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.imports import ImportOptions, ImportPreviewResponse, ImportResponse
@@ -13,7 +14,7 @@ from plait.services.imports import imports, undo
 from plait.services.imports import previews as import_previews
 from plait.services.imports.files import ImportUpload
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 def read_upload(

@@ -1,10 +1,11 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, IpAddress, check_network_limit
+from plait.routing import ThreadedRoute
 from plait.schemas.staff import InvitationRequest, InvitationResponse, StaffResponse
 from plait.services.salons import invitations
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/salons/{salon_id}/invitations")

@@ -8,6 +8,7 @@ from plait.routes.dependencies import (
     IdempotencyKeyDep,
     OptionalIdempotencyKeyDep,
 )
+from plait.routing import ThreadedRoute
 from plait.schemas.base import Page
 from plait.schemas.members import (
     CardCorrectionRequest,
@@ -25,7 +26,7 @@ from plait.services.members import codes as member_codes
 from plait.services.members import guest_deletion, guest_transfers, imported_cards, members
 from plait.services.members import search as member_search
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.post("/me/member-code")

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routing import ThreadedRoute
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.operator import (
     ApproveApplicationRequest,
@@ -28,7 +29,7 @@ from plait.schemas.wallet import WalletEntryResponse, WalletHistoryQuery
 from plait.services.operator import approvals, customers, orders, overview, salons
 from plait.services.settlement import balances as settlement_balances
 
-router = APIRouter(prefix="/operator")
+router = APIRouter(prefix="/operator", route_class=ThreadedRoute)
 
 
 @router.get("/overview")

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import HASHING_THREAD, AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.routing import ThreadedRoute
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.checkout import (
     CreateOrderRequest,
@@ -38,7 +39,7 @@ from plait.services.orders import (
 )
 from plait.services.orders import queries as order_queries
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/me/orders")

@@ -2,10 +2,11 @@ from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
 from plait.routes.dependencies import DECODING_SLOT, AppContextDep, CurrentUser
+from plait.routing import ThreadedRoute
 from plait.schemas.branches import BranchResponse
 from plait.services.salons import photos
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 # A key is random and its content never changes.
 PHOTO_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}

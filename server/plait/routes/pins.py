@@ -7,10 +7,11 @@ from plait.routes.dependencies import (
     IpAddress,
     OptionalIdempotencyKeyDep,
 )
+from plait.routing import ThreadedRoute
 from plait.schemas.pins import PinConfirmationRequest, ResetPinRequest, SetPinRequest
 from plait.services.wallet import pin_verification, pins
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.put("/wallet/pin", status_code=204, dependencies=[HASHING_THREAD])

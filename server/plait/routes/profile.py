@@ -3,11 +3,12 @@ from typing import Annotated
 from fastapi import APIRouter
 
 from plait.routes.dependencies import IDEMPOTENCY_HEADER, AppContextDep, CurrentUser
+from plait.routing import ThreadedRoute
 from plait.schemas.users import IdempotencyKeyResponse, UpdateProfileRequest, UserResponse
 from plait.services.accounts import users
 from plait.services.common import idempotency
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/me")

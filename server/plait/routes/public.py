@@ -7,12 +7,13 @@ from plait.errors.base import NotFoundError
 from plait.errors.queue import UnknownQueueCodeError
 from plait.pages import render_page
 from plait.routes.dependencies import AppContextDep
+from plait.routing import ThreadedRoute
 from plait.rules.short_codes import normalize_short_code
 from plait.schemas.operator import PublicSettingsResponse
 from plait.schemas.tickets import JoinPreviewQuery
 from plait.services.queue import join_preview
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/settings")

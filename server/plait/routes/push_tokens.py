@@ -1,10 +1,11 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routing import ThreadedRoute
 from plait.schemas.push_tokens import PushTokenRequest
 from plait.services.common import notifications
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.put("/me/push-token", status_code=204)

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.routing import ThreadedRoute
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.queue import (
     BreakRequest,
@@ -21,7 +22,7 @@ from plait.schemas.queue import (
 from plait.schemas.tickets import TicketResponse
 from plait.services.queue import actions, console, joins, requeues, stylists
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/branches/{branch_id}/queue")

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routing import ThreadedRoute
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.day_close import CloseDayRequest, DayCloseResponse
 from plait.schemas.fields import CalendarDate, EntityId
@@ -33,7 +34,7 @@ from plait.services.reports import revenue as revenue_report
 from plait.services.settlement import balances as settlement_balances
 from plait.services.settlement import statements as settlement_statements
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/salons/{salon_id}/position")

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, IpAddress
+from plait.routing import ThreadedRoute
 from plait.schemas.salons import (
     ApplicationRequest,
     SalonApprovalResponse,
@@ -9,7 +10,7 @@ from plait.schemas.salons import (
 )
 from plait.services.salons import applications, salons
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.post("/salons", status_code=201)

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.routing import ThreadedRoute
 from plait.schemas.orders import OrderResponse
 from plait.schemas.service_cards import (
     CardPriceQuery,
@@ -12,7 +13,7 @@ from plait.schemas.service_cards import (
 )
 from plait.services.orders import card_sales, service_cards
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/me/service-cards")

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, OptionalIdempotencyKeyDep
+from plait.routing import ThreadedRoute
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.services import (
     CreateServiceRequest,
@@ -11,7 +12,7 @@ from plait.schemas.services import (
 )
 from plait.services.salons import catalog, tax_settings
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/salons/{salon_id}/services")

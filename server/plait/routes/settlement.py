@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query, Request, Response
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
 from plait.routes.spreadsheets import SPREADSHEET_ROUTE, build_spreadsheet_response
+from plait.routing import ThreadedRoute
 from plait.schemas.base import Page, PageQuery
 from plait.schemas.operator import (
     CompletedWithdrawalResponse,
@@ -23,7 +24,7 @@ from plait.schemas.settlement import (
 )
 from plait.services.settlement import run_queries, runs, statements, transfers, withdrawals
 
-router = APIRouter(prefix="/operator")
+router = APIRouter(prefix="/operator", route_class=ThreadedRoute)
 
 
 @router.get("/salons/{salon_id}/statement/lines")

@@ -1,12 +1,13 @@
 from fastapi import APIRouter, UploadFile
 
 from plait.routes.dependencies import DECODING_SLOT, AppContextDep, CurrentUser
+from plait.routing import ThreadedRoute
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.staff import StaffResponse, UpdateStaffRequest
 from plait.schemas.users import UpdateEmploymentRequest, UserResponse
 from plait.services.salons import employment, staff
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/salons/{salon_id}/staff")

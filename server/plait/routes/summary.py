@@ -1,10 +1,11 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser
+from plait.routing import ThreadedRoute
 from plait.schemas.summary import SummaryResponse
 from plait.services.live import summary
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/me/summary")

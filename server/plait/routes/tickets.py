@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep, OptionalUser
+from plait.routing import ThreadedRoute
 from plait.schemas.fields import ShortCode
 from plait.schemas.tickets import (
     CompanionResponse,
@@ -13,7 +14,7 @@ from plait.schemas.tickets import (
 )
 from plait.services.queue import companions, join_preview, joins, tickets
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/join/{queue_code}")

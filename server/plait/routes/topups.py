@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from plait.routes.dependencies import AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.routing import ThreadedRoute
 from plait.schemas.topups import (
     ConfirmCounterTopupRequest,
     CounterTopupRequest,
@@ -11,7 +12,7 @@ from plait.schemas.topups import (
 )
 from plait.services.wallet import counter_topups, topups
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.post("/wallet/topup")

@@ -2,10 +2,11 @@ from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
 from plait.routes.dependencies import DECODING_SLOT, AppContextDep, CurrentUser
+from plait.routing import ThreadedRoute
 from plait.schemas.voice_clips import GreetingResponse, VoiceClipResponse
 from plait.services.queue import voice_clips
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.post("/voice-clips", status_code=201, dependencies=[DECODING_SLOT])

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from plait.routes.dependencies import HASHING_THREAD, AppContextDep, CurrentUser, IdempotencyKeyDep
+from plait.routing import ThreadedRoute
 from plait.schemas.base import Page
 from plait.schemas.wallet import (
     WalletEntryResponse,
@@ -14,7 +15,7 @@ from plait.schemas.wallet import (
 from plait.services.wallet import history as wallet_history
 from plait.services.wallet import withdrawals
 
-router = APIRouter()
+router = APIRouter(route_class=ThreadedRoute)
 
 
 @router.get("/wallet/overview")

@@ -46,6 +46,19 @@ def test_operation_admits_only_the_actors_of_its_policy(api, scenario, accounts,
     assert get_status(policy.permitted_actor) in PERMITTED_STATUSES
 
 
+def test_every_private_operation_returns_401_for_a_revoked_token(api, factory, scenario):
+    revoked_account = factory.create_auth_session(scenario.owner)
+    api.post(revoked_account, "/auth/logout").raise_for_status()
+
+    statuses = {
+        name: OPERATIONS[name].send_request(api, scenario, revoked_account).status_code
+        for name, policy in POLICIES_BY_OPERATION_ID.items()
+        if policy.permitted_actor != "signed_out"
+    }
+
+    assert statuses == dict.fromkeys(statuses, 401)
+
+
 @pytest.mark.parametrize(
     ("id_field", "expected_actors"),
     [

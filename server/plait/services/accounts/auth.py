@@ -61,8 +61,14 @@ def create_auth_session(work: UnitOfWork, *, email: str) -> SignInResponse:
 
 
 def authenticate_user(context: AppContext, access_token: str) -> AuthenticatedUser:
+    user = decode_access_token(context, access_token)
+    require_unrevoked_session(context, user.auth_session_id)
+    return user
+
+
+def decode_access_token(context: AppContext, access_token: str) -> AuthenticatedUser:
+    """Do no I/O. The caller must also run `require_unrevoked_session`."""
     claims = decode_token(context, access_token, TokenAudience.ACCESS)
-    require_unrevoked_session(context, claims.auth_session_id)
     return AuthenticatedUser(id=claims.user_id, auth_session_id=claims.auth_session_id)
 
 
