@@ -62,6 +62,10 @@ async def _run_background_services(app: FastAPI) -> AsyncIterator[None]:
     def forward_event(channel: str, payload: str | None) -> None:
         loop.call_soon_threadsafe(hub.handle_event, channel)
 
-    with context.event_broker.register_listener(forward_event), run_scheduler(context):
+    with (
+        context.event_broker.register_listener(context.public_cache.evict_channel),
+        context.event_broker.register_listener(forward_event),
+        run_scheduler(context),
+    ):
         yield
     context.finish_background_tasks()

@@ -13,6 +13,7 @@ from plait.interfaces import (
     PushSender,
     RateLimiter,
 )
+from plait.public_cache import PublicCache
 
 
 @dataclass(frozen=True)
@@ -42,6 +43,7 @@ class AppContext:
     push_executor: Executor
     background_executor: Executor
     socket_timings: SocketTimings = field(default_factory=SocketTimings, kw_only=True)
+    public_cache: PublicCache = field(default_factory=PublicCache, kw_only=True)
 
     def finish_background_tasks(self) -> None:
         """Wait for the tasks that outlive their request. Call it once, at shutdown."""

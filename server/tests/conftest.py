@@ -108,11 +108,11 @@ def members(api, salon):
 
 @pytest.fixture
 def published_channels(context):
-    """The published channels other than resource channels, which nearly every write adds."""
+    """The published channels other than resource and public ones, which nearly every write adds."""
     channels = []
 
     def record_channel(channel, payload):
-        if not channel.startswith("resource:"):
+        if not channel.startswith(("resource:", "public:")):
             channels.append(channel)
 
     with context.event_broker.register_listener(record_channel):

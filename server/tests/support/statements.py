@@ -36,7 +36,11 @@ def is_in_scheduled_job():
 
 
 def count_statements(context, action):
-    """Return the number of SQL statements that run while `action` does, except those of jobs."""
+    return len(list_statements(context, action))
+
+
+def list_statements(context, action):
+    """Return the SQL statements that run while `action` does, except those of jobs."""
     statements = []
 
     def record_statement(connection, cursor, statement, *_):
@@ -48,4 +52,4 @@ def count_statements(context, action):
         listen_to_engine(context.database.write_engine, "before_cursor_execute", record_statement),
     ):
         action()
-    return len(statements)
+    return statements

@@ -2,6 +2,11 @@
 
 from plait.schemas.realtime import Resource
 
+# Changes to which salons are listed, and where.
+PUBLIC_LISTING_CHANNEL = "public:listing"
+# A statement that may have changed any public data.
+PUBLIC_BULK_WRITE_CHANNEL = "public:bulk"
+
 
 def get_branch_channel(branch_id: str) -> str:
     """Changes to a branch's queue: its tickets, shifts, pause switch or settings."""
@@ -26,3 +31,13 @@ def get_access_channel(user_id: str) -> str:
 def get_resource_channel(resource: Resource, owner_id: str) -> str:
     """Changes to the `resource` of the user or salon `owner_id`."""
     return f"resource:{resource}:{owner_id}"
+
+
+def get_public_channel(owner_id: str) -> str:
+    """Changes to the public rows of the salon, branch, service, ticket or user `owner_id`."""
+    return f"public:{owner_id}"
+
+
+def get_public_tickets_channel(branch_id: str) -> str:
+    """Changes to a branch's tickets, which are too frequent to share the branch's channel."""
+    return f"public:tickets:{branch_id}"

@@ -19,7 +19,11 @@ from plait.context import AppContext
 from plait.errors.base import NotFoundError
 from plait.interfaces import Email
 from plait.models.base import Base
-from plait.services.common.change_tracking import get_changed_channels
+from plait.services.common.change_tracking import (
+    TrackedSession,
+    get_changed_channels,
+    get_public_channels,
+)
 from plait.services.common.database_errors import get_error_number
 
 MAX_TRANSACTION_ATTEMPTS = 4
@@ -96,11 +100,11 @@ class UnitOfWork:
 def run_transaction(context: AppContext, operation: Callable[[UnitOfWork], ResultT]) -> ResultT:
     """Run and commit `operation`, retrying it after one of `retryable_error_numbers`."""
     for attempt_number in range(1, MAX_TRANSACTION_ATTEMPTS + 1):
-        with Session(context.database.write_engine, expire_on_commit=False) as session:
+        with TrackedSession(context.database.write_engine, expire_on_commit=False) as session:
             work = UnitOfWork(context, session)
             try:
                 result = operation(work)
-                session.commit()
+                _commit_and_evict(work)
                 break
             except DBAPIError as error:
                 is_retryable = get_error_number(error) in work.retryable_error_numbers
@@ -111,6 +115,18 @@ def run_transaction(context: AppContext, operation: Callable[[UnitOfWork], Resul
     for callback in work.commit_callbacks:
         callback()
     return result
+
+
+def _commit_and_evict(work: UnitOfWork) -> None:
+    """Evict before the other events, which make clients reload.
+
+    Evict after an error too: a commit whose connection was lost may have taken effect.
+    """
+    try:
+        work.session.commit()
+    finally:
+        for channel in get_public_channels(work.session):
+            work.context.event_broker.publish_event(channel)
 
 
 def transactional(

@@ -29,7 +29,8 @@ _CENTER_SORT_KEY = (0.0, "")
 
 
 class ListedBranch(NamedTuple):
-    branch: Branch
+    branch_id: str
+    branch_name: str
     salon_name: str
     lowest_member_price_cents: int | None
     # In square meters. None in a list by city.
@@ -59,7 +60,7 @@ def find_nearest_branches(
         if len(rows) > query.limit:
             last_row = rows[-2]
             assert last_row.squared_distance is not None
-            sort_key = (last_row.squared_distance, last_row.branch.id)
+            sort_key = (last_row.squared_distance, last_row.branch_id)
             return BranchPage(rows[:-1], encode_cursor(_DISTANCE_SORT_KEY, sort_key))
         if radius >= MAX_RADIUS_METERS:
             return BranchPage(rows)
@@ -100,7 +101,7 @@ def find_city_branches(work: UnitOfWork, city: str, query: NearbyQuery) -> Branc
     statement = statement.order_by(*sort_columns).limit(query.limit + 1)
     rows = [ListedBranch(*row) for row in work.session.execute(statement)]
     if len(rows) > query.limit:
-        sort_key = (rows[-2].salon_name, rows[-2].branch.name, rows[-2].branch.id)
+        sort_key = (rows[-2].salon_name, rows[-2].branch_name, rows[-2].branch_id)
         return BranchPage(rows[:-1], encode_cursor(_NAME_SORT_KEY, sort_key))
     return BranchPage(rows)
 
@@ -111,7 +112,7 @@ def _build_name_condition(search: str) -> ColumnElement[bool]:
 
 # Building these statements costs more than running them, so each is built once per category.
 @cache
-def _select_listed_branches(category: ServiceCategory | None) -> Select[Branch, str, int]:
+def _select_listed_branches(category: ServiceCategory | None) -> Select[str, str, str, int]:
     is_offered = (Service.salon_id == Branch.salon_id) & Service.active
     is_match = IS_LISTED
     if category:
@@ -119,14 +120,14 @@ def _select_listed_branches(category: ServiceCategory | None) -> Select[Branch, 
         is_match &= select(Service.id).where(is_offered).exists()
     lowest_price = select(func.min(Service.member_price_cents)).where(is_offered)
     return (
-        select(Branch, Salon.name, lowest_price.scalar_subquery())
+        select(Branch.id, Branch.name, Salon.name, lowest_price.scalar_subquery())
         .join_from(Branch, Salon)
         .where(is_match)
     )
 
 
 @cache
-def _select_branches_in_area(category: ServiceCategory | None) -> Select[Branch, str, int, float]:
+def _select_branches_in_area(category: ServiceCategory | None) -> Select[str, str, str, int, float]:
     """Bind the fields of `SearchArea`, `last_squared_distance` and `last_id`."""
     north_meters = (Branch.lat - bindparam("lat")) * METERS_PER_LAT_DEGREE
     east_meters = (Branch.lng - bindparam("lng")) * bindparam("meters_per_lng_degree")

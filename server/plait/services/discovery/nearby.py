@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 
 from plait.errors.discovery import LocationRequiredError
 from plait.models.salons import Branch, Salon
+from plait.public_cache import CacheEntry
 from plait.rules.geography import build_search_area
 from plait.schemas.discovery import (
     CityResponse,
@@ -17,11 +18,13 @@ from plait.schemas.discovery import (
     SalonCountResponse,
 )
 from plait.schemas.photos import build_cover_url
+from plait.services.common.channels import PUBLIC_LISTING_CHANNEL
 from plait.services.common.pagination import decode_cursor, encode_cursor
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.discovery import branch_search
 from plait.services.discovery.branch_search import ListedBranch
-from plait.services.discovery.branch_statuses import load_branch_statuses
+from plait.services.discovery.branch_statuses import build_branch_status, get_public_queues
+from plait.services.discovery.cache import build_entry, cache_by_arguments
 
 # A sort by price or wait covers this radius, widened until it holds MIN_RANKED_COUNT branches.
 MIN_RANKING_RADIUS_KM = 2
@@ -31,7 +34,8 @@ _OFFSET = TypeAdapter[int](NonNegativeInt)
 
 
 @read_only
-def list_cities(work: UnitOfWork) -> list[CityResponse]:
+@cache_by_arguments
+def list_cities(work: UnitOfWork) -> CacheEntry[list[CityResponse]]:
     """Return each city once, spelled as its oldest listed branch spells it."""
     cities = (
         select(
@@ -48,17 +52,20 @@ def list_cities(work: UnitOfWork) -> list[CityResponse]:
         .join(cities, cities.c.first_branch_id == Branch.id)
         .order_by(Branch.city_key)
     )
-    return [CityResponse(name=name, salon_count=salon_count) for name, salon_count in rows]
+    responses = [CityResponse(name=name, salon_count=salon_count) for name, salon_count in rows]
+    return build_entry(responses, PUBLIC_LISTING_CHANNEL)
 
 
 @read_only
-def count_salons(work: UnitOfWork) -> SalonCountResponse:
+@cache_by_arguments
+def count_salons(work: UnitOfWork) -> CacheEntry[SalonCountResponse]:
     statement = (
         select(func.count(Branch.salon_id.distinct()))
         .join_from(Branch, Salon)
         .where(branch_search.IS_LISTED)
     )
-    return SalonCountResponse(salon_count=work.session.execute(statement).scalar_one())
+    response = SalonCountResponse(salon_count=work.session.execute(statement).scalar_one())
+    return build_entry(response, PUBLIC_LISTING_CHANNEL)
 
 
 @read_only
@@ -113,19 +120,20 @@ def _get_wait_rank(item: NearbySalonResponse) -> float:
 
 
 def _load_items(work: UnitOfWork, rows: list[ListedBranch]) -> list[NearbySalonResponse]:
-    statuses = load_branch_statuses(work, [row.branch for row in rows])
+    queues = get_public_queues(work, [row.branch_id for row in rows])
     return [
         NearbySalonResponse(
-            salon_id=row.branch.salon_id,
-            branch_id=row.branch.id,
+            salon_id=queue.branch.salon_id,
+            branch_id=row.branch_id,
             name=row.salon_name,
-            branch_name=row.branch.name,
-            lat=row.branch.lat,
-            lng=row.branch.lng,
+            branch_name=row.branch_name,
+            lat=queue.branch.lat,
+            lng=queue.branch.lng,
             distance_meters=None if row.distance_meters is None else round(row.distance_meters),
-            cover_url=build_cover_url(row.branch.photo_keys),
+            cover_url=build_cover_url(queue.branch.photo_keys),
             lowest_member_price_cents=row.lowest_member_price_cents,
-            status=statuses[row.branch.id],
+            status=build_branch_status(queue),
         )
         for row in rows
+        if (queue := queues.get(row.branch_id))
     ]

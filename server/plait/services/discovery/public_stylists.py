@@ -12,7 +12,9 @@ from plait.schemas.photos import build_optional_photo_url
 from plait.services.common.unit_of_work import UnitOfWork
 
 _SELECT_PUBLIC_STAFF = (
-    select(Staff.id, User.display_name, Staff.title, Staff.photo_key, Staff.categories)
+    select(
+        Staff.id, Staff.user_id, User.display_name, Staff.title, Staff.photo_key, Staff.categories
+    )
     .join(Staff.user)
     .join(Staff.assignments)
     .where(StaffAssignment.branch_id == bindparam("branch_id"), Staff.active, Staff.is_public)
@@ -22,6 +24,7 @@ _SELECT_PUBLIC_STAFF = (
 
 class PublicStylist(NamedTuple):
     id: str
+    user_id: str
     display_name: str
     title: str
     photo_key: str | None
@@ -30,7 +33,7 @@ class PublicStylist(NamedTuple):
 def load_public_stylists(work: UnitOfWork, branch_id: str) -> list[PublicStylist]:
     """Return them in the order in which they joined. The result is independent of the time."""
     return [
-        PublicStylist(row.id, row.display_name, row.title, row.photo_key)
+        PublicStylist(row.id, row.user_id, row.display_name, row.title, row.photo_key)
         for row in work.session.execute(_SELECT_PUBLIC_STAFF, {"branch_id": branch_id})
         if row.categories
     ]

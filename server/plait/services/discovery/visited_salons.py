@@ -19,8 +19,7 @@ from plait.schemas.photos import build_cover_url
 from plait.services.common.salon_dates import load_salon_dates
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.discovery.branch_search import IS_LISTED
-from plait.services.discovery.branch_statuses import build_branch_status
-from plait.services.queue.snapshots import load_snapshots
+from plait.services.discovery.branch_statuses import build_branch_status, get_public_queues
 from plait.services.salons.records import load_active_branches
 
 MAX_VISITED_SALON_COUNT = 3
@@ -87,7 +86,7 @@ def list_visited_salons(work: UnitOfWork, *, user_id: str) -> list[VisitedSalonR
     salon_ids = [salon.id for salon in salons]
     visits = _load_last_visits(work, user_id, salon_ids)
     branches = _load_visited_branches(work, visits)
-    snapshots = load_snapshots(work, list(branches.values()))
+    queues = get_public_queues(work, [branch.id for branch in branches.values()])
     uses_left = _count_uses_left(work, user_id, salon_ids)
     return [
         VisitedSalonResponse(
@@ -96,13 +95,13 @@ def list_visited_salons(work: UnitOfWork, *, user_id: str) -> list[VisitedSalonR
             name=salon.name,
             branch_name=branch.name,
             cover_url=build_cover_url(branch.photo_keys),
-            status=build_branch_status(branch, snapshots[branch.id]),
+            status=build_branch_status(queue),
             last_visit_at=salon.last_visit_at,
-            last_stylist=_build_last_stylist(visits[salon.id], snapshots[branch.id]),
+            last_stylist=_build_last_stylist(visits[salon.id], queue.snapshot),
             uses_left=uses_left[salon.id],
         )
         for salon in salons
-        if (branch := branches.get(salon.id))
+        if (branch := branches.get(salon.id)) and (queue := queues.get(branch.id))
     ]
 
 

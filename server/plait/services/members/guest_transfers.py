@@ -103,7 +103,9 @@ def _transfer_guest(
 def _move_records(work: UnitOfWork, source: Member, target_id: str) -> None:
     for column in _USER_ID_COLUMNS:
         statement = update(column.class_).where(column == source.user_id)
-        work.session.execute(statement.values({column: target_id}))
+        work.session.execute(
+            statement.values({column: target_id}).execution_options(changes_public_data=False)
+        )
 
 
 def _check_queued_tickets(work: UnitOfWork, user_ids: list[str]) -> None:

@@ -72,7 +72,9 @@ def _dismiss_earlier_outcomes(work: UnitOfWork, user_id: str) -> None:
     parameters = {"user_id": user_id, "now": work.now}
     if ticket_ids := work.session.scalars(state.SELECT_HOME_TICKETS, parameters).all():
         statement = update(QueueTicket).where(QueueTicket.id.in_(ticket_ids))
-        work.session.execute(statement.values(has_unread_outcome=False))
+        work.session.execute(
+            statement.values(has_unread_outcome=False).execution_options(changes_public_data=False)
+        )
 
 
 def _get_or_create_walk_in(work: UnitOfWork, salon_id: str, request: WalkInRequest) -> Member:

@@ -1,43 +1,19 @@
-"""Builds the `QueueSnapshot` of one branch, or loads those of many."""
+"""Builds the `QueueSnapshot` of a branch from its rows."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import datetime
-from typing import Protocol
 
 from sqlalchemy import Select, select
 from sqlalchemy.orm import joinedload
 
 from plait.models.queue import QueueTicket, TicketService
+from plait.models.salons import Branch
 from plait.models.staff import StaffAssignment
 from plait.rules.call_forecast import StylistOnShift, estimate_duration
-from plait.rules.opening_hours import OpeningInterval, get_opening_status
+from plait.rules.opening_hours import get_opening_status
 from plait.rules.queue_snapshot import ActiveTicket, QueueSnapshot, count_minutes_until
-from plait.services.common.unit_of_work import UnitOfWork
 from plait.services.queue import stylists
 from plait.services.queue.visit_durations import MinutesByServiceId
-
-
-class QueueBranch(Protocol):
-    """A `Branch`, or a row with these columns."""
-
-    @property
-    def id(self) -> str: ...
-
-    @property
-    def avg_service_min(self) -> int: ...
-
-    @property
-    def time_zone(self) -> str: ...
-
-    @property
-    def hours(self) -> list[OpeningInterval]: ...
-
-    @property
-    def closed_dates(self) -> list[str]: ...
-
-    @property
-    def paused(self) -> bool: ...
 
 
 def select_tickets() -> Select[QueueTicket]:
@@ -49,29 +25,9 @@ def select_tickets() -> Select[QueueTicket]:
     )
 
 
-def load_snapshots(work: UnitOfWork, branches: Sequence[QueueBranch]) -> dict[str, QueueSnapshot]:
-    """Return a snapshot by branch id, in two statements. They use listed durations only."""
-    now = work.now
-    branch_ids = [branch.id for branch in branches]
-    tickets: dict[str, list[QueueTicket]] = defaultdict(list)
-    for ticket in work.session.scalars(
-        select_tickets().where(QueueTicket.branch_id.in_(branch_ids), QueueTicket.is_active_at(now))
-    ).unique():
-        tickets[ticket.branch_id].append(ticket)
-    assignments: dict[str, list[StaffAssignment]] = defaultdict(list)
-    for assignment in work.session.scalars(
-        stylists.select_assignments(*branch_ids).where(StaffAssignment.shift_day.is_not(None))
-    ):
-        assignments[assignment.branch_id].append(assignment)
-    return {
-        branch.id: build_snapshot(now, branch, tickets[branch.id], assignments[branch.id], {})
-        for branch in branches
-    }
-
-
 def build_snapshot(
     now: datetime,
-    branch: QueueBranch,
+    branch: Branch,
     active_tickets: Sequence[QueueTicket],
     assignments: Iterable[StaffAssignment],
     measured_mins: MinutesByServiceId,
