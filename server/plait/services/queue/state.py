@@ -21,7 +21,9 @@ _SELECT_CURRENT_TICKETS = select(QueueTicket.id, QueueTicket.branch_id).where(
 SELECT_HOME_TICKETS = union(
     _SELECT_CURRENT_TICKETS.where(QueueTicket.user_id == bindparam("user_id")),
     _SELECT_CURRENT_TICKETS.join(QueueTicket.holder_ticket.of_type(_HOLDER_TICKET)).where(
-        _HOLDER_TICKET.user_id == bindparam("user_id")
+        _HOLDER_TICKET.user_id == bindparam("user_id"),
+        # MySQL's statistics count all nulls as one value, so without this it scans the table.
+        QueueTicket.holder_ticket_id.is_not(None),
     ),
 )
 
