@@ -14,7 +14,6 @@ async function decodeQrCode(locator) {
   // Without `wasmBinary`, the decoder would be downloaded from a CDN.
   const wasmBinary = await readFile(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
   prepareZXingModule({ overrides: { wasmBinary } });
-  await locator.evaluate((image) => image.decode());
   const png = await locator.screenshot({ path: test.info().outputPath('qr-code.png') });
   const [barcode] = await readBarcodes(png);
   return barcode?.text;

@@ -1,4 +1,5 @@
-import { formatShortCode } from './shortCodes';
+import { buildQrCode } from './qrCodes';
+import { buildCodeLink, formatShortCode } from './shortCodes';
 import { escapeHtml } from './text';
 import { i18n } from '../i18n';
 import { lightColors } from '../theme';
@@ -7,7 +8,7 @@ interface Poster {
   salonName: string;
   branchName: string;
   queueCode: string;
-  qrCodePngBase64: string;
+  apiUrl: string;
 }
 
 // Fits both A4 and US Letter. Printers omit backgrounds, so only text has a color.
@@ -19,16 +20,12 @@ const POSTER_CSS = `
   h1 { margin: 9mm 0 2mm; font-size: 32pt; }
   h2 { margin: 0; font-size: 20pt; color: ${lightColors.accent}; }
   p { margin: 0; font-size: 13pt; color: ${lightColors.textMuted}; }
-  img { display: block; width: 95mm; margin: 9mm auto; padding: 15mm; }
+  svg { display: block; width: 95mm; height: 95mm; margin: 9mm auto; padding: 15mm; }
   strong { font-size: 40pt; letter-spacing: 2mm; }
 `;
 
-export function buildPosterHtml({
-  salonName,
-  branchName,
-  queueCode,
-  qrCodePngBase64,
-}: Poster): string {
+export function buildPosterHtml({ salonName, branchName, queueCode, apiUrl }: Poster): string {
+  const { viewBox, path } = buildQrCode(buildCodeLink('join', queueCode, apiUrl));
   return `<!DOCTYPE html>
 <html lang="${i18n.language}">
   <head>
@@ -41,7 +38,9 @@ export function buildPosterHtml({
     <p>${escapeHtml(branchName)}</p>
     <h1>${i18n.t('branches.poster.headline')}</h1>
     <p>${i18n.t('branches.poster.tagline')}</p>
-    <img alt="${i18n.t('branches.code.imageLabel')}" src="data:image/png;base64,${qrCodePngBase64}">
+    <svg role="img" aria-label="${i18n.t('branches.code.imageLabel')}" viewBox="${viewBox}">
+      <path d="${path}" fill="currentColor" shape-rendering="crispEdges"/>
+    </svg>
     <p>${i18n.t('branches.poster.typedCode')}</p>
     <strong>${formatShortCode(queueCode)}</strong>
   </body>

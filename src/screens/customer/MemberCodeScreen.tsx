@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { ShortCodeCardSkeleton } from '../../components/domain/ShortCodeDisplay';
 import { MemberCodeCard } from '../../components/members/MemberCodeCard';
 import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
 import { QueryContent } from '../../components/states/QueryContent';
-import { ListRow, RowGroup, Screen, Skeleton, StackHeader } from '../../components/ui';
+import { ListRow, RowGroup, Screen, StackHeader } from '../../components/ui';
 import { useMemberCode } from '../../hooks/queries/members';
 import { useSummary } from '../../hooks/queries/summary';
-import { radii } from '../../theme';
-
-const SKELETON_HEIGHT = 410;
 
 export function MemberCodeScreen() {
   const { t } = useTranslation();
@@ -19,10 +17,7 @@ export function MemberCodeScreen() {
       {openOrders.map((order) => (
         <OpenOrderCard key={order.id} order={order} />
       ))}
-      <QueryContent
-        query={codeQuery}
-        skeleton={<Skeleton height={SKELETON_HEIGHT} borderRadius={radii.gradientCard} />}
-      >
+      <QueryContent query={codeQuery} skeleton={<ShortCodeCardSkeleton />}>
         {(memberCode) => <MemberCodeCard memberCode={memberCode} />}
       </QueryContent>
       <RowGroup>

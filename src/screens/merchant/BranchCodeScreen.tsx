@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type Svg from 'react-native-svg';
 
 import { ShortCodeDisplay } from '../../components/domain/ShortCodeDisplay';
 import { ConfirmedActionButton } from '../../components/forms/ConfirmedActionButton';
@@ -18,11 +16,10 @@ export function BranchCodeScreen({ route }: RootScreenProps<'BranchCode'>) {
   const { salonName, isOwner } = useEmployment();
   const query = useBranches();
   const printPoster = usePrintPoster();
-  const [qrCode, setQrCode] = useState<Svg | null>(null);
   const title = t('branches.code.title');
 
   return (
-    <RecordLoader title={title} query={query} recordId={route.params.branchId}>
+    <RecordLoader kind="branches" title={title} query={query} recordId={route.params.branchId}>
       {(branch) => (
         <Screen
           header={<StackHeader title={title} />}
@@ -31,7 +28,7 @@ export function BranchCodeScreen({ route }: RootScreenProps<'BranchCode'>) {
               icon="print-outline"
               label={t('branches.code.print')}
               isLoading={printPoster.isPending}
-              onPress={() => qrCode && printPoster.runAction({ branch, qrCode })}
+              onPress={() => printPoster.runAction(branch)}
             />
           }
         >
@@ -49,7 +46,6 @@ export function BranchCodeScreen({ route }: RootScreenProps<'BranchCode'>) {
               kind="join"
               code={branch.queueCode}
               label={t('branches.code.imageLabel')}
-              onSvgRef={setQrCode}
             />
           </Card>
           <Text color="textMuted" align="center">
