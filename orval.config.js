@@ -24,14 +24,21 @@ const LIMIT_SOURCES = {
   MIN_TOPUP_CENTS: 'createTopupBodyAmountCentsMin',
 };
 
-/** Reduces the zod output to `LIMIT_SOURCES`, because Metro would bundle every unused schema. */
+/**
+ * Replaces the zod output, whose unused schemas Metro would bundle, with `LIMIT_SOURCES` and the
+ * document's `x-limits`.
+ */
 function extractLimits() {
   const source = readFileSync(LIMITS_PATH, 'utf8');
-  const declarations = Object.entries(LIMIT_SOURCES).map(([name, sourceName]) => {
+  const fieldLimits = Object.entries(LIMIT_SOURCES).map(([name, sourceName]) => {
     const match = source.match(new RegExp(`const ${sourceName} = (\\d+)`));
     if (!match) throw new Error(`The zod output has no constant ${sourceName}`);
-    return `export const ${name} = ${match[1]};\n`;
+    return [name, match[1]];
   });
+  const ruleLimits = Object.entries(JSON.parse(readFileSync(input, 'utf8'))['x-limits']);
+  const declarations = [...fieldLimits, ...ruleLimits].map(
+    ([name, value]) => `export const ${name} = ${value};\n`,
+  );
   writeFileSync(LIMITS_PATH, `// Generated from ${input}. Do not edit.\n${declarations.join('')}`);
 }
 

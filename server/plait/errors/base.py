@@ -48,11 +48,19 @@ class ForbiddenError(AppError):
 
 
 class NotFoundError(AppError):
-    """The record does not exist, or belongs to another customer or salon."""
+    """The record does not exist, or belongs to another customer or salon.
+
+    Pass `record_type` for a record that the request's body or query refers to. Without it, the
+    response names the record of the last path parameter.
+    """
 
     http_status = 404
     code = ErrorCode.NOT_FOUND
-    message = "We couldn’t find that."
+    message = "We couldn’t find what you asked for."
+
+    def __str__(self) -> str:
+        record_type = self.details.get("record_type")
+        return f"We couldn’t find that {record_type.label}." if record_type else super().__str__()
 
 
 class MethodNotAllowedError(AppError):

@@ -5,6 +5,8 @@ from enum import StrEnum, auto
 # Pydantic rejects `typing.TypedDict` before Python 3.12.
 from typing_extensions import TypedDict
 
+from plait.errors.records import RecordType
+
 
 class ErrorCode(StrEnum):
     ACCOUNT_DELETED = auto()
@@ -192,6 +194,7 @@ class ErrorDetails(TypedDict, total=False):
     max_megapixels: int
     max_percent: int
     max_row_count: int
+    max_seconds: int
     max_tip_cents: int
     max_waiting_count: int
     minutes_left: int
@@ -220,6 +223,8 @@ class ErrorDetails(TypedDict, total=False):
     staff_id: str
     stylist_name: str
     ticket_id: str
+
+    record_type: RecordType
 
     # ISO 8601 times.
     limited_until: str

@@ -9,7 +9,7 @@ class InsufficientBalanceError(RefusalError):
 
 class BalanceLimitExceededError(RefusalError):
     code = ErrorCode.BALANCE_LIMIT_EXCEEDED
-    message = "This top-up would take the card past its maximum balance."
+    message = "This top-up would take the Plait balance past its maximum."
 
 
 class SalonSuspendedError(RefusalError):

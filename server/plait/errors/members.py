@@ -45,10 +45,10 @@ class GuestHasSoldCardError(RefusalError):
 
 class CardNotCorrectableError(RefusalError):
     code = ErrorCode.CARD_NOT_CORRECTABLE
-    message = "Only an imported card that is still open can be changed."
+    message = "Only an imported service card that is still open can be changed."
 
 
 class CardUsesChangedError(RefusalError):
     code = ErrorCode.CARD_USES_CHANGED
-    message = "The visits on this card have just changed to {uses_left}. Check the number again."
+    message = "The visits on this service card have just changed to {uses_left}. Check again."
     field_name = "usesLeft"

@@ -26,7 +26,7 @@ class UnbillableServiceError(RefusalError):
 
 class GuestHasNoWalletError(RefusalError):
     code = ErrorCode.GUEST_HAS_NO_WALLET
-    message = "A walk-in has no Plait card. Take the payment at the counter."
+    message = "They have no app, so take the payment in cash or by bank card."
 
 
 class CustomerConfirmationRequiredError(RefusalError):
@@ -76,7 +76,7 @@ class CardClosedError(RefusalError):
 
 class CardServiceMismatchError(RefusalError):
     code = ErrorCode.SERVICE_CARD_MISMATCH
-    message = "This card’s service isn’t on the bill."
+    message = "This service card doesn’t cover anything on the bill."
 
 
 class CardExpiryInPastError(InvalidInputError):

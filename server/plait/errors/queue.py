@@ -151,5 +151,5 @@ class InvalidVoiceClipError(InvalidInputError):
 
 class VoiceClipTooLongError(InvalidInputError):
     code = ErrorCode.VOICE_CLIP_TOO_LONG
-    message = "A recording can last 15 seconds at most."
+    message = "A recording can last {max_seconds} seconds at most."
     field_name = "file"

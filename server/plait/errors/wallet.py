@@ -15,7 +15,7 @@ class TopupExpiredError(RefusalError):
 
 class TopupAlreadyConfirmedError(RefusalError):
     code = ErrorCode.TOPUP_ALREADY_CONFIRMED
-    message = "This top-up has already been confirmed, and the money is on the card."
+    message = "This top-up has already been confirmed, and added to the Plait balance."
 
 
 class TopupAboveLimitError(BalanceLimitExceededError):

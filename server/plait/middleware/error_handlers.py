@@ -20,6 +20,7 @@ from plait.errors.base import (
     RequestTooLargeError,
     ServiceUnavailableError,
 )
+from plait.errors.records import RECORD_TYPES_BY_PATH_PARAMETER
 from plait.middleware.validation_messages import get_validation_message
 from plait.pages import PAGE_PATH_PREFIXES, render_page
 from plait.schemas.errors import ErrorResponse
@@ -57,7 +58,7 @@ def build_error_response(
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(AppError)
     async def handle_app_error(request: Request, error: AppError) -> Response:
-        return build_error_response(request.scope, error)
+        return build_error_response(request.scope, _name_missing_record(request, error))
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_input(request: Request, error: RequestValidationError) -> Response:
@@ -84,6 +85,14 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_unexpected_error(request: Request, error: Exception) -> Response:
         # Starlette re-raises `error` after sending this response, and the server logs it.
         return build_error_response(request.scope, InternalError())
+
+
+def _name_missing_record(request: Request, error: AppError) -> AppError:
+    """Give a plain `NotFoundError` the `record_type` of the request's last path parameter."""
+    record_type = RECORD_TYPES_BY_PATH_PARAMETER.get(next(reversed(request.path_params), ""))
+    if type(error) is NotFoundError and not error.details and record_type:
+        return NotFoundError(record_type=record_type)
+    return error
 
 
 def _collect_field_errors(error: RequestValidationError) -> dict[str, str]:

@@ -3,7 +3,7 @@
 import enum
 from collections.abc import Callable
 from datetime import UTC, datetime
-from typing import Annotated, Any
+from typing import Annotated, Any, ClassVar
 
 from sqlalchemy import Dialect, Double, Enum, MetaData, String, TypeDecorator
 from sqlalchemy.dialects.mysql import DATETIME
@@ -12,6 +12,7 @@ from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column, registr
 from sqlalchemy.schema import SchemaItem
 from uuid_utils import uuid7
 
+from plait.errors.records import RecordType
 from plait.rules.text import MAX_SEARCH_KEY_LENGTH
 
 
@@ -72,6 +73,9 @@ PhoneNumber = Annotated[str, mapped_column(String(32))]
 
 class Base(DeclarativeBase):
     __table_args__ = build_table_args()
+
+    # Names a missing row in `NotFoundError`. Set on the models whose id a request's body can hold.
+    record_type: ClassVar[RecordType | None] = None
 
     registry = registry(
         metadata=MetaData(

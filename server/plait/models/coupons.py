@@ -4,6 +4,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plait.enums import CouponKind, UserCouponStatus
+from plait.errors.records import RecordType
 from plait.models.base import Base, Id, Name, PrimaryId, build_table_args
 from plait.models.salons import Salon
 
@@ -38,6 +39,7 @@ class Coupon(Base):
 
 
 class UserCoupon(Base):
+    record_type = RecordType.COUPON
     __tablename__ = "user_coupons"
     __table_args__ = build_table_args(UniqueConstraint("user_id", "coupon_id"))
 

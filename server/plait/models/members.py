@@ -3,6 +3,7 @@ from datetime import datetime
 from sqlalchemy import ForeignKey, Index, String, null
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
+from plait.errors.records import RecordType
 from plait.models.base import (
     Base,
     Id,
@@ -20,6 +21,7 @@ from plait.rules.text import build_search_key
 class Member(Base):
     """A customer or guest as one salon knows them."""
 
+    record_type = RecordType.MEMBER
     __tablename__ = "members"
     __table_args__ = build_table_args(
         Index(

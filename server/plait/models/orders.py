@@ -12,6 +12,7 @@ from plait.enums import (
     RefundStatus,
     ServiceCategory,
 )
+from plait.errors.records import RecordType
 from plait.models.base import Base, Id, LongText, Name, PrimaryId, ShortText, build_table_args
 from plait.models.coupons import Coupon
 from plait.models.queue import QueueTicket
@@ -23,6 +24,7 @@ from plait.rules.service_cards import ServiceCardStatus
 
 
 class ServiceCard(Base):
+    record_type = RecordType.SERVICE_CARD
     __tablename__ = "service_cards"
     __table_args__ = build_table_args(
         CheckConstraint("uses_left BETWEEN 0 AND uses_total", name="uses_range"),

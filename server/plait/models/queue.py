@@ -14,6 +14,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plait.enums import TicketStatus
+from plait.errors.records import RecordType
 from plait.models.base import Base, Id, PrimaryId, ShortText, build_table_args
 from plait.models.salons import Branch, Service
 from plait.models.staff import Staff
@@ -63,6 +64,7 @@ class TicketService(Base):
 
 
 class QueueTicket(Base):
+    record_type = RecordType.TICKET
     __tablename__ = "queue_tickets"
     __table_args__ = build_table_args(
         UniqueConstraint("branch_id", "branch_day", "number"),

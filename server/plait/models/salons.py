@@ -5,6 +5,7 @@ from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from plait.enums import SalonStatus, ServiceCategory
+from plait.errors.records import RecordType
 from plait.models.base import (
     Base,
     Id,
@@ -50,6 +51,7 @@ class Salon(Base):
 
 
 class Branch(Base):
+    record_type = RecordType.BRANCH
     __tablename__ = "branches"
     __table_args__ = build_table_args(
         Index(None, "lat", "lng"),
@@ -113,6 +115,7 @@ class StaffPrice(Base):
 
 
 class Service(Base):
+    record_type = RecordType.SERVICE
     __tablename__ = "services"
     __table_args__ = build_table_args(
         CheckConstraint("member_price_cents BETWEEN 0 AND price_cents", name="member_price_range"),

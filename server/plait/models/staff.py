@@ -9,6 +9,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plait.enums import ServiceCategory
+from plait.errors.records import RecordType
 from plait.models.base import (
     Base,
     EmailAddress,
@@ -39,6 +40,7 @@ class StaffAssignment(Base):
 
 
 class Staff(Base):
+    record_type = RecordType.STAFF
     __tablename__ = "staff"
     __table_args__ = build_table_args(UniqueConstraint("salon_id", "user_id"))
 

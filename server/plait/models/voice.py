@@ -3,12 +3,14 @@ from datetime import datetime
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from plait.errors.records import RecordType
 from plait.models.base import Base, Id, PrimaryId, create_binary_string
 
 
 class VoiceClip(Base):
     """An AAC recording: a stylist's saved greeting, or a clip recorded for one call."""
 
+    record_type = RecordType.VOICE_CLIP
     __tablename__ = "voice_clips"
 
     id: Mapped[PrimaryId]

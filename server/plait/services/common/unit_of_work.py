@@ -51,7 +51,7 @@ class UnitOfWork:
         """Return the row, or raise `NotFoundError`."""
         row = self.session.get(model, primary_key)
         if row is None:
-            raise NotFoundError
+            raise _build_not_found_error(model)
         return row
 
     def lock_row(self, model: type[RowT], primary_key: PrimaryKey) -> RowT:
@@ -63,7 +63,7 @@ class UnitOfWork:
         """
         row = self.lock_optional_row(model, primary_key)
         if row is None:
-            raise NotFoundError
+            raise _build_not_found_error(model)
         return row
 
     def lock_optional_row(self, model: type[RowT], primary_key: PrimaryKey) -> RowT | None:
@@ -156,3 +156,7 @@ def read_only(
             return function(UnitOfWork(context, session), *args, **kwargs)
 
     return run_function
+
+
+def _build_not_found_error(model: type[Base]) -> NotFoundError:
+    return NotFoundError(record_type=model.record_type) if model.record_type else NotFoundError()

@@ -9,6 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from plait.enums import ServiceCategory
 from plait.errors.base import NotFoundError
+from plait.errors.records import RecordType
 from plait.models.coupons import Coupon
 from plait.models.salons import Branch
 from plait.models.settlement import SalonAccount
@@ -81,7 +82,7 @@ def get_salon_detail(
     if page.location:
         queue = get_public_queues(work, [page.location.id]).get(page.location.id)
         if queue is None:
-            raise NotFoundError
+            raise NotFoundError(record_type=RecordType.BRANCH)
         branch = _build_branch_response(page.location, page.hours, queue)
         stylists = [build_stylist_response(stylist, queue.snapshot) for stylist in page.stylists]
         coupons = [
@@ -120,8 +121,10 @@ def _get_page(work: UnitOfWork, salon_id: str, branch_id: str | None) -> CacheEn
     branches = work.session.scalars(_SELECT_ACTIVE_BRANCHES, {"salon_id": salon_id}).all()
     branch = next((row for row in branches if branch_id in (None, row.id)), None)
     # MySQL ignores trailing spaces, so many values of `salon_id` can match one row.
-    if account is None or account.salon_id != salon_id or (branch_id is not None and not branch):
+    if account is None or account.salon_id != salon_id:
         raise NotFoundError
+    if branch_id is not None and not branch:
+        raise NotFoundError(record_type=RecordType.BRANCH)
 
     page = _SalonPage(
         salon=PublicSalonResponse(

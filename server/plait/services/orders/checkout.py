@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, select
 
 from plait.enums import OrderKind, OrderLineKind, OrderStatus, PaymentSource
 from plait.errors.base import NotFoundError
+from plait.errors.records import RecordType
 from plait.models.members import Member
 from plait.models.orders import Order, OrderLine
 from plait.models.queue import QueueTicket
@@ -140,7 +141,7 @@ def _list_copied_lines(
     if order_id:
         order = work.session.scalar(orders.where(Order.id == order_id))
         if order is None:
-            raise NotFoundError
+            raise NotFoundError(record_type=RecordType.ORDER)
         return [line for line in order.lines if line.kind is not OrderLineKind.TIP]
 
     order = work.session.scalar(orders.order_by(Order.created_at.desc(), Order.id.desc()).limit(1))

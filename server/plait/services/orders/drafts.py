@@ -6,6 +6,7 @@ from sqlalchemy.orm import selectinload
 from plait.enums import OrderKind, OrderLineKind
 from plait.errors.base import NotFoundError
 from plait.errors.orders import UnbillableServiceError
+from plait.errors.records import RecordType
 from plait.errors.salons import BranchDeactivatedError
 from plait.models.members import Member
 from plait.models.orders import Order, OrderLine
@@ -73,7 +74,7 @@ def _require_stylists(
         select(Staff.id).where(Staff.salon_id == salon_id, Staff.id.in_(staff_ids), Staff.active)
     )
     if not staff_ids <= {*active_ids, *(ticket.called_staff_id for ticket in tickets)}:
-        raise NotFoundError
+        raise NotFoundError(record_type=RecordType.STAFF)
 
 
 def _load_services(
@@ -87,7 +88,7 @@ def _load_services(
     )
     services_by_id = {service.id: service for service in work.session.scalars(statement)}
     if services_by_id.keys() != service_ids:
-        raise NotFoundError
+        raise NotFoundError(record_type=RecordType.SERVICE)
     return services_by_id
 
 
@@ -98,7 +99,7 @@ def _get_line_ticket(order: Order, ticket_id: str | None) -> QueueTicket | None:
     for ticket in order.tickets:
         if ticket.id == ticket_id:
             return ticket
-    raise NotFoundError
+    raise NotFoundError(record_type=RecordType.TICKET)
 
 
 def _find_ticket_service(line: OrderLine, service: Service) -> TicketService | None:

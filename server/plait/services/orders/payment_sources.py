@@ -5,6 +5,7 @@ from datetime import date
 from plait.enums import OrderKind, UserCouponStatus
 from plait.errors import orders as errors
 from plait.errors.base import NotFoundError
+from plait.errors.records import RecordType
 from plait.models.coupons import UserCoupon
 from plait.models.orders import Order, OrderLine, ServiceCard
 from plait.rules.pricing import calculate_discount
@@ -26,13 +27,13 @@ def get_customer_coupon(work: UnitOfWork, order: Order, user_coupon_id: str) -> 
     """Return the coupon if it belongs to the customer and the salon of `order`."""
     user_coupon = work.get_row(UserCoupon, user_coupon_id)
     if (user_coupon.user_id, user_coupon.coupon.salon_id) != (order.user_id, order.salon_id):
-        raise NotFoundError
+        raise NotFoundError(record_type=RecordType.COUPON)
     return user_coupon
 
 
 def require_customer_card(order: Order, card: ServiceCard) -> None:
     if (card.user_id, card.salon_id) != (order.user_id, order.salon_id):
-        raise NotFoundError
+        raise NotFoundError(record_type=RecordType.SERVICE_CARD)
 
 
 def get_coupon_discount(order: Order, user_coupon: UserCoupon, local_date: date) -> int:

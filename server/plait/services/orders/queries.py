@@ -7,6 +7,7 @@ from sqlalchemy.orm import InstrumentedAttribute, load_only
 
 from plait.enums import OrderStatus
 from plait.errors.base import NotFoundError
+from plait.errors.records import RecordType
 from plait.models.orders import Order
 from plait.models.staff import Staff
 from plait.models.users import User
@@ -85,7 +86,7 @@ def build_order_conditions(
     ]
     if filters.branch_id:
         if filters.branch_id not in staff.branch_ids:
-            raise NotFoundError
+            raise NotFoundError(record_type=RecordType.BRANCH)
         conditions.append(Order.branch_id == filters.branch_id)
     if filters.paid_by:
         conditions.append(Order.paid_by == filters.paid_by)

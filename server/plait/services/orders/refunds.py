@@ -15,6 +15,7 @@ from plait.enums import (
 from plait.errors import orders as errors
 from plait.errors.base import NotFoundError
 from plait.errors.ledger import RefundCreditLimitError
+from plait.errors.records import RecordType
 from plait.models.coupons import Coupon, UserCoupon
 from plait.models.orders import Order, Refund, RefundLine, ServiceCard
 from plait.models.staff import Staff
@@ -138,7 +139,7 @@ def _select_amounts(order: Order, line_ids: list[str] | None) -> dict[str, int]:
     if line_ids is None:
         return amounts
     if not set(line_ids) <= {line.id for line in order.lines}:
-        raise NotFoundError
+        raise NotFoundError(record_type=RecordType.ORDER_LINE)
     if order.pending_refund and set(line_ids) != amounts.keys():
         raise errors.RefundPendingError
     if not set(line_ids) <= amounts.keys():

@@ -13,6 +13,7 @@ from plait.errors.orders import (
     TicketLeftQueueError,
     TicketNotServedError,
 )
+from plait.errors.records import RecordType
 from plait.models.queue import QueueTicket, TicketService
 from plait.models.salons import Branch
 from plait.models.staff import Staff
@@ -53,7 +54,7 @@ def require_tickets(
     """Return each ticket once, in the order of `ticket_ids`, or raise `NotFoundError`."""
     tickets = list_tickets(work, branch, QueueTicket.id.in_(ticket_ids))
     if len(tickets) != len(set(ticket_ids)):
-        raise NotFoundError
+        raise NotFoundError(record_type=RecordType.TICKET)
     return sorted(tickets, key=lambda ticket: ticket_ids.index(ticket.id))
 
 
@@ -80,7 +81,7 @@ def list_request_tickets(
     for ticket in tickets:
         is_own = request.user_id in (ticket.user_id, ticket.holder_user_id)
         if ticket.id == request.ticket_id and not is_own:
-            raise NotFoundError
+            raise NotFoundError(record_type=RecordType.TICKET)
         if ticket.user_id != request.user_id and ticket.status in UNSERVED_STATUSES:
             raise TicketLeftQueueError(customer_name=ticket.user.display_name)
         _check_ticket_is_unbilled(ticket)

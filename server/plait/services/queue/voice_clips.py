@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, select
 
 from plait.context import AppContext
 from plait.errors.base import NotFoundError
+from plait.errors.records import RecordType
 from plait.models.queue import QueueTicket
 from plait.models.staff import Staff
 from plait.models.voice import VoiceClip, VoiceReminder
@@ -79,7 +80,7 @@ def choose_reminder_clip(
         return _find_greeting(work, stylist.id)
     clip = work.get_row(VoiceClip, clip_id)
     if clip.staff_id != caller.id:
-        raise NotFoundError
+        raise NotFoundError(record_type=RecordType.VOICE_CLIP)
     return clip
 
 

@@ -38,7 +38,8 @@ def export_day_close(
         )
         return [report.day, branch.name, label, *map(convert_to_units, amounts)]
 
-    rows = [build_row(cashier.name or "Operator", cashier) for cashier in report.cashiers]
+    operator_name = work.context.settings.operator_name
+    rows = [build_row(cashier.name or operator_name, cashier) for cashier in report.cashiers]
     total_row = [*build_row("All cashiers", report), convert_to_units(report.methods.wallet_cents)]
     if count := report.cash_count:
         amounts = (

@@ -7,6 +7,7 @@ from datetime import date, timedelta
 from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, select
 
 from plait.errors.base import NotFoundError
+from plait.errors.records import RecordType
 from plait.errors.reports import InvalidReportRangeError
 from plait.models.salons import Branch
 from plait.models.staff import Staff
@@ -64,7 +65,7 @@ def require_branch_ids(staff: Staff, branch_id: str | None) -> list[str]:
     if branch_id is None:
         return staff.branch_ids
     if branch_id not in staff.branch_ids:
-        raise NotFoundError
+        raise NotFoundError(record_type=RecordType.BRANCH)
     return [branch_id]
 
 

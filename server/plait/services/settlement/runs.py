@@ -17,6 +17,7 @@ from plait.errors.operator import (
     SettlementRunClosedError,
     SettlementRunOpenError,
 )
+from plait.errors.records import RecordType
 from plait.models.settlement import SalonAccount, SettlementRun, SettlementRunItem
 from plait.schemas.settlement import RunItemStatus, RunPaymentRequest, SettlementRunResponse
 from plait.services.common import access, audit
@@ -151,7 +152,7 @@ def _select_items(
         raise OwnSalonError
     selected_items = [item for item in items if item.salon_id in salon_ids]
     if len(selected_items) < len(salon_ids):
-        raise NotFoundError
+        raise NotFoundError(record_type=RecordType.SALON)
     for item in selected_items:
         if get_item_status(run, item) is not RunItemStatus.DUE:
             raise SettlementItemNotDueError(salon_name=item.account.salon.name)
