@@ -109,7 +109,7 @@ test('a card billed to the phone appears in the Member center once paid', async 
   await pressButton(staffPage, /^Issue/);
   await pressButton(staffPage, 'Choose a service');
   await pressButton(staffPage, /Cut and blow-dry/);
-  await fillField(staffPage, 'Card price', '500');
+  await fillField(staffPage, 'Total price', '500');
   await selectOption(staffPage, 'Plait balance');
   await pressButton(staffPage, 'Send a bill for €500.00');
 
@@ -294,12 +294,12 @@ test('a price rise while Issue card is open shows the new amount and takes nothi
   await pressButton(page, /^Issue/);
   await pressButton(page, 'Choose a service');
   await pressButton(page, /Cut and blow-dry/);
-  await findText(page, 'Take €600.00 and issue card').waitFor();
+  await findText(page, 'Take €600.00 and issue it').waitFor();
   await callApi(salon.owner, `PATCH /services/${salon.service.id}`, { memberPriceCents: 7000 });
 
-  await pressButton(page, 'Take €600.00 and issue card');
+  await pressButton(page, 'Take €600.00 and issue it');
 
-  await expect(findText(page, 'Take €700.00 and issue card')).toBeVisible();
+  await expect(findText(page, 'Take €700.00 and issue it')).toBeVisible();
   expect(await callApi(salon.owner, `GET /salons/${salon.id}/orders`)).toMatchObject({ items: [] });
 });
 

@@ -151,7 +151,7 @@ const FORMS = {
   'imported card': {
     createAccount: () => createOwner(importCardHolder),
     openParent: (page) => openMember(page, 'Odile'),
-    openForm: (page) => pressButton(page, 'Correct this imported card'),
+    openForm: (page) => pressButton(page, 'Correct this service card'),
     firstEdit: createSwitchOffEdit('Set an expiry date'),
     secondEdit: createTextEdit('Visits left', '7'),
   },

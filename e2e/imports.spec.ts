@@ -55,7 +55,7 @@ test('an imported card is corrected', async ({ openApp }) => {
   const page = await importCardHolder(openApp);
 
   await pressRow(page, 'Inès M.');
-  await pressButton(page, 'Correct this imported card');
+  await pressButton(page, 'Correct this service card');
   await fillField(page, 'Visits left', '7');
   await pressButton(page, 'Save');
 

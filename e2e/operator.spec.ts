@@ -166,7 +166,7 @@ test('the operator’s change of address ends the customer’s sign-ins', async 
 
   await pressRow(page, 'Change email address');
   await fillField(page, 'New email address', generateEmail());
-  await fillField(page, 'How you checked who they are', 'Called them');
+  await selectOption(page, 'Called their number');
   await pressButton(page, 'Change address');
 
   await expect(findText(page, 'Not signed in anywhere')).toBeVisible();

@@ -1,4 +1,5 @@
 import chimeUrl from './chime.m4a';
+import { getStoredPermission } from './permissions';
 import type { AudioPlayer, VoiceRecorder } from '../../src/types/audio';
 
 let currentAudio: HTMLAudioElement | undefined;
@@ -20,7 +21,7 @@ export const browserAudioPlayer: AudioPlayer = {
 
 /** Chromium on Linux cannot encode AAC, so every recording is the same synthesised chime. */
 export const browserVoiceRecorder: VoiceRecorder = {
-  requestPermission: async () => 'granted',
+  requestPermission: () => getStoredPermission('microphone'),
   startRecording: async () => {},
   async stopRecording() {
     const file = new File([await (await fetch(chimeUrl)).blob()], 'recording.m4a');

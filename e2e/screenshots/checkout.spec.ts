@@ -105,11 +105,11 @@ test('issuing and refunding a service card', async ({ openApp }) => {
   await openTab(page, 'Members');
   await pressButton(page, /Inès Morel/);
   await pressButton(page, /^Issue/);
-  await fillField(page, 'Card price', '1,200');
-  await pressButton(page, 'Issue card');
+  await fillField(page, 'Total price', '1,200');
+  await pressButton(page, 'Issue service card');
   await captureAfterText(page, /could mean two amounts/, 'checkout/issue-card-invalid');
 
-  await fillField(page, 'Card price', '');
+  await fillField(page, 'Total price', '');
   await pressButton(page, 'Choose a service');
   await pressButton(page, /Cut and blow-dry/);
   await page.getByRole('switch').click();

@@ -66,7 +66,7 @@ test('queue console', async ({ openApp }) => {
   await captureAfterText(page, 'Sensitive to ammonia.', 'console/entry-actions');
   await pressButton(page, 'Remove from the queue');
   await pressButton(page, 'Remove ticket');
-  await captureAfterText(page, 'Choose a reason, or write one.', 'console/remove-invalid');
+  await captureAfterText(page, 'Choose a reason, or type your own.', 'console/remove-invalid');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, '3 on shift');

@@ -84,7 +84,7 @@ test('imported card and guest deletion', async ({ openApp }) => {
 
   await pressRow(page, 'Hélène Lefèvre');
   await captureAfterText(page, 'Service cards', 'imports/guest');
-  await pressButton(page, 'Correct this imported card');
+  await pressButton(page, 'Correct this service card');
   await captureScreen(page, 'imports/correct-card');
   await pressButton(page, 'Close');
   await pressButton(page, 'Delete this guest');

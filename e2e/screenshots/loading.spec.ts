@@ -25,6 +25,11 @@ test('the customer’s tabs while they load', async ({ openApp }) => {
   await captureScreen(page, 'loading/nearby');
   await openTab(page, 'Member');
   await captureScreen(page, 'loading/balance');
+  await openTab(page, 'Service cards');
+  await captureScreen(page, 'loading/service-cards');
+  await openTab(page, 'Home');
+  await pressButton(page, 'Show member code');
+  await captureScreen(page, 'loading/member-code');
 });
 
 test('the customer’s screens when the server is unreachable', async ({ openApp }) => {
@@ -42,11 +47,12 @@ test('the customer’s screens when the server is unreachable', async ({ openApp
   await captureAfterText(page, 'You’re offline', 'loading/balance-offline');
 });
 
-test('an arriving order, stale data and a forced sign-out', async ({ openApp }) => {
+test('an open order, stale data and a forced sign-out', async ({ openApp }) => {
   const customer = await createCustomer();
+  await createOrder(await createSalon(), customer);
   const page = await openApp(customer);
   await pressButton(page, 'Show member code');
-  await createOrder(await createSalon(), customer);
+  await findText(page, /^New code in/).waitFor();
   await captureAfterText(page, '€60.00 to pay', 'loading/member-code-order');
 
   await page.route('**/me/coupons', (route) => route.abort());

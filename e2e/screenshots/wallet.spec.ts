@@ -35,13 +35,17 @@ test('member center and wallet', async ({ openApp }) => {
 
   const customer = await createCustomer({ balanceCents: 200_000 });
   await payVisit(customer, 'La Grande Maison de Coiffure du Faubourg Saint-Honoré', {
+    name: 'Full colour',
     category: 'coloring',
     priceCents: 196_600,
     memberPriceCents: 181_500,
   });
-  const { salon, order } = await payVisit(customer, 'Studio Sauge', { category: 'care' });
+  const { salon, order } = await payVisit(customer, 'Studio Sauge', {
+    name: 'Repair treatment',
+    category: 'care',
+  });
   await callApi(salon.owner, `POST /orders/${order.id}/refund`, { reason: 'Charged twice' });
-  await payVisit(customer, 'Maison Ocre', { memberPriceCents: 4_500 });
+  await payVisit(customer, 'Maison Ocre', { name: 'Short cut', memberPriceCents: 4_500 });
   await callApi(customer, 'POST /wallet/topup', { amountCents: 20_000 });
   const page = await openApp(customer);
 
@@ -54,7 +58,7 @@ test('member center and wallet', async ({ openApp }) => {
   await pressButton(page, 'Month: All months');
   await captureAfterText(page, 'Month', 'wallet/month-sheet');
   await pressButton(page, 'Close');
-  await selectOption(page, 'Cards');
+  await selectOption(page, 'Service cards');
   await captureAfterText(page, 'No results', 'wallet/no-results');
   await pressButton(page, 'Back');
   await page.context().setOffline(true);

@@ -201,7 +201,7 @@ export const KEYED_WRITES = {
       await pressButton(page, 'Choose a service');
       await pressRow(page, salon.service.name);
     },
-    submitForm: submitWith('Take €600.00 and issue card'),
+    submitForm: submitWith('Take €600.00 and issue it'),
   },
   confirmCounterTopup: {
     role: 'owner',

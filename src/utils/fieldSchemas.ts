@@ -4,19 +4,24 @@ import { z } from 'zod';
 import { i18n } from '../i18n';
 import { formatMoney, parseAmount } from './currency';
 import { normalizeNumericText, removeInvisibleCharacters } from './text';
-import { MAX_PRICE_CENTS } from '../config/generatedLimits';
+import { MAX_NAME_LENGTH, MAX_PRICE_CENTS, MAX_SHORT_TEXT_LENGTH } from '../config/generatedLimits';
 
 export function createTextSchema(maxLength: number) {
   return z.string().trim().max(maxLength, i18n.t('common.validation.tooLong', { maxLength }));
 }
 
 /** `requiredMessage` says what the field needs, as in "Enter the branch’s address." */
-export function createRequiredTextSchema(requiredMessage: string, maxLength = 80) {
+export function createRequiredTextSchema(requiredMessage: string, maxLength = MAX_NAME_LENGTH) {
   return createTextSchema(maxLength).refine(
     (text) => removeInvisibleCharacters(text).trim() !== '',
     requiredMessage,
   );
 }
+
+export const reasonSchema = createRequiredTextSchema(
+  i18n.t('common.validation.reason'),
+  MAX_SHORT_TEXT_LENGTH,
+);
 
 const numericTextSchema = z.string().overwrite(normalizeNumericText);
 

@@ -7,11 +7,10 @@ export function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-/** Returns the first character of each of the first `maxLength` words of `name`. */
-export function getInitials(name: string, maxLength = 2): string {
-  const words = name.trim().split(/\s+/).slice(0, maxLength);
+export function getInitial(name: string): string {
   // Destructuring iterates by code point, which keeps an emoji intact.
-  return words.map(([initial = '']) => initial.toUpperCase()).join('');
+  const [initial = ''] = name.trim();
+  return initial.toUpperCase();
 }
 
 /** Returns whether `text` has each word of `searchText`, ignoring case, accents and punctuation. */

@@ -3,23 +3,18 @@ import { useTranslation } from 'react-i18next';
 import type { UserResponse } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useProfile } from '../../hooks/queries/profile';
-import { radii, sizes } from '../../theme';
+import { sizes } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { OwnAvatar } from '../domain/StaffAvatar';
 import { QueryContent } from '../states/QueryContent';
-import { Badge, Button, Card, Column, Row, Skeleton, Text } from '../ui';
-
-const SKELETON_HEIGHT = 152;
+import { Badge, Button, Card, Column, Row, SkeletonCards, Text } from '../ui';
 
 /** The signed-in user. `jobTitle` replaces the month in which they joined. */
 export function ProfileCard({ jobTitle }: { jobTitle?: string }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
-    <QueryContent
-      query={useProfile()}
-      skeleton={<Skeleton height={SKELETON_HEIGHT} borderRadius={radii.card} />}
-    >
+    <QueryContent query={useProfile()} skeleton={<SkeletonCards cardCount={1} />}>
       {(user) => (
         <Card>
           <ContactDetails user={user} />

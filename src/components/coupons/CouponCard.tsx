@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { CouponOfferResponse } from '../../api/generated';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatCouponConditions, formatCouponValue } from '../../utils/coupons';
-import { Card, Column, Icon, Row, Text } from '../ui';
+import { Column, Icon, IconCircle, Paper, Row, Text } from '../ui';
 
 interface CouponCardProps {
   coupon: CouponOfferResponse;
@@ -15,39 +16,27 @@ interface CouponCardProps {
 
 /** A coupon as customers see it. */
 export function CouponCard({ coupon, salonName, isMuted, trailing, onPress }: CouponCardProps) {
-  const styles = useStyles();
-  const accentColor = isMuted ? 'textMuted' : 'accent';
   return (
-    <Card onPress={onPress} style={[styles.card, isMuted && styles.muted]}>
-      <Row>
-        <Icon name="pricetag-outline" color={accentColor} size={sizes.iconLarge} />
+    <Paper onPress={onPress}>
+      <Row style={styles.offer}>
+        <IconCircle icon="pricetag-outline" tone={isMuted ? 'neutral' : 'pink'} />
         <Column grow>
-          {salonName ? (
-            <Text variant="label" color={accentColor} numberOfLines={1}>
-              {salonName}
-            </Text>
-          ) : null}
-          <Row wrap gap="none" align="baseline">
-            <Text variant="cardTitle" style={styles.value}>
-              {formatCouponValue(coupon)}
-            </Text>
-            <Text variant="label">{coupon.title}</Text>
-          </Row>
-          <Text variant="secondary">{formatCouponConditions(coupon)}</Text>
+          <Text variant="title" color={isMuted ? 'textMuted' : 'text'}>
+            {formatCouponValue(coupon)}
+          </Text>
+          <Text variant="secondary">{coupon.title}</Text>
         </Column>
-        {trailing || (onPress && <Icon name="chevron-forward" />)}
+        {trailing || (onPress && <Icon name="chevron-forward" color="text" />)}
       </Row>
-    </Card>
+      <Row wrap justify="space-between" style={styles.conditions}>
+        {salonName ? <Text variant="label">{salonName}</Text> : null}
+        <Text variant="secondary">{formatCouponConditions(coupon)}</Text>
+      </Row>
+    </Paper>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    paddingVertical: spacing.md,
-    borderStyle: 'dashed',
-    borderColor: colors.accent,
-    backgroundColor: colors.tint,
-  },
-  muted: { borderColor: colors.controlBorder, backgroundColor: colors.surface },
-  value: { marginRight: spacing.sm },
-}));
+const styles = StyleSheet.create({
+  offer: { paddingVertical: spacing.md },
+  conditions: { rowGap: 0, paddingVertical: spacing.sm },
+});

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 
 import type { CouponRequest, CouponResponse } from '../../api/generated';
-import { MAX_ISSUE_LIMIT } from '../../config/generatedLimits';
+import { MAX_DISCOUNT_PERCENT, MAX_ISSUE_LIMIT } from '../../config/generatedLimits';
 import { i18n } from '../../i18n';
 import { formatAmountInput } from '../../utils/currency';
 import { formatIsoDate } from '../../utils/dates';
@@ -12,7 +12,6 @@ import {
   createRequiredTextSchema,
 } from '../../utils/fieldSchemas';
 
-const MAX_DISCOUNT_PERCENT = 90;
 const DEFAULT_VALIDITY_DAYS = 30;
 
 const commonFields = {

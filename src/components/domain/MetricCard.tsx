@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing, useColors } from '../../theme';
-import { Badge, Card, Column, GradientCard, Row, Skeleton, Text } from '../ui';
+import { sizes, spacing, useColors } from '../../theme';
+import { Badge, Card, Column, GradientCard, Row, Skeleton, SkeletonRows, Text } from '../ui';
 
 const APPEARANCES = {
   plain: { Container: Card, text: 'text', muted: 'textMuted', divider: 'tint', badge: 'accent' },
@@ -82,18 +82,25 @@ const styles = StyleSheet.create({
   detail: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
 });
 
-const METRIC_CARD_HEIGHT = 161;
-const DETAIL_CARD_HEIGHT = 200;
-
 export function MetricCardSkeleton() {
-  return <Skeleton height={METRIC_CARD_HEIGHT} />;
+  return (
+    <Card>
+      <Skeleton height={spacing.lg} width="35%" />
+      <Skeleton height={sizes.touchTarget} width="55%" />
+      <Row justify="space-between">
+        <Skeleton height={sizes.touchTarget} width="28%" />
+        <Skeleton height={sizes.touchTarget} width="28%" />
+        <Skeleton height={sizes.touchTarget} width="28%" />
+      </Row>
+    </Card>
+  );
 }
 
 export function ReportSkeleton() {
   return (
     <>
       <MetricCardSkeleton />
-      <Skeleton height={DETAIL_CARD_HEIGHT} />
+      <SkeletonRows rowCount={3} />
     </>
   );
 }

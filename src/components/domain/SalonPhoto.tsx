@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
-import { type DimensionValue, StyleSheet } from 'react-native';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../../contexts/DependenciesContext';
-import { durations, radii, sizes } from '../../theme';
-import { getInitials } from '../../utils/text';
-import { Gradient, Text } from '../ui';
+import { createThemedStyles, durations, radii, sizes } from '../../theme';
+import { getInitial } from '../../utils/text';
+import { Text } from '../ui';
 
 interface SalonPhotoProps {
   salonName: string;
@@ -23,15 +23,16 @@ export function SalonPhoto({
   width = height,
   borderRadius = radii.input,
 }: SalonPhotoProps) {
+  const styles = useStyles();
   const { apiUrl } = useDependencies();
   return (
-    <Gradient aria-hidden style={[styles.tile, { width, height, borderRadius }]}>
+    <View aria-hidden style={[styles.tile, { width, height, borderRadius }]}>
       <Text
         variant={height > sizes.illustration ? 'amount' : 'section'}
-        color="onPrimary"
+        color="accent"
         allowFontScaling={false}
       >
-        {getInitials(salonName, 1)}
+        {getInitial(salonName)}
       </Text>
       {photoUrl ? (
         <Image
@@ -41,10 +42,15 @@ export function SalonPhoto({
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-    </Gradient>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-});
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.border,
+  },
+}));

@@ -21,7 +21,7 @@ export function SummaryRow({ label, value, variant = 'detail' }: SummaryRowProps
   return (
     <Row accessible wrap={variant === 'detail'} style={styles.row}>
       <Text {...textProps.label}>{label}</Text>
-      <Text align="right" style={styles.value} {...textProps.value}>
+      <Text selectable align="right" style={styles.value} {...textProps.value}>
         {value}
       </Text>
     </Row>

@@ -1,4 +1,10 @@
 import { useState } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup, Column, ErrorText, GroupHeading, TextField } from '../ui';
@@ -20,6 +26,7 @@ export function ReasonField({ label, presets, value, errorMessage, onChange }: R
     <Column gap="sm">
       <GroupHeading title={label} />
       <ChipGroup
+        wrap
         label={label}
         options={[
           ...presets.map((preset) => ({ value: preset, label: preset })),
@@ -43,5 +50,28 @@ export function ReasonField({ label, presets, value, errorMessage, onChange }: R
         errorMessage && <ErrorText message={errorMessage} />
       )}
     </Column>
+  );
+}
+
+interface FormReasonFieldProps<Input extends FieldValues, Output> {
+  control: Control<Input, unknown, Output>;
+  name: FieldPathByValue<Input, string>;
+  label: string;
+  presets: readonly string[];
+}
+
+export function FormReasonField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormReasonFieldProps<Input, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <ReasonField
+      {...props}
+      value={field.value}
+      errorMessage={fieldState.error?.message}
+      onChange={field.onChange}
+    />
   );
 }

@@ -2,13 +2,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SalonRecord } from '../../hooks/queries/salonRecords';
+import type { RecordKind, SalonRecord } from '../../hooks/queries/salonRecords';
 import { FormLoader } from '../forms/FormLoader';
 import { QueryContent } from '../states/QueryContent';
 import { Screen, StackHeader, StatusMessage } from '../ui';
 
 interface RecordLoaderProps<Item> {
   title: string;
+  kind: RecordKind;
   query: UseQueryResult<Item[]>;
   recordId: string;
   /** Renders the whole screen. */
@@ -18,6 +19,7 @@ interface RecordLoaderProps<Item> {
 /** Reloads the list `query` and renders the form of one of its records. */
 export function RecordLoader<Item extends SalonRecord>({
   title,
+  kind,
   query,
   recordId,
   children,
@@ -34,7 +36,7 @@ export function RecordLoader<Item extends SalonRecord>({
         {() => (
           <StatusMessage
             icon="help-outline"
-            title={t('salonSetup.records.missingTitle')}
+            title={t(`salonSetup.records.missingTitle.${kind}`)}
             message={t('salonSetup.records.missingMessage')}
           />
         )}

@@ -9,12 +9,43 @@ interface ChipGroupProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
+  /** Keeps every chip in view on several lines, instead of scrolling. */
+  wrap?: boolean;
   onChange: (value: Value) => void;
 }
 
 /** A single-choice row of chips. It scrolls to the screen's edges, through the gutter. */
-export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupProps<Value>) {
+export function ChipGroup<Value>({ label, options, value, wrap, onChange }: ChipGroupProps<Value>) {
   const styles = useStyles();
+  const chips = (
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      wrap={wrap}
+      gap="sm"
+      style={wrap ? styles.wrapped : styles.content}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.chip, isSelected && styles.selected]}>
+              <Text variant="label" color={isSelected ? 'onPrimary' : 'textMuted'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+  if (wrap) return chips;
   return (
     <ScrollView
       horizontal
@@ -22,26 +53,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
     >
-      <Row role="radiogroup" aria-label={label} gap="sm" style={styles.content}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.touchTarget}
-            >
-              <View style={[styles.chip, isSelected && styles.selected]}>
-                <Text variant="label" color={isSelected ? 'onPrimary' : 'textMuted'}>
-                  {option.label}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </Row>
+      {chips}
     </ScrollView>
   );
 }
@@ -54,7 +66,13 @@ const useStyles = createThemedStyles((colors) => ({
     marginVertical: -spacing.xs,
   },
   content: { paddingHorizontal: spacing.gutter },
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  wrapped: { rowGap: 0, marginVertical: -spacing.xs },
+  touchTarget: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+    justifyContent: 'center',
+  },
   chip: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { avatarTones, durations, radii, sizes, type Tone, tones, useColors } from '../../theme';
-import { getInitials } from '../../utils/text';
+import { getInitial } from '../../utils/text';
 
 interface CircleProps {
   tone?: Tone;
@@ -37,7 +37,7 @@ export function InitialsCircle({
         color={tones[tone].text}
         allowFontScaling={false}
       >
-        {getInitials(name)}
+        {getInitial(name)}
       </Text>
     </Circle>
   );

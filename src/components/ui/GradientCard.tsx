@@ -6,32 +6,27 @@ import { gradients, radii, spacing } from '../../theme';
 
 const WATERMARK_SIZE = 250;
 
-interface GradientProps extends ViewProps {
+interface GradientCardProps extends ViewProps {
   gradient?: keyof typeof gradients;
 }
 
-export function Gradient({ gradient = 'card', ...props }: GradientProps) {
+/** Only for the Plait card, the ticket and today's revenue. Its text is 'onPrimary'. */
+export function GradientCard({ gradient = 'card', style, children, ...props }: GradientCardProps) {
   return (
     <LinearGradient
       colors={gradients[gradient]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
+      style={[styles.card, style]}
       {...props}
-    />
-  );
-}
-
-/** The focal card of a screen. Its text uses the 'onPrimary' and 'onGradientMuted' colors. */
-export function GradientCard({ style, children, ...props }: GradientProps) {
-  return (
-    <Gradient style={[styles.card, style]} {...props}>
+    >
       <View style={styles.watermarkClip}>
         <View style={styles.watermark}>
           <BrandMark size={WATERMARK_SIZE} rightColor="onPrimary" />
         </View>
       </View>
       {children}
-    </Gradient>
+    </LinearGradient>
   );
 }
 

@@ -10,6 +10,8 @@ import { sizes, spacing, type Tone } from '../../theme';
 
 export interface ListRowProps {
   title: string;
+  /** Drawn after the title. */
+  badge?: ReactNode;
   subtitle?: string | null;
   subtitleLineCount?: number;
   /** Shorthand for a leading `IconCircle`. */
@@ -23,6 +25,7 @@ export interface ListRowProps {
 
 export function ListRow({
   title,
+  badge,
   subtitle,
   subtitleLineCount,
   icon,
@@ -36,9 +39,12 @@ export function ListRow({
       {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
       <Row grow wrap justify="flex-end" style={styles.content}>
         <Column style={styles.text}>
-          <Text variant="cardTitle" numberOfLines={3}>
-            {title}
-          </Text>
+          <Row wrap gap="sm" style={styles.title}>
+            <Text variant="cardTitle" numberOfLines={3}>
+              {title}
+            </Text>
+            {badge}
+          </Row>
           {subtitle ? (
             <Text variant="secondary" numberOfLines={subtitleLineCount}>
               {subtitle}
@@ -67,5 +73,6 @@ const styles = StyleSheet.create({
   content: { rowGap: spacing.xs },
   // A trailing element that needs more than the other half moves below the text.
   text: { flexBasis: '52%', flexGrow: 1 },
+  title: { rowGap: 0 },
   trailing: { maxWidth: '100%', alignItems: 'flex-end' },
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -36,6 +36,9 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const titleAlignment = isCentered ? 'center' : undefined;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight - viewportHeight) > 0;
 
   return (
     <SheetModal label={title} onClose={onClose}>
@@ -76,10 +79,16 @@ export function Sheet({
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.section}
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
             {children}
           </ScrollView>
-          {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
+          {footer && (
+            <View style={[styles.section, styles.footer, isOverflowing && styles.dividedFooter]}>
+              {footer}
+            </View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </SheetModal>
@@ -94,9 +103,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  header: { padding: spacing.md, paddingLeft: spacing.gutter, paddingBottom: spacing.sm },
+  header: { padding: spacing.md, paddingLeft: spacing.gutter },
   titles: { paddingTop: spacing.sm },
   centeredTitles: { marginLeft: sizes.touchTarget + spacing.xs },
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  footer: { paddingTop: spacing.sm },
+  footer: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.transparent },
+  dividedFooter: { borderTopColor: colors.border },
 }));

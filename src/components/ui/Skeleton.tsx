@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { DimensionValue } from 'react-native';
 import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
-import { RowGroup } from './Card';
+import { Card, RowGroup } from './Card';
 import { Column, Row } from './Layout';
 import { type ColorName, durations, radii, sizes, spacing, useColors } from '../../theme';
 
@@ -33,18 +33,30 @@ export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
   return (
     <RowGroup>
       {Array.from({ length: rowCount }, (_, index) => (
-        <Row key={index} style={{ paddingVertical: spacing.md }}>
-          <Skeleton
-            height={sizes.touchTarget}
-            width={sizes.touchTarget}
-            borderRadius={radii.full}
-          />
-          <Column grow gap="sm">
-            <Skeleton height={spacing.lg} width="65%" />
-            <Skeleton height={spacing.md} width="40%" />
-          </Column>
-        </Row>
+        <SkeletonRow key={index} />
       ))}
     </RowGroup>
+  );
+}
+
+/** The shape of separate cards that each have a row above a line of details. */
+export function SkeletonCards({ cardCount = 2 }: { cardCount?: number }) {
+  return Array.from({ length: cardCount }, (_, index) => (
+    <Card key={index} style={{ paddingTop: spacing.xs }}>
+      <SkeletonRow />
+      <Skeleton height={spacing.xl} width="55%" />
+    </Card>
+  ));
+}
+
+function SkeletonRow() {
+  return (
+    <Row style={{ paddingVertical: spacing.md }}>
+      <Skeleton height={sizes.touchTarget} width={sizes.touchTarget} borderRadius={radii.full} />
+      <Column grow gap="sm">
+        <Skeleton height={spacing.lg} width="65%" />
+        <Skeleton height={spacing.md} width="40%" />
+      </Column>
+    </Row>
   );
 }

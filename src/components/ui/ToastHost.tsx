@@ -23,7 +23,8 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + sizes.header}
+      // Over the header, so that the content which just changed stays visible.
+      topOffset={insets.top + spacing.xs}
       bottomOffset={insets.bottom + sizes.tabBar + spacing.md}
       swipeable={false}
     />

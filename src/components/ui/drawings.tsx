@@ -37,6 +37,14 @@ export const DRAWINGS = {
       <Circle cx={78} cy={74} r={1.5} />
     </>
   ),
+  lock: (
+    <>
+      <Path d="M74 68V52a26 26 0 0 1 52 0v16h-12V52a14 14 0 0 0-28 0v16Z" />
+      <Rect x={62} y={66} width={76} height={58} rx={12} fill={medium} />
+      <Rect x={52} y={83} width={96} height={24} rx={12} />
+      <Path d="M68 95h66" strokeWidth={7} strokeDasharray="0.1 12.7" />
+    </>
+  ),
   people: (
     <>
       <Path d="M100 114v-6a27 27 0 0 1 54 0v6Z" fill={medium} />

@@ -14,6 +14,7 @@ export * from './Illustration';
 export * from './Layout';
 export * from './ListRow';
 export * from './OptionRow';
+export * from './Paper';
 export * from './Screen';
 export * from './SearchField';
 export * from './Sheet';

@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { radii } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { formatMoney } from '../../utils/currency';
+import { Wordmark } from '../domain/Wordmark';
 import { Column, GradientCard, Row, Skeleton, Text } from '../ui';
-
-const SKELETON_HEIGHT = 132;
 
 interface BalanceCardProps {
   balanceCents: number;
   caption: string;
-  action?: ReactNode;
+  action: ReactNode;
 }
 
+/** The Plait card. */
 export function BalanceCard({ balanceCents, caption, action }: BalanceCardProps) {
   const { t } = useTranslation();
   return (
     <GradientCard>
+      <Wordmark />
       <Row wrap justify="space-between">
         <Column accessible>
           <Text variant="secondary" color="onGradientMuted">
@@ -36,5 +37,14 @@ export function BalanceCard({ balanceCents, caption, action }: BalanceCardProps)
 }
 
 export function BalanceCardSkeleton() {
-  return <Skeleton height={SKELETON_HEIGHT} borderRadius={radii.gradientCard} />;
+  return (
+    <GradientCard>
+      <Wordmark />
+      <Column gap="xs">
+        <Skeleton color="onGradientLine" height={spacing.lg} width="25%" />
+        <Skeleton color="onGradientLine" height={sizes.touchTarget} width="50%" />
+      </Column>
+      <Skeleton color="onGradientLine" height={spacing.lg} width="70%" />
+    </GradientCard>
+  );
 }

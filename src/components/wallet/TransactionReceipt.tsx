@@ -5,7 +5,7 @@ import type { TransactionStatus } from '../../api/generated';
 import { durations, sizes, spacing } from '../../theme';
 import { formatMoney } from '../../utils/currency';
 import { SummaryRow } from '../domain/SummaryRow';
-import { Column, IconCircle, type IconName, RowGroup, Text } from '../ui';
+import { Column, IconCircle, type IconName, Paper, Text } from '../ui';
 
 const STATUS_APPEARANCES = {
   succeeded: { tone: 'success', icon: 'checkmark' },
@@ -32,7 +32,7 @@ export function TransactionReceipt({
   details,
 }: TransactionReceiptProps) {
   return (
-    <RowGroup>
+    <Paper>
       <Column accessible align="center" gap="sm" style={styles.result}>
         {/* The key replays the animation when the result changes. */}
         <Animated.View key={icon} entering={ZoomIn.delay(durations.short).springify()}>
@@ -50,13 +50,15 @@ export function TransactionReceipt({
           </Text>
         </Column>
       </Column>
-      {details.map(
-        ({ label, value }) => value && <SummaryRow key={label} label={label} value={value} />,
-      )}
-    </RowGroup>
+      <Column>
+        {details.map(
+          ({ label, value }) => value && <SummaryRow key={label} label={label} value={value} />,
+        )}
+      </Column>
+    </Paper>
   );
 }
 
 const styles = StyleSheet.create({
-  result: { paddingVertical: spacing.xxl },
+  result: { paddingVertical: spacing.xl },
 });

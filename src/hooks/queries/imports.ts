@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useShareExport } from './exports';
 import { ApiError } from '../../api/ApiError';
 import type { ImportOptions, ImportResponse } from '../../api/generated';
+import { MAX_IMPORT_MEGABYTES } from '../../config/generatedLimits';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import { i18n } from '../../i18n';
@@ -12,7 +13,7 @@ import { useAction } from '../common/useAction';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { usePagedQuery } from '../common/usePagedQuery';
 
-const MAX_FILE_BYTES = 10 * 1024 * 1024;
+const MAX_FILE_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 const POLL_INTERVAL_MS = 500;
 const HISTORY_PAGE_SIZE = 3;
 const HISTORY_POLL_INTERVAL_MS = 10_000;
@@ -31,7 +32,10 @@ export function useImportFile() {
     const pickedFile = await documentPicker.pickDocument();
     if (!pickedFile) return;
     if ((pickedFile.sizeBytes ?? 0) > MAX_FILE_BYTES) {
-      throw new ApiError('import_file_too_large', i18n.t('imports.start.tooLarge'));
+      throw new ApiError(
+        'import_file_too_large',
+        i18n.t('imports.start.tooLarge', { megabytes: MAX_IMPORT_MEGABYTES }),
+      );
     }
     setFile(pickedFile);
   });

@@ -21,7 +21,7 @@ export const account = {
   },
   work: {
     joinOrCreate: 'Join or create a salon',
-    joinOrCreateDetail: 'Run a queue and accept the card',
+    joinOrCreateDetail: 'Run a queue and accept the Plait card',
     switchToSalon: 'Switch to salon view',
     switchToCustomer: 'Switch to customer view',
     switchToCustomerDetail: 'Your own card, tickets and coupons',

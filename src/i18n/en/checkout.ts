@@ -105,7 +105,7 @@ export const checkout = {
   redeem: {
     action: 'Redeem',
     title: 'Use 1 visit?',
-    message: '{{name}}’s card pays for {{serviceName}}. Anything else moves to a new bill.',
+    message: '{{name}}’s service card pays for {{serviceName}}. Anything else moves to a new bill.',
   },
   cancel: {
     action: 'Cancel bill',
@@ -123,8 +123,8 @@ export const checkout = {
     cash: 'Hand {{amount}} back to {{name}} in cash.',
     bank_card: 'Refund {{amount}} to {{name}}’s bank card on your own terminal.',
     counter: 'Hand {{amount}} back to {{name}} at the counter.',
-    closesCard_one: 'That covers the {{count}} unused visit, and the card is closed.',
-    closesCard_other: 'That covers the {{count}} unused visits, and the card is closed.',
+    closesCard_one: 'That covers the {{count}} unused visit, and the service card is closed.',
+    closesCard_other: 'That covers the {{count}} unused visits, and the service card is closed.',
     lines: 'What to refund',
     linesRequired: 'Choose at least one item to refund.',
     method: 'Refunded by',

@@ -12,6 +12,7 @@ export const common = {
   retry: 'Retry',
   otherReason: 'Other',
   reason: 'Reason',
+  why: 'Why',
   save: 'Save',
   clearSearch: 'Clear search',
   live: 'Live',
@@ -63,6 +64,7 @@ export const common = {
     email: 'Enter an email address like name@example.com.',
     emailCode: 'Enter the code from the email.',
     phone: 'Enter a phone number of 6 to 15 digits.',
+    reason: 'Choose a reason, or type your own.',
     amount: 'Enter an amount like 80 or 80.50.',
     amountTooLarge: 'Enter at most {{maximum}}.',
     ambiguousAmount:

@@ -7,7 +7,7 @@ export const imports = {
   start: {
     heading: 'Bring your clients with you',
     introduction: 'Use the client list from your old system, or a spreadsheet of your own.',
-    limits: 'CSV, Excel or ODS · 10 MB · 50,000 rows',
+    limits: 'CSV, Excel or ODS · {{megabytes}} MB · {{rowCount, number}} rows',
     guests: 'Each row becomes a guest',
     guestsDetail: 'With their name, phone number and note.',
     cards: 'Prepaid visits come too',
@@ -16,7 +16,7 @@ export const imports = {
     previewDetail: 'Nothing is saved until you confirm, and nobody is imported twice.',
     template: 'Get the template',
     choose: 'Choose a file',
-    tooLarge: 'This file is larger than 10 MB. Split it and import each part.',
+    tooLarge: 'This file is larger than {{megabytes}} MB. Split it and import each part.',
   },
   columns: {
     title: 'Check the columns',

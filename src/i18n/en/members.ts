@@ -68,7 +68,7 @@ export const members = {
   },
   link: {
     title: 'Link to their app',
-    summary: 'Scan their member code to move cards and history',
+    summary: 'Scan their member code to move service cards and history',
     instruction: 'Ask {{name}} to open Plait and show you their member code.',
     confirmTitle: 'Link to {{name}}’s app?',
     confirmMessage:
@@ -84,20 +84,20 @@ export const members = {
     message:
       'Their name, phone and note are erased. Their bills stay in your reports, without a name. This can’t be undone.',
     messageWithCards:
-      'Their imported cards are closed, with any visits left. Their name, phone and note are erased, and their bills stay without a name. This can’t be undone.',
+      'Their imported service cards are closed, with any visits left. Their name, phone and note are erased, and their bills stay without a name. This can’t be undone.',
     confirm: 'Delete guest',
     done: '{{name}} deleted',
   },
   importedCard: {
-    correct: 'Correct this imported card',
-    subtitle_one: 'An imported card, now with {{count}} visit left',
-    subtitle_other: 'An imported card, now with {{count}} visits left',
-    saved: 'Card saved',
-    close: 'Close the card',
-    closeTitle: 'Close this card?',
+    correct: 'Correct this service card',
+    subtitle_one: 'An imported service card, now with {{count}} visit left',
+    subtitle_other: 'An imported service card, now with {{count}} visits left',
+    saved: 'Service card saved',
+    close: 'Close the service card',
+    closeTitle: 'Close this service card?',
     closeMessage_one: 'Its last visit can no longer be used. This can’t be undone.',
     closeMessage_other: 'Its {{count}} visits can no longer be used. This can’t be undone.',
-    closed: 'Card closed',
+    closed: 'Service card closed',
   },
   merge: {
     title: 'Merge guests',

@@ -6,7 +6,6 @@ export const operator = {
     hint: 'As it appears on your bank statement.',
     required: 'Enter the bank’s reference.',
   },
-  reason: { label: 'Why', required: 'Choose or enter a reason.' },
   home: {
     waiting: 'Waiting for you',
     manage: 'Manage',

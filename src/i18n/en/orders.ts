@@ -41,8 +41,6 @@ export const orders = {
     counter: 'At the counter',
   },
   forVisitor: 'for {{name}}',
-  why: 'Why',
-  reasonRequired: 'Choose a reason, or type your own.',
   tip: {
     title: 'Tip',
     titleFor: 'Tip for {{name}}',
@@ -76,7 +74,7 @@ export const orders = {
     lineRefunded: 'refunded',
     includedTax: 'Includes {{percent}}% tax',
     taxNumber: 'Tax number',
-    usesLeft: 'Left on the card now',
+    usesLeft: 'Left on the service card',
     refund: 'Refund',
     pendingRefund:
       'A refund of {{amount}} is on its way to the Plait balance. It’s waiting for {{operatorName}}.',

@@ -17,7 +17,7 @@ export const pay = {
   submit: 'Pay {{amount}}',
   useCard: 'Use 1 visit',
   pinSubtitle: '{{amount}} to {{salonName}}',
-  pinSubtitleCard: '1 visit from your card at {{salonName}}',
+  pinSubtitleCard: '1 visit from your service card at {{salonName}}',
   insufficientBalance: 'Insufficient balance. Add {{amount}} or more to pay this bill.',
   noTopupHere:
     'Insufficient balance: you need {{amount}} more, and can’t top that up here. Pay {{counterAmount}} at the counter, or top up at another Plait salon.',

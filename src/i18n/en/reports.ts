@@ -169,8 +169,8 @@ export const reports = {
     total: 'Prepaid visits still to come',
     cards: 'Service cards',
     value: 'At member prices',
-    cardCount_one: '{{count}} card',
-    cardCount_other: '{{count}} cards',
+    cardCount_one: '{{count}} service card',
+    cardCount_other: '{{count}} service cards',
     visitCount_one: '{{count}} visit',
     visitCount_other: '{{count}} visits',
     note: 'Expired and refunded cards aren’t counted.',
@@ -196,7 +196,8 @@ export const reports = {
     title: 'Activity',
     summary: 'Who did what, and when',
     emptyTitle: 'Nothing recorded yet',
-    emptyMessage: 'Refunds, top-ups, issued cards, and price and staff changes are listed here.',
+    emptyMessage:
+      'Refunds, top-ups, issued service cards, and price and staff changes are listed here.',
     actions: {
       order_refunded: '{{actor}} refunded {{amount}} to {{subject}}: “{{detail}}”',
       partialRefund:
@@ -231,8 +232,8 @@ export const reports = {
       guest_linked: '{{actor}} linked the guest {{detail}} to {{subject}}’s app.',
       guest_deleted: '{{actor}} deleted a guest.',
       import_undone: '{{actor}} undid the import of {{detail}}.',
-      card_corrected: '{{actor}} corrected {{subject}}’s imported card: {{detail}}.',
-      card_closed: '{{actor}} closed {{subject}}’s imported card: {{detail}}.',
+      card_corrected: '{{actor}} corrected {{subject}}’s imported service card: {{detail}}.',
+      card_closed: '{{actor}} closed {{subject}}’s imported service card: {{detail}}.',
       application_submitted:
         '{{actor}} sent business details for approval, with the account ending in {{detail}}.',
       application_approved:

@@ -27,7 +27,12 @@ export const salonSetup = {
     deactivated: '{{name}} was deactivated',
     reactivate: 'Reactivate',
     reactivated: '{{name}} is active again',
-    missingTitle: 'This is no longer here',
+    missingTitle: {
+      branches: 'We couldn’t find that branch',
+      coupons: 'We couldn’t find that coupon',
+      services: 'We couldn’t find that service',
+      staff: 'We couldn’t find that team member',
+    },
     missingMessage: 'It may have been removed on another phone.',
   },
 } as const;

@@ -14,7 +14,7 @@ export const staff = {
     jobTitle: 'Job title',
     jobTitleRequired: 'Enter their job title, such as Stylist.',
     defaultJobTitle: 'Stylist',
-    cashierHint: 'Can also confirm top-ups, issue service cards and refund the day’s orders.',
+    cashierHint: 'Can also confirm top-ups, issue service cards and refund the day’s bills.',
     permissions: 'Permissions',
     branches: 'Works at',
     branchRequired: 'Choose at least one branch.',
@@ -43,7 +43,7 @@ export const staff = {
   removal: {
     action: 'Remove from team',
     message:
-      'They lose access to the salon at once and keep their own card. If they have served customers, their history stays and you can reactivate them.',
+      'They lose access to the salon at once and keep their Plait balance. If they have served customers, their history stays and you can reactivate them.',
     inactive: 'This person is deactivated and has no access to the salon.',
   },
 } as const;

@@ -15,7 +15,12 @@ export const wallet = {
     month: 'Month',
     allMonths: 'All months',
     type: 'Type',
-    types: { topup: 'Top-ups', payment: 'Payments', refund: 'Refunds', card_purchase: 'Cards' },
+    types: {
+      topup: 'Top-ups',
+      payment: 'Payments',
+      refund: 'Refunds',
+      card_purchase: 'Service cards',
+    },
     emptyTitle: 'Nothing here yet',
     emptyMessage: 'Top up your card, and every top-up, payment and refund will be listed here.',
     noResultsTitle: 'No results',

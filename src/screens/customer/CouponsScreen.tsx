@@ -4,7 +4,7 @@ import type { UserCouponResponse } from '../../api/generated';
 import { UserCouponItem } from '../../components/coupons/UserCouponItem';
 import { CollapsibleSection } from '../../components/domain/CollapsibleSection';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Screen, StatusMessage } from '../../components/ui';
+import { Screen, SkeletonCards, StatusMessage } from '../../components/ui';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useOwnCoupons } from '../../hooks/queries/coupons';
 
@@ -12,7 +12,7 @@ export function CouponsScreen() {
   const couponsQuery = useOwnCoupons();
   return (
     <Screen onRefresh={couponsQuery.refetch}>
-      <QueryContent query={couponsQuery}>
+      <QueryContent query={couponsQuery} skeleton={<SkeletonCards />}>
         {(userCoupons) => <CouponList userCoupons={userCoupons} />}
       </QueryContent>
     </Screen>

@@ -9,12 +9,18 @@ import { OrderPreview } from '../../components/orders/pay/OrderPreview';
 import { PayAction } from '../../components/orders/pay/PayAction';
 import { PaymentOptionRow } from '../../components/orders/pay/PaymentOptionRow';
 import { findSelectedOption } from '../../components/orders/pay/paymentOptions';
-import { PaperSkeleton } from '../../components/orders/receipt/Paper';
 import { TipField } from '../../components/orders/TipField';
 import { useTip } from '../../components/orders/useTip';
 import { QueryContent } from '../../components/states/QueryContent';
 import { QueryFallback } from '../../components/states/QueryStatus';
-import { Banner, Screen, SkeletonRows, StackHeader, Text } from '../../components/ui';
+import {
+  Banner,
+  PaperSkeleton,
+  Screen,
+  SkeletonRows,
+  StackHeader,
+  Text,
+} from '../../components/ui';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useOrder } from '../../hooks/queries/orders';
 import { usePaymentOptions } from '../../hooks/queries/payments';

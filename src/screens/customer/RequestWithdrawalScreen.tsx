@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { MetricCard } from '../../components/domain/MetricCard';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Banner, GroupHeading, ListRow, RowGroup, Screen, StackHeader } from '../../components/ui';
-import { BalanceCard } from '../../components/wallet/BalanceCard';
 import { PinGuard } from '../../components/wallet/pin/PinGuard';
 import { PinSheet } from '../../components/wallet/pin/PinSheet';
 import { useAmountConfirmation } from '../../components/wallet/useAmountConfirmation';
@@ -60,7 +60,11 @@ function WithdrawalForm({ balanceCents }: { balanceCents: number }) {
           message={t('wallet.refund.blocked', { time: formatDateTime(limitedUntil) })}
         />
       )}
-      <BalanceCard balanceCents={balanceCents} caption={t('wallet.refund.wholeBalance')} />
+      <MetricCard
+        label={t('wallet.balance')}
+        value={formatMoney(balanceCents)}
+        caption={t('wallet.refund.wholeBalance')}
+      />
       <RefundConsequences />
       {expectedAmountCents !== null && (
         <PinSheet

@@ -4,7 +4,7 @@ import type { ServiceCardResponse } from '../../api/generated';
 import { CollapsibleSection } from '../../components/domain/CollapsibleSection';
 import { ServiceCardItem } from '../../components/orders/serviceCards/ServiceCardItem';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Screen, StatusMessage } from '../../components/ui';
+import { Screen, SkeletonCards, StatusMessage } from '../../components/ui';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useMyServiceCards } from '../../hooks/queries/serviceCards';
 
@@ -12,7 +12,9 @@ export function ServiceCardsScreen() {
   const cardsQuery = useMyServiceCards();
   return (
     <Screen onRefresh={cardsQuery.refetch}>
-      <QueryContent query={cardsQuery}>{(cards) => <CardList cards={cards} />}</QueryContent>
+      <QueryContent query={cardsQuery} skeleton={<SkeletonCards />}>
+        {(cards) => <CardList cards={cards} />}
+      </QueryContent>
     </Screen>
   );
 }

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { SummaryResponse, TopupResponse } from '../../api/generated';
+import { MetricCard } from '../../components/domain/MetricCard';
 import { PolicyLinks } from '../../components/domain/OperatorLinks';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { FormSubmitButton } from '../../components/forms/SubmitButton';
 import { Banner, GroupHeading, Screen, StackHeader } from '../../components/ui';
 import { AmountPresets } from '../../components/wallet/AmountPresets';
-import { BalanceCard } from '../../components/wallet/BalanceCard';
 import { PendingTopupCard } from '../../components/wallet/PendingTopupCard';
 import { PinGuard } from '../../components/wallet/pin/PinGuard';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
@@ -58,8 +58,9 @@ function TopupForm({ summary, minimumCents }: { summary: SummaryResponse; minimu
       header={<StackHeader title={t('topups.title')} />}
       footer={<FormSubmitButton form={form} label={submitLabel} />}
     >
-      <BalanceCard
-        balanceCents={balanceCents}
+      <MetricCard
+        label={t('wallet.balance')}
+        value={formatMoney(balanceCents)}
         caption={
           amount
             ? t('topups.balanceAfter', { amount: formatMoney(balanceCents + amount * 100) })

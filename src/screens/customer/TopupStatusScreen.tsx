@@ -5,7 +5,7 @@ import type { TopupResponse } from '../../api/generated';
 import { ConfirmedActionButton } from '../../components/forms/ConfirmedActionButton';
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Button, Screen, StackHeader } from '../../components/ui';
+import { Button, PaperSkeleton, Screen, StackHeader } from '../../components/ui';
 import { TopupCode } from '../../components/wallet/TopupCode';
 import { TransactionReceipt } from '../../components/wallet/TransactionReceipt';
 import { useSuccessFeedback } from '../../hooks/device/useSuccessFeedback';
@@ -43,7 +43,7 @@ export function TopupStatusScreen({ navigation, route }: RootScreenProps<'TopupS
       footer={status && footers[status]}
       onRefresh={topupQuery.refetch}
     >
-      <QueryContent query={topupQuery}>
+      <QueryContent query={topupQuery} skeleton={<PaperSkeleton />}>
         {(topup) =>
           topup.code ? (
             <>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/states/QueryContent';
-import { Button, Screen, StackHeader } from '../../components/ui';
+import { Button, PaperSkeleton, Screen, StackHeader } from '../../components/ui';
 import { TransactionReceipt } from '../../components/wallet/TransactionReceipt';
 import { useProfile } from '../../hooks/queries/profile';
 import { useWithdrawal } from '../../hooks/queries/wallet';
@@ -20,7 +20,7 @@ export function WithdrawalStatusScreen({ navigation, route }: RootScreenProps<'W
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
       onRefresh={refundQuery.refetch}
     >
-      <QueryContent query={refundQuery}>
+      <QueryContent query={refundQuery} skeleton={<PaperSkeleton />}>
         {(refund) => (
           <TransactionReceipt
             status={refund.status}

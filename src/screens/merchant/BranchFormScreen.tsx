@@ -16,7 +16,7 @@ export function BranchFormScreen({ route }: RootScreenProps<'BranchForm'>) {
 
   if (!branchId) return <BranchForm defaultValues={buildNewBranchValues(query.data?.at(-1))} />;
   return (
-    <RecordLoader title={t('branches.edit')} query={query} recordId={branchId}>
+    <RecordLoader kind="branches" title={t('branches.edit')} query={query} recordId={branchId}>
       {(branch) => <BranchForm branch={branch} defaultValues={convertToBranchValues(branch)} />}
     </RecordLoader>
   );

@@ -5,19 +5,23 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { PhotoGrid } from '../../components/salon/branches/PhotoGrid';
 import { RecordLoader } from '../../components/salon/RecordLoader';
 import { Screen, StackHeader, StatusMessage, Text } from '../../components/ui';
+import { MAX_PHOTOS_PER_BRANCH } from '../../config/generatedLimits';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useAction } from '../../hooks/common/useAction';
 import { useAddBranchPhoto, useBranches } from '../../hooks/queries/branches';
 import { showSuccessToast } from '../../services/toasts';
 import type { RootScreenProps } from '../../types/navigation';
 
-const MAX_PHOTO_COUNT = 6;
-
 export function BranchPhotosScreen({ route }: RootScreenProps<'BranchPhotos'>) {
   const { t } = useTranslation();
   const query = useBranches();
   return (
-    <RecordLoader title={t('branches.photos.title')} query={query} recordId={route.params.branchId}>
+    <RecordLoader
+      kind="branches"
+      title={t('branches.photos.title')}
+      query={query}
+      recordId={route.params.branchId}
+    >
       {(branch) => <BranchPhotos branch={branch} />}
     </RecordLoader>
   );
@@ -40,7 +44,7 @@ function BranchPhotos({ branch }: { branch: BranchResponse }) {
     <Screen
       header={<StackHeader title={branch.name} />}
       footer={
-        photoCount < MAX_PHOTO_COUNT && (
+        photoCount < MAX_PHOTOS_PER_BRANCH && (
           <SubmitButton
             icon="add"
             label={t('branches.photos.add')}
@@ -54,14 +58,14 @@ function BranchPhotos({ branch }: { branch: BranchResponse }) {
         <>
           <PhotoGrid branch={branch} />
           <Text variant="secondary" align="center">
-            {t('branches.photos.count', { photoCount, maximum: MAX_PHOTO_COUNT })}
+            {t('branches.photos.count', { photoCount, maximum: MAX_PHOTOS_PER_BRANCH })}
           </Text>
         </>
       ) : (
         <StatusMessage
           illustration="salon"
           title={t('branches.photos.emptyTitle')}
-          message={t('branches.photos.emptyMessage', { maximum: MAX_PHOTO_COUNT })}
+          message={t('branches.photos.emptyMessage', { maximum: MAX_PHOTOS_PER_BRANCH })}
         />
       )}
     </Screen>

@@ -24,7 +24,12 @@ export function CouponFormScreen({ route }: RootScreenProps<'CouponForm'>) {
 
   if (!couponId) return <CouponForm />;
   return (
-    <RecordLoader title={t('coupons.form.edit')} query={couponsQuery} recordId={couponId}>
+    <RecordLoader
+      kind="coupons"
+      title={t('coupons.form.edit')}
+      query={couponsQuery}
+      recordId={couponId}
+    >
       {(coupon) => <CouponForm coupon={coupon} />}
     </RecordLoader>
   );

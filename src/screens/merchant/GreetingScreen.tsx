@@ -16,6 +16,7 @@ import {
   StackHeader,
   Text,
 } from '../../components/ui';
+import { MAX_CLIP_SECONDS } from '../../config/generatedLimits';
 import { useDeleteGreeting, useGreeting, useSaveGreeting } from '../../hooks/queries/greeting';
 import { useProfile } from '../../hooks/queries/profile';
 import { showSuccessToast } from '../../services/toasts';
@@ -43,7 +44,7 @@ export function GreetingScreen() {
               savedClip={clip && { title: t('queueConsole.greeting.saved'), clip }}
               emptyState={{
                 title: t('queueConsole.greeting.emptyTitle'),
-                subtitle: t('queueConsole.greeting.emptyDetail'),
+                subtitle: t('queueConsole.greeting.emptyDetail', { seconds: MAX_CLIP_SECONDS }),
               }}
             />
             <Banner icon="bulb-outline" message={t('queueConsole.greeting.example', { name })} />

@@ -9,13 +9,12 @@ import { OpenOrderActions } from '../../components/orders/checkout/OpenOrderActi
 import { RefundButton } from '../../components/orders/checkout/RefundButton';
 import { CustomerRow } from '../../components/orders/CustomerRow';
 import { OrderReceipt } from '../../components/orders/receipt/OrderReceipt';
-import { PaperSkeleton } from '../../components/orders/receipt/Paper';
 import { formatReceiptReference } from '../../components/orders/receipt/receiptContent';
 import { ShareReceiptButton } from '../../components/orders/receipt/ShareReceiptButton';
 import { SplitOrderLinks } from '../../components/orders/SplitOrderLinks';
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Banner, Row, Screen, StackHeader, Text } from '../../components/ui';
+import { Banner, PaperSkeleton, Row, Screen, StackHeader, Text } from '../../components/ui';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useOrderPermissions } from '../../hooks/queries/checkout';
 import { useOrder } from '../../hooks/queries/orders';

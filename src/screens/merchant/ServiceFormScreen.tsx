@@ -22,7 +22,7 @@ export function ServiceFormScreen({ route }: RootScreenProps<'ServiceForm'>) {
 
   if (!serviceId) return <ServiceForm />;
   return (
-    <RecordLoader title={t('services.edit')} query={query} recordId={serviceId}>
+    <RecordLoader kind="services" title={t('services.edit')} query={query} recordId={serviceId}>
       {(service) => <ServiceForm service={service} />}
     </RecordLoader>
   );

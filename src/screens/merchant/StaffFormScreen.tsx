@@ -22,7 +22,12 @@ export function StaffFormScreen({ route }: RootScreenProps<'StaffForm'>) {
   const { t } = useTranslation();
   const query = useSalonStaff({ includesInactive: true });
   return (
-    <RecordLoader title={t('staff.edit')} query={query} recordId={route.params.staffId}>
+    <RecordLoader
+      kind="staff"
+      title={t('staff.edit')}
+      query={query}
+      recordId={route.params.staffId}
+    >
       {(staff) => <StaffForm staff={staff} />}
     </RecordLoader>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ImportHistory } from './ImportHistory';
+import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '../../../config/generatedLimits';
 import { useShareImportTemplate } from '../../../hooks/queries/imports';
 import { SubmitButton } from '../../forms/SubmitButton';
 import { Badge, Button, Card, ListRow, RowGroup, Screen, StackHeader, Text } from '../../ui';
@@ -36,7 +37,12 @@ export function FileStep({ isPicking, onPickFile }: FileStepProps) {
           {t('imports.start.heading')}
         </Text>
         <Text color="textMuted">{t('imports.start.introduction')}</Text>
-        <Badge label={t('imports.start.limits')} />
+        <Badge
+          label={t('imports.start.limits', {
+            megabytes: MAX_IMPORT_MEGABYTES,
+            rowCount: MAX_IMPORT_ROW_COUNT,
+          })}
+        />
       </Card>
       <ImportHistory />
       <RowGroup>

@@ -4,7 +4,7 @@ import type { OperatorSalonResponse } from '../../../api/generated';
 import { useUpdateSalonTerms } from '../../../hooks/queries/operator';
 import { showSuccessToast } from '../../../services/toasts';
 import { ConfirmSheet } from '../../forms/ConfirmSheet';
-import { ConfirmWithReasonSheet } from '../ConfirmWithReasonSheet';
+import { ConfirmWithReasonSheet } from '../../forms/ConfirmWithReasonSheet';
 
 interface SalonSheetProps {
   salon: OperatorSalonResponse;

@@ -7,7 +7,7 @@ import { useApproveApplication, useDeclineApplication } from '../../../hooks/que
 import { showSuccessToast } from '../../../services/toasts';
 import { formatAmountInput } from '../../../utils/currency';
 import { ConfirmSheet } from '../../forms/ConfirmSheet';
-import { ConfirmWithReasonSheet } from '../ConfirmWithReasonSheet';
+import { ConfirmWithReasonSheet } from '../../forms/ConfirmWithReasonSheet';
 
 interface ReviewSheetProps {
   salon: OperatorSalonResponse;

@@ -9,9 +9,9 @@ import {
 import { formatMoney } from '../../../utils/currency';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import { ConfirmWithReasonSheet } from '../../forms/ConfirmWithReasonSheet';
 import { PagedList } from '../../states/PagedList';
 import { ListRow, StatusMessage } from '../../ui';
-import { ConfirmWithReasonSheet } from '../ConfirmWithReasonSheet';
 
 export function CompletedWithdrawalList({ header }: { header: ReactNode }) {
   const { t } = useTranslation();

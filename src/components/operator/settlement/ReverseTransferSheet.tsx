@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { SettlementLineResponse } from '../../../api/generated';
 import { useReverseTransfer } from '../../../hooks/queries/settlement';
 import { formatMoney } from '../../../utils/currency';
-import { ConfirmWithReasonSheet } from '../ConfirmWithReasonSheet';
+import { ConfirmWithReasonSheet } from '../../forms/ConfirmWithReasonSheet';
 
 interface ReverseTransferSheetProps {
   transfer: SettlementLineResponse;

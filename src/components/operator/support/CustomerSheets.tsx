@@ -7,12 +7,12 @@ import {
   useSetWalletFreeze,
   useSignOutCustomer,
 } from '../../../hooks/queries/support';
-import { i18n } from '../../../i18n';
 import { showSuccessToast } from '../../../services/toasts';
-import { createRequiredTextSchema, emailSchema } from '../../../utils/fieldSchemas';
+import { emailSchema, reasonSchema } from '../../../utils/fieldSchemas';
 import { ConfirmSheet } from '../../forms/ConfirmSheet';
+import { ConfirmWithReasonSheet } from '../../forms/ConfirmWithReasonSheet';
 import { FormTextField } from '../../forms/FormTextField';
-import { ConfirmWithReasonSheet } from '../ConfirmWithReasonSheet';
+import { FormReasonField } from '../../forms/ReasonField';
 
 interface CustomerSheetProps {
   userId: string;
@@ -63,10 +63,7 @@ export function SignOutSheet({ userId, onClose }: CustomerSheetProps) {
   );
 }
 
-const emailChangeSchema = z.object({
-  email: emailSchema,
-  reason: createRequiredTextSchema(i18n.t('operatorSupport.email.reasonRequired'), 200),
-});
+const emailChangeSchema = z.object({ email: emailSchema, reason: reasonSchema });
 
 export function ChangeEmailSheet({ userId, onClose }: CustomerSheetProps) {
   const { t } = useTranslation();
@@ -100,11 +97,11 @@ export function ChangeEmailSheet({ userId, onClose }: CustomerSheetProps) {
         autoComplete="off"
         autoCorrect={false}
       />
-      <FormTextField
+      <FormReasonField
         control={form.control}
         name="reason"
         label={t('operatorSupport.email.reason')}
-        hint={t('operatorSupport.email.reasonHint')}
+        presets={t('operatorSupport.email.reasons', { returnObjects: true })}
       />
     </ConfirmSheet>
   );

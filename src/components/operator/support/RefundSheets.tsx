@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { OrderResponse } from '../../../api/generated';
 import { useDeclineRefund, useOperatorRefund } from '../../../hooks/queries/support';
 import { formatMoney } from '../../../utils/currency';
-import { ConfirmWithReasonSheet } from '../ConfirmWithReasonSheet';
+import { ConfirmWithReasonSheet } from '../../forms/ConfirmWithReasonSheet';
 
 interface OperatorRefundSheetProps {
   order: OrderResponse;

@@ -9,13 +9,13 @@ import { useRefundOrder } from '../../../hooks/queries/payments';
 import { i18n } from '../../../i18n';
 import { showSuccessToast } from '../../../services/toasts';
 import { formatMoney } from '../../../utils/currency';
+import { reasonSchema } from '../../../utils/fieldSchemas';
 import { joinDetails } from '../../../utils/text';
 import { OptionGroup } from '../../domain/Options';
 import { ConfirmSheet } from '../../forms/ConfirmSheet';
-import { ReasonField } from '../../forms/ReasonField';
+import { FormReasonField } from '../../forms/ReasonField';
 import { Button, ChipGroup, ErrorText, GroupHeading, OptionRow } from '../../ui';
 import { formatOrderAmount } from '../orderLabels';
-import { reasonSchema } from '../reasonSchema';
 
 const REASON_PRESETS = ['unhappy', 'mistake', 'returned'] as const;
 
@@ -68,7 +68,6 @@ function RefundSheet({ order, onClose }: { order: OrderResponse; onClose: () => 
   });
   const lineIds = useController({ control: form.control, name: 'lineIds' });
   const method = useController({ control: form.control, name: 'method' }).field;
-  const reason = useController({ control: form.control, name: 'reason' });
   const { lineIds: selectedIds, expectedAmountCents } = selectRefundableLines(
     order,
     lineIds.field.value,
@@ -90,12 +89,11 @@ function RefundSheet({ order, onClose }: { order: OrderResponse; onClose: () => 
       onConfirm={form.submitForm}
       onClose={onClose}
     >
-      <ReasonField
+      <FormReasonField
+        control={form.control}
+        name="reason"
         label={t('checkout.refund.reason')}
         presets={REASON_PRESETS.map((preset) => t(`checkout.refund.reasons.${preset}`))}
-        value={reason.field.value}
-        errorMessage={reason.fieldState.error?.message}
-        onChange={reason.field.onChange}
       />
       {isMethodUnknown && (
         <>

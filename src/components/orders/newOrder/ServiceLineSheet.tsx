@@ -9,9 +9,9 @@ import { useSalonServices } from '../../../hooks/queries/services';
 import { i18n } from '../../../i18n';
 import { sizes, typography } from '../../../theme';
 import { formatOptionalMoney } from '../../../utils/currency';
+import { reasonSchema } from '../../../utils/fieldSchemas';
 import { ReasonField } from '../../forms/ReasonField';
 import { ChipGroup, Column, GroupHeading, Text, TextField } from '../../ui';
-import { reasonSchema } from '../reasonSchema';
 
 const RAISE_REASONS = Object.values<string>(
   i18n.t('checkout.line.raiseReasons', { returnObjects: true }),
@@ -89,7 +89,7 @@ export function ServiceLineSheet({
       </Column>
       {reason && (
         <ReasonField
-          label={t('orders.why')}
+          label={t('common.why')}
           presets={presets}
           value={reasonText}
           errorMessage={showsErrors ? reason.error?.issues[0]?.message : undefined}

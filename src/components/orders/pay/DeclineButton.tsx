@@ -39,7 +39,7 @@ function DeclineSheet({ order, onClose }: { order: OrderResponse; onClose: () =>
       onConfirm={() => declineOrder.mutate({ wasAbsent: selectedReason === 'absent' })}
       onClose={onClose}
     >
-      <OptionGroup title={t('orders.why')}>
+      <OptionGroup title={t('common.why')}>
         {DECLINE_REASONS.map((reason) => (
           <OptionRow
             key={reason}

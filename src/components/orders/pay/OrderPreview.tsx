@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { formatSourceName } from './paymentOptions';
 import type { OrderResponse, PaymentOption } from '../../../api/generated';
 import { formatMoney } from '../../../utils/currency';
-import { Paper, PaperRows, PaperSalonRow } from '../receipt/Paper';
+import { Paper } from '../../ui';
+import { PaperRows, PaperSalonRow } from '../receipt/PaperSections';
 import { listLineRows, type ReceiptRow } from '../receipt/receiptContent';
 import type { Tip } from '../useTip';
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Paper, PaperRows, PaperSalonRow } from './Paper';
+import { PaperRows, PaperSalonRow } from './PaperSections';
 import {
   formatPaymentCaption,
   listLineRows,
@@ -14,7 +14,7 @@ import { useSuccessFeedback } from '../../../hooks/device/useSuccessFeedback';
 import { useOperatorName } from '../../../hooks/queries/settings';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/currency';
-import { Badge, Banner, Column, IconCircle, Text } from '../../ui';
+import { Badge, Banner, Column, IconCircle, Paper, Text } from '../../ui';
 import {
   formatOrderAmount,
   formatOrderStatus,

@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { MAX_CLIP_SECONDS } from '../../../config/generatedLimits';
 import { useDependencies } from '../../../contexts/DependenciesContext';
 import type { LocalFile } from '../../../types/files';
 
-export const MAX_RECORDING_MS = 15_000;
+export const MAX_RECORDING_MS = MAX_CLIP_SECONDS * 1000;
 const TICK_INTERVAL_MS = 100;
 
 interface Recording {

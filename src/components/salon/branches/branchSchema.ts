@@ -2,7 +2,11 @@ import { getCalendars } from 'expo-localization';
 import { z } from 'zod';
 
 import type { BranchResponse } from '../../../api/generated';
-import { MAX_DURATION_MINUTES, MAX_WAITING_COUNT } from '../../../config/generatedLimits';
+import {
+  MAX_DURATION_MINUTES,
+  MAX_SHORT_TEXT_LENGTH,
+  MAX_WAITING_COUNT,
+} from '../../../config/generatedLimits';
 import { i18n } from '../../../i18n';
 import { removePastDates } from '../../../utils/closedDates';
 import { formatCoordinate, parseCoordinate } from '../../../utils/coordinates';
@@ -25,7 +29,10 @@ function createCoordinateSchema(axis: 'lat' | 'lng', limit: number) {
 export const branchSchema = z.object({
   name: createRequiredTextSchema(i18n.t('branches.form.nameRequired')),
   phone: optionalPhoneSchema,
-  address: createRequiredTextSchema(i18n.t('branches.location.addressRequired'), 200),
+  address: createRequiredTextSchema(
+    i18n.t('branches.location.addressRequired'),
+    MAX_SHORT_TEXT_LENGTH,
+  ),
   city: createRequiredTextSchema(i18n.t('branches.location.cityRequired')),
   lat: createCoordinateSchema('lat', 90),
   lng: createCoordinateSchema('lng', 180),

@@ -23,7 +23,7 @@ export function PinGuard({ title, children }: PinGuardProps) {
     <Screen header={<StackHeader title={title} />}>
       {summary.data ? (
         <StatusMessage
-          icon="lock-closed-outline"
+          illustration="lock"
           title={t('pin.requiredTitle')}
           message={t('pin.requiredMessage')}
           action={{ label: t('pin.set'), onPress: () => navigation.navigate('SetPin') }}

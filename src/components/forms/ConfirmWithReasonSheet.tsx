@@ -1,20 +1,19 @@
-import { useController } from 'react-hook-form';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { type Confirmation, ConfirmSheet } from './ConfirmSheet';
+import { FormReasonField } from './ReasonField';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
-import { i18n } from '../../i18n';
 import { showSuccessToast } from '../../services/toasts';
-import { createRequiredTextSchema } from '../../utils/fieldSchemas';
-import { type Confirmation, ConfirmSheet } from '../forms/ConfirmSheet';
-import { ReasonField } from '../forms/ReasonField';
-
-const reasonSchema = createRequiredTextSchema(i18n.t('operator.reason.required'), 200);
+import { reasonSchema } from '../../utils/fieldSchemas';
 
 interface ConfirmWithReasonSheetProps<Result> extends Confirmation {
   presets: readonly string[];
+  reasonLabel?: string;
   defaultReason?: string;
-  successMessage: string | ((result: Result) => string);
+  /** Omit it when `onConfirm` shows its own toast. */
+  successMessage?: string | ((result: Result) => string);
   onConfirm: (reason: string) => Promise<Result>;
   onClose: () => void;
 }
@@ -22,12 +21,14 @@ interface ConfirmWithReasonSheetProps<Result> extends Confirmation {
 /** A confirmation that requires a reason. It closes on success. */
 export function ConfirmWithReasonSheet<Result>({
   presets,
+  reasonLabel,
   defaultReason = '',
   successMessage,
   onConfirm,
   onClose,
+  children,
   ...confirmation
-}: ConfirmWithReasonSheetProps<Result>) {
+}: PropsWithChildren<ConfirmWithReasonSheetProps<Result>>) {
   const { t } = useTranslation();
   const form = useValidatedForm({
     schema: z.object({ reason: reasonSchema }),
@@ -35,12 +36,11 @@ export function ConfirmWithReasonSheet<Result>({
     onSubmit: async ({ reason }) => {
       const result = await onConfirm(reason);
       onClose();
-      showSuccessToast(
-        typeof successMessage === 'string' ? successMessage : successMessage(result),
-      );
+      const message =
+        typeof successMessage === 'function' ? successMessage(result) : successMessage;
+      if (message) showSuccessToast(message);
     },
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'reason' });
 
   return (
     <ConfirmSheet
@@ -50,13 +50,13 @@ export function ConfirmWithReasonSheet<Result>({
       onConfirm={form.submitForm}
       onClose={onClose}
     >
-      <ReasonField
-        label={t('operator.reason.label')}
+      <FormReasonField
+        control={form.control}
+        name="reason"
+        label={reasonLabel ?? t('common.why')}
         presets={presets}
-        value={field.value}
-        errorMessage={fieldState.error?.message}
-        onChange={field.onChange}
       />
+      {children}
     </ConfirmSheet>
   );
 }
