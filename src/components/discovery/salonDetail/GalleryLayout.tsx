@@ -37,7 +37,7 @@ export function GalleryLayout({
 
   return (
     <>
-      {!isCollapsed && <StatusBarContrast hasPhoto={photoUrls.length > 0} />}
+      {!isCollapsed && <StatusBarContrast />}
       <View style={[styles.header, { paddingTop: insets.top }]}>
         {isCollapsed && (
           <Animated.View
