@@ -16,9 +16,12 @@ from sqlalchemy import (
     make_url,
 )
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.compiler import compiles
+from sqlalchemy.sql.compiler import SQLCompiler
 
 from plait.database import Database, connect_database, migrate_database
 from plait.models import metadata
+from plait.services.imports.bulk_inserts import JsonRows
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/plait_dev"
 
@@ -104,6 +107,15 @@ def create_memory_database() -> Database:
     metadata.create_all(engine)
     _marker_table.create(engine)
     return Database(write_engine=engine, read_engine=engine, maintenance_engine=engine)
+
+
+@compiles(JsonRows, "sqlite")
+def _compile_json_rows(rows: JsonRows, compiler: SQLCompiler, **options: object) -> str:
+    columns = ", ".join(
+        f"json_extract(value, '$[{index}]') AS {name}"
+        for index, name in enumerate(rows.column_names)
+    )
+    return f"(SELECT {columns} FROM json_each({compiler.process(rows.clauses, **options)}))"
 
 
 def _execute_on_server(url: URL, statement_template: str) -> None:

@@ -16,6 +16,7 @@ _BLANK_CHARACTERS = "\u115f\u1160\u2800\u3164\uffa0"
 _INVISIBLE_CATEGORIES = ("Cc", "Cf", "Cs")
 # ASCII and precomposed Latin words, which are already normal. An import checks 100,000 cells.
 _PLAIN_LINE = re.compile(r"[!-~À-ɏ]+( [!-~À-ɏ]+)*")
+_SEARCH_WORD = re.compile(r"[a-z0-9]+")
 
 
 def normalize_text(text: str) -> str:
@@ -28,6 +29,8 @@ def normalize_text(text: str) -> str:
 
 
 def normalize_multiline_text(text: str) -> str:
+    if _PLAIN_LINE.fullmatch(text):
+        return text
     return "\n".join(map(normalize_text, text.splitlines())).strip()
 
 
@@ -41,18 +44,22 @@ def normalize_numeric_text(text: str) -> str:
 
 def split_search_words(text: str) -> list[str]:
     """Return the runs of letters and digits in `text`, in lowercase ASCII."""
-    return re.findall(r"[a-z0-9]+", anyascii(normalize_text(text)).lower())
+    return _SEARCH_WORD.findall(_transliterate_text(text))
 
 
 def build_search_key(text: str) -> str:
     """Return "boucle dor" for "Boucle d’Or". Keys are stored, so a change needs a migration."""
-    words = split_search_words(re.sub("['`]", "", anyascii(normalize_text(text))))
+    words = _SEARCH_WORD.findall(_transliterate_text(text).replace("'", "").replace("`", ""))
     return " ".join(words)[:MAX_SEARCH_KEY_LENGTH]
 
 
 def build_city_key(city: str) -> str:
     """Return the same key for "Villeneuve-d’Ascq" and "Villeneuve d Ascq"."""
     return build_search_key(city).replace(" ", "")
+
+
+def _transliterate_text(text: str) -> str:
+    return anyascii(normalize_text(text)).lower()
 
 
 def _is_storable(character: str) -> bool:
