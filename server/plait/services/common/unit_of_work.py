@@ -75,6 +75,10 @@ class UnitOfWork:
         self.session.flush()
         return row
 
+    def retain_row(self, row: Base) -> None:
+        """Let `get_row` return `row` without a statement. The session alone holds it weakly."""
+        self.session.info.setdefault("retained_rows", []).append(row)
+
     def retry_on_key_violation(self) -> None:
         """Retry this transaction if a later statement violates a unique or foreign key.
 

@@ -1,7 +1,6 @@
 """What must be finished before an account can be deleted."""
 
 from sqlalchemy import select
-from sqlalchemy.orm import aliased
 
 from plait.enums import OrderKind, OrderStatus, RefundStatus
 from plait.models.imports import MemberImport
@@ -13,6 +12,7 @@ from plait.models.wallets import Wallet
 from plait.schemas.account import DeletionBlocker, DeletionBlockerReason
 from plait.services.common.unit_of_work import UnitOfWork
 from plait.services.imports.imports import PROGRESS_TIMEOUT
+from plait.services.queue.state import SELECT_HOME_TICKETS
 from plait.services.reports.unused_visits import build_usable_card_filter
 from plait.services.wallet import pin_reset_limits
 
@@ -40,12 +40,12 @@ def _find_customer_blockers(
     work: UnitOfWork, wallet: Wallet, withdrawal_cents: int
 ) -> _RecordIdsByReason:
     user_id = wallet.user_id
-    own_ticket = aliased(QueueTicket)
-    is_held = (QueueTicket.id == own_ticket.id) | (QueueTicket.holder_ticket_id == own_ticket.id)
+    held_tickets = SELECT_HOME_TICKETS.subquery()
     tickets = (
         select(QueueTicket.id)
-        .join(own_ticket, is_held)
-        .where(own_ticket.user_id == user_id, QueueTicket.is_active_at(work.now))
+        .join(held_tickets, held_tickets.c.id == QueueTicket.id)
+        .where(QueueTicket.is_active_at(work.now))
+        .params(user_id=user_id, now=work.now)
     )
     orders = select(Order.id).where(Order.user_id == user_id, Order.status == OrderStatus.OPEN)
     record_ids = {

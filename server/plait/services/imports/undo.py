@@ -96,4 +96,6 @@ def _exclude_referenced_rows(
     for table in metadata.tables.values():
         for foreign_key in table.foreign_keys:
             if foreign_key.column.table is model.__table__ and table not in ignored_tables:
-                yield ~exists().where(foreign_key.parent == model.id)
+                # Without IS NOT NULL, MySQL reads the whole index of a column that is mostly null.
+                column = foreign_key.parent
+                yield ~exists().where(column == model.id, column.is_not(None))

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import contains_eager
 
 from plait.errors.queue import StylistNotAtBranchError, StylistOffShiftError
@@ -63,15 +63,21 @@ def start_shift(work: UnitOfWork, branch: Branch, staff_id: str) -> Staff:
 
 def start_pending_breaks(work: UnitOfWork, branch_id: str) -> None:
     """Call after each change that can leave a stylist without a called or serving ticket."""
-    has_ticket = exists().where(
-        QueueTicket.branch_id == branch_id,
-        QueueTicket.is_active_at(work.now),
-        QueueTicket.called_staff_id == StaffAssignment.staff_id,
-    )
-    for assignment in work.session.scalars(
-        select(StaffAssignment).where(StaffAssignment.branch_id == branch_id, ~has_ticket)
-    ):
-        if assignment.pending_break_min:
+    assignments = work.session.scalars(
+        select(StaffAssignment).where(
+            StaffAssignment.branch_id == branch_id, StaffAssignment.pending_break_min.is_not(None)
+        )
+    ).all()
+    if not assignments:
+        return
+    # As a NOT EXISTS of the first statement, MySQL can scan the tickets of every branch.
+    busy_staff_ids = work.session.scalars(
+        select(QueueTicket.called_staff_id).where(
+            QueueTicket.branch_id == branch_id, QueueTicket.is_active_at(work.now)
+        )
+    ).all()
+    for assignment in assignments:
+        if assignment.pending_break_min and assignment.staff_id not in busy_staff_ids:
             assignment.break_ends_at = work.now + timedelta(minutes=assignment.pending_break_min)
             assignment.pending_break_min = None
 

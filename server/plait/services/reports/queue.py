@@ -31,11 +31,12 @@ _SELECT_COUNTS = select(
 ).where(IS_TICKET_IN_SCOPE)
 
 # SQL has no portable form of timestamp subtraction or time zone conversion.
-_SELECT_TICKET_TIMES = (
-    select(Branch.time_zone, QueueTicket.joined_at, QueueTicket.called_at)
-    .join_from(QueueTicket, Branch)
-    .where(IS_TICKET_IN_SCOPE)
-)
+_SELECT_TICKET_TIMES = select(
+    # With a join, MySQL reads each branch's tickets of every day.
+    select(Branch.time_zone).where(Branch.id == QueueTicket.branch_id).scalar_subquery(),
+    QueueTicket.joined_at,
+    QueueTicket.called_at,
+).where(IS_TICKET_IN_SCOPE)
 
 
 @read_only

@@ -37,6 +37,7 @@ IS_OPEN_TOPUP = and_(
     Transaction.user_id == bindparam("user_id"),
     Transaction.posted_at > bindparam("expiry_cutoff"),
 )
+_SELECT_OPEN_TOPUPS = select(Transaction.amount_cents, Transaction.posted_at).where(IS_OPEN_TOPUP)
 
 
 def create_topup(
@@ -86,16 +87,15 @@ def _insert_pending_topup(work: UnitOfWork, topup_id: str, user_id: str, amount_
         work.retry_on_key_violation()
         topup.topup_code = generate_short_code()
         work.publish_after_commit(get_summary_channel(user_id))
-    work.insert_row(topup)
+    work.retain_row(work.insert_row(topup))
     return topup_id
 
 
 def _check_balance_limit(work: UnitOfWork, wallet: Wallet, amount_cents: int) -> None:
     """Count the open top-ups too, so that parallel charges cannot exceed the limit together."""
-    open_topups = work.session.scalars(
-        select(Transaction).where(IS_OPEN_TOPUP), build_open_topup_parameters(work, wallet.user_id)
-    ).all()
-    open_cents = sum(topup.amount_cents for topup in open_topups)
+    parameters = build_open_topup_parameters(work, wallet.user_id)
+    open_topups = work.session.execute(_SELECT_OPEN_TOPUPS, parameters).all()
+    open_cents = sum(topup_cents for topup_cents, _ in open_topups)
     remaining_cents = max(0, ledger.get_remaining_capacity(work, wallet) - open_cents)
     if amount_cents <= remaining_cents:
         return
@@ -110,7 +110,7 @@ def _check_balance_limit(work: UnitOfWork, wallet: Wallet, amount_cents: int) ->
     }
     if not open_topups:
         raise TopupAboveLimitError(**details)
-    time_left = max(topup.posted_at for topup in open_topups) + TOPUP_LIFETIME - work.now
+    time_left = max(posted_at for _, posted_at in open_topups) + TOPUP_LIFETIME - work.now
     details["minutes_left"] = math.ceil(time_left / timedelta(minutes=1))
     raise OpenTopupsAtLimitError(**details)
 
