@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../utils/text';
-import { Avatar, ListRow, type ListRowProps } from '../ui';
+import { Avatar, Badge, ListRow, type ListRowProps } from '../ui';
 
 interface CustomerRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
   customer: { userId: string; customerName: string; isGuest: boolean };
@@ -15,7 +14,8 @@ export function CustomerRow({ customer, detail, ...rowProps }: CustomerRowProps)
     <ListRow
       leading={<Avatar personId={customer.userId} name={customer.customerName} />}
       title={customer.customerName}
-      subtitle={joinDetails(customer.isGuest && t('members.guest'), detail)}
+      badge={customer.isGuest && <Badge tone="neutral" label={t('members.guest')} />}
+      subtitle={detail}
       {...rowProps}
     />
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -12,7 +13,7 @@ import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { tones } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { CATEGORY_ICONS } from '../domain/categoryIcons';
-import { Column, type IconName, ListRow, Text } from '../ui';
+import { Avatar, Column, type IconName, ListRow, Text } from '../ui';
 
 const STATUS_TONES = {
   open: 'warning',
@@ -26,17 +27,20 @@ interface OrderRowProps {
   title: string;
   /** Shown above the order's time. */
   detail: string;
+  /** Replaces the order's icon. */
+  leading?: ReactNode;
   onPress?: () => void;
 }
 
-export function OrderRow({ order, title, detail, onPress }: OrderRowProps) {
+export function OrderRow({ order, title, detail, leading, onPress }: OrderRowProps) {
   const { t } = useTranslation();
   const tone = STATUS_TONES[order.status];
   const subtitleLines = [detail, formatDateTime(order.paidAt ?? order.createdAt, order.timeZone)];
   if (isPartlyRefunded(order)) subtitleLines.push(formatPartialRefund(order));
   return (
     <ListRow
-      icon={getOrderIcon(order)}
+      icon={leading ? undefined : getOrderIcon(order)}
+      leading={leading}
       iconTone={tone}
       title={title}
       subtitle={subtitleLines.join('\n')}
@@ -76,6 +80,7 @@ export function SalonOrderRow({ order }: { order: OrderResponse }) {
   return (
     <OrderRow
       order={order}
+      leading={<Avatar personId={order.userId} name={order.customerName} />}
       title={order.customerName}
       detail={formatOrderContents(order)}
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}

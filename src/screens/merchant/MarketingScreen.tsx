@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CouponSummaryCard } from '../../components/coupons/CouponSummaryCard';
 import { PagedList } from '../../components/states/PagedList';
-import { Button, Screen, StackHeader, StatusMessage } from '../../components/ui';
+import { Button, Screen, SkeletonCards, StackHeader, StatusMessage } from '../../components/ui';
 import { useSalonCoupons } from '../../hooks/queries/coupons';
 import type { RootScreenProps } from '../../types/navigation';
 
@@ -22,6 +22,7 @@ export function MarketingScreen({ navigation }: RootScreenProps<'Marketing'>) {
     >
       <PagedList
         query={couponsQuery}
+        skeleton={<SkeletonCards />}
         getKey={(coupon) => coupon.id}
         renderItem={(coupon) => <CouponSummaryCard coupon={coupon} />}
         emptyState={

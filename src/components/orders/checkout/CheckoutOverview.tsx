@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatUnbilledTicket } from './ticketLabels';
 import { useCheckoutOverview } from './useCheckoutOverview';
@@ -31,12 +32,14 @@ export function CheckoutOverview({ branchId }: { branchId: string }) {
     <>
       <Row wrap gap="sm">
         <ToolbarButton
+          style={styles.shortcut}
           icon="scan-outline"
           label={t('checkout.scan.title')}
           onPress={() => navigation.navigate('ScanMember', { destination: 'NewOrder' })}
         />
         {isCashier && (
           <ToolbarButton
+            style={styles.shortcut}
             icon="cash-outline"
             label={t('checkout.counterTopup')}
             onPress={() => navigation.navigate('CounterTopup')}
@@ -46,11 +49,13 @@ export function CheckoutOverview({ branchId }: { branchId: string }) {
       {isCashier && (
         <Row wrap gap="sm">
           <ToolbarButton
+            style={styles.shortcut}
             icon="receipt-outline"
             label={t('reports.transactions.title')}
             onPress={() => navigation.navigate('Transactions')}
           />
           <ToolbarButton
+            style={styles.shortcut}
             icon="calculator-outline"
             label={t('reports.dayClose.title')}
             onPress={() => navigation.navigate('DayClose')}
@@ -117,3 +122,8 @@ function UnpaidOrdersPreview({ page }: { page: PageOrderResponse }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two equal columns, until a label needs a whole row.
+  shortcut: { minWidth: '48.5%' },
+});

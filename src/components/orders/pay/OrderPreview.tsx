@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatSourceName } from './paymentOptions';
 import type { OrderResponse, PaymentOption } from '../../../api/generated';
+import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/currency';
-import { Paper } from '../../ui';
+import { Badge, Paper, Row, Text } from '../../ui';
+import { formatOrderStatus } from '../orderLabels';
 import { PaperRows, PaperSalonRow } from '../receipt/PaperSections';
-import { listLineRows, type ReceiptRow } from '../receipt/receiptContent';
+import { listLineRows } from '../receipt/receiptContent';
 import type { Tip } from '../useTip';
 
 interface OrderPreviewProps {
@@ -33,17 +36,22 @@ export function OrderPreview({ order, option, tip }: OrderPreviewProps) {
       value: formatMoney(tip.cents),
     });
   }
-  const totalRow: ReceiptRow = {
-    variant: 'total',
-    label: t(option?.card ? 'pay.leftToPay' : 'orders.total'),
-    value: formatMoney((option ?? order).totalCents + tip.cents),
-  };
+  const total = formatMoney((option ?? order).totalCents + tip.cents);
+  const totalLabel = t(option?.card ? 'pay.leftToPay' : 'orders.total');
 
   return (
     <Paper>
+      <Row wrap justify="space-between" style={styles.amount}>
+        <Text variant="amount">{option?.card ? t('orders.visits', { count: 1 }) : total}</Text>
+        <Badge tone="warning" label={formatOrderStatus(order)} />
+      </Row>
       <PaperSalonRow order={order} />
       <PaperRows rows={rows} />
-      <PaperRows rows={[totalRow]} />
+      <PaperRows rows={[{ variant: 'total', label: totalLabel, value: total }]} />
     </Paper>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { paddingVertical: spacing.xs, rowGap: 0 },
+});
