@@ -2,6 +2,7 @@ import { fillField, openTab, pressButton, pressRow, selectOption } from './suppo
 import {
   callApi,
   createCustomer,
+  createOrder,
   createSalon,
   createService,
   createStylist,
@@ -12,6 +13,7 @@ import { createCoupon } from './support/discovery';
 import { expect, test } from './support/fixtures';
 import { createGuest } from './support/members';
 import { APPLICATION } from './support/operator';
+import { addVisitNote, VISIT_NOTE_LABEL } from './support/orders';
 
 function createTextEdit(name, text) {
   return {
@@ -133,6 +135,18 @@ const FORMS = {
     openForm: (page) => pressButton(page, 'Edit hair profile'),
     firstEdit: createTextEdit('Colouring notes (optional)', 'No ammonia'),
     secondEdit: createChoiceEdit('Short'),
+  },
+  'visit note': {
+    createAccount: () =>
+      createOwner(async (salon) =>
+        addVisitNote(salon, await createOrder(salon, await createCustomer())),
+      ),
+    openParent: async (page) => {
+      await openTab(page, 'Checkout');
+      await pressButton(page, /Inès Morel.*Unpaid/);
+    },
+    openForm: (page) => pressRow(page, 'Camille’s note'),
+    firstEdit: createTextEdit(VISIT_NOTE_LABEL, 'Roots 7N'),
   },
   ticket: {
     createAccount: () =>

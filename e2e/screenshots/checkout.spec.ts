@@ -183,7 +183,7 @@ test('a salon with no bills', async ({ openApp }) => {
   await pressButton(page, 'Transactions');
   await captureAfterText(page, 'No recent transactions', 'checkout/transactions-empty');
 
-  await pressButton(page, 'Go to Checkout');
+  await pressButton(page, 'Open Checkout');
   await captureAfterText(page, 'No members yet', 'checkout/tab-empty');
   await page.context().setOffline(true);
   await captureAfterText(page, /Last updated/, 'checkout/tab-offline');

@@ -93,6 +93,20 @@ test('a payment that fails or is offline', async ({ openApp }) => {
   await captureScreen(page, 'payments/pay-offline');
 });
 
+test('a locked payment password', async ({ openApp }) => {
+  const customer = await createCustomer({ balanceCents: 10000 });
+  await createOrder(await createSalon(), customer);
+  const page = await openPayScreen(openApp, customer);
+  await pressButton(page, 'Pay €60.00');
+  for (const message of [/4 attempts/, /3 attempts/, /2 attempts/, /1 attempt/, /Locked for/]) {
+    await enterPin(page, '135791');
+    await findText(page, message).waitFor();
+  }
+
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'payments/pay-locked');
+});
+
 test('no orders or service cards', async ({ openApp }) => {
   const page = await openApp(await createCustomer());
   await openTab(page, 'Member');

@@ -2,6 +2,9 @@ import { enterPin, fillField, pressButton } from './actions';
 import { callApi, createService, joinQueue, PIN } from './api';
 import { callTicket, sendTicketAction } from './queue';
 
+export const FORMULA = 'Roots 6N 30 g, 20 vol, 35 min.';
+export const VISIT_NOTE_LABEL = 'Formula, timing, patch test';
+
 export function createCareService(salon) {
   return createService(salon, {
     category: 'care',
@@ -44,6 +47,11 @@ export async function completeVisit(salon, customer, stylist = salon.owner) {
   const ticket = await joinQueue(salon, customer);
   await callTicket(salon, ticket, stylist);
   await sendTicketAction(salon, ticket, 'complete');
+}
+
+export function addVisitNote(salon, order, text = FORMULA) {
+  const { userId, staffId } = order;
+  return callApi(salon.owner, `POST /orders/${order.id}/visit-notes`, { userId, staffId, text });
 }
 
 export function issueCard(salon, userId, fields = {}) {

@@ -49,5 +49,6 @@ def create_dev_context(database: Database) -> DevContext:
         event_broker=InProcessEventBroker(),
         rate_limiter=UnlimitedRateLimiter(),
         push_executor=ThreadPoolExecutor(),
+        campaign_executor=ThreadPoolExecutor(),
         background_executor=ThreadPoolExecutor(),
     )

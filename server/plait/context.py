@@ -41,12 +41,15 @@ class AppContext:
     rate_limiter: RateLimiter
     # Separate from `background_executor`, so that a hanging push service delays no other task.
     push_executor: Executor
+    # Separate from `push_executor`, so that a campaign delays no queue call.
+    campaign_executor: Executor
     background_executor: Executor
     socket_timings: SocketTimings = field(default_factory=SocketTimings, kw_only=True)
     public_cache: PublicCache = field(default_factory=PublicCache, kw_only=True)
 
     def finish_background_tasks(self) -> None:
         """Wait for the tasks that outlive their request. Call it once, at shutdown."""
+        self.campaign_executor.shutdown(wait=False, cancel_futures=True)
         self.background_executor.shutdown()
         self.push_executor.shutdown()
         self.mailer.close()

@@ -39,6 +39,8 @@ class PushMessage:
     title: str
     body: str
     data: Mapping[str, str]
+    # A campaign's message is silent, and may arrive late.
+    is_campaign: bool = False
 
 
 @dataclass(frozen=True)

@@ -42,6 +42,7 @@ def create_production_context(settings: ProductionSettings) -> AppContext:
         event_broker=RedisEventBroker(redis_url) if redis_url else InProcessEventBroker(),
         rate_limiter=WindowRateLimiter(redis_url),
         push_executor=BoundedExecutor("push", thread_count=6),
+        campaign_executor=BoundedExecutor("campaign", thread_count=1),
         background_executor=BoundedExecutor("background", thread_count=4),
     )
 

@@ -56,6 +56,7 @@ def context(database, clock, file_decoder, tmp_path):
         file_store=DiskFileStore(tmp_path / "uploads"),
         file_decoder=file_decoder,
         push_executor=InlineExecutor(),
+        campaign_executor=InlineExecutor(),
         background_executor=InlineExecutor(),
     )
 

@@ -4,10 +4,8 @@ import { Platform } from 'react-native';
 import { createPermission } from './permissions';
 import { i18n } from '../i18n';
 import type { PushNotifications } from '../types/device';
-import { applyTimeout, ignoreError } from '../utils/promises';
+import { applyTimeout } from '../utils/promises';
 
-// The server sends this value as `channelId`.
-const CHANNEL_ID = 'visits';
 // `getExpoPushTokenAsync` has no timeout of its own and can hang.
 const TOKEN_TIMEOUT_MS = 10_000;
 
@@ -27,7 +25,7 @@ export function createPushNotifications(): PushNotifications {
   return {
     ...createPermission(Notifications.getPermissionsAsync, async () => {
       // Android 13 shows the prompt only once a channel exists.
-      await createChannel();
+      await createChannels();
       return Notifications.requestPermissionsAsync();
     }),
 
@@ -59,16 +57,23 @@ export function createPushNotifications(): PushNotifications {
   };
 }
 
-async function createChannel(): Promise<void> {
+/** The server sends these ids as `channelId`. */
+async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: i18n.t('account.notifications.channelName'),
-    importance: Notifications.AndroidImportance.HIGH,
-    enableVibrate: true,
-  }).catch(ignoreError);
+  await Promise.allSettled([
+    Notifications.setNotificationChannelAsync('visits', {
+      name: i18n.t('account.notifications.channelName'),
+      importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
+    }),
+    Notifications.setNotificationChannelAsync('campaigns', {
+      name: i18n.t('account.notifications.campaigns'),
+      importance: Notifications.AndroidImportance.LOW,
+    }),
+  ]);
 }
 
 async function fetchToken(): Promise<string> {
-  await createChannel();
+  await createChannels();
   return (await Notifications.getExpoPushTokenAsync()).data;
 }

@@ -10,14 +10,14 @@ import type { Unsubscribe } from '../types/device';
 const RESOURCE_QUERIES: Record<Resource, string[]> = {
   profile: ['profile'],
   wallet: ['wallet', 'topup', 'paymentOptions'],
-  orders: ['myOrders'],
+  orders: ['myOrders', 'orderVisitNotes'],
   service_cards: ['myServiceCards', 'paymentOptions'],
   coupons: ['ownCoupons', 'paymentOptions'],
   salon: ['profile'],
   branches: ['branches', 'calendar'],
   services: ['salonServices'],
   staff: ['salonStaff', 'sentInvitations', 'branches'],
-  salon_orders: ['salonOrders', 'checkoutOverview'],
+  salon_orders: ['salonOrders', 'checkoutOverview', 'orderVisitNotes'],
 };
 
 /** No write is sent from these queries' screens, so each reloads when it is shown again. */

@@ -41,7 +41,7 @@ it('shows a foreground notification as a banner with sound', async () => {
   });
 });
 
-it('creates the channel before the prompt, on Android only', async () => {
+it('creates the channels before the prompt, on Android only', async () => {
   Notifications.getPermissionsAsync.mockResolvedValueOnce(REQUESTABLE);
   let channelIds;
   Notifications.requestPermissionsAsync.mockImplementationOnce(async () => {
@@ -51,7 +51,7 @@ it('creates the channel before the prompt, on Android only', async () => {
 
   await createPushNotifications().requestPermission();
 
-  expect(channelIds).toEqual(Platform.OS === 'android' ? ['visits'] : []);
+  expect(channelIds).toEqual(Platform.OS === 'android' ? ['visits', 'campaigns'] : []);
 });
 
 it('returns the Expo token', async () => {

@@ -6,6 +6,7 @@ export const customerUser = {
   role: 'customer',
   isOperator: false,
   notificationsEnabled: true,
+  campaignNotificationsEnabled: false,
   employment: null,
   createdAt: '2027-01-01T10:00:00Z',
 };

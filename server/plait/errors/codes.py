@@ -172,6 +172,8 @@ class ErrorCode(StrEnum):
     UNKNOWN_STAFF_PRICE = auto()
     UNREADABLE_FILE = auto()
     UNSUPPORTED_PHOTO = auto()
+    VISIT_NOTE_EXISTS = auto()
+    VISIT_NOTES_CLOSED = auto()
     VOICE_CLIP_TOO_LONG = auto()
     WALLET_FROZEN = auto()
     WITHDRAWAL_CONTACT_ERASED = auto()

@@ -163,3 +163,13 @@ class DailyOrderLimitError(RefusalError):
 class OrdersBlockedError(RefusalError):
     code = ErrorCode.ORDERS_BLOCKED
     message = "This customer said they weren’t here. Scan their member code to bill them."
+
+
+class VisitNoteExistsError(RefusalError):
+    code = ErrorCode.VISIT_NOTE_EXISTS
+    message = "This visit already has a note. Add your text to that one."
+
+
+class VisitNotesClosedError(RefusalError):
+    code = ErrorCode.VISIT_NOTES_CLOSED
+    message = "This person’s visit note can no longer be written on this bill."

@@ -23,6 +23,7 @@ class RecordType(StrEnum):
     TICKET = auto()
     TOPUP = auto()
     TRANSFER = auto()
+    VISIT_NOTE = auto()
     VOICE_CLIP = auto()
     WITHDRAWAL = auto()
 
@@ -52,6 +53,7 @@ RECORD_TYPES_BY_PATH_PARAMETER = {
     "import_id": RecordType.IMPORT,
     "invitation_id": RecordType.INVITATION,
     "member_id": RecordType.MEMBER,
+    "note_id": RecordType.VISIT_NOTE,
     "order_id": RecordType.ORDER,
     "photo_key": RecordType.PHOTO,
     "queue_code": RecordType.BRANCH,

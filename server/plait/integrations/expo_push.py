@@ -15,8 +15,11 @@ REQUEST_TIMEOUT_SECONDS = 10
 RETRY_DELAYS_SECONDS = (1, 2, 4)
 MAX_MESSAGES_PER_REQUEST = 100
 MAX_RECEIPTS_PER_REQUEST = 300
-# The app creates the Android channel with this id.
-MESSAGE_OPTIONS = {"priority": "high", "ttl": 600, "sound": "default", "channelId": "visits"}
+# Expo accepts 600 messages a second from a project. The rest stays free for queue calls.
+MAX_CAMPAIGN_MESSAGES_PER_SECOND = 100
+# The app creates the Android channels with these ids.
+VISIT_OPTIONS = {"priority": "high", "ttl": 600, "sound": "default", "channelId": "visits"}
+CAMPAIGN_OPTIONS = {"priority": "normal", "ttl": 86_400, "channelId": "campaigns"}
 
 TRANSIENT_ERROR_CODES = {"TOO_MANY_REQUESTS", "UNAVAILABLE", "NETWORK_ERROR"}
 # Halving the batch resolves these: it is too large, or mixes the tokens of several projects.
@@ -71,8 +74,12 @@ class ExpoPushSender:
         self._sleep = sleep
 
     def send_messages(self, messages: Sequence[PushMessage]) -> list[PushResult]:
-        batches = _split_batches(messages, MAX_MESSAGES_PER_REQUEST)
-        return [result for batch in batches for result in self._send_batch(batch)]
+        results = []
+        for batch in _split_batches(messages, MAX_MESSAGES_PER_REQUEST):
+            results += self._send_batch(batch)
+            if campaign_count := sum(message.is_campaign for message in batch):
+                self._sleep(campaign_count / MAX_CAMPAIGN_MESSAGES_PER_SECOND)
+        return results
 
     def fetch_receipts(self, receipt_ids: Sequence[str]) -> list[PushResult]:
         batches = _split_batches(receipt_ids, MAX_RECEIPTS_PER_REQUEST)
@@ -134,7 +141,8 @@ def _split_batches(items: Sequence[ItemT], batch_size: int) -> Iterator[Sequence
 
 def _serialize_message(message: PushMessage) -> dict[str, object]:
     content = {"title": message.title, "body": message.body, "data": dict(message.data)}
-    return {"to": message.token, **content, **MESSAGE_OPTIONS}
+    options = CAMPAIGN_OPTIONS if message.is_campaign else VISIT_OPTIONS
+    return {"to": message.token, **content, **options}
 
 
 def _build_result(receipt_id: str | None, outcome: _Outcome) -> PushResult:

@@ -17,6 +17,7 @@ from plait.models import (
     settlement,
     staff,
     users,
+    visit_notes,
     voice,
     wallets,
 )
@@ -42,6 +43,7 @@ __all__ = [
     "settlement",
     "staff",
     "users",
+    "visit_notes",
     "voice",
     "wallets",
 ]

@@ -20,6 +20,7 @@ class User(Base):
     is_guest: Mapped[bool] = mapped_column(default=False)
     is_operator: Mapped[bool] = mapped_column(default=False, index=True)
     notifications_enabled: Mapped[bool] = mapped_column(default=True)
+    campaign_notifications_enabled: Mapped[bool] = mapped_column(default=False, server_default="0")
     created_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
 

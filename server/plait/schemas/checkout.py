@@ -6,6 +6,7 @@ from pydantic import Field, model_validator
 from plait.enums import ServiceCategory, TicketStatus
 from plait.schemas.base import ApiModel
 from plait.schemas.fields import EntityId, Name, PriceCents, ShortText
+from plait.schemas.hair_profiles import VisitNoteRequest, VisitNoteResponse
 from plait.schemas.payments import (
     MAX_ORDER_LINES,
     CounterPayment,
@@ -60,6 +61,7 @@ class CreateOrderRequest(QuoteOrderRequest):
 
     service_card_id: EntityId | None = None
     user_coupon_id: EntityId | None = None
+    visit_notes: list[VisitNoteRequest] = Field(default=[], max_length=MAX_ORDER_LINES)
     counter_payment: CounterPayment | None = None
     expected_amount_cents: ExpectedAmountCents | None = None
 
@@ -135,6 +137,7 @@ class OrderDraftResponse(ApiModel):
     can_take_payment: bool
     tickets: list[DraftTicket]
     lines: list[DraftLine]
+    visit_notes: list[VisitNoteResponse]
 
 
 class SoldProductResponse(ApiModel):

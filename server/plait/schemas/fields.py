@@ -63,6 +63,7 @@ EntityId = Annotated[str, StringConstraints(min_length=1, max_length=36)]
 Name = Annotated[str, StringConstraints(min_length=1, max_length=80), _SINGLE_LINE]
 ShortText = Annotated[str, StringConstraints(min_length=1, max_length=200), _SINGLE_LINE]
 LongText = Annotated[str, StringConstraints(max_length=500), _MULTILINE]
+RequiredLongText = Annotated[str, StringConstraints(min_length=1, max_length=500), _MULTILINE]
 SearchText = Annotated[str, StringConstraints(max_length=80), _SINGLE_LINE]
 EmailAddress = Annotated[
     EmailStr,

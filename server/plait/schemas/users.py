@@ -40,6 +40,7 @@ class UserResponse(ApiModel):
     role: UserRole
     is_operator: bool
     notifications_enabled: bool
+    campaign_notifications_enabled: bool
     employment: EmploymentResponse | None
     created_at: datetime
 
@@ -50,3 +51,4 @@ class UpdateProfileRequest(ApiModel):
     display_name: Name | None = None
     phone: PhoneNumber | None = None
     notifications_enabled: bool | None = None
+    campaign_notifications_enabled: bool | None = None

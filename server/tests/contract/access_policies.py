@@ -41,7 +41,7 @@ POLICIES = (
         send_email_change_code change_own_email
         preview_account_deletion delete_account get_hair_profile save_hair_profile
         get_idempotency_key_status
-        update_hair_profile
+        update_hair_profile list_own_visit_notes
         delete_hair_profile list_received_invitations issue_member_code list_time_zones
         list_companions list_visited_salons
         create_salon claim_coupon list_own_coupons list_my_orders list_my_service_cards
@@ -63,13 +63,13 @@ POLICIES = (
         "customer",
         (),
         """
-        postpone_ticket dismiss_ticket_outcome
+        postpone_ticket dismiss_ticket_outcome set_visit_note_sharing delete_own_visit_note
         set_hair_profile_sharing accept_invitation cancel_ticket decline_order
         list_payment_options pay_order get_topup cancel_topup get_withdrawal
         """,
     ),
     # That customer, or the branch's staff.
-    AccessPolicy("customer", ("stylist",), "get_ticket get_order"),
+    AccessPolicy("customer", ("stylist",), "get_ticket get_order get_order_visit_notes"),
     # That customer, or the staff of the salon that recorded the clip.
     AccessPolicy("customer", ("stylist", "other_branch_staff"), "get_voice_clip"),
     # The salon's staff.
@@ -77,7 +77,7 @@ POLICIES = (
         "stylist",
         ("other_branch_staff",),
         """
-        get_calendar get_own_metrics
+        get_calendar get_own_metrics list_member_visit_notes
         list_branches list_services list_staff search_members add_member get_member
         update_member_note create_guest replace_guest update_guest merge_guests link_guest
         get_member_hair_profile list_salon_orders get_default_card_price list_sold_products
@@ -89,7 +89,7 @@ POLICIES = (
         (),
         """
         seat_ticket update_ticket requeue_ticket start_break end_break list_finished_tickets
-        clear_queue
+        clear_queue add_visit_note update_visit_note remove_visit_note
         get_queue add_walk_in set_queue_pause set_shift call_ticket call_ticket_again
         serve_ticket complete_ticket mark_no_show remove_ticket list_unbilled_tickets
         quote_order create_order cancel_order record_counter_payment redeem_guest_card

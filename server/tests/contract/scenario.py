@@ -4,6 +4,7 @@ from pydantic.alias_generators import to_camel
 
 from plait.enums import ApplicationStatus
 from plait.models.salons import Branch
+from plait.models.visit_notes import VisitNote
 from plait.models.wallets import Transaction
 from plait.services.accounts import auth
 from plait.services.wallet import withdrawals
@@ -45,6 +46,7 @@ FIELD_VALUES = {
     "salonName": "Lune",
     "scalp": "dry",
     "shortCode": "ABCD2345",
+    "text": "Roots 6N",
     "title": "Title",
     "toDate": "2027-01-31",
     "token": "ExponentPushToken[scenario]",
@@ -129,6 +131,8 @@ class Scenario:
         )
         self.send_operation("call_ticket", self.owner)
         self.send_operation("save_hair_profile", self.customer)
+        self.send_operation("add_visit_note", self.owner)
+        self._add_values(note_id=self._factory.list_rows(VisitNote)[-1].id)
 
     def _create_operator_records(self):
         api, factory, operator = self._api, self._factory, self.operator

@@ -6,6 +6,7 @@ from tests.support.orders import pay_order
 from tests.support.queue import QueueDriver
 from tests.support.salons import invite_staff
 from tests.support.statements import count_statements
+from tests.support.visit_notes import build_note
 from tests.support.wallet import request_withdrawal
 
 
@@ -26,6 +27,8 @@ def add_rows(api, factory, scenario):
             factory.create_service_card(salon, customer, service_id=service.id)
             order = factory.create_order(salon, customer, services=[service], branch_id=branch.id)
             pay_order(api, customer, order.id).raise_for_status()
+            note = build_note(salon, customer.id) | {"staffId": stylist.staff_id}
+            api.post(salon.owner, f"/orders/{order.id}/visit-notes", note).raise_for_status()
         request_withdrawal(api, member).raise_for_status()
 
 

@@ -14,9 +14,10 @@ def expo():
     return MockExpoServer()
 
 
-def send_messages(expo, count=1, access_token=None):
+def send_messages(expo, count=1, access_token=None, **fields):
     messages = [
-        PushMessage(str(index), "Title", "Body", {"ticketId": "1"}) for index in range(count)
+        PushMessage(str(index), "Title", "Body", {"ticketId": "1"}, **fields)
+        for index in range(count)
     ]
     return expo.create_sender(access_token).send_messages(messages)
 
@@ -31,6 +32,20 @@ def test_single_message_is_sent_as_an_array_with_urgent_options(expo):
     content = {"to": "0", "title": "Title", "body": "Body", "data": {"ticketId": "1"}}
     options = {"priority": "high", "ttl": 600, "sound": "default", "channelId": "visits"}
     assert expo.list_bodies("send") == [[content | options]]
+
+
+def test_campaign_message_is_silent_and_has_its_own_channel(expo):
+    send_messages(expo, is_campaign=True)
+
+    [[message]] = expo.list_bodies("send")
+    assert (message.get("sound"), message["channelId"]) == (None, "campaigns")
+
+
+@pytest.mark.parametrize(("is_campaign", "expected_delays"), [(False, []), (True, [1, 1, 0.5])])
+def test_only_campaign_messages_are_throttled(expo, is_campaign, expected_delays):
+    send_messages(expo, 250, is_campaign=is_campaign)
+
+    assert expo.sleep_durations == expected_delays
 
 
 @pytest.mark.parametrize(

@@ -21,8 +21,7 @@ export function useTip(lines: Stylist[], totalCents: number, maxCents = totalCen
   const [amountText, setAmountText] = useState('');
   const [chosenStaffId, setStaffId] = useState<string>();
 
-  const stylists =
-    maxCents > 0 ? [...new Map(lines.map((line) => [line.staffId, line])).values()] : [];
+  const stylists = maxCents > 0 ? listDistinctStylists(lines) : [];
   const stylist = stylists.find(({ staffId }) => staffId === chosenStaffId) ?? stylists[0];
   const presets = listPresets(totalCents).filter(({ cents }) => cents <= maxCents);
   const preset = presets.find((candidate) => candidate.percentage === percentage);
@@ -40,6 +39,10 @@ export function useTip(lines: Stylist[], totalCents: number, maxCents = totalCen
     setAmountText,
     setStaffId,
   };
+}
+
+export function listDistinctStylists(lines: Stylist[]): Stylist[] {
+  return [...new Map(lines.map((line) => [line.staffId, line])).values()];
 }
 
 function parseTip(text: string, maxCents: number) {

@@ -17,6 +17,8 @@ export const account = {
     title: 'Notifications',
     detail: 'When it’s your turn or a bill arrives',
     denied: 'Turned off for Plait. Allow them in Settings.',
+    campaigns: 'Offers from your salons',
+    campaignsDetail: 'When one sends you a coupon',
     channelName: 'Your turn and your bills',
   },
   work: {
@@ -63,10 +65,12 @@ export const account = {
   version: 'Plait {{version}}',
   hairProfile: {
     title: 'Hair profile',
+    summary: 'Your details and your stylists’ notes',
+    addDetails: 'Add your own details',
     detail: 'Length, scalp and colouring notes',
     emptyTitle: 'Tell your stylist once',
     emptyMessage:
-      'Note your hair length, scalp type and colouring history. Only salons you visit can see them.',
+      'Keep your hair details and your stylists’ notes here, for only the salons you visit.',
     create: 'Add hair profile',
     edit: 'Edit hair profile',
     length: 'Hair length',
@@ -87,7 +91,8 @@ export const account = {
       normal: 'Normal scalp',
       oily: 'Oily scalp',
     },
-    choiceRequired: 'Please choose one.',
+    lengthRequired: 'Choose your hair length.',
+    scalpRequired: 'Choose your scalp type.',
     notes: 'Colouring notes (optional)',
     notesPlaceholder: 'Your last colour, shades you like, products to avoid',
     consent:
@@ -95,14 +100,15 @@ export const account = {
     saved: 'Hair profile saved.',
     delete: 'Delete hair profile',
     deleteTitle: 'Delete your hair profile?',
-    deleteMessage: 'Your notes are erased, and no salon will see them again.',
+    deleteMessage:
+      'Your details and every visit note are erased, and no salon will see them again.',
     deleted: 'Hair profile deleted.',
     salons: 'Salons that can see it',
     noSalons: 'No salon yet',
     noSalonsDetail: 'A salon appears here when you join its queue.',
     inQueue: 'You’re in the queue',
     lastVisit: 'Last visit {{date}}',
-    notShared: 'Not shared',
+    notShared: 'Sees only its own visit notes',
     loadFailed: 'The hair profile didn’t load.',
   },
   deletion: {

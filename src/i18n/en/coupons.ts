@@ -64,7 +64,7 @@ export const coupons = {
     recipientCount_one: '{{count}} recipient',
     recipientCount_other: '{{count, number}} recipients',
     explanation:
-      'It arrives in their Coupons tab and can’t be taken back. Guests, members who already hold it and anyone who has blocked your salon are left out.',
+      'It arrives in their Coupons tab and can’t be taken back. Those who turned on offers are notified. People with no app, members who already hold it and anyone who has blocked your salon are left out.',
     overLimit: 'The issue limit leaves {{remainingCount, number}}. Raise it to reach everyone.',
     send_zero: 'Nobody to send to',
     send_one: 'Send to {{count}} member',

@@ -24,6 +24,7 @@ import { staff } from './staff';
 import { support } from './support';
 import { ticket } from './ticket';
 import { topups } from './topups';
+import { visitNotes } from './visitNotes';
 import { wallet } from './wallet';
 
 export const en = {
@@ -53,5 +54,6 @@ export const en = {
   support,
   ticket,
   topups,
+  visitNotes,
   wallet,
 };

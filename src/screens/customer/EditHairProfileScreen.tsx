@@ -20,8 +20,8 @@ const CHOICE_FIELDS = [
 ] as const;
 
 const hairProfileSchema = z.object({
-  length: z.enum(HairLength, i18n.t('account.hairProfile.choiceRequired')),
-  scalp: z.enum(ScalpType, i18n.t('account.hairProfile.choiceRequired')),
+  length: z.enum(HairLength, i18n.t('account.hairProfile.lengthRequired')),
+  scalp: z.enum(ScalpType, i18n.t('account.hairProfile.scalpRequired')),
   notes: createTextSchema(MAX_NOTE_LENGTH),
 });
 

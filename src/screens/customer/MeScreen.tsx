@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { UserResponse } from '../../api/generated';
 import { AboutFooter } from '../../components/account/AboutFooter';
 import { AccountSection, OperatorRow } from '../../components/account/AccountSection';
-import { NotificationRow } from '../../components/account/NotificationRow';
+import { NotificationRows } from '../../components/account/NotificationRows';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { SignedOutMessage } from '../../components/states/SignedOutMessage';
 import { GroupHeading, ListRow, RowGroup, Screen, TabHeader } from '../../components/ui';
@@ -46,10 +46,10 @@ function VisitsSection({ user }: { user: UserResponse }) {
         <ListRow
           icon="sparkles-outline"
           title={t('account.hairProfile.title')}
-          subtitle={t('account.hairProfile.detail')}
+          subtitle={t('account.hairProfile.summary')}
           onPress={() => navigation.navigate('HairProfile')}
         />
-        <NotificationRow isEnabled={user.notificationsEnabled} />
+        <NotificationRows user={user} />
       </RowGroup>
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { MemberResponse } from '../../api/generated';
 import { DeleteGuestButton, GuestActions } from '../../components/members/GuestActions';
 import { MemberHairProfile } from '../../components/members/hairProfile/MemberHairProfile';
+import { MemberVisitNotes } from '../../components/members/hairProfile/VisitNoteHistory';
 import { MemberCard, MemberNote } from '../../components/members/MemberCard';
 import { MemberCardsAndCoupons } from '../../components/members/MemberCardsAndCoupons';
 import { MemberLoader } from '../../components/members/MemberLoader';
@@ -48,6 +49,7 @@ function MemberOverview({ member }: { member: MemberResponse }) {
       <MemberCard member={member} />
       <MemberNote member={member} />
       {!member.isGuest && <MemberHairProfile userId={member.userId} />}
+      <MemberVisitNotes userId={member.userId} />
       <MemberCardsAndCoupons member={member} />
       {member.isGuest && <GuestActions guest={member} />}
       {member.canDelete && <DeleteGuestButton guest={member} />}

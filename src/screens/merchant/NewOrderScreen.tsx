@@ -11,6 +11,7 @@ import { OrderLines } from '../../components/orders/newOrder/OrderLines';
 import { PayerCard } from '../../components/orders/newOrder/PayerCard';
 import { SourceRow } from '../../components/orders/newOrder/SourceRow';
 import { useOrderForm } from '../../components/orders/newOrder/useOrderForm';
+import { EditableVisitNotes } from '../../components/orders/visitNotes/EditableVisitNotes';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useCreateOrder, useOrderDraft } from '../../hooks/queries/checkout';
 import { useSelectedBranch } from '../../hooks/queries/selectedBranch';
@@ -69,6 +70,7 @@ function NewOrderForm({ branchId, draft, ticketId }: NewOrderFormProps) {
       <PayerCard form={form} />
       <OrderLines form={form} />
       <AddLineButtons form={form} />
+      <EditableVisitNotes editor={form.noteEditor} />
       {!draft.isGuest && form.lines.length > 0 && <SourceRow form={form} />}
       {ticket && draft.canChangePrices && (
         <NoChargeButton ticket={ticket} onSuccess={() => setExitAction(StackActions.pop())} />

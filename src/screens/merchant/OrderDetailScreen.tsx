@@ -12,6 +12,7 @@ import { OrderReceipt } from '../../components/orders/receipt/OrderReceipt';
 import { formatReceiptReference } from '../../components/orders/receipt/receiptContent';
 import { ShareReceiptButton } from '../../components/orders/receipt/ShareReceiptButton';
 import { SplitOrderLinks } from '../../components/orders/SplitOrderLinks';
+import { StaffVisitNotes } from '../../components/orders/visitNotes/OrderVisitNotes';
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Banner, PaperSkeleton, Row, Screen, StackHeader, Text } from '../../components/ui';
@@ -66,6 +67,7 @@ function OrderContent({ order, isNew }: { order: OrderResponse; isNew: boolean }
       />
       <SplitOrderLinks order={order} routeName="OrderDetail" />
       {(order.status === 'open' || order.status === 'paid') && <SecondaryActions order={order} />}
+      <StaffVisitNotes order={order} />
     </>
   );
 }

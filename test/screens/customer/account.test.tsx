@@ -78,6 +78,15 @@ describe('notifications', () => {
     await waitFor(() => expect(server.getRequests('PUT /me/push-token')).toHaveLength(1));
   });
 
+  it('turns on offers without changing the other setting', async () => {
+    const { server } = await renderApp({ route: ME_ROUTE, replies });
+
+    await fireEvent(await screen.findByLabelText('Offers from your salons'), 'valueChange', true);
+    await advanceTime(1_000);
+
+    expect(server.getRequests('PATCH /me')[0].body).toEqual({ campaignNotificationsEnabled: true });
+  });
+
   it('links to Settings when the permission is denied', async () => {
     const push = createFakePush({ permission: 'denied' });
     const { openSettings } = await renderApp({ route: ME_ROUTE, push });
@@ -95,6 +104,7 @@ describe('notifications', () => {
 
   it.each([
     ['Pay', { orderId: 'order-1' }],
+    ['Coupons', { couponId: 'coupon-1' }],
     ['Home', { orderId: 7 }],
   ])('shows %s after a tap with the data %j', async (expectedRoute, data) => {
     const { push } = await renderApp();

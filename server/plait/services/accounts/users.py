@@ -55,6 +55,8 @@ def update_profile(
         user.phone = request.phone
     if request.notifications_enabled is not None:
         user.notifications_enabled = request.notifications_enabled
+    if request.campaign_notifications_enabled is not None:
+        user.campaign_notifications_enabled = request.campaign_notifications_enabled
     memberships.update_search_columns(work, user)
     return build_user_response(work, user)
 
@@ -78,6 +80,7 @@ def build_user_response(work: UnitOfWork, user: User) -> UserResponse:
         role=_get_role(staff),
         is_operator=user.is_operator,
         notifications_enabled=user.notifications_enabled,
+        campaign_notifications_enabled=user.campaign_notifications_enabled,
         employment=_build_employment_response(staff) if staff else None,
         created_at=user.created_at,
     )

@@ -17,6 +17,7 @@ from plait.models.salons import Branch, Salon, Service, StaffPrice
 from plait.models.settlement import SalonAccount
 from plait.models.staff import Staff, StaffAssignment, StaffInvitation
 from plait.models.users import User
+from plait.models.visit_notes import VisitNote
 from plait.models.wallets import Transaction, Wallet
 from plait.schemas.realtime import Resource
 from plait.services.common.channels import (
@@ -39,6 +40,7 @@ _OWNER_ATTRIBUTES: dict[type[Base], dict[Resource, str]] = {
     Transaction: {Resource.WALLET: "user_id"},
     User: {Resource.PROFILE: "id"},
     UserCoupon: {Resource.COUPONS: "user_id"},
+    VisitNote: {Resource.ORDERS: "user_id"},
     Wallet: {Resource.WALLET: "user_id"},
 }
 

@@ -1,10 +1,11 @@
 """Push notifications to a user's signed-in devices."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
+from contextlib import contextmanager
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, select
 
 from plait.context import AppContext
 from plait.interfaces import PushMessage, PushResult
@@ -33,23 +34,38 @@ def notify_user(
     work: UnitOfWork, user_id: str, *, title: str, body: str, data: Mapping[str, str]
 ) -> None:
     """Send a push in the background after commit. `data` holds a `ticketId` or an `orderId`."""
-    tokens = work.session.scalars(
-        select(PushToken.token)
-        .join(AuthSession)
-        .join(User)
-        .where(
-            User.id == user_id,
-            User.notifications_enabled,
-            AuthSession.revoked_at.is_(None),
-            AuthSession.expires_at > work.now,
-        )
-    )
+    tokens = list_tokens(work, (User.id == user_id) & User.notifications_enabled)
     messages = [PushMessage(token, title, body, data) for token in tokens]
     if messages:
         context = work.context
         work.run_after_commit(
-            lambda: context.push_executor.submit(_send_messages, context, messages)
+            lambda: context.push_executor.submit(send_messages, context, messages)
         )
+
+
+def list_tokens(work: UnitOfWork, user_condition: ColumnElement[bool]) -> Sequence[str]:
+    """Return the tokens of the signed-in devices of the users that match `user_condition`."""
+    return work.session.scalars(
+        select(PushToken.token)
+        .join(AuthSession)
+        .join(User)
+        .where(user_condition, AuthSession.revoked_at.is_(None), AuthSession.expires_at > work.now)
+    ).all()
+
+
+def send_messages(context: AppContext, messages: Sequence[PushMessage]) -> None:
+    """Background task. Blocks on the network."""
+    with log_delivery_failure():
+        _record_results(context, messages, context.push_sender.send_messages(messages))
+
+
+@contextmanager
+def log_delivery_failure() -> Iterator[None]:
+    """Log an exception, which an executor would store in a future that no caller reads."""
+    try:
+        yield
+    except Exception as error:
+        logger.error("push_delivery_failed", error_type=type(error).__name__)
 
 
 def check_push_receipts(context: AppContext) -> None:
@@ -61,14 +77,6 @@ def check_push_receipts(context: AppContext) -> None:
 def delete_pending_receipts(work: UnitOfWork, user_id: str) -> None:
     tokens = select(PushToken.token).join(AuthSession).where(AuthSession.user_id == user_id)
     work.session.execute(delete(PendingPushReceipt).where(PendingPushReceipt.token.in_(tokens)))
-
-
-def _send_messages(context: AppContext, messages: Sequence[PushMessage]) -> None:
-    try:
-        _record_results(context, messages, context.push_sender.send_messages(messages))
-    except Exception as error:
-        # The executor would store the exception in a future that no caller reads.
-        logger.error("push_delivery_failed", error_type=type(error).__name__)
 
 
 @transactional

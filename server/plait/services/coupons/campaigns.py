@@ -8,6 +8,7 @@ from plait.rules.coupon_issuance import LAPSED_MEMBER_PERIOD
 from plait.schemas.coupons import CampaignAudience, CampaignResponse
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 from plait.services.coupons import coupons, user_coupons
+from plait.services.coupons.campaign_notifications import notify_recipients
 
 
 @read_only
@@ -35,6 +36,7 @@ def send_campaign(
     recipients = _select_eligible_members(coupon).where(_build_audience_condition(work, audience))
     user_ids = work.session.scalars(recipients).all()
     user_coupons.issue_coupon(work, coupon, user_ids)
+    notify_recipients(work, coupon, user_ids)
     return CampaignResponse(audience=audience, recipient_count=len(user_ids))
 
 

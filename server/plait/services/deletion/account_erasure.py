@@ -17,6 +17,7 @@ from plait.services.common import notifications
 from plait.services.common.channels import get_access_channel
 from plait.services.common.unit_of_work import UnitOfWork
 from plait.services.members import guest_transfers
+from plait.services.orders import visit_notes
 from plait.services.queue import voice_clips
 from plait.services.salons.staff import deactivate_staff
 
@@ -39,6 +40,7 @@ def erase_personal_data(work: UnitOfWork, user: User) -> None:
     voice_clips.delete_clips(work, VoiceClip.staff_id.in_(staff_ids))
     guest_transfers.erase_former_names(work, user.id, ANONYMOUS_DISPLAY_NAME)
     work.session.execute(update(QueueTicket).filter_by(user_id=user.id).values(removal_reason=None))
+    visit_notes.delete_notes(work, visit_notes.build_owner_condition(work, user.id))
     work.session.execute(
         update(Member).filter_by(holder_user_id=user.id).values(holder_user_id=None)
     )

@@ -8,6 +8,7 @@ from plait.models.audit import AuditEntry
 from plait.models.imports import ImportedRecord
 from plait.models.orders import Order, ServiceCard
 from plait.models.queue import QueueTicket
+from plait.models.visit_notes import VisitNote
 from plait.rules.service_cards import ServiceCardStatus
 from plait.services.common import access, audit, memberships
 from plait.services.common.salon_dates import load_salon_date
@@ -31,7 +32,8 @@ def delete_guest(work: UnitOfWork, *, actor_id: str, salon_id: str, guest_id: st
     work.session.execute(
         update(QueueTicket).filter_by(user_id=guest_id).values(removal_reason=None)
     )
-    work.session.execute(delete(ImportedRecord).filter_by(user_id=guest_id))
+    for user_model in (ImportedRecord, VisitNote):
+        work.session.execute(delete(user_model).filter_by(user_id=guest_id))
     guest.user.display_name = ANONYMOUS_GUEST_NAME
     guest.user.deleted_at = work.now
     work.session.delete(guest)

@@ -12,6 +12,7 @@ from plait.models.members import Member
 from plait.models.orders import Order, ServiceCard
 from plait.models.queue import QueueTicket
 from plait.models.staff import Staff
+from plait.models.visit_notes import VisitNote
 from plait.rules.member_details import MAX_NOTE_LENGTH, join_notes
 from plait.rules.tickets import QUEUED_STATUSES
 from plait.schemas.realtime import Resource
@@ -26,6 +27,7 @@ _USER_ID_COLUMNS = (
     QueueTicket.user_id,
     Order.user_id,
     ServiceCard.user_id,
+    VisitNote.user_id,
     ImportedRecord.user_id,
     AuditEntry.subject_user_id,
     IdempotencyRecord.result_id,

@@ -1,23 +1,33 @@
-"""A customer's hair profile, and which salons may read it."""
+"""A customer's hair profile and visit notes, and which salons may read them."""
+
+from collections.abc import Callable
 
 from sqlalchemy import ColumnElement, delete, select
 
-from plait.enums import TicketStatus
+from plait.enums import OrderStatus, TicketStatus
+from plait.errors.base import NotFoundError
 from plait.models.members import Member
+from plait.models.orders import Order
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch, Salon
 from plait.models.users import HairProfile
+from plait.models.visit_notes import VisitNote
 from plait.rules.tickets import ACTIVE_STATUSES
+from plait.schemas.base import ItemT, Page, PageQuery
 from plait.schemas.hair_profiles import (
     HairProfileRequest,
     HairProfileResponse,
     HairProfileSalonResponse,
     OwnHairProfileResponse,
+    OwnVisitNoteResponse,
     UpdateHairProfileRequest,
+    VisitNoteResponse,
 )
 from plait.services.accounts import users
 from plait.services.common import access
+from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
+from plait.services.orders import visit_notes
 from plait.services.salons import records as salon_records
 
 
@@ -34,13 +44,7 @@ def get_member_profile(
 ) -> HairProfileResponse | None:
     """Return None for both a missing and a withheld profile, so staff cannot tell them apart."""
     access.require_salon_staff(work, actor_id, salon_id)
-    member = work.get_row(Member, (salon_id, member_id))
-    has_visit = work.session.scalar(
-        select(Member.user_id).where(
-            Member.salon_id == salon_id, Member.user_id == member_id, _build_visit_condition(work)
-        )
-    )
-    return _find_profile(work, member_id) if has_visit and member.shares_hair_profile else None
+    return _find_profile(work, member_id) if _can_read_profile(work, salon_id, member_id) else None
 
 
 @transactional
@@ -59,11 +63,88 @@ def update_profile(work: UnitOfWork, *, user_id: str, request: UpdateHairProfile
 @transactional
 def delete_profile(work: UnitOfWork, *, user_id: str) -> None:
     work.session.execute(delete(HairProfile).where(HairProfile.user_id == user_id))
+    visit_notes.delete_notes(work, visit_notes.build_owner_condition(work, user_id))
 
 
 @transactional
 def set_sharing(work: UnitOfWork, *, user_id: str, salon_id: str, is_shared: bool) -> None:
     work.lock_row(Member, (salon_id, user_id)).shares_hair_profile = is_shared
+
+
+@read_only
+def list_own_notes(
+    work: UnitOfWork, *, user_id: str, query: PageQuery
+) -> Page[OwnVisitNoteResponse]:
+    def build_item(note: VisitNote) -> OwnVisitNoteResponse:
+        response = visit_notes.build_note_response(note)
+        return OwnVisitNoteResponse(**dict(response), is_shared=note.is_shared)
+
+    is_owned = visit_notes.build_owner_condition(work, user_id)
+    return _fetch_note_page(work, is_owned, query, build_item)
+
+
+@read_only
+def list_member_notes(
+    work: UnitOfWork, *, actor_id: str, salon_id: str, member_id: str, query: PageQuery
+) -> Page[VisitNoteResponse]:
+    """Return the salon's own notes and, if it may read the profile, other salons' shared ones."""
+
+    def build_item(note: VisitNote) -> VisitNoteResponse:
+        response = visit_notes.build_note_response(note)
+        if note.staff.salon_id != salon_id:
+            response.author = None
+        return response
+
+    access.require_salon_staff(work, actor_id, salon_id)
+    is_readable = Order.salon_id == salon_id
+    if _can_read_profile(work, salon_id, member_id):
+        is_readable |= VisitNote.is_shared
+    return _fetch_note_page(work, (VisitNote.user_id == member_id) & is_readable, query, build_item)
+
+
+@transactional
+def set_note_sharing(work: UnitOfWork, *, user_id: str, note_id: str, is_shared: bool) -> None:
+    """A companion's note is refused: only one salon knows a companion."""
+    note = work.lock_row(VisitNote, note_id)
+    if note.user_id != user_id:
+        raise NotFoundError
+    note.is_shared = is_shared
+
+
+@transactional
+def delete_own_note(work: UnitOfWork, *, user_id: str, note_id: str) -> None:
+    condition = (VisitNote.id == note_id) & visit_notes.build_owner_condition(work, user_id)
+    if not work.session.scalar(select(VisitNote.id).where(condition).with_for_update()):
+        raise NotFoundError
+    visit_notes.delete_notes(work, condition)
+
+
+def _fetch_note_page(
+    work: UnitOfWork,
+    condition: ColumnElement[bool],
+    query: PageQuery,
+    build_item: Callable[[VisitNote], ItemT],
+) -> Page[ItemT]:
+    statement = visit_notes.SELECT_NOTES.join(VisitNote.order)
+    return fetch_page(
+        work,
+        statement.where(condition, Order.status != OrderStatus.CANCELLED),
+        query,
+        sort_column=VisitNote.created_at,
+        sort_order=NEWEST_FIRST,
+        id_column=VisitNote.id,
+        build_item=build_item,
+    )
+
+
+def _can_read_profile(work: UnitOfWork, salon_id: str, member_id: str) -> bool:
+    member = work.get_row(Member, (salon_id, member_id))
+    has_visit = work.session.scalar(
+        select(Member.user_id).where(
+            Member.salon_id == salon_id, Member.user_id == member_id, _build_visit_condition(work)
+        )
+    )
+    return bool(has_visit) and member.shares_hair_profile
 
 
 def _find_profile(work: UnitOfWork, user_id: str) -> HairProfileResponse | None:

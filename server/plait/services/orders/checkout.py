@@ -24,7 +24,7 @@ from plait.schemas.checkout import (
 from plait.schemas.photos import build_optional_photo_url
 from plait.services.common import access
 from plait.services.common.unit_of_work import UnitOfWork, read_only
-from plait.services.orders import payment_options, permissions
+from plait.services.orders import payment_options, permissions, visit_notes
 from plait.services.orders import tickets as order_tickets
 from plait.services.orders.drafts import build_draft_order
 from plait.services.orders.responses import ORDER_STATEMENT
@@ -87,6 +87,7 @@ def get_order_draft(
     payer = work.get_row(Member, (branch.salon_id, payer_id)).user
     copied_lines = _list_copied_lines(work, branch, payer_id, ticket, query.order_id)
     tickets = _list_draft_tickets(work, branch, ticket, copied_lines)
+    notes = visit_notes.list_copied_notes(work, copied_lines[0].order_id) if copied_lines else []
     return OrderDraftResponse(
         existing_order_id=_find_existing_order_id(work, branch, query, ticket),
         user_id=payer_id,
@@ -96,6 +97,7 @@ def get_order_draft(
         can_take_payment=permissions.can_take_payment(staff, OrderKind.SERVICES, payer_id),
         tickets=[_build_draft_ticket(ticket) for ticket in tickets],
         lines=_build_draft_lines(staff, tickets, copied_lines),
+        visit_notes=notes,
     )
 
 

@@ -82,7 +82,6 @@ def send_order_notification(work: UnitOfWork, order: Order) -> None:
 
 
 def publish_order(work: UnitOfWork, order: Order) -> None:
-    record_change(work.session, order)
     # A refund can change what `order` shows without writing its row.
     record_change(work.session, order)
     work.publish_after_commit(get_order_channel(order.id))

@@ -13,7 +13,7 @@ from plait.services.common import access, audit
 from plait.services.common.amounts import check_expected_amount
 from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork, transactional
-from plait.services.orders import lifecycle, payment_sources, payments
+from plait.services.orders import lifecycle, payment_sources, payments, visit_notes
 from plait.services.orders.drafts import build_draft_order
 from plait.services.orders.queries import reload_order
 from plait.services.orders.responses import reload_order_response
@@ -32,6 +32,7 @@ def create_order(work: UnitOfWork, *, actor_id: str, request: CreateOrderRequest
     lifecycle.require_price_permission(order, actor_id)
 
     lifecycle.open_order(work, order)
+    visit_notes.insert_notes(work, order, request.visit_notes)
     _record_price_changes(work, order, actor_id)
     for ticket in tickets:
         ticket.no_charge_reason = None

@@ -22,6 +22,12 @@ def list_companions(work: UnitOfWork, *, user_id: str, salon_id: str) -> list[Co
     ]
 
 
+def list_companion_ids(work: UnitOfWork, holder_user_id: str) -> Sequence[str]:
+    """Return the holder's companions at every salon."""
+    statement = select(Member.user_id).filter_by(holder_user_id=holder_user_id)
+    return work.session.scalars(statement).all()
+
+
 def get_or_create_companion(
     work: UnitOfWork, salon_id: str, holder_user_id: str, display_name: str
 ) -> Member:

@@ -8,8 +8,9 @@ from plait.services.accounts import auth
 from plait.services.common.channels import get_access_channel
 from tests.support.accounts import delete_account, register_push_token
 from tests.support.factory import PIN
-from tests.support.orders import issue_card, pay_order, send_order
+from tests.support.orders import issue_card, pay_order
 from tests.support.salons import invite_staff
+from tests.support.visit_notes import FORMULA, send_order_with_note
 from tests.support.wallet import complete_counter_topup, use_counter_gateway
 
 PERSONAL_VALUES = {
@@ -18,6 +19,7 @@ PERSONAL_VALUES = {
     "phone": "+33 6 12 34 56 78",
     "hair_notes": "Henna in March",
     "salon_note": "Prefers mornings",
+    "visit_note": FORMULA,
     "push_token": "ExpoPushToken[private]",
 }
 
@@ -44,8 +46,7 @@ def customer(api, factory):
 
 @pytest.fixture
 def paid_order_id(api, factory, salon, customer):
-    factory.create_member(salon, customer)
-    order_id = send_order(api, salon, customer).json()["id"]
+    order_id = send_order_with_note(api, factory, salon, customer)["id"]
     pay_order(api, customer, order_id)
     return order_id
 

@@ -10,6 +10,7 @@ import { useMember } from '../../../hooks/queries/members';
 import { ToolbarButton } from '../../domain/ToolbarButton';
 import { Row, Text } from '../../ui';
 import { ServicePickerSheet } from '../checkout/ServicePickerSheet';
+import { VisitNoteButton } from '../visitNotes/EditableVisitNotes';
 
 export function AddLineButtons({ form }: { form: OrderForm }) {
   const { t } = useTranslation();
@@ -33,9 +34,12 @@ export function AddLineButtons({ form }: { form: OrderForm }) {
 
   if (form.lines.length >= MAX_LINE_COUNT) {
     return (
-      <Text variant="secondary" align="center">
-        {t('checkout.newOrder.lineLimit', { count: MAX_LINE_COUNT })}
-      </Text>
+      <Row wrap gap="sm" justify="center">
+        <Text variant="secondary" align="center">
+          {t('checkout.newOrder.lineLimit', { count: MAX_LINE_COUNT })}
+        </Text>
+        <VisitNoteButton editor={form.noteEditor} />
+      </Row>
     );
   }
   return (
@@ -52,6 +56,7 @@ export function AddLineButtons({ form }: { form: OrderForm }) {
         aria-label={t('checkout.product.add')}
         onPress={() => setOpenSheet('product')}
       />
+      <VisitNoteButton editor={form.noteEditor} />
       {openSheet === 'service' && (
         <ServicePickerSheet
           prepaidServiceIds={cards

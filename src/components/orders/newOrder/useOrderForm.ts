@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useDraftNotes } from './useDraftNotes';
 import type {
   DraftLine,
   DraftTicket,
@@ -18,6 +19,7 @@ export function useOrderForm(branchId: string, draft: OrderDraftResponse) {
   const [lines, setLines] = useState(draft.lines);
   const [tickets, setTickets] = useState(draft.tickets);
   const [optionId, setOptionId] = useState<string>();
+  const draftNotes = useDraftNotes(draft, tickets, lines);
 
   function buildRequest(requestLines: DraftLine[]): QuoteOrderRequest {
     return {
@@ -48,12 +50,13 @@ export function useOrderForm(branchId: string, draft: OrderDraftResponse) {
     draft,
     lines,
     tickets,
-    request,
+    request: { ...request, visitNotes: draftNotes.requests },
+    noteEditor: draftNotes.editor,
     quoteQuery,
     /** Undefined until the current lines are priced. */
     quote,
     selectedOption: quote?.options.find(({ id, refusal }) => id === optionId && !refusal),
-    isDirty: lines !== draft.lines,
+    isDirty: lines !== draft.lines || draftNotes.isDirty,
     buildRequest,
     addTicket,
     removeTicket,

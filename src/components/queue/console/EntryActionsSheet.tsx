@@ -17,6 +17,7 @@ import { useMember } from '../../../hooks/queries/members';
 import { joinDetails } from '../../../utils/text';
 import { StaffAvatar } from '../../domain/StaffAvatar';
 import { MemberHairProfile } from '../../members/hairProfile/MemberHairProfile';
+import { MemberVisitNotes } from '../../members/hairProfile/VisitNoteHistory';
 import { MemberNote } from '../../members/MemberCard';
 import { Avatar, ListRow, Row, RowGroup, Sheet } from '../../ui';
 
@@ -62,6 +63,7 @@ export function EntryActionsSheet({
     >
       {member && <MemberNote member={member} />}
       {!entry.isGuest && <MemberHairProfile userId={entry.userId} />}
+      <MemberVisitNotes userId={entry.userId} />
       <RowGroup>
         <ListRow
           leading={<Avatar personId={entry.userId} name={entry.displayName} />}

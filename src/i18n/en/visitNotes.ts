@@ -1,0 +1,28 @@
+export const visitNotes = {
+  title: 'Visit note',
+  heading: 'Visit notes',
+  byAuthor: '{{name}}’s note',
+  fromOtherSalon: 'From another salon',
+  forVisitor: 'For {{name}}',
+  savedToProfile: 'Saved to your hair profile',
+  showEarlier: 'Show earlier notes',
+  loadFailed: 'The visit notes didn’t load.',
+  editor: {
+    text: 'Formula, timing, patch test',
+    placeholder: 'Roots 6N 30 g, 20 vol, 35 min',
+    textRequired: 'Write what the next stylist should know.',
+    author: 'Written by',
+    payerNotice: '{{name}} will read this on the receipt and in their hair profile.',
+    visitorNotice: 'This goes in {{name}}’s hair profile. Customers read it in the app.',
+    remove: 'Remove note',
+    removeMessage: 'The note leaves the receipt and the hair profile.',
+  },
+  own: {
+    share: 'Share with other salons',
+    shareDetail: 'Those that can see your hair profile read it, without who wrote it.',
+    shared: 'Shared',
+    delete: 'Delete note',
+    deleteTitle: 'Delete this note?',
+    deleteMessage: 'It’s erased for you and for every salon, including the one that wrote it.',
+  },
+} as const;
