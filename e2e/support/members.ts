@@ -1,4 +1,6 @@
-import { openTab, pressButton } from './actions';
+import { randomUUID } from 'node:crypto';
+
+import { fillField, openTab, pressButton, pressRow } from './actions';
 import { callApi } from './api';
 
 export function createGuest(salon, fields) {
@@ -38,4 +40,11 @@ export async function importFile(page, lines) {
   await pressButton(page, 'Continue');
   await pressButton(page, 'Confirm import');
   await pressButton(page, 'Done');
+}
+
+export async function openNewGuest(page, salon) {
+  const guest = await createGuest(salon, { displayName: randomUUID() });
+  await openTab(page, 'Members');
+  await fillField(page, 'Name or last 4 digits', guest.displayName);
+  await pressRow(page, guest.displayName);
 }
