@@ -23,8 +23,6 @@ export async function captureScreen(page, name) {
   const devtools = await page.context().newCDPSession(page);
   for (const [variantName, { colorScheme, viewport, insets }] of Object.entries(VARIANTS)) {
     await page.emulateMedia({ colorScheme });
-    // Chromium skips the media query's change event if a resize makes the app read it first.
-    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.setViewportSize(viewport);
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.evaluate(waitForLayout);

@@ -41,6 +41,7 @@ export const test = base.extend({
       await blockExternalRequests(context);
       await context.route(/\/index\.ts\.bundle\?/, (route) => route.fulfill({ path: BUNDLE_PATH }));
       await seedTabStorage(context, account);
+      await context.addInitScript(preserveMediaQueryEvents);
 
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
@@ -62,6 +63,16 @@ async function blockExternalRequests(context) {
       ? route.fulfill({ path: ZXING_WASM_PATH })
       : route.abort(),
   );
+}
+
+/**
+ * Runs in the page. Chromium drops a `MediaQueryList`'s change event if `matches` is read first,
+ * which any render does, and the app then keeps its previous color scheme.
+ */
+function preserveMediaQueryEvents() {
+  const { matchMedia } = window;
+  window.matchMedia = (query) =>
+    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
 }
 
 async function seedTabStorage(context, account) {
