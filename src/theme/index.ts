@@ -1,3 +1,4 @@
+export * from './brandMark';
 export * from './colors';
 export * from './dimensions';
 export * from './themedStyles';

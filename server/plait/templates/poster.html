@@ -29,8 +29,9 @@
 
 <section>
   <h2>Join the queue</h2>
-  <p>Get the Plait app to take a number and wait wherever you like. Then scan the poster again, or type this code.</p>
+  <p>Get the Plait app to take a number and wait wherever you like.</p>
   {% include "store_links.html" %}
+  <p>Then scan the poster again, or type this code.</p>
   <p class="code">{{ queue_code[:4] }} {{ queue_code[4:] }}</p>
   <p><a href="plait://join/{{ queue_code }}">Open the app</a> if you have it, or ask at the desk.</p>
 </section>

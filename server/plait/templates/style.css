@@ -54,6 +54,6 @@ section {
 }
 .buttons { display: flex; flex-wrap: wrap; gap: 0.5rem; }
 .button {
-  flex: 1 0 7rem; padding: 0.8125rem 0.5rem; border-radius: 0.875rem;
+  flex: 1 0 auto; padding: 0.8125rem 0.5rem; border-radius: 0.875rem;
   text-align: center; text-decoration: none; color: #fff; background: var(--primary);
 }

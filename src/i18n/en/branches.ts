@@ -41,10 +41,8 @@ export const branches = {
     useMyLocation: 'Use my location',
     hint: 'Not at the branch? Paste its coordinates from a map app.',
     found: 'Coordinates filled in',
-    denied:
-      'Plait can’t use your location. Allow it in Settings, or press Edit to type the coordinates.',
-    unavailable:
-      'We couldn’t find your location. Try again, or press Edit to type the coordinates.',
+    denied: 'Plait can’t use your location. Allow it in Settings, or enter the coordinates below.',
+    unavailable: 'We couldn’t find your location. Try again, or enter the coordinates below.',
     lat: 'Latitude',
     latRequired: 'Enter the latitude.',
     lng: 'Longitude',
@@ -113,7 +111,12 @@ export const branches = {
   },
   poster: {
     headline: 'Scan to join the queue',
-    tagline: 'Wait wherever you like. The Plait app tells you when it’s your turn.',
+    tagline: 'Then wait wherever you like.',
+    steps: [
+      'Point your camera at the code',
+      'Pick a service in the Plait app',
+      'We tell you when it’s your turn',
+    ],
     typedCode: 'Or open Plait, tap “Scan to queue” and type',
   },
   removal: {
