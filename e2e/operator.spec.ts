@@ -103,6 +103,12 @@ test('an approved salon adds its bank account with an emailed code', async ({ op
   expect(approval.approvedApplication.iban).toBe('FR7699999000010000000001279');
 });
 
+test('a pending refund shows the salon’s reason', async ({ openApp }) => {
+  const { page } = await openPendingRefund(openApp);
+
+  await expect(findText(page, 'Charged twice by mistake')).toBeVisible();
+});
+
 test('the operator makes a refund that the credit limit stopped', async ({ openApp }) => {
   const { page, customer } = await openPendingRefund(openApp);
 

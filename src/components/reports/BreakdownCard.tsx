@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-
 import { formatMoney } from '../../utils/currency';
 import { SummaryRow } from '../domain/SummaryRow';
 import { RowGroup } from '../ui';
@@ -10,16 +8,14 @@ interface LabelledAmount {
 }
 
 interface BreakdownCardProps {
-  heading?: ReactNode;
   metrics: LabelledAmount[];
   total: LabelledAmount;
 }
 
 /** Signed amounts above the total that they add up to. */
-export function BreakdownCard({ heading, metrics, total }: BreakdownCardProps) {
+export function BreakdownCard({ metrics, total }: BreakdownCardProps) {
   return (
     <RowGroup>
-      {heading}
       {metrics.map((metric) => (
         <SummaryRow key={metric.label} label={metric.label} value={formatMoney(metric.cents)} />
       ))}

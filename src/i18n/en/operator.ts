@@ -9,7 +9,7 @@ export const operator = {
   home: {
     waiting: 'Waiting for you',
     manage: 'Manage',
-    money: 'Money',
+    liabilities: 'What you owe',
     queues: {
       Applications: {
         title_one: '{{count}} salon to review',
@@ -33,7 +33,7 @@ export const operator = {
     emptyMessage: 'New salons, refunds and payouts appear here.',
   },
   totals: {
-    cash: '{{amount}} in cash',
+    cash: 'Cash you hold',
     balanced: 'Matches what you owe',
     unbalanced:
       'Your cash doesn’t match what you owe. Have the ledger verified on the server before you record more transfers.',

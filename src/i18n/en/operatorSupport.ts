@@ -67,6 +67,7 @@ export const operatorSupport = {
   },
   order: {
     title: 'Bill',
+    refundReason: 'Why the salon wants to refund it',
     counterPayment: 'This was paid at the counter, so the salon has to refund it.',
   },
   refund: {

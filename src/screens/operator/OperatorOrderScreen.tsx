@@ -65,6 +65,13 @@ export function OperatorOrderScreen({ route, navigation }: RootScreenProps<'Oper
                     : undefined
                 }
               />
+              {pendingRefund && (
+                <ListRow
+                  icon="chatbubble-outline"
+                  title={t('operatorSupport.order.refundReason')}
+                  subtitle={pendingRefund.reason}
+                />
+              )}
             </RowGroup>
             {order.status === 'paid' && order.paidBy === 'counter' && (
               <Banner message={t('operatorSupport.order.counterPayment')} />

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { LedgerTotalsCard } from '../../components/operator/LedgerTotalsCard';
+import { ReportSkeleton } from '../../components/domain/MetricCard';
+import { CashCard, LiabilitiesCard } from '../../components/operator/LedgerCards';
 import { PendingWorkList } from '../../components/operator/PendingWorkList';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Banner, GroupHeading, ListRow, RowGroup, Screen, StackHeader } from '../../components/ui';
+import { GroupHeading, ListRow, RowGroup, Screen, StackHeader } from '../../components/ui';
 import { useOperatorOverview } from '../../hooks/queries/operator';
 import { useOperatorName } from '../../hooks/queries/settings';
 import type { RootScreenProps } from '../../types/navigation';
@@ -15,12 +16,10 @@ export function OperatorScreen({ navigation }: RootScreenProps<'Operator'>) {
 
   return (
     <Screen header={<StackHeader title={operatorName} />} onRefresh={overviewQuery.refetch}>
-      <QueryContent query={overviewQuery}>
+      <QueryContent query={overviewQuery} skeleton={<ReportSkeleton />}>
         {(overview) => (
           <>
-            {!overview.totals.isBalanced && (
-              <Banner tone="danger" message={t('operator.totals.unbalanced')} />
-            )}
+            <CashCard totals={overview.totals} />
             <GroupHeading title={t('operator.home.waiting')} />
             <PendingWorkList overview={overview} />
             <GroupHeading title={t('operator.home.manage')} />
@@ -50,8 +49,8 @@ export function OperatorScreen({ navigation }: RootScreenProps<'Operator'>) {
                 onPress={() => navigation.navigate('Withdrawals')}
               />
             </RowGroup>
-            <GroupHeading title={t('operator.home.money')} />
-            <LedgerTotalsCard totals={overview.totals} />
+            <GroupHeading title={t('operator.home.liabilities')} />
+            <LiabilitiesCard totals={overview.totals} />
           </>
         )}
       </QueryContent>

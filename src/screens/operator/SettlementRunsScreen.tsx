@@ -36,7 +36,7 @@ export function SettlementRunsScreen({ navigation }: RootScreenProps<'Settlement
             iconTone={closedAt ? 'success' : 'warning'}
             title={t('operator.run.title', { number })}
             subtitle={formatDateTime(cutoffAt)}
-            trailing={!closedAt && <Badge tone="warning" label={t('operator.run.open')} />}
+            badge={!closedAt && <Badge tone="warning" label={t('operator.run.open')} />}
             onPress={() => openRun(id)}
           />
         )}

@@ -29,10 +29,10 @@ export function CompletedWithdrawalList({ header }: { header: ReactNode }) {
           <ListRow
             icon="checkmark"
             iconTone="success"
-            title={joinDetails(formatMoney(withdrawal.amountCents), withdrawal.reference)}
+            title={formatMoney(withdrawal.amountCents)}
             subtitle={[
               withdrawal.contactEmail ?? t('operator.withdrawals.addressErased'),
-              formatDateTime(withdrawal.completedAt),
+              joinDetails(formatDateTime(withdrawal.completedAt), withdrawal.reference),
             ].join('\n')}
             onPress={() => setSelection(withdrawal)}
           />

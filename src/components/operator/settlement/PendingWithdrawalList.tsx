@@ -30,7 +30,7 @@ export function PendingWithdrawalList({ header }: { header: ReactNode }) {
             iconTone="warning"
             title={formatMoney(withdrawal.amountCents)}
             subtitle={`${withdrawal.contactEmail}\n${formatDateTime(withdrawal.createdAt)}`}
-            trailing={
+            badge={
               withdrawal.isWalletFrozen && (
                 <Badge tone="danger" label={t('operator.withdrawals.frozen')} />
               )
