@@ -52,7 +52,7 @@ test(
     const customer = await createCustomer();
 
     const ownerPage = await openApp(salon.owner);
-    await pressRow(ownerPage, 'Waiting for approval');
+    await pressRow(ownerPage, 'Send your business details');
     await fillApplicationForm(ownerPage);
     await pressButton(ownerPage, 'Send for approval');
     await findText(ownerPage, 'Details saved').waitFor();

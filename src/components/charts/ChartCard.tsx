@@ -1,8 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PLOT_HEIGHT } from './BarPlot';
 import { spacing } from '../../theme';
-import { Card, Row, Text } from '../ui';
+import { Card, Row, Skeleton, SkeletonColumns, Text } from '../ui';
 
 export function ChartCard({
   title,
@@ -20,6 +21,15 @@ export function ChartCard({
         </Text>
       </Row>
       {children}
+    </Card>
+  );
+}
+
+export function ChartCardSkeleton() {
+  return (
+    <Card>
+      <Skeleton height={spacing.lg} width="35%" />
+      <SkeletonColumns columnCount={15} height={PLOT_HEIGHT} />
     </Card>
   );
 }

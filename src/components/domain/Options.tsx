@@ -5,7 +5,6 @@ import {
   type ButtonProps,
   Column,
   GroupHeading,
-  InitialsCircle,
   type ListRowProps,
   OptionList,
   OptionRow,
@@ -76,24 +75,5 @@ export function OptionGroup({ title, isMultiple, children }: PropsWithChildren<O
         {children}
       </OptionList>
     </Column>
-  );
-}
-
-interface PersonOptionProps {
-  name: string;
-  detail: string;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-export function PersonOption({ name, detail, isSelected, onPress }: PersonOptionProps) {
-  return (
-    <OptionRow
-      leading={<InitialsCircle name={name} tone={isSelected ? 'primary' : 'accent'} />}
-      title={name}
-      subtitle={detail}
-      isSelected={isSelected}
-      onPress={onPress}
-    />
   );
 }

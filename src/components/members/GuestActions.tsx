@@ -36,11 +36,12 @@ export function GuestActions({ guest }: { guest: MemberResponse }) {
         }
         onPress={() => navigation.navigate('MergeGuest', { guestId })}
       />
+      {guest.canDelete && <DeleteGuestButton guest={guest} />}
     </RowGroup>
   );
 }
 
-export function DeleteGuestButton({ guest }: { guest: MemberResponse }) {
+function DeleteGuestButton({ guest }: { guest: MemberResponse }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const deleteGuest = useDeleteGuest(guest.userId);

@@ -21,7 +21,7 @@ export function MemberRow({ member, onPress }: MemberRowProps) {
         formatMemberDetails(member),
         isPossibleDuplicate && t('members.possibleDuplicate'),
       )}
-      trailing={isGuest && <Badge tone="neutral" label={t('members.guest')} />}
+      badge={isGuest && <Badge tone="neutral" label={t('members.guest')} />}
       onPress={onPress}
     />
   );

@@ -33,6 +33,8 @@ export function MemberSearchList({
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const membersQuery = useMemberSearch(search, filters);
+  const isUnfiltered = !search && !emptyState && !membersQuery.isPlaceholderData;
+  const hasNoMembers = isUnfiltered && membersQuery.data?.length === 0;
 
   const addGuestAction = {
     label: t('members.form.addTitle'),
@@ -71,7 +73,7 @@ export function MemberSearchList({
             onChange={setSearchText}
           />
           {searchText === '' && header}
-          {filterControl}
+          {!hasNoMembers && filterControl}
         </>
       }
       emptyState={search ? noResults : noMembers}

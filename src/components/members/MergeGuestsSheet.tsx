@@ -6,8 +6,9 @@ import type { MemberSummaryResponse } from '../../api/generated';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useMergeGuests } from '../../hooks/queries/members';
 import { showSuccessToast } from '../../services/toasts';
-import { OptionGroup, PersonOption } from '../domain/Options';
+import { OptionGroup } from '../domain/Options';
 import { ConfirmSheet } from '../forms/ConfirmSheet';
+import { Avatar, OptionRow } from '../ui';
 
 interface MergeGuestsSheetProps {
   guest: MemberSummaryResponse;
@@ -43,10 +44,11 @@ export function MergeGuestsSheet({ guest, otherGuest, onClose }: MergeGuestsShee
     >
       <OptionGroup title={t('members.merge.keep')}>
         {[guest, otherGuest].map((option) => (
-          <PersonOption
+          <OptionRow
             key={option.userId}
-            name={option.displayName}
-            detail={formatMemberDetails(option)}
+            leading={<Avatar personId={option.userId} name={option.displayName} />}
+            title={option.displayName}
+            subtitle={formatMemberDetails(option)}
             isSelected={option.userId === keptId}
             onPress={() => setKeptId(option.userId)}
           />

@@ -1,37 +1,66 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import { StylistAvatar } from './StylistAvatar';
 import type { Stylist } from './useTip';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { Column, GroupHeading, Row, Text, Touchable } from '../ui';
+import { Column, GroupHeading, IconCircle, Row, Text, Touchable } from '../ui';
 
 const AVATAR_SIZE = 34;
 
 interface StylistChipsProps {
   label: string;
   stylists: Stylist[];
-  staffId: string;
+  staffId: string | null;
   onChange: (stylist: Stylist) => void;
+  /** Adds an "Any stylist" chip, which is selected while `staffId` is null. */
+  onClear?: () => void;
 }
 
-export function StylistChips({ label, stylists, staffId, onChange }: StylistChipsProps) {
-  const styles = useStyles();
+export function StylistChips({ label, stylists, staffId, onChange, onClear }: StylistChipsProps) {
+  const { t } = useTranslation();
   return (
     <Column gap="sm">
       <GroupHeading title={label} />
       <Row wrap role="radiogroup" aria-label={label} gap="sm">
+        {onClear && (
+          <Chip label={t('ticket.anyStylist')} isSelected={staffId === null} onPress={onClear}>
+            <IconCircle icon="people-outline" size={AVATAR_SIZE} />
+          </Chip>
+        )}
         {stylists.map((stylist) => (
-          <Touchable
+          <Chip
             key={stylist.staffId}
-            role="radio"
-            aria-checked={stylist.staffId === staffId}
+            label={stylist.staffName}
+            isSelected={stylist.staffId === staffId}
             onPress={() => onChange(stylist)}
-            style={[styles.chip, stylist.staffId === staffId && styles.selected]}
           >
             <StylistAvatar stylist={stylist} size={AVATAR_SIZE} />
-            <Text variant="label">{stylist.staffName}</Text>
-          </Touchable>
+          </Chip>
         ))}
       </Row>
     </Column>
+  );
+}
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Chip({ label, isSelected, onPress, children }: PropsWithChildren<ChipProps>) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {children}
+      <Text variant="label">{label}</Text>
+    </Touchable>
   );
 }
 

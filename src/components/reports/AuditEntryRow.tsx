@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { AuditAction, AuditEntryResponse } from '../../api/generated';
 import { useOperatorName } from '../../hooks/queries/settings';
-import { spacing } from '../../theme';
+import { spacing, type Tone } from '../../theme';
 import { formatMoney } from '../../utils/currency';
 import { formatDateTime } from '../../utils/dates';
 import { Column, IconCircle, type IconName, Row, Text } from '../ui';
@@ -56,6 +56,15 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
   refund_request_paid: 'wallet-outline',
 };
 
+// Money that was returned, waived or taken in stands out from the other entries.
+const ACTION_TONES: Partial<Record<AuditAction, Tone>> = {
+  order_refunded: 'danger',
+  line_price_changed: 'warning',
+  visit_not_charged: 'warning',
+  topup_confirmed: 'success',
+  card_issued: 'success',
+};
+
 /** Returns the key of the sentence for `entry`. Some actions have a second one. */
 function getSentenceKey({ action, subjectName, ...entry }: AuditEntryResponse) {
   const amountCents = entry.amountCents ?? 0;
@@ -86,7 +95,7 @@ export function AuditEntryRow({ entry, timeZone }: AuditEntryRowProps) {
 
   return (
     <Row accessible align="flex-start" style={styles.row}>
-      <IconCircle icon={ACTION_ICONS[entry.action]} />
+      <IconCircle icon={ACTION_ICONS[entry.action]} tone={ACTION_TONES[entry.action]} />
       <Column grow>
         <Text>{sentence}</Text>
         <Text variant="secondary">{formatDateTime(entry.createdAt, timeZone)}</Text>

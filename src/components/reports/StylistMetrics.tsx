@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { StylistMetrics } from '../../api/generated';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { formatMoney } from '../../utils/currency';
 import { joinDetails } from '../../utils/text';
 import { Avatar, Column, GroupHeading, ListRow, Row, RowGroup, Text } from '../ui';
@@ -83,5 +83,10 @@ export function OwnMetricsCard({ metrics }: { metrics: StylistMetrics }) {
 }
 
 const styles = StyleSheet.create({
-  details: { paddingBottom: spacing.md },
+  // Aligned with the name, past the avatar.
+  details: {
+    marginTop: -spacing.md,
+    paddingLeft: sizes.touchTarget + spacing.md,
+    paddingBottom: spacing.md,
+  },
 });

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { IllustratedCard } from './IllustratedCard';
 import type { InvitationResponse } from '../../api/generated';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useProfile } from '../../hooks/queries/profile';
 import { useAcceptInvitation, useReceivedInvitations } from '../../hooks/queries/staff';
 import { formatDateTime } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
 import { QueryContent } from '../states/QueryContent';
-import { Badge, Button, Card, Column, SkeletonRows, StatusMessage, Text } from '../ui';
+import { Button, SkeletonRows, StatusMessage, Text } from '../ui';
 
 export function ReceivedInvitations() {
   const { t } = useTranslation();
@@ -49,17 +49,13 @@ function InvitationCard({ invitation }: { invitation: InvitationResponse }) {
   const { salonName, title, isCashier, expiresAt } = invitation;
 
   return (
-    <Card>
-      <Column>
-        <Text color="textMuted">{t('salonSetup.join.invited')}</Text>
-        <Text role="heading" variant="title">
-          {salonName}
-        </Text>
-      </Column>
-      <Badge tone="accent" label={joinDetails(title, isCashier && t('staff.cashier'))} />
-      <Text variant="secondary">
-        {t('staff.invitations.validUntil', { time: formatDateTime(expiresAt) })}
-      </Text>
+    <IllustratedCard
+      illustration="salon"
+      title={salonName}
+      message={t(isCashier ? 'salonSetup.join.invitedAsCashier' : 'salonSetup.join.invited', {
+        title,
+      })}
+    >
       <Button
         label={t('salonSetup.join.accept')}
         aria-label={t('salonSetup.join.acceptLabel', { salonName })}
@@ -67,6 +63,9 @@ function InvitationCard({ invitation }: { invitation: InvitationResponse }) {
         isLoading={acceptance.isPending}
         onPress={acceptance.mutate}
       />
-    </Card>
+      <Text variant="secondary" align="center">
+        {t('staff.invitations.validUntil', { time: formatDateTime(expiresAt) })}
+      </Text>
+    </IllustratedCard>
   );
 }

@@ -29,6 +29,18 @@ export function Skeleton({
   return <Animated.View style={{ height, width, borderRadius, backgroundColor, opacity }} />;
 }
 
+export function SkeletonColumns({ columnCount, height }: { columnCount: number; height: number }) {
+  return (
+    <Row gap="sm">
+      {Array.from({ length: columnCount }, (_, index) => (
+        <Column key={index} grow>
+          <Skeleton height={height} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
 export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
   return (
     <RowGroup>

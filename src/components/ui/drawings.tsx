@@ -111,6 +111,20 @@ export const DRAWINGS = {
       </G>
     </>
   ),
+  voice: (
+    <>
+      <Path
+        d="M62 50q-7 14 0 28M51 42q-11 22 0 44M138 50q7 14 0 28M149 42q11 22 0 44"
+        fill="none"
+        stroke={dark}
+      />
+      <Rect x={83} y={26} width={34} height={66} rx={17} />
+      <Path d="M83 64h34v11a17 17 0 0 1-34 0Z" fill={dark} />
+      <Path d="M94 43h12m-12 10h12" stroke={medium} />
+      <Path d="M73 74a27 27 0 0 0 54 0M100 101v16" fill="none" />
+      <Rect x={78} y={116} width={44} height={11} rx={5.5} fill={medium} />
+    </>
+  ),
   wallet: (
     <>
       <G transform="rotate(-12 100 56)">

@@ -8,9 +8,9 @@ export const approval = {
   },
   notice: {
     detailsRequired: {
-      title: 'Waiting for approval',
+      title: 'Send your business details',
       message:
-        'Send {{operatorName}} your business details to be listed and take Plait balances. Your queue and counter already work.',
+        'Once {{operatorName}} approves them, you’re listed and can take Plait balances. Your queue and counter already work.',
     },
     pending: {
       title: 'Waiting for approval',

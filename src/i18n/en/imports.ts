@@ -8,6 +8,7 @@ export const imports = {
     heading: 'Bring your clients with you',
     introduction: 'Use the client list from your old system, or a spreadsheet of your own.',
     limits: 'CSV, Excel or ODS · {{megabytes}} MB · {{rowCount, number}} rows',
+    explanationHeading: 'How it works',
     guests: 'Each row becomes a guest',
     guestsDetail: 'With their name, phone number and note.',
     cards: 'Prepaid visits come too',

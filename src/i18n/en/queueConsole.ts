@@ -2,7 +2,7 @@ export const queueConsole = {
   arrivalWait: {
     duration: 'A new arrival waits about {{duration}}',
     none: 'No wait for a new arrival',
-    unknown: 'No time can be promised',
+    unknown: 'No wait estimate',
   },
   showMore: 'Show more',
   empty: {

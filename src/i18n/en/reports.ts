@@ -109,6 +109,7 @@ export const reports = {
     expected: 'Expected',
     counted: 'Counted',
     countedField: 'Cash counted',
+    amountPlaceholder: 'Amount',
     required: {
       opening: 'Enter the cash that was in the drawer at opening.',
       counted: 'Count the cash in the drawer and enter it.',

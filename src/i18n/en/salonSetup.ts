@@ -13,7 +13,8 @@ export const salonSetup = {
     submit: 'Create salon',
   },
   join: {
-    invited: 'You’re invited to join',
+    invited: 'You’re invited to join as {{title}}.',
+    invitedAsCashier: 'You’re invited to join as {{title}}, with cashier rights.',
     accept: 'Join the team',
     acceptLabel: 'Join the team at {{salonName}}',
     emptyTitle: 'No invitation yet',

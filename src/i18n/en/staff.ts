@@ -10,7 +10,8 @@ export const staff = {
     email: 'Email address',
     emailHint: 'They sign in to Plait with this address and have 7 days to accept.',
     categories: 'What they do',
-    categoriesHint: 'Customers can ask for them for these. Choose none for the front desk.',
+    categoriesHint:
+      'Customers can choose this person for these services. Tick none for the front desk.',
     jobTitle: 'Job title',
     jobTitleRequired: 'Enter their job title, such as Stylist.',
     defaultJobTitle: 'Stylist',

@@ -1,4 +1,5 @@
-import { ReportSkeleton } from '../../components/domain/MetricCard';
+import { ChartCardSkeleton } from '../../components/charts/ChartCard';
+import { MetricCardSkeleton } from '../../components/domain/MetricCard';
 import { UnpaidOrdersRow } from '../../components/orders/checkout/UnpaidOrdersRow';
 import { OperatorNotices } from '../../components/reports/dashboard/OperatorNotices';
 import { RevenueChartCard } from '../../components/reports/dashboard/RevenueChartCard';
@@ -16,13 +17,12 @@ export function DashboardScreen() {
 
   return (
     <Screen header={<MerchantHeader allowsAllBranches />} onRefresh={dashboardQuery.refetch}>
-      <QueryContent query={dashboardQuery} skeleton={<ReportSkeleton />}>
+      <QueryContent query={dashboardQuery} skeleton={<MetricCardSkeleton />}>
         {(dashboard) => (
           <>
             <TodayCard dashboard={dashboard} />
             <OperatorNotices />
             <SetupChecklistCard />
-            <RevenueChartCard dashboard={dashboard} />
           </>
         )}
       </QueryContent>
@@ -30,6 +30,8 @@ export function DashboardScreen() {
       {oldestUnpaidAt ? (
         <UnpaidOrdersRow count={unpaidBillCount} oldestCreatedAt={oldestUnpaidAt} />
       ) : null}
+      {dashboardQuery.isLoading && <ChartCardSkeleton />}
+      {dashboardQuery.data && <RevenueChartCard dashboard={dashboardQuery.data} />}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import {
   CashCountBanner,
   UnbilledTicketsNotice,
 } from '../../components/reports/dayClose/DayCloseNotices';
+import { DayCloseSkeleton } from '../../components/reports/dayClose/DayCloseSkeleton';
 import { DayPicker } from '../../components/reports/dayClose/DayPicker';
 import { MethodTiles } from '../../components/reports/dayClose/MethodTiles';
 import {
@@ -23,15 +24,13 @@ import { ExportButton } from '../../components/reports/ExportButton';
 import { NoBranchMessage } from '../../components/salon/NoBranchMessage';
 import { QueryContent } from '../../components/states/QueryContent';
 import { QueryFallback, StaleDataBanner } from '../../components/states/QueryStatus';
-import { Screen, Skeleton, StackHeader, Text } from '../../components/ui';
+import { Screen, StackHeader, Text } from '../../components/ui';
 import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
 import { useBranches } from '../../hooks/queries/branches';
 import { useExportRequests } from '../../hooks/queries/exports';
 import { useDayClose } from '../../hooks/queries/reports';
 import { useCalendar, useSelectedBranch } from '../../hooks/queries/selectedBranch';
 import { formatDate } from '../../utils/dates';
-
-const SKELETON_HEIGHTS = [62, 300, 102];
 
 export function DayCloseScreen() {
   const { t } = useTranslation();
@@ -88,12 +87,7 @@ function BranchDayClose({ branch, onSelectBranch }: BranchDayCloseProps) {
   return (
     <Screen header={<StackHeader title={t('reports.dayClose.title')} />}>
       {pickers}
-      <QueryFallback
-        query={query}
-        skeleton={SKELETON_HEIGHTS.map((height) => (
-          <Skeleton key={height} height={height} />
-        ))}
-      />
+      <QueryFallback query={query} skeleton={<DayCloseSkeleton />} />
     </Screen>
   );
 }

@@ -5,17 +5,9 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
 import { RecorderCard } from '../../components/queue/voice/RecorderCard';
 import { useVoiceRecording } from '../../components/queue/voice/useVoiceRecording';
+import { IllustratedCard } from '../../components/salon/IllustratedCard';
 import { QueryContent } from '../../components/states/QueryContent';
-import {
-  Banner,
-  Card,
-  Column,
-  IconCircle,
-  Screen,
-  SkeletonRows,
-  StackHeader,
-  Text,
-} from '../../components/ui';
+import { Banner, Screen, SkeletonRows, StackHeader } from '../../components/ui';
 import { MAX_CLIP_SECONDS } from '../../config/generatedLimits';
 import { useDeleteGreeting, useGreeting, useSaveGreeting } from '../../hooks/queries/greeting';
 import { useProfile } from '../../hooks/queries/profile';
@@ -35,7 +27,11 @@ export function GreetingScreen() {
       header={<StackHeader title={t('queueConsole.greeting.title')} />}
       footer={recording && <SaveButton file={recording.file} onSaved={recorder.discardRecording} />}
     >
-      <IntroductionCard />
+      <IllustratedCard
+        illustration="voice"
+        title={t('queueConsole.greeting.headline')}
+        message={t('queueConsole.greeting.explanation')}
+      />
       <QueryContent query={query} skeleton={<SkeletonRows rowCount={1} />}>
         {({ clip }) => (
           <>
@@ -54,19 +50,6 @@ export function GreetingScreen() {
       </QueryContent>
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>
-  );
-}
-
-function IntroductionCard() {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <IconCircle icon="mic-outline" />
-      <Column gap="xs">
-        <Text variant="title">{t('queueConsole.greeting.headline')}</Text>
-        <Text color="textMuted">{t('queueConsole.greeting.explanation')}</Text>
-      </Column>
-    </Card>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MemberResponse } from '../../api/generated';
-import { DeleteGuestButton, GuestActions } from '../../components/members/GuestActions';
+import { GuestActions } from '../../components/members/GuestActions';
 import { MemberHairProfile } from '../../components/members/hairProfile/MemberHairProfile';
 import { MemberVisitNotes } from '../../components/members/hairProfile/VisitNoteHistory';
 import { MemberCard, MemberNote } from '../../components/members/MemberCard';
@@ -52,7 +52,6 @@ function MemberOverview({ member }: { member: MemberResponse }) {
       <MemberVisitNotes userId={member.userId} />
       <MemberCardsAndCoupons member={member} />
       {member.isGuest && <GuestActions guest={member} />}
-      {member.canDelete && <DeleteGuestButton guest={member} />}
     </>
   );
 }

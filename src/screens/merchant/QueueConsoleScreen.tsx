@@ -3,17 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import type { QueueResponse } from '../../api/generated';
 import { QueueBoard } from '../../components/queue/console/QueueBoard';
+import { QueueSkeleton } from '../../components/queue/console/QueueSkeleton';
 import { MerchantHeader } from '../../components/salon/MerchantHeader';
 import { SelectedBranchContent } from '../../components/salon/SelectedBranchContent';
 import { QueryFallback, StaleDataBanner } from '../../components/states/QueryStatus';
-import { Banner, Column, Screen, Skeleton, SkeletonRows } from '../../components/ui';
+import { Banner, Column, Screen } from '../../components/ui';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useRefetchOnFocus } from '../../hooks/navigation/useRefetchOnFocus';
 import { useQueue } from '../../hooks/queries/queue';
 import { useSelectedBranch } from '../../hooks/queries/selectedBranch';
-import { sizes, spacing } from '../../theme';
-
-const TILE_SKELETON_HEIGHT = 146;
+import { spacing } from '../../theme';
 
 export function QueueConsoleScreen() {
   const { branch } = useSelectedBranch();
@@ -38,12 +37,8 @@ function BranchQueue({ branchId }: { branchId: string }) {
   return (
     <QueueBoard
       queue={query.data}
-      notices={
-        <>
-          <StaleDataBanner query={query} />
-          <QueueNotice queue={query.data} />
-        </>
-      }
+      pinnedNotice={<StaleDataBanner query={query} />}
+      notice={<QueueNotice queue={query.data} />}
     />
   );
 }
@@ -54,16 +49,6 @@ function QueueNotice({ queue }: { queue: QueueResponse }) {
   if (!isOnline) return <Banner icon="lock-closed-outline" message={t('queueConsole.readOnly')} />;
   if (queue.paused) return <Banner tone="warning" message={t('queueConsole.pause.banner')} />;
   return queue.isOpen ? null : <Banner icon="moon-outline" message={t('queueConsole.closed')} />;
-}
-
-function QueueSkeleton() {
-  return (
-    <>
-      <Skeleton height={sizes.touchTarget} />
-      <Skeleton height={TILE_SKELETON_HEIGHT} />
-      <SkeletonRows />
-    </>
-  );
 }
 
 const styles = StyleSheet.create({

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSubmitButton } from '../../components/forms/SubmitButton';
 import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
+import { IllustratedCard } from '../../components/salon/IllustratedCard';
 import { ReceivedInvitations } from '../../components/salon/ReceivedInvitations';
 import { SalonNameField, salonSchema } from '../../components/salon/SalonNameField';
-import { Card, ChipGroup, IconCircle, Screen, StackHeader, Text } from '../../components/ui';
+import { ChipGroup, Screen, StackHeader } from '../../components/ui';
 import { useValidatedForm } from '../../hooks/common/useValidatedForm';
 import { useProfile } from '../../hooks/queries/profile';
 import { useCreateSalon } from '../../hooks/queries/salons';
@@ -46,13 +47,11 @@ export function SalonSetupScreen({ route, navigation }: RootScreenProps<'SalonSe
         <ReceivedInvitations />
       ) : (
         <>
-          <Card>
-            <IconCircle icon="storefront-outline" />
-            <Text role="heading" variant="title">
-              {t('salonSetup.create.headline')}
-            </Text>
-            <Text color="textMuted">{t('salonSetup.create.tagline')}</Text>
-          </Card>
+          <IllustratedCard
+            illustration="salon"
+            title={t('salonSetup.create.headline')}
+            message={t('salonSetup.create.tagline')}
+          />
           <SalonNameField control={form.control} onSubmit={form.submitForm} />
           <UnsavedChangesGuard hasUnsavedChanges={form.isDirty && !isEmployed} />
         </>

@@ -73,6 +73,17 @@ it('hides a member code that expired offline, and replaces it after reconnecting
   expect(await screen.findByText('BBBB 3333')).toBeOnTheScreen();
 });
 
+it('omits the duplicates filter while the salon has no members', async () => {
+  await renderApp({
+    user: stylistUser,
+    route: ['MerchantTabs', { screen: 'Members' }],
+    replies: { 'GET /salons/salon-1/members': { items: [], nextCursor: null } },
+  });
+
+  await screen.findByText('No members yet');
+  expect(screen.queryByText('Possible duplicates')).toBeNull();
+});
+
 it('offers a stylist a new bill but no card sale', async () => {
   await renderApp({
     user: stylistUser,

@@ -94,6 +94,13 @@ it('polls the dashboard only while it is on screen', async () => {
   expect(server.getRequests(DASHBOARD_ROUTE)).toHaveLength(1);
 });
 
+it('lists only the incomplete steps of the checklist', async () => {
+  await renderAsOwner();
+
+  expect(await screen.findByText('Invite staff')).toBeVisible();
+  expect(screen.queryByText(/Add branch|Add service/)).toBeNull();
+});
+
 it('keeps a hidden checklist hidden after a restart', async () => {
   const app = await renderAsOwner();
   await pressButton('Hide this list');

@@ -4,7 +4,8 @@ import { ImportHistory } from './ImportHistory';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '../../../config/generatedLimits';
 import { useShareImportTemplate } from '../../../hooks/queries/imports';
 import { SubmitButton } from '../../forms/SubmitButton';
-import { Badge, Button, Card, ListRow, RowGroup, Screen, StackHeader, Text } from '../../ui';
+import { IllustratedCard } from '../../salon/IllustratedCard';
+import { Badge, Button, GroupHeading, ListRow, Row, RowGroup, Screen, StackHeader } from '../../ui';
 
 const EXPLANATIONS = [
   { name: 'guests', icon: 'people-outline' },
@@ -32,19 +33,22 @@ export function FileStep({ isPicking, onPickFile }: FileStepProps) {
         />
       }
     >
-      <Card>
-        <Text role="heading" variant="title">
-          {t('imports.start.heading')}
-        </Text>
-        <Text color="textMuted">{t('imports.start.introduction')}</Text>
-        <Badge
-          label={t('imports.start.limits', {
-            megabytes: MAX_IMPORT_MEGABYTES,
-            rowCount: MAX_IMPORT_ROW_COUNT,
-          })}
-        />
-      </Card>
+      <IllustratedCard
+        illustration="people"
+        title={t('imports.start.heading')}
+        message={t('imports.start.introduction')}
+      >
+        <Row justify="center">
+          <Badge
+            label={t('imports.start.limits', {
+              megabytes: MAX_IMPORT_MEGABYTES,
+              rowCount: MAX_IMPORT_ROW_COUNT,
+            })}
+          />
+        </Row>
+      </IllustratedCard>
       <ImportHistory />
+      <GroupHeading title={t('imports.start.explanationHeading')} />
       <RowGroup>
         {EXPLANATIONS.map(({ name, icon }) => (
           <ListRow

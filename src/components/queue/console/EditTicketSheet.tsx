@@ -7,8 +7,9 @@ import { useSalonServices } from '../../../hooks/queries/services';
 import { showSuccessToast } from '../../../services/toasts';
 import { doesServices } from '../../../utils/tickets';
 import { SubmitButton } from '../../forms/SubmitButton';
+import { StylistChips } from '../../orders/StylistChips';
 import { QueryFallback } from '../../states/QueryStatus';
-import { Banner, ChipGroup, GroupHeading, Sheet } from '../../ui';
+import { Banner, Sheet } from '../../ui';
 import { ServiceOptions } from '../join/ServiceOptions';
 
 interface EditTicketSheetProps {
@@ -36,7 +37,6 @@ export function EditTicketSheet({ entry, queue, onClose }: EditTicketSheetProps)
     (stylist) => doesServices(stylist, chosenServices) || stylist.id === entry.calledStaffId,
   );
   const staffId = stylists.find(({ id }) => id === chosenStaffId)?.id ?? entry.calledStaffId;
-  const stylistOptions = stylists.map(({ id, displayName }) => ({ value: id, label: displayName }));
 
   function saveChanges() {
     const staffChange = isWaiting ? { preferredStaffId: staffId } : { colleagueStaffId: staffId };
@@ -69,16 +69,16 @@ export function EditTicketSheet({ entry, queue, onClose }: EditTicketSheetProps)
       }
       onClose={onClose}
     >
-      <GroupHeading title={t('queueConsole.walkIn.stylistHeading')} />
-      <ChipGroup
+      <StylistChips
         label={t('queueConsole.walkIn.stylistHeading')}
-        options={
-          isWaiting
-            ? [{ value: null, label: t('ticket.anyStylist') }, ...stylistOptions]
-            : stylistOptions
-        }
-        value={staffId}
-        onChange={setChosenStaffId}
+        stylists={stylists.map(({ id, displayName, photoUrl }) => ({
+          staffId: id,
+          staffName: displayName,
+          staffPhotoUrl: photoUrl,
+        }))}
+        staffId={staffId}
+        onChange={(stylist) => setChosenStaffId(stylist.staffId)}
+        onClear={isWaiting ? () => setChosenStaffId(null) : undefined}
       />
       {entry.isBilled ? (
         <Banner message={t('queueConsole.edit.billed')} />

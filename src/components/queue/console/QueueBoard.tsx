@@ -13,8 +13,15 @@ import { spacing } from '../../../theme';
 import { hideUndoToast } from '../../../utils/toastDisplay';
 import { Column } from '../../ui';
 
-/** The toolbar and the stylists' tiles stay in view. `notices` scroll with the waiting list. */
-export function QueueBoard({ queue, notices }: { queue: QueueResponse; notices: ReactNode }) {
+interface QueueBoardProps {
+  queue: QueueResponse;
+  /** Stays in view, as do the toolbar and the stylists' tiles. */
+  pinnedNotice: ReactNode;
+  /** Scrolls with the waiting list. */
+  notice: ReactNode;
+}
+
+export function QueueBoard({ queue, pinnedNotice, notice }: QueueBoardProps) {
   const [sheet, setSheet] = useState<ConsoleSheetState | null>(null);
   const [assignedTicketId, setAssignedTicketId] = useState<string | null>(null);
   useArrivalAlert(queue.entries);
@@ -35,8 +42,9 @@ export function QueueBoard({ queue, notices }: { queue: QueueResponse; notices: 
           onRevealed={() => setAssignedTicketId(null)}
           onOpenSheet={setSheet}
         />
+        {pinnedNotice}
       </Column>
-      <WaitingList queue={queue} notices={notices} onOpenSheet={setSheet} />
+      <WaitingList queue={queue} notice={notice} onOpenSheet={setSheet} />
       {sheet && (
         <ConsoleSheet
           sheet={sheet}

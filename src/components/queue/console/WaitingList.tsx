@@ -17,11 +17,11 @@ import { Column, Row, RowGroupItem, StatusMessage, Text, useRefreshControl } fro
 
 interface WaitingListProps {
   queue: QueueResponse;
-  notices: ReactNode;
+  notice: ReactNode;
   onOpenSheet: OpenSheet;
 }
 
-export function WaitingList({ queue, notices, onOpenSheet }: WaitingListProps) {
+export function WaitingList({ queue, notice, onOpenSheet }: WaitingListProps) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(useReloadQueue());
   const entries = queue.entries.filter(({ status }) => status === 'waiting');
@@ -41,7 +41,7 @@ export function WaitingList({ queue, notices, onOpenSheet }: WaitingListProps) {
       )}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
-          {notices}
+          {notice}
           <Row wrap gap="xs" justify="space-between">
             <Text role="heading" variant="overline" color="accent">
               {joinDetails(t('ticket.steps.waiting'), String(entries.length))}

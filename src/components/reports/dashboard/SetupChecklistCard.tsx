@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { type SetupStep, useSetupChecklist } from './useSetupChecklist';
 import { spacing } from '../../../theme';
 import { ProportionBar } from '../../charts/ProportionBar';
-import { Badge, Button, Column, ListRow, Row, RowGroup, Text } from '../../ui';
+import { Button, Column, ListRow, Row, RowGroup, Text } from '../../ui';
 
 const STEP_ICONS = {
   branch: 'storefront-outline',
@@ -19,7 +19,8 @@ export function SetupChecklistCard() {
   if (!checklist) return null;
 
   const { steps, hideChecklist } = checklist;
-  const completeCount = steps.filter((step) => step.isComplete).length;
+  const pendingSteps = steps.filter((step) => !step.isComplete);
+  const completeCount = steps.length - pendingSteps.length;
   return (
     <RowGroup>
       <Column gap="sm" style={styles.heading}>
@@ -33,7 +34,7 @@ export function SetupChecklistCard() {
         </Row>
         <ProportionBar proportion={completeCount / steps.length} />
       </Column>
-      {steps.map((step) => (
+      {pendingSteps.map((step) => (
         <SetupStepRow key={step.name} {...step} />
       ))}
       {hideChecklist && (
@@ -43,19 +44,13 @@ export function SetupChecklistCard() {
   );
 }
 
-function SetupStepRow({ name, isComplete, openStep }: SetupStep) {
+function SetupStepRow({ name, openStep }: SetupStep) {
   const { t } = useTranslation();
-  const title = t(`dashboard.setup.${name}.title`);
-
-  if (isComplete) {
-    const badge = <Badge tone="success" label={t('common.done')} />;
-    return <ListRow icon="checkmark" iconTone="success" title={title} trailing={badge} />;
-  }
   return (
     <ListRow
       icon={STEP_ICONS[name]}
       iconTone={openStep ? 'accent' : 'neutral'}
-      title={title}
+      title={t(`dashboard.setup.${name}.title`)}
       subtitle={t(openStep ? `dashboard.setup.${name}.hint` : 'dashboard.setup.needsBranch')}
       onPress={openStep}
     />

@@ -64,6 +64,7 @@ function DrawerRow({ label, isEmphasized, error, children }: PropsWithChildren<D
 }
 
 function AmountInput({ label, field }: { label: string; field: CashCountField }) {
+  const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   return (
     <View style={{ width: INPUT_WIDTH * fontScale, maxWidth: '100%' }}>
@@ -71,6 +72,7 @@ function AmountInput({ label, field }: { label: string; field: CashCountField })
         isLabelHidden
         selectTextOnFocus
         label={label}
+        placeholder={t('reports.dayClose.amountPlaceholder')}
         keyboardType="decimal-pad"
         value={field.value}
         onChangeText={field.onChangeText}

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { MethodTotals } from '../../../api/generated';
 import { sizes, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/currency';
 import { Banner, Card, Icon, Row, Text } from '../../ui';
 
+// On a narrower screen, the tiles fit in one row only without their icons.
+const MIN_WIDTH_WITH_ICONS = 360;
+
 export function MethodTiles({ methods }: { methods: MethodTotals }) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_ICONS;
   const tiles = [
     { icon: 'cash-outline', label: t('common.counterMethod.cash'), cents: methods.cashCents },
     {
@@ -23,9 +27,9 @@ export function MethodTiles({ methods }: { methods: MethodTotals }) {
     <>
       <Row wrap gap="sm" align="stretch">
         {tiles.map(({ icon, label, cents }) => (
-          <Card key={label} accessible style={styles.tile}>
+          <Card key={label} accessible style={[styles.tile, isNarrow && styles.narrowTile]}>
             <Row gap="xs">
-              <Icon name={icon} color="textMuted" size={sizes.iconSmall} />
+              {!isNarrow && <Icon name={icon} color="textMuted" size={sizes.iconSmall} />}
               <Text variant="secondary">{label}</Text>
             </Row>
             <Text variant="section">{formatMoney(cents)}</Text>
@@ -47,4 +51,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  narrowTile: { paddingHorizontal: spacing.sm },
 });

@@ -30,7 +30,7 @@ export function InvitationRow({ invitation }: InvitationProps) {
         title={joinDetails(title, isCashier && t('staff.cashier'))}
         subtitle={email}
         subtitleLineCount={1}
-        trailing={
+        badge={
           <Badge
             tone={status === 'pending' ? 'warning' : 'danger'}
             label={t(`staff.invitations.${status}`)}

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ServiceCategory } from '../../../api/generated';
 import { CATEGORY_ICONS } from '../../domain/categoryIcons';
-import { OptionGroup } from '../../domain/Options';
-import { Column, OptionRow, Text } from '../../ui';
+import { Field, OptionList, OptionRow } from '../../ui';
 
 const CATEGORIES = Object.values(ServiceCategory);
 
@@ -20,8 +19,8 @@ export function StaffCategoriesField() {
   }
 
   return (
-    <Column gap="xs">
-      <OptionGroup isMultiple title={t('staff.form.categories')}>
+    <Field label={t('staff.form.categories')} hint={t('staff.form.categoriesHint')}>
+      <OptionList isMultiple label={t('staff.form.categories')}>
         {CATEGORIES.map((category) => (
           <OptionRow
             key={category}
@@ -32,8 +31,7 @@ export function StaffCategoriesField() {
             onPress={() => toggleCategory(category)}
           />
         ))}
-      </OptionGroup>
-      <Text variant="secondary">{t('staff.form.categoriesHint')}</Text>
-    </Column>
+      </OptionList>
+    </Field>
   );
 }

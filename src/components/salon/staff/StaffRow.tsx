@@ -21,7 +21,7 @@ export function StaffRow({ staff, branches }: StaffRowProps) {
       leading={<StaffAvatar staff={staff} />}
       title={staff.displayName}
       subtitle={joinDetails(staff.title, branches && formatAssignments(staff, branches))}
-      trailing={
+      badge={
         staff.active &&
         staff.isCashier && <Badge label={t(staff.isOwner ? 'staff.you' : 'staff.cashier')} />
       }
