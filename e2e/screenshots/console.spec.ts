@@ -69,6 +69,10 @@ test('queue console', async ({ openApp }) => {
   await captureAfterText(page, 'Choose a reason, or type your own.', 'console/remove-invalid');
   await pressButton(page, 'Cancel');
 
+  await pressButton(page, 'Clear the queue');
+  await captureAfterText(page, 'Clear the queue?', 'console/clear');
+  await pressButton(page, 'Cancel');
+
   await pressButton(page, '3 on shift');
   await captureAfterText(page, 'Who is on shift?', 'console/shifts');
   await pressButton(page, 'Close');
@@ -95,6 +99,7 @@ test('empty console and greeting', async ({ openApp }) => {
   await pressButton(page, 'Record');
   await captureAfterText(page, 'Recording…', 'console/greeting-recording');
   // The recording stops by itself after 15 seconds.
+  await captureAfterText(page, 'Your recording', 'console/greeting-unsaved');
   await pressButton(page, 'Save greeting');
   await captureAfterText(page, 'Your greeting', 'console/greeting-saved');
 });

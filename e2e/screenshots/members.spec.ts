@@ -1,4 +1,4 @@
-import { fillField, pressButton, pressRow, selectOption } from '../support/actions';
+import { fillField, openTab, pressButton, pressRow, selectOption } from '../support/actions';
 import {
   callApi,
   createOrder,
@@ -59,6 +59,10 @@ test('guest page, merge and move', async ({ openApp }) => {
   await pressRow(page, 'Odile Blanc');
   await captureAfterText(page, 'Service cards', 'members/guest');
 
+  await pressButton(page, 'Edit');
+  await captureAfterText(page, 'Edit guest', 'members/edit-guest');
+  await pressButton(page, 'Back');
+
   await pressRow(page, 'Merge guests');
   await captureAfterText(page, 'Clara Roux', 'members/merge');
   await pressRow(page, LONG_DISPLAY_NAME);
@@ -73,9 +77,13 @@ test('guest page, merge and move', async ({ openApp }) => {
 });
 
 test('empty and invalid states', async ({ openApp }) => {
-  const page = await openMembersTab(openApp, (await createSalon()).owner);
+  const salon = await createSalon();
+  const page = await openMembersTab(openApp, salon.owner);
 
   await captureAfterText(page, 'No members yet', 'members/list-empty');
+  await createGuest(salon, { displayName: 'Clara Roux' });
+  await page.reload();
+  await openTab(page, 'Members');
   await selectOption(page, 'Possible duplicates');
   await captureAfterText(page, 'No possible duplicates', 'members/no-duplicates');
   await fillField(page, 'Name or last 4 digits', 'Zoé');

@@ -113,6 +113,9 @@ test('refunds, payouts and support', async ({ openApp }) => {
   await pressRow(page, 'Transactions');
   await captureAfterText(page, '+€500.00', 'operator/customer-transactions');
   await pressButton(page, 'Back');
+  await pressRow(page, 'Bills');
+  await captureAfterText(page, /^Studio Sauge/, 'operator/customer-orders');
+  await pressButton(page, 'Back');
   await pressRow(page, 'Activity');
   await captureAfterText(page, 'Olivia looked up a bill.', 'operator/customer-activity');
 });
@@ -121,8 +124,8 @@ test('approval', { tag: '@counter' }, async ({ openApp }) => {
   await createApprovedSalon(await createOperator(), 'Mèche Rebelle');
   const salon = await createSalon({ name: 'Mèche Rebelle' });
   const ownerPage = await openApp(salon.owner);
-  await captureAfterText(ownerPage, 'Waiting for approval', 'approval/dashboard');
-  await pressRow(ownerPage, 'Waiting for approval');
+  await captureAfterText(ownerPage, 'Send your business details', 'approval/dashboard');
+  await pressRow(ownerPage, 'Send your business details');
   await fillApplicationForm(ownerPage);
   await captureScreen(ownerPage, 'approval/details');
   await pressButton(ownerPage, 'Send for approval');
@@ -176,6 +179,8 @@ test('settlement run', { tag: '@counter' }, async ({ openApp }) => {
   await captureScreen(page, 'settlement/mark-paid');
   await pressButton(page, 'Mark paid');
   await captureAfterText(page, 'Closed', 'settlement/run-closed');
+  await pressButton(page, 'Back');
+  await captureAfterText(page, 'Start a run', 'settlement/runs');
 });
 
 test('empty operator lists', async ({ openApp }) => {

@@ -74,6 +74,12 @@ test('joining and creating a salon', async ({ openApp }) => {
   await pressButton(page, 'Create salon');
   await pressButton(page, 'Services');
   await captureWithText(page, 'Add your first service', 'services-empty');
+  await pressButton(page, 'Add service');
+  await captureWithText(page, 'Service name', 'service-form-empty');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Tax');
+  await captureWithText(page, 'Tax number', 'tax');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, 'Branches');
   await captureWithText(page, 'Add your first branch', 'branches-empty');
