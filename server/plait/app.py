@@ -1,6 +1,7 @@
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, nullcontext
+from functools import partial
 from importlib.metadata import version
 from typing import Any
 
@@ -32,7 +33,7 @@ UVICORN_OPTIONS: dict[str, Any] = {
 }
 
 
-def create_app(context: AppContext) -> FastAPI:
+def create_app(context: AppContext, *, runs_scheduler: bool = True) -> FastAPI:
     app = FastAPI(
         title="Plait",
         version=version("plait"),
@@ -41,7 +42,7 @@ def create_app(context: AppContext) -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         # The operation id becomes the function name in the app's generated client.
         generate_unique_id_function=lambda route: route.name,
-        lifespan=_run_background_services,
+        lifespan=partial(_run_background_services, runs_scheduler=runs_scheduler),
     )
     app.state.context = context
     app.add_middleware(RequestLimitMiddleware, rate_limiter=context.rate_limiter)
@@ -54,18 +55,18 @@ def create_app(context: AppContext) -> FastAPI:
 
 
 @asynccontextmanager
-async def _run_background_services(app: FastAPI) -> AsyncIterator[None]:
+async def _run_background_services(app: FastAPI, *, runs_scheduler: bool) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     hub = app.state.hub = Hub(context)
     loop = asyncio.get_running_loop()
 
     def forward_event(channel: str, payload: str | None) -> None:
-        loop.call_soon_threadsafe(hub.handle_event, channel)
+        loop.call_soon_threadsafe(hub.handle_event, channel, payload)
 
     with (
         context.event_broker.register_listener(context.public_cache.evict_channel),
         context.event_broker.register_listener(forward_event),
-        run_scheduler(context),
+        run_scheduler(context) if runs_scheduler else nullcontext(),
     ):
         yield
     context.finish_background_tasks()

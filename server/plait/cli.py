@@ -3,6 +3,7 @@
 import argparse
 import os
 import sys
+from contextlib import nullcontext
 from tempfile import TemporaryDirectory
 
 import uvicorn
@@ -13,6 +14,7 @@ from plait.app import UVICORN_OPTIONS
 from plait.config import DatabaseSettings, ProductionSettings, SettingError
 from plait.database import connect_database, migrate_database
 from plait.errors.base import NotFoundError
+from plait.jobs.supervisor import run_scheduler_process
 from plait.main import check_settings, create_production_context
 from plait.services.accounts import users
 from plait.services.ledger.verification import find_ledger_mismatches
@@ -27,7 +29,10 @@ def run_server(arguments: argparse.Namespace) -> None:
     check_settings(context)
     context.database.close_connections()
 
-    with TemporaryDirectory(prefix="plait-metrics-") as metrics_directory:
+    with (
+        TemporaryDirectory(prefix="plait-metrics-") as metrics_directory,
+        run_scheduler_process() if settings.has_scheduler_process else nullcontext(),
+    ):
         if arguments.workers > 1:
             os.environ["PROMETHEUS_MULTIPROC_DIR"] = metrics_directory
         uvicorn.run(

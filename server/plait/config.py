@@ -75,3 +75,8 @@ class ProductionSettings(SmtpSettings, Settings):
     redis_url: str | None = None
     upload_directory: Path = Path("uploads")
     expo_access_token: SecretStr | None = None
+
+    @property
+    def has_scheduler_process(self) -> bool:
+        """Without Redis, the events of a job in another process could not reach the worker."""
+        return self.redis_url is not None

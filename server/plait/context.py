@@ -1,3 +1,4 @@
+import random
 from concurrent.futures import Executor
 from dataclasses import dataclass, field
 
@@ -19,10 +20,13 @@ from plait.public_cache import PublicCache
 @dataclass(frozen=True)
 class SocketTimings:
     heartbeat_interval_seconds: float = 20
-    # Reloading without an event repairs a lost one and keeps time-dependent fields current.
-    reload_interval_seconds: float = 60
+    # A channel with no event for this long is reloaded, if its version or the time requires it.
+    refresh_interval_seconds: float = 60
     # After an outage every channel needs a read. Spreading them over this time avoids a burst.
     recovery_window_seconds: float = 10
+
+    def choose_recovery_delay(self) -> float:
+        return random.uniform(0, self.recovery_window_seconds)
 
 
 @dataclass(frozen=True)

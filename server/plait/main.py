@@ -59,10 +59,15 @@ def check_settings(context: AppContext) -> None:
 def create_production_app() -> FastAPI:
     configure_logging(logging.INFO)
     structlog.get_logger().info("worker_starting", pid=os.getpid())
-    context = create_production_context(ProductionSettings())
+    settings = ProductionSettings()
+    context = create_production_context(settings)
     context.background_executor.submit(context.file_decoder.start_processes)
-    app = create_app(context)
+    app = create_app(context, runs_scheduler=not settings.has_scheduler_process)
+    configure_garbage_collector()
+    return app
+
+
+def configure_garbage_collector() -> None:
     # Exempts the objects created at startup from every later garbage collection.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    return app

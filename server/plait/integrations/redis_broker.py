@@ -1,4 +1,6 @@
+import json
 import time
+from collections import deque
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
 from threading import Event, Thread
@@ -7,7 +9,7 @@ from uuid import uuid4
 import structlog
 from redis import Redis, RedisError
 
-from plait.integrations.bounded_executor import BoundedExecutor
+from plait.integrations.bounded_executor import MAX_PENDING_TASK_COUNT, BoundedExecutor
 from plait.integrations.in_process_broker import InProcessEventBroker
 from plait.interfaces import ALL_CHANNELS, EventListener
 
@@ -35,13 +37,13 @@ class RedisEventBroker:
         self._sender_id = uuid4().hex
         # One thread keeps the events in order and off the request's thread.
         self._publisher = BoundedExecutor("events", thread_count=1)
+        self._unsent_events: deque[tuple[str, str | None]] = deque()
         self._subscriber: Thread | None = None
         self._has_lost_events = False
         self._connected_until = 0.0
 
     def publish_event(self, channel: str, payload: str | None = None) -> None:
-        if self._publisher.submit(self._send_event, channel, payload).cancelled():
-            self._has_lost_events = True
+        self._queue_event(channel, payload)
         self._local_broker.publish_event(channel, payload)
 
     @contextmanager
@@ -55,18 +57,29 @@ class RedisEventBroker:
     def is_connected(self) -> bool:
         return time.monotonic() < self._connected_until
 
-    def _send_event(self, channel: str, payload: str | None = None) -> None:
+    def _queue_event(self, channel: str, payload: str | None) -> None:
+        if len(self._unsent_events) >= MAX_PENDING_TASK_COUNT:
+            self._has_lost_events = True
+            return
+        self._unsent_events.append((channel, payload))
+        self._publisher.submit(self._send_events)
+
+    def _send_events(self) -> None:
+        """Send every unsent event in one message, because a transaction publishes several."""
+        events = [self._unsent_events.popleft() for _ in range(len(self._unsent_events))]
+        if not events:
+            return
         try:
-            self._client.publish(REDIS_CHANNEL, f"{channel} {self._sender_id} {payload or ''}")
+            self._client.publish(REDIS_CHANNEL, f"{self._sender_id} {json.dumps(events)}")
         except RedisError as error:
             logger.warning("event_publish_failed", error=str(error))
             self._has_lost_events = True
 
-    def _receive_event(self, data: str) -> None:
-        channel, _, remainder = data.partition(" ")
-        sender_id, _, payload = remainder.partition(" ")
-        if sender_id != self._sender_id:
-            self._local_broker.publish_event(channel, payload or None)
+    def _receive_events(self, data: str) -> None:
+        sender_id, _, events = data.partition(" ")
+        if events and sender_id != self._sender_id:
+            for channel, payload in json.loads(events):
+                self._local_broker.publish_event(channel, payload)
 
     @contextmanager
     def _run_subscriber(self) -> Iterator[None]:
@@ -99,7 +112,7 @@ class RedisEventBroker:
                         subscription.ping()
                         continue
                     case {"type": "message", "data": str(data)}:
-                        self._receive_event(data)
+                        self._receive_events(data)
                     case {"type": "subscribe"}:
                         # This worker was disconnected, or it replaces one that may have died
                         # between a commit and its event.
@@ -107,4 +120,4 @@ class RedisEventBroker:
                 self._connected_until = time.monotonic() + SILENCE_TIMEOUT_SECONDS
                 if self._has_lost_events:
                     self._has_lost_events = False
-                    self._send_event(ALL_CHANNELS)
+                    self._queue_event(ALL_CHANNELS, None)

@@ -3,6 +3,7 @@ from typing import Self
 
 from sqlalchemy import (
     JSON,
+    BigInteger,
     BindParameter,
     ColumnElement,
     Computed,
@@ -27,6 +28,19 @@ from plait.rules.tickets import (
     NO_SHOW_DELAY,
     get_status_after_expiry,
 )
+
+
+class QueueMetadata(Base):
+    """A branch gets this row with the first change to its queue. Until then its version is 0."""
+
+    __tablename__ = "queue_metadata"
+
+    branch_id: Mapped[Id] = mapped_column(
+        ForeignKey("branches.id", ondelete="CASCADE"), primary_key=True
+    )
+    version: Mapped[int] = mapped_column(BigInteger)
+    # The durations of the latest `done` tickets by service id. While null, reads derive them.
+    measured_mins: Mapped[dict[str, list[float]] | None] = mapped_column(JSON)
 
 
 class TicketService(Base):

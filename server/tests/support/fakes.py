@@ -1,7 +1,9 @@
 from concurrent.futures import Executor, Future
+from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from functools import partial
 
+from plait.integrations.in_process_broker import InProcessEventBroker
 from tests.support.concurrency import run_concurrently
 
 
@@ -42,3 +44,25 @@ class DeferredExecutor(Executor):
     def run_tasks(self):
         tasks, self.tasks = self.tasks, []
         run_concurrently(lambda task: task(), tasks)
+
+
+class InterceptingBroker(InProcessEventBroker):
+    """Lets a test lose, delay or reorder events."""
+
+    _intercepted_events = None
+
+    def publish_event(self, channel, payload=None):
+        if self._intercepted_events is None:
+            super().publish_event(channel, payload)
+        else:
+            self._intercepted_events.append((channel, payload))
+
+    @contextmanager
+    def intercept_events(self):
+        self._intercepted_events = []
+        yield self._intercepted_events
+        self._intercepted_events = None
+
+    def deliver_events(self, events):
+        for event in events:
+            self.publish_event(*event)

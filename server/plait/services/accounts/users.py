@@ -11,6 +11,7 @@ from plait.models.wallets import Wallet
 from plait.schemas.photos import build_optional_photo_url
 from plait.schemas.users import EmploymentResponse, UpdateProfileRequest, UserResponse
 from plait.services.common import access, memberships
+from plait.services.common.queue_versions import publish_branch_change
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 
 
@@ -51,6 +52,9 @@ def update_profile(
     user = lock_account(work, user_id)
     if request.display_name is not None:
         user.display_name = request.display_name
+        if staff := access.find_active_staff(work, user_id):
+            for branch_id in staff.branch_ids:
+                publish_branch_change(work, branch_id)
     if "phone" in request.model_fields_set:
         user.phone = request.phone
     if request.notifications_enabled is not None:

@@ -4,7 +4,7 @@ A caller with no right to know that a record exists gets `NotFoundError`. A call
 but lacks the role gets a `ForbiddenError`.
 """
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 
 from plait.errors.auth import CashierRequiredError, OwnAccountError, OwnerRequiredError
 from plait.errors.base import ForbiddenError, NotFoundError
@@ -15,9 +15,14 @@ from plait.services.common.unit_of_work import UnitOfWork
 
 # Built once, because every staff request executes one of them.
 _SELECT_ACTIVE_STAFF = select(Staff).where(Staff.active_user_id == bindparam("user_id"))
-_SELECT_BRANCH_STAFF = _SELECT_ACTIVE_STAFF.join(StaffAssignment).where(
-    StaffAssignment.branch_id == bindparam("branch_id")
-)
+
+
+def select_branch_staff(branch_id: ColumnElement[str]) -> Select[Staff]:
+    """Select the active staff member with the bound `user_id`, if they work at `branch_id`."""
+    return _SELECT_ACTIVE_STAFF.join(StaffAssignment).where(StaffAssignment.branch_id == branch_id)
+
+
+_SELECT_BRANCH_STAFF = select_branch_staff(bindparam("branch_id"))
 
 
 def find_active_staff(work: UnitOfWork, user_id: str) -> Staff | None:

@@ -1,4 +1,4 @@
-"""Names of the `EventBroker` channels. An event carries no data: subscribers reload the state."""
+"""Names of the `EventBroker` channels. After an event without a payload, subscribers reload."""
 
 from plait.schemas.realtime import Resource
 
@@ -9,7 +9,10 @@ PUBLIC_BULK_WRITE_CHANNEL = "public:bulk"
 
 
 def get_branch_channel(branch_id: str) -> str:
-    """Changes to a branch's queue: its tickets, shifts, pause switch or settings."""
+    """Changes to a branch's queue: its tickets, shifts, pause switch or settings.
+
+    Publish it through `queue_versions.publish_branch_change`. A payload is a `ChannelStates`.
+    """
     return f"branch:{branch_id}"
 
 

@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from plait.context import AppContext
 from plait.interfaces import PushMessage, PushResult
@@ -17,6 +17,17 @@ from plait.services.common.unit_of_work import UnitOfWork, read_only, transactio
 RECEIPT_DELAY = timedelta(minutes=15)
 # Expo deletes a receipt after this time.
 RECEIPT_LIFETIME = timedelta(hours=24)
+
+_SELECT_TOKENS = (
+    select(PushToken.token)
+    .join(AuthSession)
+    .join(User)
+    .where(AuthSession.revoked_at.is_(None), AuthSession.expires_at > bindparam("now"))
+)
+# Built once, because a call executes it under the branch's lock.
+_SELECT_USER_TOKENS = _SELECT_TOKENS.where(
+    User.id == bindparam("user_id"), User.notifications_enabled
+)
 
 logger = structlog.get_logger()
 
@@ -34,7 +45,7 @@ def notify_user(
     work: UnitOfWork, user_id: str, *, title: str, body: str, data: Mapping[str, str]
 ) -> None:
     """Send a push in the background after commit. `data` holds a `ticketId` or an `orderId`."""
-    tokens = list_tokens(work, (User.id == user_id) & User.notifications_enabled)
+    tokens = work.session.scalars(_SELECT_USER_TOKENS, {"user_id": user_id, "now": work.now})
     messages = [PushMessage(token, title, body, data) for token in tokens]
     if messages:
         context = work.context
@@ -45,12 +56,7 @@ def notify_user(
 
 def list_tokens(work: UnitOfWork, user_condition: ColumnElement[bool]) -> Sequence[str]:
     """Return the tokens of the signed-in devices of the users that match `user_condition`."""
-    return work.session.scalars(
-        select(PushToken.token)
-        .join(AuthSession)
-        .join(User)
-        .where(user_condition, AuthSession.revoked_at.is_(None), AuthSession.expires_at > work.now)
-    ).all()
+    return work.session.scalars(_SELECT_TOKENS.where(user_condition), {"now": work.now}).all()
 
 
 def send_messages(context: AppContext, messages: Sequence[PushMessage]) -> None:

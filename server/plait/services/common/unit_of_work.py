@@ -39,6 +39,7 @@ PrimaryKey = str | tuple[str, ...]
 class UnitOfWork:
     context: AppContext
     session: Session
+    final_writes: dict[str, Callable[[], object]] = field(default_factory=dict)
     commit_callbacks: list[Callable[[], object]] = field(default_factory=list)
     pending_emails: list[Email] = field(default_factory=list)
     retryable_error_numbers: tuple[int, ...] = (ER.LOCK_DEADLOCK,)
@@ -58,8 +59,8 @@ class UnitOfWork:
         """Lock the row until commit and reload its attributes, or raise `NotFoundError`.
 
         Lock order: Branch, QueueTicket, Order, Wallet, Transaction, ServiceCard, Coupon,
-        UserCoupon, SalonAccount, Member, User. Account deletion, profile updates and guest
-        transfers lock the user first, and rely on the deadlock retry.
+        UserCoupon, SalonAccount, Member, User, QueueMetadata. Account deletion, profile updates and
+        guest transfers lock the user first, and rely on the deadlock retry.
         """
         row = self.lock_optional_row(model, primary_key)
         if row is None:
@@ -87,12 +88,16 @@ class UnitOfWork:
         """
         self.retryable_error_numbers = (ER.LOCK_DEADLOCK, *KEY_VIOLATION_ERROR_NUMBERS)
 
+    def run_before_commit(self, key: str, write: Callable[[], object]) -> None:
+        """Run `write` last, once for each `key`. The keys' sort order is their lock order."""
+        self.final_writes[key] = write
+
     def run_after_commit(self, callback: Callable[[], object]) -> None:
         """Register a non-blocking `callback`. A rollback discards it."""
         self.commit_callbacks.append(callback)
 
-    def publish_after_commit(self, channel: str) -> None:
-        self.run_after_commit(partial(self.context.event_broker.publish_event, channel))
+    def publish_after_commit(self, channel: str, payload: str | None = None) -> None:
+        self.run_after_commit(partial(self.context.event_broker.publish_event, channel, payload))
 
     def send_email_after_commit(self, email: Email) -> None:
         """A transaction's emails form one batch, so that they cannot fill the mail queue."""
@@ -108,6 +113,8 @@ def run_transaction(context: AppContext, operation: Callable[[UnitOfWork], Resul
             work = UnitOfWork(context, session)
             try:
                 result = operation(work)
+                for key in sorted(work.final_writes):
+                    work.final_writes[key]()
                 _commit_and_evict(work)
                 break
             except DBAPIError as error:

@@ -61,5 +61,15 @@ def get_summary(work: UnitOfWork, *, user_id: str) -> SummaryResponse:
     )
 
 
+def is_time_dependent(summary: SummaryResponse) -> bool:
+    """Return whether `summary` holds a forecast or anything that expires."""
+    return bool(
+        summary.active_ticket
+        or summary.other_tickets
+        or summary.pending_topup
+        or summary.pin_locked_until
+    )
+
+
 def _is_own_active_ticket(ticket: TicketResponse) -> bool:
     return ticket.companion_name is None and ticket.status in ACTIVE_STATUSES

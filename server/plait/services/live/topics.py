@@ -1,13 +1,16 @@
 """The permission check and the current state of each topic that a socket can subscribe to."""
 
-from collections.abc import Mapping, Sequence
+from collections import defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass
+from datetime import datetime
 
 from plait.context import AppContext
 from plait.errors.base import NotFoundError
 from plait.schemas.base import ApiModel
 from plait.schemas.realtime import Resource, TopicType
-from plait.services.common import access, channels
+from plait.services.common import access, channels, queue_versions
+from plait.services.common.channel_states import MAX_STATE_AGE, ChannelStates, build_state_message
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.live import summary
 from plait.services.orders import queries as order_queries
@@ -77,14 +80,41 @@ def authorize_topic(
     return Topic(topic_type, topic_id, channel, source_id)
 
 
-def load_states(context: AppContext, topics: Sequence[Topic]) -> Mapping[str, ApiModel]:
-    """Return the states of `topics`, which share one channel, by topic id."""
-    source_id = topics[0].source_id
-    match topics[0].type:
-        case TopicType.TICKET | TopicType.QUEUE:
-            topic_ids = {topic.id for topic in topics}
-            return queue_state.load_live_states(context, branch_id=source_id, topic_ids=topic_ids)
-        case TopicType.ORDER:
-            return {source_id: order_queries.load_order(context, order_id=source_id)}
-        case TopicType.SUMMARY:
-            return {source_id: summary.get_summary(context, user_id=source_id)}
+def load_states(context: AppContext, topics: Iterable[Topic]) -> dict[str, ChannelStates]:
+    """Return the states of `topics` by channel."""
+    states = {}
+    topic_ids_by_branch: dict[str, set[str]] = defaultdict(set)
+    for topic in topics:
+        match topic.type:
+            case TopicType.TICKET | TopicType.QUEUE:
+                topic_ids_by_branch[topic.source_id].add(topic.id)
+            case TopicType.ORDER:
+                order = order_queries.load_order(context, order_id=topic.id)
+                states[topic.channel] = _build_states(topic, order, valid_until=None)
+            case TopicType.SUMMARY:
+                states[topic.channel] = _load_summary_states(context, topic)
+    if topic_ids_by_branch:
+        states |= queue_state.load_live_states(context, topic_ids_by_branch)
+    return states
+
+
+def is_state_current(
+    context: AppContext, topic: Topic, version: int, valid_until: datetime
+) -> bool:
+    """Return whether the `ChannelStates` with `version` and `valid_until` need no reload."""
+    # The lower bound detects a clock that was set back.
+    if not valid_until - MAX_STATE_AGE <= context.clock.get_current_time() < valid_until:
+        return False
+    has_version = topic.type in (TopicType.TICKET, TopicType.QUEUE)
+    return not has_version or queue_versions.load_version(context, topic.source_id) == version
+
+
+def _load_summary_states(context: AppContext, topic: Topic) -> ChannelStates:
+    state = summary.get_summary(context, user_id=topic.id)
+    valid_until = context.clock.get_current_time() + MAX_STATE_AGE
+    return _build_states(topic, state, None if summary.is_time_dependent(state) else valid_until)
+
+
+def _build_states(topic: Topic, state: ApiModel, valid_until: datetime | None) -> ChannelStates:
+    message = build_state_message(topic.type, topic.id, state)
+    return ChannelStates(messages={topic.id: message}, valid_until=valid_until)

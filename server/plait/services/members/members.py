@@ -15,6 +15,7 @@ from plait.rules.service_cards import ServiceCardStatus
 from plait.schemas.members import GuestRequest, MemberResponse
 from plait.services.common import access, channels, memberships
 from plait.services.common.idempotency import idempotent
+from plait.services.common.queue_versions import publish_branch_change
 from plait.services.common.salon_dates import load_salon_date
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 from plait.services.coupons import user_coupons
@@ -76,7 +77,7 @@ def publish_guest_change(work: UnitOfWork, guest_id: str) -> None:
     )
     order_ids = select(Order.id).where(Order.user_id == guest_id, Order.status == OrderStatus.OPEN)
     for branch_id in work.session.scalars(branch_ids):
-        work.publish_after_commit(channels.get_branch_channel(branch_id))
+        publish_branch_change(work, branch_id)
     for order_id in work.session.scalars(order_ids):
         work.publish_after_commit(channels.get_order_channel(order_id))
 

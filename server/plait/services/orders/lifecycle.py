@@ -16,10 +16,10 @@ from plait.rules.branch_time import get_branch_day, get_branch_day_start, get_lo
 from plait.services.common import access, notifications
 from plait.services.common.change_tracking import record_change
 from plait.services.common.channels import (
-    get_branch_channel,
     get_order_channel,
     get_summary_channel,
 )
+from plait.services.common.queue_versions import publish_branch_change
 from plait.services.common.unit_of_work import UnitOfWork
 
 # For one salon and one account. They bound the notifications that a salon can send to a customer.
@@ -86,7 +86,7 @@ def publish_order(work: UnitOfWork, order: Order) -> None:
     record_change(work.session, order)
     work.publish_after_commit(get_order_channel(order.id))
     work.publish_after_commit(get_summary_channel(order.user_id))
-    work.publish_after_commit(get_branch_channel(order.branch_id))
+    publish_branch_change(work, order.branch_id)
 
 
 def require_order_customer(order: Order, user_id: str) -> None:

@@ -2,13 +2,12 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from plait.enums import TicketStatus
 from plait.errors.queue import NoShowTooEarlyError, TicketServicesBilledError
 from plait.models.members import Member
 from plait.models.queue import QueueTicket
-from plait.models.staff import Staff
 from plait.models.voice import VoiceReminder
 from plait.rules.tickets import ACTIVE_STATUSES, QUEUED_STATUSES
 from plait.schemas.queue import CallTicketRequest, RemoveTicketRequest, UpdateTicketRequest
@@ -18,17 +17,18 @@ from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.queue import changes, choices, stylists, voice_clips
 from plait.services.queue.transitions import close_ticket, publish_and_load_ticket, require_status
 
+_SELECT_LAST_VISIT = select(Member.last_visit_at).filter_by(
+    salon_id=bindparam("salon_id"), user_id=bindparam("user_id")
+)
+
 
 @transactional
 def call_ticket(
     work: UnitOfWork, *, actor_id: str, ticket_id: str, request: CallTicketRequest
 ) -> TicketResponse:
-    ticket, staff = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    ticket, actor_staff_id = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
     require_status(work, ticket, TicketStatus.WAITING)
-    ticket.status = TicketStatus.CALLED
-    ticket.called_at = work.now
-    _send_call(work, ticket, staff, request)
-    return publish_and_load_ticket(work, ticket)
+    return _send_call(work, ticket, actor_staff_id, request)
 
 
 @transactional
@@ -36,10 +36,9 @@ def call_ticket_again(
     work: UnitOfWork, *, actor_id: str, ticket_id: str, request: CallTicketRequest
 ) -> TicketResponse:
     """Send another reminder. `called_at` is kept, so the no-show delay does not restart."""
-    ticket, staff = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    ticket, actor_staff_id = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
     require_status(work, ticket, TicketStatus.CALLED)
-    _send_call(work, ticket, staff, request)
-    return publish_and_load_ticket(work, ticket)
+    return _send_call(work, ticket, actor_staff_id, request)
 
 
 @transactional
@@ -56,10 +55,10 @@ def seat_ticket(
     work: UnitOfWork, *, actor_id: str, ticket_id: str, staff_id: str
 ) -> TicketResponse:
     """Record the call and the start of service together, and send no reminder."""
-    ticket, staff = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    ticket, actor_staff_id = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
     require_status(work, ticket, TicketStatus.WAITING)
     ticket.called_staff = stylists.start_shift(work, ticket.branch, staff_id)
-    ticket.called_by_staff = staff
+    ticket.called_by_staff_id = actor_staff_id
     ticket.status = TicketStatus.SERVING
     ticket.called_at = ticket.served_at = work.now
     return publish_and_load_ticket(work, ticket)
@@ -68,16 +67,17 @@ def seat_ticket(
 @transactional
 def complete_ticket(work: UnitOfWork, *, actor_id: str, ticket_id: str) -> TicketResponse:
     """For a called ticket, `served_at` equals `closed_at`: both steps are recorded together."""
-    ticket, staff = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
+    ticket, _ = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
     require_status(work, ticket, TicketStatus.CALLED, TicketStatus.SERVING)
+    salon_id = ticket.branch.salon_id
     ticket.previous_visit_at = work.session.scalar(
-        select(Member.last_visit_at).filter_by(salon_id=staff.salon_id, user_id=ticket.user_id)
+        _SELECT_LAST_VISIT, {"salon_id": salon_id, "user_id": ticket.user_id}
     )
     ticket.status = TicketStatus.DONE
     ticket.closed_at = work.now
     ticket.served_at = ticket.served_at or ticket.closed_at
-    memberships.record_visit(work, staff.salon_id, ticket.user_id, ticket.closed_at)
-    return publish_and_load_ticket(work, ticket)
+    memberships.record_visit(work, salon_id, ticket.user_id, ticket.closed_at)
+    return publish_and_load_ticket(work, ticket, has_changed_visits=True)
 
 
 @transactional
@@ -163,24 +163,30 @@ def _remove_tickets(work: UnitOfWork, tickets: Sequence[QueueTicket], reason: st
 
 
 def _send_call(
-    work: UnitOfWork, ticket: QueueTicket, staff: Staff, request: CallTicketRequest
-) -> None:
+    work: UnitOfWork, ticket: QueueTicket, actor_staff_id: str, request: CallTicketRequest
+) -> TicketResponse:
     stylist = stylists.start_shift(work, ticket.branch, request.colleague_staff_id)
-    reminder = VoiceReminder(
-        colleague_staff_id=stylist.id,
-        voice_clip=voice_clips.choose_reminder_clip(work, staff, stylist, request.voice_clip_id),
-        sent_by=staff.id,
-        sent_at=work.now,
+    clip = voice_clips.choose_reminder_clip(work, actor_staff_id, stylist.id, request.voice_clip_id)
+    work.session.add(
+        VoiceReminder(
+            ticket_id=ticket.id,
+            colleague_staff_id=stylist.id,
+            voice_clip=clip,
+            sent_by=actor_staff_id,
+            sent_at=work.now,
+        )
     )
-    ticket.reminders.append(reminder)
-    ticket.called_staff = stylist
-    ticket.called_by_staff = staff
+    ticket.status = TicketStatus.CALLED
+    ticket.called_at = ticket.called_at or work.now
+    ticket.called_staff_id, ticket.called_by_staff_id = stylist.id, actor_staff_id
+    response = publish_and_load_ticket(work, ticket)
     changes.notify_holder(
         work,
         ticket,
         title=f"Number {ticket.number}, it’s {_format_possessive(ticket)} turn",
-        body=f"{stylist.user.display_name} is ready for you at {staff.salon.name}.",
+        body=f"{response.called_staff_name} is ready for you at {response.salon_name}.",
     )
+    return response
 
 
 def _format_possessive(ticket: QueueTicket) -> str:

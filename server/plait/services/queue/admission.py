@@ -1,5 +1,7 @@
 """Who may enter a queue, by their own join or by an action of staff."""
 
+from datetime import datetime
+
 from sqlalchemy import ColumnElement, func, select
 
 from plait.enums import TicketStatus
@@ -13,6 +15,10 @@ from plait.errors.queue import (
     MemberQueuedElsewhereError,
     QueueFullError,
     QueuePausedError,
+    TicketAlreadyWaitingError,
+    TicketCancelledByHolderError,
+    TicketDayEndedError,
+    TicketHasOrderError,
 )
 from plait.errors.salons import BranchDeactivatedError
 from plait.models.members import Member
@@ -49,6 +55,21 @@ def check_staff_addition(work: UnitOfWork, branch: Branch, member: Member) -> No
     ):
         raise MemberMustJoinError(member_name=member.display_name)
     check_not_queued(work, member)
+
+
+def find_requeue_refusal(ticket: QueueTicket, now: datetime) -> RefusalError | None:
+    """Return the refusal that follows from `ticket` itself, whatever its user has done since."""
+    time_zone = ticket.branch.time_zone
+    closed_day = get_branch_day(ticket.closed_at or now, time_zone)
+    if ticket.is_expired_at(now) or closed_day != get_branch_day(now, time_zone):
+        return TicketDayEndedError(number=ticket.number)
+    if ticket.status is TicketStatus.WAITING:
+        return TicketAlreadyWaitingError(number=ticket.number)
+    if ticket.status is TicketStatus.CANCELLED and ticket.removal_reason is None:
+        return TicketCancelledByHolderError(number=ticket.number)
+    if ticket.status is TicketStatus.DONE and ticket.is_billed:
+        return TicketHasOrderError(number=ticket.number)
+    return None
 
 
 def check_not_queued(work: UnitOfWork, member: Member) -> None:

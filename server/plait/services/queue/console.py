@@ -1,13 +1,13 @@
 """What the queue console shows: the live queue, and the tickets that finished today."""
 
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 
-from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.orm import joinedload, selectinload
 
 from plait.models.queue import QueueTicket, TicketService
 from plait.models.salons import Branch, Service
-from plait.models.staff import StaffAssignment
+from plait.models.staff import Staff, StaffAssignment
 from plait.rules.branch_time import convert_to_local_time, get_branch_day, get_branch_day_start
 from plait.rules.queue_snapshot import MINUTE, truncate_to_minute
 from plait.rules.tickets import CLOSED_STATUSES
@@ -20,13 +20,27 @@ from plait.schemas.queue import (
     QueueStylistResponse,
     TicketSummaryResponse,
 )
-from plait.schemas.voice_clips import VoiceClipResponse
 from plait.services.common import access
 from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
-from plait.services.queue import requeues, stylists, voice_clips
-from plait.services.queue.branch_queue import TICKET_PEOPLE_OPTIONS, BranchQueue, load_branch_queue
+from plait.services.queue import admission, stylists, voice_clips
+from plait.services.queue.branch_queue import (
+    TICKET_CUSTOMER_OPTIONS,
+    BranchQueue,
+    load_branch_queue,
+)
 from plait.services.queue.ticket_responses import build_service_responses
+
+_IS_FINISHED_TODAY = (
+    (QueueTicket.branch_id == bindparam("branch_id"))
+    & QueueTicket.status.in_(CLOSED_STATUSES)
+    # Bounds the index range. An older ticket expired before today.
+    & (QueueTicket.branch_day >= bindparam("yesterday"))
+    & (QueueTicket.closed_at >= bindparam("day_start"))
+    & QueueTicket.is_closed_before_expiry()
+)
+# Built once, because every change to a ticket executes it.
+_COUNT_FINISHED_TICKETS = select(func.count()).where(_IS_FINISHED_TODAY)
 
 
 @read_only
@@ -44,8 +58,9 @@ def list_finished_tickets(
     load_services = selectinload(QueueTicket.services).joinedload(TicketService.service)
     statement = (
         select(QueueTicket)
-        .where(_is_finished_today(branch, now))
-        .options(*TICKET_PEOPLE_OPTIONS, load_services.selectinload(Service.staff_prices))
+        .where(_IS_FINISHED_TODAY.params(_build_today_parameters(branch, now)))
+        .options(joinedload(QueueTicket.called_staff).joinedload(Staff.user))
+        .options(*TICKET_CUSTOMER_OPTIONS, load_services.selectinload(Service.staff_prices))
     )
     return fetch_page(
         work,
@@ -57,40 +72,34 @@ def list_finished_tickets(
         build_item=lambda ticket: FinishedTicketResponse(
             **dict(_build_summary(ticket, branch, now)),
             removal_reason=ticket.removal_reason,
-            can_requeue=requeues.find_ticket_refusal(ticket, now) is None,
+            can_requeue=admission.find_requeue_refusal(ticket, now) is None,
         ),
     )
 
 
 def load_queue_response(work: UnitOfWork, queue: BranchQueue) -> QueueResponse:
-    """Add the two reads that only the console needs: the greetings and `finished_count`."""
+    """Add the read that only the console needs: `finished_count`."""
     branch, snapshot = queue.branch, queue.snapshot
-    greetings = voice_clips.load_greetings(work, [row.staff_id for row in queue.assignments])
-    finished_count = select(func.count()).where(_is_finished_today(branch, snapshot.now))
+    parameters = _build_today_parameters(branch, snapshot.now)
     window = snapshot.forecast_new_ticket()
     return QueueResponse(
         branch_id=branch.id,
         is_open=branch.active and snapshot.opening.is_open,
         paused=branch.paused,
         next_call_min=window.wait_min if window else None,
-        finished_count=work.session.execute(finished_count).scalar_one(),
+        finished_count=work.session.scalars(_COUNT_FINISHED_TICKETS, parameters).one(),
         entries=[_build_entry(queue, ticket) for ticket in queue.list_active_tickets()],
-        stylists=[
-            _build_stylist(queue, row, greetings.get(row.staff_id)) for row in queue.assignments
-        ],
+        stylists=[_build_stylist(queue, assignment) for assignment in queue.assignments],
     )
 
 
-def _is_finished_today(branch: Branch, now: datetime) -> ColumnElement[bool]:
+def _build_today_parameters(branch: Branch, now: datetime) -> dict[str, str | date]:
     today = get_branch_day(now, branch.time_zone)
-    return (
-        (QueueTicket.branch_id == branch.id)
-        & QueueTicket.status.in_(CLOSED_STATUSES)
-        # Bounds the index range. An older ticket expired before today.
-        & (QueueTicket.branch_day >= today - timedelta(days=1))
-        & (QueueTicket.closed_at >= get_branch_day_start(today, branch.time_zone))
-        & QueueTicket.is_closed_before_expiry()
-    )
+    return {
+        "branch_id": branch.id,
+        "yesterday": today - timedelta(days=1),
+        "day_start": get_branch_day_start(today, branch.time_zone),
+    }
 
 
 def _build_summary(ticket: QueueTicket, branch: Branch, now: datetime) -> TicketSummaryResponse:
@@ -131,9 +140,8 @@ def _build_entry(queue: BranchQueue, ticket: QueueTicket) -> QueueEntryResponse:
     )
 
 
-def _build_stylist(
-    queue: BranchQueue, assignment: StaffAssignment, greeting: VoiceClipResponse | None
-) -> QueueStylistResponse:
+def _build_stylist(queue: BranchQueue, assignment: StaffAssignment) -> QueueStylistResponse:
+    greeting = queue.greetings[assignment.staff_id]
     is_on_shift = stylists.is_on_shift(assignment, queue.branch.time_zone, queue.snapshot.now)
     return QueueStylistResponse(
         id=assignment.staff_id,
@@ -144,5 +152,5 @@ def _build_stylist(
         pending_break_min=assignment.pending_break_min if is_on_shift else None,
         break_ends_at=queue.localize_future_time(assignment.break_ends_at) if is_on_shift else None,
         next_ticket_id=queue.snapshot.find_next_ticket_id(assignment.staff_id),
-        greeting=greeting,
+        greeting=voice_clips.build_clip_response(greeting) if greeting else None,
     )

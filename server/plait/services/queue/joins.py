@@ -18,7 +18,6 @@ from plait.services.common import memberships
 from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork
 from plait.services.queue import admission, changes, choices, companions, state, tickets
-from plait.services.queue.branch_queue import load_branch_queue
 
 
 def get_branch_by_code(work: UnitOfWork, queue_code: str) -> Branch:
@@ -121,8 +120,7 @@ def _store_quotes_and_publish(
     work: UnitOfWork, branch: Branch, new_tickets: Sequence[QueueTicket]
 ) -> None:
     """Store each ticket's first call window, which the queue report compares with its call."""
-    windows = load_branch_queue(work, branch.id).snapshot.call_windows
+    queue = state.publish_states(work, branch.id, [ticket.id for ticket in new_tickets])
     for ticket in new_tickets:
-        if window := windows[ticket.id]:
+        if window := queue.snapshot.call_windows[ticket.id]:
             ticket.quoted_window_start, ticket.quoted_window_end = window.start, window.end
-    changes.publish_queue_change(work, branch.id, new_tickets)

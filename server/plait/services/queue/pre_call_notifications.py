@@ -11,16 +11,19 @@ from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
 from plait.rules.queue_snapshot import CallWindow
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
-from plait.services.queue.branch_queue import BranchQueue, load_branch_queue
+from plait.services.queue.branch_queue import BranchQueue, load_branch_queue, load_branch_queues
 from plait.services.queue.changes import notify_holder
 
 PUSH_LEAD_TIME = timedelta(minutes=10)
+BATCH_BRANCH_COUNT = 50
 
 
 def send_pre_call_notifications(context: AppContext) -> None:
     """Scheduled job, to be run every minute. It locks only the branches with a due push."""
-    for branch_id in _list_pending_branch_ids(context):
-        if _has_due_push(context, branch_id):
+    branch_ids = _list_pending_branch_ids(context)
+    for start in range(0, len(branch_ids), BATCH_BRANCH_COUNT):
+        batch = branch_ids[start : start + BATCH_BRANCH_COUNT]
+        for branch_id in _list_due_branch_ids(context, batch):
             _send_branch_pushes(context, branch_id)
 
 
@@ -35,8 +38,9 @@ def _list_pending_branch_ids(work: UnitOfWork) -> Sequence[str]:
 
 
 @read_only
-def _has_due_push(work: UnitOfWork, branch_id: str) -> bool:
-    return bool(_get_due_windows(load_branch_queue(work, branch_id)))
+def _list_due_branch_ids(work: UnitOfWork, branch_ids: Sequence[str]) -> list[str]:
+    queues = load_branch_queues(work, branch_ids)
+    return [queue.branch.id for queue in queues if _get_due_windows(queue)]
 
 
 @transactional

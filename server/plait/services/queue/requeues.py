@@ -1,23 +1,15 @@
 """Back to waiting, which is also the Undo of Call, No-show and Remove."""
 
-from datetime import datetime
-
 from sqlalchemy import select
 
 from plait.enums import TicketStatus
-from plait.errors.base import RefusalError
 from plait.errors.ledger import AccountDeletedError
 from plait.errors.queue import (
     MemberMustJoinError,
-    TicketAlreadyWaitingError,
-    TicketCancelledByHolderError,
-    TicketDayEndedError,
-    TicketHasOrderError,
 )
 from plait.models.members import Member
 from plait.models.queue import QueueTicket
 from plait.models.users import User
-from plait.rules.branch_time import get_branch_day
 from plait.schemas.tickets import TicketResponse
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.queue import admission, changes, transitions
@@ -28,13 +20,14 @@ def requeue_ticket(
     work: UnitOfWork, *, actor_id: str, ticket_id: str, expected_status: TicketStatus | None
 ) -> TicketResponse:
     ticket, _ = changes.lock_ticket_as_staff(work, actor_id, ticket_id)
-    if refusal := find_ticket_refusal(ticket, work.now):
+    if refusal := admission.find_requeue_refusal(ticket, work.now):
         raise refusal
     if expected_status:
         transitions.require_status(work, ticket, expected_status)
     # A called ticket is still queued.
     if ticket.status is not TicketStatus.CALLED:
         _readmit_member(work, ticket)
+    was_done = ticket.status is TicketStatus.DONE
     _reset_ticket(ticket)
     changes.notify_holder(
         work,
@@ -42,22 +35,7 @@ def requeue_ticket(
         title=f"Number {ticket.number} is back in the queue",
         body=f"{ticket.branch.salon.name} will call you when a stylist is ready.",
     )
-    return transitions.publish_and_load_ticket(work, ticket)
-
-
-def find_ticket_refusal(ticket: QueueTicket, now: datetime) -> RefusalError | None:
-    """Return the refusal that follows from `ticket` itself, whatever its user has done since."""
-    time_zone = ticket.branch.time_zone
-    closed_day = get_branch_day(ticket.closed_at or now, time_zone)
-    if ticket.is_expired_at(now) or closed_day != get_branch_day(now, time_zone):
-        return TicketDayEndedError(number=ticket.number)
-    if ticket.status is TicketStatus.WAITING:
-        return TicketAlreadyWaitingError(number=ticket.number)
-    if ticket.status is TicketStatus.CANCELLED and ticket.removal_reason is None:
-        return TicketCancelledByHolderError(number=ticket.number)
-    if ticket.status is TicketStatus.DONE and ticket.is_billed:
-        return TicketHasOrderError(number=ticket.number)
-    return None
+    return transitions.publish_and_load_ticket(work, ticket, has_changed_visits=was_done)
 
 
 def _readmit_member(work: UnitOfWork, ticket: QueueTicket) -> None:

@@ -1,9 +1,8 @@
 """The active staff of a branch, and their shifts and breaks."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import contains_eager
 
 from plait.errors.queue import StylistNotAtBranchError, StylistOffShiftError
@@ -15,7 +14,11 @@ from plait.schemas.photos import build_optional_photo_url
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.queue.changes import lock_branch_as_staff, publish_queue_change
 
-_LOAD_USER = contains_eager(StaffAssignment.staff).joinedload(Staff.user)
+_SELECT_ACTIVE_ASSIGNMENTS = select(StaffAssignment).join(StaffAssignment.staff).where(Staff.active)
+# Built once, because a call executes it under the branch's lock.
+_SELECT_ASSIGNMENT = _SELECT_ACTIVE_ASSIGNMENTS.where(
+    StaffAssignment.branch_id == bindparam("branch_id"), Staff.id == bindparam("staff_id")
+).options(contains_eager(StaffAssignment.staff).load_only(Staff.user_id, Staff.categories))
 
 
 @transactional
@@ -89,21 +92,15 @@ def is_on_shift(assignment: StaffAssignment, time_zone: str, now: datetime) -> b
 def select_assignments(*branch_ids: str) -> Select[StaffAssignment]:
     """Select the assignments of active staff, with `staff`, in the order in which they joined."""
     return (
-        select(StaffAssignment)
-        .join(StaffAssignment.staff)
-        .where(StaffAssignment.branch_id.in_(branch_ids), Staff.active)
+        _SELECT_ACTIVE_ASSIGNMENTS.where(StaffAssignment.branch_id.in_(branch_ids))
         .options(contains_eager(StaffAssignment.staff))
         .order_by(StaffAssignment.staff_id)
     )
 
 
-def list_assignments(work: UnitOfWork, branch_id: str) -> Sequence[StaffAssignment]:
-    return work.session.scalars(select_assignments(branch_id).options(_LOAD_USER)).all()
-
-
 def get_assignment(work: UnitOfWork, branch_id: str, staff_id: str) -> StaffAssignment:
-    statement = select_assignments(branch_id).where(Staff.id == staff_id).options(_LOAD_USER)
-    assignment = work.session.scalar(statement)
+    parameters = {"branch_id": branch_id, "staff_id": staff_id}
+    assignment = work.session.scalar(_SELECT_ASSIGNMENT, parameters)
     if assignment is None:
         raise StylistNotAtBranchError
     return assignment

@@ -9,7 +9,7 @@ from plait.schemas.tickets import TicketResponse
 from plait.services.common import access, channels
 from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
-from plait.services.queue import changes, transitions
+from plait.services.queue import changes, state, transitions
 from plait.services.queue.ticket_responses import load_ticket_response
 
 
@@ -53,7 +53,7 @@ def postpone_ticket(work: UnitOfWork, *, user_id: str, ticket_id: str) -> str:
         if party_ticket.status is TicketStatus.WAITING:
             party_ticket.returns_at = returns_at
             party_ticket.postponement_count += 1
-    changes.publish_queue_change(work, ticket.branch_id, [ticket])
+    state.publish_states(work, ticket.branch_id, [ticket.id])
     return ticket.id
 
 
@@ -64,9 +64,7 @@ def dismiss_outcome(work: UnitOfWork, *, user_id: str, ticket_id: str) -> None:
 
 
 def _lock_own_ticket(work: UnitOfWork, user_id: str, ticket_id: str) -> QueueTicket:
-    ticket = work.get_row(QueueTicket, ticket_id)
-    # Locked before the check, which loads the holder's ticket and would otherwise leave it stale.
-    changes.lock_ticket(work, ticket)
+    ticket = changes.lock_ticket(work, ticket_id)
     if not _is_held_by(ticket, user_id):
         raise NotFoundError
     return ticket

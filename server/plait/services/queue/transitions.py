@@ -11,9 +11,9 @@ from plait.errors.queue import (
 from plait.models.queue import QueueTicket
 from plait.schemas.tickets import TicketResponse
 from plait.services.common.unit_of_work import UnitOfWork
-from plait.services.queue.changes import publish_queue_change
-from plait.services.queue.stylists import get_stylist_name, start_pending_breaks
-from plait.services.queue.ticket_responses import load_ticket_response
+from plait.services.queue.state import publish_states
+from plait.services.queue.stylists import get_stylist_name
+from plait.services.queue.ticket_responses import build_ticket_response
 
 
 def require_status(work: UnitOfWork, ticket: QueueTicket, *statuses: TicketStatus) -> None:
@@ -28,11 +28,14 @@ def close_ticket(work: UnitOfWork, ticket: QueueTicket, status: TicketStatus) ->
     ticket.closed_at = work.now
 
 
-def publish_and_load_ticket(work: UnitOfWork, ticket: QueueTicket) -> TicketResponse:
-    """Publish the change to `ticket`, with any break that it starts, and return its new state."""
-    start_pending_breaks(work, ticket.branch_id)
-    publish_queue_change(work, ticket.branch_id, [ticket])
-    return load_ticket_response(work, ticket)
+def publish_and_load_ticket(
+    work: UnitOfWork, ticket: QueueTicket, *, has_changed_visits: bool = False
+) -> TicketResponse:
+    """Publish the change to `ticket` and return its new state."""
+    queue = publish_states(
+        work, ticket.branch_id, [ticket.id], has_changed_visits=has_changed_visits
+    )
+    return build_ticket_response(queue, ticket.id)
 
 
 def _build_status_error(ticket: QueueTicket, status: TicketStatus) -> RefusalError:

@@ -1,6 +1,6 @@
 """The measured durations of a branch's latest visits, which every ticket's forecast needs."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from plait.enums import TicketStatus
 from plait.models.queue import QueueTicket, TicketService
@@ -10,20 +10,21 @@ from plait.services.common.unit_of_work import UnitOfWork
 
 MinutesByServiceId = dict[str, list[float]]
 
+_SELECT_VISITS = (
+    select(QueueTicket.service_id, QueueTicket.served_at, QueueTicket.closed_at)
+    .where(QueueTicket.branch_id == bindparam("id"), QueueTicket.status == TicketStatus.DONE)
+    # The two are equal for a ticket that was completed without Serve.
+    .where(QueueTicket.served_at < QueueTicket.closed_at, QueueTicket.is_closed_before_expiry())
+    .where(~QueueTicket.services.any(TicketService.sort_index > 0))
+    .order_by(QueueTicket.branch_day.desc(), QueueTicket.id.desc())
+    .limit(RECENT_VISIT_COUNT)
+)
+
 
 def load_measured_durations(work: UnitOfWork, branch_id: str) -> MinutesByServiceId:
     """Only a visit with one service measures that service."""
-    visits = work.session.execute(
-        select(QueueTicket.service_id, QueueTicket.served_at, QueueTicket.closed_at)
-        .where(QueueTicket.branch_id == branch_id, QueueTicket.status == TicketStatus.DONE)
-        # The two are equal for a ticket that was completed without Serve.
-        .where(QueueTicket.served_at < QueueTicket.closed_at, QueueTicket.is_closed_before_expiry())
-        .where(~QueueTicket.services.any(TicketService.sort_index > 0))
-        .order_by(QueueTicket.branch_day.desc(), QueueTicket.id.desc())
-        .limit(RECENT_VISIT_COUNT)
-    )
     durations: MinutesByServiceId = {}
-    for visit in visits:
+    for visit in work.session.execute(_SELECT_VISITS, {"id": branch_id}):
         minutes = (visit.closed_at - visit.served_at) / MINUTE
-        durations.setdefault(visit.service_id, []).append(minutes)
+        durations.setdefault(visit.service_id, []).append(round(minutes, 2))
     return durations

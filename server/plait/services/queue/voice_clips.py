@@ -1,12 +1,11 @@
 """Voice recordings: validation, storage, saved greetings and who may listen."""
 
-from collections.abc import Collection
 from datetime import timedelta
 from functools import partial
 from pathlib import Path
 from typing import BinaryIO, NamedTuple
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from plait.context import AppContext
 from plait.errors.base import NotFoundError
@@ -23,6 +22,9 @@ from plait.services.queue.changes import publish_queue_change
 
 # Longer than any ticket stays active.
 CALL_CLIP_LIFETIME = timedelta(days=2)
+
+# Built once, because a call executes it under the branch's lock.
+_SELECT_GREETING = select(VoiceClip).filter_by(staff_id=bindparam("staff_id"), is_greeting=True)
 
 
 class UploadedClip(NamedTuple):
@@ -73,13 +75,13 @@ def delete_clips(work: UnitOfWork, condition: ColumnElement[bool]) -> None:
 
 
 def choose_reminder_clip(
-    work: UnitOfWork, caller: Staff, stylist: Staff, clip_id: str | None
+    work: UnitOfWork, author_id: str, stylist_id: str, clip_id: str | None
 ) -> VoiceClip | None:
-    """Return the clip `clip_id`, which `caller` must have recorded, or the stylist's greeting."""
+    """Return the clip `clip_id`, which must be by staff `author_id`, or the stylist's greeting."""
     if clip_id is None:
-        return _find_greeting(work, stylist.id)
+        return _find_greeting(work, stylist_id)
     clip = work.get_row(VoiceClip, clip_id)
-    if clip.staff_id != caller.id:
+    if clip.staff_id != author_id:
         raise NotFoundError(record_type=RecordType.VOICE_CLIP)
     return clip
 
@@ -90,14 +92,8 @@ def build_clip_response(clip: VoiceClip) -> VoiceClipResponse:
     return VoiceClipResponse(id=clip.id, url=url, duration_ms=clip.duration_ms)
 
 
-def load_greetings(work: UnitOfWork, staff_ids: Collection[str]) -> dict[str, VoiceClipResponse]:
-    """Return the saved greetings by staff id."""
-    statement = select(VoiceClip).where(VoiceClip.staff_id.in_(staff_ids), VoiceClip.is_greeting)
-    return {clip.staff_id: build_clip_response(clip) for clip in work.session.scalars(statement)}
-
-
 def _find_greeting(work: UnitOfWork, staff_id: str) -> VoiceClip | None:
-    return work.session.scalar(select(VoiceClip).where(_is_greeting_of(staff_id)))
+    return work.session.scalar(_SELECT_GREETING, {"staff_id": staff_id})
 
 
 def _is_greeting_of(staff_id: str) -> ColumnElement[bool]:

@@ -30,8 +30,9 @@ from plait.schemas.branches import (
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.staff import MAX_BRANCHES_PER_SALON
 from plait.services.common import access
-from plait.services.common.channels import get_access_channel, get_branch_channel
+from plait.services.common.channels import get_access_channel
 from plait.services.common.idempotency import idempotent
+from plait.services.common.queue_versions import publish_branch_change
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 from plait.services.salons import records
 
@@ -128,7 +129,7 @@ def list_time_zones(context: AppContext) -> list[TimeZoneResponse]:
 def lock_branch_as_owner(work: UnitOfWork, actor_id: str, branch_id: str) -> Branch:
     """Require the owner, lock the branch, and publish its channel after commit."""
     access.require_branch_owner(work, actor_id, branch_id)
-    work.publish_after_commit(get_branch_channel(branch_id))
+    publish_branch_change(work, branch_id)
     return work.lock_row(Branch, branch_id)
 
 

@@ -8,7 +8,7 @@ from plait.models.staff import Staff
 from plait.schemas.users import UserResponse
 from plait.services.accounts import users
 from plait.services.common import access
-from plait.services.common.channels import get_branch_channel
+from plait.services.common.queue_versions import publish_branch_change
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 from plait.services.salons import photos
 from plait.services.salons.staff import set_photo_key
@@ -43,7 +43,7 @@ def _save_photo_key(work: UnitOfWork, user_id: str, photo_key: str | None) -> Us
     staff = _lock_own_staff(work, user_id)
     set_photo_key(work, staff, photo_key)
     for branch_id in staff.branch_ids:
-        work.publish_after_commit(get_branch_channel(branch_id))
+        publish_branch_change(work, branch_id)
     return users.build_user_response(work, staff.user)
 
 

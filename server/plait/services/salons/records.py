@@ -10,7 +10,7 @@ from plait.models.salons import Branch, Service
 from plait.models.staff import Staff, StaffAssignment
 from plait.schemas.photos import build_cover_url
 from plait.schemas.salons import RemovalResponse
-from plait.services.common.channels import get_branch_channel
+from plait.services.common.queue_versions import publish_branch_change
 from plait.services.common.unit_of_work import UnitOfWork
 
 SalonRecord = Branch | Service | Staff
@@ -51,7 +51,7 @@ def _has_history(work: UnitOfWork, record: SalonRecord) -> bool:
 def publish_branch_changes(work: UnitOfWork, salon_id: str) -> None:
     """Publish the channel of every branch of `salon_id`."""
     for branch_id in work.session.scalars(select(Branch.id).where(Branch.salon_id == salon_id)):
-        work.publish_after_commit(get_branch_channel(branch_id))
+        publish_branch_change(work, branch_id)
 
 
 def load_active_branches(work: UnitOfWork, salon_ids: Collection[str]) -> dict[str, list[Branch]]:

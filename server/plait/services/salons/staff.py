@@ -21,7 +21,8 @@ from plait.schemas.salons import RemovalResponse
 from plait.schemas.staff import StaffResponse, UpdateStaffRequest
 from plait.services.accounts import users
 from plait.services.common import access, audit
-from plait.services.common.channels import get_access_channel, get_branch_channel
+from plait.services.common.channels import get_access_channel
+from plait.services.common.queue_versions import publish_branch_change
 from plait.services.common.unit_of_work import UnitOfWork, read_only, transactional
 from plait.services.salons import records
 
@@ -147,7 +148,7 @@ def assign_branches(staff: Staff, branch_ids: Collection[str]) -> None:
 def publish_staff_change(work: UnitOfWork, user_id: str, branch_ids: Collection[str]) -> None:
     work.publish_after_commit(get_access_channel(user_id))
     for branch_id in branch_ids:
-        work.publish_after_commit(get_branch_channel(branch_id))
+        publish_branch_change(work, branch_id)
 
 
 def record_staff_action(work: UnitOfWork, action: AuditAction, actor_id: str, staff: Staff) -> None:
