@@ -30,6 +30,8 @@ export const sizes = {
   iconLarge: 24,
   illustration: 72,
   qrCode: 200,
+  // Below this window height, decoration shrinks or goes so that the main action stays in view.
+  tallWindow: 700,
 } as const;
 
 export const durations = { short: 150, medium: 240, pulse: 800 } as const;

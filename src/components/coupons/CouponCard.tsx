@@ -19,7 +19,7 @@ export function CouponCard({ coupon, salonName, isMuted, trailing, onPress }: Co
   return (
     <Paper onPress={onPress}>
       <Row style={styles.offer}>
-        <IconCircle icon="pricetag-outline" tone={isMuted ? 'neutral' : 'pink'} />
+        <IconCircle icon="pricetag-outline" tone={isMuted ? 'neutral' : 'accent'} />
         <Column grow>
           <Text variant="title" color={isMuted ? 'textMuted' : 'text'}>
             {formatCouponValue(coupon)}
@@ -28,7 +28,7 @@ export function CouponCard({ coupon, salonName, isMuted, trailing, onPress }: Co
         </Column>
         {trailing || (onPress && <Icon name="chevron-forward" color="text" />)}
       </Row>
-      <Row wrap justify="space-between" style={styles.conditions}>
+      <Row wrap lineGap="none" justify="space-between" style={styles.conditions}>
         {salonName ? <Text variant="label">{salonName}</Text> : null}
         <Text variant="secondary">{formatCouponConditions(coupon)}</Text>
       </Row>
@@ -38,5 +38,5 @@ export function CouponCard({ coupon, salonName, isMuted, trailing, onPress }: Co
 
 const styles = StyleSheet.create({
   offer: { paddingVertical: spacing.md },
-  conditions: { rowGap: 0, paddingVertical: spacing.sm },
+  conditions: { paddingVertical: spacing.sm },
 });

@@ -26,7 +26,7 @@ export function PolicyLinks() {
   const termsUrl = usePublicSettings().data?.termsUrl;
   const operatorName = useOperatorName();
   return (
-    <Row wrap gap="lg" justify="center" style={{ rowGap: 0 }}>
+    <Row wrap gap="lg" lineGap="none" justify="center">
       <ExternalLink label={t('support.terms')} url={termsUrl} />
       <ExternalLink label={t('account.privacyPolicy')} url={appConfig.privacyPolicyUrl} />
       <SupportEmailLink

@@ -19,7 +19,7 @@ interface SummaryRowProps {
 export function SummaryRow({ label, value, variant = 'detail' }: SummaryRowProps) {
   const textProps = VARIANT_TEXT_PROPS[variant];
   return (
-    <Row accessible wrap={variant === 'detail'} style={styles.row}>
+    <Row accessible wrap={variant === 'detail'} lineGap="none" style={styles.row}>
       <Text {...textProps.label}>{label}</Text>
       <Text selectable align="right" style={styles.value} {...textProps.value}>
         {value}
@@ -29,6 +29,6 @@ export function SummaryRow({ label, value, variant = 'detail' }: SummaryRowProps
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md, rowGap: 0 },
+  row: { paddingVertical: spacing.md },
   value: { flexShrink: 0, maxWidth: '100%', marginLeft: 'auto' },
 });

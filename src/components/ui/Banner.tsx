@@ -31,7 +31,7 @@ export function Banner({
   return (
     <Row gap="sm" style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} color={text} />
-      <Row grow wrap gap="sm" justify="flex-end" style={styles.content}>
+      <Row grow wrap gap="sm" lineGap="none" justify="flex-end">
         <Column style={styles.message}>
           {tone === 'danger' ? (
             <ErrorText message={message} />
@@ -55,7 +55,6 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, borderRadius: radii.input },
-  content: { rowGap: 0 },
   message: { flexBasis: '60%', flexGrow: 1, paddingVertical: spacing.md },
   action: {
     minHeight: sizes.touchTarget,

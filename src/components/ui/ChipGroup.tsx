@@ -22,6 +22,7 @@ export function ChipGroup<Value>({ label, options, value, wrap, onChange }: Chip
       role="radiogroup"
       aria-label={label}
       wrap={wrap}
+      lineGap="none"
       gap="sm"
       style={wrap ? styles.wrapped : styles.content}
     >
@@ -66,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginVertical: -spacing.xs,
   },
   content: { paddingHorizontal: spacing.gutter },
-  wrapped: { rowGap: 0, marginVertical: -spacing.xs },
+  wrapped: { marginVertical: -spacing.xs },
   touchTarget: {
     maxWidth: '100%',
     minHeight: sizes.touchTarget,

@@ -23,18 +23,29 @@ export function Column({ gap = 'none', align, justify, grow, style, ...props }: 
   );
 }
 
+interface RowProps extends LayoutProps {
+  wrap?: boolean;
+  /** The gap between wrapped lines. */
+  lineGap?: SpacingName;
+}
+
 export function Row({
   gap = 'md',
   align = 'center',
   wrap,
+  lineGap = gap,
   style,
   ...props
-}: LayoutProps & { wrap?: boolean }) {
+}: RowProps) {
   return (
     <Column
       gap={gap}
       align={align}
-      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
+      style={[
+        { flexDirection: 'row' },
+        wrap && { flexWrap: 'wrap', rowGap: spacing[lineGap] },
+        style,
+      ]}
       {...props}
     />
   );

@@ -37,9 +37,9 @@ export function ListRow({
   const content = (
     <View style={styles.row}>
       {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
-      <Row grow wrap justify="flex-end" style={styles.content}>
+      <Row grow wrap lineGap="xs" justify="flex-end">
         <Column style={styles.text}>
-          <Row wrap gap="sm" style={styles.title}>
+          <Row wrap gap="sm" lineGap="none">
             <Text variant="cardTitle" numberOfLines={3}>
               {title}
             </Text>
@@ -70,9 +70,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: spacing.md,
   },
-  content: { rowGap: spacing.xs },
   // A trailing element that needs more than the other half moves below the text.
   text: { flexBasis: '52%', flexGrow: 1 },
-  title: { rowGap: 0 },
   trailing: { maxWidth: '100%', alignItems: 'flex-end' },
 });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 import { IconCircle } from './Circle';
@@ -8,6 +8,8 @@ import { Illustration, type IllustrationName } from './Illustration';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { sizes, spacing, type Tone } from '../../theme';
+
+const COMPACT_ILLUSTRATION_WIDTH = 136;
 
 /** A first-use empty state has an `illustration`. No results and failures have an `icon`. */
 type Graphic = { illustration: IllustrationName } | { icon: IconName; tone?: Tone };
@@ -26,10 +28,19 @@ export function StatusMessage({
   children,
   ...graphic
 }: PropsWithChildren<StatusMessageProps>) {
+  const isCompact = useWindowDimensions().height < sizes.tallWindow;
   return (
-    <Column gap="lg" align="center" justify="center" style={styles.container}>
+    <Column
+      gap="lg"
+      align="center"
+      justify="center"
+      style={[styles.container, isCompact && styles.compact]}
+    >
       {'illustration' in graphic ? (
-        <Illustration name={graphic.illustration} />
+        <Illustration
+          name={graphic.illustration}
+          width={isCompact ? COMPACT_ILLUSTRATION_WIDTH : undefined}
+        />
       ) : (
         <IconCircle {...graphic} size={sizes.illustration} />
       )}
@@ -51,6 +62,7 @@ export function StatusMessage({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: spacing.xxl, paddingHorizontal: spacing.lg },
+  compact: { paddingVertical: spacing.md },
   text: { alignSelf: 'stretch' },
   action: { minWidth: '60%' },
 });

@@ -39,10 +39,11 @@ export const DRAWINGS = {
   ),
   lock: (
     <>
-      <Path d="M74 68V52a26 26 0 0 1 52 0v16h-12V52a14 14 0 0 0-28 0v16Z" />
-      <Rect x={62} y={66} width={76} height={58} rx={12} fill={medium} />
-      <Rect x={52} y={83} width={96} height={24} rx={12} />
-      <Path d="M68 95h66" strokeWidth={7} strokeDasharray="0.1 12.7" />
+      <Path d="M78 58V44a22 22 0 0 1 44 0v14h-10V44a12 12 0 0 0-24 0v14Z" />
+      <Rect x={69} y={56} width={62} height={54} rx={10} fill={medium} />
+      <Path d="M96 81a7 7 0 1 1 8 0l2 11H94Z" />
+      <Rect x={52} y={102} width={96} height={24} rx={12} />
+      <Path d="M68 114h66" strokeWidth={7} strokeDasharray="0.1 12.7" />
     </>
   ),
   people: (

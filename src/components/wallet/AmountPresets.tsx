@@ -24,12 +24,7 @@ export function AmountPresets({ selectedAmount, onSelect }: AmountPresetsProps) 
             onPress={() => onSelect(amount)}
             style={[styles.preset, isSelected && styles.selected]}
           >
-            <Text
-              variant="section"
-              color={isSelected ? 'onPrimary' : 'text'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <Text variant="section" color={isSelected ? 'onPrimary' : 'text'}>
               {formatWholeAmount(amount)}
             </Text>
           </Touchable>
@@ -42,7 +37,7 @@ export function AmountPresets({ selectedAmount, onSelect }: AmountPresetsProps) 
 const useStyles = createThemedStyles((colors) => ({
   preset: {
     flexGrow: 1,
-    flexBasis: '30%',
+    minWidth: '31%',
     minHeight: sizes.control + spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',

@@ -10,7 +10,7 @@ export const coupons = {
   claimed: 'Coupon claimed. Choose it when you pay.',
   own: {
     emptyTitle: 'No coupons to use',
-    emptyMessage: 'Claim coupons on a salon’s page. Those that salons send you arrive here too.',
+    emptyMessage: 'Claim one on a salon’s page, or wait for a salon to send you one.',
     emptyAction: 'Find a salon',
     inactive: 'Used or expired',
   },

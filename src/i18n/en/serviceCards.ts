@@ -10,7 +10,7 @@ export const serviceCards = {
   inactive: 'Used up or expired',
   empty: {
     title: 'No service cards to use',
-    message: 'A service card prepays several visits to one salon. Ask for one at the desk.',
+    message: 'Ask at a salon’s desk to prepay several visits.',
   },
   issue: {
     title: 'Issue a service card',

@@ -3,12 +3,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { sizes, spacing } from '../../../theme';
 import { Column, IconCircle, Text } from '../../ui';
 
-// On a shorter window, the icon would push the keypad's last row out of view.
-const MIN_HEIGHT_FOR_ICON = 700;
-
 /** The instruction above a full-screen `PinPad`. */
 export function PinHeading({ title, message }: { title: string; message: string }) {
-  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const hasIcon = useWindowDimensions().height >= sizes.tallWindow;
   return (
     <Column gap="lg" align="center" style={styles.heading}>
       {hasIcon && <IconCircle icon="lock-closed-outline" size={sizes.illustration} />}
