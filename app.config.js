@@ -29,7 +29,8 @@ const PLUGINS = [
     'expo-image-picker',
     {
       ...CAPTURE_PERMISSIONS,
-      photosPermission: 'Plait shows the photos you choose on your salon’s page.',
+      photosPermission:
+        'Plait shows the photos you choose of your salon or yourself to its customers.',
     },
   ],
   [

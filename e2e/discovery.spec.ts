@@ -4,19 +4,24 @@ import {
   findText,
   openTab,
   pressButton,
+  pressRow,
   selectOption,
   signInByEmail,
 } from './support/actions';
 import {
   callApi,
   createCustomer,
+  createOrder,
   createSalon,
   createService,
+  createStylist,
   generateEmail,
   joinQueue,
 } from './support/api';
 import { generateName, getSalonRows, openSalon, selectCity } from './support/discovery';
 import { expect, test } from './support/fixtures';
+import { startShift } from './support/queue';
+import { PORTRAIT_PATH } from './support/salons';
 
 async function createCity(salonNames) {
   const city = generateName('Town');
@@ -120,7 +125,8 @@ test('Nearby sorts and filters the salons around the user', async ({ openApp }) 
   await expect(getSalonRows(page)).toContainText(['Cheap', 'Busy', 'Idle']);
 
   await openTab(page, 'Home');
-  await pressButton(page, 'Care');
+  await selectOption(page, 'Care');
+  await pressButton(page, 'See all');
   await expect(getSalonRows(page)).toHaveText([/Cheap/]);
 });
 
@@ -133,4 +139,45 @@ test('a salon name with markup and an emoji shows as typed', async ({ openApp })
   await selectCity(page, city);
 
   await expect(getSalonRows(page).getByText(`${name} · Marais`, { exact: true })).toBeVisible();
+});
+
+test('a signed-out visitor sees only the stylist who opts in, with their photo', async ({
+  openApp,
+}) => {
+  const salon = await createSalon({ name: generateName('Lune') });
+  const stylist = await createStylist(salon);
+  await startShift(salon, stylist);
+  const staffPage = await openApp(stylist);
+  await openTab(staffPage, 'Me');
+  const [fileChooser] = await Promise.all([
+    staffPage.waitForEvent('filechooser'),
+    pressRow(staffPage, 'Add your photo'),
+  ]);
+  await fileChooser.setFiles(PORTRAIT_PATH);
+  await findText(staffPage, 'Your photo').waitFor();
+  await Promise.all([
+    staffPage.waitForResponse('**/me/employment'),
+    staffPage.getByRole('switch', { name: 'Show me on the salon’s page' }).click(),
+  ]);
+
+  const page = await openApp();
+  await openSalon(page, salon);
+
+  await expect(findText(page, 'Maya')).toBeVisible();
+  await expect(findText(page, 'Free now')).toBeVisible();
+  await expect(page.getByText('Camille')).toHaveCount(0);
+  const { photoUrl } = (await callApi(stylist, 'GET /me')).employment;
+  await expect(page.locator(`img[src$="${photoUrl}"]`)).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test('Home lists a visited salon with its wait and the last stylist', async ({ openApp }) => {
+  const salon = await createSalon({ name: generateName('Lune') });
+  const customer = await createCustomer();
+  await createOrder(salon, customer);
+  await joinQueue(salon, await createCustomer());
+  const page = await openApp(customer);
+
+  await pressRow(page, `${salon.name} · Marais Camille is in · Last visit \\w+ 45 min`);
+
+  await expectSignedInSalonDetail(page, salon);
 });

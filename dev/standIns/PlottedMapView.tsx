@@ -31,7 +31,11 @@ export function PlottedMapView({ markers, userPosition, bounds, onMarkerPress }:
             style={[styles.marker, projectPoint(marker)]}
           >
             <View style={[styles.label, marker.isHighlighted && styles.highlighted]}>
-              <Text variant="badge" color={marker.isHighlighted ? 'onPrimary' : 'text'}>
+              <Text
+                variant="badge"
+                numberOfLines={1}
+                color={marker.isHighlighted ? 'onPrimary' : 'text'}
+              >
                 {marker.label}
               </Text>
             </View>
@@ -83,8 +87,11 @@ function selectVisibleMarkers(
 function Streets() {
   const colors = useColors();
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 350 176" preserveAspectRatio="xMidYMid slice">
-      <Path d="M168 0H298L305 38L162 62Z" fill={colors.successFill} />
+    <Svg width="100%" height="100%" viewBox="0 -262 350 700" preserveAspectRatio="xMidYMid slice">
+      <Path
+        d="M170 -22L293 -28L305 38L162 62ZM0 268L124 254L142 330L0 372Z"
+        fill={colors.successFill}
+      />
       <Path
         d="M-10 150C60 118 110 170 190 160S300 128 360 140"
         stroke={colors.chartBar}
@@ -93,7 +100,7 @@ function Streets() {
         fill="none"
       />
       <Path
-        d="M-5 90L355 30M-5 38L355 112M66 -5L108 181M168 -5L150 181M297 -5L330 181"
+        d="M-5 90L355 30M-5 38L355 112M8 -262L166 438M193 -262L125 438M251 -262L376 438M-5 -14L355 -31M-5 -170L355 -110M-5 269L355 228M-5 373L355 267"
         stroke={colors.surface}
         strokeWidth={7}
       />

@@ -1,4 +1,11 @@
-import { fillField, findText, openTab, pressButton, selectOption } from '../support/actions';
+import {
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  pressRow,
+  selectOption,
+} from '../support/actions';
 import {
   callApi,
   createOrder,
@@ -6,7 +13,9 @@ import {
   createCustomer,
   createSalon,
   createService,
+  createStylist,
   joinQueue,
+  LONG_DISPLAY_NAME,
 } from '../support/api';
 import { captureAfterText, captureScreen } from '../support/captureScreen';
 import {
@@ -17,7 +26,15 @@ import {
   openSalon,
 } from '../support/discovery';
 import { test } from '../support/fixtures';
-import { uploadCover } from '../support/salons';
+import { issueCard } from '../support/orders';
+import {
+  callTicket,
+  createQueuedCustomer,
+  sendTicketAction,
+  startShift,
+  submitQueueCode,
+} from '../support/queue';
+import { uploadCover, uploadPortrait } from '../support/salons';
 
 const LYON_POSITION = { latitude: 45.764, longitude: 4.8357 };
 const LONG_HOURS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
@@ -86,6 +103,9 @@ test('Home, Nearby and Salon detail', async ({ openApp }) => {
   await captureAfterText(page, 'Maison Ocre', 'discovery/home');
   await openTab(page, 'Nearby');
   await captureAfterText(page, '€45.00', 'discovery/nearby');
+  await pressButton(page, 'Open the full map');
+  await captureAfterText(page, 'Map', 'discovery/nearby-map');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Sort salons: Nearest');
   await captureAfterText(page, 'Lowest price', 'discovery/nearby-sort');
   await selectOption(page, 'Shortest wait');
@@ -94,6 +114,9 @@ test('Home, Nearby and Salon detail', async ({ openApp }) => {
   await selectOption(page, 'Nearest');
   await getSalonRows(page).nth(1).click();
   await captureAfterText(page, 'Claim', 'discovery/salon-before-scan');
+  await page.mouse.move(195, 400);
+  await page.mouse.wheel(0, 70);
+  await captureAfterText(page, 'Atelier Lune', 'discovery/salon-header');
   await findText(page, 'Vieux Port').scrollIntoViewIfNeeded();
   await captureScreen(page, 'discovery/salon-scrolled');
   await pressButton(page, 'Back');
@@ -117,6 +140,76 @@ test('Home, Nearby and Salon detail', async ({ openApp }) => {
   await pressButton(guestPage, 'Back');
   await openTab(guestPage, 'Home');
   await captureAfterText(guestPage, 'Salons in Lyon', 'discovery/home-signed-out');
+});
+
+async function createAnnecySalon(name, coverNumber, lat) {
+  const salon = await createSalon({
+    name,
+    branch: { name: 'Lac', city: 'Annecy', lat, lng: 6.13 },
+  });
+  await uploadCover(salon, salon.branch, coverNumber);
+  await callApi(salon.owner, 'PATCH /me/employment', { isPublic: true });
+  return salon;
+}
+
+async function createPublicStylist(salon, displayName, title) {
+  const stylist = await createStylist(salon, { displayName });
+  await callApi(salon.owner, `PATCH /staff/${stylist.staffId}`, { title });
+  await callApi(stylist, 'PATCH /me/employment', { isPublic: true });
+  await startShift(salon, stylist);
+  return stylist;
+}
+
+async function completeVisit(salon, customer, stylist) {
+  const ticket = await joinQueue(salon, customer);
+  await callTicket(salon, ticket, stylist);
+  await sendTicketAction(salon, ticket, 'complete');
+}
+
+test('stylists, a first Home and a regular’s Home', async ({ openApp }) => {
+  const geolocation = { latitude: 45.9, longitude: 6.13 };
+  const sauge = await createAnnecySalon('Studio Sauge', 3, 45.903);
+  const lune = await createAnnecySalon('Atelier Lune', 1, 45.905);
+  const ocre = await createAnnecySalon('Maison Ocre', 2, 45.908);
+  const maya = await createPublicStylist(lune, 'Maya', 'Senior stylist');
+  await createPublicStylist(lune, 'Lou', 'Colourist');
+  await createStylist(lune, { displayName: 'Théo' });
+  await uploadPortrait(maya);
+  const customer = await createCustomer({ balanceCents: 34000 });
+  await completeVisit(ocre, customer);
+  await completeVisit(lune, customer, maya);
+  await issueCard(lune, customer.id, { usesTotal: 4 });
+  await createQueuedCustomer(lune, 'Hugo Petit', { preferredStaffId: maya.staffId });
+  await createQueuedCustomer(ocre);
+  await startShift(sauge, sauge.owner);
+
+  const page = await openApp(customer, { geolocation });
+  await captureAfterText(page, 'Shortest waits', 'discovery/home-regular');
+  await pressRow(page, 'Maison Ocre');
+  await captureAfterText(page, 'Stylists', 'discovery/salon-one-stylist');
+
+  const firstPage = await openApp(await createCustomer(), { geolocation });
+  await captureAfterText(firstPage, 'Shortest waits', 'discovery/home-first');
+  await findText(firstPage, 'Maison Ocre · Lac').scrollIntoViewIfNeeded();
+  await captureScreen(firstPage, 'discovery/home-waits');
+  await selectOption(firstPage, 'Perm');
+  await captureAfterText(firstPage, 'Show all salons', 'discovery/home-no-results');
+
+  const guestPage = await openApp(null, { geolocation });
+  await pressRow(guestPage, 'Atelier Lune');
+  await captureAfterText(guestPage, 'Stylists', 'discovery/salon-stylists');
+  await pressButton(guestPage, 'Back');
+  await pressButton(guestPage, 'Scan to queue');
+  await submitQueueCode(guestPage, lune.branch.queueCode);
+  await findText(guestPage, 'Sign in to see every stylist').scrollIntoViewIfNeeded();
+  await captureScreen(guestPage, 'queue/join-signed-out');
+
+  const staffPage = await openApp(maya);
+  await openTab(staffPage, 'Me');
+  await findText(staffPage, 'Show me on the salon’s page').scrollIntoViewIfNeeded();
+  await captureScreen(staffPage, 'account/staff-profile');
+  await pressRow(staffPage, 'Your photo');
+  await captureAfterText(staffPage, 'Remove photo', 'account/staff-photo');
 });
 
 test('long names, large amounts and no salon in range', async ({ openApp }) => {
@@ -144,6 +237,8 @@ test('long names, large amounts and no salon in range', async ({ openApp }) => {
     balanceCents: 200000,
   });
   await createOrder(salon, customer);
+  await callApi(salon.owner, 'PATCH /me/employment', { isPublic: true });
+  await createPublicStylist(salon, LONG_DISPLAY_NAME, 'Artistic director and master colourist');
 
   const page = await openApp(customer, { geolocation: { latitude: 64.14, longitude: -21.94 } });
   await captureAfterText(page, /^Salons in/, 'discovery/home-long');

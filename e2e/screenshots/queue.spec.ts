@@ -7,6 +7,7 @@ import {
   LONG_DISPLAY_NAME,
 } from '../support/api';
 import { captureAfterText, captureScreen } from '../support/captureScreen';
+import { getIsoDate } from '../support/discovery';
 import { test } from '../support/fixtures';
 import {
   callTicket,
@@ -16,9 +17,11 @@ import {
   sendTicketAction,
   submitQueueCode,
 } from '../support/queue';
+import { uploadCover, uploadPortrait } from '../support/salons';
 
 test('from scan to a finished visit', async ({ openApp }) => {
   const { salon, maya } = await createBusySalon();
+  await uploadPortrait(maya);
   const customer = await createAccount('Inès Morel');
   const page = await openApp(customer);
   await page.context().grantPermissions(['camera']);
@@ -108,4 +111,32 @@ test('a ticket without a window, and its removal', async ({ openApp }) => {
   await pressButton(page, 'Back');
   await sendTicketAction(salon, ticket, 'remove', { reason: 'We’re closing' });
   await captureAfterText(page, 'Ticket cancelled', 'queue/home-removed');
+});
+
+test('a no-show, and joining again after closing', async ({ openApp }) => {
+  const salon = await createSalon();
+  await uploadCover(salon, salon.branch, 1);
+  const { customer, ticket } = await createQueuedCustomer(salon);
+  const page = await openApp(customer);
+  // The server accepts a no-show only 10 minutes after the call, so the socket reports one instead.
+  await page.routeWebSocket('**/ws', (socket) =>
+    socket
+      .connectToServer()
+      .onMessage((text) => socket.send(text.replaceAll('"cancelled"', '"no_show"'))),
+  );
+  await page.reload();
+  await pressRow(page, 'Ticket 1');
+  await findText(page, 'Your number').waitFor();
+  await findText(page, 'Live').waitFor();
+
+  await sendTicketAction(salon, ticket, 'remove', { reason: 'Absent' });
+  await captureAfterText(page, 'You missed your turn', 'queue/ticket-no-show');
+
+  await callApi(salon.owner, `PATCH /branches/${salon.branch.id}`, {
+    hours: salon.branch.hours.map((day) => ({ ...day, opensAt: '09:00', closesAt: '19:00' })),
+    closedDates: [0, 1].map(getIsoDate),
+  });
+  await pressButton(page, 'Scan to join again');
+  await submitQueueCode(page, salon.branch.queueCode);
+  await captureAfterText(page, 'This salon is closed', 'queue/join-closed');
 });

@@ -65,6 +65,10 @@ async function waitForLayout() {
 
 /** Runs in the page. Imitates a phone's 200% text size, with the caps that the app sets. */
 function enlargeText() {
+  const containerCaps = [
+    ['[role="tab"]', 1.3],
+    ['[role="group"][aria-label^="Step "]', 1.2],
+  ];
   const elements = [...document.querySelectorAll('[dir="auto"]:not([aria-hidden="true"] *)')];
   const originalStyles = elements.map(({ style }) => ({
     fontSize: style.fontSize,
@@ -73,7 +77,8 @@ function enlargeText() {
   for (const element of elements) {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const variantScale = { '96px': 1, '36px': 1.2, '22px': 1.5, '18px': 1.8 }[fontSize] ?? 2;
-    const scale = element.closest('[role="tab"]') ? 1.3 : variantScale;
+    const scale =
+      containerCaps.find(([selector]) => element.closest(selector))?.[1] ?? variantScale;
     element.style.fontSize = `calc(${fontSize} * ${scale})`;
     element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
   }

@@ -26,7 +26,7 @@ export function createCoupon(salon, fields = {}) {
   });
 }
 
-/** Locates the rows of the Nearby list. Unlike map markers and Home's tiles, they show hours. */
+/** Locates the rows of the Nearby list. Unlike its map markers, they show hours. */
 export function getSalonRows(page) {
   return page.getByRole('button', { name: /Open until|Open 24 hours|Opens |Closed this week/ });
 }

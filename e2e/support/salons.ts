@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { fillField, pressButton } from './actions';
 import { callApi } from './api';
 
+export const PORTRAIT_PATH = 'server/dev/demo/portrait.jpg';
+
 export async function fillServiceForm(
   page,
   { name = 'Short cut', price = '80.00', memberPrice = '60.00' } = {},
@@ -37,10 +39,18 @@ export function getCoverPath(coverNumber) {
   return `server/dev/covers/salon-${coverNumber}.jpg`;
 }
 
-export async function uploadCover(salon, branch, coverNumber) {
+async function uploadPhoto(account, route, path) {
   const body = new FormData();
-  body.append('file', new Blob([await readFile(getCoverPath(coverNumber))]), 'photo.jpg');
-  return callApi(salon.owner, `POST /branches/${branch.id}/photos`, body);
+  body.append('file', new Blob([await readFile(path)]), 'photo.jpg');
+  return callApi(account, route, body);
+}
+
+export function uploadCover(salon, branch, coverNumber) {
+  return uploadPhoto(salon.owner, `POST /branches/${branch.id}/photos`, getCoverPath(coverNumber));
+}
+
+export function uploadPortrait(stylist) {
+  return uploadPhoto(stylist, 'PUT /me/employment/photo', PORTRAIT_PATH);
 }
 
 export function inviteStylist(salon, email) {

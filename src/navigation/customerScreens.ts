@@ -5,6 +5,7 @@ import { EditProfileScreen } from '../screens/customer/EditProfileScreen';
 import { HairProfileScreen } from '../screens/customer/HairProfileScreen';
 import { JoinQueueScreen } from '../screens/customer/JoinQueueScreen';
 import { MemberCodeScreen } from '../screens/customer/MemberCodeScreen';
+import { NearbyMapScreen } from '../screens/customer/NearbyMapScreen';
 import { PayScreen } from '../screens/customer/PayScreen';
 import { ReceiptScreen } from '../screens/customer/ReceiptScreen';
 import { RequestWithdrawalScreen } from '../screens/customer/RequestWithdrawalScreen';
@@ -27,6 +28,7 @@ export const customerScreens: ScreenTable<keyof CustomerRoutes> = {
   HairProfile: { component: HairProfileScreen, access: 'account' },
   JoinQueue: { component: JoinQueueScreen, access: 'public' },
   MemberCode: { component: MemberCodeScreen, access: 'account' },
+  NearbyMap: { component: NearbyMapScreen, access: 'public' },
   Pay: { component: PayScreen, access: 'account' },
   Receipt: { component: ReceiptScreen, access: 'account' },
   WithdrawalStatus: { component: WithdrawalStatusScreen, access: 'account' },

@@ -29,8 +29,10 @@ const FOCUS_ONLY_QUERIES = [
   'nearbySalons',
   'nearestSalon',
   'publicSettings',
+  'salonCount',
   'setupProgress',
   'timeZones',
+  'visitedSalons',
 ];
 
 // Bounds the effect of a lost event, and of fields that depend on the time.

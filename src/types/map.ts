@@ -1,6 +1,10 @@
 import type { ComponentType } from 'react';
 
 import type { Coordinates } from './device';
+import type { ListNearbySalonsParams } from '../api/generated';
+
+export type SearchArea = Coordinates | { city: string };
+export type NearbyFilters = Pick<ListNearbySalonsParams, 'category' | 'search' | 'sort'>;
 
 export interface MapMarker extends Coordinates {
   id: string;

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import type { NearbyFilters, SearchArea } from './map';
 import type { ServiceCategory } from '../api/generated';
 
 type NearbyParams = { category?: ServiceCategory };
@@ -44,6 +45,7 @@ export type CustomerRoutes = {
     companions?: { displayName: string; serviceId: string }[];
   };
   MemberCode: undefined;
+  NearbyMap: { area: SearchArea; filters: NearbyFilters };
   Pay: { orderId: string };
   Receipt: { orderId: string; isNewPayment?: boolean };
   WithdrawalStatus: { transactionId: string };

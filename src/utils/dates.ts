@@ -1,4 +1,5 @@
 // Metro does not tree-shake, so each function is imported from its own module.
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -77,6 +78,16 @@ export function formatDuration(totalMinutes: number): string {
   if (hours === 0) return i18n.t('common.duration.minutes', { minutes });
   if (minutes === 0) return i18n.t('common.duration.hours', { hours });
   return i18n.t('common.duration.hoursAndMinutes', { hours, minutes });
+}
+
+/** Formats a past instant as "today", "yesterday", "6 weeks ago" or "2 years ago". */
+export function formatTimeAgo(instant: string): string {
+  const dayCount = differenceInCalendarDays(new Date(), new Date(instant));
+  if (dayCount < 2) return i18n.t(dayCount < 1 ? 'common.ago.today' : 'common.ago.yesterday');
+  if (dayCount < 14) return i18n.t('common.ago.days', { count: dayCount });
+  if (dayCount < 70) return i18n.t('common.ago.weeks', { count: Math.floor(dayCount / 7) });
+  if (dayCount < 730) return i18n.t('common.ago.months', { count: Math.floor(dayCount / 30.4) });
+  return i18n.t('common.ago.years', { count: Math.floor(dayCount / 365) });
 }
 
 /** Formats 552 as "9:12". */

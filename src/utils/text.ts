@@ -3,6 +3,11 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Formats "Atelier Lune · Marais". A branch named like its salon is omitted. */
+export function formatBranchTitle(salonName: string, branchName: string): string {
+  return joinDetails(salonName, branchName !== salonName && branchName);
+}
+
 export function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }

@@ -39,6 +39,18 @@ export const salonDetail = {
   coupons: [welcomeCoupon],
 };
 
+export const visitedSalon = {
+  salonId: 'salon-1',
+  branchId: 'branch-1',
+  name: 'Atelier Lune',
+  branchName: 'Marais',
+  coverUrl: null,
+  status: { ...openStatus, waitingCount: 1, nextCallMin: 20 },
+  lastVisitAt: '2026-11-28T11:00:00Z',
+  lastStylist: { displayName: 'Maya', isAvailable: true },
+  usesLeft: 4,
+};
+
 export function buildNearbyPage(names, { distanceMeters = null } = {}) {
   const items = names.map((name, index) => ({
     salonId: `salon-${index + 1}`,

@@ -33,6 +33,7 @@ from plait.services.salons import (
 from plait.services.wallet import pins, topups
 
 COVER_PATHS = sorted((Path(__file__).parent.parent / "covers").glob("*.jpg"))
+PORTRAIT_PATH = Path(__file__).parent / "portrait.jpg"
 COUPON_SALON_COUNT = 3
 
 
@@ -194,7 +195,10 @@ def _create_staff(context: AppContext, owner_id: str, salon_id: str, branch_ids:
             context, user_id=user_id, invitation_id=invitation.id
         )
         employment.set_visibility(context, user_id=user_id, is_public=True)
-        if not is_cashier:
+        if is_cashier:
+            with PORTRAIT_PATH.open("rb") as file:
+                employment.replace_photo(context, user_id=user_id, file=file)
+        else:
             changes = UpdateStaffRequest(
                 categories={ServiceCategory.WASH_CUT_BLOWDRY, ServiceCategory.CARE}
             )

@@ -5,7 +5,8 @@ import type { StylistMetrics } from '../../api/generated';
 import { sizes, spacing } from '../../theme';
 import { formatMoney } from '../../utils/currency';
 import { joinDetails } from '../../utils/text';
-import { Avatar, Column, GroupHeading, ListRow, Row, RowGroup, Text } from '../ui';
+import { Column, GroupHeading, ListRow, Row, RowGroup, Text } from '../ui';
+import { ColleagueAvatar } from './ColleagueAvatar';
 
 function listPayrollMetrics(metrics: StylistMetrics) {
   return [
@@ -42,7 +43,7 @@ export function StylistMetricsList({ stylists }: { stylists: StylistMetrics[] })
         {stylists.map((stylist) => (
           <View key={stylist.id}>
             <ListRow
-              leading={<Avatar personId={stylist.id} name={stylist.name} />}
+              leading={<ColleagueAvatar staffId={stylist.id} name={stylist.name} />}
               title={stylist.name}
               trailing={<Text variant="cardTitle">{formatMoney(stylist.revenueCents)}</Text>}
             />

@@ -5,7 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
-import { avatarTones, durations, radii, sizes, type Tone, tones, useColors } from '../../theme';
+import {
+  avatarTones,
+  durations,
+  radii,
+  sizes,
+  type TextVariant,
+  type Tone,
+  tones,
+  useColors,
+} from '../../theme';
 import { getInitial } from '../../utils/text';
 
 interface CircleProps {
@@ -32,22 +41,23 @@ export function InitialsCircle({
 }: CircleProps & { name: string }) {
   return (
     <Circle tone={tone} size={size}>
-      <Text
-        variant={size > sizes.touchTarget ? 'title' : 'button'}
-        color={tones[tone].text}
-        allowFontScaling={false}
-      >
+      <Text variant={getInitialVariant(size)} color={tones[tone].text} allowFontScaling={false}>
         {getInitial(name)}
       </Text>
     </Circle>
   );
 }
 
+function getInitialVariant(size: number): TextVariant {
+  if (size > sizes.touchTarget) return 'title';
+  return size === sizes.touchTarget ? 'section' : 'button';
+}
+
 interface AvatarProps {
   /** Chooses the colour: the staff id of a stylist, or the user id of a customer. */
   personId: string;
   name: string;
-  /** An absolute URL. The initials show while it loads, and if it fails. */
+  /** An absolute URL. The initial shows while it loads, and if it fails. */
   photoUri?: string;
   size?: number;
 }
@@ -80,5 +90,5 @@ function Circle({ tone, size, children }: PropsWithChildren<Required<CircleProps
 }
 
 const styles = StyleSheet.create({
-  photo: { position: 'absolute', inset: 0, borderRadius: radii.full },
+  photo: { ...StyleSheet.absoluteFill, borderRadius: radii.full },
 });

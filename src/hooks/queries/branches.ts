@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { type SalonRecordOptions, useSalonRecords } from './salonRecords';
 import type { BranchRequest } from '../../api/generated';
+import { UPLOAD_TIMEOUT_MS } from '../../api/httpClient';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import type { LocalFile } from '../../types/files';
@@ -38,8 +39,6 @@ export function useTimeZones() {
     queryFn: () => api.listTimeZones(),
   });
 }
-
-const UPLOAD_TIMEOUT_MS = 60_000;
 
 export function useAddBranchPhoto(branchId: string) {
   const { api } = useDependencies();

@@ -1,22 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { ListNearbySalonsParams, NearbySalonResponse } from '../../api/generated';
+import { useUserId } from './profile';
+import type { NearbySalonResponse, ServiceCategory } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 import type { Coordinates } from '../../types/device';
+import type { NearbyFilters, SearchArea } from '../../types/map';
+import { useIsOnline } from '../common/useIsOnline';
 import { usePagedQuery } from '../common/usePagedQuery';
 
-const HOME_SALON_COUNT = 6;
 const LAST_HOME_SALONS_KEY = ['lastHomeSalons'];
 const QUEUE_POLL_INTERVAL_MS = 30_000;
-
-export type SearchArea = Coordinates | { city: string };
-type NearbyFilters = Pick<ListNearbySalonsParams, 'category' | 'search' | 'sort'>;
 
 /** Keeps the queue counts of a focused screen current. Sockets need a signed-in user. */
 function useQueuePollInterval(): number | false {
   return useIsFocused() && QUEUE_POLL_INTERVAL_MS;
+}
+
+/** False for waits and shifts that come from the cache, or whose polling has stopped working. */
+export function useIsQueueCurrent({ isFetchedAfterMount, isSuccess }: UseQueryResult): boolean {
+  return useIsOnline() && isFetchedAfterMount && isSuccess;
 }
 
 export function useCities() {
@@ -27,6 +31,17 @@ export function useCities() {
     queryFn: () => api.listCities(),
     staleTime: 60_000,
   });
+}
+
+export function useSalonCount(): number {
+  const { api } = useDependencies();
+  const { data } = useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['salonCount'],
+    queryFn: () => api.countSalons(),
+    staleTime: 60_000,
+  });
+  return data?.salonCount ?? 0;
 }
 
 export function useNearbySalons(area: SearchArea | undefined, filters: NearbyFilters) {
@@ -53,8 +68,8 @@ export function useIsOutOfRange(coordinates: Coordinates | null): boolean {
   return data?.items.length === 0;
 }
 
-/** Loads the first salons of `area`. The last result shows while the position is being read. */
-export function useHomeSalons(area: SearchArea | undefined) {
+/** Loads the first page of `area`. The last unfiltered result shows while the position is read. */
+export function useHomeSalons(area: SearchArea | undefined, category: ServiceCategory | undefined) {
   const { api, queryClient } = useDependencies();
   const { data: lastSalons } = useQuery<NearbySalonResponse[]>({
     ...PERSISTED_QUERY_OPTIONS,
@@ -62,14 +77,25 @@ export function useHomeSalons(area: SearchArea | undefined) {
     queryFn: skipToken,
   });
   return useQuery({
-    queryKey: ['homeSalons', area],
+    queryKey: ['homeSalons', area, category],
     queryFn: async () => {
-      const { items } = await api.listNearbySalons({ ...area, limit: HOME_SALON_COUNT });
-      queryClient.setQueryData(LAST_HOME_SALONS_KEY, items);
+      const { items } = await api.listNearbySalons({ ...area, category });
+      if (!category) queryClient.setQueryData(LAST_HOME_SALONS_KEY, items);
       return items;
     },
     enabled: area !== undefined,
-    placeholderData: lastSalons,
+    placeholderData: category ? undefined : lastSalons,
+    refetchInterval: useQueuePollInterval(),
+  });
+}
+
+export function useVisitedSalons() {
+  const { api } = useDependencies();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['visitedSalons'],
+    queryFn: () => api.listVisitedSalons(),
+    enabled: useUserId() !== null,
     refetchInterval: useQueuePollInterval(),
   });
 }

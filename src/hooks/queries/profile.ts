@@ -2,9 +2,11 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import type { UpdateProfileRequest, UserResponse } from '../../api/generated';
+import { UPLOAD_TIMEOUT_MS } from '../../api/httpClient';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import type { Api } from '../../services/createDependencies';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
+import type { LocalFile } from '../../types/files';
 
 export function getProfileQueryOptions(api: Api) {
   return queryOptions({
@@ -25,10 +27,33 @@ export function useProfile() {
   return useQuery({ ...getProfileQueryOptions(api), enabled: useUserId() !== null });
 }
 
-export function useUpdateProfile() {
+/** A write whose response replaces the cached profile. */
+function useProfileMutation<Input = void>(mutationFn: (input: Input) => Promise<UserResponse>) {
   const { api, queryClient } = useDependencies();
   return useMutation({
-    mutationFn: (request: UpdateProfileRequest) => api.updateProfile(request),
+    mutationFn,
     onSuccess: (user) => queryClient.setQueryData(getProfileQueryOptions(api).queryKey, user),
   });
+}
+
+export function useUpdateProfile() {
+  const { api } = useDependencies();
+  return useProfileMutation((request: UpdateProfileRequest) => api.updateProfile(request));
+}
+
+export function useSetStaffVisibility() {
+  const { api } = useDependencies();
+  return useProfileMutation((isPublic: boolean) => api.updateEmployment({ isPublic }));
+}
+
+export function useSaveStaffPhoto() {
+  const { api } = useDependencies();
+  return useProfileMutation((photo: LocalFile) =>
+    api.saveStaffPhoto({ file: photo.uploadPart }, { timeout: UPLOAD_TIMEOUT_MS }),
+  );
+}
+
+export function useRemoveStaffPhoto() {
+  const { api } = useDependencies();
+  return useProfileMutation(() => api.removeStaffPhoto());
 }

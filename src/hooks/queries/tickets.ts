@@ -6,7 +6,6 @@ import { useEnablePush } from './push';
 import { useSummary } from './summary';
 import type { JoinQueueRequest, SummaryResponse, TicketResponse } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
-import type { Api } from '../../services/createDependencies';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
 import { useIdempotentRequest } from '../common/useIdempotentRequest';
 import { getLiveQueryKey, useLiveQuery } from '../common/useLiveQuery';
@@ -16,18 +15,22 @@ const PREVIEW_REFRESH_INTERVAL_MS = 30_000;
 
 export type SummaryTickets = Pick<SummaryResponse, 'activeTicket' | 'otherTickets'>;
 
-function getJoinPreviewOptions(api: Api, queueCode: string, serviceIds: string[] = []) {
-  return queryOptions({
-    queryKey: ['joinPreview', queueCode, serviceIds],
-    queryFn: () => api.getJoinPreview(queueCode, { serviceIds }),
-  });
+function useJoinPreviewOptions() {
+  const { api } = useDependencies();
+  const userId = useUserId();
+  return (queueCode: string, serviceIds: string[] = []) =>
+    queryOptions({
+      // A signed-out preview omits the stylists who are not public.
+      queryKey: ['joinPreview', queueCode, serviceIds, userId],
+      queryFn: () => api.getJoinPreview(queueCode, { serviceIds }),
+    });
 }
 
 /** The call windows count only the stylists who do `serviceIds`. */
 export function useJoinPreview(queueCode: string | undefined, serviceIds?: string[]) {
-  const { api } = useDependencies();
+  const getJoinPreviewOptions = useJoinPreviewOptions();
   return useQuery({
-    ...getJoinPreviewOptions(api, queueCode ?? '', serviceIds),
+    ...getJoinPreviewOptions(queueCode ?? '', serviceIds),
     enabled: queueCode !== undefined,
     placeholderData: (previous, query) => (query?.queryKey[1] === queueCode ? previous : undefined),
     refetchInterval: PREVIEW_REFRESH_INTERVAL_MS,
@@ -46,9 +49,10 @@ export function useCompanions(salonId: string) {
 
 /** Returns a function that caches the preview of a code, and rejects for an unknown code. */
 export function useLoadJoinPreview(): (queueCode: string) => Promise<unknown> {
-  const { api, queryClient } = useDependencies();
+  const { queryClient } = useDependencies();
+  const getJoinPreviewOptions = useJoinPreviewOptions();
   return (queueCode) =>
-    queryClient.fetchQuery({ ...getJoinPreviewOptions(api, queueCode), networkMode: 'always' });
+    queryClient.fetchQuery({ ...getJoinPreviewOptions(queueCode), networkMode: 'always' });
 }
 
 export function useJoinQueue() {

@@ -19,6 +19,14 @@ export const common = {
   reconnecting: 'Reconnecting',
   prices: 'Member price {{memberPrice}}, standard price {{standardPrice}}',
   todayAt: 'Today, {{time}}',
+  ago: {
+    today: 'today',
+    yesterday: 'yesterday',
+    days: '{{count}} days ago',
+    weeks: '{{count}} weeks ago',
+    months: '{{count}} months ago',
+    years: '{{count}} years ago',
+  },
   duration: {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',

@@ -5,7 +5,7 @@ export const discovery = {
   fromPrice: 'from {{price}}',
   category: 'Service category',
   search: 'Search salons',
-  mapUnavailable: 'Map unavailable',
+  map: { title: 'Map', expand: 'Open the full map', unavailable: 'Map unavailable' },
   opening: {
     open: 'Open',
     closed: 'Closed',
@@ -16,6 +16,7 @@ export const discovery = {
   },
   queue: {
     empty: 'No queue',
+    noWait: 'No wait',
     paused: 'Queue paused',
     waiting: '{{count}} waiting',
     freeIn: 'free in {{duration}}',
@@ -52,6 +53,7 @@ export const discovery = {
     message: 'Try another name or category.',
     action: 'Clear filters',
   },
+  stylists: { title: 'Stylists', free: 'Free now', absent: 'Not in' },
   detail: {
     title: 'Salon',
     call: 'Call the salon',
@@ -76,6 +78,7 @@ export const discovery = {
     pausedDetail: 'No new tickets for now',
     ownNumber: 'You’re number {{number}}',
     joinQueue: 'Join queue',
+    codeRequired: 'Scan the code at the salon',
     scanCode: 'Scan the salon’s code',
   },
 } as const;

@@ -12,5 +12,21 @@ export const home = {
     scan: 'Scan to queue',
     topup: 'Top up',
   },
-  salons: { nearby: 'Salons near you', inCity: 'Salons in {{city}}', seeAll: 'See all' },
+  visited: {
+    title: 'Your salons',
+    stylistIn: '{{name}} is in',
+    stylistOut: '{{name}} isn’t in',
+    visitsLeft_one: '{{count}} visit left',
+    visitsLeft_other: '{{count}} visits left',
+    lastVisit: 'Last visit {{timeAgo}}',
+  },
+  salons: {
+    nearby: 'Near you',
+    inCity: 'Salons in {{city}}',
+    seeAll: 'See all',
+    noResults: 'No salon here offers this yet',
+    showAll: 'Show all salons',
+    shortestWaits: 'Shortest waits',
+    openingNext: 'Opening next',
+  },
 } as const;

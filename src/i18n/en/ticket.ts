@@ -13,6 +13,7 @@ export const ticket = {
     serviceLimit: 'up to {{count}}',
     serviceRequired: 'Choose a service first.',
     stylistHeading: 'Who with?',
+    signInForStylists: 'Sign in to see every stylist',
     offShift: 'Not on shift, so no time yet',
     closed: 'This salon is closed',
     opensAt: 'It opens again on {{time}}.',
@@ -96,6 +97,7 @@ export const ticket = {
     title: 'Estimated wait {{minutes}} min',
     basis: 'For the {{count}} ahead, once a chair is free',
     nobodyAhead: 'Nobody is ahead of you',
+    withoutWindow: 'Counted from when a stylist is in',
   },
   noWindowReason: {
     salon_closed: 'Ask at the desk whether they can still take you.',

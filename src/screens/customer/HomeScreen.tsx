@@ -1,9 +1,9 @@
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { CategoryShortcuts } from '../../components/discovery/home/CategoryShortcuts';
 import { HomeHeader } from '../../components/discovery/home/HomeHeader';
 import { MembershipCard } from '../../components/discovery/home/MembershipCard';
-import { SalonCarousel } from '../../components/discovery/home/SalonCarousel';
+import { NearbySalons } from '../../components/discovery/home/NearbySalons';
+import { VisitedSalons } from '../../components/discovery/home/VisitedSalons';
 import { OpenOrderCard } from '../../components/orders/OpenOrderCard';
 import { HomeTickets } from '../../components/queue/ticket/HomeTickets';
 import { QueryContent } from '../../components/states/QueryContent';
@@ -23,8 +23,8 @@ export function HomeScreen() {
     <Screen header={<HomeHeader />} onRefresh={refreshContent}>
       <MembershipCard />
       <CurrentActivity />
-      <CategoryShortcuts />
-      <SalonCarousel />
+      <VisitedSalons />
+      <NearbySalons />
     </Screen>
   );
 }

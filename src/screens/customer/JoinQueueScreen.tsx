@@ -8,17 +8,16 @@ import {
   resolveChoices,
 } from '../../components/queue/join/joinChoices';
 import { JoinFooter } from '../../components/queue/join/JoinFooter';
-import { JoinSummaryCard } from '../../components/queue/join/JoinSummaryCard';
+import { JoinSummaryCard, JoinSummarySkeleton } from '../../components/queue/join/JoinSummaryCard';
 import { QueueUnavailableMessage } from '../../components/queue/join/QueueUnavailableMessage';
 import { ServiceOptions } from '../../components/queue/join/ServiceOptions';
 import { StylistOptions } from '../../components/queue/join/StylistOptions';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Banner, Screen, Skeleton, SkeletonRows, StackHeader } from '../../components/ui';
+import { Banner, Button, Screen, SkeletonRows, StackHeader } from '../../components/ui';
 import { useRecordScan } from '../../hooks/common/useScannedCode';
+import { useSignInNavigation } from '../../hooks/navigation/useSignInNavigation';
 import { useJoinPreview } from '../../hooks/queries/tickets';
 import type { RootScreenProps } from '../../types/navigation';
-
-const SUMMARY_SKELETON_HEIGHT = 160;
 
 export function JoinQueueScreen({ navigation, route: { params } }: RootScreenProps<'JoinQueue'>) {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ export function JoinQueueScreen({ navigation, route: { params } }: RootScreenPro
         query={query}
         skeleton={
           <>
-            <Skeleton height={SUMMARY_SKELETON_HEIGHT} />
+            <JoinSummarySkeleton />
             <SkeletonRows />
           </>
         }
@@ -56,6 +55,7 @@ interface JoinContentProps {
 
 function JoinContent({ preview, params, onChange }: JoinContentProps) {
   const { t } = useTranslation();
+  const { openSignIn } = useSignInNavigation();
   const choices = resolveChoices(preview, params);
   useRecordScan(preview.branchId, params.queueCode, params.scannedAt);
 
@@ -89,6 +89,9 @@ function JoinContent({ preview, params, onChange }: JoinContentProps) {
         choices={choices}
         onSelect={(preferredStaffId) => onChange({ preferredStaffId })}
       />
+      {preview.hasHiddenStylists && (
+        <Button variant="link" label={t('ticket.join.signInForStylists')} onPress={openSignIn} />
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import type { NearbySort } from '../../api/generated';
 import { CategoryChips } from '../../components/discovery/nearby/CategoryChips';
 import { CityPicker } from '../../components/discovery/nearby/CityPicker';
 import { LocationBanner } from '../../components/discovery/nearby/LocationBanner';
-import { NearbyMap } from '../../components/discovery/nearby/NearbyMap';
+import { MapPreview } from '../../components/discovery/nearby/MapPreview';
 import { NoSalonsMessage } from '../../components/discovery/nearby/NoSalonsMessage';
 import { SalonRow, SalonRowSkeletons } from '../../components/discovery/nearby/SalonRow';
 import { SortPicker } from '../../components/discovery/nearby/SortPicker';
@@ -14,6 +14,7 @@ import { useSearchArea } from '../../components/discovery/nearby/useSearchArea';
 import { PagedList } from '../../components/states/PagedList';
 import { Screen, SearchField, StatusMessage, TabHeader } from '../../components/ui';
 import { useDebouncedValue } from '../../hooks/common/useDebouncedValue';
+import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useNearbySalons } from '../../hooks/queries/discovery';
 import type { CustomerTabRoutes } from '../../types/navigation';
 
@@ -22,12 +23,14 @@ export function NearbyScreen({
   route,
 }: BottomTabScreenProps<CustomerTabRoutes, 'Nearby'>) {
   const { t } = useTranslation();
+  const rootNavigation = useRootNavigation();
   const { area, city, selectCity, coordinates, fallbackReason } = useSearchArea();
   const category = route.params?.category;
   const [searchText, setSearchText] = useState('');
   const [sort, setSort] = useState<NearbySort>('distance');
   const search = useDebouncedValue(searchText.trim());
-  const salonsQuery = useNearbySalons(area, { category, search, sort });
+  const filters = { category, search, sort };
+  const salonsQuery = useNearbySalons(area, filters);
 
   function clearFilters() {
     setSearchText('');
@@ -50,6 +53,7 @@ export function NearbyScreen({
   return (
     <Screen header={header} isScrollable={false}>
       <PagedList
+        isGrouped
         query={salonsQuery}
         getKey={(salon) => salon.branchId}
         renderItem={(salon) => <SalonRow salon={salon} />}
@@ -66,7 +70,11 @@ export function NearbyScreen({
               value={category}
               onChange={(value) => navigation.setParams({ category: value })}
             />
-            <NearbyMap salons={salonsQuery.data ?? []} userPosition={userPosition} />
+            <MapPreview
+              salons={salonsQuery.data ?? []}
+              userPosition={userPosition}
+              onExpand={() => area && rootNavigation.navigate('NearbyMap', { area, filters })}
+            />
             {userPosition && (
               <SortPicker
                 value={sort}

@@ -10,6 +10,7 @@ import {
 import { JoinQueueBar } from '../../components/discovery/salonDetail/JoinQueueBar';
 import { OtherBranches } from '../../components/discovery/salonDetail/OtherBranches';
 import { ServiceMenu } from '../../components/discovery/salonDetail/ServiceMenu';
+import { StylistCards } from '../../components/discovery/salonDetail/StylistCards';
 import { SupportEmailLink } from '../../components/domain/OperatorLinks';
 import { QueryFallback, StaleDataBanner } from '../../components/states/QueryStatus';
 import { Banner, Screen, SectionHeading, StackHeader } from '../../components/ui';
@@ -30,7 +31,7 @@ export function SalonDetailScreen({ route }: RootScreenProps<'SalonDetail'>) {
     );
   }
 
-  const { salon, branch, otherBranches, services, coupons } = detailQuery.data;
+  const { salon, branch, otherBranches, stylists, services, coupons } = detailQuery.data;
   return (
     <Screen isScrollable={false} footer={branch && <JoinQueueBar branch={branch} />}>
       <GalleryLayout
@@ -49,10 +50,11 @@ export function SalonDetailScreen({ route }: RootScreenProps<'SalonDetail'>) {
         {!salon.participating && (
           <Banner tone="warning" message={t('discovery.detail.suspended')} />
         )}
+        <StylistCards stylists={stylists} />
+        <ServiceMenu services={services} />
         {coupons.map((coupon) => (
           <CouponOffer key={coupon.id} coupon={coupon} />
         ))}
-        <ServiceMenu services={services} />
         <OtherBranches salonId={salon.id} branches={otherBranches} />
         <SupportEmailLink
           label={t('support.salon.label')}

@@ -8,7 +8,7 @@ import { LeaveQueueButton } from '../../components/queue/ticket/LeaveQueueButton
 import { PostponeButton } from '../../components/queue/ticket/PostponeButton';
 import { TicketCard } from '../../components/queue/ticket/TicketCard';
 import { TicketDetails } from '../../components/queue/ticket/TicketDetails';
-import { hasEndedEarly } from '../../components/queue/ticket/ticketLabels';
+import { explainWindow, hasEndedEarly } from '../../components/queue/ticket/ticketLabels';
 import { TicketProgress } from '../../components/queue/ticket/TicketProgress';
 import { VoiceReminderRow } from '../../components/queue/ticket/VoiceReminderRow';
 import { LiveBadge } from '../../components/states/LiveBadge';
@@ -29,7 +29,12 @@ export function TicketScreen({ route }: RootScreenProps<'Ticket'>) {
   const title = name ? t('ticket.companionTitle', { name }) : t('ticket.title');
   const liveBadge = !(query.data && hasEndedEarly(query.data)) && <LiveBadge />;
   return (
-    <Screen header={<StackHeader title={title} trailing={liveBadge} />} onRefresh={query.refetch}>
+    <Screen
+      // The key resets the scroll position, so that a call is always in view.
+      key={String(query.data?.status === 'called')}
+      header={<StackHeader title={title} trailing={liveBadge} />}
+      onRefresh={query.refetch}
+    >
       <QueryContent
         query={query}
         skeleton={
@@ -49,19 +54,21 @@ function TicketContent({ ticket }: { ticket: TicketResponse }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isPushBlocked = useIsPushBlocked();
-  const { status } = ticket;
+  const { status, noWindowReason } = ticket;
+  const warning = noWindowReason && explainWindow(ticket);
   const isQueued = status === 'waiting' || status === 'called';
   const StatusRow = status === 'called' ? VoiceReminderRow : EstimatedWaitRow;
 
   return (
     <>
       <TicketCard ticket={ticket} />
+      {warning && <Banner tone="warning" message={warning} />}
       <TicketOrders branchId={ticket.branchId} />
       <TicketProgress status={status}>{isQueued && <StatusRow ticket={ticket} />}</TicketProgress>
       {isQueued && isPushBlocked && <KeepAwakeBanner />}
       {isQueued && ticket.isAddedByStaff && <Banner message={t('ticket.addedByStaff')} />}
       <TicketDetails ticket={ticket} />
-      <PostponeButton ticket={ticket} />
+      {noWindowReason !== 'salon_closed' && <PostponeButton ticket={ticket} />}
       {isQueued && <LeaveQueueButton ticket={ticket} />}
       {hasEndedEarly(ticket) && !ticket.companionName && (
         <Button

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AboutFooter } from '../../components/account/AboutFooter';
 import { AccountSection, OperatorRow } from '../../components/account/AccountSection';
 import { ProfileCard } from '../../components/account/ProfileCard';
+import { StaffProfileSection } from '../../components/account/StaffProfileSection';
 import { MerchantHeader } from '../../components/salon/MerchantHeader';
 import { GroupHeading, ListRow, RowGroup, Screen } from '../../components/ui';
 import { useEmployment } from '../../contexts/EmploymentContext';
@@ -48,6 +49,7 @@ export function MerchantMeScreen() {
         />
         {user?.isOperator && <OperatorRow />}
       </RowGroup>
+      {user && <StaffProfileSection user={user} />}
       <AccountSection />
       <AboutFooter />
     </Screen>

@@ -1,6 +1,7 @@
 import {
   formatOpeningStatus,
   getQueueBadge,
+  getWaitBadge,
 } from '../../../src/components/discovery/nearby/branchStatus';
 import { openStatus } from '../../support/discovery';
 
@@ -23,4 +24,14 @@ it.each([
   [{ isOpen: false, paused: true }, 'Closed'],
 ])('labels the queue of %j as "%s"', (fields, expectedLabel) => {
   expect(getQueueBadge({ ...openStatus, ...fields }).label).toBe(expectedLabel);
+});
+
+it.each([
+  [{}, 'No queue'],
+  [{ nextCallMin: 90 }, '1 h 30 min'],
+  [{ waitingCount: 2 }, 'No wait'],
+  [{ waitingCount: 2, nextCallMin: null }, '2 waiting'],
+  [{ nextCallMin: 20, isOpen: false }, 'Closed'],
+])('labels the wait of %j as "%s"', (fields, expectedLabel) => {
+  expect(getWaitBadge({ ...openStatus, ...fields }).label).toBe(expectedLabel);
 });

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorReply } from '../../fakes/FakeHttpServer';
 import { salonDetail, welcomeCoupon } from '../../support/discovery';
+import { joinPreview } from '../../support/queue';
 import {
   advanceTime,
   fillField,
@@ -209,4 +210,21 @@ it.each([
 
   await expectRoute(expectedRoute);
   expect(app.secureStore.values.size).toBe(0);
+});
+
+it('lists a private stylist on the join confirmation after sign-in', async () => {
+  const publicPreview = { ...joinPreview, stylists: [], hasHiddenStylists: true };
+  await renderApp({
+    user: null,
+    route: ['JoinQueue', { queueCode: 'ABCD2345' }],
+    replies: {
+      ...buildSignInReplies(customerUser),
+      'GET /join/ABCD2345': ({ headers }) => (headers.Authorization ? joinPreview : publicPreview),
+    },
+  });
+  await pressButton('Sign in to see every stylist');
+
+  await submitEmailAndCode();
+
+  expect(await screen.findByRole('radio', { name: /Maya/ })).toBeOnTheScreen();
 });

@@ -142,3 +142,23 @@ it('opens the salon of a pressed marker', async () => {
     params: { salonId: 'salon-1', branchId: 'branch-1' },
   });
 });
+
+it('opens the salon that a marker selects on the full map', async () => {
+  await renderNearby({ nearestNames: ['First', 'Second'] });
+  await pressButton('Open the full map');
+
+  await fireEvent(await screen.findByTestId('map'), 'markerPress', 'branch-2');
+  await pressButton(/Second · Centre/);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'SalonDetail', params: { salonId: 'salon-2' } });
+});
+
+it('offers Retry when the full map is unavailable', async () => {
+  await renderNearby();
+  await pressButton('Open the full map');
+  await fireEvent(await screen.findByTestId('map'), 'unavailable');
+
+  await pressButton('Retry');
+
+  expect(screen.getByTestId('map')).toBeVisible();
+});

@@ -13,8 +13,9 @@ import {
 } from '../../support/renderApp';
 import { customerSummary } from '../../support/wallet';
 
-function renderSalonDetail(replies) {
+function renderSalonDetail(replies, options) {
   return renderApp({
+    ...options,
     route: ['SalonDetail', { salonId: 'salon-1' }],
     replies: { 'GET /salons/salon-1': salonDetail, 'GET /me/coupons': [], ...replies },
   });
@@ -28,6 +29,24 @@ it('shows the number when the device cannot start the call', async () => {
 
   expect(openUrl).toHaveBeenCalledWith('tel:+33199001234');
   expect(await screen.findByText('+33 1 99 00 12 34')).toBeVisible();
+});
+
+it.each([
+  [20, '20 min'],
+  [0, 'Free now'],
+  [null, 'Not in'],
+])('labels a stylist whose nextCallMin is %s as "%s"', async (nextCallMin, expectedLabel) => {
+  const maya = { id: 'staff-2', displayName: 'Maya', title: 'Colourist', nextCallMin };
+  const stylists = [maya, { ...maya, id: 'staff-3', displayName: 'Lou' }];
+  await renderSalonDetail({ 'GET /salons/salon-1': { ...salonDetail, stylists } });
+
+  expect(await screen.findByLabelText(`Maya, Colourist, ${expectedLabel}`)).toBeVisible();
+});
+
+it('says before sign-in that joining needs the salon’s code', async () => {
+  await renderSalonDetail({}, { user: null });
+
+  expect(await screen.findByText('Scan the code at the salon')).toBeVisible();
 });
 
 it('warns that a suspended salon takes no balance payment', async () => {

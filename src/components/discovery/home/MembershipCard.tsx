@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { useSignInNavigation } from '../../../hooks/navigation/useSignInNavigation';
-import { useCities } from '../../../hooks/queries/discovery';
+import { useSalonCount } from '../../../hooks/queries/discovery';
 import { useUserId } from '../../../hooks/queries/profile';
 import { useSummary } from '../../../hooks/queries/summary';
 import { radii, typography } from '../../../theme';
@@ -16,8 +16,7 @@ export function MembershipCard() {
   const navigation = useRootNavigation();
   const { requireSignIn } = useSignInNavigation();
   const isSignedIn = useUserId() !== null;
-  const cities = useCities().data ?? [];
-  const salonCount = cities.reduce((total, city) => total + city.salonCount, 0);
+  const salonCount = useSalonCount();
 
   return (
     <GradientCard>

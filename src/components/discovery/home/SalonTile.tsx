@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { NearbySalonResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
-import { spacing } from '../../../theme';
+import { radii, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/currency';
 import { formatDistance } from '../../../utils/geography';
 import { joinDetails } from '../../../utils/text';
 import { SalonPhoto } from '../../domain/SalonPhoto';
 import { Badge, Card, Column, Row, Skeleton, Text } from '../../ui';
-import { getQueueBadge } from '../nearby/branchStatus';
+import { getWaitBadge } from '../nearby/branchStatus';
 
 const TILE_WIDTH = 204;
 const TILE_HEIGHT = 200;
@@ -17,11 +17,11 @@ const PHOTO_HEIGHT = 112;
 
 interface SalonTileProps {
   salon: NearbySalonResponse;
-  /** False for a salon restored from storage, whose queue is out of date. */
-  showsQueue: boolean;
+  /** False when the salon's `status` is out of date. */
+  showsWait: boolean;
 }
 
-export function SalonTile({ salon, showsQueue }: SalonTileProps) {
+export function SalonTile({ salon, showsWait }: SalonTileProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { salonId, branchId, name, branchName, coverUrl, distanceMeters } = salon;
@@ -44,9 +44,9 @@ export function SalonTile({ salon, showsQueue }: SalonTileProps) {
         </Text>
         <Text variant="secondary">{joinDetails(distance, price)}</Text>
       </Column>
-      {showsQueue && (
+      {showsWait && (
         <View style={styles.badge}>
-          <Badge {...getQueueBadge(salon.status)} />
+          <Badge {...getWaitBadge(salon.status)} />
         </View>
       )}
     </Card>
@@ -56,8 +56,16 @@ export function SalonTile({ salon, showsQueue }: SalonTileProps) {
 export function SalonTileSkeletons() {
   return (
     <Row style={styles.skeletons}>
-      <Skeleton width={TILE_WIDTH} height={TILE_HEIGHT} />
-      <Skeleton width={TILE_WIDTH} height={TILE_HEIGHT} />
+      {Array.from({ length: 2 }, (_, index) => (
+        <Card key={index} style={styles.tile}>
+          <Skeleton height={PHOTO_HEIGHT} borderRadius={radii.input} />
+          <Column gap="sm" style={styles.caption}>
+            <Skeleton height={spacing.lg} width="60%" />
+            <Skeleton height={spacing.md} width="40%" />
+            <Skeleton height={spacing.md} width="70%" />
+          </Column>
+        </Card>
+      ))}
     </Row>
   );
 }

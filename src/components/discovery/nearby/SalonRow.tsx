@@ -1,41 +1,34 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { formatOpeningStatus, getQueueBadge, formatShortWait } from './branchStatus';
+import { formatDistanceAndOpening, formatShortWait, getQueueBadge } from './branchStatus';
 import type { NearbySalonResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
-import { spacing } from '../../../theme';
+import { radii, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/currency';
-import { formatDistance } from '../../../utils/geography';
-import { joinDetails } from '../../../utils/text';
+import { formatBranchTitle, joinDetails } from '../../../utils/text';
 import { SalonPhoto } from '../../domain/SalonPhoto';
-import { Badge, Card, Column, Row, Skeleton, Text } from '../../ui';
+import { Badge, Column, Row, RowGroup, Skeleton, Text, Touchable } from '../../ui';
 
-const PHOTO_SIZE = 80;
+const PHOTO_SIZE = 72;
 
 export function SalonRow({ salon }: { salon: NearbySalonResponse }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { salonId, branchId, name, branchName, distanceMeters, status, lowestMemberPriceCents } =
-    salon;
+  const { salonId, branchId, name, status, lowestMemberPriceCents } = salon;
   const badge = getQueueBadge(status);
 
   return (
-    <Card
-      style={styles.card}
+    <Touchable
+      style={styles.row}
       onPress={() => navigation.navigate('SalonDetail', { salonId, branchId })}
     >
       <SalonPhoto salonName={name} photoUrl={salon.coverUrl} height={PHOTO_SIZE} />
       <Column grow>
         <Text variant="cardTitle" numberOfLines={2}>
-          {joinDetails(name, branchName !== name && branchName)}
+          {formatBranchTitle(name, salon.branchName)}
         </Text>
-        <Text variant="secondary">
-          {joinDetails(
-            distanceMeters !== null && formatDistance(distanceMeters),
-            formatOpeningStatus(status),
-          )}
-        </Text>
+        <Text variant="secondary">{formatDistanceAndOpening(salon)}</Text>
         <Row wrap gap="xs" justify="space-between" style={styles.footer}>
           <Badge tone={badge.tone} label={joinDetails(badge.label, formatShortWait(status))} />
           {lowestMemberPriceCents !== null && (
@@ -48,33 +41,28 @@ export function SalonRow({ salon }: { salon: NearbySalonResponse }) {
           )}
         </Row>
       </Column>
-    </Card>
+    </Touchable>
   );
 }
 
 export function SalonRowSkeletons() {
   return (
-    <Column gap="md">
+    <RowGroup>
       {Array.from({ length: 3 }, (_, index) => (
-        <Card key={index} style={styles.card}>
-          <Skeleton height={PHOTO_SIZE} width={PHOTO_SIZE} />
+        <View key={index} style={styles.row}>
+          <Skeleton height={PHOTO_SIZE} width={PHOTO_SIZE} borderRadius={radii.input} />
           <Column grow gap="sm">
             <Skeleton height={spacing.lg} width="60%" />
             <Skeleton height={spacing.md} width="80%" />
             <Skeleton height={spacing.gutter} width="35%" />
           </Column>
-        </Card>
+        </View>
       ))}
-    </Column>
+    </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.sm + 2,
-    paddingVertical: spacing.sm + 2,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   footer: { marginTop: spacing.xs },
 });

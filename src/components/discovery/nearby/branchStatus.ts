@@ -1,10 +1,17 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { BranchStatusResponse } from '../../../api/generated';
+import type { BranchStatusResponse, NearbySalonResponse } from '../../../api/generated';
 import { i18n } from '../../../i18n';
 import type { Tone } from '../../../theme';
 import { formatBranchTime, formatDuration } from '../../../utils/dates';
+import { formatDistance } from '../../../utils/geography';
+import { joinDetails } from '../../../utils/text';
+
+export interface StatusBadge {
+  label: string;
+  tone: Tone;
+}
 
 /** Formats `status` as "Open until 20:00", "Opens 14:00" or "Opens Mon 09:00". */
 export function formatOpeningStatus({
@@ -21,6 +28,11 @@ export function formatOpeningStatus({
   return i18n.t(`discovery.opening.${isOpen ? 'openUntil' : 'opensAt'}`, { time });
 }
 
+export function formatDistanceAndOpening({ distanceMeters, status }: NearbySalonResponse): string {
+  const distance = distanceMeters !== null && formatDistance(distanceMeters);
+  return joinDetails(distance, formatOpeningStatus(status));
+}
+
 /** Returns the wait that follows the queue badge's label, or null when there is none. */
 export function formatShortWait(status: BranchStatusResponse): string | null {
   if (!status.isOpen || status.paused || !status.nextCallMin) return null;
@@ -28,7 +40,7 @@ export function formatShortWait(status: BranchStatusResponse): string | null {
   return status.waitingCount > 0 ? duration : i18n.t('discovery.queue.freeIn', { duration });
 }
 
-export function getQueueBadge(status: BranchStatusResponse): { label: string; tone: Tone } {
+export function getQueueBadge(status: BranchStatusResponse): StatusBadge {
   if (!status.isOpen) return { label: i18n.t('discovery.opening.closed'), tone: 'neutral' };
   if (status.paused) return { label: i18n.t('discovery.queue.paused'), tone: 'neutral' };
   if (status.waitingCount === 0) return { label: i18n.t('discovery.queue.empty'), tone: 'success' };
@@ -36,4 +48,12 @@ export function getQueueBadge(status: BranchStatusResponse): { label: string; to
     label: i18n.t('discovery.queue.waiting', { count: status.waitingCount }),
     tone: 'warning',
   };
+}
+
+/** Returns the wait of a customer who joins now, or the queue badge when there is no estimate. */
+export function getWaitBadge(status: BranchStatusResponse): StatusBadge {
+  const { isOpen, paused, nextCallMin, waitingCount } = status;
+  if (!isOpen || paused || nextCallMin === null) return getQueueBadge(status);
+  if (nextCallMin > 0) return { label: formatDuration(nextCallMin), tone: 'warning' };
+  return { label: i18n.t(`discovery.queue.${waitingCount ? 'noWait' : 'empty'}`), tone: 'success' };
 }

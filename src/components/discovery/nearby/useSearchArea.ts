@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import { useStoredValue } from '../../../hooks/common/useStoredValue';
 import { usePosition } from '../../../hooks/device/position';
-import { type SearchArea, useCities, useIsOutOfRange } from '../../../hooks/queries/discovery';
+import { useCities, useIsOutOfRange } from '../../../hooks/queries/discovery';
 import type { Coordinates } from '../../../types/device';
+import type { SearchArea } from '../../../types/map';
 
 export type CityFallbackReason = 'denied' | 'unavailable' | 'outOfRange';
 

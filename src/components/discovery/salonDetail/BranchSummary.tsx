@@ -10,7 +10,7 @@ import { usePosition } from '../../../hooks/device/position';
 import { sizes, spacing } from '../../../theme';
 import { calculateDistanceMeters, formatDistance } from '../../../utils/geography';
 import { formatDayHours, getDayIntervals } from '../../../utils/openingHours';
-import { joinDetails } from '../../../utils/text';
+import { formatBranchTitle, joinDetails } from '../../../utils/text';
 import { Badge, Column, Icon, Row, Text, Touchable } from '../../ui';
 import { formatOpeningStatus } from '../nearby/branchStatus';
 
@@ -36,7 +36,7 @@ export function BranchSummary({ salonName, takesTopups, branch }: BranchSummaryP
     <Column gap="xs">
       <Row wrap gap="xs" justify="space-between">
         <Text role="heading" variant="title">
-          {joinDetails(salonName, branch.name !== salonName && branch.name)}
+          {formatBranchTitle(salonName, branch.name)}
         </Text>
         {branch.status.isOpen ? (
           <Badge hasDot tone="success" label={t('discovery.opening.open')} />

@@ -10,8 +10,9 @@ import { StatusBarContrast } from './StatusBarContrast';
 import { createThemedStyles, durations, radii, sizes, spacing } from '../../../theme';
 import { HeaderBar, IconButton, Skeleton, SkeletonRows, Text, useRefreshControl } from '../../ui';
 
-const GALLERY_HEIGHT = 200;
-const COLLAPSE_OFFSET = GALLERY_HEIGHT - radii.sheet - sizes.header;
+const GALLERY_HEIGHT = 176;
+// Less than the distance from the header's buttons to the photo counter, at any text size.
+const COLLAPSE_OFFSET = 40;
 
 interface GalleryLayoutProps {
   salonName: string;
@@ -20,7 +21,7 @@ interface GalleryLayoutProps {
   onRefresh: () => Promise<unknown>;
 }
 
-/** Content below a full-width gallery. The header turns opaque once the gallery scrolls away. */
+/** Content below a full-width gallery. Scrolling turns the header opaque. */
 export function GalleryLayout({
   salonName,
   photoUrls,

@@ -9,8 +9,9 @@ import { useUserId } from '../../../hooks/queries/profile';
 import { useSummary } from '../../../hooks/queries/summary';
 import { i18n } from '../../../i18n';
 import { formatDuration } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import { Button, Column, Row, Text } from '../../ui';
-import { formatOpeningStatus } from '../nearby/branchStatus';
+import { formatOpeningStatus, getQueueBadge } from '../nearby/branchStatus';
 
 export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
   const { t } = useTranslation();
@@ -27,11 +28,16 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
     else openSignIn();
   }
 
+  function getDetail(): string {
+    if (ticket) return t('discovery.detail.ownNumber', { number: ticket.number });
+    return queueCode ? formatWait(branch.status) : t('discovery.detail.codeRequired');
+  }
+
   if (isSignedIn && !queueCode && !ticket) {
     return (
       <>
         <Row wrap gap="xs" justify="space-between">
-          <QueueSummary status={branch.status} />
+          <QueueSummary status={branch.status} detail={formatWait(branch.status)} />
         </Row>
         <Row gap="sm" align="stretch">
           <Button
@@ -45,11 +51,11 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
     );
   }
   return (
-    <Row>
-      <Column grow>
-        <QueueSummary status={branch.status} ticketNumber={ticket?.number} />
+    <Row wrap gap="sm">
+      <Column style={styles.summary}>
+        <QueueSummary status={branch.status} detail={getDetail()} />
       </Column>
-      <Column grow>
+      <Column style={styles.action}>
         {ticket ? (
           <Button
             label={t('ticket.title')}
@@ -63,26 +69,19 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
   );
 }
 
-interface QueueSummaryProps {
-  status: BranchStatusResponse;
-  /** The user's own ticket. It replaces the wait, which applies to a new ticket. */
-  ticketNumber?: number;
-}
-
-function QueueSummary({ status, ticketNumber }: QueueSummaryProps) {
+function QueueSummary({ status, detail }: { status: BranchStatusResponse; detail: string }) {
   const { t } = useTranslation();
   const count = status.waitingCount;
-  const emptyLabel = t(status.isOpen ? 'discovery.queue.empty' : 'discovery.opening.closed');
+  const takesJoins = status.isOpen && !status.paused;
   return (
     <>
       <Text variant="cardTitle">
-        {count > 0 ? t('discovery.detail.queueCount', { count }) : emptyLabel}
+        {joinDetails(
+          (count === 0 || !takesJoins) && getQueueBadge(status).label,
+          count > 0 && t('discovery.detail.queueCount', { count }),
+        )}
       </Text>
-      <Text variant="secondary">
-        {ticketNumber
-          ? t('discovery.detail.ownNumber', { number: ticketNumber })
-          : formatWait(status)}
-      </Text>
+      <Text variant="secondary">{detail}</Text>
     </>
   );
 }
@@ -96,5 +95,7 @@ function formatWait(status: BranchStatusResponse): string {
 }
 
 const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 3 },
   disabledButton: { maxWidth: '45%' },
 });

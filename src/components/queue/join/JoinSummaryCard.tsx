@@ -1,8 +1,8 @@
 import type { JoinPreviewResponse, QuotedWindowResponse } from '../../../api/generated';
-import { sizes } from '../../../theme';
-import { joinDetails } from '../../../utils/text';
+import { radii, sizes, spacing } from '../../../theme';
+import { formatBranchTitle } from '../../../utils/text';
 import { SalonPhoto } from '../../domain/SalonPhoto';
-import { Card, Column, Row, Separator, Text } from '../../ui';
+import { Card, Column, Row, Separator, Skeleton, Text } from '../../ui';
 import { WaitMetrics } from '../ticket/WaitMetrics';
 
 interface JoinSummaryCardProps {
@@ -22,7 +22,7 @@ export function JoinSummaryCard({ preview, callWindow }: JoinSummaryCardProps) {
         />
         <Column grow>
           <Text variant="section" numberOfLines={3}>
-            {joinDetails(preview.salonName, preview.branchName)}
+            {formatBranchTitle(preview.salonName, preview.branchName)}
           </Text>
           <Text variant="secondary">{preview.branchAddress}</Text>
         </Column>
@@ -33,6 +33,25 @@ export function JoinSummaryCard({ preview, callWindow }: JoinSummaryCardProps) {
           <WaitMetrics aheadCount={preview.waitingCount} callWindow={callWindow} />
         </>
       )}
+    </Card>
+  );
+}
+
+export function JoinSummarySkeleton() {
+  return (
+    <Card>
+      <Row>
+        <Skeleton height={sizes.control} width={sizes.control} borderRadius={radii.input} />
+        <Column grow gap="sm">
+          <Skeleton height={spacing.lg} width="65%" />
+          <Skeleton height={spacing.md} width="45%" />
+        </Column>
+      </Row>
+      <Separator />
+      <Row justify="space-around">
+        <Skeleton height={sizes.touchTarget} width="35%" />
+        <Skeleton height={sizes.touchTarget} width="35%" />
+      </Row>
     </Card>
   );
 }

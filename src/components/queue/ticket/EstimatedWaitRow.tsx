@@ -10,12 +10,15 @@ export function EstimatedWaitRow({ ticket }: { ticket: TicketResponse }) {
   const basis = ticket.ahead
     ? t('ticket.estimate.basis', { count: ticket.ahead })
     : t('ticket.estimate.nobodyAhead');
+  const subtitle = ticket.noWindowReason
+    ? t('ticket.estimate.withoutWindow')
+    : [basis, explainWindow(ticket)].filter(Boolean).join('. ');
   return (
     <ListRow
       icon="hourglass-outline"
-      iconTone={ticket.noWindowReason ? 'warning' : 'accent'}
+      iconTone={ticket.noWindowReason ? 'neutral' : 'accent'}
       title={t('ticket.estimate.title', { minutes: ticket.etaMin })}
-      subtitle={[basis, explainWindow(ticket)].filter(Boolean).join('. ')}
+      subtitle={subtitle}
     />
   );
 }

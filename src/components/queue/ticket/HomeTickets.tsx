@@ -73,14 +73,14 @@ function ActiveTicketCard({ ticket: summaryTicket }: { ticket: TicketResponse })
                 formatServiceNames(ticket.services),
             )}
           </Text>
-          {noWindowReason && (
-            <Text variant="secondary" color="warning">
-              {explainWindow(ticket)}
-            </Text>
-          )}
         </Column>
         <LiveBadge isCompact />
       </Row>
+      {noWindowReason && (
+        <Text variant="secondary" color="warning">
+          {explainWindow(ticket)}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { describePrices } from './ticketLabels';
 import type { TicketResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
-import { joinDetails } from '../../../utils/text';
+import { formatBranchTitle, joinDetails } from '../../../utils/text';
 import { CATEGORY_ICONS } from '../../domain/categoryIcons';
 import { SalonPhoto } from '../../domain/SalonPhoto';
-import { ListRow, RowGroup } from '../../ui';
+import { Avatar, ListRow, RowGroup } from '../../ui';
 
 /** The ticket's services, the other tickets of its party, and the salon. */
 export function TicketDetails({ ticket }: { ticket: TicketResponse }) {
@@ -28,7 +28,8 @@ export function TicketDetails({ ticket }: { ticket: TicketResponse }) {
       {ticket.partyTickets.map(({ id, number, status, companionName }) => (
         <ListRow
           key={id}
-          icon="people-outline"
+          icon={companionName ? undefined : 'people-outline'}
+          leading={companionName && <Avatar personId={companionName} name={companionName} />}
           title={
             companionName ? t('ticket.companionTitle', { name: companionName }) : t('ticket.title')
           }
@@ -38,7 +39,7 @@ export function TicketDetails({ ticket }: { ticket: TicketResponse }) {
       ))}
       <ListRow
         leading={<SalonPhoto salonName={ticket.salonName} photoUrl={ticket.coverUrl} />}
-        title={joinDetails(ticket.salonName, ticket.branchName)}
+        title={formatBranchTitle(ticket.salonName, ticket.branchName)}
         subtitle={ticket.branchAddress}
         onPress={() => navigation.navigate('SalonDetail', { salonId, branchId })}
       />

@@ -7,8 +7,9 @@ import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { useOperatorName } from '../../../hooks/queries/settings';
 import { formatMoney } from '../../../utils/currency';
 import { joinDetails } from '../../../utils/text';
-import { Avatar, GroupHeading, Icon, ListRow, Row, RowGroup, Sheet, Text } from '../../ui';
+import { GroupHeading, Icon, ListRow, Row, RowGroup, Sheet, Text } from '../../ui';
 import { BreakdownCard } from '../BreakdownCard';
+import { ColleagueAvatar } from '../ColleagueAvatar';
 
 /** The day's price reductions and cancelled orders, and each cashier's totals. */
 export function DayCloseDetails({ dayClose }: { dayClose: DayCloseResponse }) {
@@ -110,7 +111,7 @@ function CashierRow({ cashier }: { cashier: CashierTotals }) {
   return (
     <>
       <ListRow
-        leading={<Avatar personId={cashier.staffId ?? ''} name={name} />}
+        leading={<ColleagueAvatar staffId={cashier.staffId ?? ''} name={name} />}
         title={name}
         subtitle={cashLabel}
         trailing={<Text variant="cardTitle">{formatMoney(cashier.totalCents)}</Text>}

@@ -3,52 +3,35 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { getQueueBadge } from './branchStatus';
+import { SalonMap } from './SalonMap';
 import type { NearbySalonResponse } from '../../../api/generated';
-import { useDependencies } from '../../../contexts/DependenciesContext';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
-import { createThemedStyles, radii } from '../../../theme';
+import { createThemedStyles, radii, spacing } from '../../../theme';
 import type { Coordinates } from '../../../types/device';
-import { calculateBounds } from '../../../utils/geography';
-import { Banner } from '../../ui';
+import { Banner, IconButton } from '../../ui';
 
 const MAP_HEIGHT = 176;
-// More markers than this overlap at the map's size. The user pans to reach the others.
+// More markers than this overlap at the map's size.
 const FITTED_MARKER_COUNT = 3;
 
-interface NearbyMapProps {
+interface MapPreviewProps {
   salons: NearbySalonResponse[];
   userPosition: Coordinates | null;
+  onExpand: () => void;
 }
 
-export function NearbyMap({ salons, userPosition }: NearbyMapProps) {
+export function MapPreview({ salons, userPosition, onExpand }: MapPreviewProps) {
   const { t } = useTranslation();
-  const { MapView } = useDependencies();
   const navigation = useRootNavigation();
   const styles = useStyles();
   const [isUnavailable, setIsUnavailable] = useState(false);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
-  const markers = salons.map(({ branchId, name, lat, lng, status }, index) => ({
-    id: branchId,
-    name,
-    lat,
-    lng,
-    label: getQueueBadge(status).label,
-    isHighlighted: index === 0,
-  }));
-  const fittedMarkers = markers.slice(0, FITTED_MARKER_COUNT);
-
-  function openSalon(branchId: string) {
-    const salon = salons.find((item) => item.branchId === branchId);
-    if (salon) navigation.navigate('SalonDetail', { salonId: salon.salonId, branchId });
-  }
-
   if (isUnavailable) {
     return (
       <Banner
         icon="map-outline"
-        message={t('discovery.mapUnavailable')}
+        message={t('discovery.map.unavailable')}
         action={{ label: t('common.retry'), onPress: () => setIsUnavailable(false) }}
       />
     );
@@ -56,13 +39,25 @@ export function NearbyMap({ salons, userPosition }: NearbyMapProps) {
   return (
     <View aria-hidden={isKeyboardVisible} style={isKeyboardVisible && styles.collapsed}>
       <View style={styles.frame}>
-        <MapView
-          markers={markers}
+        <SalonMap
+          salons={salons}
+          fittedCount={FITTED_MARKER_COUNT}
+          highlightedSalon={salons.at(0)}
           userPosition={userPosition}
-          bounds={calculateBounds(userPosition ? [userPosition, ...fittedMarkers] : fittedMarkers)}
-          onMarkerPress={openSalon}
+          onSalonPress={({ salonId, branchId }) =>
+            navigation.navigate('SalonDetail', { salonId, branchId })
+          }
           onUnavailable={() => setIsUnavailable(true)}
         />
+        {salons.length > 0 && (
+          <View style={styles.expandButton}>
+            <IconButton
+              icon="expand-outline"
+              label={t('discovery.map.expand')}
+              onPress={onExpand}
+            />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -77,4 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.tint,
   },
+  // The map's attribution is at its bottom edge.
+  expandButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));
