@@ -45,7 +45,8 @@
         Once you join a salon’s queue or show it your member code, it sees your name, the last 4
         digits of your phone number and your history there, and can keep a note about you. It never
         sees your balance. It sees your hair profile while you are in its queue and after a visit,
-        until you stop sharing.
+        until you stop sharing. A stylist’s visit note is yours to read or delete, and another salon
+        sees it only if you share it.
       </p>
       <h2>Other companies</h2>
       <p>

@@ -19,7 +19,7 @@
 {% endif %}
 <section>
   <h2>What is deleted</h2>
-  <p>Your name, email address, phone number, hair profile, voice recordings, salon memberships and sign-ins.</p>
+  <p>Your name, email address, phone number, hair profile, visit notes, voice recordings, salon memberships and sign-ins.</p>
   <h2>What is kept</h2>
   <ul>
     <li>Bills, payments and queue tickets stay in the salons’ records, without your name.</li>

@@ -15,7 +15,12 @@ const KIND_APPEARANCES = {
   topup: { icon: 'wallet-outline', iconTone: 'success' },
 } as const;
 
-export function TransactionRow({ transaction }: { transaction: SalonTransactionResponse }) {
+interface TransactionRowProps {
+  transaction: SalonTransactionResponse;
+  showsBranch: boolean;
+}
+
+export function TransactionRow({ transaction, showsBranch }: TransactionRowProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { kind, orderId, paidBy, counterMethod, amountCents } = transaction;
@@ -26,7 +31,7 @@ export function TransactionRow({ transaction }: { transaction: SalonTransactionR
     <ListRow
       {...KIND_APPEARANCES[kind]}
       title={transaction.customerName}
-      subtitle={`${describeTransaction(transaction)}\n${joinDetails(time, transaction.branchName)}`}
+      subtitle={`${describeTransaction(transaction)}\n${joinDetails(time, showsBranch && transaction.branchName)}`}
       trailing={
         <Column align="flex-end">
           <Text variant="cardTitle" color={kind === 'refund' ? 'danger' : 'text'}>

@@ -117,7 +117,7 @@ export const account = {
     deleteMessage:
       'Your details and every visit note are erased, and no salon will see them again.',
     deleted: 'Hair profile deleted.',
-    salons: 'Salons that can see it',
+    salons: 'Salons that see your profile',
     noSalons: 'No salon yet',
     noSalonsDetail: 'A salon appears here when you join its queue.',
     inQueue: 'You’re in the queue',

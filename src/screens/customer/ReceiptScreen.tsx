@@ -5,7 +5,7 @@ import { SupportEmailLink } from '../../components/domain/OperatorLinks';
 import { OrderReceipt } from '../../components/orders/receipt/OrderReceipt';
 import { ShareReceiptButton } from '../../components/orders/receipt/ShareReceiptButton';
 import { SplitOrderLinks } from '../../components/orders/SplitOrderLinks';
-import { ReceiptVisitNotes } from '../../components/orders/visitNotes/OrderVisitNotes';
+import { ReceiptVisitNotes } from '../../components/orders/visitNotes/ReceiptVisitNotes';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Badge, Button, PaperSkeleton, Screen, StackHeader } from '../../components/ui';
 import { useOrder } from '../../hooks/queries/orders';

@@ -12,7 +12,13 @@ import { OrderReceipt } from '../../components/orders/receipt/OrderReceipt';
 import { formatReceiptReference } from '../../components/orders/receipt/receiptContent';
 import { ShareReceiptButton } from '../../components/orders/receipt/ShareReceiptButton';
 import { SplitOrderLinks } from '../../components/orders/SplitOrderLinks';
-import { StaffVisitNotes } from '../../components/orders/visitNotes/OrderVisitNotes';
+import {
+  EditableVisitNotes,
+  VisitNoteButton,
+} from '../../components/orders/visitNotes/EditableVisitNotes';
+import { useOrderNoteEditor } from '../../components/orders/visitNotes/useOrderNoteEditor';
+import { VisitNotesErrorBanner } from '../../components/orders/visitNotes/VisitNoteRow';
+import type { VisitNoteEditor } from '../../components/orders/visitNotes/VisitNoteSheet';
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Banner, PaperSkeleton, Row, Screen, StackHeader, Text } from '../../components/ui';
@@ -50,6 +56,7 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>) {
 function OrderContent({ order, isNew }: { order: OrderResponse; isNew: boolean }) {
   const navigation = useRootNavigation();
   const [wasUnpaid] = useState(isNew || order.status === 'open');
+  const notes = useOrderNoteEditor(order);
 
   return (
     <>
@@ -65,14 +72,22 @@ function OrderContent({ order, isNew }: { order: OrderResponse; isNew: boolean }
           />
         }
       />
+      <VisitNotesErrorBanner query={notes.query} />
+      <EditableVisitNotes editor={notes.editor} />
       <SplitOrderLinks order={order} routeName="OrderDetail" />
-      {(order.status === 'open' || order.status === 'paid') && <SecondaryActions order={order} />}
-      <StaffVisitNotes order={order} />
+      {(order.status === 'open' || order.status === 'paid') && (
+        <SecondaryActions order={order} noteEditor={notes.editor} />
+      )}
     </>
   );
 }
 
-function SecondaryActions({ order }: { order: OrderResponse }) {
+interface SecondaryActionsProps {
+  order: OrderResponse;
+  noteEditor: VisitNoteEditor;
+}
+
+function SecondaryActions({ order, noteEditor }: SecondaryActionsProps) {
   const { t } = useTranslation();
   const { data: permissions, error, refetch } = useOrderPermissions(order);
   return (
@@ -87,6 +102,9 @@ function SecondaryActions({ order }: { order: OrderResponse }) {
       <Row wrap gap="sm">
         {permissions && <NewOrderButton order={order} />}
         {permissions?.canRefund && <RefundButton order={order} />}
+        {noteEditor.visitors.length > 0 && (
+          <VisitNoteButton editor={noteEditor} isCompact={false} />
+        )}
       </Row>
       {permissions?.refundRefusal && (
         <Text variant="secondary" align="center">

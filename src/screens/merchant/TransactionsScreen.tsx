@@ -82,7 +82,9 @@ export function TransactionsScreen() {
           </>
         }
         getKey={({ kind, id }) => `${kind}/${id}`}
-        renderItem={(transaction) => <TransactionRow transaction={transaction} />}
+        renderItem={(transaction) => (
+          <TransactionRow transaction={transaction} showsBranch={!branchId} />
+        )}
         emptyState={
           source !== 'all' || (fromDate && period !== DEFAULT_PERIOD) ? (
             <NoResults onClearFilters={clearFilters} />

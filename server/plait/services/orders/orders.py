@@ -7,6 +7,7 @@ from plait.errors.orders import PriceReasonRequiredError
 from plait.models.members import Member
 from plait.models.orders import Order, ServiceCard
 from plait.models.salons import Branch
+from plait.models.visit_notes import VisitNote
 from plait.schemas.checkout import CreateOrderRequest
 from plait.schemas.orders import DeclineOrderRequest, OrderResponse
 from plait.services.common import access, audit
@@ -70,6 +71,9 @@ def _block_salon(work: UnitOfWork, salon_id: str, user_id: str) -> None:
     )
     for order in work.session.scalars(open_orders.with_for_update()).all():
         _mark_order_cancelled(work, order, is_declined=True)
+    # These notes describe someone else's visit, so no draft may copy them.
+    is_cancelled = VisitNote.order.has(salon_id=salon_id, status=OrderStatus.CANCELLED)
+    visit_notes.delete_notes(work, (VisitNote.user_id == user_id) & is_cancelled)
 
 
 def _mark_order_cancelled(work: UnitOfWork, order: Order, *, is_declined: bool) -> None:

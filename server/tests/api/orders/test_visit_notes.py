@@ -118,6 +118,14 @@ def test_blocked_salon_cannot_change_an_earlier_note(api, salon, customer, note,
     assert correct_note(api, salon, note).json()["code"] == "visit_notes_closed"
 
 
+def test_declining_as_absent_erases_only_that_orders_note(api, factory, salon, customer, note):
+    order = send_order_with_note(api, factory, salon, customer)
+
+    api.post(customer, f"/orders/{order['id']}/decline", {"wasAbsent": True})
+
+    assert [row.id for row in factory.list_rows(VisitNote)] == [note["id"]]
+
+
 def test_cancelled_order_shows_no_note(api, customer, cancelled_order_id):
     assert list_order_notes(api, customer, cancelled_order_id) == []
     assert list_own_notes(api, customer) == []

@@ -33,16 +33,28 @@ export function MemberVisitNotes({ userId }: { userId: string }) {
 }
 
 export function OwnVisitNotes({ query }: { query: PagedQuery<OwnVisitNoteResponse> }) {
-  return <NoteList query={query} renderNote={(note) => <OwnNoteRow note={note} />} />;
+  const { t } = useTranslation();
+  return (
+    <NoteList
+      query={query}
+      hint={t('visitNotes.own.privacy')}
+      renderNote={(note) => <OwnNoteRow note={note} />}
+    />
+  );
 }
 
 interface NoteListProps<Note> {
   query: PagedQuery<Note>;
+  hint?: string;
   renderNote: (note: Note) => ReactElement;
 }
 
 /** Renders nothing while there is no note. */
-function NoteList<Note extends VisitNoteResponse>({ query, renderNote }: NoteListProps<Note>) {
+function NoteList<Note extends VisitNoteResponse>({
+  query,
+  hint,
+  renderNote,
+}: NoteListProps<Note>) {
   const { t } = useTranslation();
   useRefetchOnFocus(query);
   if (!query.data?.length) return <VisitNotesErrorBanner query={query} />;
@@ -62,6 +74,7 @@ function NoteList<Note extends VisitNoteResponse>({ query, renderNote }: NoteLis
           />
         )}
       </RowGroup>
+      {hint ? <Text variant="secondary">{hint}</Text> : null}
       <VisitNotesErrorBanner query={query} />
     </>
   );

@@ -12,8 +12,13 @@ import { useEmployment } from '../../../contexts/EmploymentContext';
 import { ToolbarButton } from '../../domain/ToolbarButton';
 import { RowGroup } from '../../ui';
 
+interface VisitNoteButtonProps {
+  editor: VisitNoteEditor;
+  isCompact?: boolean;
+}
+
 /** Opens a new note or, when everyone on the order has one, the first note. */
-export function VisitNoteButton({ editor }: { editor: VisitNoteEditor }) {
+export function VisitNoteButton({ editor, ...buttonProps }: VisitNoteButtonProps) {
   const { t } = useTranslation();
   const { staffId } = useEmployment();
   const { openSheet, sheet } = useNoteSheet(editor);
@@ -29,6 +34,7 @@ export function VisitNoteButton({ editor }: { editor: VisitNoteEditor }) {
         label={t('visitNotes.title')}
         disabled={!note}
         onPress={() => note && openSheet(note)}
+        {...buttonProps}
       />
       {sheet}
     </>
