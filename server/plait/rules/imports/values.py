@@ -14,7 +14,7 @@ MAX_PHONE_CELL_LENGTH = 200
 # #REF!, #NAME? and #DIV/0!, and their translations.
 _FORMULA_ERROR = re.compile(r"#[A-Z][A-Z/0]+ ?[!?]")
 _NUMERIC_DATE = re.compile(r"\d{4}([./-])\d\d?\1\d\d?(?!\d)|\d\d?([./-])\d\d?\2\d{4}(?!\d)")
-_SCIENTIFIC_NUMBER = re.compile(r"\d[.,]\d+[eE]\+?\d{1,2}")
+_SCIENTIFIC_NUMBER = re.compile(r"\d([.,]\d+)?[eE]\+?\d{1,2}")
 _WHOLE_NUMBER = re.compile(r"(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?")
 # Three zeros after the separator could mean thousands.
 _USES = re.compile(r"\+?(\d{1,3})([.,]00?)?( (visit|use|session|séance)s?)?", re.IGNORECASE)

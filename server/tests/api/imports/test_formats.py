@@ -76,6 +76,7 @@ EQUIVALENT_FILES = {
     "dashes for empty": CLEAN.replace(",,,,", ",---,---,---,---"),
     "short rows": CLEAN.replace(",,,,", ""),
     "visits in exponent notation": CLEAN.replace(",4,", ",4.0E+00,"),
+    "visits in exponent notation without a fraction": CLEAN.replace(",4,", ",4E+00,"),
     "service letter case": CLEAN.replace("Cut", "CUT"),
     "workbook": build_workbook(Clients=SHEET),
     "1904 workbook": build_workbook(date_1904=True, Clients=SHEET),
