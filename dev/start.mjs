@@ -1,10 +1,33 @@
 // Starts the dev entries of the server and the app. Arguments are passed to the server.
 import concurrently from 'concurrently';
 import { existsSync } from 'node:fs';
+import { PassThrough } from 'node:stream';
+import { setTimeout } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 250;
 
 if (existsSync('.env')) process.loadEnvFile();
-const apiPort = process.env.PORT || 8000;
+const apiUrl = `http://127.0.0.1:${process.env.PORT || 8000}`;
 const appPort = process.env.APP_PORT || 8081;
+const appUrl = `http://localhost:${appPort}`;
+
+/** Returns the body of `url` once its server accepts connections. */
+async function fetchWhenListening(url) {
+  while (true) {
+    const response = await fetch(url).catch(() => undefined);
+    if (response) return response.text();
+    await setTimeout(POLL_INTERVAL_MS, undefined, { ref: false });
+  }
+}
+
+async function buildBundle() {
+  const [, bundlePath] = /<script src="([^"]+)"/.exec(await fetchWhenListening(appUrl));
+  await fetchWhenListening(appUrl + bundlePath);
+}
+
+// Expo prints its address at once, so the output is buffered until that address works.
+const output = new PassThrough();
+console.log('Starting the server and the app. The first start takes up to a minute.');
 
 const { result } = concurrently(
   [
@@ -14,13 +37,18 @@ const { result } = concurrently(
     },
     {
       name: 'app',
-      command: `expo start dev --web --localhost --port ${appPort}`,
-      env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_DEV_API_URL: `http://127.0.0.1:${apiPort}` },
+      command: `expo start dev --localhost --port ${appPort}`,
+      env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_DEV_API_URL: apiUrl },
     },
   ],
-  { killOthersOn: ['failure', 'success'], prefixColors: ['magenta', 'cyan'] },
+  { killOthersOn: ['failure', 'success'], prefixColors: ['magenta', 'cyan'], outputStream: output },
 );
 
-result.catch(() => {
+const exit = result.catch(() => {
   process.exitCode = 1;
 });
+const readiness = Promise.all([fetchWhenListening(`${apiUrl}/health`), buildBundle()]).then(() =>
+  output.write(`\nPlait is ready at ${appUrl}\n`),
+);
+await Promise.race([readiness, exit]);
+output.pipe(process.stdout);

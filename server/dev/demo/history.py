@@ -17,9 +17,11 @@ from plait.services.common.unit_of_work import UnitOfWork, read_only
 
 HISTORY_DAY_COUNT = 30
 TIME_ZONE = "Europe/Paris"
-# The first branch's visits on each weekday, from Monday. The other branches have a third.
+# The first branch's visits on each weekday, from Monday. The other branches have a quarter.
 VISIT_COUNTS = (2, 3, 3, 4, 5, 6, 3)
 VISIT_INTERVAL = timedelta(minutes=70)
+# An older visit has an order and no ticket, which takes less than half the time to create.
+TICKET_HISTORY_DURATION = timedelta(days=7)
 
 
 def create_missing_history(context: DevContext, now: datetime) -> None:
@@ -33,23 +35,30 @@ def create_missing_history(context: DevContext, now: datetime) -> None:
         last_paid_day = _get_last_paid_day(context, driver.branch_id)
         for day in (today - timedelta(days=age) for age in range(HISTORY_DAY_COUNT)):
             if last_paid_day is None or day > last_paid_day:
-                visit_count = VISIT_COUNTS[day.weekday()] // (1 if driver is drivers[0] else 3)
+                visit_count = VISIT_COUNTS[day.weekday()] // (1 if driver is drivers[0] else 4)
                 visits += [(time, driver) for time in _list_visit_times(day, visit_count, now)]
 
     for joined_at, driver in sorted(visits, key=lambda visit: visit[0]):
+        user_id = random.choice(member_ids)
         # A user may have closed the branch or left a member in a queue since the last start.
         with suppress(RefusalError):
-            _create_visit(context, driver, random.choice(member_ids), joined_at)
+            if now - joined_at < TICKET_HISTORY_DURATION:
+                _create_visit(context, driver, user_id, joined_at)
+            else:
+                context.clock.set_time(joined_at)
+                sales.sell_random_service(driver, user_id)
     if is_new_day:
         context.clock.set_time(now)
         with suppress(RefusalError):
             sales.add_one_sale_of_each_kind(drivers[0], user_id=member_ids[0])
 
 
-def sell_service_cards(context: DevContext) -> None:
+def create_members_and_cards(context: DevContext) -> None:
     driver = list_branch_drivers(context, definitions.MAIN_SALON_NAME)[0]
-    for index, user_id in enumerate(list_member_ids(context)[:3]):
+    member_ids = list_member_ids(context)
+    for user_id in member_ids:
         _create_visit(context, driver, user_id, context.clock.get_current_time())
+    for index, user_id in enumerate(member_ids[:3]):
         driver.sell_card(user_id, driver.service_ids[2 - index], uses_total=6 + 2 * index)
 
 
@@ -64,10 +73,9 @@ def _create_visit(
 ) -> None:
     context.clock.set_time(joined_at)
     ticket_id = driver.join_queue(user_id, random.choice(driver.service_ids))
-    staff_id = random.choice(driver.get_queue().stylists).id
 
     context.clock.set_time(joined_at + timedelta(minutes=random.choice((0, 0.5, 1, 9))))
-    driver.call_ticket(ticket_id, staff_id)
+    driver.call_ticket(ticket_id, random.choice(driver.staff_ids))
 
     context.clock.set_time(joined_at + timedelta(hours=1))
     sales.sell_random_visit(driver, ticket_id)

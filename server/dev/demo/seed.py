@@ -10,11 +10,11 @@ def seed_demo(context: DevContext) -> None:
     now = context.clock.get_current_time()
     is_first_start = not databases.is_seeded(context.database)
     if is_first_start:
-        print("Creating the demo data. This takes about half a minute, once.", flush=True)
+        print("Creating the demo data.", flush=True)
         context.clock.set_time(now - timedelta(days=history.HISTORY_DAY_COUNT + 1))
         setup.create_accounts_and_salons(context)
         accounting.set_price_list_and_tax(context)
-        history.sell_service_cards(context)
+        history.create_members_and_cards(context)
         context.mailer.emails.clear()
         databases.mark_seeded(context.database)
     history.create_missing_history(context, now)

@@ -1,6 +1,7 @@
 """The steps of a salon visit, performed through the real services."""
 
 from dataclasses import dataclass
+from functools import cached_property
 
 from sqlalchemy import select
 
@@ -39,6 +40,10 @@ class BranchDriver:
     queue_code: str
     # Ordered by duration, shortest first.
     service_ids: list[str]
+
+    @cached_property
+    def staff_ids(self) -> list[str]:
+        return [stylist.id for stylist in self.get_queue().stylists]
 
     def get_queue(self) -> QueueResponse:
         return console.get_queue(self.context, actor_id=self.owner_id, branch_id=self.branch_id)
@@ -81,6 +86,9 @@ class BranchDriver:
             ticket_id=ticket_id,
             lines=[OrderLineRequest(service_id=ticket.service_id)],
         )
+        return self.create_order(request)
+
+    def create_order(self, request: CreateOrderRequest) -> OrderResponse:
         return orders.create_order(
             self.context, self._create_key(), actor_id=self.owner_id, request=request
         )
