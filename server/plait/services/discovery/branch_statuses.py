@@ -1,16 +1,19 @@
 """The opening and queue status of branches, computed per request from cached rows."""
 
+from collections import defaultdict
 from collections.abc import Collection
+from datetime import datetime
 from typing import NamedTuple
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import contains_eager
 
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
-from plait.models.staff import StaffAssignment
+from plait.models.staff import Staff, StaffAssignment
 from plait.public_cache import CacheEntry
 from plait.rules.branch_time import get_local_date
-from plait.rules.queue_snapshot import QueueSnapshot
+from plait.rules.queue_snapshot import ActiveTicket, QueueSnapshot
 from plait.rules.tickets import ACTIVE_STATUSES
 from plait.schemas.discovery import BranchStatusResponse
 from plait.services.common.channels import (
@@ -26,6 +29,11 @@ _SELECT_BRANCHES = select(Branch).where(Branch.id.in_(bindparam("branch_ids")))
 _SELECT_UNCLOSED_TICKETS = snapshots.select_tickets().where(
     QueueTicket.branch_id.in_(bindparam("branch_ids")), QueueTicket.status.in_(ACTIVE_STATUSES)
 )
+_SELECT_ASSIGNMENTS = (
+    stylists.SELECT_ACTIVE_ASSIGNMENTS.where(StaffAssignment.branch_id.in_(bindparam("branch_ids")))
+    .options(contains_eager(StaffAssignment.staff).load_only(Staff.categories))
+    .order_by(StaffAssignment.staff_id)
+)
 
 
 class PublicQueue(NamedTuple):
@@ -36,7 +44,9 @@ class PublicQueue(NamedTuple):
 
 class _QueueRows(NamedTuple):
     branch: Branch
-    tickets: list[QueueTicket]
+    tickets: list[ActiveTicket]
+    # By ticket id.
+    expiry_times: dict[str, datetime]
     assignments: list[StaffAssignment]
 
 
@@ -44,10 +54,10 @@ def get_public_queues(work: UnitOfWork, branch_ids: Collection[str]) -> dict[str
     """Return each queue by branch id, omitting a branch that has just been deleted."""
     now = work.now
     queues = {}
-    for branch_id, (branch, tickets, assignments) in _get_queue_rows(work, branch_ids).items():
-        active_tickets = [ticket for ticket in tickets if not ticket.is_expired_at(now)]
-        snapshot = snapshots.build_snapshot(now, branch, active_tickets, assignments, {})
-        queues[branch_id] = PublicQueue(branch, snapshot)
+    for branch_id, rows in _get_queue_rows(work, branch_ids).items():
+        tickets = [ticket for ticket in rows.tickets if now < rows.expiry_times[ticket.id]]
+        snapshot = snapshots.build_snapshot(now, rows.branch, tickets, rows.assignments)
+        queues[branch_id] = PublicQueue(rows.branch, snapshot)
     return queues
 
 
@@ -65,18 +75,24 @@ def build_branch_status(queue: PublicQueue) -> BranchStatusResponse:
 
 @cache_by_key
 def _get_queue_rows(work: UnitOfWork, branch_ids: list[str]) -> dict[str, CacheEntry[_QueueRows]]:
-    branches = work.session.scalars(_SELECT_BRANCHES, {"branch_ids": branch_ids})
-    queues = {branch.id: _QueueRows(branch, [], []) for branch in branches}
-    tickets = work.session.scalars(_SELECT_UNCLOSED_TICKETS, {"branch_ids": list(queues)})
-    for ticket in tickets.unique():
-        queues[ticket.branch_id].tickets.append(ticket)
-    for assignment in work.session.scalars(stylists.select_assignments(*queues)):
-        queues[assignment.branch_id].assignments.append(assignment)
-    return {branch_id: _build_queue_entry(rows) for branch_id, rows in queues.items()}
+    parameters = {"branch_ids": branch_ids}
+    tickets: dict[str, list[QueueTicket]] = defaultdict(list)
+    for ticket in work.session.scalars(_SELECT_UNCLOSED_TICKETS, parameters).unique():
+        tickets[ticket.branch_id].append(ticket)
+    assignments: dict[str, list[StaffAssignment]] = defaultdict(list)
+    for assignment in work.session.scalars(_SELECT_ASSIGNMENTS, parameters):
+        assignments[assignment.branch_id].append(assignment)
+    return {
+        branch.id: _build_queue_entry(branch, tickets[branch.id], assignments[branch.id])
+        for branch in work.session.scalars(_SELECT_BRANCHES, parameters)
+    }
 
 
-def _build_queue_entry(rows: _QueueRows) -> CacheEntry[_QueueRows]:
-    branch = rows.branch
-    owner_ids = [branch.salon_id, branch.id, *(ticket.id for ticket in rows.tickets)]
+def _build_queue_entry(
+    branch: Branch, tickets: list[QueueTicket], assignments: list[StaffAssignment]
+) -> CacheEntry[_QueueRows]:
+    expiry_times = {ticket.id: ticket.expires_at for ticket in tickets}
+    rows = _QueueRows(branch, snapshots.build_tickets(tickets, {}), expiry_times, assignments)
+    owner_ids = [branch.salon_id, branch.id, *(ticket.id for ticket in tickets)]
     queue_channels = [get_branch_channel(branch.id), get_public_tickets_channel(branch.id)]
     return build_entry(rows, *queue_channels, *map(get_public_channel, owner_ids))

@@ -45,7 +45,7 @@ class _SummaryRow(NamedTuple):
 @read_only
 def get_summary(work: UnitOfWork, *, user_id: str) -> SummaryResponse:
     parameters = topups.build_open_topup_parameters(work, user_id) | {"now": work.now}
-    row = _SummaryRow(*work.session.execute(_SELECT_SUMMARY, parameters).one())
+    row = _SummaryRow(*work.session.connection().execute(_SELECT_SUMMARY, parameters).one())
     tickets = queue_state.list_home_tickets(work, user_id) if row.has_tickets else []
     active_ticket = next(filter(_is_own_active_ticket, reversed(tickets)), None)
     is_locked = row.pin_locked_until and row.pin_locked_until > work.now

@@ -169,5 +169,7 @@ def _build_queue(
         tickets={ticket.id: ticket for ticket in tickets},
         assignments=assignments,
         greetings={row.assignment.staff_id: row.greeting for row in rows if row.assignment},
-        snapshot=snapshots.build_snapshot(now, branch, active_tickets, assignments, measured_mins),
+        snapshot=snapshots.build_snapshot(
+            now, branch, snapshots.build_tickets(active_tickets, measured_mins), assignments
+        ),
     )

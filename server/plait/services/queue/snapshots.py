@@ -17,7 +17,7 @@ from plait.services.queue.visit_durations import MinutesByServiceId
 
 
 def select_tickets() -> Select[QueueTicket]:
-    """Select tickets in queue order, with the services that `build_snapshot` reads."""
+    """Select tickets in queue order, with the services that `build_tickets` reads."""
     return (
         select(QueueTicket)
         .options(joinedload(QueueTicket.services).joinedload(TicketService.service))
@@ -25,23 +25,28 @@ def select_tickets() -> Select[QueueTicket]:
     )
 
 
-def build_snapshot(
-    now: datetime,
-    branch: Branch,
-    active_tickets: Sequence[QueueTicket],
-    assignments: Iterable[StaffAssignment],
-    measured_mins: MinutesByServiceId,
-) -> QueueSnapshot:
-    services = {row.service for ticket in active_tickets for row in ticket.services}
+def build_tickets(
+    tickets: Sequence[QueueTicket], measured_mins: MinutesByServiceId
+) -> list[ActiveTicket]:
+    services = {row.service for ticket in tickets for row in ticket.services}
     expected_mins = {
         service.id: estimate_duration(service.duration_min, measured_mins.get(service.id, ()))
         for service in services
     }
+    return [_build_ticket(ticket, expected_mins) for ticket in tickets]
+
+
+def build_snapshot(
+    now: datetime,
+    branch: Branch,
+    tickets: Iterable[ActiveTicket],
+    assignments: Iterable[StaffAssignment],
+) -> QueueSnapshot:
     return QueueSnapshot(
         now=now,
         avg_service_min=branch.avg_service_min,
         opening=get_opening_status(branch.hours, branch.closed_dates, branch.time_zone, now),
-        tickets={ticket.id: _build_ticket(ticket, expected_mins) for ticket in active_tickets},
+        tickets={ticket.id: ticket for ticket in tickets},
         stylists=[
             StylistOnShift(
                 staff_id=assignment.staff_id,

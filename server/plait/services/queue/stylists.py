@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import contains_eager
 
 from plait.errors.queue import StylistNotAtBranchError, StylistOffShiftError
@@ -14,9 +14,9 @@ from plait.schemas.photos import build_optional_photo_url
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.queue.changes import lock_branch_as_staff, publish_queue_change
 
-_SELECT_ACTIVE_ASSIGNMENTS = select(StaffAssignment).join(StaffAssignment.staff).where(Staff.active)
+SELECT_ACTIVE_ASSIGNMENTS = select(StaffAssignment).join(StaffAssignment.staff).where(Staff.active)
 # Built once, because a call executes it under the branch's lock.
-_SELECT_ASSIGNMENT = _SELECT_ACTIVE_ASSIGNMENTS.where(
+_SELECT_ASSIGNMENT = SELECT_ACTIVE_ASSIGNMENTS.where(
     StaffAssignment.branch_id == bindparam("branch_id"), Staff.id == bindparam("staff_id")
 ).options(contains_eager(StaffAssignment.staff).load_only(Staff.user_id, Staff.categories))
 
@@ -87,15 +87,6 @@ def start_pending_breaks(work: UnitOfWork, branch_id: str) -> None:
 
 def is_on_shift(assignment: StaffAssignment, time_zone: str, now: datetime) -> bool:
     return assignment.shift_day == get_branch_day(now, time_zone)
-
-
-def select_assignments(*branch_ids: str) -> Select[StaffAssignment]:
-    """Select the assignments of active staff, with `staff`, in the order in which they joined."""
-    return (
-        _SELECT_ACTIVE_ASSIGNMENTS.where(StaffAssignment.branch_id.in_(branch_ids))
-        .options(contains_eager(StaffAssignment.staff))
-        .order_by(StaffAssignment.staff_id)
-    )
 
 
 def get_assignment(work: UnitOfWork, branch_id: str, staff_id: str) -> StaffAssignment:

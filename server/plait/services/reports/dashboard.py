@@ -71,7 +71,7 @@ class _TimeZoneMetrics:
 @read_only
 def get_branch_dashboard(work: UnitOfWork, *, actor_id: str, branch_id: str) -> DashboardResponse:
     access.require_branch_owner(work, actor_id, branch_id)
-    time_zone = work.session.scalars(_SELECT_TIME_ZONE, {"branch_id": branch_id}).one()
+    time_zone = work.session.connection().scalars(_SELECT_TIME_ZONE, {"branch_id": branch_id}).one()
     return _build_response([_load_metrics(work, time_zone, [branch_id])])
 
 
@@ -101,10 +101,11 @@ def _load_metrics(work: UnitOfWork, time_zone: str, branch_ids: list[str]) -> _T
     }
     chart_parameters = parameters | {"from_date": today - timedelta(days=CHART_DAY_COUNT - 1)}
 
-    totals = work.session.execute(_SELECT_TOTALS, parameters).one()
-    daily_revenue = work.session.execute(SELECT_DAILY_REVENUE, chart_parameters).all()
+    connection = work.session.connection()
+    totals = connection.execute(_SELECT_TOTALS, parameters).one()
+    daily_revenue = connection.execute(SELECT_DAILY_REVENUE, chart_parameters).all()
     revenue_by_day: Counter[date] = Counter(dict(daily_revenue))
-    call_times = work.session.execute(_SELECT_CALL_TIMES, parameters)
+    call_times = connection.execute(_SELECT_CALL_TIMES, parameters)
     waits = [called_at - joined_at for joined_at, called_at in call_times if called_at]
     return _TimeZoneMetrics(today, revenue_by_day, waits, **totals._asdict())
 

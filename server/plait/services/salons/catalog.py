@@ -1,6 +1,6 @@
 """The services that a salon sells, and their prices."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from plait.enums import AuditAction
@@ -27,6 +27,18 @@ from plait.services.salons import records
 
 MAX_SERVICES_PER_SALON = 1000
 
+_BRANCH_STAFF_IDS = (
+    select(Staff.id)
+    .join(StaffAssignment)
+    .where(StaffAssignment.branch_id == bindparam("branch_id"), Staff.active)
+)
+_SELECT_PRICE_LIST = (
+    select(Service)
+    .where(Service.salon_id == bindparam("salon_id"), Service.active)
+    .options(joinedload(Service.staff_prices.and_(StaffPrice.staff_id.in_(_BRANCH_STAFF_IDS))))
+    .order_by(Service.id)
+)
+
 
 @read_only
 def list_services(work: UnitOfWork, *, actor_id: str, salon_id: str) -> list[ServiceResponse]:
@@ -45,17 +57,8 @@ def load_price_list(
     work: UnitOfWork, salon_id: str, branch_id: str | None
 ) -> list[ServiceResponse]:
     """Return the active services, oldest first, with the prices of the staff at `branch_id`."""
-    branch_staff_ids = (
-        select(Staff.id)
-        .join(StaffAssignment)
-        .where(StaffAssignment.branch_id == branch_id, Staff.active)
-    )
-    services = work.session.scalars(
-        select(Service)
-        .where(Service.salon_id == salon_id, Service.active)
-        .options(joinedload(Service.staff_prices.and_(StaffPrice.staff_id.in_(branch_staff_ids))))
-        .order_by(Service.id)
-    )
+    parameters = {"salon_id": salon_id, "branch_id": branch_id}
+    services = work.session.scalars(_SELECT_PRICE_LIST, parameters)
     return [ServiceResponse.model_validate(service) for service in services.unique()]
 
 
