@@ -120,6 +120,7 @@ class Service(Base):
     __table_args__ = build_table_args(
         CheckConstraint("member_price_cents BETWEEN 0 AND price_cents", name="member_price_range"),
         CheckConstraint("duration_min > 0", name="positive_duration"),
+        Index("ix_services_listing", "salon_id", "active", "category", "member_price_cents"),
     )
 
     id: Mapped[PrimaryId]

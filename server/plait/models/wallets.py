@@ -22,7 +22,8 @@ class Wallet(Base):
     __table_args__ = build_table_args(CheckConstraint("balance_cents >= 0", name="balance_range"))
 
     user_id: Mapped[Id] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    balance_cents: Mapped[int] = mapped_column(BigInteger, default=0)
+    # The index covers the operator's sum of all balances.
+    balance_cents: Mapped[int] = mapped_column(BigInteger, default=0, index=True)
     pin_hash: Mapped[str | None] = mapped_column(create_binary_string(60))
     pin_fail_count: Mapped[int] = mapped_column(default=0)
     pin_locked_until: Mapped[datetime | None]

@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, Select, bindparam, select
 from plait.errors.auth import CashierRequiredError, OwnAccountError, OwnerRequiredError
 from plait.errors.base import ForbiddenError, NotFoundError
 from plait.errors.operator import OwnSalonError
+from plait.models.salons import Branch
 from plait.models.staff import Staff, StaffAssignment
 from plait.models.users import User
 from plait.services.common.unit_of_work import UnitOfWork
@@ -23,6 +24,9 @@ def select_branch_staff(branch_id: ColumnElement[str]) -> Select[Staff]:
 
 
 _SELECT_BRANCH_STAFF = select_branch_staff(bindparam("branch_id"))
+_SELECT_OWNER_TIME_ZONE = _SELECT_BRANCH_STAFF.join(
+    Branch, Branch.id == StaffAssignment.branch_id
+).with_only_columns(Staff.is_owner, Branch.time_zone)
 
 
 def find_active_staff(work: UnitOfWork, user_id: str) -> Staff | None:
@@ -56,6 +60,18 @@ def require_salon_owner(work: UnitOfWork, actor_id: str, salon_id: str) -> Staff
 
 def require_branch_owner(work: UnitOfWork, actor_id: str, branch_id: str) -> Staff:
     return _require_owner(require_branch_staff(work, actor_id, branch_id))
+
+
+def get_time_zone_as_owner(work: UnitOfWork, actor_id: str, branch_id: str) -> str:
+    """Check like `require_branch_owner`, and read the branch's time zone in the same statement."""
+    parameters = {"user_id": actor_id, "branch_id": branch_id}
+    row = work.session.connection().execute(_SELECT_OWNER_TIME_ZONE, parameters).first()
+    if row is None:
+        raise NotFoundError
+    is_owner, time_zone = row
+    if not is_owner:
+        raise OwnerRequiredError
+    return time_zone
 
 
 def require_salon_cashier(work: UnitOfWork, actor_id: str, salon_id: str) -> Staff:

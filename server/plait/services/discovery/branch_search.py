@@ -75,7 +75,7 @@ def list_branches_in_area(
     last_sort_key: tuple[float, str] = _CENTER_SORT_KEY,
 ) -> list[ListedBranch]:
     """Return the nearest `limit` matches whose squared distance and id follow `last_sort_key`."""
-    statement = _select_branches_in_area(query.category).limit(limit)
+    statement = _select_branches_in_area(query.category, limit)
     if query.search:
         statement = statement.where(_build_name_condition(query.search))
     last_squared_distance, last_id = last_sort_key
@@ -110,7 +110,7 @@ def _build_name_condition(search: str) -> ColumnElement[bool]:
     return build_search_condition(search, Salon.search_key, Branch.search_key)
 
 
-# Building these statements costs more than running them, so each is built once per category.
+# Building these statements costs more than running them, so each variant is built once.
 @cache
 def _select_listed_branches(category: ServiceCategory | None) -> Select[str, str, str, int]:
     is_offered = (Service.salon_id == Branch.salon_id) & Service.active
@@ -127,7 +127,9 @@ def _select_listed_branches(category: ServiceCategory | None) -> Select[str, str
 
 
 @cache
-def _select_branches_in_area(category: ServiceCategory | None) -> Select[str, str, str, int, float]:
+def _select_branches_in_area(
+    category: ServiceCategory | None, limit: int | None
+) -> Select[str, str, str, int, float]:
     """Bind the fields of `SearchArea`, `last_squared_distance` and `last_id`."""
     north_meters = (Branch.lat - bindparam("lat")) * METERS_PER_LAT_DEGREE
     east_meters = (Branch.lng - bindparam("lng")) * bindparam("meters_per_lng_degree")
@@ -142,4 +144,5 @@ def _select_branches_in_area(category: ServiceCategory | None) -> Select[str, st
         .where(squared_distance <= radius * radius)
         .where(tuple_(squared_distance, Branch.id) > last_sort_key)
         .order_by("squared_distance", Branch.id)
+        .limit(limit)
     )

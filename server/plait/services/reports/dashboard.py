@@ -32,8 +32,6 @@ _IS_BRANCH_REFUND = Refund.branch_id.in_(bindparam("branch_ids"))
 _IS_BRANCH_TICKET = QueueTicket.branch_id.in_(bindparam("branch_ids"))
 _IS_UNPAID = _IS_BRANCH_ORDER & (Order.status == OrderStatus.OPEN)
 
-_SELECT_TIME_ZONE = select(Branch.time_zone).where(Branch.id == bindparam("branch_id"))
-
 _SELECT_TOTALS = select(
     VISIT_COUNT.label("visit_count"),
     select(func.count())
@@ -70,8 +68,7 @@ class _TimeZoneMetrics:
 
 @read_only
 def get_branch_dashboard(work: UnitOfWork, *, actor_id: str, branch_id: str) -> DashboardResponse:
-    access.require_branch_owner(work, actor_id, branch_id)
-    time_zone = work.session.connection().scalars(_SELECT_TIME_ZONE, {"branch_id": branch_id}).one()
+    time_zone = access.get_time_zone_as_owner(work, actor_id, branch_id)
     return _build_response([_load_metrics(work, time_zone, [branch_id])])
 
 
