@@ -42,9 +42,9 @@ def list_nearby_salons(
 
 
 @router.get("/salons/{salon_id}")
-def get_salon_detail(
+async def get_salon_detail(
     salon_id: str,
     context: AppContextDep,
     branch_id: Annotated[str | None, Query(alias="branchId")] = None,
 ) -> SalonDetailResponse:
-    return salon_details.get_salon_detail(context, salon_id=salon_id, branch_id=branch_id)
+    return await salon_details.get_salon_detail(context, salon_id=salon_id, branch_id=branch_id)

@@ -31,6 +31,8 @@ class IdempotencyKey:
     value: str
     # SHA-256 of the request's path and body, without the PIN.
     fingerprint: str
+    # The id that the write will return, when its caller knows it. It saves a statement.
+    expected_result_id: str | None = None
 
 
 def idempotent(
@@ -56,7 +58,8 @@ def idempotent(
             result_id = _claim_key(work, key)
             if result_id is None:
                 result_id = function(work, *args, **kwargs)
-                _store_result_id(work, key, result_id)
+                if result_id != key.expected_result_id:
+                    _store_result_id(work, key, result_id)
             return load_response(work, key.user_id, result_id)
 
         return transactional(run_function)
@@ -86,6 +89,7 @@ def _claim_key(work: UnitOfWork, key: IdempotencyKey) -> str | None:
         "user_id": key.user_id,
         "key": key.value,
         "fingerprint": key.fingerprint,
+        "result_id": key.expected_result_id,
         "created_at": work.now,
     }
     try:

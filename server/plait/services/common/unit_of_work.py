@@ -8,10 +8,11 @@ runs inside its caller's transaction.
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import datetime
-from functools import partial, wraps
-from typing import Concatenate, ParamSpec, TypeVar
+from functools import cache, partial, wraps
+from typing import Any, Concatenate, ParamSpec, TypeVar
 
 from pymysql.constants import ER
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
@@ -68,7 +69,10 @@ class UnitOfWork:
         return row
 
     def lock_optional_row(self, model: type[RowT], primary_key: PrimaryKey) -> RowT | None:
-        return self.session.get(model, primary_key, with_for_update=True, populate_existing=True)
+        values = primary_key if isinstance(primary_key, tuple) else (primary_key,)
+        parameters = {f"key_{index}": value for index, value in enumerate(values)}
+        row: RowT | None = self.session.scalar(_select_for_update(model), parameters)
+        return row
 
     def insert_row(self, row: RowT) -> RowT:
         """Insert `row` immediately, which assigns its id and defaults."""
@@ -104,6 +108,18 @@ class UnitOfWork:
         if not self.pending_emails:
             self.run_after_commit(partial(self.context.mailer.send_emails, self.pending_emails))
         self.pending_emails.append(email)
+
+
+@cache
+def _select_for_update(model: type[Base]) -> Select[Any]:
+    """Built once per model, because building it costs as much as running it."""
+    key_columns = enumerate(model.__mapper__.primary_key)
+    return (
+        select(model)
+        .where(*(column == bindparam(f"key_{index}") for index, column in key_columns))
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    )
 
 
 def run_transaction(context: AppContext, operation: Callable[[UnitOfWork], ResultT]) -> ResultT:

@@ -8,10 +8,15 @@ from collections.abc import Callable, Collection, Mapping
 from functools import partial, wraps
 from typing import TypeVarTuple
 
+from anyio import to_thread
+from sqlalchemy.exc import UnboundExecutionError
+from sqlalchemy.orm import Session
+
+from plait.context import AppContext
 from plait.interfaces import ALL_CHANNELS
 from plait.public_cache import CacheEntry, KeyT, ValueT
 from plait.services.common.channels import PUBLIC_BULK_WRITE_CHANNEL
-from plait.services.common.unit_of_work import UnitOfWork
+from plait.services.common.unit_of_work import UnitOfWork, read_only
 
 Arguments = TypeVarTuple("Arguments")
 
@@ -50,3 +55,11 @@ def cache_by_arguments(
         return get_values(work, [arguments])[arguments]
 
     return get_value
+
+
+async def read_through_cache(context: AppContext, read: Callable[[UnitOfWork], ValueT]) -> ValueT:
+    """Run `read` without a thread or a database, and again with both if it needs a statement."""
+    try:
+        return read(UnitOfWork(context, Session(autoflush=False)))
+    except UnboundExecutionError:
+        return await to_thread.run_sync(read_only(read), context)

@@ -7,6 +7,7 @@ from datetime import date
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
+from plait.context import AppContext
 from plait.enums import ServiceCategory
 from plait.errors.base import NotFoundError
 from plait.errors.records import RecordType
@@ -28,13 +29,13 @@ from plait.schemas.discovery import (
 from plait.schemas.photos import build_photo_url
 from plait.schemas.services import ServiceResponse
 from plait.services.common.channels import get_public_channel
-from plait.services.common.unit_of_work import UnitOfWork, read_only
+from plait.services.common.unit_of_work import UnitOfWork
 from plait.services.discovery.branch_statuses import (
     PublicQueue,
     build_branch_status,
     get_public_queues,
 )
-from plait.services.discovery.cache import build_entry, cache_by_arguments
+from plait.services.discovery.cache import build_entry, cache_by_arguments, read_through_cache
 from plait.services.discovery.public_stylists import (
     PublicStylist,
     build_stylist_response,
@@ -72,11 +73,14 @@ class _SalonPage:
     coupons: Sequence[Coupon]
 
 
-@read_only
-def get_salon_detail(
-    work: UnitOfWork, *, salon_id: str, branch_id: str | None
+async def get_salon_detail(
+    context: AppContext, *, salon_id: str, branch_id: str | None
 ) -> SalonDetailResponse:
     """Return the salon at `branch_id`, which defaults to its oldest active branch."""
+    return await read_through_cache(context, lambda work: _read_detail(work, salon_id, branch_id))
+
+
+def _read_detail(work: UnitOfWork, salon_id: str, branch_id: str | None) -> SalonDetailResponse:
     page = _get_page(work, salon_id, branch_id)
     branch, stylists, coupons = None, [], []
     if page.location:

@@ -1,6 +1,7 @@
 """The customer's side of a top-up: creation through the gateway, cancellation and expiry."""
 
 import math
+from dataclasses import replace
 from datetime import timedelta
 
 import structlog
@@ -45,6 +46,7 @@ def create_topup(
 ) -> TopupResponse:
     """Commit a pending top-up, charge it outside any transaction, then record any outcome."""
     topup_id = generate_id()
+    key = replace(key, expected_result_id=topup_id)
     topup = _insert_pending_topup(context, key, topup_id, user_id, amount_cents)
     is_replay = topup.id != topup_id
     if is_replay:
