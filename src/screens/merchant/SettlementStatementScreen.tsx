@@ -67,7 +67,16 @@ function SettlementStatementSummary({
   const { t } = useTranslation();
   const operatorName = useOperatorName();
   const operatorIban = usePublicSettings().data?.operatorIban;
-  const { closingCents } = settlementStatement;
+  const { openingCents, paymentCents, refundCents, topupCents, transferCents, closingCents } =
+    settlementStatement;
+  const metrics = [
+    { label: t('reports.settlementStatement.opening'), cents: openingCents },
+    { label: t('reports.settlementStatement.payments'), cents: paymentCents },
+    { label: t('reports.settlementStatement.refunds'), cents: refundCents },
+    { label: t('reports.settlementStatement.topups'), cents: topupCents },
+    { label: t('reports.settlementStatement.transfers'), cents: transferCents },
+  ];
+
   return (
     <>
       <MetricCard
@@ -77,28 +86,12 @@ function SettlementStatementSummary({
         value={formatMoney(Math.abs(closingCents))}
         badge={formatDate(closingDay)}
       />
-      <BreakdownCard
-        metrics={[
-          {
-            label: t('reports.settlementStatement.opening'),
-            cents: settlementStatement.openingCents,
-          },
-          {
-            label: t('reports.settlementStatement.payments'),
-            cents: settlementStatement.paymentCents,
-          },
-          {
-            label: t('reports.settlementStatement.refunds'),
-            cents: settlementStatement.refundCents,
-          },
-          { label: t('reports.settlementStatement.topups'), cents: settlementStatement.topupCents },
-          {
-            label: t('reports.settlementStatement.transfers'),
-            cents: settlementStatement.transferCents,
-          },
-        ]}
-        total={{ label: t('reports.settlementStatement.closing'), cents: closingCents }}
-      />
+      {metrics.some(({ cents }) => cents !== 0) && (
+        <BreakdownCard
+          metrics={metrics}
+          total={{ label: t('reports.settlementStatement.closing'), cents: closingCents }}
+        />
+      )}
       {closingCents < 0 && operatorIban ? (
         <>
           <GroupHeading title={t('approval.payment.title')} />

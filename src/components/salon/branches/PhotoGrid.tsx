@@ -27,7 +27,7 @@ export function PhotoGrid({ branch }: { branch: BranchResponse }) {
   );
 
   return (
-    <Row wrap justify="space-between" style={styles.grid}>
+    <Row wrap gap="sm" justify="space-between">
       {branch.photos.map((photo, index) => (
         <Touchable
           key={photo.key}
@@ -37,7 +37,7 @@ export function PhotoGrid({ branch }: { branch: BranchResponse }) {
               : t('branches.photos.label', { number: index + 1 })
           }
           onPress={() => setSelectedPhoto(photo)}
-          style={{ width: index === 0 ? '100%' : '48.3%' }}
+          style={{ width: index === 0 ? '100%' : '48.5%' }}
         >
           {renderPhoto(photo, index === 0 ? COVER_HEIGHT : THUMBNAIL_HEIGHT)}
           {index === 0 && (
@@ -61,7 +61,5 @@ export function PhotoGrid({ branch }: { branch: BranchResponse }) {
 }
 
 const styles = StyleSheet.create({
-  // The width that two thumbnails leave is their gap.
-  grid: { columnGap: spacing.none },
   coverBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
 });
