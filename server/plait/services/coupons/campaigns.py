@@ -18,11 +18,14 @@ def preview_campaigns(work: UnitOfWork, *, actor_id: str, coupon_id: str) -> lis
         func.count(case((_build_audience_condition(work, audience), 1)))
         for audience in CampaignAudience
     ]
-    statement = _select_eligible_members(coupon).with_only_columns(*counts)
+    # Subtracting the holders saves a lookup for each member.
+    members = _select_reachable_members(coupon).with_only_columns(*counts)
+    member_counts = work.session.execute(members).one()
+    holder_counts = work.session.execute(members.where(_build_holder_condition(coupon))).one()
     return [
-        CampaignResponse(audience=audience, recipient_count=count)
-        for audience, count in zip(
-            CampaignAudience, work.session.execute(statement).one(), strict=True
+        CampaignResponse(audience=audience, recipient_count=max(0, member_count - holder_count))
+        for audience, member_count, holder_count in zip(
+            CampaignAudience, member_counts, holder_counts, strict=True
         )
     ]
 
@@ -33,20 +36,23 @@ def send_campaign(
 ) -> CampaignResponse:
     """Issue the coupon to `audience`. A retry is harmless, because holders are not recipients."""
     coupon = coupons.lock_owned_coupon(work, actor_id, coupon_id)
-    recipients = _select_eligible_members(coupon).where(_build_audience_condition(work, audience))
+    recipients = _select_reachable_members(coupon).where(
+        ~_build_holder_condition(coupon), _build_audience_condition(work, audience)
+    )
     user_ids = work.session.scalars(recipients).all()
     user_coupons.issue_coupon(work, coupon, user_ids)
     notify_recipients(work, coupon, user_ids)
     return CampaignResponse(audience=audience, recipient_count=len(user_ids))
 
 
-def _select_eligible_members(coupon: Coupon) -> Select[str]:
-    holder_ids = select(UserCoupon.user_id).where(UserCoupon.coupon_id == coupon.id)
-    return (
-        select(Member.user_id)
-        .where(Member.salon_id == coupon.salon_id, Member.has_account, ~Member.is_salon_blocked)
-        .where(Member.user_id.not_in(holder_ids))
+def _select_reachable_members(coupon: Coupon) -> Select[str]:
+    return select(Member.user_id).where(
+        Member.salon_id == coupon.salon_id, Member.has_account, ~Member.is_salon_blocked
     )
+
+
+def _build_holder_condition(coupon: Coupon) -> ColumnElement[bool]:
+    return Member.user_id.in_(select(UserCoupon.user_id).where(UserCoupon.coupon_id == coupon.id))
 
 
 def _build_audience_condition(work: UnitOfWork, audience: CampaignAudience) -> ColumnElement[bool]:
