@@ -18,13 +18,20 @@ import { durations } from '../../theme';
 export function HomeScreen() {
   const { queryClient } = useDependencies();
   const refreshPosition = useRefreshPosition();
+  const { data: summary, isError, isPaused } = useSummary();
+  // `CurrentActivity` then reports the failure, which the salon lists would only repeat.
+  const isSummaryUnavailable = !summary && (isError || isPaused);
   const refreshContent = () => Promise.all([refreshPosition(), queryClient.invalidateQueries()]);
   return (
     <Screen header={<HomeHeader />} onRefresh={refreshContent}>
       <MembershipCard />
       <CurrentActivity />
-      <VisitedSalons />
-      <NearbySalons />
+      {!isSummaryUnavailable && (
+        <>
+          <VisitedSalons />
+          <NearbySalons />
+        </>
+      )}
     </Screen>
   );
 }

@@ -14,7 +14,6 @@ import { VoiceReminderRow } from '../../components/queue/ticket/VoiceReminderRow
 import { LiveBadge } from '../../components/states/LiveBadge';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Banner, Button, Screen, Skeleton, SkeletonRows, StackHeader } from '../../components/ui';
-import { useRootNavigation } from '../../hooks/navigation/useRootNavigation';
 import { useIsPushBlocked } from '../../hooks/queries/push';
 import { useSummary } from '../../hooks/queries/summary';
 import { useTicket } from '../../hooks/queries/tickets';
@@ -22,17 +21,27 @@ import type { RootScreenProps } from '../../types/navigation';
 
 const CARD_SKELETON_HEIGHT = 280;
 
-export function TicketScreen({ route }: RootScreenProps<'Ticket'>) {
+export function TicketScreen({ navigation, route }: RootScreenProps<'Ticket'>) {
   const { t } = useTranslation();
   const query = useTicket(route.params.ticketId);
   const name = query.data?.companionName;
   const title = name ? t('ticket.companionTitle', { name }) : t('ticket.title');
-  const liveBadge = !(query.data && hasEndedEarly(query.data)) && <LiveBadge />;
+  const hasEnded = query.data && hasEndedEarly(query.data);
   return (
     <Screen
       // The key resets the scroll position, so that a call is always in view.
       key={String(query.data?.status === 'called')}
-      header={<StackHeader title={title} trailing={liveBadge} />}
+      header={<StackHeader title={title} trailing={!hasEnded && <LiveBadge />} />}
+      footer={
+        hasEnded &&
+        !name && (
+          <Button
+            icon="scan-outline"
+            label={t('ticket.joinAgain')}
+            onPress={() => navigation.replace('Scan')}
+          />
+        )
+      }
       onRefresh={query.refetch}
     >
       <QueryContent
@@ -52,7 +61,6 @@ export function TicketScreen({ route }: RootScreenProps<'Ticket'>) {
 
 function TicketContent({ ticket }: { ticket: TicketResponse }) {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const isPushBlocked = useIsPushBlocked();
   const { status, noWindowReason } = ticket;
   const warning = noWindowReason && explainWindow(ticket);
@@ -70,13 +78,6 @@ function TicketContent({ ticket }: { ticket: TicketResponse }) {
       <TicketDetails ticket={ticket} />
       {noWindowReason !== 'salon_closed' && <PostponeButton ticket={ticket} />}
       {isQueued && <LeaveQueueButton ticket={ticket} />}
-      {hasEndedEarly(ticket) && !ticket.companionName && (
-        <Button
-          icon="scan-outline"
-          label={t('ticket.joinAgain')}
-          onPress={() => navigation.replace('Scan')}
-        />
-      )}
     </>
   );
 }

@@ -9,9 +9,15 @@ import {
   renderApp,
   restartApp,
 } from '../../support/renderApp';
+import { customerSummary } from '../../support/wallet';
 
 function renderRegularHome(fields = {}) {
-  return renderApp({ replies: { 'GET /me/salons': [{ ...visitedSalon, ...fields }] } });
+  return renderApp({
+    replies: {
+      'GET /me/summary': customerSummary,
+      'GET /me/salons': [{ ...visitedSalon, ...fields }],
+    },
+  });
 }
 
 /** Each of `branches` is a salon's name and the fields that differ from `openStatus`. */
@@ -28,6 +34,17 @@ function renderFirstHome(branches, replies = {}) {
 function listRowNames() {
   return screen.getAllByText(/ · Centre$/).map(({ props }) => props.children.split(' · ')[0]);
 }
+
+it('reports an outage once, and its Retry also loads the salons', async () => {
+  const { server } = await renderApp();
+  await advanceTime(1_000);
+  server.replies['GET /me/summary'] = customerSummary;
+  server.replies['GET /salons/nearby'] = buildNearbyPage(['Lune']);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Lune')).toBeVisible();
+});
 
 describe('Your salons', () => {
   it.each([
@@ -103,6 +120,17 @@ describe('nearby salons', () => {
     await screen.findByText('Shortest waits');
 
     expect(listRowNames()).toEqual(['Idle', 'Chain', 'Busy']);
+  });
+
+  it('ranks salons with no stylist on shift by their queue length', async () => {
+    await renderFirstHome([
+      ['Long', { nextCallMin: null, waitingCount: 2 }],
+      ['Empty', { nextCallMin: null }],
+    ]);
+
+    await screen.findByText('Shortest waits');
+
+    expect(listRowNames()).toEqual(['Empty', 'Long']);
   });
 
   it('lists the next openings while every salon is closed', async () => {

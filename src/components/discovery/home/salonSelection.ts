@@ -1,6 +1,8 @@
 import type { BranchStatusResponse, NearbySalonResponse } from '../../../api/generated';
 
 const RANKED_SALON_COUNT = 3;
+// Above any `nextCallMin`.
+const UNKNOWN_WAIT_RANK = 1_000_000;
 
 /** Returns the first of `branches` for each salon. */
 export function selectFirstBranches(branches: NearbySalonResponse[]): NearbySalonResponse[] {
@@ -9,11 +11,11 @@ export function selectFirstBranches(branches: NearbySalonResponse[]): NearbySalo
   );
 }
 
-/** A branch with no stylist on shift has no `nextCallMin`, and ranks last. */
+/** A branch with no stylist on shift has no `nextCallMin`, and ranks last, by its queue length. */
 export function selectShortestWaits(branches: NearbySalonResponse[]): NearbySalonResponse[] {
   return selectLowestRanks(
     branches.filter(({ status }) => status.isOpen && !status.paused),
-    ({ nextCallMin }) => nextCallMin ?? Number.MAX_SAFE_INTEGER,
+    ({ nextCallMin, waitingCount }) => nextCallMin ?? UNKNOWN_WAIT_RANK + waitingCount,
   );
 }
 

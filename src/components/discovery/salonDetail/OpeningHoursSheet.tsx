@@ -27,6 +27,7 @@ export function OpeningHoursSheet({ branch, currentWeekday, onClose }: OpeningHo
             <Row
               key={weekday}
               accessible
+              gap="xs"
               justify="space-between"
               style={[styles.day, isToday && styles.today]}
             >

@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { SalonPhoto } from '../../domain/SalonPhoto';
-import { Text } from '../../ui';
+import { Illustration, Text } from '../../ui';
 
 interface PhotoGalleryProps {
   salonName: string;
@@ -19,7 +19,14 @@ export function PhotoGallery({ salonName, photoUrls, height }: PhotoGalleryProps
   const [photoIndex, setPhotoIndex] = useState(0);
   const photoProps = { salonName, height, borderRadius: 0 };
 
-  if (photoUrls.length <= 1)
+  if (photoUrls.length === 0) {
+    return (
+      <View style={[styles.illustration, { height }]}>
+        <Illustration name="salon" />
+      </View>
+    );
+  }
+  if (photoUrls.length === 1)
     return <SalonPhoto photoUrl={photoUrls.at(0)} width="100%" {...photoProps} />;
   return (
     <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
@@ -50,6 +57,12 @@ export function PhotoGallery({ salonName, photoUrls, height }: PhotoGalleryProps
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  illustration: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: radii.sheet + spacing.sm,
+    backgroundColor: colors.border,
+  },
   counter: {
     position: 'absolute',
     right: spacing.gutter,
