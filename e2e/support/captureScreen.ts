@@ -29,10 +29,12 @@ export async function captureScreen(page, name) {
     await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
   }
 
+  await setRootFontSize(page, '200%');
   const restoreTextSize = await page.evaluateHandle(enlargeText);
   await page.evaluate(waitForLayout);
   await page.screenshot({ path: `screenshots/${name}.large-text.png` });
   await restoreTextSize.evaluate((restore) => restore());
+  await setRootFontSize(page, '100%');
 
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -53,6 +55,15 @@ export async function captureAfterText(page, text, name) {
   await captureScreen(page, name);
 }
 
+/** The dev entry derives the app's `fontScale` from it on each resize. */
+async function setRootFontSize(page, fontSize) {
+  await page.evaluate((value) => {
+    document.documentElement.style.fontSize = value;
+    visualViewport.dispatchEvent(new Event('resize'));
+  }, fontSize);
+  await page.evaluate(waitForLayout);
+}
+
 /** Runs in the page. The safe area provider reports new insets at the end of a CSS transition. */
 async function waitForLayout() {
   await new Promise(requestAnimationFrame);
@@ -69,7 +80,9 @@ function enlargeText() {
     ['[role="tab"]', 1.3],
     ['[role="group"][aria-label^="Step "]', 1.2],
   ];
-  const elements = [...document.querySelectorAll('[dir="auto"]:not([aria-hidden="true"] *)')];
+  const selector = ':is([dir="auto"], [dir="auto"] span):not([aria-hidden="true"] *)';
+  // Nested text comes first, so that it does not inherit an enlarged size.
+  const elements = [...document.querySelectorAll(selector)].reverse();
   const originalStyles = elements.map(({ style }) => ({
     fontSize: style.fontSize,
     lineHeight: style.lineHeight,
@@ -78,7 +91,7 @@ function enlargeText() {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const variantScale = { '96px': 1, '36px': 1.2, '22px': 1.5, '18px': 1.8 }[fontSize] ?? 2;
     const scale =
-      containerCaps.find(([selector]) => element.closest(selector))?.[1] ?? variantScale;
+      containerCaps.find(([container]) => element.closest(container))?.[1] ?? variantScale;
     element.style.fontSize = `calc(${fontSize} * ${scale})`;
     element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
   }
