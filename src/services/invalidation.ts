@@ -28,12 +28,14 @@ const FOCUS_ONLY_QUERIES = [
   'members',
   'nearbySalons',
   'nearestSalon',
-  'publicSettings',
   'salonCount',
   'setupProgress',
   'timeZones',
   'visitedSalons',
 ];
+
+/** No write from the app changes these queries. */
+const READ_ONLY_QUERIES = ['publicSettings'];
 
 // Bounds the effect of a lost event, and of fields that depend on the time.
 const LIVE_STALE_TIME_MS = 60_000;
@@ -43,6 +45,7 @@ const WRITE_REPORT_TIMEOUT_MS = 1_000;
 const WATCHED_QUERIES = Object.values(RESOURCE_QUERIES).flat();
 const isWatched = createNameFilter(WATCHED_QUERIES);
 const isFocusOnly = createNameFilter(FOCUS_ONLY_QUERIES);
+const isReadOnly = createNameFilter(READ_ONLY_QUERIES);
 const isUpdatedBySocket = createNameFilter([...WATCHED_QUERIES, ...Object.values(TopicType)]);
 
 function createNameFilter(names: readonly unknown[]) {
@@ -89,7 +92,7 @@ export function startInvalidation(queryClient: QueryClient, realtime: RealtimeCl
     }),
     queryClient.getMutationCache().subscribe((event) => {
       if (event.type === 'updated' && ['success', 'error'].includes(event.action.type)) {
-        reloadAfterWrite(queryClient, realtime, event.mutation.state);
+        reloadAfterWrite(queryClient, realtime, event.mutation);
       }
     }),
   ];
@@ -99,11 +102,12 @@ export function startInvalidation(queryClient: QueryClient, realtime: RealtimeCl
 function reloadAfterWrite(
   queryClient: QueryClient,
   realtime: RealtimeClient,
-  { error, submittedAt }: Mutation['state'],
+  { meta, state: { error, submittedAt } }: Pick<Mutation, 'meta' | 'state'>,
 ): void {
   void queryClient.invalidateQueries({ predicate: isFocusOnly, refetchType: 'none' });
   void queryClient.invalidateQueries({
-    predicate: (query) => !isFocusOnly(query) && !isUpdatedBySocket(query),
+    predicate: (query) => !isReadOnly(query) && !isFocusOnly(query) && !isUpdatedBySocket(query),
+    refetchType: meta?.closesScreen && !error ? 'none' : 'active',
   });
 
   const reloadRemainingQueries = () =>

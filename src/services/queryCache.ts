@@ -16,8 +16,12 @@ declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
     queryMeta: { isPersisted?: boolean };
-    /** Without `showsErrorToast`, the caller shows the error of a failed mutation. */
-    mutationMeta: { showsErrorToast?: boolean };
+    mutationMeta: {
+      /** Without it, the caller shows the error of a failed mutation. */
+      showsErrorToast?: boolean;
+      /** Its success only marks queries as stale, and the next focused screen reloads its own. */
+      closesScreen?: boolean;
+    };
   }
 }
 

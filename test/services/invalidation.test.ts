@@ -5,7 +5,7 @@ import { createDependencies } from '../../src/services/createDependencies';
 import { startInvalidation } from '../../src/services/invalidation';
 import { createFakeAdapters } from '../support/adapters';
 
-const QUERY_NAMES = ['cities', 'hairProfile', 'myOrders', 'summary', 'wallet'];
+const QUERY_NAMES = ['cities', 'hairProfile', 'myOrders', 'publicSettings', 'summary', 'wallet'];
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -32,8 +32,8 @@ async function startLiveApp() {
   return {
     socketServer,
     mountQuery,
-    async sendWrite(mutationFn = async () => {}) {
-      await new MutationObserver(queryClient, { mutationFn }).mutate().catch(() => {});
+    async sendWrite(mutationFn = async () => {}, meta) {
+      await new MutationObserver(queryClient, { mutationFn, meta }).mutate().catch(() => {});
       await jest.advanceTimersByTimeAsync(10);
     },
     async listReloads(durationMs = 2_500) {
@@ -83,6 +83,21 @@ it('reloads the socket’s queries at once when a write’s outcome is unknown',
   await sendWrite(() => Promise.reject(createClientError('timeout')));
 
   expect(await listReloads(0)).toEqual(['hairProfile', 'myOrders', 'summary', 'wallet']);
+});
+
+it.each([
+  ['nothing after the success', async () => {}, []],
+  [
+    'the screen after the failure',
+    () => Promise.reject(createClientError('timeout')),
+    ['hairProfile', 'myOrders', 'summary', 'wallet'],
+  ],
+])('reloads %s of a write that closes its screen', async (_outcome, mutationFn, expected) => {
+  const { sendWrite, listReloads } = await startLiveApp();
+
+  await sendWrite(mutationFn, { closesScreen: true });
+
+  expect(await listReloads(0)).toEqual(expected);
 });
 
 it('sends no request when another screen mounts a query that the socket updates', async () => {

@@ -55,8 +55,9 @@ export function useOrderPermissions({ id, status }: OrderResponse) {
 export function useCreateOrder() {
   const { api } = useDependencies();
   const sendOnce = useIdempotentRequest();
-  return useOrderMutation((request: CreateOrderRequest) =>
-    sendOnce((options) => api.createOrder(request, options)),
+  return useOrderMutation(
+    (request: CreateOrderRequest) => sendOnce((options) => api.createOrder(request, options)),
+    { closesScreen: true },
   );
 }
 

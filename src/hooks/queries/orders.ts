@@ -1,4 +1,4 @@
-import { type InfiniteData, useMutation } from '@tanstack/react-query';
+import { type InfiniteData, type MutationMeta, useMutation } from '@tanstack/react-query';
 
 import type { ListSalonOrdersParams, OrderResponse, PageOrderResponse } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
@@ -46,11 +46,13 @@ export function useOrder(orderId: string) {
 /** A write whose response is the order's new state. The caller shows its error. */
 export function useOrderMutation<Variables = void>(
   sendRequest: (variables: Variables) => Promise<OrderResponse>,
+  meta?: MutationMeta,
 ) {
   const { queryClient } = useDependencies();
   return useMutation({
     mutationFn: (variables: Variables) => sendRequest(variables),
     onSuccess: (order) =>
       queryClient.setQueryData(getLiveQueryKey({ type: 'order', id: order.id }), order),
+    meta,
   });
 }

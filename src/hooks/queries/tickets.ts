@@ -12,6 +12,8 @@ import { getLiveQueryKey, useLiveQuery } from '../common/useLiveQuery';
 
 // The preview is public, so it has no socket.
 const PREVIEW_REFRESH_INTERVAL_MS = 30_000;
+// Covers the navigation from Scan, which has just loaded the preview.
+const PREVIEW_STALE_TIME_MS = 5_000;
 
 export type SummaryTickets = Pick<SummaryResponse, 'activeTicket' | 'otherTickets'>;
 
@@ -33,6 +35,7 @@ export function useJoinPreview(queueCode: string | undefined, serviceIds?: strin
     ...getJoinPreviewOptions(queueCode ?? '', serviceIds),
     enabled: queueCode !== undefined,
     placeholderData: (previous, query) => (query?.queryKey[1] === queueCode ? previous : undefined),
+    staleTime: PREVIEW_STALE_TIME_MS,
     refetchInterval: PREVIEW_REFRESH_INTERVAL_MS,
   });
 }
@@ -66,6 +69,7 @@ export function useJoinQueue() {
       queryClient.setQueryData(getLiveQueryKey({ type: 'ticket', id: ticket.id }), ticket);
       enablePush();
     },
+    meta: { closesScreen: true },
   });
 }
 
