@@ -88,6 +88,17 @@ def customer(factory):
 
 
 @pytest.fixture
+def member(factory, salon, customer):
+    factory.create_member(salon, customer)
+    return customer
+
+
+@pytest.fixture
+def stylist(factory, salon):
+    return factory.create_staff(salon)
+
+
+@pytest.fixture
 def operator(factory):
     return factory.create_customer(is_operator=True)
 

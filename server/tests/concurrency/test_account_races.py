@@ -32,7 +32,7 @@ def paid_order(api, factory, customer, order):
     return order
 
 
-def test_refund_started_before_a_deletion_answers_account_deleted(
+def test_refund_started_before_a_deletion_returns_account_deleted(
     api, database, factory, salon, customer, paid_order
 ):
     with run_before_statement(database, "FROM wallets", partial(delete_account, api, customer)):
@@ -42,7 +42,7 @@ def test_refund_started_before_a_deletion_answers_account_deleted(
     assert factory.get_balance(customer) == 0
 
 
-def test_deletion_started_before_a_refund_answers_amount_changed(
+def test_deletion_started_before_a_refund_returns_amount_changed(
     api, database, factory, salon, customer, paid_order
 ):
     refund = partial(refund_order, api, salon.owner, paid_order.id)
@@ -73,7 +73,7 @@ def test_parallel_registrations_leave_a_token_with_one_user(api, factory):
         ("POST", "/wallet/topup", {"amountCents": 1000}),
     ],
 )
-def test_write_authenticated_before_a_deletion_is_refused(
+def test_write_authenticated_before_a_deletion_is_refused_with_account_deleted(
     api, database, factory, salon, customer, method, path, body
 ):
     path = path.format(coupon_id=factory.create_coupon(salon).id)
@@ -84,7 +84,9 @@ def test_write_authenticated_before_a_deletion_is_refused(
     assert (response.status_code, response.json()["code"]) == (409, "account_deleted")
 
 
-def test_join_authenticated_before_a_deletion_is_refused(api, database, queue, customer):
+def test_join_authenticated_before_a_deletion_is_refused_with_account_deleted(
+    api, database, queue, customer
+):
     with run_before_statement(database, ANY_STATEMENT, partial(delete_account, api, customer)):
         response = queue.join_queue(customer)
 

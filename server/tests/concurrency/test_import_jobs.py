@@ -25,7 +25,7 @@ def raise_connection_error():
     raise ConnectionError
 
 
-def test_confirmation_answers_before_the_import_runs(members, executor):
+def test_confirmation_returns_before_the_import_runs(members, executor):
     started = members.start_import(CONTENT).json()
     executor.run_tasks()
 
@@ -69,7 +69,7 @@ def test_import_without_progress_fails_and_can_be_repeated(members, executor, cl
     assert members.list_names() == ["Hugo", "Odile"]
 
 
-def test_import_fails_when_its_owner_has_left(members, executor, factory, salon):
+def test_import_of_a_deactivated_owner_creates_no_card(members, executor, factory, salon):
     members.start_import(CONTENT)
     factory.update_row(Staff, salon.owner.staff_id, active=False)
 

@@ -4,7 +4,7 @@ from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.operator import (
     complete_withdrawal,
     get_owed_cents,
-    list_lines,
+    list_settlement_lines,
     mark_run_paid,
     record_transfer,
     reverse_transfer,
@@ -24,7 +24,7 @@ def test_concurrent_transfers_cannot_share_a_reference(api, factory, operator):
     assert count_outcomes(responses) == {"success": 1, "duplicate_reference": 3}
 
 
-def test_concurrent_withdrawal_completions_pay_a_request_once(api, factory, operator):
+def test_concurrent_completions_pay_a_withdrawal_once(api, factory, operator):
     withdrawal_id = request_withdrawal(api, factory.create_customer(balance_cents=100)).json()["id"]
 
     responses = run_concurrently(
@@ -74,14 +74,15 @@ def test_run_payment_racing_transfers_pays_each_balance_once(api, factory, opera
     run_concurrently(lambda send: send(), [*requests, partial(mark_run_paid, api, operator, run)])
 
     amounts = [
-        [line["amountCents"] for line in list_lines(api, operator, salon)] for salon in salons
+        [line["amountCents"] for line in list_settlement_lines(api, operator, salon)]
+        for salon in salons
     ]
     assert amounts == [[-6000, 6000]] * 6
 
 
 def test_concurrent_reversals_reverse_a_transfer_once(api, operator, salon):
     record_transfer(api, operator, salon, "from_salon", 1000)
-    [line] = list_lines(api, operator, salon)
+    [line] = list_settlement_lines(api, operator, salon)
 
     responses = run_concurrently(lambda _: reverse_transfer(api, operator, line["id"]), range(4))
 
@@ -92,7 +93,7 @@ def test_concurrent_reversals_reverse_a_transfer_once(api, operator, salon):
 def test_concurrent_reversals_of_a_run_free_its_reference(api, factory, operator):
     salons = [create_creditor(api, factory, f"Salon {index}") for index in range(4)]
     mark_run_paid(api, operator, start_run(api, operator).json())
-    entry_ids = [list_lines(api, operator, salon)[0]["id"] for salon in salons]
+    entry_ids = [list_settlement_lines(api, operator, salon)[0]["id"] for salon in salons]
 
     run_concurrently(lambda entry_id: reverse_transfer(api, operator, entry_id), entry_ids)
 

@@ -62,7 +62,7 @@ def test_20_parallel_wrong_pins_share_five_attempts(api, database, customer, ord
     with align_transactions(database, 10, ANY_STATEMENT):
         outcomes = pay_concurrently(api, customer, [order] * 20, pin=WRONG_PIN)
 
-    # The fifth wrong entry is answered with the lock.
+    # The fifth wrong PIN sets the lock and returns `pin_locked`.
     assert outcomes == {"wrong_pin": 4, "pin_locked": 16}
 
 
@@ -166,7 +166,9 @@ def test_ticket_billed_in_parallel_gets_one_order(api, factory, salon, customer)
     assert len(factory.list_rows(Order)) == 1
 
 
-def test_report_parts_sum_to_its_total_while_payments_arrive(api, database, factory, salon):
+def test_service_metrics_sum_to_the_revenue_during_concurrent_payments(
+    api, database, factory, salon
+):
     payment_lock = Lock()
 
     def pay_before_read(*_):

@@ -21,9 +21,9 @@ def test_30_simultaneous_joins_get_numbers_1_to_30(queue, factory):
 
 def test_one_of_several_simultaneous_calls_succeeds(queue, factory, salon):
     ticket = queue.create_ticket()
-    callers = [factory.create_staff(salon) for _ in range(6)]
+    actors = [factory.create_staff(salon) for _ in range(6)]
 
-    responses = run_concurrently(lambda caller: queue.call_ticket(ticket, actor=caller), callers)
+    responses = run_concurrently(lambda actor: queue.call_ticket(ticket, actor=actor), actors)
 
     assert count_outcomes(responses) == {"success": 1, "ticket_already_called": 5}
     assert len(factory.list_rows(VoiceReminder)) == 1

@@ -62,7 +62,9 @@ def test_staff_member_removed_during_an_upload_leaves_no_file(
 
 
 @pytest.mark.parametrize(
-    "create_order", [send_order, partial(issue_card, paidBy="balance")], ids=["bill", "card sale"]
+    "create_order",
+    [send_order, partial(issue_card, paidBy="balance")],
+    ids=["service order", "card sale"],
 )
 def test_branch_deactivated_during_checkout_gets_no_open_order(
     api, database, factory, salon, customer, create_order

@@ -22,7 +22,7 @@ def test_order_is_paid_while_four_previews_wait_for_the_decoder(
     assert [preview.result()["guestCount"] for preview in previews] == [1] * 4
 
 
-def test_45_photos_from_one_account_leave_room_for_another(
+def test_45_uploads_from_one_account_leave_a_decoder_slot_for_another(
     api, factory, salon, file_decoder, tmp_path
 ):
     other_salon = factory.create_salon()

@@ -11,7 +11,12 @@ from plait.services.wallet import withdrawals
 from tests.contract.operations import OPERATIONS
 from tests.support.audio import AAC_CLIP
 from tests.support.factory import PIN
-from tests.support.operator import complete_withdrawal, list_lines, record_transfer, start_run
+from tests.support.operator import (
+    complete_withdrawal,
+    list_settlement_lines,
+    record_transfer,
+    start_run,
+)
 from tests.support.salons import BRANCH_REQUEST, SERVICE_REQUEST, encode_image
 from tests.support.settlement import APPLICATION_REQUEST, create_pending_refund, insert_application
 
@@ -145,7 +150,7 @@ class Scenario:
         self._add_values(
             application_id=insert_application(factory, self.salon, ApplicationStatus.PENDING).id,
             completion_entry_id=complete_withdrawal(api, operator, withdrawal.id).json()["entryId"],
-            entry_id=list_lines(api, operator, self.salon)[0]["id"],
+            entry_id=list_settlement_lines(api, operator, self.salon)[0]["id"],
             refund_id=create_pending_refund(api, factory, operator, holder)["id"],
             run_id=start_run(api, operator).json()["id"],
         )

@@ -18,7 +18,7 @@ def accepts_pin(route):
     return "pin" in getattr(request_type, "model_fields", ())
 
 
-def test_exactly_the_routes_that_accept_a_pin_get_a_thread_of_their_own():
+def test_exactly_the_routes_that_accept_a_pin_depend_on_the_hashing_thread():
     limited_names = {route.name for route in ROUTES if HASHING_THREAD in route.dependencies}
 
     assert "pay_order" in limited_names
@@ -31,17 +31,17 @@ def test_payment_succeeds_while_deletions_hang_after_their_hash(api, context, fa
     channels = {get_access_channel(account.id) for account in accounts}
     customer = factory.create_customer(balance_cents=6000)
     order = factory.create_order(salon, customer)
-    all_hanging, is_released = Barrier(len(accounts) + 1, timeout=60), Event()
+    barrier, is_released = Barrier(len(accounts) + 1, timeout=60), Event()
 
     def block_deletion(channel, payload):
         if channel in channels:
             channels.remove(channel)
-            all_hanging.wait()
+            barrier.wait()
             assert is_released.wait(60)
 
     with context.event_broker.register_listener(block_deletion), ThreadPoolExecutor(41) as pool:
         deletions = [pool.submit(delete_account, api, account, PIN) for account in accounts]
-        all_hanging.wait()
+        barrier.wait()
         payment = pay_order(api, customer, order.id)
         is_released.set()
 

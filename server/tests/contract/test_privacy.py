@@ -34,7 +34,7 @@ PHONE_PREFIX = "+33 7 91 82"
 
 @pytest.fixture
 def context(context):
-    """Leave room for a top-up above `BALANCE_CENTS`."""
+    """Raise `max_balance_cents`, so that a topup on top of `BALANCE_CENTS` is accepted."""
     settings = context.settings.model_copy(update={"max_balance_cents": 2 * BALANCE_CENTS})
     return replace(context, settings=settings)
 

@@ -17,7 +17,7 @@ def create_api(context, database):
 
 
 @pytest.mark.parametrize(("method", "path"), [("GET", "/health/ready"), ("POST", "/auth/code")])
-def test_silent_database_answers_503(context, method, path):
+def test_unresponsive_database_returns_503(context, method, path):
     with socket.create_server(("127.0.0.1", 0)) as listener:
         url = f"mysql+pymysql://root@127.0.0.1:{listener.getsockname()[1]}/plait"
         api = create_api(context, connect_database(url, socket_timeout_seconds=0.1))
@@ -34,7 +34,7 @@ def test_maintenance_statement_may_exceed_the_socket_timeout(database):
         assert connection.scalar(select(func.sleep(0.05))) == 0
 
 
-def test_read_only_database_answers_503_to_a_write(context, database, customer):
+def test_read_only_database_returns_503_to_a_write(context, database, customer):
     read_only_database = connect_database(database.write_engine.url)
 
     @event.listens_for(read_only_database.write_engine, "connect")
@@ -46,7 +46,7 @@ def test_read_only_database_answers_503_to_a_write(context, database, customer):
     assert response.status_code == 503
 
 
-def test_repeatable_key_violation_answers_500_and_reaches_the_server_log(app, factory, customer):
+def test_repeatable_key_violation_returns_500_and_reaches_the_server_log(app, factory, customer):
     @app.post("/duplicate")
     def insert_duplicate_user():
         factory.insert_row(User(email=customer.email, created_at=factory.now))

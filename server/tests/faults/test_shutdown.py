@@ -51,7 +51,7 @@ def test_sigterm_closes_sockets_with_code_1012(server):
             websocket.recv(timeout=60)
 
 
-def test_request_in_flight_at_sigterm_answers_204(server):
+def test_request_in_flight_at_sigterm_returns_204(server):
     assert send_request_across_sigterm(server).startswith(b"HTTP/1.1 204")
 
 

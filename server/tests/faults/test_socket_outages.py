@@ -4,15 +4,15 @@ from dataclasses import replace
 import pytest
 from fastapi.testclient import TestClient
 
-from dev.processes import find_free_port, wait_until
+from dev.processes import wait_until
 from plait.app import create_app
 from plait.context import SocketTimings
-from plait.database import connect_database
 from plait.interfaces import ALL_CHANNELS
 from plait.models.auth import AuthSession
 from plait.models.salons import Branch
 from plait.services.common.channels import get_branch_channel
 from tests.support.api_client import ApiClient
+from tests.support.databases import connect_unreachable_database
 from tests.support.sockets import open_socket
 
 
@@ -62,8 +62,8 @@ def count_messages_until(socket, entry_count):
     return message_count
 
 
-def test_socket_is_asked_to_retry_while_the_database_is_down(context, customer):
-    database = connect_database(f"mysql+pymysql://root@127.0.0.1:{find_free_port()}/plait")
+def test_socket_closes_with_1013_while_the_database_is_down(context, customer):
+    database = connect_unreachable_database()
     with (
         TestClient(create_app(replace(context, database=database))) as client,
         open_socket(ApiClient(client, context), customer) as socket,
@@ -102,7 +102,7 @@ def test_reload_signal_repairs_a_lost_revocation(api, context, factory, customer
         assert wait_until(lambda: socket.receive().get("code")) == 4401
 
 
-def test_client_that_stops_reading_blocks_nobody_and_skips_to_the_latest_state(
+def test_blocked_socket_delays_no_other_socket_and_skips_to_the_latest_state(
     api, app, queue, salon
 ):
     app.is_writable.clear()

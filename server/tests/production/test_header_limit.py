@@ -12,7 +12,7 @@ def server(migrated_database):
 
 
 @pytest.mark.parametrize("prefix", sizes.HEADER_PREFIXES.values(), ids=sizes.HEADER_PREFIXES)
-def test_32_mib_outside_the_body_answers_400(server, prefix):
+def test_32_mib_outside_the_body_returns_400(server, prefix):
     assert sizes.send_long_header(server, prefix) == 400
 
 

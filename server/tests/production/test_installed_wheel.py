@@ -114,24 +114,26 @@ def client(installation):
 
 
 def test_visit_runs_from_an_emailed_code_and_a_counter_topup_to_payment(installation, client):
-    as_owner = installation.sign_in(client, "owner@example.com")
-    as_customer = installation.sign_in(client, "customer@example.com")
-    as_operator = installation.sign_in(client, "operator@example.com")
+    send_as_owner = installation.sign_in(client, "owner@example.com")
+    send_as_customer = installation.sign_in(client, "customer@example.com")
+    send_as_operator = installation.sign_in(client, "operator@example.com")
     installation.run_command("grant-operator", "Operator@example.com")
-    salon_path = f"/salons/{as_owner('POST', '/salons', {'name': 'Lune'})['id']}"
-    branch = as_owner("POST", f"{salon_path}/branches", BRANCH_REQUEST | {"hours": ALWAYS_OPEN})
-    line = {"serviceId": as_owner("POST", f"{salon_path}/services", SERVICE_REQUEST)["id"]}
-    [staff] = as_owner("GET", f"{salon_path}/staff")
+    salon_path = f"/salons/{send_as_owner('POST', '/salons', {'name': 'Lune'})['id']}"
+    branch = send_as_owner(
+        "POST", f"{salon_path}/branches", BRANCH_REQUEST | {"hours": ALWAYS_OPEN}
+    )
+    line = {"serviceId": send_as_owner("POST", f"{salon_path}/services", SERVICE_REQUEST)["id"]}
+    [staff] = send_as_owner("GET", f"{salon_path}/staff")
     terms = {"participating": True, "creditLimitCents": 50000}
-    as_operator("PATCH", f"/operator{salon_path}", terms)
+    send_as_operator("PATCH", f"/operator{salon_path}", terms)
 
-    as_customer("PUT", "/wallet/pin", {"pin": PIN})
-    topup = as_customer("POST", "/wallet/topup", {"amountCents": 10000})
-    as_owner("POST", f"/branches/{branch['id']}/topups/confirm", {"code": topup["code"]})
-    ticket = as_customer("POST", "/tickets", {"queueCode": branch["queueCode"], **line})
-    as_owner("POST", f"/queue/{ticket['id']}/call", {"colleagueStaffId": staff["id"]})
-    as_owner("POST", f"/queue/{ticket['id']}/complete")
-    order = as_owner(
+    send_as_customer("PUT", "/wallet/pin", {"pin": PIN})
+    topup = send_as_customer("POST", "/wallet/topup", {"amountCents": 10000})
+    send_as_owner("POST", f"/branches/{branch['id']}/topups/confirm", {"code": topup["code"]})
+    ticket = send_as_customer("POST", "/tickets", {"queueCode": branch["queueCode"], **line})
+    send_as_owner("POST", f"/queue/{ticket['id']}/call", {"colleagueStaffId": staff["id"]})
+    send_as_owner("POST", f"/queue/{ticket['id']}/complete")
+    order = send_as_owner(
         "POST",
         "/orders",
         {
@@ -141,9 +143,9 @@ def test_visit_runs_from_an_emailed_code_and_a_counter_topup_to_payment(installa
             "lines": [line],
         },
     )
-    as_customer("POST", f"/orders/{order['id']}/pay", {"paidBy": "balance", "pin": PIN})
+    send_as_customer("POST", f"/orders/{order['id']}/pay", {"paidBy": "balance", "pin": PIN})
 
-    assert as_customer("GET", "/me/summary")["balanceCents"] == 4000
+    assert send_as_customer("GET", "/me/summary")["balanceCents"] == 4000
 
 
 def test_wheel_contains_only_the_plait_package(installation):

@@ -92,5 +92,5 @@ def test_duration_moves_from_the_listed_towards_the_measured_time(sample_count, 
 
 
 @pytest.mark.parametrize("measured_min", [0, 1, 240])
-def test_forgotten_serve_or_complete_does_not_change_the_duration(measured_min):
+def test_outlier_samples_do_not_change_the_duration(measured_min):
     assert estimate_duration(30, [measured_min] * 10) == 30

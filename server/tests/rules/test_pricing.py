@@ -52,7 +52,7 @@ def test_included_tax_rounds_half_up(gross_cents, rate_basis_points, expected_ce
     assert calculate_included_tax(gross_cents, rate_basis_points) == expected_cents
 
 
-def test_leftover_cent_of_a_discount_goes_to_the_largest_remainder():
+def test_discount_is_allocated_by_largest_remainder():
     assert allocate_discount(100, [1000, 2000, 4000]) == [14, 29, 57]
 
 

@@ -72,10 +72,10 @@ def deduct_coupon(lines):
     subtotal_cents = sum(line.paid_cents for line in lines)
     discount_cents = min(COUPON_CENTS, subtotal_cents)
     quotas = [Fraction(discount_cents * line.paid_cents, subtotal_cents or 1) for line in lines]
-    spare_cents = discount_cents - sum(map(floor, quotas))
+    remainder_cents = discount_cents - sum(map(floor, quotas))
     by_remainder = sorted(zip(lines, quotas, strict=True), key=lambda pair: -(pair[1] % 1))
     for rank, (line, quota) in enumerate(by_remainder):
-        line.paid_cents -= floor(quota) + (rank < spare_cents)
+        line.paid_cents -= floor(quota) + (rank < remainder_cents)
 
 
 class LedgerModel:
@@ -135,9 +135,9 @@ class LedgerModel:
         is_card_closed = order.card_id and order.card_id not in self.open_card_uses
         if is_card_closed or any(line.is_refunded for line in lines):
             return False
-        share = Fraction(self.open_card_uses[order.card_id], CARD_USES) if order.is_card_sale else 1
+        ratio = Fraction(self.open_card_uses[order.card_id], CARD_USES) if order.is_card_sale else 1
         if not self._post_amounts(
-            order, [(line, -floor(line.paid_cents * share)) for line in lines]
+            order, [(line, -floor(line.paid_cents * ratio)) for line in lines]
         ):
             order.pending_lines = lines
             return False
@@ -164,7 +164,7 @@ class LedgerModel:
         return True
 
     def _move_to_salon(self, user_id, salon_id, amount_cents):
-        """Apply a payment or, when `amount_cents` is negative, a counter top-up or refund."""
+        """Apply a payment or, when `amount_cents` is negative, a counter topup or refund."""
         exceeds_credit_limit = (
             amount_cents < 0 and self.owed[salon_id] + amount_cents < -CREDIT_LIMIT_CENTS
         )

@@ -1,4 +1,4 @@
-"""Rules for top-ups, withdrawals, transfers, settlement runs and reversals."""
+"""Rules for topups, withdrawals, transfers, settlement runs and reversals."""
 
 from collections import Counter
 from datetime import timedelta

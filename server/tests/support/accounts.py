@@ -18,7 +18,7 @@ def assert_deletion_blocked(api, account, expected_reason, pin=PIN):
 
 
 def refund_past_credit_limit(api, factory, salon, customer):
-    """Refund a payment of 60.00 that the operator has paid out to a salon without credit."""
+    """Refund a payment of 60.00 that the operator has transferred to a salon without credit."""
     order = factory.create_order(salon, customer)
     pay_order(api, customer, order.id)
     record_transfer(api, factory.create_customer(is_operator=True), salon, "to_salon", 6000)

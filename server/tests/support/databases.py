@@ -1,4 +1,10 @@
+from dev.processes import find_free_port
+from plait.database import connect_database
 from plait.models import metadata
+
+
+def connect_unreachable_database():
+    return connect_database(f"mysql+pymysql://root@127.0.0.1:{find_free_port()}/plait")
 
 
 def delete_all_rows(database):

@@ -43,7 +43,7 @@ def get_owed_cents(api, salon):
     return api.get(salon.owner, f"/salons/{salon.id}/position").json()["owedCents"]
 
 
-def list_lines(api, operator, salon):
+def list_settlement_lines(api, operator, salon):
     return api.get(operator, f"/operator/salons/{salon.id}/statement/lines").json()["items"]
 
 

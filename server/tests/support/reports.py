@@ -47,7 +47,7 @@ def sell_card(api, factory, salon, **options):
 
 
 def redeem_card(api, factory, salon, **order_options):
-    """Return the order of an order whose cut a new customer paid with a service card."""
+    """Return an order whose cut a new customer paid with a service card."""
     customer = factory.create_customer()
     card = factory.create_service_card(salon, customer)
     order = factory.create_order(salon, customer, **order_options)
@@ -57,3 +57,7 @@ def redeem_card(api, factory, salon, **order_options):
 def get_salon_report(api, salon, path, **params):
     response = api.get(salon.owner, f"/salons/{salon.id}/{path}", params=params)
     return response.raise_for_status().json()
+
+
+def request_export(api, salon, name, *, account=None, **params):
+    return api.get(account or salon.owner, f"/salons/{salon.id}/exports/{name}", params=params)

@@ -1,4 +1,4 @@
-"""API calls shared by the wallet, top-up and PIN tests."""
+"""API calls shared by the wallet, topup and PIN tests."""
 
 from dataclasses import replace
 
@@ -12,7 +12,7 @@ def get_summary(api, customer):
     return api.get(customer, "/me/summary").json()
 
 
-def list_entries(api, customer, **params):
+def list_wallet_entries(api, customer, **params):
     return api.get(customer, "/wallet/transactions", params=params).json()["items"]
 
 

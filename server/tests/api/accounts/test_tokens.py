@@ -36,7 +36,7 @@ def test_refresh_token_is_rejected_as_an_access_token(api, tokens):
 
 
 @pytest.mark.parametrize("claim", ["exp", "aud"])
-def test_token_without_a_required_claim_is_rejected(api, context, tokens, claim):
+def test_token_without_a_required_claim_returns_401(api, context, tokens, claim):
     claims = jwt.get_unverified_claims(tokens["accessToken"])
     del claims[claim]
     token = jwt.encode(claims, context.settings.secret_key.get_secret_value())
@@ -44,7 +44,7 @@ def test_token_without_a_required_claim_is_rejected(api, context, tokens, claim)
     assert get_profile(api, token).status_code == 401
 
 
-def test_token_signed_with_another_key_is_rejected(api, tokens):
+def test_token_signed_with_another_key_returns_401(api, tokens):
     token = jwt.encode(jwt.get_unverified_claims(tokens["accessToken"]), "another-key")
 
     assert get_profile(api, token).status_code == 401
@@ -56,7 +56,7 @@ def test_refresh_token_works_again_until_its_successor_is_used(api, tokens):
     assert refresh_tokens(api, tokens).status_code == 200
 
 
-def test_reuse_after_the_successor_was_used_revokes_the_sign_in(api, tokens):
+def test_reuse_after_the_successor_was_used_revokes_the_auth_session(api, tokens):
     successor = refresh_tokens(api, tokens).json()
     latest = refresh_tokens(api, successor).json()
 

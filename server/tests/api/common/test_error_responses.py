@@ -20,7 +20,7 @@ def test_unknown_path_uses_the_error_shape(api):
     assert api.get(None, "/missing").json().keys() == {"code", "message", "fieldErrors", "details"}
 
 
-def test_lock_timeout_asks_the_client_to_retry(api, factory, customer):
+def test_lock_timeout_returns_503(api, factory, customer):
     def update_profile_while_locked(work):
         work.lock_row(User, customer.id)
         return api.patch(customer, "/me", {"displayName": "Zoë"})

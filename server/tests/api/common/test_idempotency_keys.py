@@ -3,7 +3,7 @@ from tests.support.orders import pay_order
 from tests.support.wallet import create_topup
 
 
-def test_key_reused_with_another_body_is_refused(api, customer):
+def test_key_reused_with_another_body_is_refused_with_idempotency_key_reused(api, customer):
     create_topup(api, customer, 1000, idempotency_key="key")
 
     response = create_topup(api, customer, 2000, idempotency_key="key")
@@ -11,7 +11,9 @@ def test_key_reused_with_another_body_is_refused(api, customer):
     assert response.json()["code"] == "idempotency_key_reused"
 
 
-def test_key_reused_for_another_order_is_refused(api, factory, salon, customer, order):
+def test_key_reused_for_another_order_is_refused_with_idempotency_key_reused(
+    api, factory, salon, customer, order
+):
     factory.credit_wallet(customer, 12_000)
     pay_order(api, customer, order.id, idempotency_key="key")
 

@@ -6,9 +6,8 @@ from pydantic import SecretStr
 from structlog.contextvars import merge_contextvars
 from structlog.testing import capture_logs
 
-from dev.processes import find_free_port
 from plait.app import create_app
-from plait.database import connect_database
+from tests.support.databases import connect_unreachable_database
 
 METRICS_TOKEN = "m" * 32
 
@@ -23,15 +22,12 @@ def context(context):
 
 @pytest.mark.parametrize(("path", "expected_status"), [("/health", 200), ("/health/ready", 503)])
 def test_only_readiness_depends_on_the_database(context, path, expected_status):
-    unreachable_database = connect_database(
-        f"mysql+pymysql://root@127.0.0.1:{find_free_port()}/plait"
-    )
-    client = TestClient(create_app(replace(context, database=unreachable_database)))
+    client = TestClient(create_app(replace(context, database=connect_unreachable_database())))
 
     assert client.get(path).status_code == expected_status
 
 
-def test_metrics_are_hidden_without_the_token(api, customer):
+def test_metrics_without_the_token_return_404(api, customer):
     assert api.get(customer, "/metrics").status_code == 404
 
 

@@ -62,7 +62,7 @@ def test_device_has_one_token(api, factory, expo, customer, token):
 
 
 @pytest.mark.parametrize("token", ["", "native-token", f"ExpoPushToken[{'a' * 200}]"])
-def test_malformed_token_is_rejected(api, customer, token):
+def test_malformed_token_returns_422(api, customer, token):
     assert register_push_token(api, customer, token).status_code == 422
 
 

@@ -14,13 +14,13 @@ def context(context):
     return replace(context, rate_limiter=WindowRateLimiter(redis_url=None))
 
 
-def test_json_body_above_the_limit_is_refused(api):
+def test_json_body_above_the_limit_is_refused_with_request_too_large(api):
     response = api.post(None, "/auth/code", {"email": "a" * MAX_BODY_BYTES})
 
     assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
 
 
-def test_chunked_body_above_the_limit_is_refused(api):
+def test_chunked_body_above_the_limit_returns_413(api):
     chunks = iter([b" " * MAX_BODY_BYTES, b"{}"])
 
     assert api.post(None, "/auth/code", content=chunks).status_code == 413
@@ -48,7 +48,7 @@ def test_file_sent_to_a_json_route_has_the_json_limit(api):
 
 @pytest.mark.parametrize("content_type", ["application/json", "text/plain"])
 @pytest.mark.parametrize("depth", [900, 30_000])
-def test_deeply_nested_json_answers_no_5xx(api, app, factory, content_type, depth):
+def test_deeply_nested_json_returns_no_5xx(api, app, factory, content_type, depth):
     options = {"content": "[" * depth + "]" * depth, "headers": {"Content-Type": content_type}}
     customer = factory.create_customer()
 

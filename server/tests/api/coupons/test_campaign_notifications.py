@@ -26,10 +26,9 @@ def coupon(factory, salon):
 
 
 @pytest.fixture
-def member(api, factory, salon, customer):
-    factory.create_member(salon, customer)
-    register_push_token(api, customer, TOKEN)
-    return customer
+def member(api, member):
+    register_push_token(api, member, TOKEN)
+    return member
 
 
 @pytest.fixture

@@ -88,13 +88,13 @@ def test_deletion_moves_the_balance_to_a_withdrawal(api, factory):
 
     delete_account(api, customer, PIN)
 
-    [request] = factory.list_rows(Withdrawal, contact_email=customer.email)
-    refund = factory.get_row(Transaction, request.transaction_id)
-    assert (refund.amount_cents, refund.status) == (-34_005, "pending")
+    [withdrawal] = factory.list_rows(Withdrawal, contact_email=customer.email)
+    transaction = factory.get_row(Transaction, withdrawal.transaction_id)
+    assert (transaction.amount_cents, transaction.status) == (-34_005, "pending")
     assert factory.get_balance(customer) == 0
 
 
-def test_confirmation_email_states_the_refund(api, context, factory):
+def test_confirmation_email_states_the_withdrawal_amount(api, context, factory):
     customer = factory.create_customer(balance_cents=34_005)
 
     delete_account(api, customer, PIN)
@@ -120,7 +120,7 @@ def test_deletion_fails_pending_topups(api, factory, customer):
     assert factory.get_row(Transaction, topup.id).status == "failed"
 
 
-def test_nothing_is_refunded_to_a_deleted_wallet(api, factory, salon):
+def test_refund_to_a_deleted_wallet_is_refused_with_account_deleted(api, factory, salon):
     customer = factory.create_customer(balance_cents=6000)
     order = factory.create_order(salon, customer)
     pay_order(api, customer, order.id)
@@ -167,7 +167,7 @@ def test_address_is_not_kept_without_a_withdrawal(api, customer):
     assert api.get(customer, "/me/deletion").json()["emailRetentionDays"] is None
 
 
-def test_refresh_after_a_deletion_answers_401_with_the_reason(api, context, customer):
+def test_refresh_after_a_deletion_returns_401_with_the_reason(api, context, customer):
     refresh_token = auth.create_auth_session(context, email=customer.email).refresh_token
     delete_account(api, customer)
 

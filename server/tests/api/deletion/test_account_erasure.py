@@ -100,7 +100,7 @@ def test_address_of_a_deleted_account_starts_a_new_account(api, context, custome
     assert auth.create_auth_session(context, email=customer.email).user.id != customer.id
 
 
-def test_deleted_stylist_leaves_the_team(api, factory, salon):
+def test_deletion_deactivates_the_staff_row(api, factory, salon):
     stylist = factory.create_staff(salon)
 
     delete_account(api, stylist)

@@ -19,13 +19,13 @@ def test_active_branch_blocks_the_owner(api, salon):
 
 
 @pytest.mark.parametrize("owed_cents", [-1, 1])
-def test_unsettled_position_blocks_the_owner(api, factory, closed_salon, owed_cents):
+def test_nonzero_settlement_balance_blocks_the_owner(api, factory, closed_salon, owed_cents):
     factory.update_row(SalonAccount, closed_salon.id, owed_cents=owed_cents)
 
     assert_deletion_blocked(api, closed_salon.owner, "unsettled_salon")
 
 
-def test_owner_deletion_withdraws_the_salon_and_releases_its_staff(api, factory, closed_salon):
+def test_owner_deletion_ends_participation_and_deactivates_the_staff(api, factory, closed_salon):
     stylist = factory.create_staff(closed_salon)
 
     delete_account(api, closed_salon.owner)

@@ -4,12 +4,11 @@ from dataclasses import replace
 import pytest
 from fastapi.testclient import TestClient
 
-from dev.processes import find_free_port
 from plait.app import create_app
 from plait.config import OperatorSettings
-from plait.database import connect_database
 from plait.enums import SalonStatus
 from plait.models.salons import Branch, Salon
+from tests.support.databases import connect_unreachable_database
 
 FINGERPRINTS = [":".join([byte] * 32) for byte in ("AB", "01")]
 APP_LINK_SETTINGS = {
@@ -94,15 +93,15 @@ def create_client(context, **dependencies):
 
 
 @pytest.mark.parametrize("path", ["/q/ABCD2345", "/account-deletion"])
-def test_rate_limited_page_answers_429_in_html(context, path):
+def test_rate_limited_page_returns_429_in_html(context, path):
     response = create_client(context, rate_limiter=ExhaustedRateLimiter()).get(path)
 
     assert response.status_code == 429
     assert "<p>Too many attempts. Please try again later.</p>" in response.text
 
 
-def test_poster_page_without_a_database_answers_503_in_html(context):
-    database = connect_database(f"mysql+pymysql://plait@127.0.0.1:{find_free_port()}/plait")
+def test_poster_page_without_a_database_returns_503_in_html(context):
+    database = connect_unreachable_database()
 
     response = create_client(context, database=database).get("/q/ABCD2345")
 

@@ -1,4 +1,4 @@
-"""A file as people save or type it gives the same members as a clean one."""
+"""Each encoding, delimiter, layout and cell format parses to the same members as `CLEAN`."""
 
 from datetime import date
 from pathlib import Path

@@ -50,7 +50,7 @@ def test_percent_encoded_file_name_is_decoded(members):
     assert started["fileName"] == "Clientèle 2027.csv"
 
 
-def test_import_without_a_name_column_is_refused(members):
+def test_import_without_a_name_column_is_refused_with_name_column_required(members):
     assert members.start_import("Mobile\n0612345678").json()["code"] == "name_column_required"
 
 

@@ -14,7 +14,7 @@ def test_unclosed_quote_is_refused_with_its_row(members):
 
 
 @pytest.mark.parametrize("content", ["", "\n\n", "Name,Mobile\n"])
-def test_file_without_members_is_refused(members, content):
+def test_file_without_members_is_refused_with_empty_file(members, content):
     assert members.preview_import(content)["code"] == "empty_file"
 
 
@@ -35,34 +35,34 @@ def build_archive():
     ],
     ids=["binary", "other archive", "HTML", "truncated workbook"],
 )
-def test_file_of_another_kind_is_refused(members, content):
+def test_file_of_another_kind_is_refused_with_unreadable_file(members, content):
     assert members.preview_import(content)["code"] == "unreadable_file"
 
 
-def test_file_above_the_size_limit_is_refused(members):
+def test_file_above_the_size_limit_is_refused_with_import_file_too_large(members):
     content = b"a" * (limits.MAX_FILE_BYTES + 1)
 
     assert members.preview_import(content)["code"] == "import_file_too_large"
 
 
-def test_file_above_the_row_limit_is_refused(members):
+def test_file_above_the_row_limit_is_refused_with_too_many_rows(members):
     content = "Name\n" + "Inès\n" * (limits.MAX_ROW_COUNT + 1)
 
     assert members.preview_import(content)["code"] == "too_many_rows"
 
 
-def test_workbook_that_expands_past_the_memory_limit_gives_422(members):
+def test_workbook_that_expands_past_the_memory_limit_returns_422(members):
     response = members.start_import(build_shared_string_workbook())
 
     assert (response.status_code, response.json()["code"]) == (422, "file_too_complex")
     assert members.preview_import("Name\nInès")["guestCount"] == 1
 
 
-def test_vcard_is_refused_by_name(members):
+def test_vcard_is_refused_with_contact_card_file(members):
     content = "BEGIN:VCARD\nVERSION:3.0\nN:Morel;Inès;;;\nEND:VCARD\n"
 
     assert members.preview_import(content)["code"] == "contact_card_file"
 
 
-def test_header_row_outside_the_file_is_refused(members):
+def test_header_row_outside_the_file_is_refused_with_header_row_not_found(members):
     assert members.preview_import("Name\nInès", headerRowNumber=9)["code"] == "header_row_not_found"

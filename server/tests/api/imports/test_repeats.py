@@ -1,4 +1,4 @@
-"""A later file adds what is new about a client, and doubles nothing."""
+"""A later import adds only new guests, cards and notes, and creates no duplicate."""
 
 from tests.support.members import get_created_counts, list_issues
 
@@ -80,7 +80,7 @@ def test_corrected_phone_reaches_the_guest_imported_without_one(members):
     assert members.find_member("5678")["guestPhone"] == "+33 6 12 34 56 78"
 
 
-def test_separating_namesakes_does_not_double_their_cards(members):
+def test_separating_namesakes_does_not_duplicate_their_cards(members):
     content = HEADER + "Marie,0199000001,,Cut,3,\nMarie,0199000002,,Cut,10,"
     members.import_file(content, fields=["name", None, None, "service", "uses_left"])
 

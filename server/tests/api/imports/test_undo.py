@@ -71,7 +71,7 @@ def test_undo_takes_only_the_card_from_a_guest_added_by_hand(members, factory, s
     assert members.list_card_uses("Odile") == []
 
 
-def test_undo_of_another_salons_import_gives_not_found(api, factory, import_id):
+def test_undo_of_another_salons_import_returns_not_found(api, factory, import_id):
     assert MemberDriver(api, factory.create_salon()).undo_import(import_id)["code"] == "not_found"
 
 

@@ -165,7 +165,7 @@ def test_ticket_change_publishes_no_resource_change(broker, queue):
     assert [channel for channel, _ in events if channel.startswith("resource:")] == []
 
 
-def test_statement_counts_of_call_serve_and_complete(context, queue):
+def test_call_serve_and_complete_run_at_most_13_9_and_12_statements(context, queue):
     ticket = queue.create_ticket()
     queue.create_ticket()
     queue.send_action(queue.create_serving_ticket(), "complete")

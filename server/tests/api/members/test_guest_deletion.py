@@ -46,14 +46,14 @@ def test_deletion_erases_a_merged_name_from_the_audit_log(members, factory, salo
     assert entry.detail == "Deleted guest"
 
 
-def test_repeated_deletion_gives_204_and_one_audit_entry(members, factory, guest):
+def test_repeated_deletion_returns_204_and_one_audit_entry(members, factory, guest):
     statuses = [delete_guest(members, guest.id).status_code for _ in range(2)]
 
     assert statuses == [204, 204]
     assert len(factory.list_rows(AuditEntry, action="guest_deleted")) == 1
 
 
-def test_deletion_of_a_merged_guest_gives_not_found(members, factory, salon, guest):
+def test_deletion_of_a_merged_guest_returns_not_found(members, factory, salon, guest):
     members.merge_guests(factory.create_guest(salon, display_name="Odile B").id, guest.id)
 
     assert delete_guest(members, guest.id).json()["code"] == "not_found"

@@ -36,7 +36,7 @@ def test_merge_keeps_both_notes(members):
     assert members.merge_guests(*guest_ids).json()["note"] == "Mornings\nNo ammonia"
 
 
-def test_merge_is_refused_rather_than_cutting_a_note(members):
+def test_merge_above_the_note_limit_is_refused_with_notes_too_long(members):
     guest_ids = [create_guest_with_note(members, letter * 300) for letter in "ab"]
 
     assert members.merge_guests(*guest_ids).json()["code"] == "notes_too_long"
@@ -99,7 +99,7 @@ def test_merge_and_link_are_audited_under_the_current_holder(
     ]
 
 
-def test_link_sends_the_ticket_and_open_order_to_the_phone(
+def test_link_moves_and_publishes_the_ticket_and_open_order(
     members, queue, api, factory, salon, guest, customer, published_channels
 ):
     ticket = queue.add_walk_in(userId=guest.id).json()

@@ -56,7 +56,7 @@ def test_correction_of_a_redeemed_card_keeps_the_ledger_consistent(
     assert (corrected["usesTotal"], find_ledger_mismatches(database)) == (2, [])
 
 
-def test_correction_of_an_outdated_count_gives_card_uses_changed(members, redeemed_card):
+def test_correction_of_an_outdated_count_returns_card_uses_changed(members, redeemed_card):
     error = correct_card(members, redeemed_card, usesLeft=7, expectedUsesLeft=4)
 
     assert (error["code"], error["details"]) == ("card_uses_changed", {"usesLeft": 3})
@@ -76,5 +76,5 @@ def test_sold_card_is_not_correctable(members, factory, salon):
     assert close_card(members, sold_card)["code"] == "card_not_correctable"
 
 
-def test_card_of_another_salon_gives_not_found(api, factory, card):
+def test_card_of_another_salon_returns_not_found(api, factory, card):
     assert close_card(MemberDriver(api, factory.create_salon()), card)["code"] == "not_found"

@@ -18,7 +18,7 @@ def test_search_finds_a_member_by_name_or_phone_suffix(members, factory, salon, 
 
 
 @pytest.mark.parametrize("search", ["%", "_", "\\", "-", "202 555", "202"])
-def test_wildcards_and_hidden_digits_match_nobody(members, account, search):
+def test_wildcards_and_hidden_digits_match_no_member(members, account, search):
     assert members.list_names(search=search) == []
 
 

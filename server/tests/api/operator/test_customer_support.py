@@ -111,7 +111,9 @@ def test_sign_out_makes_every_device_401(api, factory, operator, customer):
     assert [api.get(device, "/me").status_code for device in devices] == [401, 401]
 
 
-def test_email_change_tells_both_addresses_and_signs_out(api, context, operator, customer):
+def test_email_change_emails_both_addresses_and_revokes_every_session(
+    api, context, operator, customer
+):
     result = change_email(api, operator, customer, "new@example.com").json()
 
     assert select_fields(result, "email", "sessionCount") == ("new@example.com", 0)

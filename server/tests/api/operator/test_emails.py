@@ -124,7 +124,7 @@ def test_credit_warning_is_sent_again_after_a_transfer(api, factory, inbox, cust
     assert "Top-ups you can still take: 100.00 EUR" in body
 
 
-def test_debtors_statement_has_the_operators_bank_account(api, factory, inbox, operator):
+def test_debtors_settlement_email_has_the_operators_bank_account(api, factory, inbox, operator):
     salon = create_debtor(api, factory, "Boucle d’Or")
 
     [item] = start_run(api, operator).json()["items"]
@@ -139,7 +139,7 @@ def test_debtors_statement_has_the_operators_bank_account(api, factory, inbox, o
     } <= set(body.splitlines())
 
 
-def test_creditors_statement_names_the_account_to_be_paid(api, factory, inbox, operator):
+def test_creditors_settlement_email_names_the_account_to_be_paid(api, factory, inbox, operator):
     salon = create_creditor(api, factory, "Atelier Lune")
 
     start_run(api, operator)
@@ -148,7 +148,7 @@ def test_creditors_statement_names_the_account_to_be_paid(api, factory, inbox, o
     assert "We will pay 60.00 EUR to your account ending in 1279" in body
 
 
-def test_statement_asks_for_a_missing_bank_account(api, factory, inbox, operator, salon):
+def test_settlement_email_reports_a_missing_bank_account(api, factory, inbox, operator, salon):
     sell_from_balance(api, factory, salon)
 
     start_run(api, operator)

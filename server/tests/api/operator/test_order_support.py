@@ -86,7 +86,7 @@ def test_declined_refund_credits_nothing_and_shows_its_reason(
     assert (factory.get_balance(customer), list_blocked_refunds(api, operator)) == (0, [])
 
 
-def test_repeated_decline_tells_the_customer_and_owner_once(
+def test_repeated_decline_notifies_the_customer_and_owner_once(
     api, context, operator, salon, customer, refund_id
 ):
     register_push_token(api, customer)

@@ -5,10 +5,7 @@ from plait.models.users import User
 from tests.support.accounts import delete_account
 from tests.support.factory import PIN
 from tests.support.operator import list_blocked_refunds, record_transfer
-from tests.support.orders import (
-    pay_order,
-    refund_order,
-)
+from tests.support.orders import pay_order, refund_order
 
 INITIAL_BALANCE_CENTS = 100000
 
@@ -20,13 +17,15 @@ def customer(factory):
 
 @pytest.fixture
 def settled_order(api, salon, customer, operator, order):
-    """An order whose money the operator has paid out to a salon with no credit."""
+    """An order whose money the operator has transferred to a salon with no credit."""
     pay_order(api, customer, order.id)
     record_transfer(api, operator, salon, "to_salon", 6000)
     return order
 
 
-def test_refund_past_the_credit_limit_is_left_to_the_operator(api, factory, salon, settled_order):
+def test_refund_past_the_credit_limit_returns_refund_requires_operator(
+    api, factory, salon, settled_order
+):
     response = refund_order(api, salon.owner, settled_order.id)
 
     order = factory.get_row(Order, settled_order.id)
@@ -55,7 +54,7 @@ def test_operator_who_works_at_the_salon_is_bound_by_its_limit(api, factory, sal
     assert response.json().get("code") == "refund_requires_operator"
 
 
-def test_refund_to_a_deleted_wallet_is_not_left_to_the_operator(
+def test_account_deleted_takes_precedence_over_refund_requires_operator(
     api, salon, customer, settled_order
 ):
     delete_account(api, customer, PIN)

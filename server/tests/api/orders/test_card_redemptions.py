@@ -8,7 +8,9 @@ from tests.support.api_client import select_fields
 from tests.support.orders import create_colour_service, issue_card, pay_order, redeem_guest_card
 
 
-def test_last_use_is_redeemed_and_the_next_attempt_is_refused(api, factory, salon, customer, order):
+def test_last_use_is_redeemed_and_the_next_attempt_is_refused_with_service_card_used_up(
+    api, factory, salon, customer, order
+):
     card = factory.create_service_card(salon, customer, uses_left=1)
 
     first_response = pay_order(api, customer, order.id, card=card)
@@ -53,7 +55,9 @@ def test_card_pays_at_any_branch_of_its_salon(api, factory, salon, customer):
     assert pay_order(api, customer, order.id, card=card).is_success
 
 
-def test_card_for_another_service_is_refused(api, factory, salon, customer, order):
+def test_card_for_another_service_is_refused_with_service_card_mismatch(
+    api, factory, salon, customer, order
+):
     colour = create_colour_service(factory, salon)
     card = factory.create_service_card(salon, customer, service_id=colour.id)
 

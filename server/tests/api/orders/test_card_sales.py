@@ -117,7 +117,7 @@ def test_owner_issues_a_card_to_their_own_account(api, factory, salon):
     assert issue_card(api, salon, salon.owner).is_success
 
 
-def test_suspended_salon_cannot_order_a_card_to_the_balance(api, salon, member, operator):
+def test_card_sale_from_the_balance_is_refused_with_salon_suspended(api, salon, member, operator):
     update_terms(api, operator, salon, participating=False)
 
     assert issue_card(api, salon, member, paidBy="balance").json().get("code") == "salon_suspended"
@@ -127,7 +127,9 @@ def test_counter_sale_records_its_method(api, salon, member):
     assert issue_card(api, salon, member, method="bank_card").json()["counterMethod"] == "bank_card"
 
 
-def test_sale_at_another_price_than_expected_is_refused(api, factory, salon, member):
+def test_sale_at_another_price_than_expected_is_refused_with_amount_changed(
+    api, factory, salon, member
+):
     error = issue_card(api, salon, member, expectedAmountCents=50000).json()
 
     assert (error["code"], error["details"]) == ("amount_changed", {"amountCents": 60000})

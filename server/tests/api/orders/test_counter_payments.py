@@ -31,7 +31,9 @@ def test_method_of_a_counter_payment_is_optional(api, salon, order, fields, expe
     assert select_fields(response.json(), "status", "counterMethod") == ("paid", expected_method)
 
 
-def test_counter_payment_of_another_amount_than_expected_is_refused(api, salon, order):
+def test_counter_payment_of_another_amount_than_expected_is_refused_with_amount_changed(
+    api, salon, order
+):
     response = pay_at_counter(api, salon.owner, order.id, expectedAmountCents=6000)
 
     assert response.json()["code"] == "amount_changed"

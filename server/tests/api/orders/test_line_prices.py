@@ -86,7 +86,9 @@ def test_price_rise_does_not_reach_an_earlier_ticket(api, factory, salon, custom
     assert get_prices(send_order(api, salon, customer)) == (8000, 8000, 6000)
 
 
-def test_order_with_another_total_than_expected_is_refused(api, factory, salon, member):
+def test_order_with_another_total_than_expected_is_refused_with_amount_changed(
+    api, factory, salon, member
+):
     error = send_order(api, salon, member, expectedAmountCents=5000).json()
 
     assert select_fields(error, "code", "details") == ("amount_changed", {"amountCents": 6000})

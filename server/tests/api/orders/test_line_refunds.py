@@ -130,7 +130,9 @@ def test_used_card_refund_states_both_amounts(api, factory, salon, used_card_sal
     assert (entry.amount_cents, entry.previous_amount_cents) == (6666, 10000)
 
 
-def test_refund_of_another_amount_than_expected_is_refused(api, salon, used_card_sale):
+def test_refund_of_another_amount_than_expected_is_refused_with_amount_changed(
+    api, salon, used_card_sale
+):
     error = refund_order(api, salon.owner, used_card_sale["id"], expectedAmountCents=10000).json()
 
     assert select_fields(error, "code", "details") == ("amount_changed", {"amountCents": 6666})

@@ -16,7 +16,7 @@ def list_error_codes(responses):
     return [response.json().get("code") for response in responses]
 
 
-def test_sixth_open_order_of_an_account_is_refused(api, salon, member):
+def test_sixth_open_order_of_an_account_is_refused_with_open_order_limit(api, salon, member):
     responses = [send_order(api, salon, member) for _ in range(6)]
 
     assert list_error_codes(responses) == [None] * 5 + ["open_order_limit"]
@@ -54,13 +54,13 @@ def test_absence_blocks_orders_and_card_sales(api, salon, blocking_customer):
     assert list_error_codes(responses) == ["orders_blocked"] * 2
 
 
-def test_joining_the_queue_lifts_the_block(api, salon, queue, blocking_customer):
+def test_joining_the_queue_unblocks_the_salon(api, salon, queue, blocking_customer):
     queue.create_ticket(blocking_customer)
 
     assert send_order(api, salon, blocking_customer).is_success
 
 
-def test_member_code_lifts_the_block(api, salon, blocking_customer):
+def test_member_code_unblocks_the_salon(api, salon, blocking_customer):
     short_code = api.post(blocking_customer, "/me/member-code").json()["shortCode"]
 
     api.post(salon.owner, f"/salons/{salon.id}/members", {"shortCode": short_code})

@@ -1,17 +1,16 @@
-from dataclasses import replace
 from datetime import date
 
 import pytest
 
 from plait.enums import SalonStatus
-from plait.integrations.counter_gateway import CounterGateway
 from plait.models.salons import Salon
 from tests.support.orders import build_order_request, create_colour_service, issue_card, send_order
+from tests.support.wallet import use_counter_gateway
 
 
 @pytest.fixture
 def context(context):
-    return replace(context, payment_gateway=CounterGateway())
+    return use_counter_gateway(context)
 
 
 @pytest.fixture

@@ -49,7 +49,7 @@ def test_balance_refund_returns_the_amount_paid(api, factory, salon, customer, p
     assert factory.get_balance(customer) == INITIAL_BALANCE_CENTS
 
 
-def test_counter_refund_touches_no_wallet(api, factory, salon, customer, order):
+def test_counter_refund_changes_no_wallet_balance(api, factory, salon, customer, order):
     pay_at_counter(api, salon.owner, order.id)
 
     assert refund_order(api, salon.owner, order.id).json()["refundedCents"] == 8000
@@ -89,7 +89,7 @@ def test_redemption_refund_returns_one_use_and_no_money(api, salon, customer, or
     assert select_fields(response.json(), "cardUsesLeft", "refundedCents") == (10, 0)
 
 
-def test_card_sale_refund_returns_the_unused_share(
+def test_card_sale_refund_is_prorated_by_the_uses_left(
     api, factory, salon, customer, card_sale, sold_card
 ):
     for _ in range(3):

@@ -130,7 +130,9 @@ def test_visit_is_billed_with_its_removed_service_and_stylist(api, factory, salo
     assert select_fields(line, "serviceName", "staffName", "paidCents") == ("Cut", "Maya", 8000)
 
 
-def test_cancelled_ticket_of_a_companion_is_refused(api, salon, customer, add_companion):
+def test_cancelled_ticket_of_a_companion_is_refused_with_ticket_left_queue(
+    api, salon, customer, add_companion
+):
     ticket_id = add_companion(complete_visit(api, salon, customer))["id"]
     api.post(customer, f"/tickets/{ticket_id}/cancel").raise_for_status()
 

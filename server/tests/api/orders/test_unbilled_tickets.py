@@ -62,20 +62,20 @@ def test_repeated_no_charge_is_audited_once(api, factory, salon, customer):
     assert (entry.detail, entry.amount_cents) == ("Redo", 8000)
 
 
-def test_no_charge_on_a_billed_ticket_is_refused(api, salon, customer):
+def test_no_charge_on_a_billed_ticket_is_refused_with_ticket_already_billed(api, salon, customer):
     ticket_id = complete_visit(api, salon, customer)
     send_order(api, salon, customer)
 
     assert waive_charge(api, salon.owner, ticket_id).json()["code"] == "ticket_already_billed"
 
 
-def test_no_charge_on_a_waiting_ticket_is_refused(api, salon, queue):
+def test_no_charge_on_a_waiting_ticket_is_refused_with_ticket_not_served(api, salon, queue):
     response = waive_charge(api, salon.owner, queue.create_ticket()["id"])
 
     assert response.json()["code"] == "ticket_not_served"
 
 
-def test_no_charge_on_the_callers_own_ticket_is_forbidden(api, factory, salon):
+def test_no_charge_on_the_actors_ticket_is_refused_with_own_price_change(api, factory, salon):
     stylist = factory.create_staff(salon)
 
     response = waive_charge(api, stylist, complete_visit(api, salon, stylist))
@@ -92,7 +92,9 @@ def test_branch_removal_is_refused_and_names_the_unbilled_visit(api, salon, cust
     assert error["message"].startswith("Inès Morel’s visit (number 1) has no bill.")
 
 
-def test_no_charge_on_the_callers_companion_is_forbidden(api, factory, salon, add_companion):
+def test_no_charge_on_the_actors_companion_is_refused_with_own_price_change(
+    api, factory, salon, add_companion
+):
     stylist = factory.create_staff(salon)
     ticket = add_companion(complete_visit(api, salon, stylist))
 

@@ -66,7 +66,7 @@ def test_repeated_addition_succeeds_and_stores_one_note(api, factory, salon, ord
     assert len(factory.list_rows(VisitNote)) == 1
 
 
-def test_second_note_for_one_person_is_refused(api, salon, order):
+def test_second_note_for_one_person_is_refused_with_visit_note_exists(api, salon, order):
     add_note(api, salon, order)
 
     assert add_note(api, salon, order, "Gloss").json()["code"] == "visit_note_exists"

@@ -87,18 +87,18 @@ def test_window_moves_with_time_while_the_quoted_one_is_kept(queue, factory, clo
     assert (row.quoted_window_start, row.quoted_window_end) == parse_window(ticket)
 
 
-@pytest.mark.parametrize("is_serve_pressed", [True, False])
-def test_only_visits_with_serve_and_complete_change_the_duration(queue, clock, is_serve_pressed):
+@pytest.mark.parametrize("has_serve_action", [True, False])
+def test_only_visits_with_serve_and_complete_change_the_duration(queue, clock, has_serve_action):
     for _ in range(6):
-        ticket = queue.create_serving_ticket() if is_serve_pressed else queue.create_called_ticket()
+        ticket = queue.create_serving_ticket() if has_serve_action else queue.create_called_ticket()
         clock.advance_time(minutes=90)
         queue.send_action(ticket, "complete")
     queue.create_serving_ticket()
 
     ticket = queue.create_ticket()
 
-    assert is_wait_in_window(ticket, 90) is is_serve_pressed
-    assert is_wait_in_window(ticket, 45) is not is_serve_pressed
+    assert is_wait_in_window(ticket, 90) is has_serve_action
+    assert is_wait_in_window(ticket, 45) is not has_serve_action
 
 
 def test_preview_warns_only_for_the_stylist_who_is_busy_past_closing(queue, factory, salon, perm):

@@ -52,11 +52,13 @@ def test_typed_code_ignores_case_spaces_and_hyphens(queue, factory, salon, custo
     assert queue.join_queue(customer, queueCode=" abcd-23 45").status_code == 201
 
 
-def test_unknown_code_is_refused(queue, customer):
+def test_unknown_code_is_refused_with_unknown_queue_code(queue, customer):
     assert queue.join_queue(customer, queueCode="00000000").json()["code"] == "unknown_queue_code"
 
 
-def test_code_of_a_deactivated_branch_is_refused(queue, factory, salon, customer):
+def test_code_of_a_deactivated_branch_is_refused_with_unknown_queue_code(
+    queue, factory, salon, customer
+):
     factory.update_row(Branch, salon.branch.id, active=False)
 
     assert queue.join_queue(customer).json()["code"] == "unknown_queue_code"

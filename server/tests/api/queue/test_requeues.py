@@ -51,13 +51,15 @@ def test_undo_of_a_call_is_refused_once_the_ticket_is_serving(queue):
     assert response.json()["code"] == "ticket_in_service"
 
 
-def test_waiting_ticket_is_refused(queue):
+def test_waiting_ticket_is_refused_with_ticket_already_waiting(queue):
     response = queue.send_action(queue.create_ticket(), "requeue")
 
     assert response.json()["code"] == "ticket_already_waiting"
 
 
-def test_ticket_that_its_holder_cancelled_is_refused(api, queue, customer):
+def test_ticket_that_its_holder_cancelled_is_refused_with_ticket_cancelled_by_holder(
+    api, queue, customer
+):
     ticket = queue.create_ticket(customer)
     api.post(customer, f"/tickets/{ticket['id']}/cancel")
 
@@ -74,7 +76,7 @@ def test_done_ticket_is_refused_until_its_order_is_cancelled(api, queue, salon, 
     assert queue.send_action(ticket, "requeue").json()["status"] == "waiting"
 
 
-def test_ticket_closed_on_the_previous_branch_day_is_refused(queue, clock):
+def test_ticket_closed_on_the_previous_branch_day_is_refused_with_ticket_day_ended(queue, clock):
     clock.set_time("2027-01-12T03:55+01:00")
     ticket = queue.create_ticket()
     queue.send_action(ticket, "remove", reason="Mistake")
@@ -84,14 +86,18 @@ def test_ticket_closed_on_the_previous_branch_day_is_refused(queue, clock):
     assert queue.send_action(ticket, "requeue").json()["code"] == "ticket_day_ended"
 
 
-def test_customer_with_a_newer_ticket_at_the_branch_is_refused(queue, customer):
+def test_customer_with_a_newer_ticket_at_the_branch_is_refused_with_guest_already_queued(
+    queue, customer
+):
     ticket = queue.create_serving_ticket(customer)
     queue.create_ticket(customer)
 
     assert queue.send_action(ticket, "requeue").json()["code"] == "guest_already_queued"
 
 
-def test_customer_being_served_at_another_salon_is_refused(api, queue, factory, customer):
+def test_customer_being_served_at_another_salon_is_refused_with_member_queued_elsewhere(
+    api, queue, factory, customer
+):
     ticket = queue.create_ticket(customer)
     queue.send_action(ticket, "remove", reason="Mistake")
     QueueDriver(api, factory, factory.create_salon()).create_serving_ticket(customer)
@@ -99,7 +105,7 @@ def test_customer_being_served_at_another_salon_is_refused(api, queue, factory, 
     assert queue.send_action(ticket, "requeue").json()["code"] == "member_queued_elsewhere"
 
 
-def test_requeue_lifts_the_refusal_of_its_removal(api, queue, customer):
+def test_requeue_clears_the_rejoin_refusal_of_its_removal(api, queue, customer):
     ticket = queue.create_ticket(customer)
     queue.send_action(ticket, "remove", reason="Mistake", isRejoinRefused=True)
     queue.send_action(ticket, "requeue")

@@ -30,7 +30,9 @@ def test_postponement_lets_a_later_ticket_go_first_and_keeps_ahead(
     ]
 
 
-def test_second_postponement_adds_10_minutes_and_a_third_is_refused(queue, customer, send_action):
+def test_second_postponement_adds_10_minutes_and_a_third_is_refused_with_postponement_limit(
+    queue, customer, send_action
+):
     ticket = queue.create_ticket(customer)
     send_action(ticket, "postpone")
 

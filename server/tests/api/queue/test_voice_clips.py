@@ -35,7 +35,9 @@ def test_clip_of_15_seconds_is_accepted(api, salon):
         pytest.param(b"", "invalid_voice_clip", id="empty"),
     ],
 )
-def test_upload_is_judged_by_its_bytes(api, salon, content, expected_code):
+def test_format_and_duration_are_validated_from_the_file_content(
+    api, salon, content, expected_code
+):
     assert upload_clip(api, salon.owner, content).json()["code"] == expected_code
 
 
@@ -46,13 +48,13 @@ def test_call_without_a_clip_has_a_reminder_and_no_audio(queue):
     assert ticket["audioUrl"] is None
 
 
-def test_call_sends_the_greeting_of_the_stylist_not_of_the_caller(
+def test_call_sends_the_greeting_of_the_stylist_not_of_the_actor(
     api, queue, factory, salon, greeting
 ):
-    caller = factory.create_staff(salon)
-    save_greeting(api, caller)
+    actor = factory.create_staff(salon)
+    save_greeting(api, actor)
 
-    ticket = queue.call_ticket(queue.create_ticket(), salon.owner, actor=caller).json()
+    ticket = queue.call_ticket(queue.create_ticket(), salon.owner, actor=actor).json()
 
     assert ticket["audioUrl"] == greeting["url"]
 

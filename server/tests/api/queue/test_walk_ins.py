@@ -9,12 +9,6 @@ from tests.support.queue import QueueDriver
 from tests.support.wallet import get_summary
 
 
-@pytest.fixture
-def member(factory, salon, customer):
-    factory.create_member(salon, customer)
-    return customer
-
-
 def test_walk_in_shares_the_queue_as_a_guest(queue):
     queue.create_ticket()
 

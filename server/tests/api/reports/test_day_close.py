@@ -80,7 +80,7 @@ def sell_cut(api, factory, salon, **counter_payment):
     return sell_lines(api, factory, salon, [{"serviceId": salon.service.id}], **counter_payment)
 
 
-def test_money_is_divided_by_method_and_the_drawer_holds_only_cash(api, factory, salon):
+def test_totals_are_grouped_by_method_and_cash_totals_exclude_other_methods(api, factory, salon):
     refund_lines(api, salon, sell_cut(api, factory, salon, method="cash", tipCents=500), 0)
     sell_cut(api, factory, salon, method="bank_card", tipCents=100)
     sell_at_counter(api, factory, salon)
@@ -132,7 +132,7 @@ def test_sale_after_closing_marks_the_unchanged_count_outdated(api, factory, sal
     assert select_fields(cash_count, "expectedCents", "isOutdated") == (10_000, True)
 
 
-def test_close_over_an_unseen_count_answers_day_already_closed(api, salon):
+def test_close_over_an_unseen_count_returns_day_already_closed(api, salon):
     close_day(api, salon)
 
     assert close_day(api, salon, countedCents=9000).json()["code"] == "day_already_closed"

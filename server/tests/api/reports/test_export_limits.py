@@ -8,7 +8,7 @@ from plait.models.orders import Order, OrderLine
 from plait.models.settlement import SettlementEntry
 from plait.services.reports.export_limits import MAX_EXPORT_ROW_COUNT
 from tests.support.operator import record_transfer
-from tests.support.reports import sell_at_counter
+from tests.support.reports import request_export, sell_at_counter
 
 
 def exceed_row_limit(factory, model, **columns):
@@ -22,22 +22,22 @@ def exceed_row_limit(factory, model, **columns):
     factory.run_transaction(insert_copies)
 
 
-def request_export(api, salon, name, **params):
-    return api.get(salon.owner, f"/salons/{salon.id}/exports/{name}", params=params)
-
-
 @pytest.mark.parametrize(
     ("name", "model", "columns"),
     [("transactions", Order, {"receipt_number": None}), ("order-lines", OrderLine, {})],
 )
-def test_export_above_the_row_limit_is_refused(api, factory, salon, name, model, columns):
+def test_export_above_the_row_limit_is_refused_with_export_too_large(
+    api, factory, salon, name, model, columns
+):
     sell_at_counter(api, factory, salon)
     exceed_row_limit(factory, model, **columns)
 
     assert request_export(api, salon, name).json()["code"] == "export_too_large"
 
 
-def test_settlement_statement_above_the_row_limit_is_refused(api, factory, operator, salon):
+def test_settlement_statement_above_the_row_limit_is_refused_with_export_too_large(
+    api, factory, operator, salon
+):
     record_transfer(api, operator, salon, "from_salon", 500)
     exceed_row_limit(factory, SettlementEntry)
 

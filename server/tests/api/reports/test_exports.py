@@ -14,6 +14,7 @@ from tests.support.orders import refund_order
 from tests.support.reports import (
     TODAY,
     close_day,
+    request_export,
     sell_at_counter,
     sell_card,
     sell_from_balance,
@@ -26,10 +27,6 @@ SALON_EXPORTS = ["members", "transactions", "order-lines", "statement"]
 def read_rows(response):
     text = response.raise_for_status().content.decode("utf-8-sig")
     return list(csv.DictReader(StringIO(text, newline="")))
-
-
-def request_export(api, salon, name, *, account=None, **params):
-    return api.get(account or salon.owner, f"/salons/{salon.id}/exports/{name}", params=params)
 
 
 @pytest.mark.parametrize("name", SALON_EXPORTS)
@@ -122,7 +119,7 @@ def test_transaction_export_applies_the_list_filters(api, factory, salon, clock)
     assert [row["Bill ID"] for row in read_rows(response)] == [expected_id]
 
 
-def test_statement_runs_from_the_opening_balance_to_the_position(api, factory, salon, clock):
+def test_settlement_statement_rows_have_a_running_balance(api, factory, salon, clock):
     sell_from_balance(api, factory, salon)
     clock.advance_time(days=1)
     sell_from_balance(api, factory, salon)

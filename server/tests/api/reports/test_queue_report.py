@@ -34,7 +34,7 @@ def test_expired_serving_ticket_counts_as_served_without_the_job(api, salon, que
     assert get_report(api, salon)["servedCount"] == 1
 
 
-def test_calls_before_or_after_the_quoted_window_lower_its_share(api, factory, salon, queue, clock):
+def test_within_window_percent_excludes_early_and_late_calls(api, factory, salon, queue, clock):
     for wait_min in (9, 10, 20, 21):
         ticket = queue.create_ticket()
         factory.update_row(

@@ -31,8 +31,8 @@ def get_report(api, salon, day=TODAY, **params):
     return get_salon_report(api, salon, "reports/revenue", fromDate=day, toDate=day, **params)
 
 
-def get_cents_by_name(shares):
-    return {share["name"]: share["revenueCents"] for share in shares}
+def get_cents_by_name(rows):
+    return {row["name"]: row["revenueCents"] for row in rows}
 
 
 def test_discount_is_spread_over_services_and_stylists(api, factory, salon):
@@ -59,7 +59,7 @@ def test_counter_payment_counts_at_the_billed_standard_price(api, factory, salon
 
 
 @pytest.mark.parametrize("grouping", ["services", "stylists"])
-def test_parts_sum_to_the_dashboard_revenue(api, factory, salon, grouping):
+def test_grouped_metrics_sum_to_the_dashboard_revenue(api, factory, salon, grouping):
     services = [
         salon.service,
         create_care_service(factory, salon),
@@ -77,9 +77,9 @@ def test_parts_sum_to_the_dashboard_revenue(api, factory, salon, grouping):
 
     report = get_report(api, salon)
 
-    part_cents = sum(get_cents_by_name(report[grouping]).values()) + report["cardSaleCents"]
+    summed_cents = sum(get_cents_by_name(report[grouping]).values()) + report["cardSaleCents"]
     dashboard_cents = get_salon_report(api, salon, "dashboard")["revenueCents"]
-    assert part_cents == report["revenueCents"] == dashboard_cents == 126_091
+    assert summed_cents == report["revenueCents"] == dashboard_cents == 126_091
 
 
 def test_later_refund_reverses_each_discounted_line_on_its_own_day(api, factory, salon, clock):
@@ -125,17 +125,12 @@ def test_branch_of_another_salon_is_not_found(api, factory, salon):
 
 
 @pytest.mark.parametrize("from_date", ["2027-01-12", "2026-01-10"])
-def test_reversed_or_overlong_range_is_refused(api, salon, from_date):
+def test_reversed_or_overlong_range_is_refused_with_invalid_report_range(api, salon, from_date):
     params = {"fromDate": from_date, "toDate": TODAY}
 
     response = api.get(salon.owner, f"/salons/{salon.id}/reports/revenue", params=params)
 
     assert response.json()["code"] == "invalid_report_range"
-
-
-@pytest.fixture
-def stylist(factory, salon):
-    return factory.create_staff(salon)
 
 
 @pytest.fixture

@@ -29,7 +29,7 @@ def salon(factory):
 
 @pytest.fixture
 def mixed_day(api, factory, salon, customer, clock):
-    """A cash sale with a tip, a balance payment, a top-up and the product's refund, in order."""
+    """A cash sale with a tip, a balance payment, a topup and the product's refund, in order."""
     lines = [{"serviceId": salon.service.id}, SHAMPOO]
     order = sell_lines(api, factory, salon, lines, method="cash", tipCents=500)
     clock.advance_time(minutes=1)

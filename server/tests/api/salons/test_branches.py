@@ -180,7 +180,7 @@ def build_hours(*intervals):
         ((7, "20:00", "09:00"), None),
     ],
 )
-def test_hours_may_touch_but_not_overlap(api, salon, other_interval, expected_code):
+def test_hours_may_be_adjacent_but_not_overlap(api, salon, other_interval, expected_code):
     response = create_branch(api, salon, hours=build_hours((1, "09:00", "13:00"), other_interval))
 
     assert response.json().get("code") == expected_code

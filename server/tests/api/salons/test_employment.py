@@ -9,11 +9,6 @@ from tests.support.salons import encode_image, upload_staff_photo
 
 
 @pytest.fixture
-def stylist(factory, salon):
-    return factory.create_staff(salon)
-
-
-@pytest.fixture
 def photo_url(api, stylist):
     return upload_staff_photo(api, stylist).json()["employment"]["photoUrl"]
 

@@ -96,7 +96,9 @@ def test_active_team_member_cannot_be_invited(api, factory, salon):
     assert response.json()["code"] == "already_on_team"
 
 
-def test_invitation_to_a_branch_of_another_salon_is_refused(api, factory, salon, customer):
+def test_invitation_to_a_branch_of_another_salon_is_refused_with_unknown_branch(
+    api, factory, salon, customer
+):
     response = invite_staff(
         api, salon, customer.email, branchIds=[factory.create_salon().branch.id]
     )
@@ -164,6 +166,6 @@ def test_accepted_resend_clears_has_delivery_failed(api, context, salon):
     invitation = invite_staff(api, salon, "maya@example.com").json()
     context.mailer.is_refusing = False
 
-    api.post(salon.owner, f"/invitations/{invitation['id']}/resend")
+    resend_invitation(api, salon, invitation)
 
     assert get_only_sent_invitation(api, salon)["hasDeliveryFailed"] is False

@@ -69,7 +69,7 @@ def test_type_is_checked_from_the_bytes(api, salon, content):
     assert upload_photo(api, salon, content).json()["code"] == "unsupported_photo"
 
 
-def test_corrupt_exif_is_refused(api, salon):
+def test_corrupt_exif_is_refused_with_unsupported_photo(api, salon):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     exif[ExifTags.Base.Artist] = "Camille"
@@ -83,13 +83,13 @@ def test_corrupt_exif_is_refused(api, salon):
     assert response.json()["code"] == "unsupported_photo"
 
 
-def test_file_above_the_byte_limit_is_refused(api, salon):
+def test_file_above_the_byte_limit_is_refused_with_photo_too_large(api, salon):
     content = encode_image().ljust(MAX_UPLOAD_BYTES + 1, b"\0")
 
     assert upload_photo(api, salon, content).json()["code"] == "photo_too_large"
 
 
-def test_small_file_above_the_pixel_limit_is_refused(api, salon):
+def test_small_file_above_the_pixel_limit_is_refused_with_photo_too_large(api, salon):
     content = encode_image((5001, 5000), "PNG", mode="1")
 
     assert upload_photo(api, salon, content).json()["code"] == "photo_too_large"

@@ -1,15 +1,9 @@
-import pytest
 
 from plait.models.audit import AuditEntry
 from plait.models.staff import Staff
 from tests.support.salons import SERVICE_REQUEST, list_audit_actions
 
 SENIOR_PRICES = {"priceCents": 9500, "memberPriceCents": 7000}
-
-
-@pytest.fixture
-def stylist(factory, salon):
-    return factory.create_staff(salon)
 
 
 def set_staff_prices(api, salon, changes):
@@ -70,7 +64,9 @@ def test_stylist_price_change_is_audited_with_the_stylist(api, factory, salon, s
     ]
 
 
-def test_stylist_member_price_above_their_price_is_refused(api, salon, stylist):
+def test_stylist_member_price_above_their_price_is_refused_with_staff_member_price_above_price(
+    api, salon, stylist
+):
     prices = {"priceCents": 9000, "memberPriceCents": 9001}
 
     response = set_staff_prices(api, salon, {stylist.staff_id: prices})
@@ -78,7 +74,7 @@ def test_stylist_member_price_above_their_price_is_refused(api, salon, stylist):
     assert response.json()["code"] == "staff_member_price_above_price"
 
 
-def test_prices_for_another_salons_staff_are_refused(api, factory, salon):
+def test_prices_for_another_salons_staff_are_refused_with_unknown_staff_price(api, factory, salon):
     other_owner = factory.create_salon().owner
 
     response = set_staff_prices(api, salon, {other_owner.staff_id: SENIOR_PRICES})

@@ -26,7 +26,7 @@ def test_staff_see_a_new_service_with_both_prices(api, factory, salon):
     assert SERVICE_REQUEST.items() <= services[-1].items()
 
 
-def test_member_price_above_the_price_is_refused_beside_its_field(api, salon):
+def test_member_price_above_the_price_returns_422_with_a_field_error(api, salon):
     response = create_service(api, salon, priceCents=8000, memberPriceCents=9000)
 
     assert response.status_code == 422
@@ -90,7 +90,7 @@ def test_deactivated_service_can_be_reactivated(api, factory, salon):
     assert update_service(api, salon, active=True).json()["active"] is True
 
 
-def test_service_beyond_the_limit_is_refused(api, factory, salon):
+def test_service_beyond_the_limit_is_refused_with_salon_limit_reached(api, factory, salon):
     columns = {"category": "care", "name": "Mask", "price_cents": 0, "member_price_cents": 0}
     services = [
         Service(salon_id=salon.id, duration_min=5, **columns)
@@ -123,13 +123,15 @@ def test_each_request_without_an_idempotency_key_creates_a_service(api, salon):
     assert len({response.json()["id"] for response in responses}) == 2
 
 
-def test_second_service_with_the_same_name_is_refused_beside_its_field(api, salon):
+def test_duplicate_service_name_has_a_field_error(api, salon):
     error = create_service(api, salon, name=" CUT ").json()
 
     assert (error["code"], list(error["fieldErrors"])) == ("duplicate_service_name", ["name"])
 
 
-def test_renaming_to_another_services_name_is_refused(api, factory, salon):
+def test_renaming_to_another_services_name_is_refused_with_duplicate_service_name(
+    api, factory, salon
+):
     factory.create_service(salon, name="Trim")
 
     assert update_service(api, salon, name="Trim").json()["code"] == "duplicate_service_name"

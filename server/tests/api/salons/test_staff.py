@@ -8,11 +8,6 @@ from tests.support.statements import count_statements
 
 
 @pytest.fixture
-def stylist(factory, salon):
-    return factory.create_staff(salon)
-
-
-@pytest.fixture
 def former_stylist(factory, salon):
     return factory.create_staff(salon, active=False)
 

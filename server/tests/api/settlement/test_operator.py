@@ -20,7 +20,7 @@ def test_salon_search_ignores_accents_and_wildcards(api, factory, operator, sear
 
     page = list_salons(api, operator, search=search)
 
-    assert [position["name"] for position in page["items"]] == expected_names
+    assert [item["name"] for item in page["items"]] == expected_names
 
 
 def test_salons_are_paged_by_name(api, factory, operator):
@@ -30,7 +30,7 @@ def test_salons_are_paged_by_name(api, factory, operator):
     first_page = list_salons(api, operator, limit=2)
     second_page = list_salons(api, operator, cursor=first_page["nextCursor"])
 
-    names = [position["name"] for position in first_page["items"] + second_page["items"]]
+    names = [item["name"] for item in first_page["items"] + second_page["items"]]
     assert names == ["Alpha", "Maison", "Zeta"]
 
 
@@ -84,7 +84,9 @@ def test_audit_log_omits_the_name_of_a_revoked_operator(api, factory, salon, ope
     assert entry["actorName"] is None
 
 
-def test_reference_of_another_salons_transfer_is_refused(api, factory, salon, operator):
+def test_reference_of_another_salons_transfer_is_refused_with_duplicate_reference(
+    api, factory, salon, operator
+):
     record_transfer(api, operator, factory.create_salon(), "from_salon", 1000, "TR-1")
 
     response = record_transfer(api, operator, salon, "from_salon", 1000, " tr-1 ")

@@ -9,7 +9,7 @@ from tests.support.factory import PIN
 from tests.support.operator import (
     complete_withdrawal,
     get_totals,
-    list_lines,
+    list_settlement_lines,
     record_transfer,
     reverse_transfer,
     reverse_withdrawal_completion,
@@ -25,7 +25,7 @@ def salon(factory):
 @pytest.fixture
 def transfer_id(api, operator, salon):
     record_transfer(api, operator, salon, "from_salon", 1_000_000, "TR-1")
-    return list_lines(api, operator, salon)[0]["id"]
+    return list_settlement_lines(api, operator, salon)[0]["id"]
 
 
 @pytest.fixture
@@ -48,10 +48,10 @@ def test_transfer_reversal_restores_the_available_credit(api, database, operator
     assert find_ledger_mismatches(database) == []
 
 
-def test_statement_keeps_both_entries_of_a_reversal(api, operator, salon, transfer_id):
+def test_settlement_statement_keeps_both_entries_of_a_reversal(api, operator, salon, transfer_id):
     reverse_transfer(api, operator, transfer_id)
 
-    lines = list_lines(api, operator, salon)
+    lines = list_settlement_lines(api, operator, salon)
 
     assert [select_fields(line, "amountCents", "isReversal", "isReversed") for line in lines] == [
         (-1_000_000, True, False),
@@ -70,7 +70,7 @@ def test_reversed_pair_is_refused_with_entry_already_reversed(api, operator, sal
 
     codes = [
         reverse_transfer(api, operator, line["id"]).json()["code"]
-        for line in list_lines(api, operator, salon)
+        for line in list_settlement_lines(api, operator, salon)
     ]
 
     assert codes == ["entry_already_reversed"] * 2
@@ -78,7 +78,7 @@ def test_reversed_pair_is_refused_with_entry_already_reversed(api, operator, sal
 
 def test_reversal_of_a_payment_is_404(api, factory, operator, salon):
     sell_from_balance(api, factory, salon)
-    [line] = list_lines(api, operator, salon)
+    [line] = list_settlement_lines(api, operator, salon)
 
     assert reverse_transfer(api, operator, line["id"]).status_code == 404
     assert reverse_withdrawal_completion(api, operator, line["id"]).status_code == 404

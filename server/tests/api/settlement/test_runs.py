@@ -10,7 +10,7 @@ from plait.models.users import User
 from plait.services.ledger.verification import find_ledger_mismatches
 from tests.support.operator import (
     get_owed_cents,
-    list_lines,
+    list_settlement_lines,
     mark_run_paid,
     record_transfer,
     reverse_transfer,
@@ -135,7 +135,7 @@ def test_reversal_of_an_earlier_transfer_reduces_the_due_amount(api, operator, c
     record_transfer(api, operator, creditor, "from_salon", 1_000_000)
     run = start_run(api, operator).json()
 
-    reverse_transfer(api, operator, list_lines(api, operator, creditor)[0]["id"])
+    reverse_transfer(api, operator, list_settlement_lines(api, operator, creditor)[0]["id"])
 
     assert list_items(api, operator, run) == [("due", 6000)]
 
@@ -143,7 +143,7 @@ def test_reversal_of_an_earlier_transfer_reduces_the_due_amount(api, operator, c
 def test_reversed_item_is_due_again(api, operator, creditor, run):
     mark_run_paid(api, operator, run, salonIds=[creditor.id])
 
-    reverse_transfer(api, operator, list_lines(api, operator, creditor)[0]["id"])
+    reverse_transfer(api, operator, list_settlement_lines(api, operator, creditor)[0]["id"])
 
     assert list_items(api, operator, run)[0] == ("due", 6000)
 
@@ -153,7 +153,7 @@ def test_shared_reference_is_freed_by_its_last_reversal(api, operator, creditor,
     statuses = []
 
     for salon in (creditor, debtor):
-        reverse_transfer(api, operator, list_lines(api, operator, salon)[0]["id"])
+        reverse_transfer(api, operator, list_settlement_lines(api, operator, salon)[0]["id"])
         statuses.append(record_transfer(api, operator, salon, "to_salon", 1, "BATCH-1").status_code)
 
     assert statuses == [409, 200]
@@ -229,7 +229,7 @@ def test_operators_own_salon_stays_due(api, factory, operator, creditor, run):
     assert list_items(api, operator, run) == [("due", 6000), ("paid", -20_000)]
 
 
-def test_statement_email_covers_the_time_since_the_previous_cutoff(
+def test_settlement_email_covers_the_time_since_the_previous_cutoff(
     api, context, clock, factory, operator, creditor, run
 ):
     clock.advance_time(hours=1)

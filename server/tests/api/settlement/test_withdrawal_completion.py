@@ -14,13 +14,13 @@ def withdrawal_id(api, factory):
 
 
 def test_withdrawal_is_listed_with_its_contact_address(api, operator, withdrawal_id):
-    [payout] = api.get(operator, "/operator/refund-requests").json()["items"]
+    [withdrawal] = api.get(operator, "/operator/refund-requests").json()["items"]
 
-    assert (payout["transactionId"], payout["contactEmail"]) == (
+    assert (withdrawal["transactionId"], withdrawal["contactEmail"]) == (
         withdrawal_id,
         "ines@example.com",
     )
-    assert payout["amountCents"] == get_totals(api, operator)["pendingRefundCents"] == 12_000
+    assert withdrawal["amountCents"] == get_totals(api, operator)["pendingRefundCents"] == 12_000
 
 
 def test_withdrawal_completion_lowers_the_cash(api, factory, operator, withdrawal_id):
@@ -47,7 +47,7 @@ def test_retried_withdrawal_completion_succeeds_and_is_audited_once(
     assert len(factory.list_rows(AuditEntry, action=AuditAction.WITHDRAWAL_COMPLETED)) == 1
 
 
-def test_topup_cannot_be_paid_out(api, factory, operator):
+def test_withdrawal_completion_of_a_topup_returns_404(api, factory, operator):
     factory.create_customer(balance_cents=5000)
     [topup] = factory.list_rows(Transaction)
 

@@ -31,7 +31,7 @@ def topup(api, customer):
 
 
 @parametrize_by_step
-def test_stylist_is_refused(api, factory, salon, topup, submit_code):
+def test_stylist_is_refused_with_cashier_required(api, factory, salon, topup, submit_code):
     response = submit_code(api, salon, topup, cashier=factory.create_staff(salon))
 
     assert response.json()["code"] == "cashier_required"
@@ -47,7 +47,9 @@ def test_own_topup_is_refused_even_for_the_owner(api, factory, salon, submit_cod
 
 @parametrize_by_step
 @pytest.mark.parametrize("credit_limit_cents", [0, 19_999])
-def test_credit_limit_is_refused(api, factory, salon, topup, submit_code, credit_limit_cents):
+def test_topup_above_the_credit_is_refused_with_credit_limit_exceeded(
+    api, factory, salon, topup, submit_code, credit_limit_cents
+):
     factory.update_row(SalonAccount, salon.id, credit_limit_cents=credit_limit_cents)
 
     assert submit_code(api, salon, topup).json()["code"] == "credit_limit_exceeded"
@@ -69,12 +71,12 @@ def test_balance_limit_is_checked_again(api, factory, salon, customer, topup, su
 
 
 @parametrize_by_step
-def test_unknown_code_is_refused(api, salon, submit_code):
+def test_unknown_code_is_refused_with_topup_code_not_found(api, salon, submit_code):
     assert submit_code(api, salon, {"code": "ABCD2345"}).json()["code"] == "topup_code_not_found"
 
 
 @parametrize_by_step
-def test_cancelled_code_is_refused(api, salon, customer, topup, submit_code):
+def test_cancelled_code_is_refused_with_topup_expired(api, salon, customer, topup, submit_code):
     cancel_topup(api, customer, topup)
 
     assert submit_code(api, salon, topup).json()["code"] == "topup_expired"

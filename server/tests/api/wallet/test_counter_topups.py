@@ -13,7 +13,7 @@ from tests.support.wallet import (
     create_topup,
     get_summary,
     get_topup,
-    list_entries,
+    list_wallet_entries,
     preview_topup,
     request_withdrawal,
     use_counter_gateway,
@@ -114,7 +114,7 @@ def test_topup_fails_after_30_minutes_without_the_job(api, clock, salon, custome
         "code": None,
     }
     assert get_summary(api, customer)["pendingTopup"] is None
-    assert [entry["status"] for entry in list_entries(api, customer)] == ["failed"]
+    assert [entry["status"] for entry in list_wallet_entries(api, customer)] == ["failed"]
 
 
 def test_job_fails_only_expired_topups(api, clock, context, factory, customer, topup):

@@ -57,7 +57,7 @@ def test_reset_refuses_a_pin_of_one_repeated_digit(api, context, customer):
     assert reset_pin(api, context, customer, "000000").status_code == 422
 
 
-def test_reset_does_not_lift_a_lock(api, context, customer):
+def test_reset_does_not_clear_a_pin_lock(api, context, customer):
     lock_pin(api, customer)
 
     reset_pin(api, context, customer)

@@ -116,7 +116,7 @@ def test_repeat_with_the_same_key_succeeds(api, factory, current_pin):
     assert change_pin(api, customer, current_pin, idempotency_key="key").status_code == 204
 
 
-def test_repeat_with_another_new_pin_is_refused(api, customer):
+def test_repeat_with_another_new_pin_is_refused_with_pin_already_saved(api, customer):
     change_pin(api, customer, PIN, idempotency_key="key")
 
     body = {"pin": "112233", "currentPin": PIN}

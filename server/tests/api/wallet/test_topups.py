@@ -5,11 +5,11 @@ import pytest
 from plait.enums import TransactionStatus
 from plait.models.settlement import SettlementEntry
 from tests.support.statements import listen_to_engine
-from tests.support.wallet import cancel_topup, create_topup, get_topup, list_entries
+from tests.support.wallet import cancel_topup, create_topup, get_topup, list_wallet_entries
 
 
 class ScriptedGateway:
-    """Records every call, and answers with the result of `run_charge`."""
+    """Records every call, and returns the result of `run_charge`."""
 
     requires_counter = False
 
@@ -61,7 +61,7 @@ def test_retry_after_a_lost_reply_makes_one_transaction_and_one_charge(api, gate
 
     assert retry == topup
     assert gateway.charged_ids == [topup["id"]]
-    assert [entry["balanceAfterCents"] for entry in list_entries(api, customer)] == [20_000]
+    assert [entry["balanceAfterCents"] for entry in list_wallet_entries(api, customer)] == [20_000]
 
 
 def test_declined_charge_leaves_a_failed_row_that_a_retry_returns(api, factory, gateway, customer):
@@ -137,7 +137,7 @@ def test_charge_that_succeeds_after_a_cancellation_is_credited(api, factory, gat
     assert factory.get_balance(customer) == 20_000
 
 
-def test_balance_limit_is_refused_before_the_charge(api, factory, gateway):
+def test_balance_limit_is_checked_before_the_charge(api, factory, gateway):
     customer = factory.create_customer(balance_cents=990_000)
 
     assert create_topup(api, customer, 10_100).json()["code"] == "balance_limit_exceeded"
@@ -190,7 +190,7 @@ def test_failure_reason_is_cancelled_only_before_the_expiry(
     clock.advance_time(minutes=elapsed_minutes)
 
     assert cancel_topup(api, customer, topup).json()["failureReason"] == expected
-    assert list_entries(api, customer)[0]["failureReason"] == expected
+    assert list_wallet_entries(api, customer)[0]["failureReason"] == expected
 
 
 def test_topup_of_another_customer_is_not_found(api, factory, customer):

@@ -3,7 +3,7 @@ import pytest
 from plait.models.wallets import Withdrawal
 from tests.support.factory import PIN, WRONG_PIN
 from tests.support.operator import complete_withdrawal
-from tests.support.wallet import list_entries, lock_pin, request_withdrawal
+from tests.support.wallet import list_wallet_entries, lock_pin, request_withdrawal
 
 
 @pytest.fixture
@@ -11,22 +11,22 @@ def customer(factory):
     return factory.create_customer(balance_cents=12_345)
 
 
-def test_request_moves_the_whole_balance_to_a_pending_refund(api, factory, customer):
+def test_withdrawal_moves_the_whole_balance_to_a_pending_transaction(api, factory, customer):
     request_withdrawal(api, customer)
 
-    [entry] = list_entries(api, customer, type="refund")
+    [entry] = list_wallet_entries(api, customer, type="refund")
     assert (entry["status"], entry["amountCents"]) == ("pending", -12_345)
     assert factory.get_balance(customer) == 0
     assert api.get(customer, "/wallet/overview").json()["pendingRefundCents"] == 12_345
 
 
-def test_request_keeps_a_contact_address(api, factory, customer):
-    refund = request_withdrawal(api, customer).json()
+def test_withdrawal_stores_the_contact_email(api, factory, customer):
+    withdrawal = request_withdrawal(api, customer).json()
 
-    assert factory.get_row(Withdrawal, refund["id"]).contact_email == customer.email
+    assert factory.get_row(Withdrawal, withdrawal["id"]).contact_email == customer.email
 
 
-def test_request_needs_the_pin(api, factory, customer):
+def test_withdrawal_requires_the_pin(api, factory, customer):
     assert request_withdrawal(api, customer, WRONG_PIN).json()["code"] == "wrong_pin"
     assert factory.get_balance(customer) == 12_345
 
@@ -35,33 +35,36 @@ def test_zero_balance_is_refused(api, factory):
     assert request_withdrawal(api, factory.create_customer()).json()["code"] == "zero_balance"
 
 
-def test_retry_replays_the_request_even_after_a_lock(api, customer):
-    refund = request_withdrawal(api, customer, idempotency_key="key").json()
+def test_retry_replays_the_withdrawal_even_after_a_pin_lock(api, customer):
+    withdrawal = request_withdrawal(api, customer, idempotency_key="key").json()
     lock_pin(api, customer)
 
-    assert request_withdrawal(api, customer, idempotency_key="key").json() == refund
+    assert request_withdrawal(api, customer, idempotency_key="key").json() == withdrawal
 
 
-def test_pending_refund_does_not_expire(api, clock, customer):
+def test_pending_withdrawal_does_not_expire(api, clock, customer):
     request_withdrawal(api, customer)
 
     clock.advance_time(days=30)
 
-    assert list_entries(api, customer)[0]["status"] == "pending"
+    assert list_wallet_entries(api, customer)[0]["status"] == "pending"
 
 
-def test_withdrawal_completion_completes_the_refund(api, customer, operator):
-    refund_id = request_withdrawal(api, customer).json()["id"]
+def test_completed_withdrawal_has_status_succeeded(api, customer, operator):
+    withdrawal_id = request_withdrawal(api, customer).json()["id"]
 
-    complete_withdrawal(api, operator, refund_id)
+    complete_withdrawal(api, operator, withdrawal_id)
 
-    assert api.get(customer, f"/wallet/refund-requests/{refund_id}").json()["status"] == "succeeded"
+    assert (
+        api.get(customer, f"/wallet/refund-requests/{withdrawal_id}").json()["status"]
+        == "succeeded"
+    )
 
 
-def test_refund_of_another_customer_is_not_found(api, factory, customer):
-    refund_id = request_withdrawal(api, customer).json()["id"]
+def test_withdrawal_of_another_customer_is_not_found(api, factory, customer):
+    withdrawal_id = request_withdrawal(api, customer).json()["id"]
 
-    response = api.get(factory.create_customer(), f"/wallet/refund-requests/{refund_id}")
+    response = api.get(factory.create_customer(), f"/wallet/refund-requests/{withdrawal_id}")
 
     assert response.status_code == 404
 

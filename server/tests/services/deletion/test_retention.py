@@ -48,7 +48,7 @@ def test_row_is_pruned_exactly_at_the_end_of_its_lifetime(context, clock, factor
     assert count_rows_after_pruning(1) == row_count - 1
 
 
-def test_revoked_sign_in_is_pruned_with_its_push_token(api, context, factory, customer):
+def test_revoked_auth_session_is_pruned_with_its_push_token(api, context, factory, customer):
     register_push_token(api, customer)
     api.post(customer, "/auth/logout")
 

@@ -12,7 +12,7 @@ def paid_orders(api, factory, salon):
     refund_order(api, salon.owner, sell_from_balance(api, factory, salon))
 
 
-def test_untouched_ledger_has_no_mismatch(database):
+def test_unmodified_ledger_has_no_mismatch(database):
     assert find_ledger_mismatches(database) == []
 
 
