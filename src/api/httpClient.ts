@@ -3,7 +3,6 @@ import axios, { type AxiosInstance, type CreateAxiosDefaults, isAxiosError } fro
 import { convertToApiError, createClientError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-export const UPLOAD_TIMEOUT_MS = 60_000;
 
 declare module 'axios' {
   interface AxiosRequestConfig {

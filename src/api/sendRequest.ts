@@ -1,5 +1,7 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
+const FILE_REQUEST_TIMEOUT_MS = 60_000;
+
 interface RequestOptions extends AxiosRequestConfig {
   /** Sends this request instead of the default client. */
   client?: AxiosInstance;
@@ -19,6 +21,8 @@ export async function sendRequest<Body>(
   const { client = defaultClient, ...config } = options ?? {};
   if (!client) throw new Error('sendRequest requires a prior call of setDefaultClient');
   const headers = { ...request.headers, ...config.headers };
-  const response = await client.request<Body>({ ...request, ...config, headers });
+  const isFileRequest = request.data instanceof FormData || config.responseType === 'arraybuffer';
+  const timeout = isFileRequest ? FILE_REQUEST_TIMEOUT_MS : client.defaults.timeout;
+  const response = await client.request<Body>({ timeout, ...request, ...config, headers });
   return response.data;
 }

@@ -2,7 +2,6 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { type SalonRecordOptions, useSalonRecords } from './salonRecords';
 import type { BranchRequest } from '../../api/generated';
-import { UPLOAD_TIMEOUT_MS } from '../../api/httpClient';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
 import type { LocalFile } from '../../types/files';
@@ -44,7 +43,7 @@ export function useAddBranchPhoto(branchId: string) {
   const { api } = useDependencies();
   return useMutation({
     mutationFn: (photo: LocalFile) =>
-      api.addBranchPhoto(branchId, { file: photo.uploadPart }, { timeout: UPLOAD_TIMEOUT_MS }),
+      api.addBranchPhoto(branchId, { file: photo.uploadPart }),
   });
 }
 

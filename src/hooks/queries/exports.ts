@@ -23,7 +23,6 @@ const XLSX_REQUEST_OPTIONS: AxiosRequestConfig = {
     const name = String(headers['content-disposition']).replace('attachment; filename=', '');
     return { name, content: new Uint8Array(body) } satisfies ExportedFile;
   },
-  timeout: 60_000,
 };
 
 export function useExportRequests() {

@@ -17,7 +17,7 @@ const MAX_FILE_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 const POLL_INTERVAL_MS = 500;
 const HISTORY_PAGE_SIZE = 3;
 const HISTORY_POLL_INTERVAL_MS = 10_000;
-// The usual timeout is too short to send 10 MB over a mobile connection, or to undo 50,000 rows.
+// The default timeouts are too short to send 10 MB over a mobile connection or undo 50,000 rows.
 const SLOW_REQUEST_OPTIONS = { timeout: 120_000 };
 
 function buildUpload(file: PickedDocument, options: ImportOptions) {

@@ -2,7 +2,6 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import type { UpdateProfileRequest, UserResponse } from '../../api/generated';
-import { UPLOAD_TIMEOUT_MS } from '../../api/httpClient';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import type { Api } from '../../services/createDependencies';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/queryCache';
@@ -49,7 +48,7 @@ export function useSetStaffVisibility() {
 export function useSaveStaffPhoto() {
   const { api } = useDependencies();
   return useProfileMutation((photo: LocalFile) =>
-    api.saveStaffPhoto({ file: photo.uploadPart }, { timeout: UPLOAD_TIMEOUT_MS }),
+    api.saveStaffPhoto({ file: photo.uploadPart }),
   );
 }
 
