@@ -21,7 +21,8 @@ async function fetchWhenListening(url) {
 }
 
 async function buildBundle() {
-  const [, bundlePath] = /<script src="([^"]+)"/.exec(await fetchWhenListening(appUrl));
+  const bundlePath = /<script src="([^"]+)"/.exec(await fetchWhenListening(appUrl))?.[1];
+  if (!bundlePath) throw new Error(`${appUrl} serves no bundle. Check that APP_PORT is free.`);
   await fetchWhenListening(appUrl + bundlePath);
 }
 
@@ -47,8 +48,9 @@ const { result } = concurrently(
 const exit = result.catch(() => {
   process.exitCode = 1;
 });
-const readiness = Promise.all([fetchWhenListening(`${apiUrl}/health`), buildBundle()]).then(() =>
-  output.write(`\nPlait is ready at ${appUrl}\n`),
+const readiness = Promise.all([fetchWhenListening(`${apiUrl}/health`), buildBundle()]).then(
+  () => output.write(`\nPlait is ready at ${appUrl}\n`),
+  (error) => output.write(`\nThe readiness check failed: ${error.message}\n`),
 );
 await Promise.race([readiness, exit]);
 output.pipe(process.stdout);
