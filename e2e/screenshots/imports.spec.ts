@@ -74,7 +74,7 @@ test('second import', async ({ openApp }) => {
     encoding: 'latin1',
   });
   await pressButton(page, 'Continue');
-  await captureAfterText(page, 'Same card', 'imports/card-difference');
+  await captureAfterText(page, 'Same service card', 'imports/card-difference');
 });
 
 test('imported card and guest deletion', async ({ openApp }) => {

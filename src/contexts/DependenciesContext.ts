@@ -5,7 +5,7 @@ import type { Dependencies } from '../services/createDependencies';
 export const DependenciesContext = createContext<Dependencies | null>(null);
 
 export function useDependencies(): Dependencies {
-  const services = use(DependenciesContext);
-  if (!services) throw new Error('useDependencies requires a DependenciesContext provider');
-  return services;
+  const dependencies = use(DependenciesContext);
+  if (!dependencies) throw new Error('useDependencies requires a DependenciesContext provider');
+  return dependencies;
 }

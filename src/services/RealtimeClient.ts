@@ -7,7 +7,7 @@ import { ignoreError } from '../utils/promises';
 
 const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 15_000;
-// The server sends a message at least every 20 s. A socket can report OPEN long after it died.
+// The server sends a message at least every 20 s. A half-open socket still reports OPEN.
 const HEARTBEAT_TIMEOUT_MS = 45_000;
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 

@@ -115,7 +115,7 @@ function reloadAfterWrite(
   const isOutcomeKnown = !error || convertToApiError(error).isRejection;
   if (!isOutcomeKnown || !realtime.status.getState().isLive) return reloadRemainingQueries();
 
-  // A socket can report that it is open long after it died.
+  // A half-open socket keeps `isLive` true until the heartbeat timeout.
   setTimeout(() => {
     if (!realtime.hasUpdateSince(submittedAt)) reloadRemainingQueries();
   }, WRITE_REPORT_TIMEOUT_MS);

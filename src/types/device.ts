@@ -85,7 +85,7 @@ export interface PushNotifications extends Permission {
   addTapListener(listener: (data: unknown) => void): Unsubscribe;
 }
 
-/** What several screens know about the phone. A field is undefined until it has been read. */
+/** The device state that screens share. A field is undefined until it has been read. */
 export interface DeviceState {
   position?: LocationResult;
   locationPromptStatus?: 'pending' | 'finished';

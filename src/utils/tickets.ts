@@ -19,8 +19,8 @@ export function formatServiceNames(services: { name: string }[]): string {
   return services.map(({ name }) => name).join(', ');
 }
 
-/** Returns whether a picker offers `stylist` for `services`. */
-export function doesServices(
+/** Returns whether `stylist.categories` includes the category of each of `services`. */
+export function isQualifiedForServices(
   stylist: { categories: string[] },
   services: { category: string }[],
 ): boolean {

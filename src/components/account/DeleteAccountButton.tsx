@@ -26,7 +26,7 @@ export function DeleteAccountButton({ preview }: { preview: DeletionPreviewRespo
       <SubmitButton
         variant="danger"
         label={t(
-          withdrawalCents ? 'account.deletion.confirmWithRefund' : 'account.deletion.confirm',
+          withdrawalCents ? 'account.deletion.confirmWithWithdrawal' : 'account.deletion.confirm',
         )}
         disabled={isFrozen || blockers.length > 0}
         errorMessage={isFrozen ? t('support.frozen', { operatorName }) : errorMessage}
@@ -37,7 +37,7 @@ export function DeleteAccountButton({ preview }: { preview: DeletionPreviewRespo
           subtitle={
             expectedAmountCents
               ? t('account.deletion.pinSubtitle', { amount: formatMoney(expectedAmountCents) })
-              : t('account.deletion.pinSubtitleWithoutRefund')
+              : t('account.deletion.pinSubtitleWithoutWithdrawal')
           }
           onSubmit={(pin) => deleteAccount.mutateAsync({ pin, expectedAmountCents })}
           onError={showError}

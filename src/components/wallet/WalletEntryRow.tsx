@@ -86,7 +86,9 @@ function describeEntry(
         : {
             icon: 'arrow-up',
             title: t(
-              status === 'succeeded' ? 'wallet.refund.paid.title' : 'wallet.refund.statusTitle',
+              status === 'succeeded'
+                ? 'wallet.withdrawal.paid.title'
+                : 'wallet.withdrawal.statusTitle',
             ),
           };
     default:

@@ -60,7 +60,7 @@ export function WalletOverview({ summary }: { summary: SummaryResponse }) {
       {pendingRefundCents > 0 && (
         <Banner
           icon="time-outline"
-          message={t('wallet.refund.pendingTotal', { amount: formatMoney(pendingRefundCents) })}
+          message={t('wallet.withdrawal.pendingTotal', { amount: formatMoney(pendingRefundCents) })}
         />
       )}
       {limitedUntil && (

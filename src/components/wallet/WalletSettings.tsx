@@ -28,8 +28,8 @@ export function WalletSettings({ summary }: { summary: SummaryResponse }) {
       {balanceCents > 0 && (
         <ListRow
           icon="arrow-up"
-          title={t('wallet.refund.title')}
-          subtitle={t('wallet.refund.subtitle')}
+          title={t('wallet.withdrawal.title')}
+          subtitle={t('wallet.withdrawal.subtitle')}
           onPress={() => navigation.navigate('RequestWithdrawal')}
         />
       )}

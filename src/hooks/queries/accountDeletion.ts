@@ -22,7 +22,9 @@ export function useDeleteAccount() {
     onSuccess: async (_response, { expectedAmountCents }) => {
       await session.clearCredentials('requested');
       showSuccessToast(
-        i18n.t(expectedAmountCents ? 'account.deletion.doneWithRefund' : 'account.deletion.done'),
+        i18n.t(
+          expectedAmountCents ? 'account.deletion.doneWithWithdrawal' : 'account.deletion.done',
+        ),
       );
     },
   });

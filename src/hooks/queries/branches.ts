@@ -42,8 +42,7 @@ export function useTimeZones() {
 export function useAddBranchPhoto(branchId: string) {
   const { api } = useDependencies();
   return useMutation({
-    mutationFn: (photo: LocalFile) =>
-      api.addBranchPhoto(branchId, { file: photo.uploadPart }),
+    mutationFn: (photo: LocalFile) => api.addBranchPhoto(branchId, { file: photo.uploadPart }),
   });
 }
 

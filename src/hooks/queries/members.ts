@@ -111,7 +111,7 @@ export function useCloseImportedCard(cardId: string) {
 
 const MIN_RENEWAL_DELAY_MS = 2_000;
 
-/** Loads the signed-in user's member code, and each successor as it falls due. */
+/** Loads the signed-in user's member code, and a new one at each `renewsAt`. */
 export function useMemberCode() {
   const { api, serverClock } = useDependencies();
   return useQuery({

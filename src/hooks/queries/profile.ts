@@ -47,9 +47,7 @@ export function useSetStaffVisibility() {
 
 export function useSaveStaffPhoto() {
   const { api } = useDependencies();
-  return useProfileMutation((photo: LocalFile) =>
-    api.saveStaffPhoto({ file: photo.uploadPart }),
-  );
+  return useProfileMutation((photo: LocalFile) => api.saveStaffPhoto({ file: photo.uploadPart }));
 }
 
 export function useRemoveStaffPhoto() {

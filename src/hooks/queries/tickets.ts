@@ -40,7 +40,7 @@ export function useJoinPreview(queueCode: string | undefined, serviceIds?: strin
   });
 }
 
-/** The people whom the user has brought to the salon before. */
+/** Loads the user's earlier companions at the salon `salonId`. */
 export function useCompanions(salonId: string) {
   const { api } = useDependencies();
   return useQuery({

@@ -36,7 +36,7 @@ export function useWalletEntries({ type, month }: HistoryFilters = {}) {
 export function useWithdrawal(transactionId: string) {
   const { api } = useDependencies();
   return useQuery({
-    queryKey: ['wallet', 'refund', transactionId],
+    queryKey: ['wallet', 'withdrawal', transactionId],
     queryFn: () => api.getWithdrawal(transactionId),
   });
 }

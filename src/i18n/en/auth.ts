@@ -11,7 +11,7 @@ export const auth = {
   signedOutTitle: 'Sign in to continue',
   signedOutMessage: 'Your tickets, bills and balance are kept with your account.',
   notStaffTitle: 'You’re not on a salon’s team',
-  notStaffMessage: 'Ask the salon’s owner if you need access again. Your own card still works.',
+  notStaffMessage: 'Ask the salon’s owner if you need access again. Your Plait card still works.',
   continueAsCustomer: 'Continue as a customer',
   onboarding: {
     title: 'Welcome to Plait',

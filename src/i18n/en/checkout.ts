@@ -78,7 +78,7 @@ export const checkout = {
     detail: 'They confirm your choice on their phone.',
     chosenOnPhone: 'They choose on their phone',
     none: 'They have none for this salon',
-    letThemChoose: 'Let them choose',
+    customerChoice: 'Let them choose',
   },
   noCharge: {
     action: 'No charge',

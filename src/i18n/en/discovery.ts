@@ -59,7 +59,7 @@ export const discovery = {
     call: 'Call the salon',
     callFailed: 'The call didn’t start. You can reach the salon on this number.',
     photos: 'Photos of {{name}}',
-    photoCounter: '{{position}} / {{total}}',
+    photoCounter: '{{number}} / {{total}}',
     today: 'Today {{hours}}',
     allHours: 'All hours',
     openingHours: 'Opening hours',

@@ -14,8 +14,8 @@ export const home = {
   },
   visited: {
     title: 'Your salons',
-    stylistIn: '{{name}} is in',
-    stylistOut: '{{name}} isn’t in',
+    stylistAvailable: '{{name}} is in',
+    stylistUnavailable: '{{name}} isn’t in',
     visitsLeft_one: '{{count}} visit left',
     visitsLeft_other: '{{count}} visits left',
     lastVisit: 'Last visit {{timeAgo}}',

@@ -57,10 +57,10 @@ export const imports = {
   },
   differences: {
     comparison: 'Row {{number}}: {{fileCard}}\nIn Plait: {{currentCard}}',
-    question: 'Is this the card that you imported before?',
-    keep: 'Same card',
+    question: 'Is this the service card that you imported before?',
+    keep: 'Same service card',
     keepDetail: 'Plait keeps {{card}}. You can correct it on their page.',
-    add: 'Another card',
+    add: 'Another service card',
     addDetail: 'Adds {{card}} beside it.',
   },
   dates: {
@@ -70,9 +70,9 @@ export const imports = {
   },
   services: {
     heading: 'Match these to your services',
-    unnamed: 'Cards with no service',
+    unnamed: 'Visits with no service',
     inFile: 'In your file',
-    question: 'Which of your services do these cards pay for?',
+    question: 'Which of your services are these visits for?',
     unmatched: 'No match',
   },
   counts: {
@@ -100,9 +100,9 @@ export const imports = {
     unreadablePhones_other:
       '{{count, number}} phone numbers can’t be read, so they go in the notes.',
     differences_one:
-      '{{count, number}} card differs from the one you imported before. It isn’t added again unless you say it’s another card.',
+      '{{count, number}} service card differs from the one you imported before. It isn’t added again unless you say it’s another one.',
     differences_other:
-      '{{count, number}} cards differ from those you imported before. None is added again unless you say it’s another card.',
+      '{{count, number}} service cards differ from those you imported before. None is added again unless you say it’s another one.',
     ignored: 'Ignored columns: {{headers}}. To keep one, go back and match it to Note.',
     duplicates_one:
       '{{count, number}} guest shares a phone number and will be flagged as a possible duplicate.',
@@ -116,7 +116,7 @@ export const imports = {
     },
   },
   filters: {
-    differences: 'Different cards · {{total, number}}',
+    differences: 'Different service cards · {{total, number}}',
     added: 'Added · {{total, number}}',
     layout: 'Titles · {{total, number}}',
     created: 'New · {{total, number}}',
@@ -134,9 +134,9 @@ export const imports = {
   },
   reasons: {
     already_member: 'Already one of your members.',
-    card_already_imported: 'Their card for this service was imported before.',
+    card_already_imported: 'Their service card was imported before.',
     repeated_row: 'The same person as row {{value}}.',
-    card_differs: 'Their card was imported before, with other visits or another date.',
+    card_differs: 'Their service card was imported before, with other visits or another date.',
     account_deleted: 'They have since deleted their Plait account.',
     title_row: 'A title, above the header row.',
     header_row: 'The header row.',
@@ -172,7 +172,7 @@ export const imports = {
     long: 'Undo this import',
     title: 'Undo {{fileName}}?',
     message:
-      'It added {{added}}. They are removed, except for guests who have visited or been edited since, and cards that have been used. Notes and phones added to existing members stay.',
+      'It added {{added}}. They are removed, except for guests who have visited or been edited since, and service cards that have been used. Notes and phones added to existing members stay.',
     confirm: 'Undo import',
     whole: 'Removed {{removed}}.',
     partial: 'Removed {{removed}}. Kept {{kept}}, used or changed since.',

@@ -30,8 +30,8 @@ export const pin = {
     lockDetail: 'A reset doesn’t lift the lock',
     limitTitle: 'Pay up to {{limit}}',
     limitDetail: 'Balance and service cards together, for 24 hours',
-    refundTitle: 'No refund, email change or deletion',
-    refundDetail: 'For the same 24 hours',
+    restrictionsTitle: 'No refund, email change or deletion',
+    restrictionsDetail: 'For the same 24 hours',
     done: 'Your payment password is reset.',
   },
 } as const;

@@ -20,7 +20,6 @@ export const queueConsole = {
   },
   entry: {
     number: 'Number {{number}}',
-    noApp: 'No app',
     companion: 'with {{number}}',
     previousDay: 'Yesterday',
     preferredStylist: 'asks for {{name}}',
@@ -66,7 +65,7 @@ export const queueConsole = {
   edit: {
     action: 'Edit ticket',
     title: 'Edit number {{number}}',
-    billed: 'This ticket has a bill. Put another service on a new bill in Checkout.',
+    hasOrder: 'This ticket has a bill. Put another service on a new bill in Checkout.',
     success: 'Number {{number}} updated',
   },
   requeue: {
@@ -111,7 +110,7 @@ export const queueConsole = {
     message: '{{name}} will lose their place in the queue.',
     reason: 'Why? Shown on their ticket',
     presets: ['At your request', 'No time today'],
-    billed: 'This ticket has a bill. Cancel or refund it in Checkout.',
+    hasOrder: 'This ticket has a bill. Cancel or refund it in Checkout.',
     refuse: 'Refuse them for today',
     refuseHint: 'They can’t join by themselves again until tomorrow.',
     confirm: 'Remove ticket',

@@ -15,7 +15,7 @@ export const reports = {
     custom: 'Custom',
     from: 'From',
     to: 'To',
-    tryLonger: 'Choose a longer period to see more.',
+    emptyHint: 'Choose a longer period to see more.',
   },
   export: { button: 'Export as a spreadsheet', preparing: 'Preparing the spreadsheet' },
   settlementBalance: {
@@ -149,7 +149,7 @@ export const reports = {
     summary: 'Your services, products and tips',
     revenue: 'Your sales',
     revenueCaption: 'Services and products, after refunds',
-    note: 'A prepaid visit is worth its card’s price divided by its visits. The owner sees the same figures.',
+    note: 'A prepaid visit is worth its service card’s price divided by its visits. The owner sees the same figures.',
   },
   revenue: {
     title: 'Revenue',
@@ -174,7 +174,7 @@ export const reports = {
     cardCount_other: '{{count}} service cards',
     visitCount_one: '{{count}} visit',
     visitCount_other: '{{count}} visits',
-    note: 'Expired and refunded cards aren’t counted.',
+    note: 'Expired and refunded service cards aren’t counted.',
     emptyTitle: 'No unused visits',
     emptyMessage: 'Issue a service card to a member and its visits are counted here.',
     openMembers: 'Open Members',
@@ -244,7 +244,7 @@ export const reports = {
       salon_suspended: '{{actor}} suspended the salon.',
       salon_restored: '{{actor}} restored the salon.',
       credit_limit_changed:
-        '{{actor}} changed the credit limit from {{previousAmount}} to {{amount}}.',
+        '{{actor}} changed the most you may owe from {{previousAmount}} to {{amount}}.',
       transfer_recorded: '{{actor}} received {{amount}} from the salon, reference {{detail}}.',
       transferToSalon: '{{actor}} paid the salon {{amount}}, reference {{detail}}.',
       transfer_reversed: '{{actor}} reversed a transfer of {{amount}}: “{{detail}}”',

@@ -96,7 +96,7 @@ export const ticket = {
   estimate: {
     title: 'Estimated wait {{minutes}} min',
     basis: 'For the {{count}} ahead, once a chair is free',
-    nobodyAhead: 'Nobody is ahead of you',
+    noTicketsAhead: 'Nobody is ahead of you',
     withoutWindow: 'Counted from when a stylist is in',
   },
   noWindowReason: {

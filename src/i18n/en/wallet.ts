@@ -45,7 +45,7 @@ export const wallet = {
     date: 'Date',
     requested: 'Requested',
   },
-  refund: {
+  withdrawal: {
     title: 'Request a refund',
     subtitle: 'Get your balance paid back',
     wholeBalance: 'A refund covers your whole balance',

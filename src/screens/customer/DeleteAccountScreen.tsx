@@ -59,7 +59,7 @@ function DeletionPreview({ preview }: PreviewProps) {
           </RowGroup>
         </>
       )}
-      <RefundCard preview={preview} />
+      <WithdrawalCard preview={preview} />
       {serviceCards.length + coupons.length > 0 && (
         <GroupHeading title={t('account.deletion.lossesHeading')} />
       )}
@@ -75,7 +75,7 @@ function DeletionPreview({ preview }: PreviewProps) {
   );
 }
 
-function RefundCard({ preview }: PreviewProps) {
+function WithdrawalCard({ preview }: PreviewProps) {
   const { t } = useTranslation();
   const amountNames = AMOUNT_NAMES.filter((name) => preview[name] > 0);
   const totalCents = preview.withdrawalCents + preview.pendingWithdrawalCents;
@@ -83,9 +83,9 @@ function RefundCard({ preview }: PreviewProps) {
   return (
     <RowGroup>
       <Column style={styles.total}>
-        <Text variant="secondary">{t('account.deletion.refundHeading')}</Text>
+        <Text variant="secondary">{t('account.deletion.withdrawalHeading')}</Text>
         <Text variant="amount">{formatMoney(totalCents)}</Text>
-        <Text variant="secondary">{t('account.deletion.refundDetail')}</Text>
+        <Text variant="secondary">{t('account.deletion.withdrawalDetail')}</Text>
       </Column>
       {totalCents !== preview.balanceCents &&
         amountNames.map((name) => (

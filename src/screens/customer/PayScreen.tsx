@@ -61,8 +61,12 @@ function OpenOrder({ order }: { order: OrderResponse }) {
   const takesTip =
     order.kind === 'services' && selectedOption && !selectedOption.card && !selectedOption.refusal;
   const totalCents = (selectedOption ?? order).totalCents;
-  const spareCents = (optionsQuery.data?.balanceCents ?? 0) - totalCents;
-  const tip = useTip(takesTip ? order.lines : [], totalCents, Math.min(totalCents, spareCents));
+  const remainingBalanceCents = (optionsQuery.data?.balanceCents ?? 0) - totalCents;
+  const tip = useTip(
+    takesTip ? order.lines : [],
+    totalCents,
+    Math.min(totalCents, remainingBalanceCents),
+  );
 
   return (
     <Screen

@@ -85,10 +85,10 @@ function ReceiptContent({ order, isNewPayment }: { order: OrderResponse; isNewPa
 
 /** Returns the caption where it addresses the customer, and otherwise undefined. */
 function formatOwnCaption({ status, paidBy }: OrderResponse, balanceCents: number | undefined) {
-  if (status === 'open') return i18n.t('orders.receipt.awaitingYou');
+  if (status === 'open') return i18n.t('orders.receipt.awaitingOwnPayment');
   if (paidBy !== 'balance' && paidBy !== 'coupon_balance') return undefined;
   return joinDetails(
-    i18n.t('orders.receipt.paidFromYourBalance'),
+    i18n.t('orders.receipt.paidFromOwnBalance'),
     balanceCents !== undefined &&
       i18n.t('orders.receipt.balanceLeft', { amount: formatMoney(balanceCents) }),
   );

@@ -15,7 +15,7 @@ import { formatDateTime } from '../../utils/dates';
 export function RequestWithdrawalScreen() {
   const { t } = useTranslation();
   return (
-    <PinGuard title={t('wallet.refund.title')}>
+    <PinGuard title={t('wallet.withdrawal.title')}>
       {({ balanceCents }) => <WithdrawalForm balanceCents={balanceCents} />}
     </PinGuard>
   );
@@ -43,11 +43,11 @@ function WithdrawalForm({ balanceCents }: { balanceCents: number }) {
 
   return (
     <Screen
-      header={<StackHeader title={t('wallet.refund.title')} />}
+      header={<StackHeader title={t('wallet.withdrawal.title')} />}
       footer={
         <SubmitButton
           icon="lock-closed"
-          label={t('wallet.refund.submit', { amount: formatMoney(balanceCents) })}
+          label={t('wallet.withdrawal.submit', { amount: formatMoney(balanceCents) })}
           disabled={Boolean(limitedUntil) || balanceCents === 0}
           errorMessage={errorMessage}
           onPress={openSheet}
@@ -57,18 +57,20 @@ function WithdrawalForm({ balanceCents }: { balanceCents: number }) {
       {limitedUntil && (
         <Banner
           tone="warning"
-          message={t('wallet.refund.blocked', { time: formatDateTime(limitedUntil) })}
+          message={t('wallet.withdrawal.blocked', { time: formatDateTime(limitedUntil) })}
         />
       )}
       <MetricCard
         label={t('wallet.balance')}
         value={formatMoney(balanceCents)}
-        caption={t('wallet.refund.wholeBalance')}
+        caption={t('wallet.withdrawal.wholeBalance')}
       />
-      <RefundConsequences />
+      <WithdrawalConsequences />
       {expectedAmountCents !== null && (
         <PinSheet
-          subtitle={t('wallet.refund.pinSubtitle', { amount: formatMoney(expectedAmountCents) })}
+          subtitle={t('wallet.withdrawal.pinSubtitle', {
+            amount: formatMoney(expectedAmountCents),
+          })}
           onSubmit={submitRequest}
           onError={showError}
           onClose={closeSheet}
@@ -78,27 +80,27 @@ function WithdrawalForm({ balanceCents }: { balanceCents: number }) {
   );
 }
 
-function RefundConsequences() {
+function WithdrawalConsequences() {
   const { t } = useTranslation();
   const email = useProfile().data?.email ?? '';
   return (
     <>
-      <GroupHeading title={t('wallet.refund.consequences')} />
+      <GroupHeading title={t('wallet.withdrawal.consequences')} />
       <RowGroup>
         <ListRow
           icon="wallet-outline"
-          title={t('wallet.refund.emptiedTitle')}
-          subtitle={t('wallet.refund.emptiedDetail')}
+          title={t('wallet.withdrawal.emptiedTitle')}
+          subtitle={t('wallet.withdrawal.emptiedDetail')}
         />
         <ListRow
           icon="mail-outline"
-          title={t('wallet.refund.contactTitle')}
-          subtitle={t('wallet.refund.contactDetail', { email })}
+          title={t('wallet.withdrawal.contactTitle')}
+          subtitle={t('wallet.withdrawal.contactDetail', { email })}
         />
         <ListRow
           icon="albums-outline"
-          title={t('wallet.refund.keptTitle')}
-          subtitle={t('wallet.refund.keptDetail')}
+          title={t('wallet.withdrawal.keptTitle')}
+          subtitle={t('wallet.withdrawal.keptDetail')}
         />
       </RowGroup>
     </>

@@ -11,24 +11,24 @@ import { formatDateTime } from '../../utils/dates';
 export function WithdrawalStatusScreen({ navigation, route }: RootScreenProps<'WithdrawalStatus'>) {
   const { t } = useTranslation();
   const email = useProfile().data?.email ?? '';
-  const refundQuery = useWithdrawal(route.params.transactionId);
-  const stage = refundQuery.data?.status === 'succeeded' ? 'paid' : 'requested';
+  const withdrawalQuery = useWithdrawal(route.params.transactionId);
+  const stage = withdrawalQuery.data?.status === 'succeeded' ? 'paid' : 'requested';
 
   return (
     <Screen
-      header={<StackHeader title={t('wallet.refund.statusTitle')} />}
+      header={<StackHeader title={t('wallet.withdrawal.statusTitle')} />}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
-      onRefresh={refundQuery.refetch}
+      onRefresh={withdrawalQuery.refetch}
     >
-      <QueryContent query={refundQuery} skeleton={<PaperSkeleton />}>
-        {(refund) => (
+      <QueryContent query={withdrawalQuery} skeleton={<PaperSkeleton />}>
+        {(withdrawal) => (
           <TransactionReceipt
-            status={refund.status}
-            title={t(`wallet.refund.${stage}.title`)}
-            amountCents={refund.amountCents}
-            message={t(`wallet.refund.${stage}.message`, { email })}
+            status={withdrawal.status}
+            title={t(`wallet.withdrawal.${stage}.title`)}
+            amountCents={withdrawal.amountCents}
+            message={t(`wallet.withdrawal.${stage}.message`, { email })}
             details={[
-              { label: t('wallet.receipt.requested'), value: formatDateTime(refund.createdAt) },
+              { label: t('wallet.receipt.requested'), value: formatDateTime(withdrawal.createdAt) },
             ]}
           />
         )}

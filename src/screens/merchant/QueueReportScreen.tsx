@@ -26,7 +26,7 @@ export function QueueReportScreen() {
           <StatusMessage
             illustration="queue"
             title={t('reports.queue.emptyTitle')}
-            message={t('reports.period.tryLonger')}
+            message={t('reports.period.emptyHint')}
           />
         ) : (
           <QueueMetrics report={report} periodLabel={formatDateRange(filters.params)} />

@@ -55,7 +55,7 @@ function RevenueBreakdown({ report }: { report: RevenueReportResponse }) {
       <StatusMessage
         illustration="chart"
         title={t('reports.revenue.emptyTitle')}
-        message={t('reports.period.tryLonger')}
+        message={t('reports.period.emptyHint')}
       />
     );
   }

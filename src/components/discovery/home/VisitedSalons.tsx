@@ -37,7 +37,9 @@ export function VisitedSalons() {
 function describeLastStylist({ lastStylist, status }: VisitedSalonResponse): string | null {
   if (!lastStylist || !status.isOpen) return null;
   const { displayName: name, isAvailable } = lastStylist;
-  return i18n.t(isAvailable ? 'home.visited.stylistIn' : 'home.visited.stylistOut', { name });
+  return i18n.t(isAvailable ? 'home.visited.stylistAvailable' : 'home.visited.stylistUnavailable', {
+    name,
+  });
 }
 
 function describeVisits({ usesLeft, lastVisitAt }: VisitedSalonResponse): string {

@@ -47,7 +47,7 @@ export function PhotoGallery({ salonName, photoUrls, height }: PhotoGalleryProps
       <View style={styles.counter}>
         <Text variant="badge" color="onPrimary">
           {t('discovery.detail.photoCounter', {
-            position: photoIndex + 1,
+            number: photoIndex + 1,
             total: photoUrls.length,
           })}
         </Text>

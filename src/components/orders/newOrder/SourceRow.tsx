@@ -40,7 +40,7 @@ export function SourceRow({ form }: { form: OrderForm }) {
           <OptionGroup title={t('pay.payWith')}>
             <OptionRow
               icon="phone-portrait-outline"
-              title={t('checkout.source.letThemChoose')}
+              title={t('checkout.source.customerChoice')}
               isSelected={!selectedOption}
               onPress={() => selectOption(undefined)}
             />

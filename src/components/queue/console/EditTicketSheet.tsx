@@ -5,7 +5,7 @@ import type { QueueEntryResponse, QueueResponse } from '../../../api/generated';
 import { useUpdateTicket } from '../../../hooks/queries/queue';
 import { useSalonServices } from '../../../hooks/queries/services';
 import { showSuccessToast } from '../../../services/toasts';
-import { doesServices } from '../../../utils/tickets';
+import { isQualifiedForServices } from '../../../utils/tickets';
 import { SubmitButton } from '../../forms/SubmitButton';
 import { StylistChips } from '../../orders/StylistChips';
 import { QueryFallback } from '../../states/QueryStatus';
@@ -34,7 +34,8 @@ export function EditTicketSheet({ entry, queue, onClose }: EditTicketSheetProps)
   );
   const chosenServices = services?.filter(({ id }) => serviceIds.includes(id)) ?? entry.services;
   const stylists = queue.stylists.filter(
-    (stylist) => doesServices(stylist, chosenServices) || stylist.id === entry.calledStaffId,
+    (stylist) =>
+      isQualifiedForServices(stylist, chosenServices) || stylist.id === entry.calledStaffId,
   );
   const staffId = stylists.find(({ id }) => id === chosenStaffId)?.id ?? entry.calledStaffId;
 
@@ -81,7 +82,7 @@ export function EditTicketSheet({ entry, queue, onClose }: EditTicketSheetProps)
         onClear={isWaiting ? () => setChosenStaffId(null) : undefined}
       />
       {entry.isBilled ? (
-        <Banner message={t('queueConsole.edit.billed')} />
+        <Banner message={t('queueConsole.edit.hasOrder')} />
       ) : services ? (
         <ServiceOptions
           title={t('queueConsole.walkIn.serviceHeading')}

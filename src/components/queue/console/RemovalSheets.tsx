@@ -34,7 +34,7 @@ export function RemoveTicketSheet({
       onConfirm={submitRemoval}
       onClose={onClose}
     >
-      {entry.isBilled && <Banner tone="warning" message={t('queueConsole.remove.billed')} />}
+      {entry.isBilled && <Banner tone="warning" message={t('queueConsole.remove.hasOrder')} />}
       {!entry.isGuest && (
         <RowGroup>
           <SwitchRow

@@ -35,7 +35,7 @@ export function TicketSummary({ ticket, detail, badge, trailing }: TicketSummary
             {holderNumber ? (
               <Badge label={t('queueConsole.entry.companion', { number: holderNumber })} />
             ) : (
-              ticket.isGuest && <Badge tone="neutral" label={t('queueConsole.entry.noApp')} />
+              ticket.isGuest && <Badge tone="neutral" label={t('members.guest')} />
             )}
             {badge}
           </Row>

@@ -2,7 +2,7 @@ import type { QueueEntryResponse, QueueStylistResponse } from '../../../api/gene
 import { i18n } from '../../../i18n';
 import { formatBranchTime, formatDuration } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import { doesServices, formatServiceNames } from '../../../utils/tickets';
+import { isQualifiedForServices, formatServiceNames } from '../../../utils/tickets';
 
 export const ELAPSED_TIME_REFRESH_MS = 15_000;
 
@@ -54,7 +54,7 @@ export function listColleagueOptions(
   now: number,
 ) {
   const options = stylists.map((stylist) => {
-    const isQualified = doesServices(stylist, entry.services);
+    const isQualified = isQualifiedForServices(stylist, entry.services);
     const detail = joinDetails(
       describeStylistActivity(stylist, entries, now),
       !isQualified && stylist.categories.length > 0 && i18n.t('queueConsole.activity.unqualified'),

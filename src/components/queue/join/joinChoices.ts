@@ -1,6 +1,6 @@
 import type { JoinPreviewResponse } from '../../../api/generated';
 import type { RootRoutes } from '../../../types/navigation';
-import { doesServices } from '../../../utils/tickets';
+import { isQualifiedForServices } from '../../../utils/tickets';
 
 export type JoinParams = RootRoutes['JoinQueue'];
 export type JoinChoices = ReturnType<typeof resolveChoices>;
@@ -17,7 +17,7 @@ export function resolveChoices(
   const findService = (serviceId: string) => preview.services.filter(({ id }) => id === serviceId);
   const defaultServices = preview.services.length === 1 ? preview.services : [];
   const services = params.serviceIds?.flatMap(findService) ?? defaultServices;
-  const stylists = preview.stylists.filter((stylist) => doesServices(stylist, services));
+  const stylists = preview.stylists.filter((stylist) => isQualifiedForServices(stylist, services));
   const stylist = stylists.find(({ id }) => id === params.preferredStaffId);
   return {
     services,

@@ -9,7 +9,7 @@ export function EstimatedWaitRow({ ticket }: { ticket: TicketResponse }) {
   const { t } = useTranslation();
   const basis = ticket.ahead
     ? t('ticket.estimate.basis', { count: ticket.ahead })
-    : t('ticket.estimate.nobodyAhead');
+    : t('ticket.estimate.noTicketsAhead');
   const subtitle = ticket.noWindowReason
     ? t('ticket.estimate.withoutWindow')
     : [basis, explainWindow(ticket)].filter(Boolean).join('. ');

@@ -72,8 +72,8 @@ function ResetConsequences() {
         )}
         <ListRow
           icon="return-up-back-outline"
-          title={t('pin.reset.refundTitle')}
-          subtitle={t('pin.reset.refundDetail')}
+          title={t('pin.reset.restrictionsTitle')}
+          subtitle={t('pin.reset.restrictionsDetail')}
         />
       </RowGroup>
     </>
