@@ -18,7 +18,7 @@ interface EmailAndCodeFieldsProps {
   hint: string;
   codeRecipient: CodeRecipient;
   sendCode: { isPending: boolean; mutateAsync: (email: string) => Promise<unknown> };
-  /** Called when the address is edited, which makes the sent code useless. */
+  /** Called when the address is edited, which invalidates the sent code. */
   onDiscardCode: () => void;
 }
 

@@ -59,12 +59,18 @@ interface SettingSwitchProps {
 function SettingSwitch({ user, setting, isPermitted, ...rowProps }: SettingSwitchProps) {
   const enablePush = useEnablePush();
   const { mutate: updateProfile, isPending, variables } = useUpdateProfile();
-  const isSettingOn = isPending ? variables[setting] === true : user[setting];
 
   function updateSetting(isEnabled: boolean) {
     if (isEnabled) enablePush();
     updateProfile({ [setting]: isEnabled }, { onError: showErrorToast });
   }
 
-  return <SwitchRow value={isSettingOn && isPermitted} onChange={updateSetting} {...rowProps} />;
+  return (
+    <SwitchRow
+      value={user[setting] && isPermitted}
+      pendingValue={isPending ? variables[setting] === true && isPermitted : undefined}
+      onChange={updateSetting}
+      {...rowProps}
+    />
+  );
 }

@@ -94,17 +94,15 @@ function PhotoRow({ user }: { user: UserResponse }) {
 
 function VisibilityRow() {
   const { t } = useTranslation();
-  const employment = useEmployment();
+  const { isPublic } = useEmployment();
   const { mutate, isPending, variables } = useSetStaffVisibility();
-  const isPublic = isPending ? variables : employment.isPublic;
   return (
     <SwitchRow
       icon="storefront-outline"
       title={t('account.staffProfile.visibility')}
       subtitle={t('account.staffProfile.visibilityDetail')}
       value={isPublic}
-      // Two requests in flight could commit in the wrong order.
-      disabled={isPending}
+      pendingValue={isPending ? variables : undefined}
       onChange={(value) => mutate(value, { onError: showErrorToast })}
     />
   );

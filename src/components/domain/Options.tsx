@@ -11,12 +11,50 @@ import {
   Sheet,
 } from '../ui';
 
-interface OptionPickerProps<Value> extends Pick<ButtonProps, 'icon' | 'variant' | 'style'> {
+interface SelectionProps<Value> {
   title: string;
   options: (ListRowProps & { value: Value })[];
   value: Value;
   onChange: (value: Value) => void;
 }
+
+interface OptionSheetProps<Value> extends SelectionProps<Value> {
+  question?: string;
+  onClose: () => void;
+}
+
+/** A sheet of `options` that closes when one is selected. */
+export function OptionSheet<Value>({
+  title,
+  question,
+  options,
+  value,
+  onChange,
+  onClose,
+}: OptionSheetProps<Value>) {
+  function selectValue(selectedValue: Value) {
+    onClose();
+    onChange(selectedValue);
+  }
+
+  return (
+    <Sheet title={title} subtitle={question} onClose={onClose}>
+      <OptionList label={question ?? title}>
+        {options.map(({ value: optionValue, ...rowProps }, index) => (
+          <OptionRow
+            key={index}
+            isSelected={optionValue === value}
+            onPress={() => selectValue(optionValue)}
+            {...rowProps}
+          />
+        ))}
+      </OptionList>
+    </Sheet>
+  );
+}
+
+type OptionPickerProps<Value> = SelectionProps<Value> &
+  Pick<ButtonProps, 'icon' | 'variant' | 'style'>;
 
 /** A button that shows the selected option and opens a sheet with all of them. */
 export function OptionPicker<Value extends string | undefined>({
@@ -29,11 +67,6 @@ export function OptionPicker<Value extends string | undefined>({
   const [isOpen, setIsOpen] = useState(false);
   const label = options.find((option) => option.value === value)?.title ?? title;
 
-  function selectValue(selectedValue: Value) {
-    setIsOpen(false);
-    onChange(selectedValue);
-  }
-
   return (
     <>
       <Button
@@ -44,18 +77,13 @@ export function OptionPicker<Value extends string | undefined>({
         {...buttonProps}
       />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <OptionList label={title}>
-            {options.map(({ value: optionValue, ...rowProps }) => (
-              <OptionRow
-                key={String(optionValue)}
-                isSelected={optionValue === value}
-                onPress={() => selectValue(optionValue)}
-                {...rowProps}
-              />
-            ))}
-          </OptionList>
-        </Sheet>
+        <OptionSheet
+          title={title}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -10,7 +10,7 @@ import { showSuccessToast } from '../../services/toasts';
 import { createIntegerSchema } from '../../utils/fieldSchemas';
 import { FormTextField } from '../forms/FormTextField';
 import { RemovableItemSheet } from '../forms/RemovableItemSheet';
-import { SubmitButton } from '../forms/SubmitButton';
+import { FormSubmitButton } from '../forms/SubmitButton';
 import { ExpiryField } from '../orders/serviceCards/ExpiryField';
 
 const correctionSchema = z.object({
@@ -71,12 +71,7 @@ export function ImportedCardSheet({ card, onClose }: ImportedCardSheetProps) {
           />
         )}
       />
-      <SubmitButton
-        label={t('common.save')}
-        isLoading={form.isSubmitting}
-        errorMessage={form.errorMessage}
-        onPress={form.submitForm}
-      />
+      <FormSubmitButton form={form} label={t('common.save')} />
     </RemovableItemSheet>
   );
 }

@@ -4,16 +4,19 @@ import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
 export function formatMemberPhone({ guestPhone, phoneSuffix }: MemberResponse): string {
-  if (!phoneSuffix) return i18n.t('members.detail.noPhone');
-  return guestPhone ?? i18n.t('members.detail.phoneSuffix', { suffix: phoneSuffix });
+  return (phoneSuffix && guestPhone) || formatPhoneSuffix(phoneSuffix);
 }
 
-/** Returns what tells two members of the same name apart. */
+function formatPhoneSuffix(suffix: string | null): string {
+  return suffix
+    ? i18n.t('members.detail.phoneSuffix', { suffix })
+    : i18n.t('members.detail.noPhone');
+}
+
+/** Formats the details that distinguish two members with the same name. */
 export function formatMemberDetails({ phoneSuffix, lastVisitAt }: MemberSummaryResponse): string {
   return joinDetails(
-    phoneSuffix
-      ? i18n.t('members.detail.phoneSuffix', { suffix: phoneSuffix })
-      : i18n.t('members.detail.noPhone'),
+    formatPhoneSuffix(phoneSuffix),
     lastVisitAt && i18n.t('members.visitedOn', { date: formatDate(lastVisitAt) }),
   );
 }

@@ -7,7 +7,7 @@ interface CustomerRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
   detail: string;
 }
 
-/** Tells staff who an order is for. */
+/** The customer of an order, on the staff's screens. */
 export function CustomerRow({ customer, detail, ...rowProps }: CustomerRowProps) {
   const { t } = useTranslation();
   return (

@@ -1,4 +1,4 @@
-import type { Stylist } from './useTip';
+import type { Stylist } from './stylists';
 import { StaffAvatar } from '../domain/StaffAvatar';
 
 /** The stylist of an order line. */

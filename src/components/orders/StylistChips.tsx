@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StylistAvatar } from './StylistAvatar';
-import type { Stylist } from './useTip';
+import type { Stylist } from './stylists';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Column, GroupHeading, IconCircle, Row, Text, Touchable } from '../ui';
 

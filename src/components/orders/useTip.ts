@@ -1,14 +1,9 @@
 import { useState } from 'react';
 
+import { listDistinctStylists, type Stylist } from './stylists';
 import { i18n } from '../../i18n';
 import { formatMoney } from '../../utils/currency';
 import { amountCentsSchema } from '../../utils/fieldSchemas';
-
-export interface Stylist {
-  staffId: string;
-  staffName: string;
-  staffPhotoUrl: string | null;
-}
 
 export type Tip = ReturnType<typeof useTip>;
 
@@ -39,10 +34,6 @@ export function useTip(lines: Stylist[], totalCents: number, maxCents = totalCen
     setAmountText,
     setStaffId,
   };
-}
-
-export function listDistinctStylists(lines: Stylist[]): Stylist[] {
-  return [...new Map(lines.map((line) => [line.staffId, line])).values()];
 }
 
 function parseTip(text: string, maxCents: number) {

@@ -56,7 +56,7 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
   refund_request_paid: 'wallet-outline',
 };
 
-// Money that was returned, waived or taken in stands out from the other entries.
+// Highlights the actions that refund, waive or collect money.
 const ACTION_TONES: Partial<Record<AuditAction, Tone>> = {
   order_refunded: 'danger',
   line_price_changed: 'warning',

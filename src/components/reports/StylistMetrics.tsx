@@ -6,7 +6,7 @@ import { sizes, spacing } from '../../theme';
 import { formatMoney } from '../../utils/currency';
 import { joinDetails } from '../../utils/text';
 import { Column, GroupHeading, ListRow, Row, RowGroup, Text } from '../ui';
-import { ColleagueAvatar } from './ColleagueAvatar';
+import { StaffAvatarById } from './StaffAvatarById';
 
 function listPayrollMetrics(metrics: StylistMetrics) {
   return [
@@ -43,7 +43,7 @@ export function StylistMetricsList({ stylists }: { stylists: StylistMetrics[] })
         {stylists.map((stylist) => (
           <View key={stylist.id}>
             <ListRow
-              leading={<ColleagueAvatar staffId={stylist.id} name={stylist.name} />}
+              leading={<StaffAvatarById staffId={stylist.id} name={stylist.name} />}
               title={stylist.name}
               trailing={<Text variant="cardTitle">{formatMoney(stylist.revenueCents)}</Text>}
             />

@@ -14,7 +14,7 @@ interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single-choice row of chips. It scrolls to the screen's edges, through the gutter. */
+/** A single-choice row of chips. Without `wrap`, it scrolls through the screen's gutter. */
 export function ChipGroup<Value>({ label, options, value, wrap, onChange }: ChipGroupProps<Value>) {
   const styles = useStyles();
   const chips = (

@@ -5,11 +5,19 @@ import { useColors } from '../../theme';
 
 interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
   value: boolean;
+  /** The value being saved. It disables the switch, because two writes can commit out of order. */
+  pendingValue?: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({
+  value,
+  pendingValue,
+  onChange,
+  disabled,
+  ...rowProps
+}: SwitchRowProps) {
   const colors = useColors();
   return (
     <ListRow
@@ -17,9 +25,9 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
       trailing={
         <Switch
           accessibilityLabel={rowProps.title}
-          value={value}
+          value={pendingValue ?? value}
           onValueChange={onChange}
-          disabled={disabled}
+          disabled={disabled || pendingValue !== undefined}
           trackColor={{ true: colors.primary, false: colors.controlBorder }}
           ios_backgroundColor={colors.controlBorder}
           thumbColor={colors.onPrimary}

@@ -60,6 +60,18 @@ it('shares one note', async () => {
   expect(server.getRequests(SHARING_ROUTE)[0].body).toEqual({ isShared: true });
 });
 
+it('disables the sharing switch while its request is pending', async () => {
+  await renderHairProfile(visitNote, { [SHARING_ROUTE]: () => new Promise(() => {}) });
+  await pressButton(/Maya’s note/);
+
+  await fireEvent(screen.getByLabelText('Share with other salons'), 'valueChange', true);
+  await advanceTime(1_000);
+
+  // The native prop is `enabled` on Android and `disabled` on iOS.
+  const { enabled, disabled } = screen.getByLabelText('Share with other salons').props;
+  expect(enabled ?? !disabled).toBe(false);
+});
+
 it('has no sharing switch for a companion’s note', async () => {
   await renderHairProfile({ ...visitNote, userId: 'guest-1', customerName: 'Tom' });
 

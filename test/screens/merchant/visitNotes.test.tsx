@@ -110,3 +110,13 @@ it('has no note buttons without editableVisitors', async () => {
 
   expect(screen.queryByRole('button', { name: /note/ })).toBeNull();
 });
+
+it('opens the first note of editableVisitors from the Visit note button', async () => {
+  const guestNote = { ...visitNote, id: 'note-2', userId: 'guest-1', text: 'Clippers, grade 3' };
+  const notes = { notes: [visitNote, guestNote], editableVisitors: [guestNote] };
+  await renderPaidOrder({ replies: { 'GET /orders/order-1/visit-notes': notes } });
+
+  await pressButton('Visit note');
+
+  expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue(guestNote.text);
+});

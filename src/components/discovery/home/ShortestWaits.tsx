@@ -6,7 +6,7 @@ import type { NearbySalonResponse } from '../../../api/generated';
 import { RowGroup, SectionHeading } from '../../ui';
 import { formatDistanceAndOpening } from '../nearby/branchStatus';
 
-/** While none of `branches` takes joins, it lists those that open next instead. */
+/** While none of `branches` accepts joins, it lists those that open next instead. */
 export function ShortestWaits({ branches }: { branches: NearbySalonResponse[] }) {
   const { t } = useTranslation();
   const shortestWaits = selectShortestWaits(branches);

@@ -1,4 +1,5 @@
 import type { BranchStatusResponse, NearbySalonResponse } from '../../../api/generated';
+import { isAcceptingJoins } from '../nearby/branchStatus';
 
 const RANKED_SALON_COUNT = 3;
 // Above any `nextCallMin`.
@@ -14,7 +15,7 @@ export function selectFirstBranches(branches: NearbySalonResponse[]): NearbySalo
 /** A branch with no stylist on shift has no `nextCallMin`, and ranks last, by its queue length. */
 export function selectShortestWaits(branches: NearbySalonResponse[]): NearbySalonResponse[] {
   return selectLowestRanks(
-    branches.filter(({ status }) => status.isOpen && !status.paused),
+    branches.filter(({ status }) => isAcceptingJoins(status)),
     ({ nextCallMin, waitingCount }) => nextCallMin ?? UNKNOWN_WAIT_RANK + waitingCount,
   );
 }

@@ -13,6 +13,10 @@ export interface StatusBadge {
   tone: Tone;
 }
 
+export function isAcceptingJoins({ isOpen, paused }: BranchStatusResponse): boolean {
+  return isOpen && !paused;
+}
+
 /** Formats `status` as "Open until 20:00", "Opens 14:00" or "Opens Mon 09:00". */
 export function formatOpeningStatus({
   isOpen,
@@ -35,7 +39,7 @@ export function formatDistanceAndOpening({ distanceMeters, status }: NearbySalon
 
 /** Returns the wait that follows the queue badge's label, or null when there is none. */
 export function formatShortWait(status: BranchStatusResponse): string | null {
-  if (!status.isOpen || status.paused || !status.nextCallMin) return null;
+  if (!isAcceptingJoins(status) || !status.nextCallMin) return null;
   const duration = formatDuration(status.nextCallMin);
   return status.waitingCount > 0 ? duration : i18n.t('discovery.queue.freeIn', { duration });
 }
@@ -52,8 +56,8 @@ export function getQueueBadge(status: BranchStatusResponse): StatusBadge {
 
 /** Returns the wait of a customer who joins now, or the queue badge when there is no estimate. */
 export function getWaitBadge(status: BranchStatusResponse): StatusBadge {
-  const { isOpen, paused, nextCallMin, waitingCount } = status;
-  if (!isOpen || paused || nextCallMin === null) return getQueueBadge(status);
+  const { nextCallMin, waitingCount } = status;
+  if (!isAcceptingJoins(status) || nextCallMin === null) return getQueueBadge(status);
   if (nextCallMin > 0) return { label: formatDuration(nextCallMin), tone: 'warning' };
   return { label: i18n.t(`discovery.queue.${waitingCount ? 'noWait' : 'empty'}`), tone: 'success' };
 }

@@ -19,7 +19,7 @@ interface SearchAreaState {
   fallbackReason?: CityFallbackReason;
 }
 
-/** Returns the remembered city while it still has salons, and otherwise the largest one. */
+/** Returns the stored city while it has salons, and otherwise the one with the most. */
 export function useFallbackCity(): [string | undefined, (city: string) => void] {
   const [storedCity, setStoredCity] = useStoredValue<string>('city');
   const cities = [...(useCities().data ?? [])].sort(

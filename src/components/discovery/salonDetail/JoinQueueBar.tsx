@@ -11,7 +11,7 @@ import { i18n } from '../../../i18n';
 import { formatDuration } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { Button, Column, Row, Text } from '../../ui';
-import { formatOpeningStatus, getQueueBadge } from '../nearby/branchStatus';
+import { formatOpeningStatus, getQueueBadge, isAcceptingJoins } from '../nearby/branchStatus';
 
 export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
   const { t } = useTranslation();
@@ -72,12 +72,11 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
 function QueueSummary({ status, detail }: { status: BranchStatusResponse; detail: string }) {
   const { t } = useTranslation();
   const count = status.waitingCount;
-  const takesJoins = status.isOpen && !status.paused;
   return (
     <>
       <Text variant="cardTitle">
         {joinDetails(
-          (count === 0 || !takesJoins) && getQueueBadge(status).label,
+          (count === 0 || !isAcceptingJoins(status)) && getQueueBadge(status).label,
           count > 0 && t('discovery.detail.queueCount', { count }),
         )}
       </Text>

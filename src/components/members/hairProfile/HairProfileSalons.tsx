@@ -30,7 +30,7 @@ export function HairProfileSalons({ salons }: { salons: HairProfileSalonResponse
 function SharingRow({ salon }: { salon: HairProfileSalonResponse }) {
   const { t } = useTranslation();
   const setSharing = useSetHairProfileSharing(salon.salonId);
-  const isShared = setSharing.isPending ? setSharing.variables : salon.isShared;
+  const pendingValue = setSharing.isPending ? setSharing.variables : undefined;
   const visitLabel = salon.lastVisitAt
     ? t('account.hairProfile.lastVisit', { date: formatDate(salon.lastVisitAt) })
     : t('account.hairProfile.inQueue');
@@ -39,8 +39,9 @@ function SharingRow({ salon }: { salon: HairProfileSalonResponse }) {
     <SwitchRow
       leading={<SalonPhoto salonName={salon.salonName} photoUrl={salon.coverUrl} />}
       title={salon.salonName}
-      subtitle={isShared ? visitLabel : t('account.hairProfile.notShared')}
-      value={isShared}
+      subtitle={(pendingValue ?? salon.isShared) ? visitLabel : t('account.hairProfile.notShared')}
+      value={salon.isShared}
+      pendingValue={pendingValue}
       onChange={(value) => setSharing.mutate(value)}
     />
   );

@@ -117,7 +117,8 @@ function OwnNoteRow({ note }: { note: OwnVisitNoteResponse }) {
               <SwitchRow
                 title={t('visitNotes.own.share')}
                 subtitle={t('visitNotes.own.shareDetail')}
-                value={setSharing.isPending ? setSharing.variables : note.isShared}
+                value={note.isShared}
+                pendingValue={setSharing.isPending ? setSharing.variables : undefined}
                 onChange={(isShared) => setSharing.mutate(isShared)}
               />
             </RowGroup>

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Column, Icon, ListRow, OptionList, OptionRow, Row, Sheet } from '../../ui';
+import { OptionSheet } from '../../domain/Options';
+import { Badge, Column, Icon, ListRow, Row } from '../../ui';
 
 interface ChoiceRowProps<Value> {
   title: string;
@@ -25,7 +26,6 @@ export function ChoiceRow<Value extends string | number | null>({
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
   function selectValue(selectedValue: Value) {
-    setIsOpen(false);
     if (selectedValue !== value) onChange(selectedValue);
   }
 
@@ -47,20 +47,19 @@ export function ChoiceRow<Value extends string | number | null>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={title} subtitle={question} onClose={() => setIsOpen(false)}>
-          <OptionList label={question}>
-            {options.map((option) => (
-              <OptionRow
-                key={JSON.stringify(option.value)}
-                title={option.label}
-                subtitle={option.detail}
-                subtitleLineCount={2}
-                isSelected={option.value === value}
-                onPress={() => selectValue(option.value)}
-              />
-            ))}
-          </OptionList>
-        </Sheet>
+        <OptionSheet
+          title={title}
+          question={question}
+          options={options.map((option) => ({
+            value: option.value,
+            title: option.label,
+            subtitle: option.detail,
+            subtitleLineCount: 2,
+          }))}
+          value={value}
+          onChange={selectValue}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -9,7 +9,7 @@ interface FileSettingsProps {
   onPickFile: () => void;
 }
 
-/** The file, and where its table is. */
+/** The file's name, worksheet and header row. */
 export function FileSettings({ draft, onPickFile }: FileSettingsProps) {
   const { t } = useTranslation();
   const { file, options, preview, replaceOptions } = draft;

@@ -13,13 +13,13 @@ export function DateOrderQuestion({ draft }: { draft: ImportDraft }) {
   const { ambiguousDate } = draft.preview;
   if (!ambiguousDate) return null;
 
-  const readings = [
+  const dateOptions = [
     { dateOrder: 'day_first', date: ambiguousDate.dayFirst },
     { dateOrder: 'month_first', date: ambiguousDate.monthFirst },
   ] as const;
   return (
     <OptionGroup title={t('imports.dates.question', { text: ambiguousDate.text })}>
-      {readings.map(({ dateOrder, date }) => (
+      {dateOptions.map(({ dateOrder, date }) => (
         <OptionRow
           key={dateOrder}
           title={formatDate(date, 'd MMMM yyyy')}

@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WithdrawalList, type WithdrawalSheetProps } from './WithdrawalList';
 import type { CompletedWithdrawalResponse } from '../../../api/generated';
 import {
   useCompletedWithdrawals,
@@ -10,52 +11,41 @@ import { formatMoney } from '../../../utils/currency';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { ConfirmWithReasonSheet } from '../../forms/ConfirmWithReasonSheet';
-import { PagedList } from '../../states/PagedList';
 import { ListRow, StatusMessage } from '../../ui';
 
 export function CompletedWithdrawalList({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
   const withdrawalsQuery = useCompletedWithdrawals();
-  const [selection, setSelection] = useState<CompletedWithdrawalResponse | null>(null);
 
   return (
-    <>
-      <PagedList
-        isGrouped
-        query={withdrawalsQuery}
-        header={header}
-        getKey={(withdrawal) => withdrawal.transactionId}
-        renderItem={(withdrawal) => (
-          <ListRow
-            icon="checkmark"
-            iconTone="success"
-            title={formatMoney(withdrawal.amountCents)}
-            subtitle={[
-              withdrawal.contactEmail ?? t('operator.withdrawals.addressErased'),
-              joinDetails(formatDateTime(withdrawal.completedAt), withdrawal.reference),
-            ].join('\n')}
-            onPress={() => setSelection(withdrawal)}
-          />
-        )}
-        emptyState={
-          <StatusMessage
-            illustration="wallet"
-            title={t('operator.withdrawals.noneCompletedTitle')}
-            message={t('operator.withdrawals.noneCompletedMessage')}
-          />
-        }
-      />
-      {selection && <ReversalSheet withdrawal={selection} onClose={() => setSelection(null)} />}
-    </>
+    <WithdrawalList
+      query={withdrawalsQuery}
+      header={header}
+      SheetComponent={ReversalSheet}
+      renderRow={(withdrawal, openSheet) => (
+        <ListRow
+          icon="checkmark"
+          iconTone="success"
+          title={formatMoney(withdrawal.amountCents)}
+          subtitle={[
+            withdrawal.contactEmail ?? t('operator.withdrawals.addressErased'),
+            joinDetails(formatDateTime(withdrawal.completedAt), withdrawal.reference),
+          ].join('\n')}
+          onPress={openSheet}
+        />
+      )}
+      emptyState={
+        <StatusMessage
+          illustration="wallet"
+          title={t('operator.withdrawals.noneCompletedTitle')}
+          message={t('operator.withdrawals.noneCompletedMessage')}
+        />
+      }
+    />
   );
 }
 
-interface ReversalSheetProps {
-  withdrawal: CompletedWithdrawalResponse;
-  onClose: () => void;
-}
-
-function ReversalSheet({ withdrawal, onClose }: ReversalSheetProps) {
+function ReversalSheet({ withdrawal, onClose }: WithdrawalSheetProps<CompletedWithdrawalResponse>) {
   const { t } = useTranslation();
   const reverseCompletion = useReverseWithdrawalCompletion(withdrawal.entryId);
   return (

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { REFERENCE_FIELD_PROPS, referenceSchema } from './referenceField';
+import { ConfirmWithReferenceSheet } from './ConfirmWithReferenceSheet';
 import { filterItems, sumItemAmounts } from './runItems';
 import type { RunItemResponse } from '../../../api/generated';
 import { useMarkRunPaid } from '../../../hooks/queries/settlement';
 import { formatMoney } from '../../../utils/currency';
-import { ConfirmWithTextSheet } from '../../forms/ConfirmWithTextSheet';
 
 interface MarkPaidSheetProps {
   runId: string;
@@ -17,14 +16,12 @@ export function MarkPaidSheet({ runId, items, onClose }: MarkPaidSheetProps) {
   const { t } = useTranslation();
   const markPaid = useMarkRunPaid(runId);
   return (
-    <ConfirmWithTextSheet
-      variant="primary"
+    <ConfirmWithReferenceSheet
       title={t('operator.run.markPaid', { count: items.length })}
       message={t('operator.run.markPaidMessage', {
         outgoingAmount: formatMoney(sumItemAmounts(filterItems(items, 'outgoing'))),
         incomingAmount: formatMoney(sumItemAmounts(filterItems(items, 'incoming'))),
       })}
-      field={{ ...REFERENCE_FIELD_PROPS, schema: referenceSchema }}
       confirmLabel={t('operator.run.markPaidConfirm')}
       successMessage={t('operator.run.markedPaid')}
       onConfirm={(reference) =>

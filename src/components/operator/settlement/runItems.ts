@@ -4,7 +4,7 @@ import type { RunItemResponse } from '../../../api/generated';
 
 export type RunSelection = ReturnType<typeof useRunSelection>;
 
-/** Starts with the salons to pay. A salon that owes is selected once its money has arrived. */
+/** By default, selects each item with a positive `amountCents` that is not withheld. */
 export function useRunSelection() {
   const [choices, setChoices] = useState<Record<string, boolean>>({});
   return {
@@ -18,12 +18,12 @@ export function useRunSelection() {
   };
 }
 
-/** Returns the money that moves for `items`, whatever its direction. */
+/** Returns the sum of the absolute `amountCents` of `items`. */
 export function sumItemAmounts(items: readonly RunItemResponse[]): number {
   return items.reduce((totalCents, item) => totalCents + Math.abs(item.amountCents), 0);
 }
 
-export function getItemSection({ status, amountCents }: RunItemResponse) {
+function getItemSection({ status, amountCents }: RunItemResponse) {
   if (status === 'due') return amountCents > 0 ? 'outgoing' : 'incoming';
   if (status === 'paid') return amountCents > 0 ? 'paid' : 'received';
   return status;

@@ -9,8 +9,9 @@ import { ToolbarButton } from '../../domain/ToolbarButton';
 import { ConfirmSheet } from '../../forms/ConfirmSheet';
 import { Column, Row, Text } from '../../ui';
 import { SOURCE_ICONS } from '../orderLabels';
+import type { Stylist } from '../stylists';
 import { TipField } from '../TipField';
-import { type Stylist, useTip } from '../useTip';
+import { useTip } from '../useTip';
 
 const MIN_TOTAL_WIDTH = 92;
 

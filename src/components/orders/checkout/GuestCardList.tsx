@@ -12,9 +12,9 @@ export function GuestCardList({ order }: { order: OrderResponse }) {
   const memberQuery = useMember(order.userId);
   if (!memberQuery.data) return memberQuery.error && <QueryFallback query={memberQuery} />;
 
-  const billedServiceIds = new Set(order.lines.map((line) => line.serviceId));
+  const orderServiceIds = new Set(order.lines.map((line) => line.serviceId));
   return memberQuery.data.serviceCards
-    .filter((card) => card.status === 'active' && billedServiceIds.has(card.serviceId))
+    .filter((card) => card.status === 'active' && orderServiceIds.has(card.serviceId))
     .map((card) => <GuestCardRow key={card.id} order={order} card={card} />);
 }
 

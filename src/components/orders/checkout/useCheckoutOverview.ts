@@ -8,7 +8,7 @@ import { useQueue } from '../../../hooks/queries/queue';
 
 const UNPAID_ORDER_PREVIEW_COUNT = 3;
 
-/** Returns the branch's tickets that are ready to bill, and its newest unpaid orders. */
+/** Returns the branch's tickets that await an order, and its newest unpaid orders. */
 export function useCheckoutOverview(branchId: string) {
   const { api } = useDependencies();
   const { salonId } = useEmployment();

@@ -6,7 +6,7 @@ import { useStylists } from './useStylists';
 import type { DraftLine } from '../../../api/generated';
 import { Button, Column, Sheet } from '../../ui';
 import { StylistChips } from '../StylistChips';
-import type { Stylist } from '../useTip';
+import type { Stylist } from '../stylists';
 
 export interface LineEditorProps {
   form: OrderForm;

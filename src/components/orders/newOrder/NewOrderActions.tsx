@@ -36,7 +36,7 @@ export function NewOrderActions(props: NewOrderActionsProps) {
 
   return (
     <>
-      <ProblemBanner {...props} />
+      <OrderErrorBanner {...props} />
       {hasGuestCard && (
         <Button icon="albums-outline" label={t('checkout.newOrder.useGuestCard')} {...sendProps} />
       )}
@@ -66,8 +66,12 @@ export function NewOrderActions(props: NewOrderActionsProps) {
   );
 }
 
-/** Says why the order cannot be priced or was not created. */
-function ProblemBanner({ form: { quoteQuery }, createOrder, onOpenOrder }: NewOrderActionsProps) {
+/** Shows why the order cannot be priced or was not created. */
+function OrderErrorBanner({
+  form: { quoteQuery },
+  createOrder,
+  onOpenOrder,
+}: NewOrderActionsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const error = createOrder.error ?? quoteQuery.error;

@@ -72,7 +72,7 @@ function TicketOptions({
 }) {
   const { t } = useTranslation();
   const { draft } = form;
-  // The draft's tickets include companions who are not in the chair yet. The payer's own stays.
+  // `unbilledTickets` can lack a companion of `draft`. The payer's ticket cannot be removed.
   const companionTickets = draft.tickets
     .filter(({ userId }) => userId !== draft.userId)
     .map((ticket) => ({

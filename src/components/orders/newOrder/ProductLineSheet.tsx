@@ -13,7 +13,7 @@ import { amountCentsSchema, createRequiredTextSchema } from '../../../utils/fiel
 import { joinDetails, matchesSearch } from '../../../utils/text';
 import { FormAmountField, FormTextField } from '../../forms/FormTextField';
 import { ChipGroup } from '../../ui';
-import type { Stylist } from '../useTip';
+import type { Stylist } from '../stylists';
 
 const MAX_SUGGESTION_COUNT = 8;
 

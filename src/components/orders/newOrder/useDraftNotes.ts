@@ -4,16 +4,19 @@ import type { DraftLine, DraftTicket, OrderDraftResponse } from '../../../api/ge
 import type { VisitNote } from '../visitNotes/VisitNoteRow';
 import type { VisitNoteEditor } from '../visitNotes/VisitNoteSheet';
 
-/** Holds a new order's visit notes. A note is left out while its person has no line. */
+/** Holds a new order's visit notes. It omits those of non-paying visitors without a line. */
 export function useDraftNotes(
   draft: OrderDraftResponse,
   tickets: DraftTicket[],
   lines: DraftLine[],
 ) {
   const [allNotes, setAllNotes] = useState<VisitNote[]>(draft.visitNotes);
-  const billedTickets = tickets.filter(({ id }) => lines.some((line) => line.ticketId === id));
+  const ticketsWithLines = tickets.filter(({ id }) => lines.some((line) => line.ticketId === id));
   const visitorsById = new Map(
-    [draft, ...billedTickets].map(({ userId, customerName }) => [userId, { userId, customerName }]),
+    [draft, ...ticketsWithLines].map(({ userId, customerName }) => [
+      userId,
+      { userId, customerName },
+    ]),
   );
   const notes = allNotes.filter(({ userId }) => visitorsById.has(userId));
   const omitNote = (note: VisitNote) => allNotes.filter(({ userId }) => userId !== note.userId);

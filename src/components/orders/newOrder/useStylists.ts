@@ -2,7 +2,7 @@ import type { DraftLine, ServiceCategory } from '../../../api/generated';
 import { useEmployment } from '../../../contexts/EmploymentContext';
 import { useProfile } from '../../../hooks/queries/profile';
 import { useSalonStaff } from '../../../hooks/queries/staff';
-import type { Stylist } from '../useTip';
+import { convertToStylist, type Stylist } from '../stylists';
 
 /** Chooses among the staff of a branch. A `category` of null, for a product, allows anyone. */
 export function useStylists(branchId: string) {
@@ -20,11 +20,7 @@ export function useStylists(branchId: string) {
         ({ branchIds, categories }) =>
           branchIds.includes(branchId) && (!category || categories.includes(category)),
       )
-      .map(({ id, displayName, photoUrl }) => ({
-        staffId: id,
-        staffName: displayName,
-        staffPhotoUrl: photoUrl,
-      }));
+      .map(convertToStylist);
   }
 
   /** Prefers the stylists of `lines`, then the viewer, then anyone else who does `category`. */

@@ -41,7 +41,7 @@ export function OrderPreview({ order, option, tip }: OrderPreviewProps) {
 
   return (
     <Paper>
-      <Row wrap justify="space-between" style={styles.amount}>
+      <Row wrap lineGap="none" justify="space-between" style={styles.amount}>
         <Text variant="amount">{option?.card ? t('orders.visits', { count: 1 }) : total}</Text>
         <Badge tone="warning" label={formatOrderStatus(order)} />
       </Row>
@@ -53,5 +53,5 @@ export function OrderPreview({ order, option, tip }: OrderPreviewProps) {
 }
 
 const styles = StyleSheet.create({
-  amount: { paddingVertical: spacing.xs, rowGap: 0 },
+  amount: { paddingVertical: spacing.xs },
 });

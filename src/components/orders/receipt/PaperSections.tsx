@@ -32,7 +32,7 @@ export function PaperRows({ rows }: { rows: ReceiptRow[] }) {
   );
 }
 
-/** Tells the customer who an order is from. */
+/** The salon of `order`, on the customer's screens. */
 export function PaperSalonRow({ order }: { order: OrderResponse }) {
   return (
     <ListRow

@@ -17,7 +17,7 @@ interface VisitNoteButtonProps {
   isCompact?: boolean;
 }
 
-/** Opens a new note or, when everyone on the order has one, the first note. */
+/** Opens a new note or, when each of `editor.visitors` has one, the first editable note. */
 export function VisitNoteButton({ editor, ...buttonProps }: VisitNoteButtonProps) {
   const { t } = useTranslation();
   const { staffId } = useEmployment();
@@ -25,7 +25,8 @@ export function VisitNoteButton({ editor, ...buttonProps }: VisitNoteButtonProps
   const { lines } = editor.order;
   const author = lines.find((line) => line.staffId === staffId) ?? lines[0];
   const [visitor] = listVisitorsWithoutNote(editor);
-  const note = visitor && author ? { ...visitor, author, text: '' } : editor.notes[0];
+  const firstEditableNote = editor.notes.find((candidate) => canEditNote(editor, candidate));
+  const note = visitor && author ? { ...visitor, author, text: '' } : firstEditableNote;
 
   return (
     <>
@@ -43,7 +44,6 @@ export function VisitNoteButton({ editor, ...buttonProps }: VisitNoteButtonProps
 
 export function EditableVisitNotes({ editor }: { editor: VisitNoteEditor }) {
   const { openSheet, sheet } = useNoteSheet(editor);
-  const editableIds = editor.visitors.map(({ userId }) => userId);
   return (
     <>
       {editor.notes.length > 0 && (
@@ -53,7 +53,7 @@ export function EditableVisitNotes({ editor }: { editor: VisitNoteEditor }) {
               key={note.id ?? note.userId}
               note={note}
               customerId={editor.order.userId}
-              onPress={editableIds.includes(note.userId) ? () => openSheet(note) : undefined}
+              onPress={canEditNote(editor, note) ? () => openSheet(note) : undefined}
             />
           ))}
         </RowGroup>
@@ -61,6 +61,10 @@ export function EditableVisitNotes({ editor }: { editor: VisitNoteEditor }) {
       {sheet}
     </>
   );
+}
+
+function canEditNote({ visitors }: VisitNoteEditor, note: VisitNote): boolean {
+  return visitors.some(({ userId }) => userId === note.userId);
 }
 
 /** The sheet keeps the note as it was opened, so that a reload cannot replace typed text. */

@@ -9,7 +9,7 @@ import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { Banner, Column, Icon, IconCircle, Row, Text, Touchable } from '../../ui';
 import { StylistAvatar } from '../StylistAvatar';
-import type { Stylist } from '../useTip';
+import type { Stylist } from '../stylists';
 
 /** A stored note, or one on an order that is not sent yet, which has no `id`. */
 export interface VisitNote extends Visitor {
@@ -42,7 +42,7 @@ export function VisitNoteRow({ note, customerId, detail, badge, onPress }: Visit
           <IconCircle icon="storefront-outline" />
         )}
         <Column grow>
-          <Row wrap gap="sm" style={styles.title}>
+          <Row wrap gap="sm" lineGap="none">
             <Text variant="cardTitle">{formatNoteTitle(note)}</Text>
             {badge}
           </Row>
@@ -76,5 +76,4 @@ export function VisitNotesErrorBanner({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  title: { rowGap: 0 },
 });

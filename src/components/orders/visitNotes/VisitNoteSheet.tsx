@@ -12,7 +12,7 @@ import { createRequiredTextSchema } from '../../../utils/fieldSchemas';
 import { FormTextField } from '../../forms/FormTextField';
 import { Banner, Button, ChipGroup, Column, GroupHeading, Sheet, Text } from '../../ui';
 import { StylistChips } from '../StylistChips';
-import { listDistinctStylists, type Stylist } from '../useTip';
+import { listDistinctStylists, type Stylist } from '../stylists';
 
 export type AuthoredNote = VisitNote & { author: Stylist };
 

@@ -8,6 +8,7 @@ import { showSuccessToast } from '../../../services/toasts';
 import { isQualifiedForServices } from '../../../utils/tickets';
 import { SubmitButton } from '../../forms/SubmitButton';
 import { StylistChips } from '../../orders/StylistChips';
+import { convertToStylist } from '../../orders/stylists';
 import { QueryFallback } from '../../states/QueryStatus';
 import { Banner, Sheet } from '../../ui';
 import { ServiceOptions } from '../join/ServiceOptions';
@@ -72,11 +73,7 @@ export function EditTicketSheet({ entry, queue, onClose }: EditTicketSheetProps)
     >
       <StylistChips
         label={t('queueConsole.walkIn.stylistHeading')}
-        stylists={stylists.map(({ id, displayName, photoUrl }) => ({
-          staffId: id,
-          staffName: displayName,
-          staffPhotoUrl: photoUrl,
-        }))}
+        stylists={stylists.map(convertToStylist)}
         staffId={staffId}
         onChange={(stylist) => setChosenStaffId(stylist.staffId)}
         onClear={isWaiting ? () => setChosenStaffId(null) : undefined}

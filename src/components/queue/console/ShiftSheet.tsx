@@ -29,13 +29,13 @@ function ShiftRow({ queue, stylist }: { queue: QueueResponse; stylist: QueueStyl
   const isOnline = useIsOnline();
   const now = useServerTime(ELAPSED_TIME_REFRESH_MS);
   const setShift = useSetShift(queue.branchId, stylist.id);
-  const isOnShift = setShift.isPending ? setShift.variables : stylist.isOnShift;
   return (
     <SwitchRow
       leading={<StaffAvatar staff={stylist} />}
       title={stylist.displayName}
       subtitle={describeStylistActivity(stylist, queue.entries, now)}
-      value={isOnShift}
+      value={stylist.isOnShift}
+      pendingValue={setShift.isPending ? setShift.variables : undefined}
       disabled={!isOnline}
       onChange={(value) => setShift.mutate(value)}
     />

@@ -32,7 +32,7 @@ export function CustomerTile({ entry, queue, onOpenSheet }: CustomerTileProps) {
   const { t } = useTranslation();
   const isCalled = entry.status === 'called';
   const heldSeconds = useSecondsUntil(isCalled ? entry.heldUntil : null);
-  const hold = heldSeconds
+  const holdLabel = heldSeconds
     ? t('queueConsole.tile.held', { countdown: formatCountdown(heldSeconds) })
     : t('queueConsole.tile.holdEnded');
 
@@ -54,7 +54,7 @@ export function CustomerTile({ entry, queue, onOpenSheet }: CustomerTileProps) {
       title={entry.displayName}
       detail={joinDetails(
         entry.isFromPreviousDay && t('queueConsole.entry.previousDay'),
-        isCalled ? hold : formatServiceNames(entry.services),
+        isCalled ? holdLabel : formatServiceNames(entry.services),
       )}
       onPress={() => onOpenSheet({ name: 'actions', entry })}
     >

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-// Long enough to notice a change and stop a finger that is already moving.
+// Exceeds a user's reaction time to a layout change.
 const GUARD_DURATION_MS = 800;
 
 interface TapGuardProps extends ViewProps {

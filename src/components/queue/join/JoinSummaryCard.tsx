@@ -7,7 +7,7 @@ import { WaitMetrics } from '../ticket/WaitMetrics';
 
 interface JoinSummaryCardProps {
   preview: JoinPreviewResponse;
-  /** Omitted while the queue takes no joins, and null when no time can be promised. */
+  /** Omitted while the queue accepts no joins, and null when there is no estimate. */
   callWindow?: QuotedWindowResponse | null;
 }
 

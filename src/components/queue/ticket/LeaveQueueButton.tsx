@@ -9,7 +9,7 @@ export function LeaveQueueButton({ ticket }: { ticket: TicketResponse }) {
   const cancelTicket = useCancelTicket(ticket.id);
   const { number, companionName: name } = ticket;
   const label = name ? t('ticket.leave.companionAction', { name }) : t('ticket.leave.action');
-  const takesCompanions = !name && ticket.partyTickets.some(({ status }) => status !== 'serving');
+  const cancelsCompanions = !name && ticket.partyTickets.some(({ status }) => status !== 'serving');
   return (
     <ConfirmedActionButton
       variant="dangerLink"
@@ -17,7 +17,7 @@ export function LeaveQueueButton({ ticket }: { ticket: TicketResponse }) {
       mutation={cancelTicket}
       confirmation={{
         title: t('ticket.leave.title', { action: label }),
-        message: t(takesCompanions ? 'ticket.leave.partyMessage' : 'ticket.leave.message', {
+        message: t(cancelsCompanions ? 'ticket.leave.partyMessage' : 'ticket.leave.message', {
           number,
         }),
         confirmLabel: label,

@@ -10,7 +10,7 @@ import { useStoredValue } from '../../../hooks/common/useStoredValue';
 import { getCalledStylistName } from '../../../utils/tickets';
 
 // A holder and their companions can be called at the same time, and each several times.
-const REMEMBERED_REMINDER_COUNT = 20;
+const MAX_STORED_REMINDER_COUNT = 20;
 
 export function usePlayedReminderIds() {
   return useStoredValue<string[]>('playedReminderIds');
@@ -42,7 +42,7 @@ export function useVoiceReminder(ticket: TicketResponse) {
 
   const announceCall = useEffectEvent((newReminderId: string) => {
     if (playedIds.includes(newReminderId)) return;
-    setPlayedIds([...playedIds, newReminderId].slice(-REMEMBERED_REMINDER_COUNT));
+    setPlayedIds([...playedIds, newReminderId].slice(-MAX_STORED_REMINDER_COUNT));
     haptics.playFeedback('success');
     AccessibilityInfo.announceForAccessibility(callText);
     playReminder();

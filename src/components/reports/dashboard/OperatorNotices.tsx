@@ -75,7 +75,7 @@ export function OperatorNotices() {
   );
 }
 
-/** Remembers that this phone showed another `status`, so that the approval is announced once. */
+/** Stores whether `status` was ever not 'approved', so that the approval is announced once. */
 function useApprovalHistory(status: SalonStatus | undefined) {
   const { salonId } = useEmployment();
   const [wasUnapproved, setWasUnapproved] = useStoredValue<boolean>(`unapproved:${salonId}`);

@@ -9,7 +9,7 @@ import { formatMoney } from '../../../utils/currency';
 import { joinDetails } from '../../../utils/text';
 import { GroupHeading, Icon, ListRow, Row, RowGroup, Sheet, Text } from '../../ui';
 import { BreakdownCard } from '../BreakdownCard';
-import { ColleagueAvatar } from '../ColleagueAvatar';
+import { StaffAvatarById } from '../StaffAvatarById';
 
 /** The day's price reductions and cancelled orders, and each cashier's totals. */
 export function DayCloseDetails({ dayClose }: { dayClose: DayCloseResponse }) {
@@ -111,7 +111,7 @@ function CashierRow({ cashier }: { cashier: CashierTotals }) {
   return (
     <>
       <ListRow
-        leading={<ColleagueAvatar staffId={cashier.staffId ?? ''} name={name} />}
+        leading={<StaffAvatarById staffId={cashier.staffId ?? ''} name={name} />}
         title={name}
         subtitle={cashLabel}
         trailing={<Text variant="cardTitle">{formatMoney(cashier.totalCents)}</Text>}
