@@ -30,12 +30,19 @@ def cache_by_key(
 ) -> Callable[[UnitOfWork, Collection[KeyT]], dict[KeyT, ValueT]]:
     """For a loader of many keys. It receives the uncached ones, and may omit unknown ones."""
 
+    def load_in_new_session(
+        work: UnitOfWork, keys: list[KeyT]
+    ) -> Mapping[KeyT, CacheEntry[ValueT]]:
+        # A row that `work.session` already holds may predate an eviction.
+        with Session(work.session.connection(), autoflush=False) as session:
+            return load_entries(UnitOfWork(work.context, session), keys)
+
     @wraps(load_entries)
     def get_values(work: UnitOfWork, keys: Collection[KeyT], /) -> dict[KeyT, ValueT]:
         cache = work.context.public_cache
         if not work.context.event_broker.is_connected():
             cache.evict_channel(ALL_CHANNELS)
-        return cache.get_values(load_entries, keys, partial(load_entries, work))
+        return cache.get_values(load_entries, keys, partial(load_in_new_session, work))
 
     return get_values
 

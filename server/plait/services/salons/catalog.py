@@ -37,6 +37,8 @@ _SELECT_PRICE_LIST = (
     .where(Service.salon_id == bindparam("salon_id"), Service.active)
     .options(joinedload(Service.staff_prices.and_(StaffPrice.staff_id.in_(_BRANCH_STAFF_IDS))))
     .order_by(Service.id)
+    # Otherwise a service that the session already holds keeps its unfiltered `staff_prices`.
+    .execution_options(populate_existing=True)
 )
 
 

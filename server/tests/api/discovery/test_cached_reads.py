@@ -13,6 +13,8 @@ from plait.models.settlement import SalonAccount
 from plait.models.staff import Staff, StaffAssignment
 from plait.models.users import User
 from plait.services.common.change_tracking import PUBLIC_TABLE_NAMES
+from plait.services.common.unit_of_work import read_only
+from plait.services.discovery.branch_statuses import get_public_queues
 from tests.support.api_client import select_fields
 from tests.support.discovery import ORIGIN
 from tests.support.orders import pay_order, send_order
@@ -142,6 +144,21 @@ def test_commit_whose_reply_is_lost_evicts_the_page(api, context, factory, salon
         factory.run_transaction(rename_salon)
 
     assert get_page(api, salon)["salon"]["name"] == "Lune"
+
+
+def test_row_that_a_request_read_before_an_eviction_is_not_cached(api, context, factory, salon):
+    def pause_branch(work):
+        work.get_row(Branch, salon.branch.id).paused = True
+
+    @read_only
+    def load_queue_after_pause(work):
+        branch = work.get_row(Branch, salon.branch.id)
+        factory.run_transaction(pause_branch)
+        get_public_queues(work, [branch.id])
+
+    load_queue_after_pause(context)
+
+    assert get_status(api, salon)["paused"]
 
 
 def test_each_branch_has_its_own_queue(api, factory, salon):

@@ -39,6 +39,18 @@ def test_salon_detail_omits_prices_of_deactivated_and_other_branch_staff(
     assert get_public_service(api, salon)["staffPrices"] == []
 
 
+def test_join_preview_omits_a_deactivated_stylists_price_for_a_queued_service(
+    api, factory, queue, salon, stylist
+):
+    set_staff_prices(api, salon, {stylist.staff_id: SENIOR_PRICES}).raise_for_status()
+    factory.update_row(Staff, stylist.staff_id, active=False)
+    queue.create_ticket()
+
+    [service] = queue.get_preview()["services"]
+
+    assert service["staffPrices"] == []
+
+
 def test_null_removes_only_that_stylists_prices(api, salon, stylist):
     staff_ids = [stylist.staff_id, salon.owner.staff_id]
     set_staff_prices(api, salon, dict.fromkeys(staff_ids, SENIOR_PRICES))
