@@ -11,7 +11,7 @@ from plait.schemas.settlement import SettlementPeriod
 from plait.services.reports import (
     day_close_export,
     member_export,
-    statement_export,
+    settlement_statement_export,
     transaction_export,
 )
 
@@ -62,7 +62,7 @@ def export_settlement_statement(
     user: CurrentUser,
     context: AppContextDep,
 ) -> Response:
-    spreadsheet = statement_export.export_settlement_statement(
+    spreadsheet = settlement_statement_export.export_settlement_statement(
         context, actor_id=user.id, salon_id=salon_id, period=period
     )
     return build_spreadsheet_response(request, spreadsheet)

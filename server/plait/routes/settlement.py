@@ -97,7 +97,7 @@ def mark_settlement_run_paid(
     key: IdempotencyKeyDep,
     context: AppContextDep,
 ) -> SettlementRunResponse:
-    return runs.mark_paid(context, key, actor_id=user.id, run_id=run_id, request=request)
+    return runs.mark_items_paid(context, key, actor_id=user.id, run_id=run_id, request=request)
 
 
 @router.post("/settlement-runs/{run_id}/close")

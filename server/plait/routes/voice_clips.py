@@ -19,7 +19,7 @@ def upload_voice_clip(
 @router.get("/voice-clips/{clip_id}.m4a", response_class=FileResponse)
 def get_voice_clip(clip_id: str, user: CurrentUser, context: AppContextDep) -> FileResponse:
     """Supports Range requests, without which iOS does not play audio."""
-    path = voice_clips.get_clip_path(context, user_id=user.id, clip_id=clip_id)
+    path = voice_clips.get_clip_path(context, actor_id=user.id, clip_id=clip_id)
     return FileResponse(path, media_type="audio/mp4")
 
 

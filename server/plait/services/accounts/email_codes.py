@@ -1,9 +1,9 @@
 """Emailed one-time codes.
 
-Nobody on another network can cancel or block a user's code: no limit that refuses a request is
-shared between networks, and a new code leaves the earlier ones valid. The odds of guessing are
-bounded by the codes instead. Each is compared with at most 8 attempts, and an address gets at most
-10 short codes a day, which gives 80 chances in a million.
+A request from another network cannot cancel or block a user's code: no limit that refuses a request
+is shared between networks, and a new code leaves the earlier ones valid. The codes themselves bound
+a brute-force attack. Each is compared with at most 8 attempts, and an address gets at most 10 short
+codes a day, which gives a success probability of 80 in a million.
 """
 
 import hmac

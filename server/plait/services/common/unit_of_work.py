@@ -60,8 +60,8 @@ class UnitOfWork:
         """Lock the row until commit and reload its attributes, or raise `NotFoundError`.
 
         Lock order: Branch, QueueTicket, Order, Wallet, Transaction, ServiceCard, Coupon,
-        UserCoupon, SalonAccount, Member, User, QueueMetadata. Account deletion, profile updates and
-        guest transfers lock the user first, and rely on the deadlock retry.
+        UserCoupon, SalonAccount, Member, VisitNote, User, QueueMetadata. Account deletion, profile
+        updates and guest transfers lock the user first, and rely on the deadlock retry.
         """
         row = self.lock_optional_row(model, primary_key)
         if row is None:

@@ -1,4 +1,4 @@
-"""The push that tells a campaign's recipients about their new coupon."""
+"""The push notification that a campaign sends with its coupon."""
 
 from collections.abc import Sequence
 from functools import partial

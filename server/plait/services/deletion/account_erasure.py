@@ -28,7 +28,7 @@ def close_salon(work: UnitOfWork, salon_id: str) -> None:
     """Withdraw a salon that no longer has an owner, so that its staff can join another."""
     work.get_row(Salon, salon_id).status = SalonStatus.CLOSED
     work.session.execute(delete(SalonApplication).filter_by(salon_id=salon_id))
-    # Otherwise a refund that is waiting for this lock could leave a debt that nobody can settle.
+    # Otherwise a refund that is waiting for this lock could leave the closed salon in debt.
     work.lock_row(SalonAccount, salon_id).credit_limit_cents = 0
     work.session.execute(delete(StaffInvitation).where(StaffInvitation.salon_id == salon_id))
     _deactivate_matching_staff(work, Staff.salon_id == salon_id)

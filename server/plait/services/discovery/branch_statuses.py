@@ -38,7 +38,7 @@ _SELECT_ASSIGNMENTS = (
 
 class PublicQueue(NamedTuple):
     branch: Branch
-    # It uses listed durations only.
+    # Built from `Service.duration_min` alone, without `measured_mins`.
     snapshot: QueueSnapshot
 
 

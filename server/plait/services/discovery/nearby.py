@@ -112,7 +112,7 @@ def _get_price_rank(row: ListedBranch) -> float:
 
 
 def _get_wait_rank(item: NearbySalonResponse) -> float:
-    """A branch that cannot be joined, or has nobody on shift, has no wait and ranks last."""
+    """A branch that cannot be joined, or has no `next_call_min`, ranks last."""
     status = item.status
     has_services = item.lowest_member_price_cents is not None
     is_joinable = has_services and status.is_open and not status.paused

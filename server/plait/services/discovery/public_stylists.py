@@ -31,7 +31,7 @@ class PublicStylist(NamedTuple):
 
 
 def load_public_stylists(work: UnitOfWork, branch_id: str) -> list[PublicStylist]:
-    """Return them in the order in which they joined. The result is independent of the time."""
+    """Return the stylists with `is_public`, oldest row first, whether on shift or not."""
     return [
         PublicStylist(row.id, row.user_id, row.display_name, row.title, row.photo_key)
         for row in work.session.execute(_SELECT_PUBLIC_STAFF, {"branch_id": branch_id})

@@ -1,4 +1,4 @@
-"""The email that tells an owner that their salon is near its credit limit."""
+"""The email to the owner of a salon that is near its credit limit."""
 
 from plait.models.settlement import SalonAccount
 from plait.services.common.amounts import format_money

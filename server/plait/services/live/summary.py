@@ -16,7 +16,7 @@ from plait.services.orders import queries as order_queries
 from plait.services.queue import state as queue_state
 from plait.services.wallet import topups
 
-# Built once. Its subqueries tell which details exist, so the common case needs no other statement.
+# Built once. Its subqueries detect the optional rows, so the common case needs no other statement.
 _SELECT_SUMMARY = select(
     Wallet.balance_cents,
     Wallet.pin_hash.is_not(None).label("has_pin"),

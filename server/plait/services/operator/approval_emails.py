@@ -1,4 +1,4 @@
-"""The emails that tell an owner about the operator's decisions."""
+"""The emails that notify an owner of the operator's decisions."""
 
 from plait.models.salons import Salon
 from plait.models.settlement import SalonAccount, SalonApplication

@@ -82,7 +82,7 @@ def decline_refund(
 
 
 def _load_order(work: UnitOfWork, actor_id: str, order: Order) -> OperatorOrderResponse:
-    # Money taken at the counter can only be handed back by the salon.
+    # Only the salon can refund a counter payment.
     is_refundable = order.status is OrderStatus.PAID and order.paid_by is not PaymentSource.COUNTER
     has_closed_wallet = order.paid_by in WALLET_SOURCES and order.user.deleted_at is not None
     return OperatorOrderResponse(

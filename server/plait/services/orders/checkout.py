@@ -27,7 +27,7 @@ from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.orders import payment_options, permissions, visit_notes
 from plait.services.orders import tickets as order_tickets
 from plait.services.orders.drafts import build_draft_order
-from plait.services.orders.responses import ORDER_STATEMENT
+from plait.services.orders.responses import SELECT_ORDERS
 
 # Product suggestions come from this many of a salon's latest paid orders.
 PRODUCT_HISTORY_ORDER_COUNT = 2000
@@ -137,7 +137,7 @@ def _list_copied_lines(
     order_id: str | None,
 ) -> list[OrderLine]:
     """Return the lines of `order_id`, or of the payer's latest order if this one replaces it."""
-    orders = ORDER_STATEMENT.where(
+    orders = SELECT_ORDERS.where(
         Order.user_id == payer_id, Order.branch_id == branch.id, Order.kind == OrderKind.SERVICES
     )
     if order_id:

@@ -17,13 +17,13 @@ from plait.services.common import access
 from plait.services.common.pagination import NEWEST_FIRST, fetch_page
 from plait.services.common.unit_of_work import UnitOfWork, read_only
 from plait.services.orders.responses import (
-    ORDER_STATEMENT,
+    SELECT_ORDERS,
     build_order_response,
     reload_order_response,
 )
 
 # Built once, because every `/me/summary` request runs it.
-_OPEN_ORDERS_STATEMENT = ORDER_STATEMENT.where(
+_SELECT_OPEN_ORDERS = SELECT_ORDERS.where(
     Order.user_id == bindparam("user_id"), Order.status == OrderStatus.OPEN
 ).order_by(Order.created_at.desc(), Order.id.desc())
 
@@ -52,7 +52,7 @@ def reload_order(work: UnitOfWork, actor_id: str, order_id: str) -> OrderRespons
 
 
 def list_open_orders(work: UnitOfWork, user_id: str) -> list[OrderResponse]:
-    orders = work.session.scalars(_OPEN_ORDERS_STATEMENT, {"user_id": user_id})
+    orders = work.session.scalars(_SELECT_OPEN_ORDERS, {"user_id": user_id})
     return [build_order_response(order) for order in orders]
 
 
@@ -98,7 +98,7 @@ def build_order_conditions(
 
 
 def _fetch_order(work: UnitOfWork, order_id: str) -> OrderResponse:
-    order = work.session.scalar(ORDER_STATEMENT.where(Order.id == order_id))
+    order = work.session.scalar(SELECT_ORDERS.where(Order.id == order_id))
     if order is None:
         raise NotFoundError
     return build_order_response(order)
@@ -120,7 +120,7 @@ def _fetch_order_page(
         id_column=Order.id,
         build_item=lambda order: order.id,
     )
-    orders = work.session.scalars(ORDER_STATEMENT.where(Order.id.in_(id_page.items)))
+    orders = work.session.scalars(SELECT_ORDERS.where(Order.id.in_(id_page.items)))
     responses_by_id = {order.id: build_order_response(order) for order in orders}
     return Page(
         items=[responses_by_id[order_id] for order_id in id_page.items],

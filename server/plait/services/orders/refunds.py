@@ -150,7 +150,7 @@ def _select_amounts(order: Order, line_ids: list[str] | None) -> dict[str, int]:
 def _complete_refund(
     work: UnitOfWork, refund: Refund, *, actor_id: str, staff: Staff | None
 ) -> None:
-    """Give back what the lines of `refund` took. Without `staff`, no credit limit applies."""
+    """Reverse the payment of `refund.lines`. Without `staff`, no credit limit applies."""
     order = refund.order
     refund.status = RefundStatus.COMPLETED
     refund.staff_id = staff.id if staff else None

@@ -14,7 +14,7 @@ from plait.schemas.photos import build_cover_url, build_optional_photo_url
 from plait.services.common.unit_of_work import UnitOfWork
 
 # Loads every relationship that `build_order_response` reads.
-ORDER_STATEMENT = select(Order).options(
+SELECT_ORDERS = select(Order).options(
     joinedload(Order.salon),
     joinedload(Order.branch).load_only(Branch.name, Branch.photo_keys, Branch.time_zone),
     joinedload(Order.user),
@@ -31,7 +31,7 @@ ORDER_STATEMENT = select(Order).options(
 
 def reload_order_response(work: UnitOfWork, order: Order) -> OrderResponse:
     """Return the response for `order` with the changes of the current transaction."""
-    statement = ORDER_STATEMENT.where(Order.id == order.id)
+    statement = SELECT_ORDERS.where(Order.id == order.id)
     work.session.flush()
     work.session.expire_all()
     return build_order_response(work.session.scalars(statement).one())

@@ -4,9 +4,7 @@ from sqlalchemy import select
 
 from plait.enums import TicketStatus
 from plait.errors.ledger import AccountDeletedError
-from plait.errors.queue import (
-    MemberMustJoinError,
-)
+from plait.errors.queue import MemberMustJoinError
 from plait.models.members import Member
 from plait.models.queue import QueueTicket
 from plait.models.users import User

@@ -12,7 +12,8 @@ MinutesByServiceId = dict[str, list[float]]
 
 _SELECT_VISITS = (
     select(QueueTicket.service_id, QueueTicket.served_at, QueueTicket.closed_at)
-    .where(QueueTicket.branch_id == bindparam("id"), QueueTicket.status == TicketStatus.DONE)
+    .where(QueueTicket.branch_id == bindparam("branch_id"))
+    .where(QueueTicket.status == TicketStatus.DONE)
     # The two are equal for a ticket that was completed without Serve.
     .where(QueueTicket.served_at < QueueTicket.closed_at, QueueTicket.is_closed_before_expiry())
     .where(~QueueTicket.services.any(TicketService.sort_index > 0))
@@ -24,7 +25,7 @@ _SELECT_VISITS = (
 def load_measured_durations(work: UnitOfWork, branch_id: str) -> MinutesByServiceId:
     """Only a visit with one service measures that service."""
     durations: MinutesByServiceId = {}
-    for visit in work.session.execute(_SELECT_VISITS, {"id": branch_id}):
+    for visit in work.session.execute(_SELECT_VISITS, {"branch_id": branch_id}):
         minutes = (visit.closed_at - visit.served_at) / MINUTE
         durations.setdefault(visit.service_id, []).append(round(minutes, 2))
     return durations

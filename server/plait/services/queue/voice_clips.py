@@ -52,10 +52,10 @@ def delete_greeting(context: AppContext, *, user_id: str) -> None:
 
 
 @read_only
-def get_clip_path(work: UnitOfWork, *, user_id: str, clip_id: str) -> Path:
+def get_clip_path(work: UnitOfWork, *, actor_id: str, clip_id: str) -> Path:
     clip = work.get_row(VoiceClip, clip_id)
     path = work.context.file_store.get_path(clip.file_key)
-    if path is None or not _can_access_clip(work, user_id, clip):
+    if path is None or not _can_access_clip(work, actor_id, clip):
         raise NotFoundError
     return path
 
@@ -96,22 +96,18 @@ def _find_greeting(work: UnitOfWork, staff_id: str) -> VoiceClip | None:
     return work.session.scalar(_SELECT_GREETING, {"staff_id": staff_id})
 
 
-def _is_greeting_of(staff_id: str) -> ColumnElement[bool]:
-    return (VoiceClip.staff_id == staff_id) & VoiceClip.is_greeting
-
-
-def _can_access_clip(work: UnitOfWork, user_id: str, clip: VoiceClip) -> bool:
+def _can_access_clip(work: UnitOfWork, actor_id: str, clip: VoiceClip) -> bool:
     """Allow a clip's recipients and its author and, for a greeting, the author's colleagues."""
     is_recipient = work.session.scalar(
         select(VoiceReminder.id)
         .join(QueueTicket)
         .where(VoiceReminder.voice_clip_id == clip.id)
-        .where((QueueTicket.user_id == user_id) | QueueTicket.holder_ticket.has(user_id=user_id))
+        .where((QueueTicket.user_id == actor_id) | QueueTicket.holder_ticket.has(user_id=actor_id))
         .limit(1)
     )
     if is_recipient:
         return True
-    staff = access.find_active_staff(work, user_id)
+    staff = access.find_active_staff(work, actor_id)
     author = work.get_row(Staff, clip.staff_id)
     if staff is None or staff.salon_id != author.salon_id:
         return False
@@ -142,7 +138,7 @@ def _save_greeting(work: UnitOfWork, user_id: str, upload: UploadedClip | None) 
     """Replace the greeting of `user_id` with `upload`, or only delete it when `upload` is None."""
     users.lock_account(work, user_id)
     staff = access.require_active_staff(work, user_id)
-    delete_clips(work, _is_greeting_of(staff.id))
+    delete_clips(work, (VoiceClip.staff_id == staff.id) & VoiceClip.is_greeting)
     for branch_id in staff.branch_ids:
         publish_queue_change(work, branch_id)
     clip = _store_clip(work, staff, upload, is_greeting=True) if upload else None

@@ -37,7 +37,7 @@ _SELECT_TOTALS = select(
     select(func.count())
     .where(_IS_BRANCH_TICKET, QueueTicket.has_status_at(bindparam("now"), TicketStatus.WAITING))
     .label("waiting_count"),
-    select(func.count()).where(_IS_UNPAID).label("unpaid_bill_count"),
+    select(func.count()).where(_IS_UNPAID).label("unpaid_order_count"),
     select(func.min(Order.created_at)).where(_IS_UNPAID).label("oldest_unpaid_at"),
     build_revenue_sum(
         _IS_BRANCH_ORDER
@@ -61,7 +61,7 @@ class _TimeZoneMetrics:
     waits: list[timedelta]
     visit_count: int
     waiting_count: int
-    unpaid_bill_count: int
+    unpaid_order_count: int
     oldest_unpaid_at: datetime | None
     comparison_cents: int
 
@@ -126,7 +126,7 @@ def _build_response(groups: list[_TimeZoneMetrics]) -> DashboardResponse:
         visit_count=sum(group.visit_count for group in groups),
         waiting_count=sum(group.waiting_count for group in groups),
         average_wait_min=calculate_average_minutes(waits),
-        unpaid_bill_count=sum(group.unpaid_bill_count for group in groups),
+        unpaid_bill_count=sum(group.unpaid_order_count for group in groups),
         oldest_unpaid_at=min(unpaid_times, default=None),
         daily_revenue=daily_revenue,
         period_revenue_cents=sum(day.revenue_cents for day in daily_revenue),

@@ -24,10 +24,10 @@ _IS_CALLED_WITH_QUOTE = QueueTicket.called_at.is_not(None) & QueueTicket.quoted_
 )
 
 _SELECT_COUNTS = select(
-    func.count(case((IS_TICKET_DONE, 1))).label("served"),
-    func.count(case((QueueTicket.status == TicketStatus.NO_SHOW, 1))).label("no_show"),
-    func.count(case((_IS_CALLED_WITH_QUOTE, 1))).label("quoted"),
-    func.count(case((_IS_CALLED_WITHIN_WINDOW, 1))).label("within_window"),
+    func.count(case((IS_TICKET_DONE, 1))).label("served_count"),
+    func.count(case((QueueTicket.status == TicketStatus.NO_SHOW, 1))).label("no_show_count"),
+    func.count(case((_IS_CALLED_WITH_QUOTE, 1))).label("quoted_count"),
+    func.count(case((_IS_CALLED_WITHIN_WINDOW, 1))).label("within_window_count"),
 ).where(IS_TICKET_IN_SCOPE)
 
 # SQL has no portable form of timestamp subtraction or time zone conversion.
@@ -52,10 +52,12 @@ def get_queue_report(
     )
     return QueueReportResponse(
         ticket_count=len(tickets),
-        served_count=counts.served,
+        served_count=counts.served_count,
         average_wait_min=calculate_average_minutes(waits),
-        no_show_percent=calculate_percent(counts.no_show, counts.no_show + counts.served),
-        within_window_percent=calculate_percent(counts.within_window, counts.quoted),
+        no_show_percent=calculate_percent(
+            counts.no_show_count, counts.no_show_count + counts.served_count
+        ),
+        within_window_percent=calculate_percent(counts.within_window_count, counts.quoted_count),
         hours=_list_active_hours(joins_by_hour),
     )
 

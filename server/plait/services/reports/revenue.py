@@ -59,10 +59,10 @@ def get_revenue_report(
     service_names = dict(work.session.execute(services).all())
     staff_names = load_staff_names(work, salon_id)
     by_service = _group_sums(
-        _filter_sales(sums, OrderLineKind.SERVICE), lambda row: str(row.service_id)
+        _filter_non_card_sums(sums, OrderLineKind.SERVICE), lambda row: str(row.service_id)
     )
     by_product = _group_sums(
-        _filter_sales(sums, OrderLineKind.PRODUCT), lambda row: row.name.casefold()
+        _filter_non_card_sums(sums, OrderLineKind.PRODUCT), lambda row: row.name.casefold()
     )
     by_stylist = _group_sums(
         (row for row in sums if row.order_kind is OrderKind.SERVICES), lambda row: row.staff_id
@@ -73,7 +73,7 @@ def get_revenue_report(
         refunded_cents=-_sum_cents(row for row in sales if row.line_count < 0),
         visit_count=work.session.scalars(select(VISIT_COUNT), visit_parameters).one(),
         card_sale_cents=_sum_cents(row for row in sums if row.order_kind is OrderKind.CARD_SALE),
-        tip_cents=_sum_cents(_filter_sales(sums, OrderLineKind.TIP)),
+        tip_cents=_sum_cents(_filter_non_card_sums(sums, OrderLineKind.TIP)),
         services=_rank_metrics(
             _build_metrics(key, service_names[key], rows) for key, rows in by_service.items()
         ),
@@ -136,8 +136,8 @@ def _build_metrics(metrics_id: str, name: str, sums: Sequence[_LineSum]) -> Reve
 
 
 def _build_stylist_metrics(staff_id: str, name: str, sums: Sequence[_LineSum]) -> StylistMetrics:
-    services = _filter_sales(sums, OrderLineKind.SERVICE)
-    products = _filter_sales(sums, OrderLineKind.PRODUCT)
+    services = _filter_non_card_sums(sums, OrderLineKind.SERVICE)
+    products = _filter_non_card_sums(sums, OrderLineKind.PRODUCT)
     redemptions = [row for row in sums if row.paid_by is PaymentSource.SERVICE_CARD]
     return StylistMetrics(
         id=staff_id,
@@ -147,13 +147,13 @@ def _build_stylist_metrics(staff_id: str, name: str, sums: Sequence[_LineSum]) -
         service_cents=_sum_cents(services),
         product_count=_count_lines(products),
         product_cents=_sum_cents(products),
-        tip_cents=_sum_cents(_filter_sales(sums, OrderLineKind.TIP)),
+        tip_cents=_sum_cents(_filter_non_card_sums(sums, OrderLineKind.TIP)),
         prepaid_count=_count_lines(redemptions),
         prepaid_value_cents=sum(row.prepaid_value_cents for row in redemptions),
     )
 
 
-def _filter_sales(sums: Iterable[_LineSum], kind: OrderLineKind) -> list[_LineSum]:
+def _filter_non_card_sums(sums: Iterable[_LineSum], kind: OrderLineKind) -> list[_LineSum]:
     """Return the sums of `kind`, without the sales and redemptions of service cards."""
     return [
         row

@@ -24,7 +24,7 @@ def set_visibility(work: UnitOfWork, *, user_id: str, is_public: bool) -> UserRe
 
 
 def replace_photo(context: AppContext, *, user_id: str, file: BinaryIO) -> UserResponse:
-    _check_upload(context, user_id)
+    _check_uploader(context, user_id)
     with photos.store_upload(context, user_id, file, MAX_PHOTO_SIDE_PIXELS) as photo_key:
         return _save_photo_key(context, user_id, photo_key)
 
@@ -34,7 +34,7 @@ def remove_photo(context: AppContext, *, user_id: str) -> UserResponse:
 
 
 @read_only
-def _check_upload(work: UnitOfWork, user_id: str) -> None:
+def _check_uploader(work: UnitOfWork, user_id: str) -> None:
     access.require_active_staff(work, user_id)
 
 

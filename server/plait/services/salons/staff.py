@@ -30,14 +30,14 @@ from plait.services.salons import records
 @read_only
 def list_staff(work: UnitOfWork, *, actor_id: str, salon_id: str) -> list[StaffResponse]:
     """Return the active and the deactivated staff, in the order in which they joined."""
-    caller = access.require_salon_staff(work, actor_id, salon_id)
+    actor = access.require_salon_staff(work, actor_id, salon_id)
     team = work.session.scalars(
         select(Staff)
         .where(Staff.salon_id == salon_id)
         .options(joinedload(Staff.user), selectinload(Staff.assignments))
         .order_by(Staff.id)
     )
-    return [build_staff_response(staff, includes_email=caller.is_owner) for staff in team]
+    return [build_staff_response(staff, includes_email=actor.is_owner) for staff in team]
 
 
 @transactional

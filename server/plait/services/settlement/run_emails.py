@@ -19,13 +19,13 @@ from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.settlement.run_queries import build_remittance_text, load_items
 
 
-def send_statement_emails(context: AppContext, run_id: str) -> None:
+def email_settlement_statements(context: AppContext, run_id: str) -> None:
     """Background task."""
     try:
         _send_emails(context, run_id)
     except Exception:
         # The executor would store the exception in a future that no caller reads.
-        structlog.get_logger().exception("statement_emails_failed", run_id=run_id)
+        structlog.get_logger().exception("settlement_statement_emails_failed", run_id=run_id)
 
 
 @transactional

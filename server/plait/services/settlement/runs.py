@@ -26,7 +26,7 @@ from plait.services.common.idempotency import idempotent
 from plait.services.common.unit_of_work import UnitOfWork, transactional
 from plait.services.ledger import bank_entries
 from plait.services.settlement import transfers
-from plait.services.settlement.run_emails import send_statement_emails
+from plait.services.settlement.run_emails import email_settlement_statements
 from plait.services.settlement.run_queries import (
     get_item_status,
     is_withheld,
@@ -59,13 +59,15 @@ def start_run(work: UnitOfWork, *, actor_id: str) -> str:
     # Summing the period's entries would hold every salon's lock for too long.
     context = work.context
     work.run_after_commit(
-        lambda: context.background_executor.submit(send_statement_emails, context, run.id)
+        lambda: context.background_executor.submit(email_settlement_statements, context, run.id)
     )
     return run.id
 
 
 @idempotent(load_run_response)
-def mark_paid(work: UnitOfWork, *, actor_id: str, run_id: str, request: RunPaymentRequest) -> str:
+def mark_items_paid(
+    work: UnitOfWork, *, actor_id: str, run_id: str, request: RunPaymentRequest
+) -> str:
     """Record one transfer per selected item, and close the run when no item is due any more."""
     access.require_operator(work, actor_id)
     run = work.lock_row(SettlementRun, run_id)
