@@ -19,7 +19,7 @@ _CONSTRAINT_OPERATION_TYPES = (
 
 
 def register_resumable_operations() -> None:
-    _skip_when_applied(ops.CreateTableOp, toimpl.create_table, _is_table_created)
+    Operations.implementation_for(ops.CreateTableOp, replace=True)(_create_table_and_indexes)
     _skip_when_applied(ops.DropTableOp, toimpl.drop_table, _is_table_removed)
     _skip_when_applied(ops.RenameTableOp, toimpl.rename_table, _is_table_removed)
     _skip_when_applied(ops.AddColumnOp, toimpl.add_column, _is_column_added)
@@ -43,8 +43,14 @@ def _skip_when_applied(
             apply_operation(operations, operation)
 
 
-def _is_table_created(schema: Inspector, operation: ops.CreateTableOp) -> bool:
-    return schema.has_table(operation.table_name)
+def _create_table_and_indexes(operations: Operations, operation: ops.CreateTableOp) -> None:
+    """Each index that the table declares is a separate statement, after CREATE TABLE."""
+    connection = operations.get_bind()
+    if not inspect(connection).has_table(operation.table_name):
+        toimpl.create_table(operations, operation)
+        return
+    for index in operation.to_table(operations.migration_context).indexes:
+        index.create(connection, checkfirst=True)
 
 
 def _is_table_removed(schema: Inspector, operation: ops.DropTableOp | ops.RenameTableOp) -> bool:
