@@ -73,10 +73,16 @@ class ChannelFeed:
             # Cleared before the read, so that an event during the read causes another one.
             self._is_stale.clear()
             try:
-                self._deliver_states(await self._change_loader.load_states(list(self.listeners)))
+                await self._reload_states()
             except Exception as error:
                 self._handle_load_error(error)
                 await asyncio.sleep(self._context.socket_timings.choose_recovery_delay())
+
+    async def _reload_states(self) -> None:
+        states = await self._change_loader.load_states(list(self.listeners))
+        # An event can deliver a higher version during the load.
+        if states.version >= self._version:
+            self._deliver_states(states)
 
     async def _refresh_periodically(self) -> None:
         while True:
@@ -95,7 +101,7 @@ class ChannelFeed:
             return
         delivery_count = self._delivery_count
         states = await self._refresh_loader.load_states(list(self.listeners))
-        # Without versions, only this keeps `states` from replacing those of a later change.
+        # Versions are not compared: some channels have none, and a database failover can lower one.
         if self._delivery_count == delivery_count:
             self._deliver_states(states)
 
@@ -110,9 +116,6 @@ class ChannelFeed:
         )
 
     def _deliver_states(self, states: ChannelStates) -> None:
-        # An event can deliver a higher version during a load.
-        if states.version < self._version:
-            return
         self._version, self._valid_until = states.version, states.valid_until
         self._delivery_count += 1
         self._postpone_refresh()

@@ -1,8 +1,11 @@
 from dataclasses import replace
 
 import pytest
+from sqlalchemy import update
 
 from plait.context import SocketTimings
+from plait.models.queue import QueueMetadata
+from plait.models.salons import Branch
 from plait.schemas.realtime import TopicType
 from plait.services.live.topics import authorize_topic, is_state_current, load_states
 from tests.support.fakes import InterceptingBroker
@@ -33,6 +36,18 @@ def test_refresh_repairs_the_lost_event_of_an_empty_queue(api, context, queue, s
             queue.set_pause(paused=True)
 
         assert receive_until(socket, paused=True)["type"] == "queue"
+
+
+def test_refresh_delivers_a_stored_version_that_has_decreased(api, context, queue, salon):
+    queue.set_pause(paused=True)
+    with open_socket(api, salon.owner, branchId=salon.branch.id) as socket:
+        socket.receive_json()
+
+        with context.database.write_engine.begin() as connection:
+            connection.execute(update(Branch).values(paused=False))
+            connection.execute(update(QueueMetadata).values(version=0))
+
+        assert receive_until(socket, paused=False)["type"] == "queue"
 
 
 def test_refresh_updates_the_wait(api, clock, queue, salon):
