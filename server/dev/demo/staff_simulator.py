@@ -7,13 +7,13 @@ from threading import Thread
 
 from dev.demo import definitions
 from dev.demo.queues import start_shift
-from dev.demo.visits import BranchDriver, create_idempotency_key, list_branch_drivers
+from dev.demo.visits import BranchDriver, list_branch_drivers
 from plait.context import AppContext
 from plait.enums import TicketStatus
 from plait.errors.base import AppError
 from plait.schemas.checkout import CreateOrderRequest, OrderDraftQuery, OrderLineRequest
 from plait.schemas.queue import QueueEntryResponse
-from plait.services.orders import checkout, orders
+from plait.services.orders import checkout
 
 STEP_INTERVAL_SECONDS = 5
 IDLE_TICKET_COUNT = 3
@@ -47,7 +47,7 @@ def perform_next_step(driver: BranchDriver) -> None:
     if entry.status is TicketStatus.WAITING:
         driver.call_ticket(entry.id, staff_id)
     elif _is_walk_in(entry):
-        driver.pay_at_counter(driver.complete_and_bill_ticket(entry.id, staff_id))
+        driver.pay_at_counter(driver.complete_ticket_and_create_order(entry.id, staff_id))
     elif entry.status is TicketStatus.CALLED:
         driver.serve_ticket(entry.id)
     else:
@@ -57,11 +57,10 @@ def perform_next_step(driver: BranchDriver) -> None:
 
 
 def _create_party_order(driver: BranchDriver, entry: QueueEntryResponse, staff_id: str) -> None:
-    """Send the order that New bill suggests: every service of the holder and their companions."""
-    context, owner_id = driver.context, driver.owner_id
+    """Create an order from the draft: every service of the holder and their companions."""
     query = OrderDraftQuery(user_id=entry.holder_user_id, ticket_id=entry.id)
     draft = checkout.get_order_draft(
-        context, actor_id=owner_id, branch_id=driver.branch_id, query=query
+        driver.context, actor_id=driver.owner_id, branch_id=driver.branch_id, query=query
     )
     request = CreateOrderRequest(
         branch_id=driver.branch_id,
@@ -70,8 +69,7 @@ def _create_party_order(driver: BranchDriver, entry: QueueEntryResponse, staff_i
         ticket_ids=[ticket.id for ticket in draft.tickets],
         lines=[OrderLineRequest.model_validate(line) for line in draft.lines],
     )
-    key = create_idempotency_key(owner_id)
-    orders.create_order(context, key, actor_id=owner_id, request=request)
+    driver.create_order(request)
 
 
 def _is_walk_in(entry: QueueEntryResponse) -> bool:

@@ -77,7 +77,7 @@ class BranchDriver:
         queue_actions.complete_ticket(self.context, actor_id=self.owner_id, ticket_id=ticket_id)
         return _get_ticket(self.context, ticket_id)
 
-    def complete_and_bill_ticket(self, ticket_id: str, staff_id: str) -> OrderResponse:
+    def complete_ticket_and_create_order(self, ticket_id: str, staff_id: str) -> OrderResponse:
         ticket = self.complete_ticket(ticket_id)
         request = CreateOrderRequest(
             branch_id=self.branch_id,

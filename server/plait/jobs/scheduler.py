@@ -65,6 +65,6 @@ def reschedule_stalled_jobs(scheduler: BackgroundScheduler) -> None:
 
 
 def run_job_if_due(context: AppContext, job: Job, interval: timedelta) -> None:
-    """Every worker's scheduler calls this; the claim lets only one of them run `job`."""
+    """Every server's scheduler calls this; the claim lets only one of them run `job`."""
     if claim_job_run(context, job_name=job.__name__, interval=interval):
         job(context)

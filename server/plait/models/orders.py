@@ -63,8 +63,8 @@ class ServiceCard(Base):
     @classmethod
     def is_active_on(cls, local_date: date) -> ColumnElement[bool]:
         """Return the SQL condition under which `get_status` gives `active`."""
-        is_in_date = cls.expires_at.is_(None) | (cls.expires_at >= local_date)
-        return cls.closed_at.is_(None) & (cls.uses_left > 0) & is_in_date
+        is_unexpired = cls.expires_at.is_(None) | (cls.expires_at >= local_date)
+        return cls.closed_at.is_(None) & (cls.uses_left > 0) & is_unexpired
 
 
 class OrderLine(Base):

@@ -49,24 +49,24 @@ class Hub:
                 raise ServiceUnavailableError from error
             raise
 
-    def handle_event(self, channel_name: str, payload: str | None = None) -> None:
-        if channel_name == ALL_CHANNELS:
+    def handle_event(self, channel: str, payload: str | None = None) -> None:
+        if channel == ALL_CHANNELS:
             loop = asyncio.get_running_loop()
             for name in [*self._event_listeners, *self._feeds]:
                 delay_seconds = self.context.socket_timings.choose_recovery_delay()
                 loop.call_later(delay_seconds, self.handle_event, name)
-        for listener in self._event_listeners.get(channel_name, ()):
+        for listener in self._event_listeners.get(channel, ()):
             listener()
-        if feed := self._feeds.get(channel_name):
+        if feed := self._feeds.get(channel):
             feed.handle_event(payload)
 
-    def add_event_listener(self, channel_name: str, listener: Callable[[], None]) -> None:
-        self._event_listeners[channel_name].add(listener)
+    def add_event_listener(self, channel: str, listener: Callable[[], None]) -> None:
+        self._event_listeners[channel].add(listener)
 
-    def remove_event_listener(self, channel_name: str, listener: Callable[[], None]) -> None:
-        self._event_listeners[channel_name].remove(listener)
-        if not self._event_listeners[channel_name]:
-            del self._event_listeners[channel_name]
+    def remove_event_listener(self, channel: str, listener: Callable[[], None]) -> None:
+        self._event_listeners[channel].remove(listener)
+        if not self._event_listeners[channel]:
+            del self._event_listeners[channel]
 
     def add_topic_listener(self, topic: Topic, listener: MessageListener) -> None:
         """Call `listener(topic_id, message)` with the current state, and after each change."""

@@ -106,7 +106,7 @@ async def add_pool_thread() -> AsyncIterator[None]:
 # it adds one to the pool and takes none from other routes. Further requests wait without a thread.
 HASHING_THREAD = Depends(add_pool_thread, scope="function", max_concurrency=MAX_HASHING_THREADS)
 # The same for routes that wait for the file decoder.
-DECODING_SLOT = Depends(add_pool_thread, scope="function", max_concurrency=MAX_DECODING_THREADS)
+DECODING_THREAD = Depends(add_pool_thread, scope="function", max_concurrency=MAX_DECODING_THREADS)
 
 
 async def get_optional_idempotency_key(

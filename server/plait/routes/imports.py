@@ -4,7 +4,12 @@ from urllib.parse import unquote
 from fastapi import APIRouter, Depends, Form, Query, Request, Response, UploadFile
 from pydantic import Json
 
-from plait.routes.dependencies import DECODING_SLOT, IDEMPOTENCY_HEADER, AppContextDep, CurrentUser
+from plait.routes.dependencies import (
+    DECODING_THREAD,
+    IDEMPOTENCY_HEADER,
+    AppContextDep,
+    CurrentUser,
+)
 from plait.routes.spreadsheets import SPREADSHEET_ROUTE, build_spreadsheet_response
 from plait.routing import ThreadedRoute
 from plait.rules.imports.limits import MAX_FILE_BYTES
@@ -37,7 +42,7 @@ def get_import_template(
     return build_spreadsheet_response(request, spreadsheet)
 
 
-@router.post("/salons/{salon_id}/imports/preview", dependencies=[DECODING_SLOT])
+@router.post("/salons/{salon_id}/imports/preview", dependencies=[DECODING_THREAD])
 def preview_import(
     salon_id: str, user: CurrentUser, upload: ImportUploadDep, context: AppContextDep
 ) -> ImportPreviewResponse:
@@ -46,7 +51,7 @@ def preview_import(
     )
 
 
-@router.post("/salons/{salon_id}/imports", status_code=202, dependencies=[DECODING_SLOT])
+@router.post("/salons/{salon_id}/imports", status_code=202, dependencies=[DECODING_THREAD])
 def start_import(
     salon_id: str,
     user: CurrentUser,

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
-from plait.routes.dependencies import DECODING_SLOT, AppContextDep, CurrentUser
+from plait.routes.dependencies import DECODING_THREAD, AppContextDep, CurrentUser
 from plait.routing import ThreadedRoute
 from plait.schemas.branches import BranchResponse
 from plait.services.salons import photos
@@ -12,7 +12,7 @@ router = APIRouter(route_class=ThreadedRoute)
 PHOTO_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
 
 
-@router.post("/branches/{branch_id}/photos", status_code=201, dependencies=[DECODING_SLOT])
+@router.post("/branches/{branch_id}/photos", status_code=201, dependencies=[DECODING_THREAD])
 def add_branch_photo(
     branch_id: str, file: UploadFile, user: CurrentUser, context: AppContextDep
 ) -> BranchResponse:

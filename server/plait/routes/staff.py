@@ -1,6 +1,6 @@
 from fastapi import APIRouter, UploadFile
 
-from plait.routes.dependencies import DECODING_SLOT, AppContextDep, CurrentUser
+from plait.routes.dependencies import DECODING_THREAD, AppContextDep, CurrentUser
 from plait.routing import ThreadedRoute
 from plait.schemas.salons import RemovalResponse
 from plait.schemas.staff import StaffResponse, UpdateStaffRequest
@@ -39,7 +39,7 @@ def update_employment(
     return employment.set_visibility(context, user_id=user.id, is_public=request.is_public)
 
 
-@router.put("/me/employment/photo", dependencies=[DECODING_SLOT])
+@router.put("/me/employment/photo", dependencies=[DECODING_THREAD])
 def save_staff_photo(file: UploadFile, user: CurrentUser, context: AppContextDep) -> UserResponse:
     return employment.replace_photo(context, user_id=user.id, file=file.file)
 

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
-from plait.routes.dependencies import DECODING_SLOT, AppContextDep, CurrentUser
+from plait.routes.dependencies import DECODING_THREAD, AppContextDep, CurrentUser
 from plait.routing import ThreadedRoute
 from plait.schemas.voice_clips import GreetingResponse, VoiceClipResponse
 from plait.services.queue import voice_clips
@@ -9,7 +9,7 @@ from plait.services.queue import voice_clips
 router = APIRouter(route_class=ThreadedRoute)
 
 
-@router.post("/voice-clips", status_code=201, dependencies=[DECODING_SLOT])
+@router.post("/voice-clips", status_code=201, dependencies=[DECODING_THREAD])
 def upload_voice_clip(
     file: UploadFile, user: CurrentUser, context: AppContextDep
 ) -> VoiceClipResponse:
@@ -28,7 +28,7 @@ def get_greeting(user: CurrentUser, context: AppContextDep) -> GreetingResponse:
     return voice_clips.get_greeting(context, user_id=user.id)
 
 
-@router.put("/me/greeting", dependencies=[DECODING_SLOT])
+@router.put("/me/greeting", dependencies=[DECODING_THREAD])
 def save_greeting(file: UploadFile, user: CurrentUser, context: AppContextDep) -> GreetingResponse:
     return voice_clips.replace_greeting(context, user_id=user.id, file=file.file)
 

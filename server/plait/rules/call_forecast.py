@@ -20,10 +20,10 @@ LISTED_DURATION_WEIGHT = 2
 MIN_PLAUSIBLE_RATIO = 0.4
 MAX_PLAUSIBLE_RATIO = 2.5
 
-# The standard deviation of a visit's duration, as a share of the expected duration.
+# The standard deviation of a visit's duration, as a fraction of the expected duration.
 DURATION_DEVIATION = 0.25
-# A visit that has reached its expected end still takes this share of its duration.
-OVERRUN_SHARE = 0.15
+# A visit that has reached its expected end still takes this fraction of its duration.
+OVERRUN_RATIO = 0.15
 
 # Odd, so that one run uses every expected duration unchanged.
 RUN_COUNT = 25
@@ -102,7 +102,7 @@ def estimate_remaining_time(visit: VisitInProgress, factor: float) -> float:
     """Return the time left if the visit takes `factor` times its expected duration."""
     if visit.elapsed_min > visit.expected_min * MAX_PLAUSIBLE_RATIO:
         return 0
-    remaining_min = max(visit.expected_min - visit.elapsed_min, visit.expected_min * OVERRUN_SHARE)
+    remaining_min = max(visit.expected_min - visit.elapsed_min, visit.expected_min * OVERRUN_RATIO)
     return max(0, remaining_min + visit.expected_min * (factor - 1))
 
 

@@ -27,16 +27,16 @@ def calculate_included_tax(gross_cents: int, rate_basis_points: int) -> int:
     return _divide_half_up(gross_cents * rate_basis_points, 10_000 + rate_basis_points)
 
 
-def allocate_discount(discount_cents: int, prices: Sequence[int]) -> list[int]:
-    """Divide `discount_cents` in proportion to `prices`, by largest remainder, earliest first."""
-    if discount_cents == 0:
-        return [0] * len(prices)
-    divisions = [divmod(discount_cents * price, sum(prices)) for price in prices]
-    discounts = [quotient for quotient, _ in divisions]
-    indexes = sorted(range(len(prices)), key=lambda index: -divisions[index][1])
-    for index in indexes[: discount_cents - sum(discounts)]:
-        discounts[index] += 1
-    return discounts
+def allocate_cents(total_cents: int, weights: Sequence[int]) -> list[int]:
+    """Divide `total_cents` in proportion to `weights`, by largest remainder, earliest first."""
+    if total_cents == 0:
+        return [0] * len(weights)
+    divisions = [divmod(total_cents * weight, sum(weights)) for weight in weights]
+    allocations = [quotient for quotient, _ in divisions]
+    indexes = sorted(range(len(weights)), key=lambda index: -divisions[index][1])
+    for index in indexes[: total_cents - sum(allocations)]:
+        allocations[index] += 1
+    return allocations
 
 
 def calculate_discount(subtotal_cents: int, kind: CouponKind, value: int) -> int:
@@ -51,5 +51,5 @@ def calculate_default_card_price(member_price_cents: int, uses_total: int) -> in
 
 
 def calculate_card_refund(price_cents: int, uses_left: int, uses_total: int) -> int:
-    """Return the unused share of `price_cents`, rounded down."""
+    """Return the unused fraction of `price_cents`, rounded down."""
     return price_cents * uses_left // uses_total

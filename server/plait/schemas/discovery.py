@@ -40,7 +40,7 @@ class BranchStatusResponse(ApiModel):
     paused: bool
     waiting_count: int
     next_call_min: int | None = Field(
-        description="The expected wait of a customer who joins now. Null with nobody on shift."
+        description="The expected wait of a new ticket. Null when no stylist is on shift."
     )
 
 

@@ -13,16 +13,16 @@
   <div>
     <p class="muted">The wait now</p>
     {% if not preview.is_open %}
-    <p class="figure">Closed</p>
+    <p class="status">Closed</p>
     {% if preview.opening_changes_at %}<p>Opens {{ preview.opening_changes_at.strftime("%A %d %B at %H:%M") }}</p>{% endif %}
     {% elif preview.paused %}
-    <p class="figure">Queue paused</p>
+    <p class="status">Queue paused</p>
     <p>The salon isn’t giving out numbers at the moment.</p>
     {% elif preview.waiting_count %}
-    <p class="figure">About {{ preview.eta_min }} min</p>
+    <p class="status">About {{ preview.eta_min }} min</p>
     <p>{{ preview.waiting_count }} waiting</p>
     {% else %}
-    <p class="figure">Nobody waiting</p>
+    <p class="status">Nobody waiting</p>
     {% endif %}
   </div>
 </section>

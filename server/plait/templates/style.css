@@ -47,7 +47,7 @@ section {
 }
 .salon { display: flex; align-items: center; gap: 0.875rem; }
 .muted { color: var(--muted); font-size: 0.875rem; }
-.figure { font-size: 2rem; line-height: 1.25; font-weight: 700; }
+.status { font-size: 2rem; line-height: 1.25; font-weight: 700; }
 .code {
   padding: 0.625rem; border-radius: 0.75rem; background: var(--tint); user-select: all;
   text-align: center; font-size: 1.625rem; font-weight: 700; letter-spacing: 0.1em;

@@ -4,7 +4,7 @@ from hypothesis import given, strategies
 from plait.enums import CouponKind
 from plait.rules.pricing import (
     PricePair,
-    allocate_discount,
+    allocate_cents,
     calculate_card_refund,
     calculate_discount,
     calculate_included_tax,
@@ -53,15 +53,15 @@ def test_included_tax_rounds_half_up(gross_cents, rate_basis_points, expected_ce
 
 
 def test_discount_is_allocated_by_largest_remainder():
-    assert allocate_discount(100, [1000, 2000, 4000]) == [14, 29, 57]
+    assert allocate_cents(100, [1000, 2000, 4000]) == [14, 29, 57]
 
 
 @given(strategies.integers(0, 10_000_000), PRICES)
 def test_allocated_discounts_sum_to_the_total(total_cents, prices):
-    assert sum(allocate_discount(total_cents, prices)) == total_cents
+    assert sum(allocate_cents(total_cents, prices)) == total_cents
 
 
 @given(strategies.integers(0, 10_000_000), PRICES)
 def test_each_allocated_discount_is_within_a_cent_of_its_exact_value(total_cents, prices):
-    for cents, price in zip(allocate_discount(total_cents, prices), prices, strict=True):
+    for cents, price in zip(allocate_cents(total_cents, prices), prices, strict=True):
         assert abs(cents * sum(prices) - total_cents * price) < sum(prices)

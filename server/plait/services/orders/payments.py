@@ -7,7 +7,7 @@ from plait.models.coupons import Coupon, UserCoupon
 from plait.models.orders import Order, OrderLine, ServiceCard
 from plait.models.staff import Staff
 from plait.models.wallets import Wallet
-from plait.rules.pricing import allocate_discount
+from plait.rules.pricing import allocate_cents
 from plait.schemas.orders import OrderResponse
 from plait.schemas.payments import (
     CounterPayment,
@@ -141,7 +141,7 @@ def _redeem_coupon(work: UnitOfWork, order: Order, user_coupon_id: str) -> None:
     coupon.used_count += 1
 
     prices = [line.member_price_cents for line in order.service_lines]
-    discounts = allocate_discount(order.discount_cents, prices)
+    discounts = allocate_cents(order.discount_cents, prices)
     for line, discount_cents in zip(order.service_lines, discounts, strict=True):
         line.paid_cents -= discount_cents
 

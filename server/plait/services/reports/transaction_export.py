@@ -10,7 +10,7 @@ from plait.enums import CounterMethod, OrderKind, OrderLineKind, PaymentSource
 from plait.models.orders import OrderLine
 from plait.models.salons import Branch
 from plait.rules.branch_time import convert_to_local_time
-from plait.rules.pricing import allocate_discount, calculate_included_tax
+from plait.rules.pricing import allocate_cents, calculate_included_tax
 from plait.rules.spreadsheets import Cell, Spreadsheet, convert_to_units
 from plait.schemas.reports import SalonTransactionKind, TransactionFilters
 from plait.services.common import access
@@ -168,7 +168,7 @@ def _allocate_tax(row: TransactionRow, lines: list[TransactionLine]) -> list[int
     """Return each line's part of the tax, which is rounded once for `row` as on its receipt."""
     amounts = [abs(_get_revenue_cents(line)) for line in lines]
     tax_cents = calculate_included_tax(sum(amounts), row.tax_rate_basis_points or 0)
-    return [_get_sign(row) * cents for cents in allocate_discount(tax_cents, amounts)]
+    return [_get_sign(row) * cents for cents in allocate_cents(tax_cents, amounts)]
 
 
 def _get_revenue_cents(line: TransactionLine) -> int:
