@@ -81,7 +81,9 @@ test('signing out other devices sends them to Sign-in without a reload', async (
   await expect(otherPage.getByLabel('Email address')).toBeVisible();
 });
 
-test('a customer requests a refund and deletes their account in one flow', async ({ openApp }) => {
+test('a customer requests a withdrawal and deletes their account in one flow', async ({
+  openApp,
+}) => {
   const customer = await createCustomer({ balanceCents: 34_000 });
   const page = await openMeTab(openApp, customer);
 

@@ -34,7 +34,7 @@ test('staff see at once that a customer declined', async ({ openApp }) => {
   await expect(findText(staffPage, 'Declined')).toBeVisible();
 });
 
-test('a scanned member’s bill starts from their completed ticket', async ({ openApp }) => {
+test('a scanned member’s order starts from their completed ticket', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer();
   await completeVisit(salon, customer);
@@ -50,7 +50,7 @@ test('a scanned member’s bill starts from their completed ticket', async ({ op
   await expect(findText(page, /Ready to bill/)).toBeHidden();
 });
 
-test('a paid bill leaves the Checkout tab within 3 seconds', async ({ openApp }) => {
+test('a paid order leaves the Checkout tab within 3 seconds', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer({ balanceCents: 10000 });
   const order = await createOrder(salon, customer);
@@ -63,7 +63,7 @@ test('a paid bill leaves the Checkout tab within 3 seconds', async ({ openApp })
   await expect(findText(page, 'Unpaid bills')).toBeHidden({ timeout: 3_000 });
 });
 
-test('a colleague’s new bill moves a visit from Ready to bill to Unpaid bills', async ({
+test('a colleague’s new order moves a visit from Ready to bill to Unpaid bills', async ({
   openApp,
 }) => {
   const salon = await createSalon();
@@ -77,7 +77,7 @@ test('a colleague’s new bill moves a visit from Ready to bill to Unpaid bills'
   await expect(findText(page, /Ready to bill/)).toBeHidden();
 });
 
-test('Complete opens the paid bill of a visit that was paid while called', async ({ openApp }) => {
+test('Complete opens the paid order of a visit that was paid while called', async ({ openApp }) => {
   const salon = await createSalon();
   const stylist = await createStylist(salon);
   await callTicket(salon, await joinQueue(salon, await createCustomer()), stylist);
@@ -95,7 +95,7 @@ test('Complete opens the paid bill of a visit that was paid while called', async
   await expect(findText(page, 'Paid by bank card')).toBeVisible();
 });
 
-test('scanning a member opens the bill that a stylist has sent', async ({ openApp }) => {
+test('scanning a member opens the order that a stylist has sent', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer();
   await createOrder(salon, customer);

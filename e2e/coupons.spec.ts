@@ -75,7 +75,7 @@ test('an owner creates a coupon and sends it to members, which freezes its terms
   await expect(page.getByRole('group', { name: 'Left: 4' })).toBeVisible();
 });
 
-test('an owner removes a coupon that nobody holds', async ({ openApp }) => {
+test('an owner removes a coupon that has no holders', async ({ openApp }) => {
   const salon = await createSalon();
   await createCoupon(salon);
   const page = await openApp(salon.owner);

@@ -96,8 +96,7 @@ test('typing the salon’s code enables Join queue', async ({ openApp }) => {
 test('Nearby sorts and filters the salons around the user', async ({ openApp }) => {
   const createSalonAt = async (name, lat) => {
     const salon = await createSalon({ name, branch: { city: 'Brest', lat, lng: -4.48 } });
-    const { owner, branch } = salon;
-    await callApi(owner, `PUT /branches/${branch.id}/shifts/${owner.staffId}`, { isOnShift: true });
+    await startShift(salon, salon.owner);
     return salon;
   };
   await joinQueue(await createSalonAt('Busy', 48.391), await createCustomer());
@@ -127,6 +126,7 @@ test('Nearby sorts and filters the salons around the user', async ({ openApp }) 
   await openTab(page, 'Home');
   await selectOption(page, 'Care');
   await pressButton(page, 'See all');
+  await expect(page.getByRole('tab', { name: 'Nearby', selected: true })).toBeVisible();
   await expect(getSalonRows(page)).toHaveText([/Cheap/]);
 });
 

@@ -1,4 +1,11 @@
-import { fillField, openTab, pressButton, pressRow, selectOption } from './support/actions';
+import {
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  pressRow,
+  selectOption,
+} from './support/actions';
 import {
   callApi,
   createCustomer,
@@ -60,6 +67,7 @@ async function openMember(page, name) {
 }
 
 // A form with one field has no `secondEdit`: the second device saves it unchanged.
+// A sheet copies its parent's live data, so it is reopened once the parent shows `savedText`.
 const FORMS = {
   branch: {
     createAccount: () => createOwner(),
@@ -147,6 +155,7 @@ const FORMS = {
     },
     openForm: (page) => pressRow(page, 'Camille’s note'),
     firstEdit: createTextEdit(VISIT_NOTE_LABEL, 'Roots 7N'),
+    savedText: 'Roots 7N',
   },
   ticket: {
     createAccount: () =>
@@ -161,6 +170,7 @@ const FORMS = {
     },
     firstEdit: createChoiceEdit('Fringe trim', 'checkbox'),
     secondEdit: createChoiceEdit('Camille'),
+    savedText: /asks for Camille/,
   },
   'imported card': {
     createAccount: () => createOwner(importCardHolder),
@@ -208,6 +218,7 @@ for (const [name, form] of Object.entries(FORMS)) {
 
     await saveEdit(firstDevice, form.firstEdit);
     await saveEdit(secondDevice, form.secondEdit);
+    if (form.savedText) await findText(firstDevice, form.savedText).waitFor();
     await form.openForm(firstDevice);
 
     await form.firstEdit.expectEdit(firstDevice);

@@ -12,7 +12,7 @@ import {
   openPayScreen,
 } from './support/orders';
 
-test('staff send a bill with a coupon and watch it turn Paid', async ({ openApp }) => {
+test('staff send an order with a coupon and see its status change to Paid', async ({ openApp }) => {
   const salon = await createSalon();
   const stylist = await createStylist(salon);
   const customer = await createCustomer({ balanceCents: 20000 });
@@ -40,7 +40,7 @@ test('staff send a bill with a coupon and watch it turn Paid', async ({ openApp 
   await expect(findText(staffPage, 'Paid')).toBeVisible();
 });
 
-test('a cancelled bill is replaced by a new one with the same lines', async ({ openApp }) => {
+test('a cancelled order is replaced by a new one with the same lines', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer();
   const services = [
@@ -78,7 +78,7 @@ test('a walk-in at the list price is paid in 3 taps, counting Complete', async (
   await expect(findText(page, 'Paid in cash')).toBeVisible();
 });
 
-test('one bill takes a changed price, a product, a second ticket and a tip', async ({
+test('one order takes a changed price, a product, a second ticket and a tip', async ({
   openApp,
 }) => {
   const salon = await createSalon();

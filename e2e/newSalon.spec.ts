@@ -18,7 +18,7 @@ async function signUp(page, email, displayName, role) {
   await completeOnboarding(page, displayName, role);
 }
 
-test('a new email address reaches a first paid bill through the screens alone', async ({
+test('a new email address reaches a first paid order through the screens alone', async ({
   openApp,
 }) => {
   const stylistEmail = generateEmail();
@@ -40,12 +40,14 @@ test('a new email address reaches a first paid bill through the screens alone', 
     await fillInterval(ownerPage, '00:00', '00:00');
     await pressButton(ownerPage, 'Copy to all days');
     await pressButton(ownerPage, 'Save');
+    await expect(findText(ownerPage, '1 of 4 done')).toBeVisible();
   });
 
   await test.step('the owner adds a service and invites a stylist', async () => {
     await pressRow(ownerPage, 'Add service');
     await fillServiceForm(ownerPage, { name: 'Short cut', price: '80', memberPrice: '60' });
     await pressButton(ownerPage, 'Save');
+    await expect(findText(ownerPage, '2 of 4 done')).toBeVisible();
     await pressRow(ownerPage, 'Invite staff');
     await fillField(ownerPage, 'Email address', stylistEmail);
     await pressButton(ownerPage, 'Send invitation');

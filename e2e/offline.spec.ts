@@ -6,6 +6,7 @@ import {
   pressButton,
   selectOption,
   signInByEmail,
+  waitForStoredText,
 } from './support/actions';
 import { callApi, createOrder, createSalon, generateEmail, PIN } from './support/api';
 import { getApiUrl } from './support/environment';
@@ -26,10 +27,6 @@ async function signUpWithBalance(page) {
   await pressButton(page, 'Done');
   const { user, ...tokens } = await callApi(null, 'POST /dev/login', { email });
   return { ...user, ...tokens };
-}
-
-async function waitForStoredText(page, text) {
-  await page.waitForFunction((value) => sessionStorage['plait.queryCache'].includes(value), text);
 }
 
 /** `context.setOffline` would also block the bundle, which a phone has installed. */

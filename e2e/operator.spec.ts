@@ -14,6 +14,7 @@ import {
   createOperator,
   createSalon,
   generateEmail,
+  getBalanceCents,
   getEmailedCode,
   PIN,
 } from './support/api';
@@ -35,10 +36,6 @@ async function openPendingRefund(openApp) {
   const page = await openOperatorRow(openApp, '\\d+ refunds? to decide');
   await pressRow(page, customer.displayName);
   return { page, customer };
-}
-
-async function getBalanceCents(customer) {
-  return (await callApi(customer, 'GET /me/summary')).balanceCents;
 }
 
 test('the suggested transfer settles a salon until it is reversed', async ({ openApp }) => {
@@ -178,7 +175,7 @@ test('the operator’s change of address ends the customer’s sign-ins', async 
   await expect(findText(page, 'Not signed in anywhere')).toBeVisible();
 });
 
-test('a reversed payout returns to the list with its address', async ({ openApp }) => {
+test('a reversed withdrawal returns to the list with its address', async ({ openApp }) => {
   const customer = await createCustomer({ balanceCents: 12_000 });
   await callApi(customer, 'POST /wallet/refund-requests', { pin: PIN });
   const page = await openOperatorRow(openApp, 'Payouts');

@@ -1,5 +1,12 @@
 import { enterPin, findText, pressButton } from './support/actions';
-import { callApi, createOrder, createCustomer, createSalon } from './support/api';
+import {
+  callApi,
+  createCustomer,
+  createOrder,
+  createSalon,
+  getBalanceCents,
+  WRONG_PIN,
+} from './support/api';
 import { expect, test } from './support/fixtures';
 import {
   confirmPayment,
@@ -9,15 +16,7 @@ import {
   payOrder,
 } from './support/orders';
 
-const WRONG_PIN = '135791';
-
-async function getBalanceCents(customer) {
-  return (await callApi(customer, 'GET /me/summary')).balanceCents;
-}
-
-test('acceptance check 8: five wrong passwords lock balance pay for 30 minutes', async ({
-  openApp,
-}) => {
+test('acceptance check 8: five wrong PINs lock balance pay for 30 minutes', async ({ openApp }) => {
   const customer = await createCustomer({ balanceCents: 10000 });
   const order = await createOrder(await createSalon(), customer);
   const page = await openPayScreen(openApp, customer);
@@ -36,7 +35,7 @@ test('acceptance check 8: five wrong passwords lock balance pay for 30 minutes',
   expect(await getBalanceCents(customer)).toBe(10000);
 });
 
-test('acceptance check 9: a bill of 60 fails and leaves a balance of 30', async ({ openApp }) => {
+test('acceptance check 9: an order of 60 fails and leaves a balance of 30', async ({ openApp }) => {
   const customer = await createCustomer({ balanceCents: 3000 });
   const order = await createOrder(await createSalon(), customer);
 
@@ -74,7 +73,7 @@ test('acceptance check 10: the last use is redeemed and the next is refused', as
   ).rejects.toThrow('service_card_used_up');
 });
 
-test('a top-up from Pay returns to the bill, which can then be paid', async ({ openApp }) => {
+test('a top-up from Pay returns to the order, which can then be paid', async ({ openApp }) => {
   const customer = await createCustomer({ balanceCents: 3000 });
   await createOrder(await createSalon(), customer);
   const page = await openPayScreen(openApp, customer);
@@ -88,7 +87,7 @@ test('a top-up from Pay returns to the bill, which can then be paid', async ({ o
   await expect(findText(page, 'Receipt')).toBeVisible();
 });
 
-test('the rest of a bill opens after a service card pays its line', async ({ openApp }) => {
+test('the rest of an order opens after a service card pays its line', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer({ balanceCents: 10000 });
   await createOrder(salon, customer, [salon.service, await createCareService(salon)]);

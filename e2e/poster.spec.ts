@@ -5,9 +5,7 @@ import { pressButton } from './support/actions';
 import { createSalon } from './support/api';
 import { getApiUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { printPoster } from './support/salons';
-
-const A4_VIEWPORT = { width: 794, height: 1123 };
+import { A4_VIEWPORT, printPoster } from './support/salons';
 
 /** Reads the QR code `locator` as a phone's own camera app would. */
 async function decodeQrCode(locator) {

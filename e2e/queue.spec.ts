@@ -85,7 +85,7 @@ test('acceptance check 7: Call needs a colleague, whose name the customer then s
   await expect(findText(customerPage, 'Maya is ready for you')).toBeVisible();
 });
 
-test('a waiting member has a bill after 6 staff taps', async ({ openApp }) => {
+test('a waiting member has an order after 6 staff taps', async ({ openApp }) => {
   const { customerPage, staffPage } = await openBothSides(openApp, await createSalon());
 
   await pressButton(staffPage, 'Call number 1');

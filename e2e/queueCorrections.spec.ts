@@ -14,10 +14,10 @@ async function openConsoles(openApp) {
   }
   for (const stylist of stylists) await startShift(salon, stylist);
   for (const letter of 'ABCDEFGHIJKL') await addWalkIn(salon, `Guest ${letter}`);
-  const desk = await openConsole(openApp, salon.owner);
-  const phone = await openConsole(openApp, stylists[1]);
-  await phone.setViewportSize(SMALL_VIEWPORT);
-  return { desk, phone };
+  const ownerPage = await openConsole(openApp, salon.owner);
+  const stylistPage = await openConsole(openApp, stylists[1]);
+  await stylistPage.setViewportSize(SMALL_VIEWPORT);
+  return { ownerPage, stylistPage };
 }
 
 async function callNumber(page, number, stylistName) {
@@ -48,35 +48,35 @@ test('a call brings its Serve into view, and Undo reverts it on both consoles', 
 test('a visit that one console completes by mistake is requeued from the other', async ({
   openApp,
 }) => {
-  const { desk, phone } = await openConsoles(openApp);
-  await pressRow(phone, '2 Guest B');
-  await pressButton(phone, 'Seat now');
-  await pressRow(phone, 'Lou Free now');
-  await pressButton(desk, 'Complete');
-  await pressButton(desk, 'Back');
+  const { ownerPage, stylistPage } = await openConsoles(openApp);
+  await pressRow(stylistPage, '2 Guest B');
+  await pressButton(stylistPage, 'Seat now');
+  await pressRow(stylistPage, 'Lou Free now');
+  await pressButton(ownerPage, 'Complete');
+  await pressButton(ownerPage, 'Back');
 
-  await findText(phone, 'Guest A').hover();
-  await phone.mouse.wheel(0, 2_000);
-  await pressRow(phone, 'Finished today');
-  await pressButton(phone, 'Back to waiting: number 2');
+  await findText(stylistPage, 'Guest A').hover();
+  await stylistPage.mouse.wheel(0, 2_000);
+  await pressRow(stylistPage, 'Finished today');
+  await pressButton(stylistPage, 'Back to waiting: number 2');
 
-  await expect(desk.getByRole('button', { name: 'Call number 2' })).toBeVisible();
+  await expect(ownerPage.getByRole('button', { name: 'Call number 2' })).toBeVisible();
 });
 
 test('a removal and a break are undone from the small console', async ({ openApp }) => {
-  const { desk, phone } = await openConsoles(openApp);
-  await pressRow(desk, 'Maya Free now');
-  await pressButton(desk, '30 min');
-  await pressRow(phone, '1 Guest A');
-  await pressButton(phone, 'Remove from the queue');
-  await selectOption(phone, 'At your request');
-  await pressButton(phone, 'Remove ticket');
-  await expectWaitingCount([desk], 11);
+  const { ownerPage, stylistPage } = await openConsoles(openApp);
+  await pressRow(ownerPage, 'Maya Free now');
+  await pressButton(ownerPage, '30 min');
+  await pressRow(stylistPage, '1 Guest A');
+  await pressButton(stylistPage, 'Remove from the queue');
+  await selectOption(stylistPage, 'At your request');
+  await pressButton(stylistPage, 'Remove ticket');
+  await expectWaitingCount([ownerPage], 11);
 
-  await pressButton(phone, 'Undo');
-  await pressButton(phone, 'End break');
+  await pressButton(stylistPage, 'Undo');
+  await pressButton(stylistPage, 'End break');
 
-  await pressButton(desk, 'Call next for Maya');
-  await pressButton(desk, 'Call with Maya');
-  await expect(findText(desk, 'Number 1 called with Maya')).toBeVisible();
+  await pressButton(ownerPage, 'Call next for Maya');
+  await pressButton(ownerPage, 'Call with Maya');
+  await expect(findText(ownerPage, 'Number 1 called with Maya')).toBeVisible();
 });

@@ -85,7 +85,7 @@ test('a save whose response is lost is confirmed without a retry', async ({ open
   expect(services.filter(({ name }) => name === 'Short cut')).toHaveLength(1);
 });
 
-test('a service with a bill is deactivated and can be reactivated', async ({ openApp }) => {
+test('a service with an order is deactivated and can be reactivated', async ({ openApp }) => {
   const salon = await createSalon();
   await createOrder(salon, await createCustomer());
   const page = await openApp(salon.owner);
@@ -223,7 +223,7 @@ test('a removed stylist loses the salon screens', async ({ openApp }) => {
   await expect(findText(stylistPage, 'You’re not on a salon’s team')).toBeVisible();
 });
 
-test('a user with no invitation is told whom to ask and continues as a customer', async ({
+test('a user with no invitation sees their email address and continues as a customer', async ({
   openApp,
 }) => {
   const email = generateEmail();

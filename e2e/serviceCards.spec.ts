@@ -35,7 +35,7 @@ test('a walk-in redeems a card and pays the rest at the counter', async ({ openA
   await expect(findText(page, 'Paid in cash')).toBeVisible();
 });
 
-test('a card billed to the phone appears in the Member center once paid', async ({ openApp }) => {
+test('a card sold through an order appears in the Member center once paid', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer({ balanceCents: 60000 });
   await completeVisit(salon, customer);

@@ -49,7 +49,7 @@ test('a visit runs from sign-in and a QR scan to the receipt', async ({ openApp 
     await expect(findText(customerPage, 'Maya is ready for you')).toBeVisible();
   });
 
-  await test.step('the stylist serves, completes and bills', async () => {
+  await test.step('the stylist serves, completes and sends the order', async () => {
     await pressButton(staffPage, 'Serve');
     await pressButton(staffPage, 'Complete');
     await pressButton(staffPage, 'Send bill · €60.00');

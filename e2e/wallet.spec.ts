@@ -12,6 +12,7 @@ import {
   createCustomer,
   createStylist,
   getEmailedCode,
+  NEW_PIN,
   PIN,
 } from './support/api';
 import { writeCameraFrame } from './support/camera';
@@ -23,8 +24,6 @@ import {
   openWallet,
   submitTopupCode,
 } from './support/wallet';
-
-const NEW_PIN = '975310';
 
 test('acceptance check 11: a 200.00 top-up is in the history and the balance', async ({
   openApp,
@@ -41,7 +40,7 @@ test('acceptance check 11: a 200.00 top-up is in the history and the balance', a
   await expect(page.getByRole('button', { name: /^Top-up.*\+€200\.00/ })).toBeVisible();
 });
 
-test('a new customer sets a payment password before the first top-up', async ({ openApp }) => {
+test('a new customer sets a PIN before the first top-up', async ({ openApp }) => {
   const page = await openApp(await createAccount('Inès Morel'));
   await openWallet(page);
 
@@ -54,7 +53,7 @@ test('a new customer sets a payment password before the first top-up', async ({ 
   await expect(findText(page, 'Added to your card')).toBeVisible();
 });
 
-test('a changed payment password approves a refund request', async ({ openApp }) => {
+test('a changed PIN approves a withdrawal', async ({ openApp }) => {
   const page = await openApp(await createCustomer({ balanceCents: 14_000 }));
   await openWallet(page);
 
@@ -69,7 +68,7 @@ test('a changed payment password approves a refund request', async ({ openApp })
   await expect(page.getByRole('button', { name: /^Balance refund.*Pending/ })).toBeVisible();
 });
 
-test('a forgotten payment password is reset with an emailed code', async ({ openApp }) => {
+test('a forgotten PIN is reset with an emailed code', async ({ openApp }) => {
   const customer = await createCustomer({ balanceCents: 14_000 });
   const page = await openApp(customer);
   await openWallet(page);

@@ -121,7 +121,7 @@ test('account deletion', async ({ openApp }) => {
   await captureScreen(page, 'account/deletion');
 
   await pressButton(page, 'Request refund and delete');
-  await captureScreen(page, 'account/deletion-password');
+  await captureScreen(page, 'account/deletion-pin');
 });
 
 test('merchant Me and a blocked deletion', async ({ openApp }) => {

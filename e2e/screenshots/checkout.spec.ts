@@ -21,7 +21,7 @@ import {
   payOrder,
 } from '../support/orders';
 
-test('creating a bill', async ({ openApp }) => {
+test('creating an order', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer();
   await createColourService(salon);
@@ -52,14 +52,14 @@ test('creating a bill', async ({ openApp }) => {
 
   await pressButton(page, 'Done');
   await addProduct(page, 'Repair shampoo', '24');
-  await captureAfterText(page, 'Send bill · €280.00', 'checkout/new-bill');
+  await captureAfterText(page, 'Send bill · €280.00', 'checkout/new-order');
 
   await pressRow(page, 'Coupon or service card');
   await captureScreen(page, 'checkout/source');
 
   await selectOption(page, '15% off');
   await page.context().setOffline(true);
-  await captureAfterText(page, /You’re offline/, 'checkout/new-bill-offline');
+  await captureAfterText(page, /You’re offline/, 'checkout/new-order-offline');
 });
 
 test('a counter payment and a refund by line', async ({ openApp }) => {
@@ -74,14 +74,14 @@ test('a counter payment and a refund by line', async ({ openApp }) => {
   await pressButton(page, 'Cancel');
   await addProduct(page, 'Repair shampoo', '24');
   await pressButton(page, 'Send bill · €84.00');
-  await captureAfterText(page, 'Another bill', 'checkout/bill-open');
+  await captureAfterText(page, 'Another bill', 'checkout/order-open');
 
   await pressButton(page, 'Cash');
   await selectOption(page, '€10.00');
   await captureScreen(page, 'checkout/counter-payment');
 
   await pressButton(page, 'Record €114.00 as paid');
-  await captureAfterText(page, 'Refund', 'checkout/bill-paid');
+  await captureAfterText(page, 'Refund', 'checkout/order-paid');
 
   await pressButton(page, 'Refund');
   for (const name of ['Cut and blow-dry', 'Tip'])
@@ -90,7 +90,7 @@ test('a counter payment and a refund by line', async ({ openApp }) => {
   await captureScreen(page, 'checkout/refund');
 
   await pressButton(page, 'Refund €24.00');
-  await captureAfterText(page, '€24.00 of €114.00 refunded', 'checkout/bill-partly-refunded');
+  await captureAfterText(page, '€24.00 of €114.00 refunded', 'checkout/order-partly-refunded');
 
   await pressButton(page, 'Another bill');
   await pressButton(page, 'Add a product');
@@ -123,7 +123,7 @@ test('issuing and refunding a service card', async ({ openApp }) => {
   await selectOption(page, 'Other');
   await fillField(page, 'Reason', 'Moving to another city');
   await pressButton(page, 'Refund €600.00');
-  await captureAfterText(page, 'Refunded', 'checkout/bill-refunded');
+  await captureAfterText(page, 'Refunded', 'checkout/order-refunded');
 });
 
 test('a walk-in with a service card', async ({ openApp }) => {
@@ -134,29 +134,29 @@ test('a walk-in with a service card', async ({ openApp }) => {
   const page = await openApp(salon.owner);
   await openTab(page, 'Checkout');
   await pressRow(page, LONG_DISPLAY_NAME);
-  await captureAfterText(page, 'Nothing on this bill yet', 'checkout/new-bill-empty');
+  await captureAfterText(page, 'Nothing on this bill yet', 'checkout/new-order-empty');
 
   for (const serviceName of ['Cut and blow-dry', 'Repair treatment']) {
     await pressButton(page, 'Add a service');
     await pressRow(page, serviceName);
   }
-  await captureAfterText(page, '€130.00', 'checkout/new-bill-walk-in');
+  await captureAfterText(page, '€130.00', 'checkout/new-order-walk-in');
   await pressButton(page, 'Use their service card');
-  await captureAfterText(page, 'Redeem', 'checkout/bill-walk-in');
+  await captureAfterText(page, 'Redeem', 'checkout/order-walk-in');
 
   await pressButton(page, 'Redeem');
   await captureScreen(page, 'checkout/redeem');
   await pressButton(page, 'Use 1 visit');
-  await captureAfterText(page, 'The rest of this bill', 'checkout/bill-split');
+  await captureAfterText(page, 'The rest of this bill', 'checkout/order-split');
 
   await pressButton(page, 'Continue to the rest');
   await pressButton(page, 'Cancel bill');
   await captureScreen(page, 'checkout/cancel');
   await pressButton(page, 'Cancel bill');
-  await captureAfterText(page, 'Nothing was charged', 'checkout/bill-cancelled');
+  await captureAfterText(page, 'Nothing was charged', 'checkout/order-cancelled');
 });
 
-test('transactions and unpaid bills', async ({ openApp }) => {
+test('transactions and unpaid orders', async ({ openApp }) => {
   const salon = await createSalon();
   const services = [await createCareService(salon), salon.service];
   await createBranch(salon, { name: 'Bastille' });
@@ -168,7 +168,7 @@ test('transactions and unpaid bills', async ({ openApp }) => {
   }
   const page = await openApp(salon.owner);
   await pressButton(page, /2 unpaid bills/);
-  await captureAfterText(page, 'Sami Haddad', 'checkout/unpaid-bills');
+  await captureAfterText(page, 'Sami Haddad', 'checkout/unpaid-orders');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Transactions');
@@ -178,7 +178,7 @@ test('transactions and unpaid bills', async ({ openApp }) => {
   await captureAfterText(page, 'Nothing matches', 'checkout/transactions-no-results');
 });
 
-test('a salon with no bills', async ({ openApp }) => {
+test('a salon with no orders', async ({ openApp }) => {
   const page = await openApp((await createSalon()).owner);
   await pressButton(page, 'Transactions');
   await captureAfterText(page, 'No recent transactions', 'checkout/transactions-empty');

@@ -26,14 +26,8 @@ import {
   openSalon,
 } from '../support/discovery';
 import { test } from '../support/fixtures';
-import { issueCard } from '../support/orders';
-import {
-  callTicket,
-  createQueuedCustomer,
-  sendTicketAction,
-  startShift,
-  submitQueueCode,
-} from '../support/queue';
+import { completeVisit, issueCard } from '../support/orders';
+import { createQueuedCustomer, startShift, submitQueueCode } from '../support/queue';
 import { uploadCover, uploadPortrait } from '../support/salons';
 
 const LYON_POSITION = { latitude: 45.764, longitude: 4.8357 };
@@ -158,12 +152,6 @@ async function createPublicStylist(salon, displayName, title) {
   await callApi(stylist, 'PATCH /me/employment', { isPublic: true });
   await startShift(salon, stylist);
   return stylist;
-}
-
-async function completeVisit(salon, customer, stylist) {
-  const ticket = await joinQueue(salon, customer);
-  await callTicket(salon, ticket, stylist);
-  await sendTicketAction(salon, ticket, 'complete');
 }
 
 test('stylists, a first Home and a regular’s Home', async ({ openApp }) => {

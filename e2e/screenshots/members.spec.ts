@@ -48,7 +48,7 @@ test('member list and page', async ({ openApp }) => {
   await captureScreen(page, 'members/note-offline');
 });
 
-test('guest page, merge and move', async ({ openApp }) => {
+test('guest page, merge and link', async ({ openApp }) => {
   const { salon, customer } = await createSalonWithMembers();
   const page = await openMembersTab(openApp, salon.owner);
 

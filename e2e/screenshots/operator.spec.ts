@@ -66,7 +66,7 @@ test('salons and transfers', async ({ openApp }) => {
   await captureSheet(page, 'operator/transfer-excess');
 });
 
-test('refunds, payouts and support', async ({ openApp }) => {
+test('refunds, withdrawals and support', async ({ openApp }) => {
   const operator = await createOperator();
   const customer = await createCustomer({ balanceCents: 50_000 });
   await createBlockedRefund(operator, await createSalon({ name: 'Studio Sauge' }), customer);
@@ -86,13 +86,13 @@ test('refunds, payouts and support', async ({ openApp }) => {
   await pressButton(page, 'Back');
 
   await pressRow(page, 'Payouts');
-  await captureAfterText(page, '€120.00', 'operator/payouts');
+  await captureAfterText(page, '€120.00', 'operator/withdrawals');
   await page.getByRole('button', { name: leavingCustomer.email }).click();
   await fillField(page, 'Bank reference', 'SEPA-2027-0051');
-  await captureScreen(page, 'operator/payout');
+  await captureScreen(page, 'operator/withdrawal');
   await pressButton(page, 'Record payout');
   await selectOption(page, 'Paid');
-  await captureAfterText(page, /SEPA-2027-0051/, 'operator/payouts-paid');
+  await captureAfterText(page, /SEPA-2027-0051/, 'operator/withdrawals-paid');
   await pressButton(page, 'Back');
 
   await pressRow(page, 'Support');
@@ -201,5 +201,5 @@ test('empty operator lists', async ({ openApp }) => {
 
   await captureAfterText(page, 'Nothing is waiting', 'operator/home-empty');
   await pressRow(page, 'Payouts');
-  await captureAfterText(page, 'Nothing to pay out', 'operator/payouts-empty');
+  await captureAfterText(page, 'Nothing to pay out', 'operator/withdrawals-empty');
 });

@@ -1,11 +1,12 @@
 import { enterPin, findText, openTab, pressButton, selectOption } from '../support/actions';
 import {
   callApi,
-  createOrder,
   createCustomer,
+  createOrder,
   createSalon,
   createService,
   PIN,
+  WRONG_PIN,
 } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { getIsoDate } from '../support/discovery';
@@ -20,7 +21,7 @@ import {
 } from '../support/orders';
 import { uploadCover } from '../support/salons';
 
-test('paying a bill', async ({ openApp }) => {
+test('paying an order', async ({ openApp }) => {
   const salon = await createSalon();
   const customer = await createCustomer({ balanceCents: 34000 });
   await createOrder(salon, customer, [salon.service, await createCareService(salon)]);
@@ -46,7 +47,7 @@ test('paying a bill', async ({ openApp }) => {
   await selectOption(page, '€3.00');
   await pressButton(page, 'Pay €36.91');
   await enterPin(page, PIN.slice(0, 4));
-  await captureScreen(page, 'payments/pay-password');
+  await captureScreen(page, 'payments/pay-pin');
 
   await enterPin(page, PIN.slice(4));
   await findText(page, /^Paid from/).waitFor();
@@ -56,7 +57,7 @@ test('paying a bill', async ({ openApp }) => {
   await captureScreen(page, 'payments/receipt-share');
 });
 
-test('a large bill with long names and too little balance', async ({ openApp }) => {
+test('a large order with long names and too little balance', async ({ openApp }) => {
   const salon = await createSalon({ name: 'La Maison de Coiffure Saint-Germain-des-Prés' });
   const service = await createService(salon, {
     name: 'Bridal balayage with hand-tied extensions and gloss',
@@ -93,13 +94,13 @@ test('a payment that fails or is offline', async ({ openApp }) => {
   await captureScreen(page, 'payments/pay-offline');
 });
 
-test('a locked payment password', async ({ openApp }) => {
+test('a locked PIN', async ({ openApp }) => {
   const customer = await createCustomer({ balanceCents: 10000 });
   await createOrder(await createSalon(), customer);
   const page = await openPayScreen(openApp, customer);
   await pressButton(page, 'Pay €60.00');
   for (const message of [/4 attempts/, /3 attempts/, /2 attempts/, /1 attempt/, /Locked for/]) {
-    await enterPin(page, '135791');
+    await enterPin(page, WRONG_PIN);
     await findText(page, message).waitFor();
   }
 

@@ -19,6 +19,7 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import {
+  A4_VIEWPORT,
   fillInterval,
   fillServiceForm,
   inviteStylist,
@@ -27,7 +28,6 @@ import {
 } from '../support/salons';
 
 const LONG_BRANCH_NAME = 'Saint-Germain-des-Prés et Jardin du Luxembourg';
-const A4_VIEWPORT = { width: 794, height: 1123 };
 const SERVICES = [
   { name: 'Short cut', priceCents: 4500, memberPriceCents: 3600, durationMin: 25 },
   { category: 'coloring', name: 'Full colour', priceCents: 15000, memberPriceCents: 12000 },

@@ -40,11 +40,11 @@ test('writing a visit note', async ({ openApp }) => {
   await captureScreen(page, 'visit-notes/editor');
 
   await pressButton(page, 'Save');
-  await captureAfterText(page, 'Lou’s note', 'visit-notes/new-bill');
+  await captureAfterText(page, 'Lou’s note', 'visit-notes/new-order');
 
   await pressRow(page, 'Send bill');
   await findText(page, 'Another bill').waitFor();
-  await captureAfterText(page, 'Lou’s note', 'visit-notes/bill');
+  await captureAfterText(page, 'Lou’s note', 'visit-notes/order');
 
   await pressRow(page, 'Lou’s note');
   await pressButton(page, 'Remove note');

@@ -14,13 +14,12 @@ import {
   createSalon,
   createService,
   PIN,
+  WRONG_PIN,
 } from '../support/api';
 import { captureAfterText, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { createPaidOrder } from '../support/reports';
 import { openWallet } from '../support/wallet';
-
-const WRONG_PIN = '135791';
 
 async function payVisit(customer, salonName, serviceFields) {
   const salon = await createSalon({ name: salonName });
@@ -88,22 +87,22 @@ test('first top-up', async ({ openApp }) => {
   await captureAfterText(page, 'Added to your card', 'wallet/topup-succeeded');
 });
 
-test('refund request', async ({ openApp }) => {
+test('withdrawal', async ({ openApp }) => {
   const page = await openApp(await createCustomer({ balanceCents: 200_000 }));
   await openWallet(page);
   await captureAfterText(page, 'History', 'wallet/wallet-large-balance');
   await pressRow(page, 'Request a refund');
-  await captureAfterText(page, 'What happens next', 'wallet/refund');
+  await captureAfterText(page, 'What happens next', 'wallet/withdrawal');
   await pressButton(page, 'Request €2,000.00');
   await enterPin(page, PIN.slice(0, 4));
   await captureScreen(page, 'wallet/pin-sheet');
   await enterPin(page, PIN.slice(4));
-  await captureAfterText(page, 'Refund requested', 'wallet/refund-requested');
+  await captureAfterText(page, 'Refund requested', 'wallet/withdrawal-requested');
   await pressButton(page, 'Done');
-  await captureAfterText(page, 'Pending', 'wallet/wallet-refund-pending');
+  await captureAfterText(page, 'Pending', 'wallet/wallet-withdrawal-pending');
 });
 
-test('wrong, locked and reset payment password', async ({ openApp }) => {
+test('wrong, locked and reset PIN', async ({ openApp }) => {
   const page = await openApp(await createCustomer({ balanceCents: 34_000 }));
   await openWallet(page);
   await pressRow(page, 'Payment password');
@@ -113,7 +112,11 @@ test('wrong, locked and reset payment password', async ({ openApp }) => {
   await pressButton(page, 'Request €340.00');
   await enterPin(page, WRONG_PIN);
   await captureAfterText(page, /4 attempts left/, 'wallet/pin-sheet-wrong');
-  await enterPin(page, WRONG_PIN.repeat(4));
+  for (const message of [/3 attempts/, /2 attempts/, /1 attempt/]) {
+    await enterPin(page, WRONG_PIN);
+    await findText(page, message).waitFor();
+  }
+  await enterPin(page, WRONG_PIN);
   await captureAfterText(page, /Locked for/, 'wallet/pin-sheet-locked');
   await pressButton(page, 'Forgot it?');
   await enterPin(page, WRONG_PIN + WRONG_PIN);

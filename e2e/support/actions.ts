@@ -51,3 +51,7 @@ export async function completeOnboarding(page, displayName, role = 'I’m a cust
 export async function enterPin(page, pin) {
   for (const digit of pin) await pressButton(page, digit);
 }
+
+export async function waitForStoredText(page, text) {
+  await page.waitForFunction((value) => sessionStorage['plait.queryCache']?.includes(value), text);
+}

@@ -4,6 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { getApiUrl } from './environment';
 
 export const PIN = '246810';
+export const NEW_PIN = '975310';
+export const WRONG_PIN = '135791';
 export const LONG_DISPLAY_NAME = 'Marie-Charlotte de La Rochefoucauld-Montmorency';
 
 const ALWAYS_OPEN = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
@@ -125,6 +127,10 @@ export async function createOrder(salon, customer, services = [salon.service]) {
     ticketId: ticket.id,
     lines: services.map((service) => ({ serviceId: service.id })),
   });
+}
+
+export async function getBalanceCents(customer) {
+  return (await callApi(customer, 'GET /me/summary')).balanceCents;
 }
 
 async function getStaffId(account) {

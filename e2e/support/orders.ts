@@ -1,6 +1,6 @@
 import { enterPin, fillField, pressButton } from './actions';
 import { callApi, createService, joinQueue, PIN } from './api';
-import { callTicket, sendTicketAction } from './queue';
+import { addWalkIn, callTicket, sendTicketAction } from './queue';
 
 export const FORMULA = 'Roots 6N 30 g, 20 vol, 35 min.';
 export const VISIT_NOTE_LABEL = 'Formula, timing, patch test';
@@ -27,10 +27,7 @@ export function createColourService(salon) {
 }
 
 export async function createServingWalkIn(salon, displayName, stylist) {
-  const ticket = await callApi(salon.owner, `POST /branches/${salon.branch.id}/walk-ins`, {
-    displayName,
-    serviceId: salon.service.id,
-  });
+  const ticket = await addWalkIn(salon, displayName);
   await callTicket(salon, ticket, stylist);
   await sendTicketAction(salon, ticket, 'serve');
 }

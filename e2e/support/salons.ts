@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { fillField, pressButton } from './actions';
 import { callApi } from './api';
 
+export const A4_VIEWPORT = { width: 794, height: 1123 };
 export const PORTRAIT_PATH = 'server/dev/demo/portrait.jpg';
 
 export async function fillServiceForm(

@@ -51,7 +51,7 @@ it('reloads only the queries of a changed resource', async () => {
   expect(await listReloads()).toEqual(['myOrders']);
 });
 
-it('restarts a first load that a change overtakes', async () => {
+it('restarts a first load that is in flight during a change', async () => {
   const { socketServer, mountQuery, listReloads } = await startLiveApp();
   mountQuery('myServiceCards');
 
@@ -69,7 +69,7 @@ it('leaves the socket’s queries to the socket after a write', async () => {
   expect(await listReloads()).toEqual(['hairProfile', 'wallet']);
 });
 
-it('reloads the socket’s queries when it stays silent after a write', async () => {
+it('reloads the socket’s queries when it sends no event after a write', async () => {
   const { sendWrite, listReloads } = await startLiveApp();
 
   await sendWrite();

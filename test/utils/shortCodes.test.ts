@@ -1,4 +1,4 @@
-import { buildCodeLink, parseCodeLink } from '../../src/utils/shortCodes';
+import { buildCodeLink, normalizeShortCode, parseCodeLink } from '../../src/utils/shortCodes';
 
 it.each([
   ['join', 'https://api.example.com/q/ABCD2345'],
@@ -17,4 +17,8 @@ it.each([
   ['member', 'https://api.example.com/q/ABCD2345', null],
 ])('parses a %s code from %s as %s', (kind, link, expectedCode) => {
   expect(parseCodeLink(kind, link)).toBe(expectedCode);
+});
+
+it('converts Arabic-Indic digits in a short code', () => {
+  expect(normalizeShortCode('abcd ٢٣٤٥')).toBe('ABCD2345');
 });

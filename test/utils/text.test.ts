@@ -1,4 +1,3 @@
-import { normalizeShortCode } from '../../src/utils/shortCodes';
 import { matchesSearch } from '../../src/utils/text';
 
 it.each([
@@ -10,8 +9,4 @@ it.each([
   ['Perm', 'perm cut', false],
 ])('matches "%s" against "%s": %s', (text, searchText, expected) => {
   expect(matchesSearch(text, searchText)).toBe(expected);
-});
-
-it('converts Arabic-Indic digits in a short code', () => {
-  expect(normalizeShortCode('abcd ٢٣٤٥')).toBe('ABCD2345');
 });

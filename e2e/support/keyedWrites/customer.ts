@@ -1,10 +1,8 @@
-import { enterPin, fillField, pressButton, pressRow } from '../actions';
-import { callApi, createOrder, getEmailedCode, joinQueue, PIN } from '../api';
+import { enterPin, fillField, pressButton, pressRow, waitForStoredText } from '../actions';
+import { callApi, createOrder, getEmailedCode, joinQueue, NEW_PIN, PIN } from '../api';
 import { confirmPayment } from '../orders';
 import { submitQueueCode } from '../queue';
 import { openWallet } from '../wallet';
-
-const NEW_PIN = '975310';
 
 export const CUSTOMER_WRITES = {
   joinQueue: {
@@ -58,7 +56,7 @@ export const CUSTOMER_WRITES = {
     async fillForm(page, { salon, customer }) {
       await callApi(customer, 'POST /wallet/topup', { amountCents: 6_000 });
       const order = await createOrder(salon, customer);
-      await page.waitForFunction((id) => sessionStorage['plait.queryCache'].includes(id), order.id);
+      await waitForStoredText(page, order.id);
       await pressButton(page, /to pay/);
     },
     submitForm: (page) => confirmPayment(page, /^(Pay €60\.00|Retry)$/),

@@ -78,7 +78,7 @@ describe('notifications', () => {
     await waitFor(() => expect(server.getRequests('PUT /me/push-token')).toHaveLength(1));
   });
 
-  it('turns on offers without changing the other setting', async () => {
+  it('enables campaign notifications without changing the other setting', async () => {
     const { server } = await renderApp({ route: ME_ROUTE, replies });
 
     await fireEvent(await screen.findByLabelText('Offers from your salons'), 'valueChange', true);

@@ -35,7 +35,7 @@ it('shows the support address when the phone has no mail app', async () => {
   expect(await screen.findByText(/Write to help@example.com/)).toBeOnTheScreen();
 });
 
-it('leaves out a link whose setting is unset', async () => {
+it('omits a link whose setting is unset', async () => {
   await renderApp({
     route: ['SignIn'],
     replies: { 'GET /settings': { ...publicSettings, supportEmail: null } },

@@ -163,7 +163,7 @@ it('offers the counter instead of Top up where the salon cannot take it', async 
   expect(screen.queryByRole('button', { name: 'Top up' })).toBeNull();
 });
 
-it('says on the receipt that a pending refund is on its way', async () => {
+it('shows a pending refund on the receipt', async () => {
   const refunds = [{ status: 'pending', amountCents: 6000, completedAt: null }];
 
   await renderPay({ [ORDER_ROUTE]: { ...paidOrder, refunds } });
@@ -187,7 +187,7 @@ it('shares a receipt as a PDF in which users’ text is escaped', async () => {
   expect(html).not.toContain(text);
 });
 
-it('asks for a payment password first when none is set', async () => {
+it('asks for a PIN first when none is set', async () => {
   await renderPay({ 'GET /me/summary': { ...customerSummary, hasPin: false } });
 
   await pressButton('Set payment password');
@@ -224,7 +224,7 @@ it('enables Pay when the lock’s countdown ends', async () => {
   expect(screen.getByRole('button', { name: 'Pay €60.00' })).toBeEnabled();
 });
 
-it('closes the password sheet when staff cancel the bill', async () => {
+it('closes the PIN sheet when staff cancel the order', async () => {
   const { server, socketServer } = await renderPay();
   await pressButton('Pay €60.00');
   server.replies[ORDER_ROUTE] = { ...openOrder, status: 'cancelled' };

@@ -70,7 +70,7 @@ describe('top-up', () => {
     expect(haptics.playFeedback.mock.calls).toEqual([['success']]);
   });
 
-  it('tells a stylist that only cashiers take top-ups', async () => {
+  it('refuses a counter top-up to a stylist who is not a cashier', async () => {
     await renderApp({ user: stylistUser, route: ['CounterTopup'] });
 
     expect(await screen.findByText('Cashiers take top-ups')).toBeVisible();

@@ -84,7 +84,7 @@ it('omits the duplicates filter while the salon has no members', async () => {
   expect(screen.queryByText('Possible duplicates')).toBeNull();
 });
 
-it('offers a stylist a new bill but no card sale', async () => {
+it('offers a stylist a new order but no card sale', async () => {
   await renderApp({
     user: stylistUser,
     route: ['MemberDetail', { userId: 'user-1' }],
@@ -95,7 +95,7 @@ it('offers a stylist a new bill but no card sale', async () => {
   expect(screen.queryByRole('button', { name: 'Issue a service card' })).toBeNull();
 });
 
-it('lists a bill of another branch without a link to it', async () => {
+it('lists an order of another branch without a link to it', async () => {
   const otherBranchOrder = {
     ...paidOrder,
     id: 'order-2',
@@ -120,13 +120,13 @@ it('lists a bill of another branch without a link to it', async () => {
   expect(screen.queryByRole('button', { name: /Bastille/ })).toBeNull();
 });
 
-it('shows why a guest could not be moved', async () => {
+it('shows why a guest could not be linked', async () => {
   await confirmLink(createErrorReply(409, 'both_queued', 'Both have a place in a queue.'));
 
   expect(await screen.findByText('Both have a place in a queue.')).toBeOnTheScreen();
 });
 
-it('repeats a timed-out move with the same idempotency key', async () => {
+it('repeats a timed-out link with the same idempotency key', async () => {
   const { server } = await confirmLink(TIMEOUT_REPLY);
   await screen.findByText(/took too long/);
 

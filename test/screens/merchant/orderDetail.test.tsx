@@ -39,7 +39,7 @@ it('keeps the reason when a refund is refused', async () => {
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Uneven fringe');
 });
 
-it('leaves out a line that a colleague refunds while the sheet is open', async () => {
+it('omits a line that a colleague refunds while the sheet is open', async () => {
   const [line] = paidOrder.lines;
   const otherLine = { ...line, id: 'line-2', refundableCents: 2400 };
   const { server, socketServer } = await renderOrder(

@@ -82,7 +82,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('ignores Serve for a moment after a live update has put another ticket under it', async () => {
+it('ignores Serve for TAP_GUARD_MS after a live update replaces its ticket', async () => {
   const app = await renderConsole([calledEntry]);
   const route = 'POST /queue/ticket-9/serve';
   await sendEntries(app, [{ ...calledEntry, id: 'ticket-9', number: 9 }]);
@@ -96,7 +96,7 @@ it('ignores Serve for a moment after a live update has put another ticket under 
   expect(app.server.getRequests(route)).toHaveLength(1);
 });
 
-it('ignores Complete just after a colleague’s Serve has put it under the finger', async () => {
+it('ignores Complete just after a live update replaces Serve with it', async () => {
   const app = await renderConsole([calledEntry]);
   await sendEntries(app, [{ ...calledEntry, status: 'serving' }]);
 
@@ -239,7 +239,7 @@ it('closes the Call sheet when its customer leaves the queue', async () => {
   expect(screen.queryByText('Who will take them?')).toBeNull();
 });
 
-it('opens the bill when the socket removes the card before the response arrives', async () => {
+it('opens the order when the socket removes the card before the response arrives', async () => {
   const app = await renderConsole([{ ...calledEntry, status: 'serving' }]);
   const response = Promise.withResolvers();
   app.server.replies['POST /queue/ticket-1/complete'] = () => response.promise;

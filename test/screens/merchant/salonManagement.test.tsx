@@ -228,7 +228,7 @@ it('switches to All branches when the remembered one is deactivated', async () =
   ).toBeVisible();
 });
 
-it('tells a stylist with no branch to ask the owner', async () => {
+it('shows the unassigned state to a stylist with no branch', async () => {
   await renderApp({ user: stylistUser, replies: { [BRANCHES_ROUTE]: [] } });
 
   expect(await screen.findByText('Ask the salon’s owner to add you to one.')).toBeVisible();
