@@ -18,7 +18,7 @@ from plait.models.base import (
     create_key_column,
 )
 from plait.models.users import User
-from plait.rules.opening_hours import OpeningInterval
+from plait.rules.opening_hours import OpeningInterval, OpeningStatus, get_opening_status
 from plait.rules.pricing import PricePair
 from plait.rules.text import build_city_key, build_search_key
 from plait.rules.tickets import DEFAULT_MAX_WAITING_COUNT
@@ -94,6 +94,9 @@ class Branch(Base):
     def _update_city_key(self, attribute_name: str, city: str) -> str:
         self.city_key = build_city_key(city)
         return city
+
+    def get_opening_status(self, now: datetime) -> OpeningStatus:
+        return get_opening_status(self.hours, self.closed_dates, self.time_zone, now)
 
 
 class StaffPrice(Base):

@@ -1,6 +1,7 @@
 """Conversions between instants and a branch's local calendar."""
 
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 BRANCH_DAY_START = time(4, 0)
@@ -15,6 +16,8 @@ def get_local_date(instant: datetime, time_zone: str) -> date:
     return convert_to_local_time(instant, time_zone).date()
 
 
+# A list of branches asks for the same instant and time zone once for each stylist.
+@lru_cache(maxsize=64)
 def get_branch_day(instant: datetime, time_zone: str) -> date:
     """Return the business day, which governs ticket numbers and revenue."""
     local_time = convert_to_local_time(instant, time_zone)

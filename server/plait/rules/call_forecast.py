@@ -9,6 +9,7 @@ from dataclasses import dataclass
 from itertools import cycle
 from random import Random
 from statistics import NormalDist, fmean, median, quantiles
+from typing import NamedTuple
 
 from plait.enums import ServiceCategory
 
@@ -33,16 +34,14 @@ WINDOW_MARGIN_MIN = 1
 FACTOR_ROW_COUNT = 64
 
 
-@dataclass(frozen=True)
-class StylistOnShift:
+class StylistOnShift(NamedTuple):
     staff_id: str
     categories: frozenset[ServiceCategory] = frozenset(ServiceCategory)
     # The time left of the stylist's break, which starts after their visits in progress.
     break_min: float = 0
 
 
-@dataclass(frozen=True)
-class VisitInProgress:
+class VisitInProgress(NamedTuple):
     """A called ticket (`elapsed_min` is 0) or a serving ticket."""
 
     staff_id: str
@@ -50,8 +49,7 @@ class VisitInProgress:
     elapsed_min: float
 
 
-@dataclass(frozen=True)
-class WaitingTicket:
+class WaitingTicket(NamedTuple):
     expected_min: float
     preferred_staff_id: str | None = None
     # Empty for a customer who has not chosen a service yet.

@@ -13,6 +13,7 @@ from plait.models.salons import Branch
 from plait.models.staff import Staff, StaffAssignment
 from plait.public_cache import CacheEntry
 from plait.rules.branch_time import get_local_date
+from plait.rules.opening_hours import OpeningStatus
 from plait.rules.queue_snapshot import ActiveTicket, QueueSnapshot
 from plait.rules.tickets import ACTIVE_STATUSES
 from plait.schemas.discovery import BranchStatusResponse
@@ -48,6 +49,13 @@ class _QueueRows(NamedTuple):
     # By ticket id.
     expiry_times: dict[str, datetime]
     assignments: list[StaffAssignment]
+    loaded_at: datetime
+    # At `loaded_at`.
+    opening: OpeningStatus
+
+    def get_opening_status(self, now: datetime) -> OpeningStatus:
+        is_current = self.opening.changes_at and self.loaded_at <= now < self.opening.changes_at
+        return self.opening if is_current else self.branch.get_opening_status(now)
 
 
 def get_public_queues(work: UnitOfWork, branch_ids: Collection[str]) -> dict[str, PublicQueue]:
@@ -56,7 +64,8 @@ def get_public_queues(work: UnitOfWork, branch_ids: Collection[str]) -> dict[str
     queues = {}
     for branch_id, rows in _get_queue_rows(work, branch_ids).items():
         tickets = [ticket for ticket in rows.tickets if now < rows.expiry_times[ticket.id]]
-        snapshot = snapshots.build_snapshot(now, rows.branch, tickets, rows.assignments)
+        opening = rows.get_opening_status(now)
+        snapshot = snapshots.build_snapshot(now, rows.branch, opening, tickets, rows.assignments)
         queues[branch_id] = PublicQueue(rows.branch, snapshot)
     return queues
 
@@ -83,16 +92,22 @@ def _get_queue_rows(work: UnitOfWork, branch_ids: list[str]) -> dict[str, CacheE
     for assignment in work.session.scalars(_SELECT_ASSIGNMENTS, parameters):
         assignments[assignment.branch_id].append(assignment)
     return {
-        branch.id: _build_queue_entry(branch, tickets[branch.id], assignments[branch.id])
+        branch.id: _build_queue_entry(work.now, branch, tickets[branch.id], assignments[branch.id])
         for branch in work.session.scalars(_SELECT_BRANCHES, parameters)
     }
 
 
 def _build_queue_entry(
-    branch: Branch, tickets: list[QueueTicket], assignments: list[StaffAssignment]
+    now: datetime, branch: Branch, tickets: list[QueueTicket], assignments: list[StaffAssignment]
 ) -> CacheEntry[_QueueRows]:
-    expiry_times = {ticket.id: ticket.expires_at for ticket in tickets}
-    rows = _QueueRows(branch, snapshots.build_tickets(tickets, {}), expiry_times, assignments)
+    rows = _QueueRows(
+        branch=branch,
+        tickets=snapshots.build_tickets(tickets, {}),
+        expiry_times={ticket.id: ticket.expires_at for ticket in tickets},
+        assignments=assignments,
+        loaded_at=now,
+        opening=branch.get_opening_status(now),
+    )
     owner_ids = [branch.salon_id, branch.id, *(ticket.id for ticket in tickets)]
     queue_channels = [get_branch_channel(branch.id), get_public_tickets_channel(branch.id)]
     return build_entry(rows, *queue_channels, *map(get_public_channel, owner_ids))

@@ -25,7 +25,6 @@ from plait.models.members import Member
 from plait.models.queue import QueueTicket
 from plait.models.salons import Branch
 from plait.rules.branch_time import get_branch_day, get_branch_day_start
-from plait.rules.opening_hours import get_opening_status
 from plait.services.common.unit_of_work import UnitOfWork
 from plait.services.queue import ticket_expiry
 
@@ -34,7 +33,7 @@ def check_own_join(work: UnitOfWork, branch: Branch, user_id: str, ticket_count:
     """Refuse a join of `ticket_count` tickets by the customer `user_id`."""
     if ticket := _find_queued_ticket(work, user_id):
         raise AlreadyQueuedError(ticket_id=ticket.id, salon_name=ticket.branch.salon.name)
-    opening = get_opening_status(branch.hours, branch.closed_dates, branch.time_zone, work.now)
+    opening = branch.get_opening_status(work.now)
     if not (branch.active and opening.is_open):
         raise BranchClosedError
     if branch.paused:

@@ -170,6 +170,10 @@ def _build_queue(
         assignments=assignments,
         greetings={row.assignment.staff_id: row.greeting for row in rows if row.assignment},
         snapshot=snapshots.build_snapshot(
-            now, branch, snapshots.build_tickets(active_tickets, measured_mins), assignments
+            now,
+            branch,
+            branch.get_opening_status(now),
+            snapshots.build_tickets(active_tickets, measured_mins),
+            assignments,
         ),
     )

@@ -10,7 +10,7 @@ from plait.models.queue import QueueTicket, TicketService
 from plait.models.salons import Branch
 from plait.models.staff import StaffAssignment
 from plait.rules.call_forecast import StylistOnShift, estimate_duration
-from plait.rules.opening_hours import get_opening_status
+from plait.rules.opening_hours import OpeningStatus
 from plait.rules.queue_snapshot import ActiveTicket, QueueSnapshot, count_minutes_until
 from plait.services.queue import stylists
 from plait.services.queue.visit_durations import MinutesByServiceId
@@ -39,13 +39,14 @@ def build_tickets(
 def build_snapshot(
     now: datetime,
     branch: Branch,
+    opening: OpeningStatus,
     tickets: Iterable[ActiveTicket],
     assignments: Iterable[StaffAssignment],
 ) -> QueueSnapshot:
     return QueueSnapshot(
         now=now,
         avg_service_min=branch.avg_service_min,
-        opening=get_opening_status(branch.hours, branch.closed_dates, branch.time_zone, now),
+        opening=opening,
         tickets={ticket.id: ticket for ticket in tickets},
         stylists=[
             StylistOnShift(

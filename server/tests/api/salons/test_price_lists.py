@@ -1,4 +1,3 @@
-
 from plait.models.audit import AuditEntry
 from plait.models.staff import Staff
 from tests.support.salons import SERVICE_REQUEST, list_audit_actions
