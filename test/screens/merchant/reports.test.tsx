@@ -159,7 +159,7 @@ describe('Transactions', () => {
   it('shows a partial refund with the amount paid, in the branch’s time zone', async () => {
     await renderAsOwner(replies, ['Transactions']);
 
-    expect(await screen.findByText(/€66.66 of €100.00.*Today, 19:30 · Ginza/s)).toBeVisible();
+    expect(await screen.findByText(/€66.66 of €100.00.*Today, 19:30$/s)).toBeVisible();
     expect(screen.getByText('Not recorded')).toBeVisible();
   });
 
