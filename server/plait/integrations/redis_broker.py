@@ -19,6 +19,8 @@ RECONNECT_DELAY_SECONDS = 0.5
 PING_INTERVAL_SECONDS = 0.25
 # A subscription that has received nothing for this long counts as disconnected.
 SILENCE_TIMEOUT_SECONDS = 1
+# After this long it is replaced, because TCP takes minutes to close a half-open connection.
+PING_TIMEOUT_SECONDS = 5
 
 logger = structlog.get_logger()
 
@@ -106,8 +108,11 @@ class RedisEventBroker:
     def _forward_events(self, is_stopped: Event) -> None:
         with self._client.pubsub() as subscription:
             subscription.subscribe(REDIS_CHANNEL)
+            last_message_time = time.monotonic()
             while not is_stopped.is_set():
                 match subscription.get_message(timeout=PING_INTERVAL_SECONDS):
+                    case None if time.monotonic() - last_message_time > PING_TIMEOUT_SECONDS:
+                        raise RedisError(f"No reply to PING within {PING_TIMEOUT_SECONDS} seconds")
                     case None:
                         subscription.ping()
                         continue
@@ -117,7 +122,8 @@ class RedisEventBroker:
                         # This worker was disconnected, or it replaces one that may have died
                         # between a commit and its event.
                         self.publish_event(ALL_CHANNELS)
-                self._connected_until = time.monotonic() + SILENCE_TIMEOUT_SECONDS
+                last_message_time = time.monotonic()
+                self._connected_until = last_message_time + SILENCE_TIMEOUT_SECONDS
                 if self._has_lost_events:
                     self._has_lost_events = False
                     self._queue_event(ALL_CHANNELS, None)

@@ -1,10 +1,13 @@
+import os
 import shutil
+import signal
 import time
 from contextlib import contextmanager
 from dataclasses import replace
 
 import pytest
 from fastapi.testclient import TestClient
+from structlog.testing import capture_logs
 
 from benchmarks.processes import run_redis
 from dev.processes import wait_until
@@ -95,3 +98,14 @@ def test_entry_from_before_a_redis_outage_is_evicted_after_it(redis, writer, rea
     wait_until(reader.broker.is_connected)
 
     assert reader.get_salon_name() == "Lune"
+
+
+def test_silent_subscription_is_closed(redis, reader):
+    os.kill(redis.pid, signal.SIGSTOP)
+    try:
+        with capture_logs() as logs:
+            wait_until(lambda: any(log["event"] == "event_subscription_failed" for log in logs))
+    finally:
+        os.kill(redis.pid, signal.SIGCONT)
+
+    assert any("No reply to PING" in log.get("error", "") for log in logs)

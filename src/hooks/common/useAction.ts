@@ -9,7 +9,7 @@ interface Action<Input, Result> {
   result: Result | undefined;
 }
 
-/** Runs an `action` that writes no server data, such as printing. A failure shows a toast. */
+/** Runs an `action`, such as printing, without reloading any query. A failure shows a toast. */
 export function useAction<Input = void, Result = void>(
   action: (input: Input) => Promise<Result>,
 ): Action<Input, Result> {
