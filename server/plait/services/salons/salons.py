@@ -24,6 +24,7 @@ def create_salon(work: UnitOfWork, *, user_id: str, name: str) -> SalonResponse:
             created_at=work.now,
         )
     )
+    staff.publish_staff_change(work, user_id, branch_ids=())
     return SalonResponse.model_validate(salon)
 
 

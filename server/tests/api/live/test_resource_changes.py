@@ -76,6 +76,17 @@ def test_accepted_invitation_reaches_the_owner(api, salon, customer):
         assert collect_changes(socket) == {"staff"}
 
 
+def test_open_socket_watches_the_salon_that_its_user_creates(api, context, customer):
+    with watch_resources(api, customer) as socket:
+        salon_id = api.post(customer, "/salons", {"name": "Maison Ocre"}).json()["id"]
+        receive_until(socket, resource="profile")
+        collect_changes(socket)
+
+        context.event_broker.publish_event(get_resource_channel(Resource.STAFF, salon_id))
+
+        assert collect_changes(socket) == {"staff"}
+
+
 def test_payment_reaches_a_colleague(api, factory, salon, order):
     with watch_resources(api, factory.create_staff(salon)) as socket:
         pay_at_counter(api, salon.owner, order.id)
