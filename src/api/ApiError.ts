@@ -42,6 +42,11 @@ export function convertToApiError(error: unknown): ApiError {
   return new ApiError(data.code, data.message, status, data.fieldErrors, data.details);
 }
 
+/** Handles a deletion's error. After a lost response, the retry finds the record already gone. */
+export function ignoreNotFoundError(error: unknown): undefined {
+  if (convertToApiError(error).code !== 'not_found') throw error;
+}
+
 /** Android reports a timeout as a network error, so the elapsed time also decides. */
 function isTimeout({ code, config }: AxiosError): boolean {
   return code === 'ETIMEDOUT' || Date.now() >= (config?.timeoutAt ?? Infinity);

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { ignoreNotFoundError } from '../../api/ApiError';
 import type {
   HairProfileRequest,
   UpdateVisitNoteRequest,
@@ -84,7 +85,9 @@ export function useSetVisitNoteSharing(noteId: string) {
 
 export function useDeleteOwnVisitNote(noteId: string) {
   const { api } = useDependencies();
-  return useMutation({ mutationFn: () => api.deleteOwnVisitNote(noteId) });
+  return useMutation({
+    mutationFn: () => api.deleteOwnVisitNote(noteId).catch(ignoreNotFoundError),
+  });
 }
 
 export function useOrderVisitNotes(orderId: string) {
@@ -105,7 +108,9 @@ export function useVisitNoteWrites(orderId: string) {
     mutationFn: ({ id, ...changes }: UpdateVisitNoteRequest & { id: string }) =>
       api.updateVisitNote(id, changes),
   });
-  const removal = useMutation({ mutationFn: (id: string) => api.removeVisitNote(id) });
+  const removal = useMutation({
+    mutationFn: (id: string) => api.removeVisitNote(id).catch(ignoreNotFoundError),
+  });
   return {
     addNote: addition.mutateAsync,
     updateNote: update.mutateAsync,

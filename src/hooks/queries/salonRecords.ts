@@ -1,6 +1,6 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { convertToApiError } from '../../api/ApiError';
+import { ignoreNotFoundError } from '../../api/ApiError';
 import type { RemovalResponse } from '../../api/generated';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { useEmployment } from '../../contexts/EmploymentContext';
@@ -46,15 +46,8 @@ export function useRemoveRecord(kind: RecordKind, recordId: string) {
   }[kind];
 
   return useMutation({
-    mutationFn: async (): Promise<RemovalResponse> => {
-      try {
-        return await removeRecord(recordId);
-      } catch (error) {
-        // An earlier attempt deleted the record, but its response was lost.
-        if (convertToApiError(error).code === 'not_found') return { isDeleted: true };
-        throw error;
-      }
-    },
+    mutationFn: async (): Promise<RemovalResponse> =>
+      (await removeRecord(recordId).catch(ignoreNotFoundError)) ?? { isDeleted: true },
   });
 }
 

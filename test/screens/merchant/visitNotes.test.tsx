@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorReply } from '../../fakes/FakeHttpServer';
+import { createErrorReply, TIMEOUT_REPLY } from '../../fakes/FakeHttpServer';
 import {
   draft,
   DRAFT_ROUTE,
@@ -101,6 +101,39 @@ it('removes a note after a confirmation', async () => {
   await pressButton('Remove note');
 
   expect(server.getRequests('DELETE /visit-notes/note-1')).toHaveLength(1);
+});
+
+it('closes the sheet when the removed note is already gone', async () => {
+  const replies = { 'DELETE /visit-notes/note-1': createErrorReply(404, 'not_found') };
+  await renderPaidOrder({ replies });
+  await pressButton(/Maya’s note/);
+
+  await pressButton('Remove note');
+  await pressButton('Remove note');
+
+  await waitFor(() => expect(screen.queryByLabelText(TEXT_LABEL)).toBeNull());
+});
+
+it('keeps the selected visitor after a lost response', async () => {
+  const guest = { userId: 'guest-1', customerName: 'Tom' };
+  const notes = [visitNote];
+  const replies = {
+    'GET /orders/order-1/visit-notes': () => ({
+      notes: [...notes],
+      editableVisitors: [visitNote, guest],
+    }),
+    'POST /orders/order-1/visit-notes': () => {
+      notes.push({ ...visitNote, ...guest, id: 'note-2' });
+      return TIMEOUT_REPLY;
+    },
+  };
+  await renderPaidOrder({ replies });
+  await typeNote();
+
+  await pressButton('Save');
+  await screen.findByText(/For Tom/, { includeHiddenElements: true });
+
+  expect(screen.getByRole('radio', { name: 'Tom' })).toBeChecked();
 });
 
 it('has no note buttons without editableVisitors', async () => {

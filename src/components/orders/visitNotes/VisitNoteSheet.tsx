@@ -45,6 +45,8 @@ export function VisitNoteSheet({ editor, initialNote, onClose }: VisitNoteSheetP
   const { t } = useTranslation();
   const { order } = editor;
   const [note, setNote] = useState(initialNote);
+  // Fixed at mount: after a lost response, the reloaded notes include the selected visitor's.
+  const [selectableVisitors] = useState(() => listVisitorsWithoutNote(editor));
   const [confirmation, setConfirmation] = useState<'discard' | 'remove' | null>(null);
   const form = useValidatedForm({
     schema: noteSchema,
@@ -104,7 +106,7 @@ export function VisitNoteSheet({ editor, initialNote, onClose }: VisitNoteSheetP
       />
       {isNew && editor.visitors.length > 1 && (
         <VisitorChips
-          visitors={listVisitorsWithoutNote(editor)}
+          visitors={selectableVisitors}
           userId={note.userId}
           onChange={(visitor) => setNote({ ...note, ...visitor })}
         />
