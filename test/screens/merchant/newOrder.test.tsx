@@ -11,6 +11,7 @@ import {
   renderNewOrder,
   SEND_LABEL,
 } from '../../support/checkout';
+import { buildQueue, buildQueueStylist } from '../../support/queue';
 import { fillField, pressButton, pressElement } from '../../support/renderApp';
 
 it('sends the draft with one tap, and the total that staff saw', async () => {
@@ -99,6 +100,24 @@ it('offers only the stylists who do the service’s category', async () => {
 
   expect(await screen.findByRole('radio', { name: /Maya/ })).toBeChecked();
   expect(screen.queryByText('Noé')).toBeNull();
+});
+
+it('credits a service without a ticket to a stylist who is on shift', async () => {
+  const stylists = [
+    buildQueueStylist({ id: 'staff-4', displayName: 'Ada', isOnShift: false }),
+    buildQueueStylist({ id: 'staff-5', displayName: 'Sam' }),
+  ];
+  const staff = stylists.map((stylist) => ({ ...stylist, branchIds: ['branch-1'], active: true }));
+  await renderNewOrder({
+    [DRAFT_ROUTE]: { ...draft, tickets: [], lines: [] },
+    'GET /salons/salon-1/staff': staff,
+    'GET /branches/branch-1/queue': buildQueue([], stylists),
+  });
+
+  await pressButton('Add a service');
+  await pressButton(/Cut/);
+
+  expect(await screen.findByRole('button', { name: /Cut.*Sam/ })).toBeVisible();
 });
 
 it('links to the order that a colleague already sent for the ticket', async () => {
