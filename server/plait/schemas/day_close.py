@@ -2,6 +2,7 @@ from datetime import date, datetime
 
 from pydantic import Field
 
+from plait.enums import OrderKind
 from plait.schemas.base import ApiModel
 from plait.schemas.checkout import UnbilledTicketResponse
 from plait.schemas.fields import CalendarDate, PriceCents
@@ -43,6 +44,7 @@ class CashCountResponse(ApiModel):
 class PriceReduction(ApiModel):
     line_id: str
     order_id: str
+    order_kind: OrderKind
     customer_name: str
     name: str
     listed_price_cents: int

@@ -201,6 +201,17 @@ describe('Day close', () => {
     'GET /branches/branch-1/day-close': ({ params }) => ({ ...dayClose, day: params.day }),
   };
 
+  it('labels the price reduction of a card sale as a service card', async () => {
+    const prices = { listedPriceCents: 16_000, priceCents: 15_000 };
+    const priceReductions = [{ ...prices, lineId: 'line-1', orderKind: 'card_sale', name: 'Cut' }];
+    const reply = ({ params }) => ({ ...dayClose, day: params.day, priceReductions });
+    await renderAsOwner({ 'GET /branches/branch-1/day-close': reply }, ['DayClose']);
+
+    await pressButton(/^Prices lowered/);
+
+    expect(await screen.findByText('Service card: Cut')).toBeVisible();
+  });
+
   it('sends nothing without a counted amount', async () => {
     const { server } = await renderAsOwner(replies, ['DayClose']);
 

@@ -186,6 +186,7 @@ def _list_price_reductions(work: UnitOfWork, branch_id: str, day: date) -> list[
         select(
             OrderLine.id.label("line_id"),
             OrderLine.order_id,
+            Order.kind.label("order_kind"),
             User.display_name.label("customer_name"),
             OrderLine.name,
             OrderLine.listed_price_cents,

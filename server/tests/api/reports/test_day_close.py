@@ -3,7 +3,7 @@ import pytest
 from plait.models.audit import AuditEntry
 from plait.models.day_closes import DayClose
 from tests.support.api_client import select_fields
-from tests.support.orders import complete_visit, refund_order
+from tests.support.orders import complete_visit, issue_card, refund_order
 from tests.support.reports import (
     TODAY,
     close_day,
@@ -180,6 +180,14 @@ def test_price_reductions_exclude_increases(api, factory, salon):
 
     fields = select_fields(reduction, "listedPriceCents", "priceCents", "priceReason")
     assert fields == (8000, 5500, "Regular")
+
+
+def test_price_reduction_of_a_card_sale_has_its_order_kind(api, salon, member):
+    issue_card(api, salon, member, priceCents=100).raise_for_status()
+
+    [reduction] = get_day_close(api, salon)["priceReductions"]
+
+    assert reduction["orderKind"] == "card_sale"
 
 
 def test_cancelled_order_is_listed_on_the_day_of_its_cancellation(api, salon, order, clock):

@@ -17,7 +17,10 @@ export function DayCloseDetails({ dayClose }: { dayClose: DayCloseResponse }) {
   const reductions = dayClose.priceReductions.map((line) => ({
     id: line.lineId,
     orderId: line.orderId,
-    title: line.name,
+    title:
+      line.orderKind === 'card_sale'
+        ? t('reports.transactions.cardSale', { name: line.name })
+        : line.name,
     subtitle: joinDetails(line.customerName, line.priceReason),
     cents: line.priceCents - line.listedPriceCents,
   }));
