@@ -83,6 +83,6 @@ test('a new account that never opened Member has its data offline', async ({ ope
 
   await test.step('an unreachable server also shows the age of the data', async () => {
     await restartWithoutServer(page, { hasNetwork: true });
-    await expect(findText(page, /couldn’t reach Plait.*Last updated/)).toBeVisible();
+    await expect(findText(page, /didn’t hear back from Plait.*Last updated/)).toBeVisible();
   });
 });

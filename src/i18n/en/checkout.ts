@@ -116,6 +116,7 @@ export const checkout = {
   refund: {
     action: 'Refund',
     title: 'Refund',
+    refusal: 'Need a refund? {{reason}}',
     balance: '{{amount}} goes back to {{name}}’s Plait balance.',
     coupon_balance:
       '{{amount}} goes back to {{name}}’s Plait balance, and they get the coupon back.',

@@ -49,7 +49,7 @@ export const common = {
     loadFailed: 'This didn’t load',
     offline: 'You’re offline. Connect to the internet to do this.',
     timeout: 'Plait took too long to answer. Please try again.',
-    network: 'We couldn’t reach Plait. Check your connection and try again.',
+    network: 'We didn’t hear back from Plait. Check your connection and try again.',
     unconfirmed:
       'We couldn’t confirm whether this went through. Check your connection, then try again to find out.',
     alreadyCommitted: 'Your earlier attempt went through. Continue only to do it a second time.',

@@ -31,7 +31,7 @@ export const members = {
     sharesPhone_other: 'Possible duplicates: {{name}} and others have the same phone number.',
     serviceCards: 'Service cards',
     coupons: 'Coupons',
-    inactive: 'Used or expired',
+    inactive: 'Past cards and coupons',
     history: 'History at this salon',
   },
   form: {

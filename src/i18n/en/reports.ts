@@ -223,7 +223,7 @@ export const reports = {
       tax_changed: '{{actor}} changed the tax shown on receipts.',
       staff_invited: '{{actor}} invited someone to join as {{detail}}.',
       staff_joined: '{{subject}} joined as {{detail}}.',
-      staff_updated: '{{actor}} changed {{subject}}’s job title or branches.',
+      staff_updated: '{{actor}} changed {{subject}}’s job title, services or branches.',
       staff_removed: '{{actor}} removed {{subject}} from the staff.',
       staff_reactivated: '{{actor}} brought {{subject}} back to the staff.',
       cashier_granted: '{{actor}} made {{subject}} a cashier.',

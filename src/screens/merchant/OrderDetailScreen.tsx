@@ -108,7 +108,7 @@ function SecondaryActions({ order, noteEditor }: SecondaryActionsProps) {
       </Row>
       {permissions?.refundRefusal && (
         <Text variant="secondary" align="center">
-          {permissions.refundRefusal}
+          {t('checkout.refund.refusal', { reason: permissions.refundRefusal })}
         </Text>
       )}
     </>

@@ -18,7 +18,7 @@ it('has no counter buttons on a card sale without canTakePayment', async () => {
 it('shows the server’s reason instead of Refund without canRefund', async () => {
   await renderOrder(paidOrder, { canRefund: false, refundRefusal: 'Only the owner can.' });
 
-  await screen.findByText('Only the owner can.');
+  await screen.findByText('Need a refund? Only the owner can.');
 
   expect(screen.queryByRole('button', { name: 'Refund' })).toBeNull();
 });
