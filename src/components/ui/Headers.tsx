@@ -39,13 +39,11 @@ export function StackHeader({ title, trailing }: HeaderProps) {
   const navigation = useNavigation();
   return (
     <HeaderBar>
-      <Row style={styles.side}>
-        <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
-      </Row>
+      <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
       <Text role="heading" variant="section" align="center" numberOfLines={2}>
         {title}
       </Text>
-      <Row justify="flex-end" style={styles.side}>
+      <Row justify="flex-end" style={styles.trailing}>
         {trailing}
       </Row>
     </HeaderBar>
@@ -54,5 +52,6 @@ export function StackHeader({ title, trailing }: HeaderProps) {
 
 const styles = StyleSheet.create({
   bar: { minHeight: sizes.header, paddingHorizontal: spacing.gutter },
-  side: { flexGrow: 1, minWidth: sizes.touchTarget },
+  // Matches the width of the back button, which centers the title.
+  trailing: { minWidth: sizes.touchTarget },
 });
