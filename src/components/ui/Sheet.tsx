@@ -68,7 +68,11 @@ export function Sheet({
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="secondary" align={titleAlignment}>
+                <Text
+                  variant="secondary"
+                  align={titleAlignment}
+                  style={!isCentered && styles.fullWidthSubtitle}
+                >
                   {subtitle}
                 </Text>
               ) : null}
@@ -106,6 +110,8 @@ const useStyles = createThemedStyles((colors) => ({
   header: { padding: spacing.md, paddingLeft: spacing.gutter },
   titles: { paddingTop: spacing.sm },
   centeredTitles: { marginLeft: sizes.touchTarget + spacing.xs },
+  // Extends below the close button to the right gutter.
+  fullWidthSubtitle: { marginRight: -(sizes.touchTarget + spacing.xs) },
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   footer: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.transparent },
   dividedFooter: { borderTopColor: colors.border },
