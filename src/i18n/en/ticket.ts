@@ -73,7 +73,7 @@ export const ticket = {
   stylistReady: '{{name}} is ready for you',
   withStylist: 'You’re with {{name}}',
   companionWithStylist: 'With {{name}}',
-  held: 'Your place is held for {{countdown}}',
+  held: 'Your place is held · {{countdown}} left',
   holdEnded: 'Please come to the desk now',
   outcome: {
     serving: 'Your bill will arrive here afterwards.',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { describePrices } from './ticketLabels';
+import { describePrices, hasEndedEarly } from './ticketLabels';
 import type { TicketResponse } from '../../../api/generated';
 import { useRootNavigation } from '../../../hooks/navigation/useRootNavigation';
 import { formatBranchTitle, joinDetails } from '../../../utils/text';
@@ -22,7 +22,7 @@ export function TicketDetails({ ticket }: { ticket: TicketResponse }) {
           key={service.id}
           icon={CATEGORY_ICONS[service.category]}
           title={name ? t('ticket.serviceWith', { service: service.name, name }) : service.name}
-          subtitle={describePrices([service], ticket.participating)}
+          subtitle={hasEndedEarly(ticket) ? null : describePrices([service], ticket.participating)}
         />
       ))}
       {ticket.partyTickets.map(({ id, number, status, companionName }) => (
