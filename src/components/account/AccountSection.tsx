@@ -51,16 +51,21 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const signOut = useSignOut();
   return (
-    <Sheet title={t('account.signOut.title')} onClose={onClose}>
+    <Sheet
+      title={t('account.signOut.title')}
+      onClose={onClose}
+      footer={
+        <Column gap="xs">
+          <Button
+            label={t('account.signOut.action')}
+            isLoading={signOut.isPending}
+            onPress={signOut.mutate}
+          />
+          <Button variant="link" label={t('common.cancel')} onPress={onClose} />
+        </Column>
+      }
+    >
       <Text color="textMuted">{t('account.signOut.message')}</Text>
-      <Column gap="xs">
-        <Button
-          label={t('account.signOut.action')}
-          isLoading={signOut.isPending}
-          onPress={signOut.mutate}
-        />
-        <Button variant="link" label={t('common.cancel')} onPress={onClose} />
-      </Column>
     </Sheet>
   );
 }
@@ -93,7 +98,7 @@ export function OperatorRow() {
   const navigation = useRootNavigation();
   return (
     <ListRow
-      icon="business-outline"
+      icon="shield-checkmark-outline"
       title={t('account.work.operator')}
       subtitle={t('account.work.operatorDetail')}
       onPress={() => navigation.navigate('Operator')}

@@ -80,5 +80,5 @@ function CouponCount({ label, value }: { label: string; value: number }) {
 }
 
 const styles = StyleSheet.create({
-  count: { flexGrow: 1, minWidth: '28%' },
+  count: { minWidth: '28%' },
 });

@@ -4,6 +4,9 @@ import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { formatWholeAmount, PRESET_TOPUP_AMOUNTS } from '../../utils/topupAmounts';
 import { Row, Text, Touchable } from '../ui';
 
+// Exceeds the widest label at the default text size, so that the presets have equal widths.
+const MIN_LABEL_WIDTH = 64;
+
 interface AmountPresetsProps {
   selectedAmount: number | undefined;
   onSelect: (amount: number) => void;
@@ -24,7 +27,12 @@ export function AmountPresets({ selectedAmount, onSelect }: AmountPresetsProps) 
             onPress={() => onSelect(amount)}
             style={[styles.preset, isSelected && styles.selected]}
           >
-            <Text variant="section" color={isSelected ? 'onPrimary' : 'text'}>
+            <Text
+              variant="section"
+              color={isSelected ? 'onPrimary' : 'text'}
+              align="center"
+              style={styles.label}
+            >
               {formatWholeAmount(amount)}
             </Text>
           </Touchable>
@@ -48,4 +56,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { minWidth: MIN_LABEL_WIDTH },
 }));

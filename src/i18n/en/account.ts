@@ -84,7 +84,7 @@ export const account = {
     detail: 'Length, scalp and colouring notes',
     emptyTitle: 'Tell your stylist once',
     emptyMessage:
-      'Keep your hair details and your stylists’ notes here, for only the salons you visit.',
+      'Keep your hair details and your stylists’ notes here, shared only with salons you visit.',
     create: 'Add hair profile',
     edit: 'Edit hair profile',
     length: 'Hair length',

@@ -63,7 +63,7 @@ export const discovery = {
     today: 'Today {{hours}}',
     allHours: 'All hours',
     openingHours: 'Opening hours',
-    closedDates: 'Also closed on {{dates}}.',
+    closedDates: 'Closed on {{dates}}.',
     suspended: 'This salon isn’t taking your Plait balance right now. Service cards still work.',
     noBranch: 'This salon has no open branch at the moment.',
     services: 'Services',

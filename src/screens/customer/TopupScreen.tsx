@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { SummaryResponse, TopupResponse } from '../../api/generated';
 import { MetricCard } from '../../components/domain/MetricCard';
 import { PolicyLinks } from '../../components/domain/OperatorLinks';
-import { FormTextField } from '../../components/forms/FormTextField';
+import { FormAmountField } from '../../components/forms/FormTextField';
 import { FormSubmitButton } from '../../components/forms/SubmitButton';
 import { Banner, GroupHeading, Screen, StackHeader } from '../../components/ui';
 import { AmountPresets } from '../../components/wallet/AmountPresets';
@@ -76,7 +76,7 @@ function TopupForm({ summary, minimumCents }: { summary: SummaryResponse; minimu
         selectedAmount={amount}
         onSelect={(preset) => form.setValue('amount', String(preset), { shouldValidate: true })}
       />
-      <FormTextField
+      <FormAmountField
         control={form.control}
         name="amount"
         label={t('topups.amount')}

@@ -36,7 +36,7 @@ export function SalonTile({ salon, showsWait }: SalonTileProps) {
     >
       <SalonPhoto salonName={name} photoUrl={coverUrl} height={PHOTO_HEIGHT} width="100%" />
       <Column style={styles.caption}>
-        <Text variant="cardTitle" numberOfLines={1}>
+        <Text variant="cardTitle" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="secondary" numberOfLines={1}>

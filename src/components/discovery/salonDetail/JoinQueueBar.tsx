@@ -39,13 +39,14 @@ export function JoinQueueBar({ branch }: { branch: PublicBranchResponse }) {
         <Row wrap gap="xs" justify="space-between">
           <QueueSummary status={branch.status} detail={formatWait(branch.status)} />
         </Row>
-        <Row gap="sm" align="stretch">
+        <Row wrap gap="sm">
           <Button
             grow
             label={t('discovery.detail.scanCode')}
             onPress={() => navigation.navigate('Scan')}
+            style={styles.scanButton}
           />
-          <Button disabled label={joinLabel} onPress={joinQueue} style={styles.disabledButton} />
+          <Button grow disabled label={joinLabel} onPress={joinQueue} />
         </Row>
       </>
     );
@@ -96,5 +97,5 @@ function formatWait(status: BranchStatusResponse): string {
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1 },
   action: { flexGrow: 3 },
-  disabledButton: { maxWidth: '45%' },
+  scanButton: { flexGrow: 10 },
 });
