@@ -58,6 +58,12 @@ describe('ticket', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it.each(['cancelled', 'no_show'])('omits the price of a %s ticket', async (status) => {
+    await renderTicket({ ...waitingTicket, participating: true, status });
+
+    expect(screen.queryByText(/from your balance/)).not.toBeOnTheScreen();
+  });
+
   it('shows Reconnecting only after the socket has closed', async () => {
     const { socketServer } = await renderTicket();
     expect(screen.queryByText('Reconnecting')).toBeNull();
