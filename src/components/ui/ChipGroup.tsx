@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -17,6 +18,14 @@ interface ChipGroupProps<Value> {
 /** A single-choice row of chips. Without `wrap`, it scrolls through the screen's gutter. */
 export function ChipGroup<Value>({ label, options, value, wrap, onChange }: ChipGroupProps<Value>) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const overflow = layout.x + layout.width + spacing.gutter - windowWidth;
+    if (overflow > 0) scrollViewRef.current?.scrollTo({ x: overflow, animated: false });
+  }
+
   const chips = (
     <Row
       role="radiogroup"
@@ -34,9 +43,10 @@ export function ChipGroup<Value>({ label, options, value, wrap, onChange }: Chip
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={isSelected ? revealChip : undefined}
             style={styles.touchTarget}
           >
-            <View style={[styles.chip, isSelected && styles.selected]}>
+            <View style={[styles.chip, wrap && styles.compactChip, isSelected && styles.selected]}>
               <Text variant="label" color={isSelected ? 'onPrimary' : 'textMuted'}>
                 {option.label}
               </Text>
@@ -49,6 +59,7 @@ export function ChipGroup<Value>({ label, options, value, wrap, onChange }: Chip
   if (wrap) return chips;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -82,5 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  compactChip: { paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

@@ -47,7 +47,9 @@ function UndoToast({ text1, isVisible, onPress }: ToastConfigParams<unknown>) {
   if (!isVisible) return null;
   return (
     <Row gap="none" justify="space-between" style={styles.undoToast}>
-      <Text color="background">{text1}</Text>
+      <Text color="background" style={styles.undoMessage}>
+        {text1}
+      </Text>
       <Touchable onPress={() => onPress()} style={styles.undoButton}>
         <Text variant="button" color="inverseAccent">
           {t('common.undo')}
@@ -65,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.input,
     backgroundColor: colors.text,
   },
+  undoMessage: { paddingVertical: spacing.sm },
   undoButton: { minHeight: sizes.control, justifyContent: 'center', paddingHorizontal: spacing.lg },
   toast: {
     alignSelf: 'stretch',
