@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { StylistAvatar } from './StylistAvatar';
 import type { Stylist } from './stylists';
@@ -7,6 +8,7 @@ import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Column, GroupHeading, IconCircle, Row, Text, Touchable } from '../ui';
 
 const AVATAR_SIZE = 34;
+const AVATAR_BORDER_WIDTH = 2;
 
 interface StylistChipsProps {
   label: string;
@@ -58,7 +60,7 @@ function Chip({ label, isSelected, onPress, children }: PropsWithChildren<ChipPr
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      {children}
+      <View style={styles.avatar}>{children}</View>
       <Text variant="label">{label}</Text>
     </Touchable>
   );
@@ -68,15 +70,21 @@ const useStyles = createThemedStyles((colors) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.sm - AVATAR_BORDER_WIDTH,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.xs,
+    paddingLeft: spacing.xs - AVATAR_BORDER_WIDTH,
     paddingRight: spacing.lg,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  // The border separates a violet avatar from the selected chip, which has the same fill.
+  avatar: {
+    borderRadius: radii.full,
+    borderWidth: AVATAR_BORDER_WIDTH,
+    borderColor: colors.surface,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.tint },
 }));

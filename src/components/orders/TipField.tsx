@@ -18,6 +18,7 @@ export function TipField({ tip }: { tip: Tip }) {
     <>
       <GroupHeading title={title} />
       <ChipGroup
+        wrap
         label={title}
         options={[
           { value: 0, label: t('orders.tip.none') },

@@ -15,7 +15,7 @@ export const visitNotes = {
     payerNotice: '{{name}} will read this on the receipt and in their hair profile.',
     visitorNotice: 'This goes in {{name}}’s hair profile. Customers read it in the app.',
     remove: 'Remove note',
-    removeMessage: 'Remove it for the customer too?',
+    removeMessage: 'Remove this note? The customer loses it too.',
   },
   own: {
     privacy: 'Only the salon that wrote a note can read it, until you share it.',

@@ -77,6 +77,7 @@ export function WalkInScreen({ route }: RootScreenProps<'WalkIn'>) {
             onChange={services.field.onChange}
           />
           <StylistOptions
+            isWalkIn
             title={t('queueConsole.walkIn.stylistHeading')}
             preview={preview}
             choices={choices}

@@ -38,30 +38,28 @@ export function CheckoutOverview({ branchId }: { branchId: string }) {
           onPress={() => navigation.navigate('ScanMember', { destination: 'NewOrder' })}
         />
         {isCashier && (
-          <ToolbarButton
-            style={styles.shortcut}
-            icon="cash-outline"
-            label={t('checkout.counterTopup')}
-            onPress={() => navigation.navigate('CounterTopup')}
-          />
+          <>
+            <ToolbarButton
+              style={styles.shortcut}
+              icon="cash-outline"
+              label={t('checkout.counterTopup')}
+              onPress={() => navigation.navigate('CounterTopup')}
+            />
+            <ToolbarButton
+              style={styles.shortcut}
+              icon="receipt-outline"
+              label={t('reports.transactions.title')}
+              onPress={() => navigation.navigate('Transactions')}
+            />
+            <ToolbarButton
+              style={styles.shortcut}
+              icon="calculator-outline"
+              label={t('reports.dayClose.title')}
+              onPress={() => navigation.navigate('DayClose')}
+            />
+          </>
         )}
       </Row>
-      {isCashier && (
-        <Row wrap gap="sm">
-          <ToolbarButton
-            style={styles.shortcut}
-            icon="receipt-outline"
-            label={t('reports.transactions.title')}
-            onPress={() => navigation.navigate('Transactions')}
-          />
-          <ToolbarButton
-            style={styles.shortcut}
-            icon="calculator-outline"
-            label={t('reports.dayClose.title')}
-            onPress={() => navigation.navigate('DayClose')}
-          />
-        </Row>
-      )}
       {overviewQuery.isLoading && <SkeletonRows rowCount={1} />}
       {overviewQuery.error && <StaleDataBanner query={overviewQuery} />}
       {overview && <UnbilledTickets tickets={overview.tickets} />}

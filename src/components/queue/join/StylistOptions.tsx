@@ -11,15 +11,24 @@ interface StylistOptionsProps {
   title: string;
   preview: JoinPreviewResponse;
   choices: JoinChoices;
+  /** Words the call windows for staff instead of the customer. */
+  isWalkIn?: boolean;
   /** Null selects any stylist. */
   onSelect: (staffId: string | null) => void;
 }
 
 /** Lists the stylists who do the chosen services, each with the call window that they give. */
-export function StylistOptions({ title, preview, choices, onSelect }: StylistOptionsProps) {
+export function StylistOptions({
+  title,
+  preview,
+  choices,
+  isWalkIn,
+  onSelect,
+}: StylistOptionsProps) {
   const { t } = useTranslation();
+  const windowKey = isWalkIn ? 'queueConsole.walkIn.window' : 'ticket.join.window';
   const describeWindow = (window: QuotedWindowResponse | null) =>
-    window ? t('ticket.join.window', { window: formatCallWindow(window) }) : t('ticket.noWindow');
+    window ? t(windowKey, { window: formatCallWindow(window) }) : t('ticket.noWindow');
 
   return (
     <OptionGroup title={title}>
