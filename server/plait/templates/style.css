@@ -37,9 +37,12 @@ a { color: var(--accent); font-weight: 600; }
 img { width: 4rem; height: 4rem; border-radius: 1rem; object-fit: cover; }
 ol, ul { display: grid; gap: 0.375rem; padding-left: 1.25rem; }
 table { width: 100%; border-collapse: collapse; }
-th, td { padding: 0.625rem 0; border-top: 1px solid var(--border); }
-th { text-align: left; font-weight: 600; }
-td { padding-left: 0.75rem; text-align: right; white-space: nowrap; }
+tr {
+  display: flex; flex-wrap: wrap; align-items: center; column-gap: 0.75rem;
+  padding: 0.625rem 0; border-top: 1px solid var(--border);
+}
+th { flex: 1 1 6rem; padding: 0; text-align: left; font-weight: 600; }
+td { margin-left: auto; padding: 0; text-align: right; }
 td strong { display: block; color: var(--accent); }
 section {
   display: grid; gap: 0.75rem; padding: 1rem;
