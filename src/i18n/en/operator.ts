@@ -162,7 +162,7 @@ export const operator = {
     summary_one: '{{count}} salon to settle',
     summary_other: '{{count}} salons to settle',
     emptyTitle: 'Settle every salon at once',
-    emptyMessage: 'A run fixes what each salon is owed and gives you one list for the bank.',
+    emptyMessage: 'A run totals what each salon is owed and gives you one list for the bank.',
     start: 'Start a run',
     startTitle: 'Start a settlement run?',
     startMessage:

@@ -123,7 +123,7 @@ export const reports = {
     declined: 'Declined by the customer',
     cancelled: 'Cancelled at the desk',
     byCashier: 'By cashier',
-    inCash: '{{amount}} in cash',
+    inCash: 'Includes {{amount}} in cash',
     note: 'The day runs from 04:00 to 04:00. You can still take payments after closing it.',
     close: 'Close {{day}}',
     closeAgain: 'Close {{day}} again',
@@ -161,7 +161,7 @@ export const reports = {
     byStylist: 'By stylist',
     soldCount_one: '{{count}} sale',
     soldCount_other: '{{count}} sales',
-    note: 'A coupon’s discount is shared between the services on its bill. A service card is revenue when it’s sold, so prepaid visits aren’t, and nor are tips.',
+    note: 'A coupon’s discount is shared between the services on its bill. A service card counts as revenue when it’s sold, not when its visits are used. Tips don’t count.',
     emptyTitle: 'No revenue in this period',
   },
   unusedVisits: {

@@ -39,7 +39,8 @@ export const services = {
   tax: {
     link: 'Tax',
     title: 'Tax on receipts',
-    introduction: 'Both are optional. They appear on new receipts; earlier receipts don’t change.',
+    introduction:
+      'Your tax number and rate are optional. They appear on new receipts; earlier receipts don’t change.',
     number: 'Tax number',
     numberHint: 'Your VAT or sales tax number.',
     rate: 'Tax included in your prices',
