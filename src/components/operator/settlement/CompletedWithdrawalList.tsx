@@ -9,7 +9,6 @@ import {
 } from '../../../hooks/queries/settlement';
 import { formatMoney } from '../../../utils/currency';
 import { formatDateTime } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
 import { ConfirmWithReasonSheet } from '../../forms/ConfirmWithReasonSheet';
 import { ListRow, StatusMessage } from '../../ui';
 
@@ -29,7 +28,8 @@ export function CompletedWithdrawalList({ header }: { header: ReactNode }) {
           title={formatMoney(withdrawal.amountCents)}
           subtitle={[
             withdrawal.contactEmail ?? t('operator.withdrawals.addressErased'),
-            joinDetails(formatDateTime(withdrawal.completedAt), withdrawal.reference),
+            formatDateTime(withdrawal.completedAt),
+            withdrawal.reference,
           ].join('\n')}
           onPress={openSheet}
         />

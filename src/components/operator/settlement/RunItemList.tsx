@@ -130,5 +130,5 @@ function RunItemRow({ item, selection }: { item: RunItemResponse; selection: Run
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  sectionHeader: { minHeight: sizes.touchTarget, marginTop: spacing.md },
+  sectionHeader: { alignContent: 'center', minHeight: sizes.touchTarget, marginTop: spacing.md },
 });

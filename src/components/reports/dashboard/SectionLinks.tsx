@@ -35,7 +35,7 @@ export function SectionLinks() {
           key={route}
           aria-label={t(`dashboard.sections.${route}`)}
           onPress={() => navigation.dispatch(CommonActions.navigate(route))}
-          style={[styles.link, { minWidth: `${Math.floor(100 / columnCount)}%` }]}
+          style={[styles.link, { width: `${Math.floor(100 / columnCount)}%` }]}
         >
           <View style={styles.iconTile}>
             <Icon name={icon} />
@@ -62,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
-  link: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs / 2 },
+  link: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs / 2 },
   iconTile: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -18,9 +18,11 @@ export function OpeningHoursField() {
         {WEEKDAYS.map((weekday) => (
           <Touchable key={weekday} onPress={() => setEditedWeekday(weekday)}>
             <Row gap="xs" style={styles.row}>
-              <Row grow wrap gap="xs" justify="space-between">
+              <Row grow wrap gap="xs">
                 <Text variant="cardTitle">{formatWeekday(weekday)}</Text>
-                <Text color="textMuted">{formatDayHours(hours, weekday, '\n')}</Text>
+                <Text color="textMuted" style={styles.hours}>
+                  {formatDayHours(hours, weekday, '\n')}
+                </Text>
               </Row>
               <Icon name="chevron-forward" color="text" />
             </Row>
@@ -41,4 +43,5 @@ export function OpeningHoursField() {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.control, paddingVertical: spacing.md },
+  hours: { marginLeft: 'auto' },
 });
