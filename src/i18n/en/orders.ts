@@ -77,7 +77,7 @@ export const orders = {
     usesLeft: 'Left on the service card',
     refund: 'Refund',
     pendingRefund:
-      'A refund of {{amount}} to the Plait balance is waiting for {{operatorName}} to approve it.',
+      'A refund of {{amount}} is on its way to the Plait balance. {{operatorName}} has to approve it first.',
     declinedRefund: 'A refund of {{amount}} wasn’t approved: “{{reason}}”',
     share: 'Print or share',
     sharePdf: 'Share as PDF',

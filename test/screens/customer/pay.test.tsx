@@ -168,7 +168,7 @@ it('shows a pending refund on the receipt', async () => {
 
   await renderPay({ [ORDER_ROUTE]: { ...paidOrder, refunds } });
 
-  expect(await screen.findByText(/€60.00 to the Plait balance is waiting/)).toBeVisible();
+  expect(await screen.findByText(/A refund of €60.00 is on its way/)).toBeVisible();
 });
 
 it('shares a receipt as a PDF in which users’ text is escaped', async () => {
