@@ -58,7 +58,8 @@ def list_finished_tickets(
     load_services = selectinload(QueueTicket.services).joinedload(TicketService.service)
     statement = (
         select(QueueTicket)
-        .where(_IS_FINISHED_TODAY.params(_build_today_parameters(branch, now)))
+        .where(_IS_FINISHED_TODAY)
+        .params(_build_today_parameters(branch, now))
         .options(joinedload(QueueTicket.called_staff).joinedload(Staff.user))
         .options(*TICKET_CUSTOMER_OPTIONS, load_services.selectinload(Service.staff_prices))
     )
