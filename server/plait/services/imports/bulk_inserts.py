@@ -7,7 +7,7 @@ from datetime import date
 from itertools import islice
 from typing import Any
 
-from sqlalchemy import FunctionElement, Insert, insert, literal, select
+from sqlalchemy import FunctionElement, Insert, Text, cast, insert, literal, select
 from sqlalchemy.ext.compiler import compiles
 from sqlalchemy.sql.compiler import SQLCompiler
 
@@ -29,7 +29,9 @@ class JsonRows(FunctionElement[Any]):
     def __init__(self, rows: Sequence[RowValues]) -> None:
         self.column_names = list(rows[0])
         arrays = [list(row.values()) for row in rows]
-        super().__init__(json.dumps(arrays, ensure_ascii=False, default=date.isoformat))
+        text = json.dumps(arrays, ensure_ascii=False, separators=(",", ":"), default=date.isoformat)
+        # PyMySQL encodes bytes many times as fast as it escapes a string.
+        super().__init__(cast(literal(text.encode()), Text))
 
 
 @compiles(JsonRows)

@@ -1,5 +1,6 @@
 """The parsing that a preview and a confirmed import share, so that both give the same result."""
 
+import hashlib
 from dataclasses import dataclass
 
 from sqlalchemy import select
@@ -22,6 +23,9 @@ class ImportUpload:
     file_name: str
     content: bytes
     options: ImportOptions
+
+    def calculate_digest(self) -> str:
+        return hashlib.sha256(self.options.model_dump_json().encode() + self.content).hexdigest()
 
 
 @dataclass(frozen=True)
@@ -53,6 +57,10 @@ class ImportFile:
     parsed_rows: ParsedRows
 
 
+# In a file decoder's process, the latest result by the upload's digest and the settings.
+_latest_file: dict[tuple[str, str], ImportFile] = {}
+
+
 @read_only
 def load_parser_settings(work: UnitOfWork, actor_id: str, salon_id: str) -> ParserSettings:
     """Also checks that `actor_id` owns the salon."""
@@ -66,7 +74,16 @@ def load_parser_settings(work: UnitOfWork, actor_id: str, salon_id: str) -> Pars
 
 
 def parse_upload(upload: ImportUpload, settings: ParserSettings) -> ImportFile:
-    """Call it only in a file decoder's process."""
+    """Call it only in a file decoder's process. A confirmation reuses its preview's result."""
+    key = (upload.calculate_digest(), repr(settings))
+    if key not in _latest_file:
+        # Cleared first, so that no earlier file counts towards the process's memory limit.
+        _latest_file.clear()
+        _latest_file[key] = _parse_file(upload, settings)
+    return _latest_file[key]
+
+
+def _parse_file(upload: ImportUpload, settings: ParserSettings) -> ImportFile:
     options = upload.options
     choices = TableChoices(
         options.sheet_name, options.code_page, options.has_header, options.header_row_number

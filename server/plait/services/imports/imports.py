@@ -1,6 +1,5 @@
 """Confirmation of an import, and its status."""
 
-import hashlib
 from datetime import timedelta
 from functools import partial
 from uuid import uuid4
@@ -51,7 +50,7 @@ def start_import(
     settings = files.load_parser_settings(context, actor_id, salon_id)
     parse_upload = partial(_parse_confirmed_upload, upload, settings)
     rows, row_count = context.file_decoder.decode_file("spreadsheet", actor_id, parse_upload)
-    digest = hashlib.sha256(upload.options.model_dump_json().encode() + upload.content).hexdigest()
+    digest = upload.calculate_digest()
     key = IdempotencyKey(actor_id, key_value or str(uuid4()), digest)
     return _create_import(context, key, actor_id, salon_id, upload, digest, rows, row_count)
 

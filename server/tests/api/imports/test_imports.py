@@ -28,6 +28,14 @@ def test_row_becomes_a_guest_with_a_service_card(members):
     assert (card["serviceName"], card["usesLeft"], card["expiresAt"]) == ("Cut", 4, "2027-09-30")
 
 
+def test_service_added_after_the_preview_is_matched_by_the_import(members, factory, salon):
+    content = HEADER + "Odile Blanc,,,Gloss,4,\n"
+    members.preview_import(content)
+    factory.create_service(salon, name="Gloss")
+
+    assert members.import_file(content)["cardCount"] == 1
+
+
 def test_import_adds_no_revenue(members, api, factory, salon):
     members.import_file(CONTENT)
 
