@@ -18,7 +18,7 @@ from plait.services.common.unit_of_work import UnitOfWork, read_only
 HISTORY_DAY_COUNT = 30
 TIME_ZONE = "Europe/Paris"
 # The first branch's visits on each weekday, from Monday. The other branches have a quarter.
-VISIT_COUNTS = (2, 3, 3, 4, 5, 6, 3)
+VISIT_COUNTS = (1, 2, 2, 3, 4, 5, 2)
 VISIT_INTERVAL = timedelta(minutes=70)
 # An older visit has an order and no ticket, which takes less than half the time to create.
 TICKET_HISTORY_DURATION = timedelta(days=7)

@@ -11,7 +11,7 @@ from plait.schemas.payments import RefundOrderRequest
 from plait.services.orders import checkout, orders, refunds, service_cards, tickets
 
 PRODUCT_PRICES = {"Repair shampoo": 2400, "Argan oil": 3200, "Curl cream": 1850}
-BALANCE_PAYMENT_PROBABILITY = 0.3
+BALANCE_PAYMENT_PROBABILITY = 0.2
 PRODUCT_PROBABILITY = 0.25
 TIP_CHOICES_CENTS = (0, 0, 0, 300, 500)
 # Each is a difference from the listed price and its reason.
