@@ -57,6 +57,7 @@ export const checkout = {
     stylist: 'Stylist',
     visitor: 'For',
     price: 'Standard price',
+    priceHeading: 'Standard price · {{currencyCode}}',
     memberPrice: 'Member price',
     ownPrice: 'Only a colleague can change a price on your own bill.',
     raiseReasons: { longHair: 'Long hair', extraProduct: 'Extra product', extraTime: 'Extra time' },

@@ -8,7 +8,7 @@ import type { OrderForm } from './useOrderForm';
 import { useSalonServices } from '../../../hooks/queries/services';
 import { i18n } from '../../../i18n';
 import { sizes, typography } from '../../../theme';
-import { formatOptionalMoney } from '../../../utils/currency';
+import { formatOptionalMoney, getCurrencyCode } from '../../../utils/currency';
 import { reasonSchema } from '../../../utils/fieldSchemas';
 import { ReasonField } from '../../forms/ReasonField';
 import { ChipGroup, Column, GroupHeading, Text, TextField } from '../../ui';
@@ -72,7 +72,9 @@ export function ServiceLineSheet({
         onChange={(ticketId) => setLine({ ...line, ticketId })}
       />
       <Column gap="sm">
-        <GroupHeading title={t('checkout.line.price')} />
+        <GroupHeading
+          title={t('checkout.line.priceHeading', { currencyCode: getCurrencyCode() })}
+        />
         <TextField
           isLabelHidden
           selectTextOnFocus

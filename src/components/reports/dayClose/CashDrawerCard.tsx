@@ -6,10 +6,10 @@ import { listCounterAmounts } from './counterAmounts';
 import { type CashCountField, type CashCountForm, formatDifference } from './useCashCountForm';
 import type { CounterTotals } from '../../../api/generated';
 import { sizes, spacing, typography } from '../../../theme';
-import { formatMoney } from '../../../utils/currency';
+import { formatMoney, getCurrencyCode } from '../../../utils/currency';
 import { Badge, ErrorText, GroupHeading, Row, RowGroup, Text, TextField } from '../../ui';
 
-const INPUT_WIDTH = 112;
+const INPUT_WIDTH = 136;
 
 export function CashDrawerCard({ cash, form }: { cash: CounterTotals; form: CashCountForm }) {
   const { t } = useTranslation();
@@ -74,6 +74,7 @@ function AmountInput({ label, field }: { label: string; field: CashCountField })
         label={label}
         placeholder={t('reports.dayClose.amountPlaceholder')}
         keyboardType="decimal-pad"
+        trailing={<Text variant="secondary">{getCurrencyCode()}</Text>}
         value={field.value}
         onChangeText={field.onChangeText}
         style={styles.input}
