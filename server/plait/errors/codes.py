@@ -68,6 +68,7 @@ class ErrorCode(StrEnum):
     HEADER_ROW_NOT_FOUND = auto()
     IDEMPOTENCY_KEY_REUSED = auto()
     IMPORT_FILE_TOO_LARGE = auto()
+    IMPORT_LIMIT_REACHED = auto()
     IMPORT_RUNNING = auto()
     INSUFFICIENT_BALANCE = auto()
     INTERNAL_ERROR = auto()

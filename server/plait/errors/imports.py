@@ -47,6 +47,11 @@ class DateOrderRequiredError(InvalidInputError):
     message = "“{example}” could be two dates. Choose whether the day or the month comes first."
 
 
+class ImportLimitReachedError(RefusalError):
+    code = ErrorCode.IMPORT_LIMIT_REACHED
+    message = "A salon with {max_row_count:,} members or service cards can’t import more."
+
+
 class ImportRunningError(RefusalError):
     code = ErrorCode.IMPORT_RUNNING
     message = "Another import is still running. Try again when it has finished."

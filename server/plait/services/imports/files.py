@@ -3,13 +3,17 @@
 import hashlib
 from dataclasses import dataclass
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
+from plait.errors.imports import ImportLimitReachedError
+from plait.models.members import Member
+from plait.models.orders import ServiceCard
 from plait.models.salons import Service
 from plait.rules.imports import columns
 from plait.rules.imports.cells import fold_text
 from plait.rules.imports.clients import ExistingRecords
 from plait.rules.imports.enums import CodePage, ImportField
+from plait.rules.imports.limits import MAX_EXISTING_RECORD_COUNT
 from plait.rules.imports.plans import ImportPlan, build_plan
 from plait.rules.imports.rows import MemberRow, RowIssue, RowParser
 from plait.rules.imports.tables import Table, TableChoices, read_table
@@ -63,8 +67,12 @@ _latest_file: dict[tuple[str, str], ImportFile] = {}
 
 @read_only
 def load_parser_settings(work: UnitOfWork, actor_id: str, salon_id: str) -> ParserSettings:
-    """Also checks that `actor_id` owns the salon."""
+    """Also checks that `actor_id` owns the salon, and that the salon may import."""
     access.require_salon_owner(work, actor_id, salon_id)
+    for salon_id_column in (Member.salon_id, ServiceCard.salon_id):
+        statement = select(func.count()).where(salon_id_column == salon_id)
+        if work.session.execute(statement).scalar_one() >= MAX_EXISTING_RECORD_COUNT:
+            raise ImportLimitReachedError(max_row_count=MAX_EXISTING_RECORD_COUNT)
     # Active services come last, so that one replaces a deactivated service of the same name.
     services = work.session.scalars(
         select(Service).where(Service.salon_id == salon_id).order_by(Service.active, Service.id)

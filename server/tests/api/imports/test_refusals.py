@@ -3,7 +3,10 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
+from plait.models.base import generate_id
+from plait.models.orders import ServiceCard
 from plait.rules.imports import limits
+from plait.services.imports.bulk_inserts import build_inserts
 from tests.support.members import build_shared_string_workbook, build_workbook
 
 
@@ -66,3 +69,21 @@ def test_vcard_is_refused_with_contact_card_file(members):
 
 def test_header_row_outside_the_file_is_refused_with_header_row_not_found(members):
     assert members.preview_import("Name\nInès", headerRowNumber=9)["code"] == "header_row_not_found"
+
+
+def test_salon_at_the_record_limit_gets_import_limit_reached(members, context, salon, customer):
+    statements = build_inserts(
+        ServiceCard,
+        ({"id": generate_id()} for _ in range(limits.MAX_EXISTING_RECORD_COUNT)),
+        salon_id=salon.id,
+        user_id=customer.id,
+        service_id=salon.service.id,
+        uses_total=1,
+        uses_left=1,
+        created_at=context.clock.get_current_time(),
+    )
+    with context.database.write_engine.begin() as connection:
+        for statement in statements:
+            connection.execute(statement)
+
+    assert members.start_import("Name\nOdile").json()["code"] == "import_limit_reached"
