@@ -49,7 +49,7 @@ class DateOrderRequiredError(InvalidInputError):
 
 class ImportLimitReachedError(RefusalError):
     code = ErrorCode.IMPORT_LIMIT_REACHED
-    message = "A salon with {max_row_count:,} members or service cards can’t import more."
+    message = "A salon with {max_count:,} members or service cards can’t import more."
 
 
 class ImportRunningError(RefusalError):

@@ -65,14 +65,17 @@ class ImportFile:
 _latest_file: dict[tuple[str, str], ImportFile] = {}
 
 
-@read_only
-def load_parser_settings(work: UnitOfWork, actor_id: str, salon_id: str) -> ParserSettings:
-    """Also checks that `actor_id` owns the salon, and that the salon may import."""
-    access.require_salon_owner(work, actor_id, salon_id)
+def check_record_limit(work: UnitOfWork, salon_id: str) -> None:
     for salon_id_column in (Member.salon_id, ServiceCard.salon_id):
         statement = select(func.count()).where(salon_id_column == salon_id)
         if work.session.execute(statement).scalar_one() >= MAX_EXISTING_RECORD_COUNT:
-            raise ImportLimitReachedError(max_row_count=MAX_EXISTING_RECORD_COUNT)
+            raise ImportLimitReachedError(max_count=MAX_EXISTING_RECORD_COUNT)
+
+
+@read_only
+def load_parser_settings(work: UnitOfWork, actor_id: str, salon_id: str) -> ParserSettings:
+    """Also checks that `actor_id` owns the salon."""
+    access.require_salon_owner(work, actor_id, salon_id)
     # Active services come last, so that one replaces a deactivated service of the same name.
     services = work.session.scalars(
         select(Service).where(Service.salon_id == salon_id).order_by(Service.active, Service.id)

@@ -88,6 +88,7 @@ def _create_import(
             raise ImportRunningError
         return running_import.id
 
+    files.check_record_limit(work, salon_id)
     work.retry_on_key_violation()
     member_import = work.insert_row(
         MemberImport(

@@ -44,6 +44,7 @@ def preview_import(
 
 @read_only
 def _read_records(work: UnitOfWork, salon_id: str) -> ExistingRecords:
+    files.check_record_limit(work, salon_id)
     return load_existing_records(work, salon_id)
 
 

@@ -71,10 +71,10 @@ def test_header_row_outside_the_file_is_refused_with_header_row_not_found(member
     assert members.preview_import("Name\nInès", headerRowNumber=9)["code"] == "header_row_not_found"
 
 
-def test_salon_at_the_record_limit_gets_import_limit_reached(members, context, salon, customer):
+def insert_cards(context, salon, customer, card_count):
     statements = build_inserts(
         ServiceCard,
-        ({"id": generate_id()} for _ in range(limits.MAX_EXISTING_RECORD_COUNT)),
+        ({"id": generate_id()} for _ in range(card_count)),
         salon_id=salon.id,
         user_id=customer.id,
         service_id=salon.service.id,
@@ -86,4 +86,20 @@ def test_salon_at_the_record_limit_gets_import_limit_reached(members, context, s
         for statement in statements:
             connection.execute(statement)
 
+
+def test_salon_at_the_record_limit_gets_import_limit_reached(members, context, salon, customer):
+    insert_cards(context, salon, customer, limits.MAX_EXISTING_RECORD_COUNT)
+
+    assert members.preview_import("Name\nOdile")["code"] == "import_limit_reached"
     assert members.start_import("Name\nOdile").json()["code"] == "import_limit_reached"
+
+
+def test_retry_replays_the_import_that_reached_the_record_limit(api, context, salon, customer):
+    insert_cards(context, salon, customer, limits.MAX_EXISTING_RECORD_COUNT - 1)
+    files = {"file": ("clients.csv", b"Name,Service,Visits left\nOdile,Cut,4")}
+    path = f"/salons/{salon.id}/imports"
+    api.post(salon.owner, path, files=files, idempotency_key="key").raise_for_status()
+
+    retry = api.post(salon.owner, path, files=files, idempotency_key="key")
+
+    assert retry.raise_for_status().json()["cardCount"] == 1

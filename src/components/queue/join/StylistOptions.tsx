@@ -11,7 +11,7 @@ interface StylistOptionsProps {
   title: string;
   preview: JoinPreviewResponse;
   choices: JoinChoices;
-  /** Words the call windows for staff instead of the customer. */
+  /** Selects the staff's text for the call windows instead of the customer's. */
   isWalkIn?: boolean;
   /** Null selects any stylist. */
   onSelect: (staffId: string | null) => void;
